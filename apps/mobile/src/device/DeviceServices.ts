@@ -1,0 +1,31 @@
+import type { ComponentType } from "react";
+import type { Biometrics, TokenStorage } from "./types/authentication";
+import type { DateTimePickerProps } from "./types/dateTimePicker";
+import type { DocumentPicker, FileSharing, PdfPrinter, PhotoPicker } from "./types/files";
+import type { LocationService } from "./types/location";
+import type { MapViewProps } from "./types/map";
+import type { Notifications } from "./types/notifications";
+import type { Scanner } from "./types/scanner";
+import type { Brightness, CheckoutBrowser, Haptics, KeepAwake, Links } from "./types/system";
+
+/** Everything that the app needs from the phone. Each entry point passes its implementation to `App`. */
+export interface DeviceServices {
+  tokenStorage: TokenStorage;
+  biometrics: Biometrics;
+  checkoutBrowser: CheckoutBrowser;
+  pdfPrinter: PdfPrinter;
+  fileSharing: FileSharing;
+  documentPicker: DocumentPicker;
+  photoPicker: PhotoPicker;
+  notifications: Notifications;
+  location: LocationService;
+  brightness: Brightness;
+  scanner: Scanner;
+  haptics: Haptics;
+  keepAwake: KeepAwake;
+  links: Links;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  MapView: ComponentType<MapViewProps>;
+  /** Returns a random version 4 UUID, for idempotent request ids. */
+  generateUuid: () => string;
+}

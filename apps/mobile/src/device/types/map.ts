@@ -1,0 +1,23 @@
+import type { Coordinates } from "./location";
+
+export type MapMarkerKind = "class" | "bus_stop" | "key" | "bus" | "person";
+
+export interface MapMarker extends Coordinates {
+  id: string;
+  kind: MapMarkerKind;
+  label: string;
+  /** A stale marker is drawn in grey. */
+  isStale?: boolean;
+}
+
+/** A map that fills its parent and initially frames all `markers`. */
+export interface MapViewProps {
+  markers: MapMarker[];
+  /** The camera centres on the selected marker. */
+  selectedMarkerId?: string | null;
+  onSelectMarker?: (markerId: string) => void;
+  /** Called for a press outside every marker. */
+  onPressMap?: (coordinates: Coordinates) => void;
+  /** Called when the base map fails to load, and again if it loads later. */
+  onLoadStatusChange?: (status: "loaded" | "failed") => void;
+}

@@ -1,0 +1,34 @@
+import type { PermissionControl } from "./permission";
+
+export interface PushToken {
+  token: string;
+  platform: "ios" | "android";
+}
+
+/** The payload of a push or local notification. Validate it before use. */
+export type NotificationData = Record<string, unknown>;
+
+export interface LocalNotification {
+  /** Scheduling an existing `id` replaces that notification. */
+  id: string;
+  title: string;
+  body: string;
+  triggerAt: Date;
+  data: NotificationData;
+}
+
+export interface Notifications extends PermissionControl {
+  /**
+   * Enables banners while the app is in the foreground and creates the Android channel, which must exist
+   * before `requestPermission`. `channelName` appears in the system settings.
+   */
+  configureDisplay(channelName: string): Promise<void>;
+  /** The APNs or FCM token. Rejects when the device cannot register. */
+  getPushToken(): Promise<PushToken>;
+  /** iOS keeps only the 64 earliest scheduled notifications. */
+  scheduleNotification(notification: LocalNotification): Promise<void>;
+  cancelNotification(id: string): Promise<void>;
+  listScheduledIds(): Promise<string[]>;
+  /** Reports each tap once, including the tap that launched the app. Returns the unsubscribe function. */
+  subscribeToTaps(listener: (data: NotificationData) => void): () => void;
+}
