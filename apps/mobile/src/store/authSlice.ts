@@ -1,0 +1,36 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+export interface AuthTokens {
+  accessToken: string;
+  refreshToken: string;
+}
+
+interface AuthState {
+  /** `locked`: an account is remembered, but its tokens have not been released from secure storage. */
+  status: "restoring" | "signedOut" | "locked" | "signedIn";
+  tokens: AuthTokens | null;
+}
+
+const initialState: AuthState = { status: "restoring", tokens: null };
+
+/** Never persisted: the only durable copy of the tokens is in secure storage. */
+export const authSlice = createSlice({
+  name: "auth",
+  initialState,
+  reducers: {
+    tokensReceived: (_state, action: PayloadAction<AuthTokens>): AuthState => ({
+      status: "signedIn",
+      tokens: action.payload
+    }),
+    sessionLocked: (): AuthState => ({ status: "locked", tokens: null }),
+    signedOut: (): AuthState => ({ status: "signedOut", tokens: null })
+  },
+  selectors: {
+    selectAuthStatus: (state) => state.status,
+    selectAccessToken: (state) => state.tokens?.accessToken,
+    selectRefreshToken: (state) => state.tokens?.refreshToken
+  }
+});
+
+export const { tokensReceived, sessionLocked, signedOut } = authSlice.actions;
+export const { selectAuthStatus, selectAccessToken, selectRefreshToken } = authSlice.selectors;

@@ -1,0 +1,18 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+export const networkSlice = createSlice({
+  name: "network",
+  initialState: { apiUrl: "", isOffline: false },
+  reducers: {
+    connectivityChanged(state, action: PayloadAction<{ isOffline: boolean }>) {
+      state.isOffline = action.payload.isOffline;
+    }
+  },
+  selectors: {
+    selectApiUrl: (state) => state.apiUrl,
+    selectIsOffline: (state) => state.isOffline
+  }
+});
+
+export const { connectivityChanged } = networkSlice.actions;
+export const { selectApiUrl, selectIsOffline } = networkSlice.selectors;
