@@ -1,0 +1,83 @@
+import js from "@eslint/js";
+import expoConfig from "eslint-config-expo/flat.js";
+import boundaries from "eslint-plugin-boundaries";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+import typescriptEslint from "typescript-eslint";
+
+/** A server module imports only modules of an earlier tier, through their index.ts. */
+const moduleTiers = [
+  ["photos", "translations"],
+  ["accounts"],
+  ["events", "notifications"],
+  ["bookings"],
+  [
+    "payments",
+    "announcements",
+    "checkIn",
+    "programme",
+    "venue",
+    "bus",
+    "attendees",
+    "roomAssignments",
+    "waitlist"
+  ],
+  ["chat", "locations"],
+  ["bookingWorkflows", "accountDeletion", "reports"]
+];
+
+const tierPolicies = moduleTiers.slice(1).map((names, index) => ({
+  from: { element: { type: "module", captured: { name: names } } },
+  allow: {
+    to: {
+      element: {
+        type: "module",
+        captured: { name: moduleTiers.slice(0, index + 1).flat() },
+        fileInternalPath: "index.ts"
+      }
+    }
+  }
+}));
+
+const mobileFiles = ["apps/mobile/**", "dev/mobile/**"];
+
+export default defineConfig(
+  globalIgnores(["**/dist/", "**/.expo/", "e2e/output/"]),
+  js.configs.recommended,
+  { files: mobileFiles, extends: [expoConfig] },
+  // The compiler already checks what these rules check, without parsing every dependency again.
+  {
+    files: mobileFiles,
+    rules: {
+      "import/namespace": "off",
+      "import/default": "off",
+      "import/no-unresolved": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off"
+    }
+  },
+  typescriptEslint.configs.strict,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: "error",
+      "no-nested-ternary": "error",
+      // RTK Query declares an endpoint without an argument or a result as `void`.
+      "@typescript-eslint/no-invalid-void-type": "off",
+      "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }]
+    }
+  },
+  {
+    files: ["apps/*/src/**", "apps/mobile/app/**", "apps/mobile/index.tsx", "packages/*/src/**"],
+    rules: { "no-restricted-imports": ["error", { patterns: ["@rueda/dev-*", "**/dev/**"] }] }
+  },
+  {
+    files: ["apps/api/src/modules/**"],
+    plugins: { boundaries },
+    settings: {
+      "boundaries/elements": [{ type: "module", pattern: "apps/api/src/modules/*", capture: ["name"] }],
+      "import/resolver": { typescript: true }
+    },
+    rules: { "boundaries/dependencies": ["error", { default: "disallow", policies: tierPolicies }] }
+  }
+);

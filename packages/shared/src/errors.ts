@@ -1,0 +1,87 @@
+/** The HTTP status of each error code. A comment lists the `details` that the error carries. */
+export const errorStatuses = {
+  // Requests
+  /** `issues`: `[{ field, message }]` */
+  VALIDATION_FAILED: 400,
+  /** `limitMegabytes` */
+  PAYLOAD_TOO_LARGE: 413,
+  UNAUTHENTICATED: 401,
+  TOKEN_EXPIRED: 401,
+  FORBIDDEN: 403,
+  NOT_FOUND: 404,
+  IDEMPOTENCY_CONFLICT: 409,
+  RATE_LIMITED: 429,
+  FEATURE_UNAVAILABLE: 409,
+  INTERNAL_ERROR: 500,
+
+  // Accounts
+  EMAIL_TAKEN: 409,
+  INVALID_CREDENTIALS: 401,
+  PASSWORD_INCORRECT: 403,
+  RESET_CODE_INVALID: 400,
+  LAST_STAFF_ACCOUNT: 409,
+  MAIL_UNAVAILABLE: 503,
+
+  // Photos
+  PHOTO_INVALID: 400,
+  /** `limitMegapixels` */
+  PHOTO_RESOLUTION_TOO_HIGH: 400,
+  PHOTO_NOT_OWNED: 400,
+
+  // Events
+  /** `missing`: `PublicationRequirement[]` */
+  EVENT_INCOMPLETE: 409,
+  EVENT_HAS_BOOKINGS: 409,
+  /** `capacity`, `booked` */
+  CAPACITY_BELOW_BOOKED: 409,
+  ITEM_ALREADY_SOLD: 409,
+  USER_NOT_COLLABORATOR: 409,
+
+  // Bookings
+  EVENT_NOT_OPEN: 409,
+  ROOM_FULL: 409,
+  /** `name`, `stock` */
+  EXTRA_OUT_OF_STOCK: 409,
+  /** `name` */
+  EXTRA_SIZE_INVALID: 400,
+  /** `maxInstalmentCount` */
+  INSTALMENT_COUNT_TOO_HIGH: 400,
+  COLLABORATOR_REQUIRED: 400,
+  ALREADY_BOOKED: 409,
+  BOOKING_INACTIVE: 409,
+  BOOKING_REQUIRED: 403,
+  CANCELLATION_NOT_REQUESTED: 409,
+
+  // Payments
+  /** `outstandingCents` */
+  AMOUNT_ABOVE_BALANCE: 400,
+  /** `minimumCents` */
+  AMOUNT_BELOW_MINIMUM: 400,
+  PAYMENT_IN_PROGRESS: 409,
+  GATEWAY_UNAVAILABLE: 503,
+  PAYMENT_NOT_VOIDABLE: 409,
+  /** `refundDueCents` */
+  AMOUNT_ABOVE_REFUND_DUE: 400
+} as const;
+
+export type ErrorCode = keyof typeof errorStatuses;
+
+export interface ErrorBody {
+  code: ErrorCode;
+  message: string;
+  details?: Record<string, unknown>;
+}
+
+/** The `params.code` of each custom Zod issue in the shared schemas. */
+export const fieldErrorCodes = [
+  "TEXT_INVALID",
+  "PHONE_INVALID",
+  "DATE_OUT_OF_RANGE",
+  "TIME_ZONE_INVALID",
+  "END_BEFORE_START",
+  "LAST_DUE_DATE_AFTER_END",
+  "AMOUNT_INVALID",
+  "AMOUNT_AMBIGUOUS"
+] as const;
+
+export type FieldErrorCode = (typeof fieldErrorCodes)[number];

@@ -1,0 +1,70 @@
+import { sumBy } from "es-toolkit";
+
+import type { ErrorBody } from "../errors.ts";
+import { MIN_PAYMENT_CENTS } from "../limits.ts";
+import type { Booking, BookingExtra, BookingStatus } from "../schemas/bookings.ts";
+
+/** The statuses that hold a bed. */
+export const activeStatuses: BookingStatus[] = ["pending", "confirmed", "paid"];
+
+/** The statuses that grant entry, the hub and the event chat. */
+export const confirmedStatuses: BookingStatus[] = ["confirmed", "paid"];
+
+export function isBookingActive(booking: Pick<Booking, "status">): boolean {
+  return activeStatuses.includes(booking.status);
+}
+
+export function isBookingConfirmed(booking: Pick<Booking, "status">): boolean {
+  return confirmedStatuses.includes(booking.status);
+}
+
+/** The price of a bed and its extras, before any discount. */
+export function calculateTotalCents(
+  roomPriceCents: number,
+  extras: Pick<BookingExtra, "priceCents" | "qty">[]
+): number {
+  return roomPriceCents + sumBy(extras, (extra) => extra.priceCents * extra.qty);
+}
+
+/** The money that the organiser holds for the booking. */
+export function getNetPaidCents(booking: Pick<Booking, "paidCents" | "refundedCents">): number {
+  return booking.paidCents - booking.refundedCents;
+}
+
+/** A cancelled or expired booking keeps its status, and all of its money is due for refund. */
+export function deriveBalance(
+  booking: Pick<Booking, "status" | "totalCents" | "paidCents" | "refundedCents">
+): Pick<Booking, "status" | "outstandingCents" | "refundDueCents"> {
+  const netPaidCents = getNetPaidCents(booking);
+  if (!isBookingActive(booking)) {
+    return { status: booking.status, outstandingCents: 0, refundDueCents: netPaidCents };
+  }
+  if (netPaidCents >= booking.totalCents) {
+    return { status: "paid", outstandingCents: 0, refundDueCents: netPaidCents - booking.totalCents };
+  }
+  return {
+    status: netPaidCents > 0 ? "confirmed" : "pending",
+    outstandingCents: booking.totalCents - netPaidCents,
+    refundDueCents: 0
+  };
+}
+
+/** Returns the reason why `amountCents` is not payable, or null when it is. */
+export function findPaymentAmountError(amountCents: number, outstandingCents: number): ErrorBody | null {
+  if (amountCents > outstandingCents) {
+    return {
+      code: "AMOUNT_ABOVE_BALANCE",
+      message: `amountCents ${amountCents} exceeds outstandingCents ${outstandingCents}`,
+      details: { outstandingCents }
+    };
+  }
+  const minimumCents = Math.min(MIN_PAYMENT_CENTS, outstandingCents);
+  if (amountCents < minimumCents) {
+    return {
+      code: "AMOUNT_BELOW_MINIMUM",
+      message: `amountCents ${amountCents} is below minimumCents ${minimumCents}`,
+      details: { minimumCents }
+    };
+  }
+  return null;
+}

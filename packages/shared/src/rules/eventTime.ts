@@ -1,0 +1,83 @@
+import { TZDate, tzOffset } from "@date-fns/tz";
+import { addDays } from "date-fns/addDays";
+import { addMinutes } from "date-fns/addMinutes";
+import { addMonths } from "date-fns/addMonths";
+import { formatISO } from "date-fns/formatISO";
+import { max } from "date-fns/max";
+import { parseISO } from "date-fns/parseISO";
+
+import type { Event, EventStatus } from "../schemas/events.ts";
+
+const HUB_LEAD_DAYS = 3;
+
+type EventPeriod = Pick<Event, "startDate" | "endDate" | "timeZone">;
+
+/** True for an IANA name. A fixed offset is refused because it ignores daylight saving time. */
+export function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat("en", { timeZone });
+    return /^[A-Z]/.test(timeZone);
+  } catch {
+    return false;
+  }
+}
+
+function formatWallClock(instant: Date, timeZone: string): string {
+  return addMinutes(instant.getTime(), tzOffset(timeZone, instant)).toISOString();
+}
+
+/** The `YYYY-MM-DD` date of `instant` in `timeZone`. */
+export function getLocalDate(instant: Date, timeZone: string): string {
+  return formatWallClock(instant, timeZone).slice(0, 10);
+}
+
+/** The `HH:mm` time of `instant` in `timeZone`. */
+export function getLocalTime(instant: Date, timeZone: string): string {
+  return formatWallClock(instant, timeZone).slice(11, 16);
+}
+
+/** The instant at which the clocks of `timeZone` show `date` (`YYYY-MM-DD`) and `time` (`HH:mm`). */
+export function getInstant(date: string, time: string, timeZone: string): Date {
+  const day = parseISO(date);
+  const [hours = 0, minutes = 0] = time.split(":").map(Number);
+  return new Date(
+    new TZDate(day.getFullYear(), day.getMonth(), day.getDate(), hours, minutes, timeZone).getTime()
+  );
+}
+
+export function addDaysToDate(date: string, dayCount: number): string {
+  return formatISO(addDays(parseISO(date), dayCount), { representation: "date" });
+}
+
+/** Clamps to the end of a shorter month: 31 January plus one month is 28 February. */
+export function addMonthsToDate(date: string, monthCount: number): string {
+  return formatISO(addMonths(parseISO(date), monthCount), { representation: "date" });
+}
+
+export function getEventStatus(
+  event: EventPeriod & Pick<Event, "publicationStatus">,
+  now: Date
+): EventStatus {
+  if (event.publicationStatus === "draft") return "draft";
+  const today = getLocalDate(now, event.timeZone);
+  if (today > event.endDate) return "finished";
+  return today >= event.startDate ? "running" : event.publicationStatus;
+}
+
+/** The first instant after `endDate` 23:59 in the event's time zone. */
+export function getEventEnd(event: Pick<Event, "endDate" | "timeZone">): Date {
+  return getInstant(addDaysToDate(event.endDate, 1), "00:00", event.timeZone);
+}
+
+export function getHubOpeningDate(event: Pick<Event, "startDate">): string {
+  return addDaysToDate(event.startDate, -HUB_LEAD_DAYS);
+}
+
+/** The hub closes once the event, its last programme session and its last bus stop have all passed. */
+export function isHubOpen(
+  event: EventPeriod & Pick<Event, "programmeEndsAt" | "busEndsAt">,
+  now: Date
+): boolean {
+  const closesAt = max([getEventEnd(event), event.programmeEndsAt ?? 0, event.busEndsAt ?? 0]);
+  return getLocalDate(now, event.timeZone) >= getHubOpeningDate(event) && now < closesAt;
+}

@@ -1,0 +1,89 @@
+import { addMinutes } from "date-fns/addMinutes";
+import { minutesInDay } from "date-fns/constants";
+import { clamp, range } from "es-toolkit";
+
+import type { Instalment, InstalmentState, PaymentMethod } from "../schemas/bookings.ts";
+import type { Event } from "../schemas/events.ts";
+import { addMonthsToDate, getLocalDate } from "./eventTime.ts";
+
+export type PaymentTerms = Pick<
+  Event,
+  "timeZone" | "maxInstalments" | "lastDueDate" | "cardHoldMinutes" | "cashHoldDays"
+>;
+export type ScheduledInstalment = Pick<Instalment, "index" | "amountCents" | "dueDate">;
+
+export interface ScheduleInput {
+  totalCents: number;
+  /** At most `getMaxInstalmentCount(terms, now)`. */
+  instalmentCount: number;
+  method: PaymentMethod;
+  terms: PaymentTerms;
+  now: Date;
+}
+
+/** The longest monthly plan that starts today and ends by `lastDueDate`. At least 1. */
+export function getMaxInstalmentCount(terms: PaymentTerms, now: Date): number {
+  const today = getLocalDate(now, terms.timeZone);
+  let instalmentCount = 1;
+  while (
+    instalmentCount < terms.maxInstalments &&
+    addMonthsToDate(today, instalmentCount) <= terms.lastDueDate
+  ) {
+    instalmentCount += 1;
+  }
+  return instalmentCount;
+}
+
+/** The instant at which a booking that is unpaid from `now` on expires. */
+export function getHoldExpiry(terms: PaymentTerms, method: PaymentMethod, now: Date): Date {
+  return addMinutes(now, method === "card" ? terms.cardHoldMinutes : terms.cashHoldDays * minutesInDay);
+}
+
+/** Splits `totalCents` into equal parts. The remainder goes on the first. */
+export function splitAmount(totalCents: number, partCount: number): number[] {
+  const partCents = Math.floor(totalCents / partCount);
+  return range(partCount).map((index) => (index === 0 ? partCents + (totalCents % partCount) : partCents));
+}
+
+function getFirstDueDate({ instalmentCount, method, terms, now }: ScheduleInput, today: string): string {
+  if (method === "card" || today > terms.lastDueDate) return today;
+  const upperBounds = [getLocalDate(getHoldExpiry(terms, method, now), terms.timeZone), terms.lastDueDate];
+  if (instalmentCount > 1) upperBounds.push(addMonthsToDate(today, 1));
+  return upperBounds.reduce((earliest, date) => (date < earliest ? date : earliest));
+}
+
+export function buildInstalmentSchedule(input: ScheduleInput): ScheduledInstalment[] {
+  const today = getLocalDate(input.now, input.terms.timeZone);
+  return splitAmount(input.totalCents, input.instalmentCount).map((amountCents, index) => ({
+    index,
+    amountCents,
+    dueDate: index === 0 ? getFirstDueDate(input, today) : addMonthsToDate(today, index)
+  }));
+}
+
+/** Distributes `paidCents` over `instalments`, which are ordered oldest first. */
+export function allocatePayment<T extends { amountCents: number }>(
+  instalments: T[],
+  paidCents: number
+): (T & { paidCents: number })[] {
+  let unallocatedCents = paidCents;
+  return instalments.map((instalment) => {
+    const allocatedCents = clamp(unallocatedCents, 0, instalment.amountCents);
+    unallocatedCents -= allocatedCents;
+    return { ...instalment, paidCents: allocatedCents };
+  });
+}
+
+export function getUnpaidCents(instalment: Pick<Instalment, "amountCents" | "paidCents">): number {
+  return instalment.amountCents - instalment.paidCents;
+}
+
+/** `today` is the date in the event's time zone. */
+export function getInstalmentState(
+  instalment: Pick<Instalment, "amountCents" | "paidCents" | "dueDate">,
+  today: string
+): InstalmentState {
+  if (getUnpaidCents(instalment) === 0) return "paid";
+  if (today > instalment.dueDate) return "overdue";
+  return instalment.paidCents > 0 ? "partial" : "due";
+}

@@ -1,0 +1,168 @@
+import { z } from "zod";
+
+import { MAX_EXTRA_LINES, MAX_EXTRA_QUANTITY, MAX_INSTALMENT_COUNT } from "../limits.ts";
+import { eventSchema, roomTypeSchema } from "./events.ts";
+import { createTextSchema, dateSchema, idSchema, instantSchema, searchQuerySchema } from "./fields.ts";
+
+export const bookingStatuses = ["pending", "confirmed", "paid", "cancelled", "expired"] as const;
+export const bookingStatusSchema = z.enum(bookingStatuses);
+export type BookingStatus = z.infer<typeof bookingStatusSchema>;
+
+export const paymentMethods = ["card", "cash"] as const;
+export const paymentMethodSchema = z.enum(paymentMethods);
+export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
+
+export const instalmentSchema = z.object({
+  id: idSchema,
+  bookingId: idSchema,
+  /** Zero-based. */
+  index: z.int(),
+  amountCents: z.int(),
+  dueDate: dateSchema,
+  paidCents: z.int(),
+  state: z.enum(["due", "partial", "paid", "overdue"])
+});
+export type Instalment = z.infer<typeof instalmentSchema>;
+export type InstalmentState = Instalment["state"];
+
+export const bookingExtraSchema = z.object({
+  extraId: idSchema,
+  name: z.string(),
+  size: z.string().nullable(),
+  qty: z.int(),
+  /** The unit price at the time of sale. */
+  priceCents: z.int()
+});
+export type BookingExtra = z.infer<typeof bookingExtraSchema>;
+
+/** The response of `GET /bookings/:id`, and each item of `GET /me/bookings`. */
+export const bookingSchema = z.object({
+  id: idSchema,
+  reference: z.string(),
+  userId: idSchema,
+  /** Empty after the account is deleted. */
+  attendeeName: z.string(),
+  eventId: idSchema,
+  event: eventSchema,
+  roomOptionId: idSchema,
+  roomType: roomTypeSchema,
+  roomPriceCents: z.int(),
+  roommateName: z.string().nullable(),
+  extras: z.array(bookingExtraSchema),
+  discountCents: z.int(),
+  totalCents: z.int(),
+  /** The sum of succeeded payments. */
+  paidCents: z.int(),
+  /** The sum of refunds that staff have recorded. */
+  refundedCents: z.int(),
+  outstandingCents: z.int(),
+  refundDueCents: z.int(),
+  instalments: z.array(instalmentSchema),
+  method: paymentMethodSchema,
+  collaboratorId: idSchema.nullable(),
+  collaboratorName: z.string().nullable(),
+  status: bookingStatusSchema,
+  qrToken: z.string(),
+  checkedInAt: instantSchema.nullable(),
+  /** The payment deadline of a `pending` booking. */
+  expiresAt: instantSchema.nullable(),
+  cancellationRequestedAt: instantSchema.nullable(),
+  createdAt: instantSchema
+});
+export type Booking = z.infer<typeof bookingSchema>;
+
+export const extraSelectionSchema = z.object({
+  extraId: idSchema,
+  size: createTextSchema(20).nullish(),
+  qty: z.int().min(1).max(MAX_EXTRA_QUANTITY)
+});
+export type ExtraSelection = z.infer<typeof extraSelectionSchema>;
+
+export const extraSelectionsSchema = z.array(extraSelectionSchema).max(MAX_EXTRA_LINES);
+
+export const createBookingRequestSchema = z.object({
+  id: idSchema,
+  roomOptionId: idSchema,
+  roommateName: createTextSchema(100).nullish(),
+  extras: extraSelectionsSchema,
+  instalmentCount: z.int().min(1).max(MAX_INSTALMENT_COUNT),
+  method: paymentMethodSchema,
+  /** Required when `method` is `cash`. */
+  collaboratorId: idSchema.nullish()
+});
+export type CreateBookingRequest = z.infer<typeof createBookingRequestSchema>;
+
+export const bookingFilters = [
+  "active",
+  "collected",
+  "outstanding",
+  "overdue",
+  "cancellation_requested",
+  "refund_due",
+  "checked_in"
+] as const;
+export type BookingFilter = (typeof bookingFilters)[number];
+
+/** `query` matches a name or a reference. A collaborator's request ignores the other filters. */
+export const bookingListQuerySchema = searchQuerySchema.extend({
+  status: bookingStatusSchema.optional(),
+  filter: z.enum(bookingFilters).optional(),
+  roomOptionId: idSchema.optional()
+});
+export type BookingListQuery = z.infer<typeof bookingListQuerySchema>;
+
+/** An item of `GET /events/:id/bookings` as a collaborator sees it. */
+export const bookingBalanceSchema = z.object({
+  id: idSchema,
+  reference: z.string(),
+  name: z.string(),
+  city: z.string().nullable(),
+  outstandingCents: z.int()
+});
+export type BookingBalance = z.infer<typeof bookingBalanceSchema>;
+
+/** An item of `GET /events/:id/bookings` as staff see it. */
+export const bookingListItemSchema = bookingBalanceSchema.extend({
+  userId: idSchema,
+  status: bookingStatusSchema,
+  roomType: roomTypeSchema,
+  totalCents: z.int(),
+  paidCents: z.int(),
+  refundDueCents: z.int(),
+  isOverdue: z.boolean(),
+  checkedInAt: instantSchema.nullable(),
+  cancellationRequestedAt: instantSchema.nullable()
+});
+export type BookingListItem = z.infer<typeof bookingListItemSchema>;
+
+export const bookingActions = [
+  "created",
+  "card_paid",
+  "cash_paid",
+  "payment_voided",
+  "refunded",
+  "cancellation_requested",
+  "cancellation_withdrawn",
+  "cancellation_rejected",
+  "cancelled",
+  "expired",
+  "room_changed",
+  "extras_changed",
+  "discount_changed",
+  "transferred",
+  "room_assigned",
+  "room_unassigned",
+  "check_in_undone"
+] as const;
+export type BookingAction = (typeof bookingActions)[number];
+
+export const bookingHistoryEntrySchema = z.object({
+  id: z.int(),
+  action: z.enum(bookingActions),
+  /** Null for a change made by a job. */
+  actorName: z.string().nullable(),
+  amountCents: z.int().nullable(),
+  note: z.string().nullable(),
+  createdAt: instantSchema
+});
+export type BookingHistoryEntry = z.infer<typeof bookingHistoryEntrySchema>;
