@@ -1,0 +1,36 @@
+import type { LucideIcon } from "lucide-react-native";
+import { Switch } from "react-native";
+
+import { brandColors } from "../theme/tokens";
+import { useTheme } from "../theme/useTheme";
+import { ListRow } from "./ListRow";
+
+interface SwitchRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
+  const { colors } = useTheme();
+
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          aria-disabled={isDisabled}
+          value={value}
+          onValueChange={onChange}
+          disabled={isDisabled}
+          trackColor={{ false: colors.borderStrong, true: colors.accent }}
+          thumbColor={brandColors.white}
+        />
+      }
+    />
+  );
+}

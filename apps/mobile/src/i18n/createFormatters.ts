@@ -1,0 +1,87 @@
+import { tz } from "@date-fns/tz";
+import { format, isSameMonth, isSameYear, parseISO, type Locale } from "date-fns";
+import { de } from "date-fns/locale/de";
+import { enGB } from "date-fns/locale/en-GB";
+import { es } from "date-fns/locale/es";
+import { fr } from "date-fns/locale/fr";
+import { it } from "date-fns/locale/it";
+import { pt } from "date-fns/locale/pt";
+import type { TFunction } from "i18next";
+
+/** An ISO 8601 timestamp, a `Date` or epoch milliseconds. */
+type Instant = string | Date | number;
+
+const dateLocales: Record<string, Locale> = { es, en: enGB, fr, de, it, pt };
+const millisecondsPerMinute = 60_000;
+const minutesPerHour = 60;
+const minutesPerDay = 24 * minutesPerHour;
+
+/**
+ * Builds the display formatters for `language`. A `date` is `YYYY-MM-DD` and has no time zone; an `instant`
+ * is shown in `timeZone`, or in the device's zone when `timeZone` is undefined.
+ */
+export function createFormatters(language: string, t: TFunction) {
+  const locale = dateLocales[language];
+  const numberLocale = language === "pt" ? "pt-PT" : language;
+  const day = language === "de" ? "d." : "d";
+  const currency = { style: "currency", currency: "EUR" } as const;
+  const numberFormat = new Intl.NumberFormat(numberLocale);
+  const moneyFormat = new Intl.NumberFormat(numberLocale, currency);
+  const wholeMoneyFormat = new Intl.NumberFormat(numberLocale, {
+    ...currency,
+    minimumFractionDigits: 0,
+    maximumFractionDigits: 0
+  });
+
+  const formatCalendarDate = (date: string, pattern: string) => format(parseISO(date), pattern, { locale });
+  const formatInstant = (instant: Instant, pattern: string, timeZone: string | undefined) =>
+    format(new Date(instant), pattern, { locale, in: timeZone ? tz(timeZone) : undefined });
+  const formatDate = (date: string) => formatCalendarDate(date, `${day} MMM yyyy`);
+
+  function formatDateRange(startDate: string, endDate: string) {
+    const [start, end] = [parseISO(startDate), parseISO(endDate)];
+    if (startDate === endDate) return formatDate(endDate);
+    if (isSameMonth(start, end)) return `${formatCalendarDate(startDate, day)}–${formatDate(endDate)}`;
+    if (isSameYear(start, end))
+      return `${formatCalendarDate(startDate, `${day} MMM`)} – ${formatDate(endDate)}`;
+    return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+  }
+
+  function formatAge(instant: Instant, now: Instant = Date.now()) {
+    const minutes = Math.floor(
+      (new Date(now).getTime() - new Date(instant).getTime()) / millisecondsPerMinute
+    );
+    if (minutes < 1) return t("justNow");
+    if (minutes < minutesPerHour) return t("minutesAgo", { count: minutes });
+    if (minutes < minutesPerDay) return t("hoursAgo", { count: Math.floor(minutes / minutesPerHour) });
+    return t("daysAgo", { count: Math.floor(minutes / minutesPerDay) });
+  }
+
+  return {
+    formatNumber: (value: number) => numberFormat.format(value),
+    /** `€300.00` */
+    formatMoney: (cents: number) => moneyFormat.format(cents / 100),
+    /** `€300`, `€8.50` */
+    formatPrice: (cents: number) => (cents % 100 === 0 ? wholeMoneyFormat : moneyFormat).format(cents / 100),
+    /** `3 Apr 2027` */
+    formatDate,
+    /** `Sat 3 Apr` */
+    formatDay: (date: string) => formatCalendarDate(date, `EEE ${day} MMM`),
+    /** `2–4 Apr 2027` */
+    formatDateRange,
+    /** `18:30` */
+    formatTime: (instant: Instant, timeZone?: string) => formatInstant(instant, "HH:mm", timeZone),
+    /** `Sat 3 Apr, 18:30` */
+    formatDayTime: (instant: Instant, timeZone?: string) =>
+      formatInstant(instant, `EEE ${day} MMM, HH:mm`, timeZone),
+    /** `3 Apr 2027, 18:30` */
+    formatDateTime: (instant: Instant, timeZone?: string) =>
+      formatInstant(instant, `${day} MMM yyyy, HH:mm`, timeZone),
+    /** `2 min ago` */
+    formatAge,
+    /** Formats `date` with any date-fns `pattern`. */
+    formatCalendarDate
+  };
+}
+
+export type Formatters = ReturnType<typeof createFormatters>;

@@ -1,0 +1,41 @@
+import auth from "./de/auth.json";
+import booking from "./de/booking.json";
+import bus from "./de/bus.json";
+import changes from "./de/changes.json";
+import chat from "./de/chat.json";
+import common from "./de/common.json";
+import entry from "./de/entry.json";
+import errors from "./de/errors.json";
+import events from "./de/events.json";
+import hub from "./de/hub.json";
+import inbox from "./de/inbox.json";
+import ledger from "./de/ledger.json";
+import manage from "./de/manage.json";
+import map from "./de/map.json";
+import payments from "./de/payments.json";
+import people from "./de/people.json";
+import profile from "./de/profile.json";
+import programme from "./de/programme.json";
+import rooms from "./de/rooms.json";
+
+export const de = {
+  auth,
+  booking,
+  bus,
+  changes,
+  chat,
+  common,
+  entry,
+  errors,
+  events,
+  hub,
+  inbox,
+  ledger,
+  manage,
+  map,
+  payments,
+  people,
+  profile,
+  programme,
+  rooms
+};

@@ -1,0 +1,41 @@
+import auth from "./en/auth.json";
+import booking from "./en/booking.json";
+import bus from "./en/bus.json";
+import changes from "./en/changes.json";
+import chat from "./en/chat.json";
+import common from "./en/common.json";
+import entry from "./en/entry.json";
+import errors from "./en/errors.json";
+import events from "./en/events.json";
+import hub from "./en/hub.json";
+import inbox from "./en/inbox.json";
+import ledger from "./en/ledger.json";
+import manage from "./en/manage.json";
+import map from "./en/map.json";
+import payments from "./en/payments.json";
+import people from "./en/people.json";
+import profile from "./en/profile.json";
+import programme from "./en/programme.json";
+import rooms from "./en/rooms.json";
+
+export const en = {
+  auth,
+  booking,
+  bus,
+  changes,
+  chat,
+  common,
+  entry,
+  errors,
+  events,
+  hub,
+  inbox,
+  ledger,
+  manage,
+  map,
+  payments,
+  people,
+  profile,
+  programme,
+  rooms
+};

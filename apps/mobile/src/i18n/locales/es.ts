@@ -1,0 +1,41 @@
+import auth from "./es/auth.json";
+import booking from "./es/booking.json";
+import bus from "./es/bus.json";
+import changes from "./es/changes.json";
+import chat from "./es/chat.json";
+import common from "./es/common.json";
+import entry from "./es/entry.json";
+import errors from "./es/errors.json";
+import events from "./es/events.json";
+import hub from "./es/hub.json";
+import inbox from "./es/inbox.json";
+import ledger from "./es/ledger.json";
+import manage from "./es/manage.json";
+import map from "./es/map.json";
+import payments from "./es/payments.json";
+import people from "./es/people.json";
+import profile from "./es/profile.json";
+import programme from "./es/programme.json";
+import rooms from "./es/rooms.json";
+
+export const es = {
+  auth,
+  booking,
+  bus,
+  changes,
+  chat,
+  common,
+  entry,
+  errors,
+  events,
+  hub,
+  inbox,
+  ledger,
+  manage,
+  map,
+  payments,
+  people,
+  profile,
+  programme,
+  rooms
+};

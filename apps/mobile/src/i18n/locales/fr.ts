@@ -1,0 +1,41 @@
+import auth from "./fr/auth.json";
+import booking from "./fr/booking.json";
+import bus from "./fr/bus.json";
+import changes from "./fr/changes.json";
+import chat from "./fr/chat.json";
+import common from "./fr/common.json";
+import entry from "./fr/entry.json";
+import errors from "./fr/errors.json";
+import events from "./fr/events.json";
+import hub from "./fr/hub.json";
+import inbox from "./fr/inbox.json";
+import ledger from "./fr/ledger.json";
+import manage from "./fr/manage.json";
+import map from "./fr/map.json";
+import payments from "./fr/payments.json";
+import people from "./fr/people.json";
+import profile from "./fr/profile.json";
+import programme from "./fr/programme.json";
+import rooms from "./fr/rooms.json";
+
+export const fr = {
+  auth,
+  booking,
+  bus,
+  changes,
+  chat,
+  common,
+  entry,
+  errors,
+  events,
+  hub,
+  inbox,
+  ledger,
+  manage,
+  map,
+  payments,
+  people,
+  profile,
+  programme,
+  rooms
+};

@@ -1,0 +1,41 @@
+import auth from "./it/auth.json";
+import booking from "./it/booking.json";
+import bus from "./it/bus.json";
+import changes from "./it/changes.json";
+import chat from "./it/chat.json";
+import common from "./it/common.json";
+import entry from "./it/entry.json";
+import errors from "./it/errors.json";
+import events from "./it/events.json";
+import hub from "./it/hub.json";
+import inbox from "./it/inbox.json";
+import ledger from "./it/ledger.json";
+import manage from "./it/manage.json";
+import map from "./it/map.json";
+import payments from "./it/payments.json";
+import people from "./it/people.json";
+import profile from "./it/profile.json";
+import programme from "./it/programme.json";
+import rooms from "./it/rooms.json";
+
+export const it = {
+  auth,
+  booking,
+  bus,
+  changes,
+  chat,
+  common,
+  entry,
+  errors,
+  events,
+  hub,
+  inbox,
+  ledger,
+  manage,
+  map,
+  payments,
+  people,
+  profile,
+  programme,
+  rooms
+};

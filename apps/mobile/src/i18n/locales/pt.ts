@@ -1,0 +1,41 @@
+import auth from "./pt/auth.json";
+import booking from "./pt/booking.json";
+import bus from "./pt/bus.json";
+import changes from "./pt/changes.json";
+import chat from "./pt/chat.json";
+import common from "./pt/common.json";
+import entry from "./pt/entry.json";
+import errors from "./pt/errors.json";
+import events from "./pt/events.json";
+import hub from "./pt/hub.json";
+import inbox from "./pt/inbox.json";
+import ledger from "./pt/ledger.json";
+import manage from "./pt/manage.json";
+import map from "./pt/map.json";
+import payments from "./pt/payments.json";
+import people from "./pt/people.json";
+import profile from "./pt/profile.json";
+import programme from "./pt/programme.json";
+import rooms from "./pt/rooms.json";
+
+export const pt = {
+  auth,
+  booking,
+  bus,
+  changes,
+  chat,
+  common,
+  entry,
+  errors,
+  events,
+  hub,
+  inbox,
+  ledger,
+  manage,
+  map,
+  payments,
+  people,
+  profile,
+  programme,
+  rooms
+};

@@ -1,0 +1,33 @@
+import { mapValues } from "es-toolkit";
+import { z } from "zod";
+
+import { i18n } from "./i18n";
+import { resources } from "./resources";
+import { getFormatters } from "./useFormatters";
+
+const codedErrorSchema = z.object({
+  code: z.string(),
+  details: z.record(z.string(), z.unknown()).catch({})
+});
+
+/** Returns the text for `code` from the first namespace whose `errors` object defines it. */
+export function findErrorTemplate(code: string, language: string): string | undefined {
+  return Object.keys(resources.en)
+    .map((namespace): unknown => i18n.getResource(language, namespace, `errors.${code}`))
+    .find((template) => typeof template === "string");
+}
+
+/**
+ * Translates an error of the shape `{ code, details? }`; any other value gets the generic text.
+ * `details` supplies the placeholders, and values whose key ends in `Cents` are formatted as money.
+ */
+export function translateError(error: unknown, language: string): string {
+  const codedError = codedErrorSchema.safeParse(error).data;
+  const template = codedError && findErrorTemplate(codedError.code, language);
+  if (!codedError || !template) return i18n.t("unknown", { ns: "errors", lng: language });
+
+  const values = mapValues(codedError.details, (value, key) =>
+    key.endsWith("Cents") && typeof value === "number" ? getFormatters(language).formatMoney(value) : value
+  );
+  return i18n.services.interpolator.interpolate(template, values, language, {});
+}
