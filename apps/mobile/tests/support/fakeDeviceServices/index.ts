@@ -1,0 +1,65 @@
+import { jest } from "@jest/globals";
+import { randomUUID } from "node:crypto";
+import type { DeviceServices } from "../../../src/device/DeviceServices";
+import type { Biometrics } from "../../../src/device/types/authentication";
+import type {
+  DocumentPicker,
+  PdfDocument,
+  PhotoPicker,
+  PickedFile,
+  SharedFile
+} from "../../../src/device/types/files";
+import type { Haptics } from "../../../src/device/types/system";
+import { createFakeNotifications } from "./createFakeNotifications";
+import { createFakePermission } from "./createFakePermission";
+import { FakeDateTimePicker, FakeMapView, FakeScannerView, viewControls } from "./fakeViews";
+
+export type FakeDeviceServices = ReturnType<typeof createFakeDeviceServices>;
+
+/**
+ * The services of one simulated phone. Methods are Jest mocks: assert on their calls, or change a result
+ * with `mockResolvedValue`. By default, biometrics are unavailable and both pickers are cancelled.
+ */
+export function createFakeDeviceServices() {
+  const storedItems = new Map<string, string>();
+  const keepAwakeTags = new Set<string>();
+
+  const services = {
+    tokenStorage: {
+      getItem: jest.fn(async (key: string) => storedItems.get(key) ?? null),
+      setItem: jest.fn(async (key: string, value: string) => void storedItems.set(key, value)),
+      removeItem: jest.fn(async (key: string) => void storedItems.delete(key))
+    },
+    biometrics: {
+      isAvailable: jest.fn<Biometrics["isAvailable"]>(async () => false),
+      authenticate: jest.fn<Biometrics["authenticate"]>(async () => "success")
+    },
+    checkoutBrowser: { openCheckout: jest.fn(async (_checkoutUrl: string) => {}) },
+    pdfPrinter: { sharePdf: jest.fn(async (_document: PdfDocument) => {}) },
+    fileSharing: { shareFile: jest.fn(async (_file: SharedFile) => {}) },
+    documentPicker: { pickDocument: jest.fn<DocumentPicker["pickDocument"]>(async () => null) },
+    photoPicker: { pickPhoto: jest.fn<PhotoPicker["pickPhoto"]>(async () => ({ status: "cancelled" })) },
+    notifications: createFakeNotifications(),
+    location: {
+      ...createFakePermission(),
+      getCurrentPosition: jest.fn(async () => ({ lat: 38.5342, lng: -0.1314 }))
+    },
+    brightness: { maximizeBrightness: jest.fn(async () => {}), restoreBrightness: jest.fn(async () => {}) },
+    scanner: { ...createFakePermission(), View: FakeScannerView },
+    haptics: { playFeedback: jest.fn<Haptics["playFeedback"]>() },
+    keepAwake: {
+      acquireLock: jest.fn(async (tag: string) => void keepAwakeTags.add(tag)),
+      releaseLock: jest.fn(async (tag: string) => void keepAwakeTags.delete(tag))
+    },
+    links: { openUrl: jest.fn(async (_url: string) => {}), openSettings: jest.fn(async () => {}) },
+    DateTimePicker: FakeDateTimePicker,
+    MapView: FakeMapView,
+    generateUuid: (): string => randomUUID()
+  } satisfies DeviceServices;
+
+  return { ...services, ...viewControls, storedItems, keepAwakeTags };
+}
+
+export function createPickedFile(name: string, mimeType: string, content: SharedFile["content"]): PickedFile {
+  return { name, uri: `file:///picked/${name}`, blob: new Blob([content], { type: mimeType }) };
+}
