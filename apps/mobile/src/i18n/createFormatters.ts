@@ -1,28 +1,32 @@
 import { tz } from "@date-fns/tz";
-import { format, isSameMonth, isSameYear, parseISO, type Locale } from "date-fns";
+import { localesByLanguage } from "@rueda/shared/rules/locales";
+import type { Language } from "@rueda/shared/schemas/fields";
+import { minutesInDay, minutesInHour } from "date-fns/constants";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { format } from "date-fns/format";
+import { isSameMonth } from "date-fns/isSameMonth";
+import { isSameYear } from "date-fns/isSameYear";
 import { de } from "date-fns/locale/de";
 import { enGB } from "date-fns/locale/en-GB";
 import { es } from "date-fns/locale/es";
 import { fr } from "date-fns/locale/fr";
 import { it } from "date-fns/locale/it";
 import { pt } from "date-fns/locale/pt";
+import { parseISO } from "date-fns/parseISO";
 import type { TFunction } from "i18next";
 
 /** An ISO 8601 timestamp, a `Date` or epoch milliseconds. */
 type Instant = string | Date | number;
 
-const dateLocales: Record<string, Locale> = { es, en: enGB, fr, de, it, pt };
-const millisecondsPerMinute = 60_000;
-const minutesPerHour = 60;
-const minutesPerDay = 24 * minutesPerHour;
+const dateLocales = { es, en: enGB, fr, de, it, pt };
 
 /**
  * Builds the display formatters for `language`. A `date` is `YYYY-MM-DD` and has no time zone; an `instant`
  * is shown in `timeZone`, or in the device's zone when `timeZone` is undefined.
  */
-export function createFormatters(language: string, t: TFunction) {
+export function createFormatters(language: Language, t: TFunction) {
   const locale = dateLocales[language];
-  const numberLocale = language === "pt" ? "pt-PT" : language;
+  const numberLocale = localesByLanguage[language];
   const day = language === "de" ? "d." : "d";
   const currency = { style: "currency", currency: "EUR" } as const;
   const numberFormat = new Intl.NumberFormat(numberLocale);
@@ -48,13 +52,11 @@ export function createFormatters(language: string, t: TFunction) {
   }
 
   function formatAge(instant: Instant, now: Instant = Date.now()) {
-    const minutes = Math.floor(
-      (new Date(now).getTime() - new Date(instant).getTime()) / millisecondsPerMinute
-    );
+    const minutes = differenceInMinutes(now, instant);
     if (minutes < 1) return t("justNow");
-    if (minutes < minutesPerHour) return t("minutesAgo", { count: minutes });
-    if (minutes < minutesPerDay) return t("hoursAgo", { count: Math.floor(minutes / minutesPerHour) });
-    return t("daysAgo", { count: Math.floor(minutes / minutesPerDay) });
+    if (minutes < minutesInHour) return t("minutesAgo", { count: minutes });
+    if (minutes < minutesInDay) return t("hoursAgo", { count: Math.floor(minutes / minutesInHour) });
+    return t("daysAgo", { count: Math.floor(minutes / minutesInDay) });
   }
 
   return {
@@ -63,6 +65,9 @@ export function createFormatters(language: string, t: TFunction) {
     formatMoney: (cents: number) => moneyFormat.format(cents / 100),
     /** `€300`, `€8.50` */
     formatPrice: (cents: number) => (cents % 100 === 0 ? wholeMoneyFormat : moneyFormat).format(cents / 100),
+    /** `1250`, `8.50`: the initial text of a `MoneyField`. It has no grouping, which could be ambiguous. */
+    formatAmountInput: (cents: number) =>
+      (cents / 100).toFixed(cents % 100 === 0 ? 0 : 2).replace(".", language === "en" ? "." : ","),
     /** `3 Apr 2027` */
     formatDate,
     /** `Sat 3 Apr` */

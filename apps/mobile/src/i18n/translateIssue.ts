@@ -22,7 +22,11 @@ function formatLimit(issue: Issue, limit: number) {
 export function translateIssue(issue: Issue): string {
   const { t, language } = i18n;
 
-  if (issue.code === "custom" && findErrorTemplate(String(issue.params?.code), language)) {
+  if (
+    issue.code === "custom" &&
+    issue.input !== "" &&
+    findErrorTemplate(String(issue.params?.code), language)
+  ) {
     return translateError({ code: issue.params?.code, details: issue.params }, language);
   }
   if (issue.code === "invalid_value") {
@@ -39,6 +43,8 @@ export function translateIssue(issue: Issue): string {
       const limit = formatLimit(issue, Number(issue.maximum) - (issue.inclusive === false ? 1 : 0));
       return t(issue.origin === "string" ? "validation.maxLength" : "validation.max", { limit });
     }
+    case "invalid_type":
+      return issue.expected === "number" ? t("validation.integer") : t("validation.invalid");
     case "invalid_format":
       return issue.format === "email" ? t("validation.email") : t("validation.invalid");
     default:

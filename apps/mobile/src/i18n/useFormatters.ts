@@ -1,3 +1,4 @@
+import { languageSchema } from "@rueda/shared/schemas/fields";
 import { memoize } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 
@@ -6,7 +7,7 @@ import { i18n } from "./i18n";
 
 /** Memoised per language, because constructing an `Intl.NumberFormat` is slow on Hermes. */
 export const getFormatters = memoize((language: string) =>
-  createFormatters(language, i18n.getFixedT(language))
+  createFormatters(languageSchema.parse(language), i18n.getFixedT(language))
 );
 
 export function useFormatters() {

@@ -1,0 +1,22 @@
+import type { ReactNode } from "react";
+
+import { QueryFallback } from "./query/QueryFallback";
+import type { QueryState } from "./query/QueryState";
+import { RefetchErrorBanner } from "./query/RefetchErrorBanner";
+
+interface QueryViewProps<Data> {
+  query: QueryState<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders `children` with the query's data, cached data included, or else its loading or error state. */
+export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
+  if (query.currentData === undefined) return <QueryFallback query={query} />;
+
+  return (
+    <>
+      <RefetchErrorBanner query={query} />
+      {children(query.currentData)}
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import { Text } from "../Text";
+
+export function FieldError({ message }: { message: string | undefined }) {
+  if (!message) return null;
+
+  return (
+    <Text variant="label" color="danger" role="alert" aria-live="polite">
+      {message}
+    </Text>
+  );
+}

@@ -1,0 +1,15 @@
+import { useController, type FieldValues } from "react-hook-form";
+
+import { SwitchRow } from "../SwitchRow";
+import type { FieldProps } from "./FieldProps";
+
+export function SwitchField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint
+}: FieldProps<Values, Output>) {
+  const { field } = useController({ control, name });
+
+  return <SwitchRow title={label} subtitle={hint} value={field.value === true} onChange={field.onChange} />;
+}

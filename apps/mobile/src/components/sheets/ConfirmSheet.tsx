@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../Button";
+import { ErrorBanner } from "../ErrorBanner";
+import { Text } from "../Text";
+import { usePendingAction } from "../usePendingAction";
+import { BottomSheet } from "./BottomSheet";
+import type { SheetProps } from "./useSheet";
+
+interface ConfirmSheetProps extends SheetProps {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  /** The sheet closes when the result resolves. When it rejects, the sheet stays open and shows the error. */
+  onConfirm: () => unknown;
+  children?: ReactNode;
+}
+
+export function ConfirmSheet({
+  isVisible,
+  onClose,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onConfirm,
+  children
+}: ConfirmSheetProps) {
+  const { t } = useTranslation();
+  const [error, setError] = useState<unknown>();
+
+  function closeSheet() {
+    setError(undefined);
+    onClose();
+  }
+
+  const { runAction, isPending } = usePendingAction(async () => {
+    try {
+      await onConfirm();
+      closeSheet();
+    } catch (caughtError) {
+      setError(caughtError);
+    }
+  });
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      onClose={closeSheet}
+      isDismissible={!isPending}
+      title={title}
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? "danger" : "primary"}
+            isLoading={isPending}
+            onPress={runAction}
+          />
+          <Button
+            label={cancelLabel ?? t("actions.cancel")}
+            variant="secondary"
+            isDisabled={isPending}
+            onPress={closeSheet}
+          />
+        </>
+      }
+    >
+      {message ? <Text color="textMuted">{message}</Text> : null}
+      {children}
+      <ErrorBanner error={error} />
+    </BottomSheet>
+  );
+}
