@@ -1,3 +1,4 @@
+import type { PhotoSize } from "@rueda/shared/schemas/photos";
 import type { ImageSource } from "expo-image";
 import { useMemo } from "react";
 
@@ -5,13 +6,19 @@ import { selectAccessToken } from "../store/authSlice";
 import { useAppSelector } from "../store/hooks";
 import { selectApiUrl } from "../store/networkSlice";
 
+interface PhotoSourceOptions {
+  size?: PhotoSize;
+  /** True for chat photos. Cover and profile photos are public. */
+  requiresAuthorization?: boolean;
+}
+
 /**
  * Converts a `photoUrl` (a path on the API) to an expo-image source. The cache key is the path, so a
- * cached image outlives access token rotation. Chat photos need `requiresAuthorization`.
+ * cached image outlives access token rotation.
  */
 export function usePhotoSource(
   photoUrl: string | null | undefined,
-  { requiresAuthorization = false } = {}
+  { size = "full", requiresAuthorization = false }: PhotoSourceOptions = {}
 ): ImageSource | undefined {
   const apiUrl = useAppSelector(selectApiUrl);
   const accessToken = useAppSelector((state) =>
@@ -21,6 +28,7 @@ export function usePhotoSource(
   return useMemo(() => {
     if (!photoUrl) return undefined;
     const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : undefined;
-    return { uri: `${apiUrl}${photoUrl}`, cacheKey: photoUrl, headers };
-  }, [accessToken, apiUrl, photoUrl]);
+    const path = `${photoUrl}?size=${size}`;
+    return { uri: `${apiUrl}${path}`, cacheKey: path, headers };
+  }, [accessToken, apiUrl, photoUrl, size]);
 }

@@ -1,9 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import type { AuthResult } from "@rueda/shared/schemas/accounts";
 
-export interface AuthTokens {
-  accessToken: string;
-  refreshToken: string;
-}
+export type AuthTokens = Omit<AuthResult, "user">;
 
 interface AuthState {
   /** `locked`: an account is remembered, but its tokens have not been released from secure storage. */
@@ -18,9 +16,9 @@ export const authSlice = createSlice({
   name: "auth",
   initialState,
   reducers: {
-    tokensReceived: (_state, action: PayloadAction<AuthTokens>): AuthState => ({
+    tokensReceived: (_state, { payload }: PayloadAction<AuthTokens>): AuthState => ({
       status: "signedIn",
-      tokens: action.payload
+      tokens: { accessToken: payload.accessToken, refreshToken: payload.refreshToken }
     }),
     sessionLocked: (): AuthState => ({ status: "locked", tokens: null }),
     signedOut: (): AuthState => ({ status: "signedOut", tokens: null })

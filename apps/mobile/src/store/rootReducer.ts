@@ -1,8 +1,20 @@
-import { combineSlices } from "@reduxjs/toolkit";
+import { combineSlices, type UnknownAction } from "@reduxjs/toolkit";
 
-import { authSlice } from "./authSlice";
+import { baseApi } from "../api/baseApi";
+import { accountSlice } from "./accountSlice";
+import { authSlice, signedOut } from "./authSlice";
 import { networkSlice } from "./networkSlice";
+import { offlineCacheSlice } from "./persistence/offlineCacheSlice";
+import { persistenceSlice } from "./persistence/persistenceSlice";
 
-export const rootReducer = combineSlices(authSlice, networkSlice);
+/** Saved to AsyncStorage and restored at launch. */
+export const persistedSlices = [persistenceSlice, offlineCacheSlice, accountSlice] as const;
 
-export type RootState = ReturnType<typeof rootReducer>;
+const combinedReducer = combineSlices(baseApi, authSlice, networkSlice, ...persistedSlices);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+/** Sign-out resets every slice except `network`, so a new slice cannot leak data to the next account. */
+export function rootReducer(state: Partial<RootState> | undefined, action: UnknownAction): RootState {
+  return combinedReducer(signedOut.match(action) ? { network: state?.network } : state, action);
+}

@@ -1,0 +1,18 @@
+/** A server error, or one of the client codes `OFFLINE` and `TIMEOUT`. */
+export interface ApiError {
+  code: string;
+  message: string;
+  details?: Record<string, unknown>;
+  /** The HTTP status. Absent when no response arrived. */
+  status?: number;
+}
+
+export function isApiError(error: unknown): error is ApiError {
+  return typeof error === "object" && error !== null && "code" in error && "message" in error;
+}
+
+/** True when the server rejected the request itself, so that repeating it cannot succeed. */
+export function isPermanentError(error: unknown): boolean {
+  if (!isApiError(error) || error.status === undefined) return false;
+  return error.status >= 400 && error.status < 500 && ![401, 408, 429].includes(error.status);
+}

@@ -1,0 +1,36 @@
+import { configureStore, type ThunkAction, type UnknownAction } from "@reduxjs/toolkit";
+import { rememberEnhancer, rememberReducer } from "redux-remember";
+
+import { baseApi } from "../api/baseApi";
+import type { DeviceServices } from "../device/DeviceServices";
+import { chunkedStorage } from "./persistence/chunkedStorage";
+import { migratePersistedState } from "./persistence/migrations";
+import { offlineCacheMiddleware } from "./persistence/offlineCacheMiddleware";
+import { persistedSlices, rootReducer, type RootState } from "./rootReducer";
+import { createSessionMiddleware } from "./sessionMiddleware";
+
+export function createStore(services: DeviceServices, apiUrl: string) {
+  const persistedKeys = persistedSlices.map((slice) => slice.reducerPath);
+
+  return configureStore({
+    reducer: rememberReducer<RootState, UnknownAction, Partial<RootState>>(rootReducer),
+    preloadedState: { network: { apiUrl, isOffline: false } },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both checks traverse the whole cache on every action, and uploads pass a Blob as an argument.
+        immutableCheck: false,
+        serializableCheck: false
+      })
+        .prepend(createSessionMiddleware(services))
+        .concat(offlineCacheMiddleware, baseApi.middleware),
+    enhancers: (getDefaultEnhancers) =>
+      getDefaultEnhancers().prepend(
+        rememberEnhancer(chunkedStorage, persistedKeys, { prefix: "rueda.", migrate: migratePersistedState })
+      )
+  });
+}
+
+export type AppStore = ReturnType<typeof createStore>;
+export type AppDispatch = AppStore["dispatch"];
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, DeviceServices, UnknownAction>;

@@ -1,0 +1,58 @@
+import { createListenerMiddleware, type ThunkDispatch, type UnknownAction } from "@reduxjs/toolkit";
+import { Image } from "expo-image";
+
+import { baseApi } from "../api/baseApi";
+import type { DeviceServices } from "../device/DeviceServices";
+import { i18n } from "../i18n/i18n";
+import { selectUser } from "./accountSlice";
+import { signedOut, tokensReceived } from "./authSlice";
+import { stateRehydrated } from "./persistence/persistenceSlice";
+import type { RootState } from "./rootReducer";
+import { restoreSession } from "./sessionThunks";
+import { removeTokens, writeTokens } from "./storedTokens";
+
+type Dispatch = ThunkDispatch<RootState, DeviceServices, UnknownAction>;
+
+async function cancelScheduledNotifications({ notifications }: DeviceServices): Promise<void> {
+  const ids = await notifications.listScheduledIds();
+  await Promise.all(ids.map((id) => notifications.cancelNotification(id)));
+}
+
+/** Applies the session's changes to everything outside the store. */
+export function createSessionMiddleware(services: DeviceServices) {
+  const { middleware, startListening } = createListenerMiddleware<RootState, Dispatch>();
+
+  startListening({
+    actionCreator: stateRehydrated,
+    effect: (_action, { dispatch }) => dispatch(restoreSession())
+  });
+
+  startListening({
+    actionCreator: tokensReceived,
+    effect: ({ payload }) => writeTokens(services.tokenStorage, payload)
+  });
+
+  startListening({
+    actionCreator: signedOut,
+    effect: async (_action, { dispatch }) => {
+      dispatch(baseApi.util.resetApiState());
+      await Promise.all([
+        removeTokens(services.tokenStorage),
+        cancelScheduledNotifications(services),
+        Image.clearMemoryCache(),
+        Image.clearDiskCache()
+      ]);
+    }
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectUser(state)?.language !== selectUser(previousState)?.language,
+    effect: async (_action, { getState }) => {
+      const user = selectUser(getState());
+      if (user) await i18n.changeLanguage(user.language);
+    }
+  });
+
+  return middleware;
+}

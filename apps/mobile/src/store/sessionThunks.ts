@@ -1,0 +1,53 @@
+import type { AuthResult } from "@rueda/shared/schemas/accounts";
+
+import { sendRequest } from "../api/sendRequest";
+import { selectUser, userReceived } from "./accountSlice";
+import { selectRefreshToken, sessionLocked, signedOut, tokensReceived } from "./authSlice";
+import type { AppThunk } from "./createStore";
+import { selectApiUrl } from "./networkSlice";
+import { readTokens } from "./storedTokens";
+
+/** Releases the stored tokens. Resolves with false, and stays locked, when they cannot be read. */
+export function unlockSession(): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { tokenStorage }) => {
+    const tokens = await readTokens(tokenStorage);
+    dispatch(tokens ? tokensReceived(tokens) : sessionLocked());
+    return tokens !== null;
+  };
+}
+
+/** Determines the auth status at launch from local storage alone. */
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const user = selectUser(getState());
+    // Signing out also removes tokens that the iOS keychain retained from a previous installation.
+    if (!user) dispatch(signedOut());
+    else if (user.biometricEnabled) dispatch(sessionLocked());
+    else await dispatch(unlockSession());
+  };
+}
+
+/** Clears the device at once, online or not. Revoking the session on the server deletes its push token. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { tokenStorage }) => {
+    const refreshToken = selectRefreshToken(getState()) ?? (await readTokens(tokenStorage))?.refreshToken;
+    dispatch(signedOut());
+    if (!refreshToken) return;
+    void sendRequest(selectApiUrl(getState()), {
+      url: "/auth/logout",
+      method: "POST",
+      body: { refreshToken }
+    });
+  };
+}
+
+export function startSession({ user, ...tokens }: AuthResult): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    // A password reset that starts on the unlock screen can end in another account.
+    const lockedUser = selectUser(getState());
+    if (lockedUser && lockedUser.id !== user.id) await dispatch(signOut());
+
+    dispatch(userReceived(user));
+    dispatch(tokensReceived(tokens));
+  };
+}
