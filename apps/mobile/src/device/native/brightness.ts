@@ -1,30 +1,27 @@
-import { Mutex } from "es-toolkit";
+import { limitAsync } from "es-toolkit";
 import * as ExpoBrightness from "expo-brightness";
 import { Platform } from "react-native";
 import type { Brightness } from "../types/system";
 
-// A restore that overtook a pending maximize would leave the screen at full brightness.
-const mutex = new Mutex();
 let savedLevel: number | null = null;
 
-async function runExclusively(operation: () => Promise<void>) {
-  await mutex.acquire();
-  await operation().finally(() => mutex.release());
+async function maximizeBrightness() {
+  savedLevel ??= await ExpoBrightness.getBrightnessAsync();
+  await ExpoBrightness.setBrightnessAsync(1);
 }
 
-export const brightness: Brightness = {
-  maximizeBrightness: () =>
-    runExclusively(async () => {
-      savedLevel ??= await ExpoBrightness.getBrightnessAsync();
-      await ExpoBrightness.setBrightnessAsync(1);
-    }),
+async function restoreBrightness() {
+  if (savedLevel === null) return;
+  // restoreSystemBrightnessAsync resumes adaptive brightness on Android and does nothing on iOS.
+  if (Platform.OS === "android") await ExpoBrightness.restoreSystemBrightnessAsync();
+  else await ExpoBrightness.setBrightnessAsync(savedLevel);
+  savedLevel = null;
+}
 
-  restoreBrightness: () =>
-    runExclusively(async () => {
-      if (savedLevel === null) return;
-      // restoreSystemBrightnessAsync resumes adaptive brightness on Android and does nothing on iOS.
-      if (Platform.OS === "android") await ExpoBrightness.restoreSystemBrightnessAsync();
-      else await ExpoBrightness.setBrightnessAsync(savedLevel);
-      savedLevel = null;
-    })
+// A restore that completed before a pending maximize would leave the screen at full brightness.
+const runSerially = limitAsync((operation: () => Promise<void>) => operation(), 1);
+
+export const brightness: Brightness = {
+  maximizeBrightness: () => runSerially(maximizeBrightness),
+  restoreBrightness: () => runSerially(restoreBrightness)
 };

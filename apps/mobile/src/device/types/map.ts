@@ -10,7 +10,7 @@ export interface MapMarker extends Coordinates {
   isStale?: boolean;
 }
 
-/** A map that fills its parent and initially frames all `markers`. */
+/** A map that fills its parent. The `markers` of the first render determine the initial camera. */
 export interface MapViewProps {
   markers: MapMarker[];
   /** The camera centres on the selected marker. */

@@ -1,0 +1,78 @@
+import { View } from "react-native";
+import type { MapMarker } from "../../device/types/map";
+import { createStyles } from "../../theme/createStyles";
+import { radii, sizes, tones } from "../../theme/tokens";
+import { useTheme } from "../../theme/useTheme";
+import { Icon } from "../Icon";
+import { Text } from "../Text";
+import { Touchable } from "../Touchable";
+import { getMarkerAppearance } from "./markerAppearance";
+
+/** The marker's coordinates lie at the centre of this box. */
+export const MARKER_PIN_SIZE = { width: 120, height: 84 };
+
+interface MarkerPinProps {
+  marker: MapMarker;
+  isSelected: boolean;
+  onSelect?: (markerId: string) => void;
+}
+
+export function MarkerPin({ marker, isSelected, onSelect }: MarkerPinProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { icon, tone } = getMarkerAppearance(marker);
+
+  return (
+    <View pointerEvents={onSelect ? "box-none" : "none"} style={styles.box}>
+      <Touchable
+        aria-label={marker.label}
+        aria-selected={isSelected}
+        disabled={!onSelect}
+        onPress={() => onSelect?.(marker.id)}
+        style={styles.target}
+      >
+        <View
+          style={[
+            styles.circle,
+            isSelected && styles.selected,
+            { backgroundColor: colors[tones[tone].foreground] }
+          ]}
+        >
+          <Icon icon={icon} color="surface" size={isSelected ? 20 : 16} />
+        </View>
+      </Touchable>
+      <Text
+        aria-hidden
+        variant="label"
+        color={marker.isStale ? "textMuted" : "text"}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.label}
+      >
+        {marker.label}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  box: { ...MARKER_PIN_SIZE, alignItems: "center", justifyContent: "center" },
+  target: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: "center",
+    justifyContent: "center"
+  },
+  circle: { padding: 6, borderRadius: radii.pill, borderWidth: 2, borderColor: colors.surface },
+  selected: { padding: 8, borderWidth: 3, borderColor: colors.text },
+  label: {
+    position: "absolute",
+    bottom: 3,
+    maxWidth: "100%",
+    paddingHorizontal: 6,
+    overflow: "hidden",
+    borderRadius: 6,
+    backgroundColor: colors.surface,
+    pointerEvents: "none"
+  }
+}));

@@ -1,0 +1,76 @@
+import { IconButton } from "@rueda/mobile/src/components/IconButton";
+import { getInitialBounds } from "@rueda/mobile/src/components/map/getInitialBounds";
+import { MARKER_PIN_SIZE, MarkerPin } from "@rueda/mobile/src/components/map/MarkerPin";
+import type { MapMarker, MapViewProps } from "@rueda/mobile/src/device/types/map";
+import { spacing } from "@rueda/mobile/src/theme/tokens";
+import Minus from "lucide-react-native/icons/minus";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { fitBounds, projectCoordinates, unprojectOffset, type Size } from "./projection";
+import { ScaleGrid } from "./ScaleGrid";
+import { useMapGestures } from "./useMapGestures";
+
+export function MapCanvas({
+  size,
+  markers,
+  selectedMarkerId,
+  onSelectMarker,
+  onPressMap
+}: MapViewProps & { size: Size }) {
+  const [camera, setCamera] = useState(() => fitBounds(getInitialBounds(markers), size));
+  const [centredMarker, setCentredMarker] = useState<MapMarker>();
+
+  const selectedMarker = markers.find(({ id }) => id === selectedMarkerId);
+  if (selectedMarker?.lat !== centredMarker?.lat || selectedMarker?.lng !== centredMarker?.lng) {
+    setCentredMarker(selectedMarker);
+    setCamera({ ...camera, centre: selectedMarker ?? camera.centre });
+  }
+
+  const gestureHandlers = useMapGestures({
+    onDrag: (x, y) =>
+      setCamera((current) => ({ ...current, centre: unprojectOffset({ x: -x, y: -y }, current) })),
+    onTap: (x, y) => onPressMap?.(unprojectOffset({ x: x - size.width / 2, y: y - size.height / 2 }, camera))
+  });
+
+  function zoomCamera(factor: number) {
+    setCamera({ ...camera, metresPerPixel: camera.metresPerPixel / factor });
+  }
+
+  return (
+    <View style={styles.canvas}>
+      <View testID="map-surface" {...gestureHandlers}>
+        <ScaleGrid {...size} metresPerPixel={camera.metresPerPixel} />
+      </View>
+      {markers.map((marker) => {
+        const { x, y } = projectCoordinates(marker, camera);
+        const isSelected = marker === selectedMarker;
+        const left = x + (size.width - MARKER_PIN_SIZE.width) / 2;
+        const top = y + (size.height - MARKER_PIN_SIZE.height) / 2;
+        if (Math.abs(x) > size.width / 2 || Math.abs(y) > size.height / 2) return null;
+        return (
+          <View key={marker.id} style={[styles.marker, { left, top, zIndex: isSelected ? 1 : 0 }]}>
+            <MarkerPin marker={marker} isSelected={isSelected} onSelect={onSelectMarker} />
+          </View>
+        );
+      })}
+      <View style={styles.zoomControls}>
+        <IconButton icon={Minus} label="Zoom out" variant="outlined" onPress={() => zoomCamera(0.5)} />
+        <IconButton icon={Plus} label="Zoom in" variant="outlined" onPress={() => zoomCamera(2)} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1, overflow: "hidden", userSelect: "none" },
+  marker: { position: "absolute", pointerEvents: "box-none" },
+  zoomControls: {
+    position: "absolute",
+    right: spacing.sm,
+    bottom: spacing.sm,
+    zIndex: 2,
+    flexDirection: "row",
+    gap: spacing.xs
+  }
+});
