@@ -13,5 +13,6 @@ export const inMemoryNotifications: Notifications = {
   scheduleNotification: async ({ id }) => void scheduledIds.add(id),
   cancelNotification: async (id) => void scheduledIds.delete(id),
   listScheduledIds: async () => [...scheduledIds],
+  clearAll: async () => scheduledIds.clear(),
   subscribeToTaps: () => () => {}
 };

@@ -14,7 +14,8 @@ export const fileSharing: FileSharing = {
     link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
     link.download = fileName;
     link.click();
-  }
+  },
+  deleteCachedFiles: async () => {}
 };
 
 /** Opens the document in a tab with the print dialog, which can save it as a PDF. */

@@ -50,6 +50,15 @@ export const notifications: Notifications = {
     return requests.map((request) => request.identifier);
   },
 
+  async clearAll() {
+    // Unregistering rejects on an Android phone that is offline or has no push service.
+    await Promise.allSettled([
+      ExpoNotifications.cancelAllScheduledNotificationsAsync(),
+      ExpoNotifications.dismissAllNotificationsAsync(),
+      ExpoNotifications.unregisterForNotificationsAsync()
+    ]);
+  },
+
   subscribeToTaps(listener) {
     function reportTap(response: ExpoNotifications.NotificationResponse) {
       // Otherwise the next subscriber would read this response as a launch tap.

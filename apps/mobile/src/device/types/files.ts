@@ -35,6 +35,8 @@ export interface SharedFile {
 export interface FileSharing {
   /** Opens the system share sheet. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the cached copies of every shared or picked file. */
+  deleteCachedFiles(): Promise<void>;
 }
 
 export interface PdfDocument {

@@ -29,6 +29,8 @@ export interface Notifications extends PermissionControl {
   scheduleNotification(notification: LocalNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;
   listScheduledIds(): Promise<string[]>;
+  /** Removes scheduled and displayed notifications and invalidates the push token. Never rejects. */
+  clearAll(): Promise<void>;
   /** Reports each tap once, including the tap that launched the app. Returns the unsubscribe function. */
   subscribeToTaps(listener: (data: NotificationData) => void): () => void;
 }

@@ -26,6 +26,7 @@ export function createFakeNotifications() {
       scheduledById.delete(id);
     },
     listScheduledIds: async () => [...scheduledById.keys()],
+    clearAll: jest.fn(async () => scheduledById.clear()),
     subscribeToTaps(listener: TapListener) {
       if (launchTap) listener(launchTap);
       launchTap = null;

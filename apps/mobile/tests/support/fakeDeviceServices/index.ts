@@ -36,7 +36,10 @@ export function createFakeDeviceServices() {
     },
     checkoutBrowser: { openCheckout: jest.fn(async (_checkoutUrl: string) => {}) },
     pdfPrinter: { sharePdf: jest.fn(async (_document: PdfDocument) => {}) },
-    fileSharing: { shareFile: jest.fn(async (_file: SharedFile) => {}) },
+    fileSharing: {
+      shareFile: jest.fn(async (_file: SharedFile) => {}),
+      deleteCachedFiles: jest.fn(async () => {})
+    },
     documentPicker: { pickDocument: jest.fn<DocumentPicker["pickDocument"]>(async () => null) },
     photoPicker: { pickPhoto: jest.fn<PhotoPicker["pickPhoto"]>(async () => ({ status: "cancelled" })) },
     notifications: createFakeNotifications(),
