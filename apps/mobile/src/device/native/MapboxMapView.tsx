@@ -6,11 +6,6 @@ import { MarkerPin } from "../../components/map/MarkerPin";
 import { useTheme } from "../../theme/useTheme";
 import type { MapViewProps } from "../types/map";
 
-void Mapbox.setAccessToken(process.env.EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN ?? "").then(() =>
-  // On Android this call creates a map, which requires the access token.
-  Mapbox.setTelemetryEnabled(false)
-);
-
 const CAMERA_PADDING = { paddingTop: 32, paddingBottom: 32, paddingLeft: 40, paddingRight: 40 };
 const CAMERA_ANIMATION_MS = 500;
 

@@ -3,6 +3,7 @@ import type { DeviceServices } from "../DeviceServices";
 import { biometrics } from "./biometrics";
 import { brightness } from "./brightness";
 import { checkoutBrowser } from "./checkoutBrowser";
+import { createMapView } from "./createMapView";
 import { DateTimePicker } from "./DateTimePicker";
 import { documentPicker } from "./documentPicker";
 import { fileSharing } from "./fileSharing";
@@ -10,7 +11,6 @@ import { haptics } from "./haptics";
 import { keepAwake } from "./keepAwake";
 import { links } from "./links";
 import { location } from "./location";
-import { MapboxMapView } from "./MapboxMapView";
 import { notifications } from "./notifications";
 import { pdfPrinter } from "./pdfPrinter";
 import { photoPicker } from "./photoPicker";
@@ -34,6 +34,6 @@ export const nativeServices: DeviceServices = {
   keepAwake,
   links,
   DateTimePicker,
-  MapView: MapboxMapView,
+  MapView: createMapView(process.env.EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN),
   generateUuid: randomUUID
 };
