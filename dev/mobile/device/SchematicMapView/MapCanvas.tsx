@@ -1,7 +1,7 @@
 import { IconButton } from "@rueda/mobile/src/components/IconButton";
-import { getInitialBounds } from "@rueda/mobile/src/components/map/getInitialBounds";
+import { getCameraBounds } from "@rueda/mobile/src/components/map/getCameraBounds";
 import { MARKER_PIN_SIZE, MarkerPin } from "@rueda/mobile/src/components/map/MarkerPin";
-import type { MapMarker, MapViewProps } from "@rueda/mobile/src/device/types/map";
+import type { MapViewProps } from "@rueda/mobile/src/device/types/map";
 import { spacing } from "@rueda/mobile/src/theme/tokens";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
@@ -18,14 +18,7 @@ export function MapCanvas({
   onSelectMarker,
   onPressMap
 }: MapViewProps & { size: Size }) {
-  const [camera, setCamera] = useState(() => fitBounds(getInitialBounds(markers), size));
-  const [centredMarker, setCentredMarker] = useState<MapMarker>();
-
-  const selectedMarker = markers.find(({ id }) => id === selectedMarkerId);
-  if (selectedMarker?.lat !== centredMarker?.lat || selectedMarker?.lng !== centredMarker?.lng) {
-    setCentredMarker(selectedMarker);
-    setCamera({ ...camera, centre: selectedMarker ?? camera.centre });
-  }
+  const [camera, setCamera] = useState(() => fitBounds(getCameraBounds({ markers, selectedMarkerId }), size));
 
   const gestureHandlers = useMapGestures({
     onDrag: (x, y) =>
@@ -44,7 +37,7 @@ export function MapCanvas({
       </View>
       {markers.map((marker) => {
         const { x, y } = projectCoordinates(marker, camera);
-        const isSelected = marker === selectedMarker;
+        const isSelected = marker.id === selectedMarkerId;
         const left = x + (size.width - MARKER_PIN_SIZE.width) / 2;
         const top = y + (size.height - MARKER_PIN_SIZE.height) / 2;
         if (Math.abs(x) > size.width / 2 || Math.abs(y) > size.height / 2) return null;

@@ -15,7 +15,7 @@ export function SchematicMapView(props: MapViewProps) {
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={updateSize}>
-      {size && <MapCanvas {...props} size={size} />}
+      {size && <MapCanvas key={props.selectedMarkerId} {...props} size={size} />}
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import type { Bounds } from "@rueda/mobile/src/components/map/getInitialBounds";
-import type { Coordinates } from "@rueda/mobile/src/device/types/location";
+import type { Coordinates } from "@rueda/shared/schemas/coordinates";
+import type { Bounds } from "@rueda/mobile/src/components/map/getCameraBounds";
 
 export interface Camera {
   centre: Coordinates;
@@ -18,7 +18,7 @@ interface Offset {
 }
 
 const METRES_PER_LATITUDE_DEGREE = 111_320;
-const PADDING_PIXELS = 36;
+const PADDING_PIXELS = 44;
 
 function getMetresPerLongitudeDegree({ lat }: Coordinates): number {
   return METRES_PER_LATITUDE_DEGREE * Math.cos((lat * Math.PI) / 180);

@@ -1,31 +1,32 @@
 import Mapbox, { Camera, MapView, MarkerView } from "@rnmapbox/maps";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
-import { getInitialBounds } from "../../components/map/getInitialBounds";
+import { getCameraBounds } from "../../components/map/getCameraBounds";
 import { MarkerPin } from "../../components/map/MarkerPin";
 import { useTheme } from "../../theme/useTheme";
 import type { MapViewProps } from "../types/map";
 
-const CAMERA_PADDING = { paddingTop: 32, paddingBottom: 32, paddingLeft: 40, paddingRight: 40 };
-const CAMERA_ANIMATION_MS = 500;
+const CAMERA_PADDING = { paddingTop: 44, paddingBottom: 44, paddingLeft: 44, paddingRight: 44 };
+const CAMERA_ANIMATION_MS = 600;
 
-export function MapboxMapView({
-  markers,
-  selectedMarkerId,
-  onSelectMarker,
-  onPressMap,
-  onLoadStatusChange
-}: MapViewProps) {
+function getCameraStop(props: MapViewProps) {
+  const { north, south, east, west } = getCameraBounds(props);
+  return { bounds: { ne: [east, north], sw: [west, south] }, padding: CAMERA_PADDING };
+}
+
+export function MapboxMapView(props: MapViewProps) {
+  const { markers, selectedMarkerId, onSelectMarker, onPressMap, onLoadStatusChange } = props;
   const { isDark } = useTheme();
   const camera = useRef<Camera>(null);
   const hasLoaded = useRef(false);
-  const [{ north, south, east, west }] = useState(() => getInitialBounds(markers));
-  const { lat: selectedLat, lng: selectedLng } = markers.find(({ id }) => id === selectedMarkerId) ?? {};
+  const [initialCameraStop] = useState(() => getCameraStop(props));
 
-  useEffect(() => {
-    if (selectedLat === undefined || selectedLng === undefined) return;
-    camera.current?.moveTo([selectedLng, selectedLat], CAMERA_ANIMATION_MS);
-  }, [selectedLat, selectedLng]);
+  const moveCamera = useEffectEvent(() => {
+    camera.current?.setCamera({ ...getCameraStop(props), animationDuration: CAMERA_ANIMATION_MS });
+  });
+
+  // Position updates must not undo the user's panning, so only a selection change moves the camera.
+  useEffect(() => moveCamera(), [selectedMarkerId]);
 
   function reportLoaded() {
     hasLoaded.current = true;
@@ -53,10 +54,7 @@ export function MapboxMapView({
       onDidFinishLoadingMap={reportLoaded}
       onMapLoadingError={reportError}
     >
-      <Camera
-        ref={camera}
-        defaultSettings={{ bounds: { ne: [east, north], sw: [west, south] }, padding: CAMERA_PADDING }}
-      />
+      <Camera ref={camera} defaultSettings={initialCameraStop} />
       {markers.map((marker) => (
         <MarkerView
           key={marker.id}

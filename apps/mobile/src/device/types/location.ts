@@ -1,9 +1,5 @@
+import type { Coordinates } from "@rueda/shared/schemas/coordinates";
 import type { PermissionControl } from "./permission";
-
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
 
 /** Foreground location only. */
 export interface LocationService extends PermissionControl {

@@ -1,4 +1,4 @@
-import type { Coordinates } from "./location";
+import type { Coordinates } from "@rueda/shared/schemas/coordinates";
 
 export type MapMarkerKind = "class" | "bus_stop" | "key" | "bus" | "person";
 
@@ -13,7 +13,7 @@ export interface MapMarker extends Coordinates {
 /** A map that fills its parent. The `markers` of the first render determine the initial camera. */
 export interface MapViewProps {
   markers: MapMarker[];
-  /** The camera centres on the selected marker. */
+  /** The camera moves to the selected marker, and back when the selection is cleared. */
   selectedMarkerId?: string | null;
   onSelectMarker?: (markerId: string) => void;
   /** Called for a press outside every marker. */

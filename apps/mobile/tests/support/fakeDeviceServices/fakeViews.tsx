@@ -1,7 +1,7 @@
+import type { Coordinates } from "@rueda/shared/schemas/coordinates";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { View } from "react-native";
 import type { DateTimePickerProps } from "../../../src/device/types/dateTimePicker";
-import type { Coordinates } from "../../../src/device/types/location";
 import type { MapMarker, MapViewProps } from "../../../src/device/types/map";
 import type { ScannerViewProps } from "../../../src/device/types/scanner";
 
