@@ -1,5 +1,5 @@
 import type { Dispatch } from "@reduxjs/toolkit";
-import type { PushTokenRequest, UpdateProfileRequest, User } from "@rueda/shared/schemas/accounts";
+import type { UpdateProfileRequest, User } from "@rueda/shared/schemas/accounts";
 import { noop } from "es-toolkit";
 
 import { userReceived } from "../store/accountSlice";
@@ -30,17 +30,8 @@ export const accountApi = baseApi.enhanceEndpoints({ addTagTypes: ["Profile"] })
     }),
     deleteAccount: build.mutation<null, { password: string }>({
       query: (body) => ({ url: "/me", method: "DELETE", body })
-    }),
-    registerPushToken: build.query<null, PushTokenRequest>({
-      // An idempotent PUT. As a query it is repeated on reconnect and focus, which retries a failure.
-      query: (body) => ({ url: "/me/push-token", method: "PUT", body })
     })
   })
 });
 
-export const {
-  useGetProfileQuery,
-  useUpdateProfileMutation,
-  useDeleteAccountMutation,
-  useRegisterPushTokenQuery
-} = accountApi;
+export const { useGetProfileQuery, useUpdateProfileMutation, useDeleteAccountMutation } = accountApi;

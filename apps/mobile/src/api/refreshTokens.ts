@@ -18,7 +18,7 @@ function exchangeRefreshToken(refreshToken: string): AppThunk<Promise<ApiResult>
     if (selectRefreshToken(getState()) !== refreshToken) return result;
 
     if (!result.error) dispatch(tokensReceived(result.data as AuthTokens));
-    else if (result.error.status === 401) dispatch(signedOut());
+    else if (result.error.status === 401) dispatch(signedOut({ isSessionExpired: true }));
     return result;
   };
 }

@@ -7,6 +7,8 @@ interface AuthState {
   /** `locked`: an account is remembered, but its tokens have not been released from secure storage. */
   status: "restoring" | "signedOut" | "locked" | "signedIn";
   tokens: AuthTokens | null;
+  /** True after a sign-out that the server caused by refusing the refresh token. */
+  isSessionExpired?: boolean;
 }
 
 const initialState: AuthState = { status: "restoring", tokens: null };
@@ -21,14 +23,20 @@ export const authSlice = createSlice({
       tokens: { accessToken: payload.accessToken, refreshToken: payload.refreshToken }
     }),
     sessionLocked: (): AuthState => ({ status: "locked", tokens: null }),
-    signedOut: (): AuthState => ({ status: "signedOut", tokens: null })
+    signedOut: (_state, { payload }: PayloadAction<{ isSessionExpired: true } | undefined>): AuthState => ({
+      status: "signedOut",
+      tokens: null,
+      ...payload
+    })
   },
   selectors: {
     selectAuthStatus: (state) => state.status,
+    selectIsSessionExpired: (state) => state.isSessionExpired ?? false,
     selectAccessToken: (state) => state.tokens?.accessToken,
     selectRefreshToken: (state) => state.tokens?.refreshToken
   }
 });
 
 export const { tokensReceived, sessionLocked, signedOut } = authSlice.actions;
-export const { selectAuthStatus, selectAccessToken, selectRefreshToken } = authSlice.selectors;
+export const { selectAuthStatus, selectIsSessionExpired, selectAccessToken, selectRefreshToken } =
+  authSlice.selectors;

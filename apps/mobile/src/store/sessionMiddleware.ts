@@ -13,11 +13,6 @@ import { removeTokens, writeTokens } from "./storedTokens";
 
 type Dispatch = ThunkDispatch<RootState, DeviceServices, UnknownAction>;
 
-async function cancelScheduledNotifications({ notifications }: DeviceServices): Promise<void> {
-  const ids = await notifications.listScheduledIds();
-  await Promise.all(ids.map((id) => notifications.cancelNotification(id)));
-}
-
 /** Applies the session's changes to everything outside the store. */
 export function createSessionMiddleware(services: DeviceServices) {
   const { middleware, startListening } = createListenerMiddleware<RootState, Dispatch>();
@@ -38,7 +33,8 @@ export function createSessionMiddleware(services: DeviceServices) {
       dispatch(baseApi.util.resetApiState());
       await Promise.all([
         removeTokens(services.tokenStorage),
-        cancelScheduledNotifications(services),
+        services.notifications.clearAll(),
+        services.fileSharing.deleteCachedFiles(),
         Image.clearMemoryCache(),
         Image.clearDiskCache()
       ]);

@@ -1,0 +1,34 @@
+import { useFonts } from "expo-font";
+import { useEffect, useSyncExternalStore, type ReactNode } from "react";
+import { Provider } from "react-redux";
+
+import type { DeviceServices } from "./device/DeviceServices";
+import { DeviceServicesProvider } from "./device/DeviceServicesProvider";
+import { selectAuthStatus } from "./store/authSlice";
+import type { AppStore } from "./store/createStore";
+import { monitorNetwork } from "./store/monitorNetwork";
+import { fontSources } from "./theme/fonts";
+
+interface AppProvidersProps {
+  services: DeviceServices;
+  store: AppStore;
+  children: ReactNode;
+}
+
+/** Renders nothing until the store is rehydrated, because rehydration discards every earlier action. */
+export function AppProviders({ services, store, children }: AppProvidersProps) {
+  const [areFontsLoaded, fontError] = useFonts(fontSources);
+  const isRestored = useSyncExternalStore(
+    store.subscribe,
+    () => selectAuthStatus(store.getState()) !== "restoring"
+  );
+
+  useEffect(() => (isRestored ? monitorNetwork(store) : undefined), [isRestored, store]);
+
+  if (!isRestored || !(areFontsLoaded || fontError)) return null;
+  return (
+    <DeviceServicesProvider services={services}>
+      <Provider store={store}>{children}</Provider>
+    </DeviceServicesProvider>
+  );
+}

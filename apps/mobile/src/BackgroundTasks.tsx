@@ -1,0 +1,15 @@
+import { useGetProfileQuery } from "./api/accountApi";
+import { useGetConfigQuery } from "./api/configApi";
+import { useInboxUpdates } from "./notifications/useInboxUpdates";
+import { useNotificationTaps } from "./notifications/useNotificationTaps";
+import { usePushRegistration } from "./notifications/usePushRegistration";
+
+/** Runs the hooks that must stay active on every screen while a user is signed in. */
+export function BackgroundTasks() {
+  useGetConfigQuery();
+  useGetProfileQuery();
+  useInboxUpdates();
+  useNotificationTaps();
+  usePushRegistration();
+  return null;
+}

@@ -1,0 +1,65 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+
+import { ToastProvider } from "../components/toast/ToastProvider";
+import { selectAuthStatus } from "../store/authSlice";
+import { useAppSelector } from "../store/hooks";
+import { darkColors, lightColors } from "../theme/tokens";
+import { useTheme } from "../theme/useTheme";
+
+const lightNavigationTheme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: lightColors.background }
+};
+const darkNavigationTheme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: darkColors.background }
+};
+
+const homeRoutes = { restoring: "sign-in", signedOut: "sign-in", locked: "unlock", signedIn: "(app)" };
+
+function RootStack() {
+  const status = useAppSelector(selectAuthStatus);
+  const homeRoute = homeRoutes[status];
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={status === "signedIn"} redirectTo={homeRoute}>
+        <Stack.Screen name="(app)" />
+      </Stack.Protected>
+      <Stack.Protected guard={status === "locked"} redirectTo={homeRoute}>
+        <Stack.Screen name="unlock" />
+      </Stack.Protected>
+      <Stack.Protected guard={status === "signedOut"} redirectTo={homeRoute}>
+        <Stack.Screen name="sign-in" />
+        <Stack.Screen name="sign-up" />
+      </Stack.Protected>
+      <Stack.Protected guard={status !== "signedIn"} redirectTo={homeRoute}>
+        <Stack.Screen name="reset-password" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export function RootLayout() {
+  const { isDark } = useTheme();
+
+  useEffect(() => SplashScreen.hide(), []);
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ThemeProvider value={isDark ? darkNavigationTheme : lightNavigationTheme}>
+          <ToastProvider>
+            <StatusBar style="auto" />
+            <RootStack />
+          </ToastProvider>
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,44 @@
+import { updateProfileRequestSchema } from "@rueda/shared/schemas/accounts";
+import { useTranslation } from "react-i18next";
+
+import { useUpdateProfileMutation } from "../../api/accountApi";
+import { nameInputProps, phoneInputProps } from "../../components/auth/inputProps";
+import { FormSheet } from "../../components/forms/FormSheet";
+import { TextField } from "../../components/forms/TextField";
+import { useZodForm } from "../../components/forms/useZodForm";
+import { useCurrentUser } from "../../store/useCurrentUser";
+
+const detailsSchema = updateProfileRequestSchema.pick({ name: true, phone: true, city: true });
+
+export function DetailsSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation(["profile", "auth"]);
+  const { name, phone, city } = useCurrentUser();
+  const form = useZodForm(detailsSchema, { name, phone, city: city ?? "" });
+  const [updateProfile] = useUpdateProfileMutation();
+
+  return (
+    <FormSheet
+      form={form}
+      title={t("details.title")}
+      onSubmit={(values) => updateProfile({ ...values, city: values.city || null }).unwrap()}
+      onClose={onClose}
+    >
+      <TextField control={form.control} name="name" label={t("auth:fields.name")} {...nameInputProps} />
+      <TextField
+        control={form.control}
+        name="phone"
+        label={t("auth:fields.phone")}
+        hint={t("auth:fields.phoneHint")}
+        {...phoneInputProps}
+      />
+      <TextField
+        control={form.control}
+        name="city"
+        label={t("details.city")}
+        isOptional
+        autoCapitalize="words"
+        textContentType="addressCity"
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,70 @@
+import type { UpdateProfileRequest } from "@rueda/shared/schemas/accounts";
+import { languages } from "@rueda/shared/schemas/fields";
+import Languages from "lucide-react-native/icons/languages";
+import ScanFace from "lucide-react-native/icons/scan-face";
+import Users from "lucide-react-native/icons/users";
+import { useTranslation } from "react-i18next";
+
+import { useUpdateProfileMutation } from "../../api/accountApi";
+import { useBiometricSetting } from "../../components/auth/useBiometricSetting";
+import { ListGroup } from "../../components/ListGroup";
+import { ListRow } from "../../components/ListRow";
+import { Section } from "../../components/Section";
+import { OptionSheet } from "../../components/sheets/OptionSheet";
+import { useSheet } from "../../components/sheets/useSheet";
+import { SwitchRow } from "../../components/SwitchRow";
+import { useToast } from "../../components/toast/useToast";
+import { languageNames } from "../../i18n/languageNames";
+import { useCurrentUser } from "../../store/useCurrentUser";
+import { NotificationsRow } from "./NotificationsRow";
+
+const languageOptions = languages.map((value) => ({ value, label: languageNames[value] }));
+
+export function Preferences() {
+  const { t } = useTranslation("profile");
+  const user = useCurrentUser();
+  const { showError } = useToast();
+  const languageSheet = useSheet();
+  const biometrics = useBiometricSetting();
+  const [updateProfile, { isLoading, originalArgs }] = useUpdateProfileMutation();
+  const pendingChanges = isLoading ? originalArgs : undefined;
+
+  const saveChanges = (changes: UpdateProfileRequest) =>
+    void updateProfile(changes).unwrap().catch(showError);
+
+  return (
+    <Section title={t("preferences")}>
+      <ListGroup>
+        <SwitchRow
+          icon={Users}
+          title={t("listed.title")}
+          subtitle={t("listed.description")}
+          value={pendingChanges?.listed ?? user.listed}
+          onChange={(listed) => saveChanges({ listed })}
+        />
+        <SwitchRow
+          icon={ScanFace}
+          title={t("biometrics.title")}
+          subtitle={biometrics.isAvailable ? t("biometrics.description") : t("biometrics.unavailable")}
+          value={biometrics.isEnabled}
+          isDisabled={!biometrics.isAvailable && !biometrics.isEnabled}
+          onChange={(isEnabled) => void biometrics.setBiometricEnabled(isEnabled).catch(showError)}
+        />
+        <NotificationsRow />
+        <ListRow
+          icon={Languages}
+          title={t("language")}
+          value={languageNames[user.language]}
+          onPress={languageSheet.openSheet}
+        />
+      </ListGroup>
+      <OptionSheet
+        title={t("language")}
+        options={languageOptions}
+        value={user.language}
+        onChange={(language) => saveChanges({ language })}
+        {...languageSheet.sheetProps}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,73 @@
+import { compact } from "es-toolkit";
+import LogOut from "lucide-react-native/icons/log-out";
+import Trash from "lucide-react-native/icons/trash";
+import UserRoundPen from "lucide-react-native/icons/user-round-pen";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useGetProfileQuery } from "../../api/accountApi";
+import { LegalLinks } from "../../components/auth/LegalLinks";
+import { SignOutSheet } from "../../components/auth/SignOutSheet";
+import { ListGroup } from "../../components/ListGroup";
+import { ListRow } from "../../components/ListRow";
+import { Row } from "../../components/Row";
+import { Screen } from "../../components/Screen";
+import { Section } from "../../components/Section";
+import { Stack } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { useCurrentUser } from "../../store/useCurrentUser";
+import { DeleteAccountSheet } from "./DeleteAccountSheet";
+import { DetailsSheet } from "./DetailsSheet";
+import { Preferences } from "./Preferences";
+import { ProfilePhoto } from "./ProfilePhoto";
+
+export function ProfileScreen() {
+  const { t } = useTranslation(["profile", "common"]);
+  const user = useCurrentUser();
+  const { refetch } = useGetProfileQuery();
+  const [activeSheet, setActiveSheet] = useState<"details" | "signOut" | "deletion">();
+  const closeSheet = () => setActiveSheet(undefined);
+
+  return (
+    <Screen variant="tab" title={t("common:tabs.profile")} onRefresh={refetch}>
+      <Row gap="lg">
+        <ProfilePhoto />
+        <Stack gap="none" flex>
+          <Text variant="heading">{user.name}</Text>
+          <Text color="textMuted">{user.email}</Text>
+        </Stack>
+      </Row>
+      <ListGroup>
+        <ListRow
+          icon={UserRoundPen}
+          title={t("details.title")}
+          subtitle={compact([user.phone, user.city]).join(" · ")}
+          onPress={() => setActiveSheet("details")}
+        />
+      </ListGroup>
+      <Preferences />
+      <Section title={t("help")}>
+        <LegalLinks />
+      </Section>
+      <ListGroup>
+        <ListRow
+          icon={LogOut}
+          tone="neutral"
+          title={t("signOut")}
+          hasChevron={false}
+          onPress={() => setActiveSheet("signOut")}
+        />
+        <ListRow
+          icon={Trash}
+          tone="danger"
+          title={t("deletion.open")}
+          hasChevron={false}
+          onPress={() => setActiveSheet("deletion")}
+        />
+      </ListGroup>
+      {activeSheet === "details" && <DetailsSheet onClose={closeSheet} />}
+      {activeSheet === "deletion" && <DeleteAccountSheet onClose={closeSheet} />}
+      <SignOutSheet isVisible={activeSheet === "signOut"} onClose={closeSheet} />
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { MIN_PASSWORD_LENGTH } from "@rueda/shared/limits";
+import { resetPasswordRequestSchema } from "@rueda/shared/schemas/accounts";
+import Mail from "lucide-react-native/icons/mail";
+import { useTranslation } from "react-i18next";
+
+import { useRequestResetCodeMutation, useResetPasswordMutation } from "../../api/authApi";
+import { useSessionForm } from "../../components/auth/useSessionForm";
+import { Banner } from "../../components/Banner";
+import { Button } from "../../components/Button";
+import { ErrorBanner } from "../../components/ErrorBanner";
+import { PasswordField } from "../../components/forms/PasswordField";
+import { TextField } from "../../components/forms/TextField";
+import { useZodForm } from "../../components/forms/useZodForm";
+import { Screen } from "../../components/Screen";
+import { Stack } from "../../components/Stack";
+import { useToast } from "../../components/toast/useToast";
+
+interface NewPasswordStepProps {
+  email: string;
+  onBack: () => void;
+}
+
+export function NewPasswordStep({ email, onBack }: NewPasswordStepProps) {
+  const { t } = useTranslation("auth");
+  const { showToast, showError } = useToast();
+  const form = useZodForm(resetPasswordRequestSchema, { email, code: "", password: "" });
+  const [requestResetCode] = useRequestResetCodeMutation();
+  const [resetPassword, { error }] = useResetPasswordMutation();
+  const { submitForm, isSubmitting } = useSessionForm(form, resetPassword);
+
+  const resendCode = () =>
+    requestResetCode({ email })
+      .unwrap()
+      .then(() => showToast(t("reset.codeResent")), showError);
+
+  const footer = (
+    <>
+      <ErrorBanner error={error} />
+      <Button label={t("reset.submit")} isLoading={isSubmitting} onPress={submitForm} />
+    </>
+  );
+
+  return (
+    <Screen title={t("reset.title")} footer={footer} onBack={onBack}>
+      <Banner icon={Mail} title={t("reset.checkInbox")} message={t("reset.codeSent", { email })} />
+      <Stack gap="lg">
+        <TextField
+          control={form.control}
+          name="code"
+          label={t("fields.code")}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+        />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label={t("fields.newPassword")}
+          hint={t("fields.passwordHint", { limit: MIN_PASSWORD_LENGTH })}
+          autoComplete="new-password"
+          enterKeyHint="go"
+          onSubmitEditing={submitForm}
+        />
+        <Button variant="ghost" isCompact label={t("reset.resendCode")} onPress={resendCode} />
+      </Stack>
+    </Screen>
+  );
+}

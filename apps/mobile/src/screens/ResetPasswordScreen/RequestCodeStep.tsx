@@ -1,0 +1,51 @@
+import { resetCodeRequestSchema } from "@rueda/shared/schemas/accounts";
+import { useTranslation } from "react-i18next";
+
+import { useRequestResetCodeMutation } from "../../api/authApi";
+import { emailInputProps } from "../../components/auth/inputProps";
+import { Button } from "../../components/Button";
+import { ErrorBanner } from "../../components/ErrorBanner";
+import { TextField } from "../../components/forms/TextField";
+import { useZodForm } from "../../components/forms/useZodForm";
+import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { usePendingAction } from "../../components/usePendingAction";
+
+interface RequestCodeStepProps {
+  initialEmail: string;
+  onCodeSent: (email: string) => void;
+}
+
+export function RequestCodeStep({ initialEmail, onCodeSent }: RequestCodeStepProps) {
+  const { t } = useTranslation("auth");
+  const form = useZodForm(resetCodeRequestSchema, { email: initialEmail });
+  const [requestResetCode, { error }] = useRequestResetCodeMutation();
+
+  const { runAction: submitForm, isPending } = usePendingAction(
+    form.handleSubmit(async ({ email }) => {
+      const result = await requestResetCode({ email });
+      if (!result.error) onCodeSent(email);
+    })
+  );
+
+  const footer = (
+    <>
+      <ErrorBanner error={error} />
+      <Button label={t("reset.sendCode")} isLoading={isPending} onPress={submitForm} />
+    </>
+  );
+
+  return (
+    <Screen title={t("reset.title")} footer={footer}>
+      <Text color="textMuted">{t("reset.introduction")}</Text>
+      <TextField
+        control={form.control}
+        name="email"
+        label={t("fields.email")}
+        enterKeyHint="send"
+        onSubmitEditing={submitForm}
+        {...emailInputProps}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { loginRequestSchema } from "@rueda/shared/schemas/accounts";
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { useSignInMutation } from "../../api/authApi";
+import { ForgotPasswordButton } from "../../components/auth/ForgotPasswordButton";
+import { createNextKeyProps, emailInputProps } from "../../components/auth/inputProps";
+import { useSessionForm } from "../../components/auth/useSessionForm";
+import { Banner } from "../../components/Banner";
+import { Button } from "../../components/Button";
+import { ErrorBanner } from "../../components/ErrorBanner";
+import { PasswordField } from "../../components/forms/PasswordField";
+import { TextField } from "../../components/forms/TextField";
+import { useZodForm } from "../../components/forms/useZodForm";
+import { Screen } from "../../components/Screen";
+import { Stack } from "../../components/Stack";
+import { selectIsSessionExpired } from "../../store/authSlice";
+import { useAppSelector } from "../../store/hooks";
+import { BrandHeader } from "./BrandHeader";
+
+export function SignInScreen() {
+  const { t } = useTranslation("auth");
+  const router = useRouter();
+  const isSessionExpired = useAppSelector(selectIsSessionExpired);
+  const form = useZodForm(loginRequestSchema, { email: "", password: "" });
+  const [signIn, { error }] = useSignInMutation();
+  const { submitForm, isSubmitting } = useSessionForm(form, signIn);
+
+  const footer = (
+    <>
+      <ErrorBanner error={error} />
+      <Button label={t("signIn.submit")} isLoading={isSubmitting} onPress={submitForm} />
+      <Button
+        variant="ghost"
+        isCompact
+        label={t("signIn.createAccount")}
+        onPress={() => router.navigate("/sign-up")}
+      />
+    </>
+  );
+
+  return (
+    <Screen variant="plain" footer={footer}>
+      <BrandHeader />
+      {isSessionExpired && <Banner message={t("signIn.sessionExpired")} />}
+      <Stack gap="lg">
+        <TextField
+          control={form.control}
+          name="email"
+          label={t("fields.email")}
+          {...emailInputProps}
+          {...createNextKeyProps(() => form.setFocus("password"))}
+        />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label={t("fields.password")}
+          enterKeyHint="go"
+          onSubmitEditing={submitForm}
+        />
+        <ForgotPasswordButton getEmail={() => form.getValues("email")} />
+      </Stack>
+    </Screen>
+  );
+}

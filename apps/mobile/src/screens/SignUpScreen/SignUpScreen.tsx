@@ -1,0 +1,87 @@
+import { MIN_PASSWORD_LENGTH } from "@rueda/shared/limits";
+import { registerRequestSchema } from "@rueda/shared/schemas/accounts";
+import { languageSchema } from "@rueda/shared/schemas/fields";
+import { useTranslation } from "react-i18next";
+
+import { useSignUpMutation } from "../../api/authApi";
+import {
+  createNextKeyProps,
+  emailInputProps,
+  nameInputProps,
+  phoneInputProps
+} from "../../components/auth/inputProps";
+import { LegalLinks } from "../../components/auth/LegalLinks";
+import { useSessionForm } from "../../components/auth/useSessionForm";
+import { Button } from "../../components/Button";
+import { ErrorBanner } from "../../components/ErrorBanner";
+import { CheckboxField } from "../../components/forms/CheckboxField";
+import { PasswordField } from "../../components/forms/PasswordField";
+import { TextField } from "../../components/forms/TextField";
+import { useDiscardGuard } from "../../components/forms/useDiscardGuard";
+import { useZodForm } from "../../components/forms/useZodForm";
+import { Screen } from "../../components/Screen";
+import { Stack } from "../../components/Stack";
+
+export function SignUpScreen() {
+  const { t, i18n } = useTranslation("auth");
+  const language = languageSchema.parse(i18n.language);
+  const form = useZodForm(registerRequestSchema, {
+    name: "",
+    phone: "",
+    email: "",
+    password: "",
+    termsAccepted: undefined,
+    language
+  });
+  const { control } = form;
+  const [signUp, { error }] = useSignUpMutation();
+  const { submitForm, isSubmitting } = useSessionForm(form, signUp);
+  const { discardSheet } = useDiscardGuard(form.formState.isDirty && !isSubmitting);
+
+  const footer = (
+    <>
+      <ErrorBanner error={error} />
+      <Button label={t("signUp.submit")} isLoading={isSubmitting} onPress={submitForm} />
+    </>
+  );
+
+  return (
+    <Screen title={t("signUp.title")} footer={footer}>
+      <Stack gap="lg">
+        <TextField
+          control={control}
+          name="name"
+          label={t("fields.name")}
+          hint={t("fields.nameHint")}
+          {...nameInputProps}
+          {...createNextKeyProps(() => form.setFocus("phone"))}
+        />
+        <TextField
+          control={control}
+          name="phone"
+          label={t("fields.phone")}
+          hint={t("fields.phoneHint")}
+          {...phoneInputProps}
+          {...createNextKeyProps(() => form.setFocus("email"))}
+        />
+        <TextField
+          control={control}
+          name="email"
+          label={t("fields.email")}
+          {...emailInputProps}
+          {...createNextKeyProps(() => form.setFocus("password"))}
+        />
+        <PasswordField
+          control={control}
+          name="password"
+          label={t("fields.password")}
+          hint={t("fields.passwordHint", { limit: MIN_PASSWORD_LENGTH })}
+          autoComplete="new-password"
+        />
+        <CheckboxField control={control} name="termsAccepted" label={t("signUp.acceptTerms")} />
+        <LegalLinks />
+      </Stack>
+      {discardSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { loginRequestSchema } from "@rueda/shared/schemas/accounts";
+import ScanFace from "lucide-react-native/icons/scan-face";
+import { useTranslation } from "react-i18next";
+
+import { useSignInMutation } from "../../api/authApi";
+import { ForgotPasswordButton } from "../../components/auth/ForgotPasswordButton";
+import { SignOutSheet } from "../../components/auth/SignOutSheet";
+import { useSessionForm } from "../../components/auth/useSessionForm";
+import { BrandMark } from "../../components/BrandMark";
+import { Button } from "../../components/Button";
+import { ErrorBanner } from "../../components/ErrorBanner";
+import { PasswordField } from "../../components/forms/PasswordField";
+import { useZodForm } from "../../components/forms/useZodForm";
+import { Screen } from "../../components/Screen";
+import { useSheet } from "../../components/sheets/useSheet";
+import { Stack } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { useCurrentUser } from "../../store/useCurrentUser";
+import { createStyles } from "../../theme/createStyles";
+import { useBiometricUnlock } from "./useBiometricUnlock";
+
+export function UnlockScreen() {
+  const { t } = useTranslation("auth");
+  const styles = useStyles();
+  const { name, email } = useCurrentUser();
+  const signOutSheet = useSheet();
+  const { isPasswordRequired, isPrompting, showPrompt, requirePassword } = useBiometricUnlock();
+  const form = useZodForm(loginRequestSchema, { email, password: "" });
+  const [signIn, { error }] = useSignInMutation();
+  const { submitForm, isSubmitting } = useSessionForm(form, signIn);
+
+  const footer = isPasswordRequired ? (
+    <>
+      <ErrorBanner error={error} />
+      <Button label={t("signIn.submit")} isLoading={isSubmitting} onPress={submitForm} />
+    </>
+  ) : (
+    <>
+      <Button icon={ScanFace} label={t("unlock.submit")} isLoading={isPrompting} onPress={showPrompt} />
+      <Button variant="secondary" label={t("unlock.usePassword")} onPress={requirePassword} />
+    </>
+  );
+
+  return (
+    <Screen variant="plain" footer={footer}>
+      <Stack gap="xl" justify="center" style={styles.content}>
+        <Stack gap="sm" align="center">
+          <BrandMark size={80} />
+          <Text variant="title" role="heading" align="center">
+            {t("unlock.title")}
+          </Text>
+          <Text color="textMuted" align="center">
+            {name}
+          </Text>
+          <Button
+            variant="ghost"
+            isCompact
+            label={t("unlock.switchAccount")}
+            onPress={signOutSheet.openSheet}
+          />
+        </Stack>
+        {isPasswordRequired && (
+          <Stack>
+            <PasswordField
+              control={form.control}
+              name="password"
+              label={t("fields.password")}
+              enterKeyHint="go"
+              onSubmitEditing={submitForm}
+            />
+            <ForgotPasswordButton getEmail={() => email} />
+          </Stack>
+        )}
+      </Stack>
+      <SignOutSheet {...signOutSheet.sheetProps} />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(() => ({ content: { flexGrow: 1 } }));
