@@ -1,0 +1,42 @@
+import type { Event } from "@rueda/shared/schemas/events";
+import { Image } from "expo-image";
+import { View } from "react-native";
+
+import { usePhotoSource } from "../../api/usePhotoSource";
+import { createStyles } from "../../theme/createStyles";
+import { radii } from "../../theme/tokens";
+import { CoverPattern } from "./CoverPattern";
+
+interface EventCoverProps {
+  event: Pick<Event, "name" | "coverPhotoUrl">;
+  /** `card` has square corners, for the top of a `Card`. */
+  variant: "card" | "hero" | "thumbnail";
+}
+
+/** The cover photo over a generated pattern, which shows while the photo loads or when there is none. */
+export function EventCover({ event, variant }: EventCoverProps) {
+  const styles = useStyles();
+  const photoSource = usePhotoSource(event.coverPhotoUrl);
+
+  return (
+    <View aria-hidden style={[styles.cover, styles[variant]]}>
+      <CoverPattern seed={event.name} />
+      {photoSource && (
+        <Image
+          source={photoSource}
+          recyclingKey={event.coverPhotoUrl}
+          transition={200}
+          style={styles.photo}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  cover: { overflow: "hidden" },
+  card: { width: "100%", aspectRatio: 2.2 },
+  hero: { width: "100%", aspectRatio: 1.8, borderRadius: radii.md },
+  thumbnail: { width: 64, height: 64, borderRadius: radii.sm },
+  photo: { position: "absolute", width: "100%", height: "100%" }
+}));

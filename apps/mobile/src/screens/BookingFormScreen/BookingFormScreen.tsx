@@ -1,0 +1,34 @@
+import { paymentMethods } from "@rueda/shared/schemas/bookings";
+import { useTranslation } from "react-i18next";
+
+import { useGetConfigQuery } from "../../api/configApi";
+import { useGetEventQuery } from "../../api/eventsApi";
+import { QueryFallback } from "../../components/query/QueryFallback";
+import { Screen } from "../../components/Screen";
+import { BookingForm } from "./BookingForm";
+
+interface BookingFormScreenProps {
+  eventId: string;
+  initialRoomOptionId?: string;
+}
+
+export function BookingFormScreen({ eventId, initialRoomOptionId }: BookingFormScreenProps) {
+  const { t } = useTranslation("booking");
+  const eventQuery = useGetEventQuery(eventId);
+  const configQuery = useGetConfigQuery();
+  const event = eventQuery.currentData;
+  const config = configQuery.currentData;
+
+  if (!event || !config) {
+    return (
+      <Screen title={t("form.title")}>
+        <QueryFallback query={event ? configQuery : eventQuery} />
+      </Screen>
+    );
+  }
+
+  const isMethodAvailable = { card: config.features.cardPayments, cash: event.collaborators.length > 0 };
+  const methods = paymentMethods.filter((method) => isMethodAvailable[method]);
+
+  return <BookingForm event={event} methods={methods} initialRoomOptionId={initialRoomOptionId} />;
+}

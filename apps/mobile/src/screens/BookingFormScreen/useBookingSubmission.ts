@@ -1,0 +1,40 @@
+import { useRouter } from "expo-router";
+import { useState } from "react";
+
+import { useCreateBookingMutation } from "../../api/bookingsApi";
+import { getNextPaymentCents } from "../../components/booking/nextPayment";
+import { useCardPayment } from "../../components/payment/useCardPayment";
+import { useDeviceServices } from "../../device/DeviceServicesProvider";
+import type { BookingFormValues } from "./bookingFormSchema";
+import type { Quote } from "./buildQuote";
+
+/** Creates the booking, then starts the first card payment or opens My booking. */
+export function useBookingSubmission(onCreated: () => void) {
+  const router = useRouter();
+  const cardPayment = useCardPayment();
+  const [createBooking, { error }] = useCreateBookingMutation();
+  // One id per form, so that a retry after a lost response returns the first booking.
+  const [bookingId] = useState(useDeviceServices().generateUuid);
+
+  const openBooking = () => router.replace(`/bookings/${bookingId}`);
+
+  async function submitBooking(values: BookingFormValues, quote: Quote) {
+    const { data: booking } = await createBooking({
+      id: bookingId,
+      roomOptionId: values.roomOptionId,
+      roommateName: quote.roomType === "shared_double" && values.roommateName ? values.roommateName : null,
+      extras: quote.extras.map(({ extraId, size, qty }) => ({ extraId, size, qty })),
+      instalmentCount: quote.instalments.length,
+      method: values.method,
+      collaboratorId: values.method === "cash" ? values.collaboratorId : null
+    });
+    if (!booking) return;
+
+    onCreated();
+    const dueNowCents = booking.method === "card" ? getNextPaymentCents(booking) : 0;
+    if (dueNowCents > 0) await cardPayment.startPayment(booking.id, dueNowCents);
+    else openBooking();
+  }
+
+  return { submitBooking, error, cardPayment, openBooking };
+}

@@ -1,0 +1,39 @@
+import type { BookingBalance } from "@rueda/shared/schemas/bookings";
+import { compact } from "es-toolkit";
+import { useTranslation } from "react-i18next";
+
+import { Avatar } from "../../components/Avatar";
+import { Badge } from "../../components/Badge";
+import { ListRow } from "../../components/ListRow";
+import { Stack } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { useFormatters } from "../../i18n/useFormatters";
+
+export function BalanceRow({ booking, onPress }: { booking: BookingBalance; onPress: () => void }) {
+  const { t } = useTranslation("payments");
+  const { formatMoney } = useFormatters();
+  const hasBalance = booking.outstandingCents > 0;
+
+  return (
+    <ListRow
+      leading={<Avatar name={booking.name} />}
+      title={booking.name}
+      subtitle={compact([booking.city, booking.reference]).join(" · ")}
+      onPress={hasBalance ? onPress : undefined}
+      trailing={
+        hasBalance ? (
+          <Stack gap="none" align="flex-end">
+            <Text variant="bodyStrong" isTabular>
+              {formatMoney(booking.outstandingCents)}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {t("cash.toPay")}
+            </Text>
+          </Stack>
+        ) : (
+          <Badge label={t("cash.nothingDue")} tone="success" />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import type { BookingBalance } from "@rueda/shared/schemas/bookings";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useRecordCashPaymentMutation } from "../../api/paymentsApi";
+import { useNetworkStatus } from "../../api/useNetworkStatus";
+import { Banner } from "../../components/Banner";
+import { Button } from "../../components/Button";
+import { DetailRow } from "../../components/DetailRow";
+import { MoneyField } from "../../components/forms/MoneyField";
+import { useZodForm } from "../../components/forms/useZodForm";
+import { createAmountFormSchema } from "../../components/payment/createAmountFormSchema";
+import { BottomSheet } from "../../components/sheets/BottomSheet";
+import { useDeviceServices } from "../../device/DeviceServicesProvider";
+import { useFormatters } from "../../i18n/useFormatters";
+import { CashReceipt } from "./CashReceipt";
+import { CashReview } from "./CashReview";
+
+/** Three steps: enter the amount, confirm it, and show the receipt. */
+export function CashPaymentSheet({ booking, onClose }: { booking: BookingBalance; onClose: () => void }) {
+  const { t } = useTranslation(["payments", "booking", "common"]);
+  const { formatMoney } = useFormatters();
+  const { isOffline } = useNetworkStatus();
+  const { generateUuid, haptics } = useDeviceServices();
+  const { control, handleSubmit } = useZodForm(createAmountFormSchema(booking.outstandingCents), {
+    amountCents: ""
+  });
+  const [recordCashPayment, { data: payment, error, isLoading }] = useRecordCashPaymentMutation();
+  const [reviewedCents, setReviewedCents] = useState<number>();
+  // One id per sheet, so that a retry after a lost response cannot record the cash twice.
+  const [paymentId] = useState(generateUuid);
+
+  async function recordPayment(amountCents: number) {
+    const result = await recordCashPayment({ id: paymentId, bookingId: booking.id, amountCents });
+    haptics.playFeedback(result.error ? "error" : "success");
+  }
+
+  function renderStep() {
+    if (payment) return <CashReceipt receipt={payment.receipt} onDone={onClose} />;
+    if (reviewedCents !== undefined) {
+      return (
+        <CashReview
+          amountCents={reviewedCents}
+          outstandingCents={booking.outstandingCents}
+          error={error}
+          onConfirm={() => recordPayment(reviewedCents)}
+          onEdit={() => setReviewedCents(undefined)}
+        />
+      );
+    }
+    return (
+      <>
+        <DetailRow label={t("cash.outstanding")} value={formatMoney(booking.outstandingCents)} />
+        <MoneyField control={control} name="amountCents" label={t("cash.amount")} isLarge autoFocus />
+        {isOffline && <Banner tone="neutral" message={t("common:offline")} />}
+        <Button
+          label={t("common:actions.continue")}
+          isDisabled={isOffline}
+          onPress={handleSubmit(({ amountCents }) => setReviewedCents(amountCents))}
+        />
+      </>
+    );
+  }
+
+  return (
+    <BottomSheet
+      isVisible
+      title={booking.name}
+      subtitle={t("booking:detail.reference", { reference: booking.reference })}
+      isDismissible={!isLoading}
+      onClose={onClose}
+    >
+      {renderStep()}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,46 @@
+import Banknote from "lucide-react-native/icons/banknote";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useGetEventsQuery } from "../../api/eventsApi";
+import { ChipRow } from "../../components/ChipRow";
+import { EmptyState } from "../../components/EmptyState";
+import { QueryView } from "../../components/QueryView";
+import { Screen } from "../../components/Screen";
+import { BalanceList } from "./BalanceList";
+
+export function CashScreen() {
+  const { t } = useTranslation("payments");
+  const eventsQuery = useGetEventsQuery({ scope: "assigned" });
+  const [selectedEventId, setSelectedEventId] = useState<string>();
+
+  const events = eventsQuery.data ?? [];
+  const event =
+    events.find(({ id }) => id === selectedEventId) ??
+    events.find(({ status }) => status !== "finished") ??
+    events[0];
+
+  if (!event) {
+    return (
+      <Screen variant="tab" title={t("cash.title")} onRefresh={eventsQuery.refetch}>
+        <QueryView query={eventsQuery}>
+          {() => <EmptyState icon={Banknote} title={t("cash.noEvents")} message={t("cash.noEventsHint")} />}
+        </QueryView>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen variant="tab" title={t("cash.title")} subtitle={event.name} isScrollable={false}>
+      <BalanceList event={event}>
+        {events.length > 1 && (
+          <ChipRow
+            options={events.map(({ id, name }) => ({ value: id, label: name }))}
+            value={event.id}
+            onChange={setSelectedEventId}
+          />
+        )}
+      </BalanceList>
+    </Screen>
+  );
+}

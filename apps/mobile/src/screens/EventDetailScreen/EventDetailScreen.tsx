@@ -1,0 +1,45 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useGetEventQuery } from "../../api/eventsApi";
+import { RoomOptionPicker } from "../../components/booking/RoomOptionPicker";
+import { QueryView } from "../../components/QueryView";
+import { Screen } from "../../components/Screen";
+import { Section } from "../../components/Section";
+import { WhatsAppButton } from "../../components/WhatsAppButton";
+import { BookButton } from "./BookButton";
+import { EventOverview } from "./EventOverview";
+import { ExtrasSection } from "./ExtrasSection";
+
+export function EventDetailScreen({ eventId }: { eventId: string }) {
+  const { t } = useTranslation("events");
+  const eventQuery = useGetEventQuery(eventId);
+  const [roomOptionId, setRoomOptionId] = useState<string>();
+
+  return (
+    <Screen
+      title={t("detail.title")}
+      onRefresh={eventQuery.refetch}
+      footer={
+        eventQuery.currentData && <BookButton event={eventQuery.currentData} roomOptionId={roomOptionId} />
+      }
+    >
+      <QueryView query={eventQuery}>
+        {(event) => (
+          <>
+            <EventOverview event={event} />
+            <Section title={t("accommodation")}>
+              <RoomOptionPicker
+                roomOptions={event.roomOptions}
+                selectedId={roomOptionId}
+                onChange={setRoomOptionId}
+              />
+            </Section>
+            <ExtrasSection extras={event.extras} />
+            <WhatsAppButton phoneNumber={event.whatsappNumber} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { getMaxInstalmentCount } from "@rueda/shared/rules/instalments";
+import type { Event } from "@rueda/shared/schemas/events";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Wallet from "lucide-react-native/icons/wallet";
+import { useTranslation } from "react-i18next";
+
+import { EventCover } from "../../components/event/EventCover";
+import { IconLabel } from "../../components/IconLabel";
+import { Stack } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { useNow } from "../../hooks/useNow";
+import { useFormatters } from "../../i18n/useFormatters";
+
+export function EventOverview({ event }: { event: Event }) {
+  const { t } = useTranslation("events");
+  const { formatDateRange } = useFormatters();
+  const maxInstalmentCount = getMaxInstalmentCount(event, useNow());
+
+  return (
+    <Stack gap="lg">
+      <EventCover event={event} variant="hero" />
+      <Stack gap="sm">
+        <Text variant="title" role="heading">
+          {event.name}
+        </Text>
+        <IconLabel icon={CalendarDays} label={formatDateRange(event.startDate, event.endDate)} />
+        <IconLabel icon={MapPin} label={event.city} />
+        {maxInstalmentCount > 1 && (
+          <IconLabel icon={Wallet} label={t("detail.instalments", { maxInstalmentCount })} />
+        )}
+      </Stack>
+      {event.description ? <Text>{event.description}</Text> : null}
+    </Stack>
+  );
+}

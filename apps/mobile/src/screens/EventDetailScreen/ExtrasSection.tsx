@@ -1,0 +1,30 @@
+import type { Extra } from "@rueda/shared/schemas/events";
+import { useTranslation } from "react-i18next";
+
+import { Badge } from "../../components/Badge";
+import { ListGroup } from "../../components/ListGroup";
+import { ListRow } from "../../components/ListRow";
+import { Section } from "../../components/Section";
+import { useFormatters } from "../../i18n/useFormatters";
+
+export function ExtrasSection({ extras }: { extras: Extra[] }) {
+  const { t } = useTranslation("events");
+  const { formatPrice } = useFormatters();
+  if (extras.length === 0) return null;
+
+  return (
+    <Section title={t("extras")} description={t("detail.extrasHint")}>
+      <ListGroup>
+        {extras.map((extra) => (
+          <ListRow
+            key={extra.id}
+            title={extra.name}
+            subtitle={extra.sizes.join(" · ")}
+            value={formatPrice(extra.priceCents)}
+            trailing={extra.stock === 0 && <Badge label={t("soldOut")} />}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}

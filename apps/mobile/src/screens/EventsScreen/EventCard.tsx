@@ -1,0 +1,47 @@
+import type { EventListItem } from "@rueda/shared/schemas/events";
+import { useRouter } from "expo-router";
+import Check from "lucide-react-native/icons/check";
+import MapPin from "lucide-react-native/icons/map-pin";
+import { useTranslation } from "react-i18next";
+
+import { Badge } from "../../components/Badge";
+import { Card } from "../../components/Card";
+import { AvailabilityBadge } from "../../components/event/AvailabilityBadge";
+import { EventCover } from "../../components/event/EventCover";
+import { IconLabel } from "../../components/IconLabel";
+import { Row } from "../../components/Row";
+import { Stack } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { useFormatters } from "../../i18n/useFormatters";
+
+export function EventCard({ event, isBooked }: { event: EventListItem; isBooked: boolean }) {
+  const { t } = useTranslation("events");
+  const { formatDateRange, formatPrice } = useFormatters();
+  const router = useRouter();
+
+  return (
+    <Card gap="none" padding="none" onPress={() => router.navigate(`/events/${event.id}`)}>
+      <EventCover event={event} variant="card" />
+      <Stack gap="sm" padding="lg">
+        <Row gap="sm" justify="space-between" wrap>
+          <Text variant="label" color="accentText">
+            {formatDateRange(event.startDate, event.endDate)}
+          </Text>
+          <IconLabel icon={MapPin} label={event.city} variant="caption" />
+        </Row>
+        <Text variant="heading">{event.name}</Text>
+        <Row gap="sm" justify="space-between" wrap>
+          {event.fromPriceCents !== null && (
+            <Text variant="bodyStrong" isTabular>
+              {t("fromPrice", { price: formatPrice(event.fromPriceCents) })}
+            </Text>
+          )}
+          <Row gap="xs" wrap>
+            {isBooked && <Badge label={t("list.booked")} tone="success" icon={Check} />}
+            <AvailabilityBadge freePlaceCount={event.remainingPlaces} />
+          </Row>
+        </Row>
+      </Stack>
+    </Card>
+  );
+}

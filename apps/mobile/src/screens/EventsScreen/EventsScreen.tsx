@@ -1,0 +1,39 @@
+import { isBookingActive, isBookingConfirmed } from "@rueda/shared/rules/bookingBalance";
+import { isHubOpen } from "@rueda/shared/rules/eventTime";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import { useTranslation } from "react-i18next";
+
+import { useGetMyBookingsQuery } from "../../api/bookingsApi";
+import { useGetEventsQuery } from "../../api/eventsApi";
+import { QueryList } from "../../components/QueryList";
+import { Screen } from "../../components/Screen";
+import { useNow } from "../../hooks/useNow";
+import { EventCard } from "./EventCard";
+import { HubCard } from "./HubCard";
+
+export function EventsScreen() {
+  const { t } = useTranslation("events");
+  const now = useNow();
+  const eventsQuery = useGetEventsQuery({ scope: "open" });
+  const { data: bookings = [], refetch: refetchBookings } = useGetMyBookingsQuery();
+
+  const hubBookings = bookings.filter(
+    (booking) => isBookingConfirmed(booking) && isHubOpen(booking.event, now)
+  );
+  const bookedEventIds = bookings.filter(isBookingActive).map((booking) => booking.eventId);
+  const refetch = () => Promise.all([eventsQuery.refetch(), refetchBookings()]);
+
+  return (
+    <Screen variant="tab" title={t("list.title")} isScrollable={false}>
+      <QueryList
+        query={{ ...eventsQuery, refetch }}
+        header={hubBookings.map((booking) => (
+          <HubCard key={booking.id} booking={booking} now={now} />
+        ))}
+        getKey={(event) => event.id}
+        renderItem={(event) => <EventCard event={event} isBooked={bookedEventIds.includes(event.id)} />}
+        empty={{ icon: CalendarDays, title: t("list.empty"), message: t("list.emptyHint") }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Booking } from "@rueda/shared/schemas/bookings";
+import Banknote from "lucide-react-native/icons/banknote";
+import { useTranslation } from "react-i18next";
+
+import { useGetConfigQuery } from "../../api/configApi";
+import { PaymentProgress } from "../../components/booking/PaymentProgress";
+import { Card } from "../../components/Card";
+import { Divider } from "../../components/Divider";
+import { IconLabel } from "../../components/IconLabel";
+import { PayForm } from "./PayForm";
+
+interface BalanceCardProps {
+  booking: Booking;
+  onPay: (amountCents: number) => unknown;
+}
+
+export function BalanceCard({ booking, onPay }: BalanceCardProps) {
+  const { t } = useTranslation("booking");
+  const acceptsCards = useGetConfigQuery().data?.features.cardPayments ?? true;
+  const hasBalance = booking.outstandingCents > 0;
+
+  return (
+    <Card>
+      <PaymentProgress booking={booking} />
+      {hasBalance && booking.collaboratorName ? (
+        <IconLabel icon={Banknote} label={t("detail.cashTo", { name: booking.collaboratorName })} />
+      ) : null}
+      {hasBalance && acceptsCards && (
+        <>
+          <Divider />
+          {/* The key resets the suggested amount whenever the balance changes. */}
+          <PayForm key={booking.outstandingCents} booking={booking} onPay={onPay} />
+        </>
+      )}
+    </Card>
+  );
+}

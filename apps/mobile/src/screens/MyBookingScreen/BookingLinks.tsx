@@ -1,0 +1,60 @@
+import { isBookingConfirmed } from "@rueda/shared/rules/bookingBalance";
+import { isHubOpen } from "@rueda/shared/rules/eventTime";
+import type { Booking } from "@rueda/shared/schemas/bookings";
+import { compact } from "es-toolkit";
+import { useRouter } from "expo-router";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Compass from "lucide-react-native/icons/compass";
+import Headset from "lucide-react-native/icons/headset";
+import MessagesSquare from "lucide-react-native/icons/messages-square";
+import QrCode from "lucide-react-native/icons/qr-code";
+import { useTranslation } from "react-i18next";
+
+import { Card } from "../../components/Card";
+import { Icon } from "../../components/Icon";
+import { Row } from "../../components/Row";
+import { Text } from "../../components/Text";
+import { useNow } from "../../hooks/useNow";
+import { createStyles } from "../../theme/createStyles";
+import { sizes } from "../../theme/tokens";
+
+export function BookingLinks({ booking }: { booking: Booking }) {
+  const { t } = useTranslation("booking");
+  const router = useRouter();
+  const styles = useStyles();
+  const now = useNow();
+
+  const eventPath = `/events/${booking.eventId}`;
+  const isConfirmed = isBookingConfirmed(booking);
+  const hasHub = isConfirmed && isHubOpen(booking.event, now);
+  const links = compact([
+    isConfirmed && { icon: QrCode, label: t("links.qr"), path: `/bookings/${booking.id}/qr` },
+    isConfirmed && { icon: CalendarDays, label: t("links.programme"), path: `${eventPath}/programme` },
+    isConfirmed && { icon: MessagesSquare, label: t("links.eventChat"), path: `${eventPath}/chat?tab=event` },
+    { icon: Headset, label: t("links.adminChat"), path: `${eventPath}/chat?tab=admin` },
+    hasHub && { icon: Compass, label: t("links.hub"), path: `${eventPath}/hub/map` }
+  ]);
+
+  return (
+    <Row gap="sm" align="stretch" wrap>
+      {links.map(({ icon, label, path }) => (
+        <Card key={path} gap="sm" padding="md" onPress={() => router.navigate(path)} style={styles.link}>
+          <Icon icon={icon} color="accentText" />
+          <Text variant="label" flex>
+            {label}
+          </Text>
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  link: {
+    flexBasis: "40%",
+    flexGrow: 1,
+    minHeight: sizes.primaryButton,
+    flexDirection: "row",
+    alignItems: "center"
+  }
+}));

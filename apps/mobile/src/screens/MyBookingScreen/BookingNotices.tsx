@@ -1,0 +1,42 @@
+import type { Booking } from "@rueda/shared/schemas/bookings";
+import Timer from "lucide-react-native/icons/timer";
+import { useTranslation } from "react-i18next";
+
+import { useWithdrawCancellationMutation } from "../../api/bookingsApi";
+import { Banner } from "../../components/Banner";
+import { useToast } from "../../components/toast/useToast";
+import { useFormatters } from "../../i18n/useFormatters";
+
+/** The payment deadline and the open cancellation request of an active booking. */
+export function BookingNotices({ booking }: { booking: Booking }) {
+  const { t } = useTranslation("booking");
+  const { formatDayTime } = useFormatters();
+  const { showToast, showError } = useToast();
+  const [withdrawCancellation] = useWithdrawCancellationMutation();
+
+  async function withdrawRequest() {
+    const { error } = await withdrawCancellation(booking.id);
+    if (error) showError(error);
+    else showToast(t("cancellation.withdrawn"));
+  }
+
+  return (
+    <>
+      {booking.status === "pending" && booking.expiresAt !== null && (
+        <Banner
+          tone="accent"
+          icon={Timer}
+          title={t("detail.deadline", { deadline: formatDayTime(booking.expiresAt, booking.event.timeZone) })}
+          message={t("detail.deadlineHint", { city: booking.event.city })}
+        />
+      )}
+      {booking.cancellationRequestedAt !== null && (
+        <Banner
+          title={t("cancellation.requested")}
+          message={t("cancellation.requestedHint")}
+          action={{ label: t("cancellation.withdraw"), onPress: withdrawRequest }}
+        />
+      )}
+    </>
+  );
+}

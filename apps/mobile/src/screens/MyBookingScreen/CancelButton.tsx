@@ -1,0 +1,44 @@
+import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
+import type { Booking } from "@rueda/shared/schemas/bookings";
+import { useTranslation } from "react-i18next";
+
+import { useRequestCancellationMutation } from "../../api/bookingsApi";
+import { useNetworkStatus } from "../../api/useNetworkStatus";
+import { Button } from "../../components/Button";
+import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
+import { useSheet } from "../../components/sheets/useSheet";
+import { useToast } from "../../components/toast/useToast";
+
+export function CancelButton({ booking }: { booking: Booking }) {
+  const { t } = useTranslation("booking");
+  const { isOffline } = useNetworkStatus();
+  const { showToast } = useToast();
+  const { openSheet, sheetProps } = useSheet();
+  const [requestCancellation] = useRequestCancellationMutation();
+
+  const canRequest =
+    isBookingActive(booking) &&
+    booking.cancellationRequestedAt === null &&
+    booking.event.status !== "finished";
+  if (!canRequest) return null;
+
+  async function sendRequest() {
+    await requestCancellation(booking.id).unwrap();
+    showToast(t("cancellation.sent"));
+  }
+
+  return (
+    <>
+      <Button label={t("cancellation.cancel")} variant="danger" isDisabled={isOffline} onPress={openSheet} />
+      <ConfirmSheet
+        title={t("cancellation.title")}
+        message={t("cancellation.message")}
+        confirmLabel={t("cancellation.confirm")}
+        cancelLabel={t("cancellation.keep")}
+        isDestructive
+        onConfirm={sendRequest}
+        {...sheetProps}
+      />
+    </>
+  );
+}

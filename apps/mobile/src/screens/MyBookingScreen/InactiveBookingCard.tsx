@@ -1,0 +1,40 @@
+import type { Booking } from "@rueda/shared/schemas/bookings";
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { BookingStatusBadge } from "../../components/booking/BookingStatusBadge";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { DetailRow } from "../../components/DetailRow";
+import { Text } from "../../components/Text";
+import { useFormatters } from "../../i18n/useFormatters";
+
+export function InactiveBookingCard({ booking }: { booking: Booking }) {
+  const { t } = useTranslation("booking");
+  const { formatMoney } = useFormatters();
+  const router = useRouter();
+
+  return (
+    <Card>
+      <BookingStatusBadge status={booking.status} />
+      <Text>{booking.status === "expired" ? t("inactive.expired") : t("inactive.cancelled")}</Text>
+      {booking.paidCents > 0 && (
+        <DetailRow label={t("inactive.paid")} value={formatMoney(booking.paidCents)} />
+      )}
+      {booking.refundedCents > 0 && (
+        <DetailRow label={t("inactive.refunded")} value={formatMoney(booking.refundedCents)} />
+      )}
+      {booking.refundDueCents > 0 && (
+        <Text variant="caption" color="textMuted">
+          {t("inactive.refundHint")}
+        </Text>
+      )}
+      {booking.event.status === "open" && (
+        <Button
+          label={t("inactive.bookAgain")}
+          onPress={() => router.navigate(`/events/${booking.eventId}`)}
+        />
+      )}
+    </Card>
+  );
+}

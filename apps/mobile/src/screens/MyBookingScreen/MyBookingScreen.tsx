@@ -1,0 +1,72 @@
+import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
+import { useTranslation } from "react-i18next";
+
+import { useGetReceiptsQuery } from "../../api/paymentsApi";
+import { useMyBookingQuery } from "../../api/useMyBookingQuery";
+import { BookingItems } from "../../components/booking/BookingItems";
+import { InstalmentTimeline } from "../../components/booking/InstalmentTimeline";
+import { EventSummary } from "../../components/event/EventSummary";
+import { PaySheet } from "../../components/payment/PaySheet";
+import { useCardPayment } from "../../components/payment/useCardPayment";
+import { QueryView } from "../../components/QueryView";
+import { Screen } from "../../components/Screen";
+import { Section } from "../../components/Section";
+import { Stack } from "../../components/Stack";
+import { WhatsAppButton } from "../../components/WhatsAppButton";
+import { BalanceCard } from "./BalanceCard";
+import { BookingLinks } from "./BookingLinks";
+import { BookingNotices } from "./BookingNotices";
+import { CancelButton } from "./CancelButton";
+import { InactiveBookingCard } from "./InactiveBookingCard";
+import { ReceiptsSection } from "./ReceiptsSection";
+
+export function MyBookingScreen({ bookingId }: { bookingId: string }) {
+  const { t } = useTranslation("booking");
+  const bookingQuery = useMyBookingQuery(bookingId);
+  const receiptsQuery = useGetReceiptsQuery(bookingId);
+  const cardPayment = useCardPayment();
+
+  return (
+    <Screen
+      title={t("detail.title")}
+      subtitle={bookingQuery.data && t("detail.reference", { reference: bookingQuery.data.reference })}
+      onRefresh={() => Promise.all([bookingQuery.refetch(), receiptsQuery.refetch()])}
+    >
+      <QueryView query={bookingQuery}>
+        {(booking) => (
+          <>
+            <Stack gap="lg">
+              <EventSummary event={booking.event} />
+              {isBookingActive(booking) ? (
+                <>
+                  <BookingNotices booking={booking} />
+                  <BalanceCard
+                    booking={booking}
+                    onPay={(amountCents) => cardPayment.startPayment(booking.id, amountCents)}
+                  />
+                </>
+              ) : (
+                <InactiveBookingCard booking={booking} />
+              )}
+              <BookingLinks booking={booking} />
+            </Stack>
+            {isBookingActive(booking) && (
+              <Section title={t("instalments.title")}>
+                <InstalmentTimeline instalments={booking.instalments} />
+              </Section>
+            )}
+            <Section title={t("items.title")}>
+              <BookingItems booking={booking} />
+            </Section>
+            <ReceiptsSection query={receiptsQuery} />
+            <Stack gap="sm">
+              <WhatsAppButton phoneNumber={booking.event.whatsappNumber} />
+              <CancelButton booking={booking} />
+            </Stack>
+          </>
+        )}
+      </QueryView>
+      <PaySheet cardPayment={cardPayment} />
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { useRouter } from "expo-router";
+import Ticket from "lucide-react-native/icons/ticket";
+import { useTranslation } from "react-i18next";
+
+import { useGetMyBookingsQuery } from "../../api/bookingsApi";
+import { QueryList } from "../../components/QueryList";
+import { Screen } from "../../components/Screen";
+import { BookingCard } from "./BookingCard";
+
+export function MyBookingsScreen() {
+  const { t } = useTranslation("booking");
+  const router = useRouter();
+  const bookingsQuery = useGetMyBookingsQuery();
+
+  return (
+    <Screen variant="tab" title={t("list.title")} isScrollable={false}>
+      <QueryList
+        query={bookingsQuery}
+        getKey={(booking) => booking.id}
+        renderItem={(booking) => <BookingCard booking={booking} />}
+        empty={{
+          icon: Ticket,
+          title: t("list.empty"),
+          message: t("list.emptyHint"),
+          action: { label: t("list.browseEvents"), onPress: () => router.navigate("/") }
+        }}
+      />
+    </Screen>
+  );
+}
