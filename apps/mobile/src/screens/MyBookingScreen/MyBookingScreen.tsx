@@ -13,6 +13,7 @@ import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
 import { Stack } from "../../components/Stack";
 import { WhatsAppButton } from "../../components/WhatsAppButton";
+import { NotificationOffer } from "../../notifications/NotificationOffer";
 import { BalanceCard } from "./BalanceCard";
 import { BookingLinks } from "./BookingLinks";
 import { BookingNotices } from "./BookingNotices";
@@ -49,6 +50,7 @@ export function MyBookingScreen({ bookingId }: { bookingId: string }) {
                 <InactiveBookingCard booking={booking} />
               )}
               <BookingLinks booking={booking} />
+              {isBookingActive(booking) && <NotificationOffer />}
             </Stack>
             {isBookingActive(booking) && (
               <Section title={t("instalments.title")}>

@@ -1,0 +1,1 @@
+export { EventsScreen as default } from "../../../src/screens/EventsScreen/EventsScreen";
