@@ -2,6 +2,7 @@ import { TZDate, tzOffset } from "@date-fns/tz";
 import { addDays } from "date-fns/addDays";
 import { addMinutes } from "date-fns/addMinutes";
 import { addMonths } from "date-fns/addMonths";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { formatISO } from "date-fns/formatISO";
 import { max } from "date-fns/max";
 import { parseISO } from "date-fns/parseISO";
@@ -47,6 +48,11 @@ export function getInstant(date: string, time: string, timeZone: string): Date {
 
 export function addDaysToDate(date: string, dayCount: number): string {
   return formatISO(addDays(parseISO(date), dayCount), { representation: "date" });
+}
+
+/** Negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 
 /** Clamps to the end of a shorter month: 31 January plus one month is 28 February. */

@@ -1,7 +1,14 @@
 import { z } from "zod";
 
 import { MIN_PASSWORD_LENGTH } from "../limits.ts";
-import { createTextSchema, idSchema, languageSchema, phoneSchema, photoUrlSchema } from "./fields.ts";
+import {
+  createTextSchema,
+  idSchema,
+  languageSchema,
+  phoneSchema,
+  photoUrlSchema,
+  searchQuerySchema
+} from "./fields.ts";
 
 export const roles = ["attendee", "collaborator", "staff"] as const;
 export const roleSchema = z.enum(roles);
@@ -84,6 +91,10 @@ export const updateProfileRequestSchema = z
 export type UpdateProfileRequest = z.infer<typeof updateProfileRequestSchema>;
 
 export const deleteAccountRequestSchema = z.object({ password: currentPasswordSchema });
+
+/** The query of the paged `GET /users`. `query` matches a name or a whole e-mail address. */
+export const userListQuerySchema = searchQuerySchema.extend({ role: roleSchema.optional() });
+export type UserListQuery = z.infer<typeof userListQuerySchema>;
 
 export const setRoleRequestSchema = z.object({ role: roleSchema });
 

@@ -1,0 +1,280 @@
+CREATE TABLE "attempt_counters" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "auth_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_token_hash" text NOT NULL,
+	"previous_refresh_token_hash" text,
+	"push_token" text,
+	"push_platform" text,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "auth_sessions_refreshTokenHash_unique" UNIQUE("refresh_token_hash"),
+	CONSTRAINT "auth_sessions_previousRefreshTokenHash_unique" UNIQUE("previous_refresh_token_hash"),
+	CONSTRAINT "auth_sessions_pushToken_unique" UNIQUE("push_token")
+);
+--> statement-breakpoint
+CREATE TABLE "password_resets" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "users_serial_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"name" text NOT NULL,
+	"search_vector" "tsvector" NOT NULL,
+	"phone" text NOT NULL,
+	"city" text,
+	"photo_url" text,
+	"role" text DEFAULT 'attendee' NOT NULL,
+	"language" text DEFAULT 'en' NOT NULL,
+	"listed" boolean DEFAULT false NOT NULL,
+	"biometric_enabled" boolean DEFAULT false NOT NULL,
+	"terms_accepted_at" timestamp with time zone NOT NULL,
+	"deleted_at" timestamp with time zone,
+	CONSTRAINT "users_serialNumber_unique" UNIQUE("serial_number"),
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "booking_extras" (
+	"booking_id" uuid NOT NULL,
+	"index" integer NOT NULL,
+	"extra_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"size" text,
+	"qty" integer NOT NULL,
+	"price_cents" integer NOT NULL,
+	CONSTRAINT "booking_extras_booking_id_index_pk" PRIMARY KEY("booking_id","index")
+);
+--> statement-breakpoint
+CREATE TABLE "booking_history" (
+	"id" bigint GENERATED ALWAYS AS IDENTITY (sequence name "booking_history_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"booking_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"actor_id" uuid,
+	"amount_cents" integer,
+	"note" text,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "booking_history_booking_id_id_pk" PRIMARY KEY("booking_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"serial_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "bookings_serial_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"request_hash" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	"room_option_id" uuid NOT NULL,
+	"room_type" text NOT NULL,
+	"room_price_cents" integer NOT NULL,
+	"roommate_name" text,
+	"discount_cents" integer DEFAULT 0 NOT NULL,
+	"total_cents" integer NOT NULL,
+	"paid_cents" integer DEFAULT 0 NOT NULL,
+	"refunded_cents" integer DEFAULT 0 NOT NULL,
+	"method" text NOT NULL,
+	"collaborator_id" uuid,
+	"qr_token" text NOT NULL,
+	"checked_in_at" timestamp with time zone,
+	"cancellation_requested_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	"status" text NOT NULL,
+	"outstanding_cents" integer NOT NULL,
+	"refund_due_cents" integer DEFAULT 0 NOT NULL,
+	"next_due_date" date,
+	"expires_at" timestamp with time zone,
+	CONSTRAINT "bookings_qrToken_unique" UNIQUE("qr_token")
+);
+--> statement-breakpoint
+CREATE TABLE "instalments" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"index" integer NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"paid_cents" integer DEFAULT 0 NOT NULL,
+	"due_date" date NOT NULL,
+	"last_reminder_kind" text,
+	CONSTRAINT "instalments_booking_id_index_pk" PRIMARY KEY("booking_id","index")
+);
+--> statement-breakpoint
+CREATE TABLE "event_duties" (
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"duty" text NOT NULL,
+	CONSTRAINT "event_duties_event_id_user_id_duty_pk" PRIMARY KEY("event_id","user_id","duty")
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"city" text NOT NULL,
+	"description" text NOT NULL,
+	"cover_photo_url" text,
+	"time_zone" text NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"publication_status" text DEFAULT 'draft' NOT NULL,
+	"max_instalments" integer NOT NULL,
+	"last_due_date" date NOT NULL,
+	"card_hold_minutes" integer DEFAULT 60 NOT NULL,
+	"cash_hold_days" integer DEFAULT 7 NOT NULL,
+	"whatsapp_number" text NOT NULL,
+	"programme_ends_at" timestamp with time zone,
+	"bus_ends_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "extra_inventory" (
+	"extra_id" uuid PRIMARY KEY NOT NULL,
+	"stock" integer NOT NULL,
+	"sold" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "stock_not_negative" CHECK ("extra_inventory"."stock" >= 0 and "extra_inventory"."sold" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "extras" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "extras_serial_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"event_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"price_cents" integer NOT NULL,
+	"sizes" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "room_inventory" (
+	"room_option_id" uuid PRIMARY KEY NOT NULL,
+	"capacity" integer NOT NULL,
+	"booked" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "booked_within_capacity" CHECK ("room_inventory"."booked" between 0 and "room_inventory"."capacity")
+);
+--> statement-breakpoint
+CREATE TABLE "room_options" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "room_options_serial_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"event_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"price_cents" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notifications_serial_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"event_id" uuid NOT NULL,
+	"booking_id" uuid,
+	"announcement_id" uuid,
+	"created_at" timestamp with time zone NOT NULL,
+	"read_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"payer_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"method" text NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"collected_by" uuid,
+	"provider_ref" text,
+	"checkout_url" text,
+	"void_note" text,
+	"voided_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "payment_amount_positive" CHECK ("payments"."amount_cents" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "receipt_counter" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"last_number" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "receipts" (
+	"number" integer PRIMARY KEY NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"booking_reference" text NOT NULL,
+	"organiser_name" text NOT NULL,
+	"organiser_tax_id" text NOT NULL,
+	"payer_name" text NOT NULL,
+	"event_name" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"collector_name" text,
+	"remaining_cents" integer NOT NULL,
+	"issued_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "receipts_paymentId_unique" UNIQUE("payment_id")
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"recorded_by" uuid NOT NULL,
+	"note" text,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"usage" text DEFAULT 'private' NOT NULL,
+	"full" "bytea" NOT NULL,
+	"thumbnail" "bytea" NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_extras" ADD CONSTRAINT "booking_extras_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_extras" ADD CONSTRAINT "booking_extras_extra_id_extras_id_fk" FOREIGN KEY ("extra_id") REFERENCES "public"."extras"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_history" ADD CONSTRAINT "booking_history_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_history" ADD CONSTRAINT "booking_history_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_room_option_id_room_options_id_fk" FOREIGN KEY ("room_option_id") REFERENCES "public"."room_options"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_collaborator_id_users_id_fk" FOREIGN KEY ("collaborator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "instalments" ADD CONSTRAINT "instalments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_duties" ADD CONSTRAINT "event_duties_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_duties" ADD CONSTRAINT "event_duties_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "extra_inventory" ADD CONSTRAINT "extra_inventory_extra_id_extras_id_fk" FOREIGN KEY ("extra_id") REFERENCES "public"."extras"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "extras" ADD CONSTRAINT "extras_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_inventory" ADD CONSTRAINT "room_inventory_room_option_id_room_options_id_fk" FOREIGN KEY ("room_option_id") REFERENCES "public"."room_options"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_options" ADD CONSTRAINT "room_options_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_payer_id_users_id_fk" FOREIGN KEY ("payer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_collected_by_users_id_fk" FOREIGN KEY ("collected_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_recorded_by_users_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_search_vector_index" ON "users" USING gin ("search_vector") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "users_role_index" ON "users" USING btree ("role") WHERE "users"."role" <> 'attendee';--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_one_active_per_user" ON "bookings" USING btree ("event_id","user_id") WHERE "bookings"."status" in ('pending', 'confirmed', 'paid');--> statement-breakpoint
+CREATE INDEX "bookings_user_id_index" ON "bookings" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "bookings_event_id_serial_number_index" ON "bookings" USING btree ("event_id","serial_number");--> statement-breakpoint
+CREATE INDEX "bookings_event_id_status_serial_number_index" ON "bookings" USING btree ("event_id","status","serial_number");--> statement-breakpoint
+CREATE INDEX "bookings_event_id_next_due_date_index" ON "bookings" USING btree ("event_id","next_due_date");--> statement-breakpoint
+CREATE INDEX "bookings_room_option_id_serial_number_index" ON "bookings" USING btree ("room_option_id","serial_number");--> statement-breakpoint
+CREATE INDEX "bookings_expires_at_index" ON "bookings" USING btree ("expires_at") WHERE "bookings"."expires_at" is not null;--> statement-breakpoint
+CREATE INDEX "bookings_cancellation_requested" ON "bookings" USING btree ("event_id","serial_number") WHERE "bookings"."cancellation_requested_at" is not null;--> statement-breakpoint
+CREATE INDEX "bookings_refund_due" ON "bookings" USING btree ("event_id","serial_number") WHERE "bookings"."refund_due_cents" > 0;--> statement-breakpoint
+CREATE INDEX "bookings_checked_in" ON "bookings" USING btree ("event_id","serial_number") WHERE "bookings"."checked_in_at" is not null;--> statement-breakpoint
+CREATE INDEX "event_duties_user_id_index" ON "event_duties" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "extras_event_id_index" ON "extras" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "room_options_event_id_index" ON "room_options" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_serial_number_index" ON "notifications" USING btree ("user_id","serial_number");--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_pending_per_booking" ON "payments" USING btree ("booking_id") WHERE "payments"."state" = 'pending';--> statement-breakpoint
+CREATE INDEX "payments_booking_id_index" ON "payments" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "payments_payer_id_index" ON "payments" USING btree ("payer_id");--> statement-breakpoint
+CREATE INDEX "payments_collected_by_index" ON "payments" USING btree ("collected_by");--> statement-breakpoint
+CREATE INDEX "refunds_booking_id_index" ON "refunds" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");

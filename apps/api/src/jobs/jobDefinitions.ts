@@ -1,0 +1,15 @@
+import { deleteExpiredCredentialsJob } from "../modules/accounts/index.ts";
+import { sendRemindersJob } from "../modules/bookings/index.ts";
+import { expireBookingsJob } from "../modules/bookingWorkflows/index.ts";
+import { deliverEmailJob, deliverPushJob } from "../modules/notifications/index.ts";
+import { reconcilePaymentsJob } from "../modules/payments/index.ts";
+import type { JobDefinition } from "./jobQueue.ts";
+
+export const jobDefinitions: JobDefinition[] = [
+  deleteExpiredCredentialsJob,
+  deliverEmailJob,
+  deliverPushJob,
+  expireBookingsJob,
+  reconcilePaymentsJob,
+  sendRemindersJob
+];

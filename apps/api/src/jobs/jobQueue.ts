@@ -1,0 +1,54 @@
+import { sql } from "drizzle-orm";
+import { fromDrizzle, PgBoss } from "pg-boss";
+import type { Logger } from "pino";
+
+import type { Executor } from "../database/connection.ts";
+import type { Dependencies } from "../dependencies.ts";
+
+export type JobQueue = PgBoss;
+
+/** A job runs on its `cron` schedule or, without one, once per enqueued payload. It must be idempotent. */
+export interface JobDefinition<Payload extends object = object> {
+  name: string;
+  cron?: string;
+  run(dependencies: Dependencies, payload: Payload): Promise<void>;
+}
+
+export const RETRY_LIMIT = 8;
+export const RETRY_DELAY_SECONDS = 30;
+
+// Payloads hold personal text, so finished jobs are deleted soon.
+const commonOptions = { deleteAfterSeconds: 3_600, expireInSeconds: 300 };
+const scheduledQueueOptions = { ...commonOptions, policy: "stately", retryLimit: 0 };
+const payloadQueueOptions = {
+  ...commonOptions,
+  retryLimit: RETRY_LIMIT,
+  retryDelay: RETRY_DELAY_SECONDS,
+  retryBackoff: true
+};
+
+export async function openJobQueue(
+  databaseUrl: string,
+  logger: Logger,
+  jobs: JobDefinition[]
+): Promise<JobQueue> {
+  const jobQueue = new PgBoss({ connectionString: databaseUrl, max: 2, maintenanceIntervalSeconds: 3_600 });
+  jobQueue.on("error", (error) => logger.warn({ err: error }, "job queue error"));
+  await jobQueue.start();
+  for (const job of jobs) {
+    await jobQueue.createQueue(job.name, job.cron ? scheduledQueueOptions : payloadQueueOptions);
+  }
+  return jobQueue;
+}
+
+/** Enqueues one job per payload. The jobs commit or roll back with `executor`. */
+export async function enqueueJobs<Payload extends object>(
+  executor: Executor,
+  jobQueue: JobQueue,
+  job: JobDefinition<Payload>,
+  payloads: Payload[]
+): Promise<void> {
+  if (payloads.length === 0) return;
+  const jobs = payloads.map((data) => ({ data }));
+  await jobQueue.insert(job.name, jobs, { db: fromDrizzle(executor, sql) });
+}

@@ -1,0 +1,28 @@
+import type { User } from "@rueda/shared/schemas/accounts";
+
+import { AppError } from "../../../appError.ts";
+import { runTransaction } from "../../../database/connection.ts";
+import type { Dependencies } from "../../../dependencies.ts";
+import { eraseAccount, verifyCredentials } from "../../accounts/index.ts";
+import { clearRoommateNames } from "../../bookings/index.ts";
+import { deleteUserDuties } from "../../events/index.ts";
+import { deleteUserNotifications } from "../../notifications/index.ts";
+import { deleteUserPhotos } from "../../photos/index.ts";
+
+/** Removes the user's personal data. Bookings, payments and receipts remain as financial records. */
+export async function deleteAccount(
+  dependencies: Dependencies,
+  { user, password }: { user: User; password: string }
+): Promise<void> {
+  if (!(await verifyCredentials(dependencies, { email: user.email, password }))) {
+    throw new AppError("PASSWORD_INCORRECT", "password is incorrect");
+  }
+
+  await runTransaction(dependencies.database, async (transaction) => {
+    await eraseAccount(transaction, user.id, dependencies.clock.now());
+    await clearRoommateNames(transaction, user.id);
+    await deleteUserDuties(transaction, user.id);
+    await deleteUserNotifications(transaction, user.id);
+    await deleteUserPhotos(transaction, user.id);
+  });
+}

@@ -1,0 +1,1 @@
+export { registerAccountDeletionRoutes } from "./http/accountDeletionRoutes.ts";

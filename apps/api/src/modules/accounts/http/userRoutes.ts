@@ -1,0 +1,53 @@
+import {
+  pushTokenRequestSchema,
+  setRoleRequestSchema,
+  updateProfileRequestSchema,
+  userListQuerySchema,
+  userSchema
+} from "@rueda/shared/schemas/accounts";
+import { idParamsSchema } from "@rueda/shared/schemas/fields";
+
+import type { Dependencies } from "../../../dependencies.ts";
+import { describeData, describePage, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
+import { registerPushToken } from "../application/registerPushToken.ts";
+import { setRole } from "../application/setRole.ts";
+import { updateProfile } from "../application/updateProfile.ts";
+import { searchUsers } from "../infrastructure/userRepository.ts";
+
+const userResponse = describeData(userSchema);
+
+export function registerUserRoutes(app: App, dependencies: Dependencies): void {
+  app.get("/me", { schema: { response: userResponse } }, async ({ user }) => ({ data: user }));
+
+  app.patch(
+    "/me",
+    { schema: { body: updateProfileRequestSchema, response: userResponse } },
+    async ({ user, body }) => ({ data: await updateProfile(dependencies, { user, changes: body }) })
+  );
+
+  app.put(
+    "/me/push-token",
+    { schema: { body: pushTokenRequestSchema, response: emptyResponse } },
+    async ({ authSessionId, body }) => {
+      await registerPushToken(dependencies, { ...body, authSessionId });
+      return { data: null };
+    }
+  );
+
+  app.get(
+    "/users",
+    { config: staffAccess, schema: { querystring: userListQuerySchema, response: describePage(userSchema) } },
+    ({ query }) => searchUsers(dependencies.database, query)
+  );
+
+  app.put(
+    "/users/:id/role",
+    {
+      config: staffAccess,
+      schema: { params: idParamsSchema, body: setRoleRequestSchema, response: userResponse }
+    },
+    async ({ params, body }) => ({
+      data: await setRole(dependencies, { userId: params.id, role: body.role })
+    })
+  );
+}

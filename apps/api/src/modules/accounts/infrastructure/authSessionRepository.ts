@@ -1,0 +1,109 @@
+import type { PushTokenRequest, User } from "@rueda/shared/schemas/accounts";
+import { and, eq, gt, inArray, lte, or, sql } from "drizzle-orm";
+
+import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
+import { getSingleRow } from "../../../database/rows.ts";
+import { authSessions, users } from "./tables.ts";
+import { userColumns } from "./userRepository.ts";
+
+export interface Identity {
+  authSessionId: string;
+  user: User;
+}
+
+const selectSessionUser = prepareQuery("select_session_user", (executor) =>
+  executor
+    .select(userColumns)
+    .from(authSessions)
+    .innerJoin(users, eq(users.id, authSessions.userId))
+    .where(and(eq(authSessions.id, sql.placeholder("authSessionId")), sql`${users.deletedAt} is null`))
+);
+
+export async function findIdentity(executor: Executor, authSessionId: string): Promise<Identity | undefined> {
+  const [user] = await selectSessionUser(executor).execute({ authSessionId });
+  return user && { authSessionId, user };
+}
+
+export async function insertAuthSession(
+  executor: Executor,
+  values: typeof authSessions.$inferInsert
+): Promise<string> {
+  return getSingleRow(await executor.insert(authSessions).values(values).returning({ id: authSessions.id }))
+    .id;
+}
+
+function hasRefreshToken(tokenHash: string) {
+  return or(
+    eq(authSessions.refreshTokenHash, tokenHash),
+    eq(authSessions.previousRefreshTokenHash, tokenHash)
+  );
+}
+
+/** Returns the id of the unexpired session that accepts `presentedHash`, if there is one. */
+export async function rotateRefreshToken(
+  executor: Executor,
+  rotation: { presentedHash: string; nextHash: string; now: string; expiresAt: string }
+): Promise<string | undefined> {
+  const [session] = await executor
+    .update(authSessions)
+    .set({
+      refreshTokenHash: rotation.nextHash,
+      previousRefreshTokenHash: rotation.presentedHash,
+      expiresAt: rotation.expiresAt
+    })
+    .where(and(hasRefreshToken(rotation.presentedHash), gt(authSessions.expiresAt, rotation.now)))
+    .returning({ id: authSessions.id });
+  return session?.id;
+}
+
+/** Returns the id of the session's user, if there was such a session. */
+export async function deleteAuthSession(
+  executor: Executor,
+  refreshTokenHash: string
+): Promise<string | undefined> {
+  const [session] = await executor.delete(authSessions).where(hasRefreshToken(refreshTokenHash)).returning();
+  return session?.userId;
+}
+
+export async function deleteUserAuthSessions(executor: Executor, userId: string): Promise<void> {
+  await executor.delete(authSessions).where(eq(authSessions.userId, userId));
+}
+
+export async function deleteExpiredAuthSessions(executor: Executor, now: Date): Promise<void> {
+  await executor.delete(authSessions).where(lte(authSessions.expiresAt, now.toISOString()));
+}
+
+export async function deletePushTokens(executor: Executor, tokens: string[]): Promise<void> {
+  await executor
+    .update(authSessions)
+    .set({ pushToken: null, pushPlatform: null })
+    .where(inArray(authSessions.pushToken, tokens));
+}
+
+/** A device's token belongs to the last session that registered it. */
+export async function movePushToken(
+  transaction: Transaction,
+  authSessionId: string,
+  { token, platform }: PushTokenRequest
+): Promise<void> {
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${token}))`);
+  await deletePushTokens(transaction, [token]);
+  await transaction
+    .update(authSessions)
+    .set({ pushToken: token, pushPlatform: platform })
+    .where(eq(authSessions.id, authSessionId));
+}
+
+export async function listPushTokens(executor: Executor, userIds: string[]) {
+  const sessions = await executor
+    .select({
+      userId: authSessions.userId,
+      token: authSessions.pushToken,
+      platform: authSessions.pushPlatform
+    })
+    .from(authSessions)
+    .where(inArray(authSessions.userId, userIds));
+  return sessions.flatMap(({ userId, token, platform }) =>
+    token && platform ? [{ userId, token, platform }] : []
+  );
+}

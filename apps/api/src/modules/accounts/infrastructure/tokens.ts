@@ -1,0 +1,43 @@
+import { createHmac } from "node:crypto";
+
+import { getUnixTime } from "date-fns/getUnixTime";
+import { attempt, memoize } from "es-toolkit";
+import { createSigner, createVerifier } from "fast-jwt";
+
+import { AppError } from "../../../appError.ts";
+
+const ACCESS_TOKEN_TTL_SECONDS = 15 * 60;
+
+interface AccessTokenClaims {
+  sid: string;
+  exp: number;
+}
+
+const getSigner = memoize((key: string) => createSigner({ key, algorithm: "HS256", noTimestamp: true }));
+
+// Expiry is checked against the injected clock instead of the library's.
+const getVerifier = memoize((key: string) =>
+  createVerifier({ key, algorithms: ["HS256"], ignoreExpiration: true })
+);
+
+export function signAccessToken(secret: string, authSessionId: string, now: Date): string {
+  const claims: AccessTokenClaims = { sid: authSessionId, exp: getUnixTime(now) + ACCESS_TOKEN_TTL_SECONDS };
+  return getSigner(secret)(claims);
+}
+
+/** Returns the token's auth session id. */
+export function verifyAccessToken(secret: string, accessToken: string, now: Date): string {
+  const [, claims] = attempt((): AccessTokenClaims => getVerifier(secret)(accessToken));
+  if (!claims) throw new AppError("UNAUTHENTICATED", "accessToken is missing or invalid");
+  if (claims.exp <= getUnixTime(now)) throw new AppError("TOKEN_EXPIRED", "accessToken has expired");
+  return claims.sid;
+}
+
+/** A keyed hash. `purpose` keeps the hashes of one value distinct between uses. */
+export function hashSecret(
+  secret: string,
+  purpose: "refresh-token" | "next-refresh-token" | "reset-code" | "attempt-key",
+  value: string
+): string {
+  return createHmac("sha256", secret).update(`${purpose}:${value}`).digest("base64url");
+}

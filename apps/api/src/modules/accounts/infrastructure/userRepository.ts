@@ -1,0 +1,104 @@
+import type { User, UserListQuery } from "@rueda/shared/schemas/accounts";
+import { and, desc, eq, isNull, or, sql } from "drizzle-orm";
+
+import type { Executor, Transaction } from "../../../database/connection.ts";
+import { buildSearchVector, matchesSearchQuery } from "../../../database/nameSearch.ts";
+import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
+import { users } from "./tables.ts";
+
+type UserValues = Omit<typeof users.$inferInsert, "searchVector">;
+
+export const publicProfileColumns = {
+  id: users.id,
+  name: users.name,
+  photoUrl: users.photoUrl,
+  city: users.city
+};
+
+export const userColumns = {
+  ...publicProfileColumns,
+  email: users.email,
+  phone: users.phone,
+  role: users.role,
+  language: users.language,
+  listed: users.listed,
+  biometricEnabled: users.biometricEnabled
+};
+
+const isNotDeleted = isNull(users.deletedAt);
+
+/** Returns undefined when the e-mail address is taken. */
+export async function insertUser(executor: Executor, values: UserValues): Promise<User | undefined> {
+  const [user] = await executor
+    .insert(users)
+    .values({ ...values, searchVector: buildSearchVector(values.name) })
+    .onConflictDoNothing()
+    .returning(userColumns);
+  return user;
+}
+
+/** Returns undefined when the user does not exist or is deleted. */
+export async function updateUser(
+  executor: Executor,
+  userId: string,
+  changes: Partial<UserValues>
+): Promise<User | undefined> {
+  const searchVector = changes.name === undefined ? users.searchVector : buildSearchVector(changes.name);
+  const [user] = await executor
+    .update(users)
+    .set({ ...changes, searchVector })
+    .where(and(eq(users.id, userId), isNotDeleted))
+    .returning(userColumns);
+  return user;
+}
+
+/** Omits deleted accounts. */
+export function listUsersByIds(executor: Executor, userIds: string[]): Promise<User[]> {
+  return executor
+    .select(userColumns)
+    .from(users)
+    .where(and(sql`${users.id} = any(${sql.param(userIds)})`, isNotDeleted));
+}
+
+export async function findUser(executor: Executor, userId: string): Promise<User | undefined> {
+  const [user] = await listUsersByIds(executor, [userId]);
+  return user;
+}
+
+export async function findCredentials(executor: Executor, email: string) {
+  const [credentials] = await executor
+    .select({ user: userColumns, passwordHash: users.passwordHash })
+    .from(users)
+    .where(eq(users.email, email));
+  return credentials;
+}
+
+export async function lockStaffIds(transaction: Transaction): Promise<string[]> {
+  const rows = await transaction
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.role, "staff"))
+    .orderBy(users.id)
+    .for("no key update");
+  return rows.map((row) => row.id);
+}
+
+export async function searchUsers(executor: Executor, listQuery: UserListQuery): Promise<Page<User>> {
+  const { query, role, limit } = listQuery;
+  const rows = await executor
+    .select({ ...userColumns, serialNumber: users.serialNumber })
+    .from(users)
+    .where(
+      and(
+        isNotDeleted,
+        isBeforeCursor(users.serialNumber, listQuery),
+        role && eq(users.role, role),
+        query
+          ? or(matchesSearchQuery(users.searchVector, query), eq(users.email, query.toLowerCase()))
+          : undefined
+      )
+    )
+    .orderBy(desc(users.serialNumber))
+    .limit(limit + 1);
+  return buildPage(rows, listQuery, (row) => row.serialNumber);
+}

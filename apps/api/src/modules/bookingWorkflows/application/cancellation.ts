@@ -1,0 +1,73 @@
+import type { Booking, BookingAction } from "@rueda/shared/schemas/bookings";
+
+import { AppError } from "../../../appError.ts";
+import type { Transaction } from "../../../database/connection.ts";
+import type { Dependencies } from "../../../dependencies.ts";
+import {
+  notifyBookingOwner,
+  recordBookingHistory,
+  requireActiveStatus,
+  requireOwner,
+  updateBooking,
+  type BookingInput,
+  type BookingRow
+} from "../../bookings/index.ts";
+import { cancellationRejectedTexts } from "../domain/closureTexts.ts";
+import { closeBooking } from "./closeBooking.ts";
+import { modifyBooking } from "./modifyBooking.ts";
+
+function requireCancellationRequest(booking: BookingRow): void {
+  if (!booking.cancellationRequestedAt) {
+    throw new AppError("CANCELLATION_NOT_REQUESTED", `booking ${booking.id} has no cancellation request`);
+  }
+}
+
+async function saveRequestState(
+  transaction: Transaction,
+  { user, bookingId }: BookingInput,
+  action: BookingAction,
+  now: Date
+): Promise<void> {
+  const cancellationRequestedAt = action === "cancellation_requested" ? now.toISOString() : null;
+  await updateBooking(transaction, bookingId, { cancellationRequestedAt });
+  await recordBookingHistory(transaction, { bookingId, action, actorId: user.id }, now);
+}
+
+export function requestCancellation(dependencies: Dependencies, input: BookingInput): Promise<Booking> {
+  return modifyBooking(dependencies, input.bookingId, async (transaction, booking, now) => {
+    requireOwner(booking, input.user);
+    requireActiveStatus(booking);
+    if (!booking.cancellationRequestedAt)
+      await saveRequestState(transaction, input, "cancellation_requested", now);
+  });
+}
+
+export function withdrawCancellation(dependencies: Dependencies, input: BookingInput): Promise<Booking> {
+  return modifyBooking(dependencies, input.bookingId, async (transaction, booking, now) => {
+    requireOwner(booking, input.user);
+    requireActiveStatus(booking);
+    if (booking.cancellationRequestedAt)
+      await saveRequestState(transaction, input, "cancellation_withdrawn", now);
+  });
+}
+
+export function rejectCancellation(dependencies: Dependencies, input: BookingInput): Promise<Booking> {
+  return modifyBooking(dependencies, input.bookingId, async (transaction, booking, now) => {
+    requireCancellationRequest(booking);
+    await saveRequestState(transaction, input, "cancellation_rejected", now);
+    await notifyBookingOwner(transaction, dependencies, {
+      booking,
+      kind: "cancellation_rejected",
+      getText: (language, eventName) => cancellationRejectedTexts[language](eventName)
+    });
+  });
+}
+
+/** Approving a booking that is already cancelled changes nothing. */
+export function approveCancellation(dependencies: Dependencies, input: BookingInput): Promise<Booking> {
+  return modifyBooking(dependencies, input.bookingId, async (transaction, booking) => {
+    if (booking.status === "cancelled") return;
+    requireCancellationRequest(booking);
+    await closeBooking(transaction, dependencies, { booking, status: "cancelled", actorId: input.user.id });
+  });
+}

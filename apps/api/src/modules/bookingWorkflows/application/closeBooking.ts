@@ -1,0 +1,39 @@
+import type { Transaction } from "../../../database/connection.ts";
+import type { Dependencies } from "../../../dependencies.ts";
+import {
+  listBookingExtras,
+  notifyBookingOwner,
+  recalculateBooking,
+  recordBookingHistory,
+  type BookingRow
+} from "../../bookings/index.ts";
+import { moveInventory } from "../../events/index.ts";
+import { bookingCancelledTexts, bookingExpiredTexts } from "../domain/closureTexts.ts";
+
+const textsByStatus = { cancelled: bookingCancelledTexts, expired: bookingExpiredTexts };
+
+interface Closure {
+  /** Locked and still active. */
+  booking: BookingRow;
+  status: keyof typeof textsByStatus;
+  actorId: string | null;
+}
+
+/** Ends a booking: releases what it holds and notifies its attendee. */
+export async function closeBooking(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  { booking, status, actorId }: Closure
+): Promise<void> {
+  const now = dependencies.clock.now();
+  await recalculateBooking(transaction, booking, { status, cancellationRequestedAt: null }, now);
+  await recordBookingHistory(transaction, { bookingId: booking.id, action: status, actorId }, now);
+  await notifyBookingOwner(transaction, dependencies, {
+    booking,
+    kind: `booking_${status}`,
+    getText: (language, eventName) => textsByStatus[status][language](eventName)
+  });
+
+  const extras = await listBookingExtras(transaction, [booking.id]);
+  await moveInventory(transaction, { release: { roomOptionId: booking.roomOptionId, extras } });
+}

@@ -1,0 +1,40 @@
+import { bookingSchema, createBookingRequestSchema } from "@rueda/shared/schemas/bookings";
+import { idParamsSchema } from "@rueda/shared/schemas/fields";
+
+import type { Dependencies } from "../../../dependencies.ts";
+import { describeData, staffAccess, type App } from "../../../http/routing.ts";
+import {
+  approveCancellation,
+  rejectCancellation,
+  requestCancellation,
+  withdrawCancellation
+} from "../application/cancellation.ts";
+import { createBooking } from "../application/createBooking.ts";
+
+const response = describeData(bookingSchema);
+const ownerOptions = { schema: { params: idParamsSchema, response } };
+const staffOptions = { ...ownerOptions, config: staffAccess };
+
+export function registerBookingWorkflowRoutes(app: App, dependencies: Dependencies): void {
+  app.post(
+    "/bookings",
+    { schema: { body: createBookingRequestSchema, response } },
+    async ({ user, body }) => ({ data: await createBooking(dependencies, { user, request: body }) })
+  );
+
+  app.post("/bookings/:id/cancellation-request", ownerOptions, async ({ user, params }) => ({
+    data: await requestCancellation(dependencies, { user, bookingId: params.id })
+  }));
+
+  app.delete("/bookings/:id/cancellation-request", ownerOptions, async ({ user, params }) => ({
+    data: await withdrawCancellation(dependencies, { user, bookingId: params.id })
+  }));
+
+  app.post("/bookings/:id/cancellation-approval", staffOptions, async ({ user, params }) => ({
+    data: await approveCancellation(dependencies, { user, bookingId: params.id })
+  }));
+
+  app.post("/bookings/:id/cancellation-rejection", staffOptions, async ({ user, params }) => ({
+    data: await rejectCancellation(dependencies, { user, bookingId: params.id })
+  }));
+}

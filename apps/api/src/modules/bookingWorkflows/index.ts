@@ -1,0 +1,2 @@
+export { expireBookingsJob } from "./application/expireBookings.ts";
+export { registerBookingWorkflowRoutes } from "./http/bookingWorkflowRoutes.ts";

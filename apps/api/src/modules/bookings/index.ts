@@ -1,0 +1,34 @@
+export {
+  requireActiveStatus,
+  requireBooking,
+  requireConfirmedBooking,
+  requireOwner,
+  requireOwnerOrStaff,
+  requireParticipant,
+  type BookingInput
+} from "./application/bookingAccess.ts";
+export { notifyBookingOwner } from "./application/notifyBookingOwner.ts";
+export { recalculateBooking } from "./application/recalculateBooking.ts";
+export { sendRemindersJob } from "./application/sendReminders.ts";
+export { formatBookingReference, generateQrToken } from "./domain/bookingIdentifiers.ts";
+export { registerBookingRoutes } from "./http/bookingRoutes.ts";
+export {
+  insertBookingExtras,
+  insertInstalments,
+  listBookingExtras
+} from "./infrastructure/bookingItemRepository.ts";
+export {
+  clearRoommateNames,
+  findActiveBooking,
+  findBooking,
+  insertBooking,
+  isActiveBooking,
+  isConfirmedBooking,
+  listBookingIdsPastDeadline,
+  lockBooking,
+  updateBooking
+} from "./infrastructure/bookingRepository.ts";
+export { buildBookingView, loadBookingView } from "./infrastructure/bookingViews.ts";
+export { recordBookingHistory } from "./infrastructure/historyRepository.ts";
+export { getBookingFilterConditions } from "./infrastructure/searchBookings.ts";
+export { bookingExtras, bookings, instalments, type BookingRow } from "./infrastructure/tables.ts";

@@ -1,0 +1,56 @@
+import type { ScheduledInstalment } from "@rueda/shared/rules/instalments";
+import type { BookingExtra } from "@rueda/shared/schemas/bookings";
+import { and, eq, inArray } from "drizzle-orm";
+
+import type { Executor, Transaction } from "../../../database/connection.ts";
+import { bookingExtras, instalments, type InstalmentRow } from "./tables.ts";
+
+export function insertInstalments(
+  transaction: Transaction,
+  bookingId: string,
+  schedule: ScheduledInstalment[]
+): Promise<InstalmentRow[]> {
+  return transaction
+    .insert(instalments)
+    .values(schedule.map((instalment) => ({ ...instalment, bookingId })))
+    .returning();
+}
+
+/** Ordered oldest first within each booking. */
+export function listInstalments(executor: Executor, bookingIds: string[]): Promise<InstalmentRow[]> {
+  return executor
+    .select()
+    .from(instalments)
+    .where(inArray(instalments.bookingId, bookingIds))
+    .orderBy(instalments.index);
+}
+
+export async function updateInstalment(
+  transaction: Transaction,
+  { bookingId, index }: InstalmentRow,
+  changes: Partial<InstalmentRow>
+): Promise<void> {
+  await transaction
+    .update(instalments)
+    .set(changes)
+    .where(and(eq(instalments.bookingId, bookingId), eq(instalments.index, index)));
+}
+
+export async function insertBookingExtras(
+  transaction: Transaction,
+  bookingId: string,
+  extras: BookingExtra[]
+): Promise<void> {
+  if (extras.length === 0) return;
+  await transaction
+    .insert(bookingExtras)
+    .values(extras.map((extra, index) => ({ ...extra, bookingId, index })));
+}
+
+export function listBookingExtras(executor: Executor, bookingIds: string[]) {
+  return executor
+    .select()
+    .from(bookingExtras)
+    .where(inArray(bookingExtras.bookingId, bookingIds))
+    .orderBy(bookingExtras.index);
+}

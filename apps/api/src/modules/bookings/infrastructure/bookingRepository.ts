@@ -1,0 +1,80 @@
+import { activeStatuses, confirmedStatuses } from "@rueda/shared/rules/bookingBalance";
+import { and, eq, inArray, lte, sql } from "drizzle-orm";
+
+import { createNotFoundError } from "../../../appError.ts";
+import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
+import { getSingleRow } from "../../../database/rows.ts";
+import { bookings, type BookingRow } from "./tables.ts";
+
+export const isActiveBooking = inArray(bookings.status, activeStatuses);
+export const isConfirmedBooking = inArray(bookings.status, confirmedStatuses);
+
+/** Returns undefined when `id` is taken or the user already has an active booking for the event. */
+export async function insertBooking(
+  transaction: Transaction,
+  values: typeof bookings.$inferInsert
+): Promise<BookingRow | undefined> {
+  const [booking] = await transaction.insert(bookings).values(values).onConflictDoNothing().returning();
+  return booking;
+}
+
+export async function findBooking(executor: Executor, bookingId: string): Promise<BookingRow | undefined> {
+  const [booking] = await executor.select().from(bookings).where(eq(bookings.id, bookingId));
+  return booking;
+}
+
+/** Every change to a booking or its payments takes this lock first. */
+export async function lockBooking(transaction: Transaction, bookingId: string): Promise<BookingRow> {
+  const [booking] = await transaction
+    .select()
+    .from(bookings)
+    .where(eq(bookings.id, bookingId))
+    .for("no key update");
+  if (!booking) throw createNotFoundError("booking", bookingId);
+  return booking;
+}
+
+const selectActiveBooking = prepareQuery("select_active_booking", (executor) =>
+  executor
+    .select()
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.eventId, sql.placeholder("eventId")),
+        eq(bookings.userId, sql.placeholder("userId")),
+        isActiveBooking
+      )
+    )
+);
+
+export async function findActiveBooking(
+  executor: Executor,
+  eventId: string,
+  userId: string
+): Promise<BookingRow | undefined> {
+  const [booking] = await selectActiveBooking(executor).execute({ eventId, userId });
+  return booking;
+}
+
+/** Amounts and status change through `recalculateBooking` instead. */
+export async function updateBooking(
+  executor: Executor,
+  bookingId: string,
+  changes: Partial<BookingRow>
+): Promise<BookingRow> {
+  return getSingleRow(
+    await executor.update(bookings).set(changes).where(eq(bookings.id, bookingId)).returning()
+  );
+}
+
+export async function listBookingIdsPastDeadline(executor: Executor, now: Date): Promise<string[]> {
+  const rows = await executor
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(lte(bookings.expiresAt, now.toISOString()));
+  return rows.map((row) => row.id);
+}
+
+export async function clearRoommateNames(executor: Executor, userId: string): Promise<void> {
+  await executor.update(bookings).set({ roommateName: null }).where(eq(bookings.userId, userId));
+}

@@ -1,0 +1,78 @@
+import { getLocalDate } from "@rueda/shared/rules/eventTime";
+import { getInstalmentState } from "@rueda/shared/rules/instalments";
+import type { Booking, BookingExtra } from "@rueda/shared/schemas/bookings";
+import { desc, eq, type SQL } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+
+import { createNotFoundError } from "../../../appError.ts";
+import type { Executor } from "../../../database/connection.ts";
+import { users } from "../../accounts/index.ts";
+import { addEventStatus, events, type EventRow } from "../../events/index.ts";
+import { formatBookingReference } from "../domain/bookingIdentifiers.ts";
+import { listBookingExtras, listInstalments } from "./bookingItemRepository.ts";
+import { bookings, type BookingRow, type InstalmentRow } from "./tables.ts";
+
+interface BookingParts {
+  booking: BookingRow;
+  event: EventRow;
+  attendeeName: string;
+  collaboratorName: string | null;
+  extras: BookingExtra[];
+  instalments: InstalmentRow[];
+}
+
+export function buildBookingView(
+  { booking, event, instalments, ...parts }: BookingParts,
+  now: Date
+): Booking {
+  const today = getLocalDate(now, event.timeZone);
+  return {
+    ...booking,
+    ...parts,
+    reference: formatBookingReference(booking.serialNumber),
+    event: addEventStatus(event, now),
+    instalments: instalments.map((instalment) => ({
+      ...instalment,
+      state: getInstalmentState(instalment, today)
+    }))
+  };
+}
+
+const collaborators = alias(users, "collaborators");
+
+async function listBookingViews(executor: Executor, condition: SQL, now: Date): Promise<Booking[]> {
+  const rows = await executor
+    .select({
+      booking: bookings,
+      event: events,
+      attendeeName: users.name,
+      collaboratorName: collaborators.name
+    })
+    .from(bookings)
+    .innerJoin(events, eq(events.id, bookings.eventId))
+    .innerJoin(users, eq(users.id, bookings.userId))
+    .leftJoin(collaborators, eq(collaborators.id, bookings.collaboratorId))
+    .where(condition)
+    .orderBy(desc(bookings.serialNumber));
+
+  const bookingIds = rows.map((row) => row.booking.id);
+  const extras = await listBookingExtras(executor, bookingIds);
+  const instalments = await listInstalments(executor, bookingIds);
+  return rows.map((row) => {
+    const belongsToBooking = (item: { bookingId: string }) => item.bookingId === row.booking.id;
+    return buildBookingView(
+      { ...row, extras: extras.filter(belongsToBooking), instalments: instalments.filter(belongsToBooking) },
+      now
+    );
+  });
+}
+
+export async function loadBookingView(executor: Executor, bookingId: string, now: Date): Promise<Booking> {
+  const [booking] = await listBookingViews(executor, eq(bookings.id, bookingId), now);
+  if (!booking) throw createNotFoundError("booking", bookingId);
+  return booking;
+}
+
+export function listUserBookingViews(executor: Executor, userId: string, now: Date): Promise<Booking[]> {
+  return listBookingViews(executor, eq(bookings.userId, userId), now);
+}

@@ -1,0 +1,61 @@
+import type { BookingFilter, BookingListItem, BookingListQuery } from "@rueda/shared/schemas/bookings";
+import { and, desc, eq, getTableColumns, gt, isNotNull, lt, type SQL } from "drizzle-orm";
+
+import type { Executor } from "../../../database/connection.ts";
+import { matchesSearchQuery } from "../../../database/nameSearch.ts";
+import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
+import { users } from "../../accounts/index.ts";
+import { formatBookingReference, parseBookingReference } from "../domain/bookingIdentifiers.ts";
+import { isActiveBooking } from "./bookingRepository.ts";
+import { bookings } from "./tables.ts";
+
+/** `today` is the date in the event's time zone. */
+export function getBookingFilterConditions(today: string): Record<BookingFilter, SQL> {
+  return {
+    active: isActiveBooking,
+    collected: gt(bookings.paidCents, 0),
+    outstanding: isNotNull(bookings.nextDueDate),
+    overdue: lt(bookings.nextDueDate, today),
+    cancellation_requested: isNotNull(bookings.cancellationRequestedAt),
+    refund_due: gt(bookings.refundDueCents, 0),
+    checked_in: isNotNull(bookings.checkedInAt)
+  };
+}
+
+function matchesNameOrReference(query: string): SQL {
+  const serialNumber = parseBookingReference(query);
+  return serialNumber === null
+    ? matchesSearchQuery(users.searchVector, query)
+    : eq(bookings.serialNumber, serialNumber);
+}
+
+/** Newest first. */
+export async function searchBookings(
+  executor: Executor,
+  search: BookingListQuery & { eventId: string; today: string }
+): Promise<Page<BookingListItem>> {
+  const { eventId, today, query, status, filter, roomOptionId, limit } = search;
+  const rows = await executor
+    .select({ ...getTableColumns(bookings), name: users.name, city: users.city })
+    .from(bookings)
+    .innerJoin(users, eq(users.id, bookings.userId))
+    .where(
+      and(
+        eq(bookings.eventId, eventId),
+        isBeforeCursor(bookings.serialNumber, search),
+        status && eq(bookings.status, status),
+        filter && getBookingFilterConditions(today)[filter],
+        roomOptionId ? eq(bookings.roomOptionId, roomOptionId) : undefined,
+        query ? matchesNameOrReference(query) : undefined
+      )
+    )
+    .orderBy(desc(bookings.serialNumber))
+    .limit(limit + 1);
+
+  const items = rows.map((row) => ({
+    ...row,
+    reference: formatBookingReference(row.serialNumber),
+    isOverdue: row.nextDueDate !== null && row.nextDueDate < today
+  }));
+  return buildPage(items, search, (item) => item.serialNumber);
+}

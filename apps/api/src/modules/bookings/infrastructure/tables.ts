@@ -1,0 +1,123 @@
+import { bookingActions, bookingStatuses, paymentMethods } from "@rueda/shared/schemas/bookings";
+import { roomTypes } from "@rueda/shared/schemas/events";
+import { sql } from "drizzle-orm";
+import { date, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+
+import { identity, instant } from "../../../database/columns.ts";
+import { users } from "../../accounts/index.ts";
+import { events, extras, roomOptions } from "../../events/index.ts";
+import { reminderKinds } from "../domain/reminderKind.ts";
+
+export const bookings = pgTable(
+  "bookings",
+  {
+    id: uuid().primaryKey(),
+    serialNumber: identity(),
+    /** Identifies the creating request, to tell its repeat from a reuse of `id`. */
+    requestHash: text().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    eventId: uuid()
+      .notNull()
+      .references(() => events.id),
+    roomOptionId: uuid()
+      .notNull()
+      .references(() => roomOptions.id),
+    roomType: text({ enum: roomTypes }).notNull(),
+    roomPriceCents: integer().notNull(),
+    roommateName: text(),
+    discountCents: integer().notNull().default(0),
+    totalCents: integer().notNull(),
+    paidCents: integer().notNull().default(0),
+    refundedCents: integer().notNull().default(0),
+    method: text({ enum: paymentMethods }).notNull(),
+    collaboratorId: uuid().references(() => users.id),
+    qrToken: text().notNull().unique(),
+    checkedInAt: instant(),
+    cancellationRequestedAt: instant(),
+    createdAt: instant().notNull(),
+
+    // Derived by `recalculateBooking`, and stored so that lists can filter on an index.
+    status: text({ enum: bookingStatuses }).notNull(),
+    outstandingCents: integer().notNull(),
+    refundDueCents: integer().notNull().default(0),
+    /** The due date of the oldest unpaid instalment of an active booking. */
+    nextDueDate: date(),
+    expiresAt: instant()
+  },
+  (table) => [
+    uniqueIndex("bookings_one_active_per_user")
+      .on(table.eventId, table.userId)
+      .where(sql`${table.status} in ('pending', 'confirmed', 'paid')`),
+    index().on(table.userId),
+    index().on(table.eventId, table.serialNumber),
+    index().on(table.eventId, table.status, table.serialNumber),
+    index().on(table.eventId, table.nextDueDate),
+    index().on(table.roomOptionId, table.serialNumber),
+    index()
+      .on(table.expiresAt)
+      .where(sql`${table.expiresAt} is not null`),
+    index("bookings_cancellation_requested")
+      .on(table.eventId, table.serialNumber)
+      .where(sql`${table.cancellationRequestedAt} is not null`),
+    index("bookings_refund_due")
+      .on(table.eventId, table.serialNumber)
+      .where(sql`${table.refundDueCents} > 0`),
+    index("bookings_checked_in")
+      .on(table.eventId, table.serialNumber)
+      .where(sql`${table.checkedInAt} is not null`)
+  ]
+);
+export type BookingRow = typeof bookings.$inferSelect;
+
+const bookingReference = () =>
+  uuid()
+    .notNull()
+    .references(() => bookings.id);
+
+export const bookingExtras = pgTable(
+  "booking_extras",
+  {
+    bookingId: bookingReference(),
+    index: integer().notNull(),
+    extraId: uuid()
+      .notNull()
+      .references(() => extras.id),
+    name: text().notNull(),
+    size: text(),
+    qty: integer().notNull(),
+    priceCents: integer().notNull()
+  },
+  (table) => [primaryKey({ columns: [table.bookingId, table.index] })]
+);
+
+export const instalments = pgTable(
+  "instalments",
+  {
+    id: uuid().notNull().defaultRandom(),
+    bookingId: bookingReference(),
+    index: integer().notNull(),
+    amountCents: integer().notNull(),
+    paidCents: integer().notNull().default(0),
+    dueDate: date().notNull(),
+    lastReminderKind: text({ enum: reminderKinds })
+  },
+  (table) => [primaryKey({ columns: [table.bookingId, table.index] })]
+);
+export type InstalmentRow = typeof instalments.$inferSelect;
+
+export const bookingHistory = pgTable(
+  "booking_history",
+  {
+    id: identity(),
+    bookingId: bookingReference(),
+    action: text({ enum: bookingActions }).notNull(),
+    /** Null for a change made by a job. */
+    actorId: uuid().references(() => users.id),
+    amountCents: integer(),
+    note: text(),
+    createdAt: instant().notNull()
+  },
+  (table) => [primaryKey({ columns: [table.bookingId, table.id] })]
+);

@@ -1,0 +1,45 @@
+import { addDaysToDate, countDaysBetween } from "@rueda/shared/rules/eventTime";
+import { eventDatesSchema, type DuplicateEventRequest, type EventDetail } from "@rueda/shared/schemas/events";
+import { omit } from "es-toolkit";
+
+import { convertZodError } from "../../../appError.ts";
+import { runTransaction } from "../../../database/connection.ts";
+import type { Dependencies } from "../../../dependencies.ts";
+import { insertDuty, listCollaborators } from "../infrastructure/dutyRepository.ts";
+import { insertEvent, requireEvent } from "../infrastructure/eventRepository.ts";
+import { insertExtra, listExtras } from "../infrastructure/extraRepository.ts";
+import { insertRoomOption, listRoomOptions } from "../infrastructure/roomOptionRepository.ts";
+import { loadEventDetail } from "./readEvents.ts";
+
+/** Creates the next edition as a draft, with the source's offer and collaborators and nothing sold. */
+export function duplicateEvent(
+  { database, clock }: Dependencies,
+  { eventId, name, startDate }: DuplicateEventRequest & { eventId: string }
+): Promise<EventDetail> {
+  return runTransaction(database, async (transaction) => {
+    const source = await requireEvent(transaction, eventId);
+    const offsetDays = countDaysBetween(source.startDate, startDate);
+    const dates = eventDatesSchema.safeParse({
+      startDate,
+      endDate: addDaysToDate(source.endDate, offsetDays),
+      lastDueDate: addDaysToDate(source.lastDueDate, offsetDays)
+    });
+    if (!dates.success) throw convertZodError(dates.error);
+
+    const copy = await insertEvent(transaction, {
+      ...omit(source, ["id", "programmeEndsAt", "busEndsAt", "publicationStatus"]),
+      ...dates.data,
+      name
+    });
+    for (const option of await listRoomOptions(transaction, [eventId])) {
+      await insertRoomOption(transaction, copy.id, option);
+    }
+    for (const extra of await listExtras(transaction, eventId)) {
+      await insertExtra(transaction, copy.id, { ...extra, stock: extra.stock + extra.sold });
+    }
+    for (const collaborator of await listCollaborators(transaction, eventId)) {
+      await insertDuty(transaction, { eventId: copy.id, userId: collaborator.id, duty: "cash" });
+    }
+    return loadEventDetail(transaction, copy, clock.now());
+  });
+}

@@ -1,0 +1,14 @@
+import type { Extra } from "@rueda/shared/schemas/events";
+
+import { AppError } from "../../../appError.ts";
+
+export function createRoomFullError(roomOptionId: string): AppError {
+  return new AppError("ROOM_FULL", `room option ${roomOptionId} is full`);
+}
+
+export function createOutOfStockError({ id, name, stock }: Extra, qty: number): AppError {
+  return new AppError("EXTRA_OUT_OF_STOCK", `qty ${qty} exceeds stock ${stock} of extra ${id}`, {
+    name,
+    stock
+  });
+}

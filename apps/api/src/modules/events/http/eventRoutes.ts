@@ -1,0 +1,78 @@
+import {
+  createEventRequestSchema,
+  duplicateEventRequestSchema,
+  eventDetailSchema,
+  eventListItemSchema,
+  eventListQuerySchema,
+  eventUserParamsSchema,
+  updateEventRequestSchema
+} from "@rueda/shared/schemas/events";
+import { idParamsSchema } from "@rueda/shared/schemas/fields";
+
+import type { Dependencies } from "../../../dependencies.ts";
+import { describeData, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
+import { createEvent } from "../application/createEvent.ts";
+import { duplicateEvent } from "../application/duplicateEvent.ts";
+import { assignDuty } from "../application/eventDuties.ts";
+import { getEvent, listEvents } from "../application/readEvents.ts";
+import { updateEvent } from "../application/updateEvent.ts";
+import { deleteDuty } from "../infrastructure/dutyRepository.ts";
+
+const eventResponse = describeData(eventDetailSchema);
+
+export function registerEventRoutes(app: App, dependencies: Dependencies): void {
+  app.get(
+    "/events",
+    { schema: { querystring: eventListQuerySchema, response: describeData(eventListItemSchema.array()) } },
+    async ({ user, query }) => ({ data: await listEvents(dependencies, { ...query, user }) })
+  );
+
+  app.get(
+    "/events/:id",
+    { schema: { params: idParamsSchema, response: eventResponse } },
+    async ({ user, params }) => ({ data: await getEvent(dependencies, { user, eventId: params.id }) })
+  );
+
+  app.post(
+    "/events",
+    { config: staffAccess, schema: { body: createEventRequestSchema, response: eventResponse } },
+    async ({ user, body }) => ({ data: await createEvent(dependencies, { user, fields: body }) })
+  );
+
+  app.patch(
+    "/events/:id",
+    {
+      config: staffAccess,
+      schema: { params: idParamsSchema, body: updateEventRequestSchema, response: eventResponse }
+    },
+    async ({ user, params, body }) => ({
+      data: await updateEvent(dependencies, { user, eventId: params.id, changes: body })
+    })
+  );
+
+  app.post(
+    "/events/:id/duplicate",
+    {
+      config: staffAccess,
+      schema: { params: idParamsSchema, body: duplicateEventRequestSchema, response: eventResponse }
+    },
+    async ({ params, body }) => ({
+      data: await duplicateEvent(dependencies, { ...body, eventId: params.id })
+    })
+  );
+
+  const collaboratorOptions = {
+    config: staffAccess,
+    schema: { params: eventUserParamsSchema, response: emptyResponse }
+  };
+
+  app.put("/events/:id/collaborators/:userId", collaboratorOptions, async ({ params }) => {
+    await assignDuty(dependencies, { eventId: params.id, userId: params.userId, duty: "cash" });
+    return { data: null };
+  });
+
+  app.delete("/events/:id/collaborators/:userId", collaboratorOptions, async ({ params }) => {
+    await deleteDuty(dependencies.database, { eventId: params.id, userId: params.userId, duty: "cash" });
+    return { data: null };
+  });
+}

@@ -1,0 +1,60 @@
+import {
+  extraRequestSchema,
+  extraSchema,
+  roomOptionRequestSchema,
+  roomOptionSchema
+} from "@rueda/shared/schemas/events";
+import { idParamsSchema } from "@rueda/shared/schemas/fields";
+
+import type { Dependencies } from "../../../dependencies.ts";
+import { describeData, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
+import {
+  createExtra,
+  createRoomOption,
+  deleteExtra,
+  deleteRoomOption,
+  updateExtra,
+  updateRoomOption
+} from "../application/editOffer.ts";
+
+const roomOptionRouteSchema = { params: idParamsSchema, response: describeData(roomOptionSchema) };
+const extraRouteSchema = { params: idParamsSchema, response: describeData(extraSchema) };
+const deletionOptions = { config: staffAccess, schema: { params: idParamsSchema, response: emptyResponse } };
+
+export function registerInventoryRoutes(app: App, dependencies: Dependencies): void {
+  app.post(
+    "/events/:id/room-options",
+    { config: staffAccess, schema: { ...roomOptionRouteSchema, body: roomOptionRequestSchema } },
+    async ({ params, body }) => ({
+      data: await createRoomOption(dependencies, { ...body, eventId: params.id })
+    })
+  );
+
+  app.patch(
+    "/room-options/:id",
+    { config: staffAccess, schema: { ...roomOptionRouteSchema, body: roomOptionRequestSchema.partial() } },
+    async ({ params, body }) => ({ data: await updateRoomOption(dependencies, { ...body, id: params.id }) })
+  );
+
+  app.delete("/room-options/:id", deletionOptions, async ({ params }) => {
+    await deleteRoomOption(dependencies, params.id);
+    return { data: null };
+  });
+
+  app.post(
+    "/events/:id/extras",
+    { config: staffAccess, schema: { ...extraRouteSchema, body: extraRequestSchema } },
+    async ({ params, body }) => ({ data: await createExtra(dependencies, { ...body, eventId: params.id }) })
+  );
+
+  app.patch(
+    "/extras/:id",
+    { config: staffAccess, schema: { ...extraRouteSchema, body: extraRequestSchema.partial() } },
+    async ({ params, body }) => ({ data: await updateExtra(dependencies, { ...body, id: params.id }) })
+  );
+
+  app.delete("/extras/:id", deletionOptions, async ({ params }) => {
+    await deleteExtra(dependencies, params.id);
+    return { data: null };
+  });
+}

@@ -1,0 +1,29 @@
+export { requireCrewAccess } from "./application/eventDuties.ts";
+export { moveInventory } from "./application/moveInventory.ts";
+export { addEventStatus } from "./application/readEvents.ts";
+export { createRoomFullError } from "./domain/availabilityErrors.ts";
+export { priceExtras } from "./domain/priceExtras.ts";
+export { registerEventRoutes } from "./http/eventRoutes.ts";
+export { registerInventoryRoutes } from "./http/inventoryRoutes.ts";
+export {
+  deleteUserDuties,
+  findCollaborator,
+  hasDuty,
+  listCollaborators
+} from "./infrastructure/dutyRepository.ts";
+export {
+  listAllEvents,
+  lockEvent,
+  requireEvent,
+  setEventScheduleEnd
+} from "./infrastructure/eventRepository.ts";
+export { listExtras } from "./infrastructure/extraRepository.ts";
+export { listRoomOptions, lockRoomOption, requireRoomOption } from "./infrastructure/roomOptionRepository.ts";
+export {
+  events,
+  extraInventory,
+  extras,
+  roomInventory,
+  roomOptions,
+  type EventRow
+} from "./infrastructure/tables.ts";

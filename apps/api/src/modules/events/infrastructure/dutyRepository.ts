@@ -1,0 +1,54 @@
+import type { PublicProfile } from "@rueda/shared/schemas/accounts";
+import { and, eq, ne, sql } from "drizzle-orm";
+
+import { prepareQuery, type Executor } from "../../../database/connection.ts";
+import { publicProfileColumns, users } from "../../accounts/index.ts";
+import { eventDuties, type EventDuty } from "./tables.ts";
+
+function matchesDuty({ eventId, userId, duty }: EventDuty) {
+  return and(eq(eventDuties.eventId, eventId), eq(eventDuties.userId, userId), eq(eventDuties.duty, duty));
+}
+
+export async function hasDuty(executor: Executor, eventDuty: EventDuty): Promise<boolean> {
+  return (await executor.$count(eventDuties, matchesDuty(eventDuty))) > 0;
+}
+
+export async function insertDuty(executor: Executor, eventDuty: EventDuty): Promise<void> {
+  await executor.insert(eventDuties).values(eventDuty).onConflictDoNothing();
+}
+
+export async function deleteDuty(executor: Executor, eventDuty: EventDuty): Promise<void> {
+  await executor.delete(eventDuties).where(matchesDuty(eventDuty));
+}
+
+export async function deleteUserDuties(executor: Executor, userId: string): Promise<void> {
+  await executor.delete(eventDuties).where(eq(eventDuties.userId, userId));
+}
+
+const selectCollaborators = prepareQuery("select_collaborators", (executor) =>
+  executor
+    .select(publicProfileColumns)
+    .from(eventDuties)
+    .innerJoin(users, eq(users.id, eventDuties.userId))
+    .where(
+      and(
+        eq(eventDuties.eventId, sql.placeholder("eventId")),
+        eq(eventDuties.duty, "cash"),
+        ne(users.role, "attendee")
+      )
+    )
+    .orderBy(users.name)
+);
+
+/** Omits an assigned user who has since been demoted to attendee. */
+export function listCollaborators(executor: Executor, eventId: string): Promise<PublicProfile[]> {
+  return selectCollaborators(executor).execute({ eventId });
+}
+
+export async function findCollaborator(
+  executor: Executor,
+  eventId: string,
+  userId: string
+): Promise<PublicProfile | undefined> {
+  return (await listCollaborators(executor, eventId)).find((collaborator) => collaborator.id === userId);
+}

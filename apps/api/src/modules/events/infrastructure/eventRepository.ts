@@ -1,0 +1,62 @@
+import { and, eq, getTableColumns, ne, sql } from "drizzle-orm";
+
+import { createNotFoundError } from "../../../appError.ts";
+import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
+import { getSingleRow } from "../../../database/rows.ts";
+import { eventDuties, events, type EventRow } from "./tables.ts";
+
+const selectEvent = prepareQuery("select_event", (executor) =>
+  executor
+    .select()
+    .from(events)
+    .where(eq(events.id, sql.placeholder("eventId")))
+);
+
+export async function requireEvent(executor: Executor, eventId: string): Promise<EventRow> {
+  const [event] = await selectEvent(executor).execute({ eventId });
+  if (!event) throw createNotFoundError("event", eventId);
+  return event;
+}
+
+/** Serialises edits to the event and to what belongs to it. It does not block bookings. */
+export async function lockEvent(transaction: Transaction, eventId: string): Promise<EventRow> {
+  const [event] = await transaction.select().from(events).where(eq(events.id, eventId)).for("no key update");
+  if (!event) throw createNotFoundError("event", eventId);
+  return event;
+}
+
+export function listAllEvents(executor: Executor): Promise<EventRow[]> {
+  return executor.select().from(events).orderBy(events.startDate, events.id);
+}
+
+export function listCollaboratorEvents(executor: Executor, userId: string): Promise<EventRow[]> {
+  return executor
+    .select(getTableColumns(events))
+    .from(events)
+    .innerJoin(eventDuties, eq(eventDuties.eventId, events.id))
+    .where(
+      and(eq(eventDuties.userId, userId), eq(eventDuties.duty, "cash"), ne(events.publicationStatus, "draft"))
+    )
+    .orderBy(events.startDate, events.id);
+}
+
+export async function insertEvent(executor: Executor, values: typeof events.$inferInsert): Promise<EventRow> {
+  return getSingleRow(await executor.insert(events).values(values).returning());
+}
+
+export async function updateEventRow(
+  executor: Executor,
+  eventId: string,
+  changes: Partial<EventRow>
+): Promise<EventRow> {
+  return getSingleRow(await executor.update(events).set(changes).where(eq(events.id, eventId)).returning());
+}
+
+/** The programme and bus modules report their last time here, which keeps the hub open until then. */
+export async function setEventScheduleEnd(
+  executor: Executor,
+  eventId: string,
+  scheduleEnd: Pick<EventRow, "programmeEndsAt"> | Pick<EventRow, "busEndsAt">
+): Promise<void> {
+  await updateEventRow(executor, eventId, scheduleEnd);
+}

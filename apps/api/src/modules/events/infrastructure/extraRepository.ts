@@ -1,0 +1,86 @@
+import type { Extra, ExtraRequest } from "@rueda/shared/schemas/events";
+import { and, eq, gte, sql } from "drizzle-orm";
+
+import { createNotFoundError } from "../../../appError.ts";
+import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
+import { getSingleRow } from "../../../database/rows.ts";
+import { extraInventory, extras } from "./tables.ts";
+
+function selectExtras(executor: Executor) {
+  return executor
+    .select({
+      id: extras.id,
+      eventId: extras.eventId,
+      name: extras.name,
+      priceCents: extras.priceCents,
+      sizes: extras.sizes,
+      stock: extraInventory.stock,
+      sold: extraInventory.sold
+    })
+    .from(extras)
+    .innerJoin(extraInventory, eq(extraInventory.extraId, extras.id));
+}
+
+const selectEventExtras = prepareQuery("select_event_extras", (executor) =>
+  selectExtras(executor)
+    .where(eq(extras.eventId, sql.placeholder("eventId")))
+    .orderBy(extras.serialNumber)
+);
+
+export function listExtras(executor: Executor, eventId: string) {
+  return selectEventExtras(executor).execute({ eventId });
+}
+
+/** Locks the extra's counter, which blocks its sales until the transaction ends. */
+export async function lockExtra(transaction: Transaction, extraId: string): Promise<Extra> {
+  const [extra] = await selectExtras(transaction)
+    .where(eq(extras.id, extraId))
+    .for("no key update", { of: extraInventory });
+  if (!extra) throw createNotFoundError("extra", extraId);
+  return extra;
+}
+
+export async function insertExtra(
+  transaction: Transaction,
+  eventId: string,
+  { name, priceCents, sizes, stock }: ExtraRequest
+): Promise<Extra> {
+  const extra = getSingleRow(
+    await transaction.insert(extras).values({ eventId, name, priceCents, sizes }).returning()
+  );
+  await transaction.insert(extraInventory).values({ extraId: extra.id, stock });
+  return { ...extra, stock };
+}
+
+export async function saveExtra(
+  transaction: Transaction,
+  { id, name, priceCents, sizes, stock }: Extra
+): Promise<void> {
+  await transaction.update(extras).set({ name, priceCents, sizes }).where(eq(extras.id, id));
+  await transaction.update(extraInventory).set({ stock }).where(eq(extraInventory.extraId, id));
+}
+
+export async function deleteExtraRow(executor: Executor, extraId: string): Promise<void> {
+  await executor.delete(extras).where(eq(extras.id, extraId));
+}
+
+const updateSoldCount = prepareQuery("update_sold_count", (executor) => {
+  const quantity = sql.placeholder("quantity");
+  return executor
+    .update(extraInventory)
+    .set({
+      stock: sql`${extraInventory.stock} - ${quantity}`,
+      sold: sql`${extraInventory.sold} + ${quantity}`
+    })
+    .where(and(eq(extraInventory.extraId, sql.placeholder("extraId")), gte(extraInventory.stock, quantity)));
+});
+
+/** Adds `quantity`, which may be negative. Returns false, changing nothing, when it exceeds the stock. */
+export async function addSoldExtras(
+  transaction: Transaction,
+  extraId: string,
+  quantity: number
+): Promise<boolean> {
+  const { rowCount } = await updateSoldCount(transaction).execute({ extraId, quantity });
+  return rowCount === 1;
+}

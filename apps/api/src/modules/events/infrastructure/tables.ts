@@ -1,0 +1,104 @@
+import {
+  crewDuties,
+  DEFAULT_CARD_HOLD_MINUTES,
+  DEFAULT_CASH_HOLD_DAYS,
+  publicationStatuses,
+  roomTypes
+} from "@rueda/shared/schemas/events";
+import { sql } from "drizzle-orm";
+import { check, date, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+
+import { identity, instant } from "../../../database/columns.ts";
+import { users } from "../../accounts/index.ts";
+
+export const events = pgTable("events", {
+  id: uuid().primaryKey().defaultRandom(),
+  name: text().notNull(),
+  city: text().notNull(),
+  description: text().notNull(),
+  coverPhotoUrl: text(),
+  timeZone: text().notNull(),
+  startDate: date().notNull(),
+  endDate: date().notNull(),
+  publicationStatus: text({ enum: publicationStatuses }).notNull().default("draft"),
+  maxInstalments: integer().notNull(),
+  lastDueDate: date().notNull(),
+  cardHoldMinutes: integer().notNull().default(DEFAULT_CARD_HOLD_MINUTES),
+  cashHoldDays: integer().notNull().default(DEFAULT_CASH_HOLD_DAYS),
+  whatsappNumber: text().notNull(),
+  programmeEndsAt: instant(),
+  busEndsAt: instant()
+});
+export type EventRow = typeof events.$inferSelect;
+
+export const roomOptions = pgTable(
+  "room_options",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    serialNumber: identity(),
+    eventId: uuid()
+      .notNull()
+      .references(() => events.id),
+    type: text({ enum: roomTypes }).notNull(),
+    priceCents: integer().notNull()
+  },
+  (table) => [index().on(table.eventId)]
+);
+
+export const extras = pgTable(
+  "extras",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    serialNumber: identity(),
+    eventId: uuid()
+      .notNull()
+      .references(() => events.id),
+    name: text().notNull(),
+    priceCents: integer().notNull(),
+    sizes: text().array().notNull()
+  },
+  (table) => [index().on(table.eventId)]
+);
+
+// No foreign key may reference the two counter tables. Under load, updating a row that concurrent
+// inserts reference fails with "new multixact has more than one updating member".
+
+export const roomInventory = pgTable(
+  "room_inventory",
+  {
+    roomOptionId: uuid()
+      .primaryKey()
+      .references(() => roomOptions.id, { onDelete: "cascade" }),
+    capacity: integer().notNull(),
+    booked: integer().notNull().default(0)
+  },
+  (table) => [check("booked_within_capacity", sql`${table.booked} between 0 and ${table.capacity}`)]
+);
+
+export const extraInventory = pgTable(
+  "extra_inventory",
+  {
+    extraId: uuid()
+      .primaryKey()
+      .references(() => extras.id, { onDelete: "cascade" }),
+    stock: integer().notNull(),
+    sold: integer().notNull().default(0)
+  },
+  (table) => [check("stock_not_negative", sql`${table.stock} >= 0 and ${table.sold} >= 0`)]
+);
+
+/** A user's duties at one event. `cash` marks the event's collaborators. */
+export const eventDuties = pgTable(
+  "event_duties",
+  {
+    eventId: uuid()
+      .notNull()
+      .references(() => events.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    duty: text({ enum: ["cash", ...crewDuties] }).notNull()
+  },
+  (table) => [primaryKey({ columns: [table.eventId, table.userId, table.duty] }), index().on(table.userId)]
+);
+export type EventDuty = typeof eventDuties.$inferSelect;

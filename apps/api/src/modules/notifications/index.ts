@@ -1,0 +1,11 @@
+export { deliverEmailJob } from "./application/deliverEmail.ts";
+export { deliverPushJob } from "./application/deliverPush.ts";
+export { notifyUsers, pushToUsers } from "./application/notifyUsers.ts";
+export {
+  formatDayAndMonth,
+  formatEuros,
+  type NotificationTemplates,
+  type NotificationText
+} from "./domain/notificationText.ts";
+export { registerNotificationRoutes } from "./http/notificationRoutes.ts";
+export { deleteUserNotifications } from "./infrastructure/notificationRepository.ts";

@@ -1,0 +1,51 @@
+import type { PageQuery } from "@rueda/shared/schemas/fields";
+import type { Notification } from "@rueda/shared/schemas/notifications";
+import { and, desc, eq, isNull } from "drizzle-orm";
+
+import type { Executor } from "../../../database/connection.ts";
+import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
+import { notifications } from "./tables.ts";
+
+function isUnreadBy(userId: string) {
+  return and(eq(notifications.userId, userId), isNull(notifications.readAt));
+}
+
+export async function insertNotifications(
+  executor: Executor,
+  rows: (typeof notifications.$inferInsert)[]
+): Promise<void> {
+  await executor.insert(notifications).values(rows);
+}
+
+export async function listNotifications(
+  executor: Executor,
+  userId: string,
+  pageQuery: PageQuery
+): Promise<Page<Notification>> {
+  const rows = await executor
+    .select()
+    .from(notifications)
+    .where(and(eq(notifications.userId, userId), isBeforeCursor(notifications.serialNumber, pageQuery)))
+    .orderBy(desc(notifications.serialNumber))
+    .limit(pageQuery.limit + 1);
+  return buildPage(rows, pageQuery, (row) => row.serialNumber);
+}
+
+export async function countUnreadNotifications(executor: Executor, userId: string): Promise<number> {
+  return executor.$count(notifications, isUnreadBy(userId));
+}
+
+/** Without `id`, marks all of the user's notifications. */
+export async function markNotificationsRead(
+  executor: Executor,
+  { userId, id, now }: { userId: string; id?: string; now: Date }
+): Promise<void> {
+  await executor
+    .update(notifications)
+    .set({ readAt: now.toISOString() })
+    .where(and(isUnreadBy(userId), id ? eq(notifications.id, id) : undefined));
+}
+
+export async function deleteUserNotifications(executor: Executor, userId: string): Promise<void> {
+  await executor.delete(notifications).where(eq(notifications.userId, userId));
+}

@@ -1,0 +1,17 @@
+import type { User } from "@rueda/shared/schemas/accounts";
+import type { Payment } from "@rueda/shared/schemas/payments";
+
+import { createNotFoundError } from "../../../appError.ts";
+import type { Dependencies } from "../../../dependencies.ts";
+import { findPayment } from "../infrastructure/paymentRepository.ts";
+import { syncCardPayment } from "./syncCardPayment.ts";
+
+/** The app reports only that the user is back. The outcome comes from the gateway. */
+export async function confirmCardPayment(
+  dependencies: Dependencies,
+  { user, paymentId }: { user: User; paymentId: string }
+): Promise<Payment> {
+  const payment = await findPayment(dependencies.database, paymentId);
+  if (payment?.payerId !== user.id) throw createNotFoundError("payment", paymentId);
+  return payment.state === "pending" ? syncCardPayment(dependencies, payment, "getCheckoutStatus") : payment;
+}

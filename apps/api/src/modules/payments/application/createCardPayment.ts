@@ -1,0 +1,84 @@
+import type { PaymentRequest } from "@rueda/shared/schemas/payments";
+
+import { AppError } from "../../../appError.ts";
+import { runTransaction } from "../../../database/connection.ts";
+import type { Dependencies } from "../../../dependencies.ts";
+import type { Checkout } from "../../../ports/paymentGateway.ts";
+import {
+  formatBookingReference,
+  requireBooking,
+  requireOwner,
+  type BookingInput
+} from "../../bookings/index.ts";
+import { requireEvent } from "../../events/index.ts";
+import { updatePayment, type StoredPayment } from "../infrastructure/paymentRepository.ts";
+import { findRepeatedPayment, openPayment, type PaymentIntent } from "./openPayment.ts";
+import { lockPayment } from "./settlement.ts";
+import { resolvePendingPayment, syncCardPayment } from "./syncCardPayment.ts";
+
+export const CHECKOUT_RETURN_PATH = "/payments/return";
+
+/** A retry, with the same `id` or a new one, returns the earlier payment if its card was charged. */
+async function findOrOpenPayment(dependencies: Dependencies, intent: PaymentIntent): Promise<StoredPayment> {
+  const { database, clock } = dependencies;
+  const repeatedPayment = await findRepeatedPayment(database, intent);
+  if (repeatedPayment?.checkoutUrl)
+    return syncCardPayment(dependencies, repeatedPayment, "getCheckoutStatus");
+  if (repeatedPayment) return repeatedPayment;
+
+  const previousPayment = await resolvePendingPayment(dependencies, intent.bookingId, intent.id);
+  if (previousPayment?.state === "succeeded") return previousPayment;
+
+  const { payment } = await runTransaction(database, (transaction) =>
+    openPayment(transaction, intent, clock.now())
+  );
+  return payment;
+}
+
+/** The URL of a payment that was cancelled meanwhile is discarded, so nobody can pay through it. */
+function saveCheckout(
+  { database }: Dependencies,
+  snapshot: StoredPayment,
+  checkout: Checkout
+): Promise<StoredPayment> {
+  return runTransaction(database, async (transaction) => {
+    const { payment } = await lockPayment(transaction, snapshot);
+    if (payment.state !== "pending") return payment;
+    await updatePayment(transaction, payment.id, checkout);
+    return { ...payment, ...checkout };
+  });
+}
+
+export async function createCardPayment(
+  dependencies: Dependencies,
+  { user, bookingId, id, amountCents }: BookingInput & PaymentRequest
+): Promise<StoredPayment> {
+  const { database, paymentGateway, settings, logger } = dependencies;
+  const booking = await requireBooking(database, bookingId);
+  requireOwner(booking, user);
+  if (!paymentGateway) throw new AppError("FEATURE_UNAVAILABLE", "no payment gateway is configured");
+
+  const payment = await findOrOpenPayment(dependencies, {
+    id,
+    bookingId,
+    amountCents,
+    method: "card",
+    collectedBy: null
+  });
+  if (payment.state !== "pending" || payment.checkoutUrl) return payment;
+
+  const event = await requireEvent(database, booking.eventId);
+  const checkout = await paymentGateway
+    .createCheckout({
+      paymentId: id,
+      amountCents,
+      description: `${event.name} (${formatBookingReference(booking.serialNumber)})`,
+      language: user.language,
+      returnUrl: settings.publicUrl + CHECKOUT_RETURN_PATH
+    })
+    .catch((error: unknown) => {
+      logger.warn({ err: error, paymentId: id }, "gateway createCheckout failed");
+      throw new AppError("GATEWAY_UNAVAILABLE", `the gateway did not create a checkout for payment ${id}`);
+    });
+  return saveCheckout(dependencies, payment, checkout);
+}

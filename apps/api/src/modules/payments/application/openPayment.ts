@@ -1,0 +1,54 @@
+import { findPaymentAmountError } from "@rueda/shared/rules/bookingBalance";
+
+import { AppError } from "../../../appError.ts";
+import type { Executor, Transaction } from "../../../database/connection.ts";
+import { createIdempotencyError, requireSameRequest } from "../../../idempotency.ts";
+import { lockBooking, requireActiveStatus } from "../../bookings/index.ts";
+import {
+  findPayment,
+  findPendingPayment,
+  insertPayment,
+  type StoredPayment
+} from "../infrastructure/paymentRepository.ts";
+import type { LockedPayment } from "./settlement.ts";
+
+export type PaymentIntent = Pick<
+  StoredPayment,
+  "id" | "bookingId" | "amountCents" | "method" | "collectedBy"
+>;
+
+/** Returns the payment that an earlier request with the same `id` and values created. */
+export async function findRepeatedPayment(
+  executor: Executor,
+  intent: PaymentIntent
+): Promise<StoredPayment | undefined> {
+  const payment = await findPayment(executor, intent.id);
+  if (payment) requireSameRequest(payment, intent);
+  return payment;
+}
+
+/** Locks the booking and inserts a `pending` payment, or returns the payment of a repeated request. */
+export async function openPayment(
+  transaction: Transaction,
+  intent: PaymentIntent,
+  now: Date
+): Promise<LockedPayment> {
+  const booking = await lockBooking(transaction, intent.bookingId);
+  const repeatedPayment = await findRepeatedPayment(transaction, intent);
+  if (repeatedPayment) return { booking, payment: repeatedPayment };
+
+  requireActiveStatus(booking);
+  const amountError = findPaymentAmountError(intent.amountCents, booking.outstandingCents);
+  if (amountError) throw new AppError(amountError.code, amountError.message, amountError.details);
+  if (await findPendingPayment(transaction, booking.id)) {
+    throw new AppError("PAYMENT_IN_PROGRESS", `booking ${booking.id} has an unresolved card payment`);
+  }
+
+  const payment = await insertPayment(transaction, {
+    ...intent,
+    payerId: booking.userId,
+    createdAt: now.toISOString()
+  });
+  if (!payment) throw createIdempotencyError(intent.id);
+  return { booking, payment };
+}

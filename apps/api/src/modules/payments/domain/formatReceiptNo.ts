@@ -1,0 +1,3 @@
+export function formatReceiptNo(receiptNumber: number): string {
+  return `R-${String(receiptNumber).padStart(6, "0")}`;
+}

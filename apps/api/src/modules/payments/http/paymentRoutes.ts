@@ -1,0 +1,84 @@
+import { bookingSchema } from "@rueda/shared/schemas/bookings";
+import { idParamsSchema } from "@rueda/shared/schemas/fields";
+import {
+  cashPaymentSchema,
+  paymentRequestSchema,
+  paymentSchema,
+  receiptSchema,
+  refundRequestSchema,
+  voidPaymentRequestSchema
+} from "@rueda/shared/schemas/payments";
+
+import type { Dependencies } from "../../../dependencies.ts";
+import { describeData, staffAccess, type App } from "../../../http/routing.ts";
+import { confirmCardPayment } from "../application/confirmCardPayment.ts";
+import { createCardPayment } from "../application/createCardPayment.ts";
+import { getBookingPayments, getBookingReceipts } from "../application/readPayments.ts";
+import { recordCashPayment } from "../application/recordCashPayment.ts";
+import { recordRefund } from "../application/recordRefund.ts";
+import { voidPayment } from "../application/voidPayment.ts";
+
+const paymentRouteSchema = { params: idParamsSchema, response: describeData(paymentSchema) };
+
+export function registerPaymentRoutes(app: App, dependencies: Dependencies): void {
+  app.get(
+    "/bookings/:id/payments",
+    { schema: { params: idParamsSchema, response: describeData(paymentSchema.array()) } },
+    async ({ user, params }) => ({
+      data: await getBookingPayments(dependencies, { user, bookingId: params.id })
+    })
+  );
+
+  app.get(
+    "/bookings/:id/receipts",
+    { schema: { params: idParamsSchema, response: describeData(receiptSchema.array()) } },
+    async ({ user, params }) => ({
+      data: await getBookingReceipts(dependencies, { user, bookingId: params.id })
+    })
+  );
+
+  app.post(
+    "/bookings/:id/card-payments",
+    { schema: { ...paymentRouteSchema, body: paymentRequestSchema } },
+    async ({ user, params, body }) => ({
+      data: await createCardPayment(dependencies, { ...body, user, bookingId: params.id })
+    })
+  );
+
+  app.post("/payments/:id/confirmation", { schema: paymentRouteSchema }, async ({ user, params }) => ({
+    data: await confirmCardPayment(dependencies, { user, paymentId: params.id })
+  }));
+
+  app.post(
+    "/bookings/:id/cash-payments",
+    {
+      schema: {
+        params: idParamsSchema,
+        body: paymentRequestSchema,
+        response: describeData(cashPaymentSchema)
+      }
+    },
+    async ({ user, params, body }) => ({
+      data: await recordCashPayment(dependencies, { ...body, user, bookingId: params.id })
+    })
+  );
+
+  app.post(
+    "/payments/:id/void",
+    { config: staffAccess, schema: { ...paymentRouteSchema, body: voidPaymentRequestSchema } },
+    async ({ user, params, body }) => ({
+      data: await voidPayment(dependencies, { ...body, user, paymentId: params.id })
+    })
+  );
+
+  app.post(
+    "/bookings/:id/refunds",
+    {
+      config: staffAccess,
+      schema: { params: idParamsSchema, body: refundRequestSchema, response: describeData(bookingSchema) }
+    },
+    async ({ user, params, body }) => ({
+      data: await recordRefund(dependencies, { ...body, user, bookingId: params.id })
+    })
+  );
+}

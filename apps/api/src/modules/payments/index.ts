@@ -1,0 +1,6 @@
+export { CHECKOUT_TTL_MINUTES, reconcilePaymentsJob } from "./application/reconcilePayments.ts";
+export { formatReceiptNo } from "./domain/formatReceiptNo.ts";
+export { registerGatewayRoutes } from "./http/gatewayRoutes.ts";
+export { registerPaymentRoutes } from "./http/paymentRoutes.ts";
+export { findPendingPayment } from "./infrastructure/paymentRepository.ts";
+export { payments, receipts, refunds } from "./infrastructure/tables.ts";

@@ -1,0 +1,84 @@
+import { paymentMethods } from "@rueda/shared/schemas/bookings";
+import { paymentStates } from "@rueda/shared/schemas/payments";
+import { sql } from "drizzle-orm";
+import { boolean, check, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+
+import { instant } from "../../../database/columns.ts";
+import { users } from "../../accounts/index.ts";
+import { bookings } from "../../bookings/index.ts";
+
+/** One row per attempt. */
+export const payments = pgTable(
+  "payments",
+  {
+    id: uuid().primaryKey(),
+    bookingId: uuid()
+      .notNull()
+      .references(() => bookings.id),
+    /** The booking's owner when the payment was created. */
+    payerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    amountCents: integer().notNull(),
+    method: text({ enum: paymentMethods }).notNull(),
+    state: text({ enum: paymentStates }).notNull().default("pending"),
+    collectedBy: uuid().references(() => users.id),
+    providerRef: text(),
+    checkoutUrl: text(),
+    voidNote: text(),
+    voidedAt: instant(),
+    createdAt: instant().notNull()
+  },
+  (table) => [
+    check("payment_amount_positive", sql`${table.amountCents} > 0`),
+    uniqueIndex("payments_one_pending_per_booking")
+      .on(table.bookingId)
+      .where(sql`${table.state} = 'pending'`),
+    index().on(table.bookingId),
+    index().on(table.payerId),
+    index().on(table.collectedBy)
+  ]
+);
+export type PaymentRow = typeof payments.$inferSelect;
+
+/** The printed values of a succeeded payment. A row is never changed or deleted. */
+export const receipts = pgTable("receipts", {
+  number: integer().primaryKey(),
+  paymentId: uuid()
+    .notNull()
+    .unique()
+    .references(() => payments.id),
+  bookingReference: text().notNull(),
+  organiserName: text().notNull(),
+  organiserTaxId: text().notNull(),
+  payerName: text().notNull(),
+  eventName: text().notNull(),
+  timeZone: text().notNull(),
+  collectorName: text(),
+  remainingCents: integer().notNull(),
+  issuedAt: instant().notNull()
+});
+
+/** A single row. Unlike a sequence, it rolls back with its transaction and leaves no gaps. */
+export const receiptCounter = pgTable("receipt_counter", {
+  id: boolean().primaryKey().default(true),
+  lastNumber: integer().notNull()
+});
+
+/** Refunds that staff have made outside the app. */
+export const refunds = pgTable(
+  "refunds",
+  {
+    id: uuid().primaryKey(),
+    bookingId: uuid()
+      .notNull()
+      .references(() => bookings.id),
+    amountCents: integer().notNull(),
+    recordedBy: uuid()
+      .notNull()
+      .references(() => users.id),
+    note: text(),
+    createdAt: instant().notNull()
+  },
+  (table) => [index().on(table.bookingId)]
+);

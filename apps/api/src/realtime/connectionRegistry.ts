@@ -1,0 +1,56 @@
+import type { ServerFrame } from "@rueda/shared/schemas/realtime";
+
+import { encodeFrame, type Connection } from "./connection.ts";
+
+/** Connections grouped by a string key. */
+class ConnectionIndex {
+  readonly #groups = new Map<string, Set<Connection>>();
+
+  add(key: string, connection: Connection): void {
+    this.#groups.set(key, (this.#groups.get(key) ?? new Set<Connection>()).add(connection));
+  }
+
+  delete(key: string, connection: Connection): void {
+    const group = this.#groups.get(key);
+    group?.delete(connection);
+    if (group?.size === 0) this.#groups.delete(key);
+  }
+
+  get(key: string): ReadonlySet<Connection> {
+    return this.#groups.get(key) ?? new Set();
+  }
+
+  keys(): string[] {
+    return [...this.#groups.keys()];
+  }
+}
+
+/** The authenticated sockets of this process. To reach other processes, publish a signal. */
+export class ConnectionRegistry {
+  readonly byUserId = new ConnectionIndex();
+  readonly byChannel = new ConnectionIndex();
+
+  addSubscription(connection: Connection, channel: string): void {
+    connection.channels.add(channel);
+    this.byChannel.add(channel, connection);
+  }
+
+  removeSubscription(connection: Connection, channel: string): void {
+    connection.channels.delete(channel);
+    this.byChannel.delete(channel, connection);
+  }
+
+  removeConnection(connection: Connection): void {
+    for (const channel of connection.channels) this.removeSubscription(connection, channel);
+    if (connection.identity) this.byUserId.delete(connection.identity.user.id, connection);
+  }
+
+  sendToChannel(channel: string, frame: ServerFrame): void {
+    const encodedFrame = encodeFrame(frame);
+    for (const connection of this.byChannel.get(channel)) connection.sendEncodedFrame(encodedFrame);
+  }
+
+  sendToUser(userId: string, frame: ServerFrame): void {
+    for (const connection of this.byUserId.get(userId)) connection.sendFrame(frame);
+  }
+}

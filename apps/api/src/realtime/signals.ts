@@ -1,0 +1,34 @@
+import { sql } from "drizzle-orm";
+import { z } from "zod";
+
+import type { Executor } from "../database/connection.ts";
+
+export const NOTIFY_CHANNEL = "rueda_signals";
+
+/** A notice to every API process, this one included. Its payload holds identifiers: NOTIFY allows 8,000 bytes. */
+export interface Signal<Payload> {
+  name: string;
+  payloadSchema: z.ZodType<Payload>;
+}
+
+export function defineSignal<Payload>(name: string, payloadSchema: z.ZodType<Payload>): Signal<Payload> {
+  return { name, payloadSchema };
+}
+
+/** Inside a transaction, the signal is delivered on commit, in commit order. */
+export async function publishSignal<Payload>(
+  executor: Executor,
+  signal: Signal<Payload>,
+  payload: Payload
+): Promise<void> {
+  await executor.execute(
+    sql`select pg_notify(${NOTIFY_CHANNEL}, ${JSON.stringify({ name: signal.name, payload })})`
+  );
+}
+
+export const accessChangedSignal = defineSignal("access_changed", z.object({ userId: z.string() }));
+
+/** Makes every process authenticate the user's sockets and authorise their subscriptions again. */
+export function publishAccessChange(executor: Executor, userId: string): Promise<void> {
+  return publishSignal(executor, accessChangedSignal, { userId });
+}

@@ -1,0 +1,24 @@
+import type { Dependencies } from "./dependencies.ts";
+import type { App } from "./http/routing.ts";
+import { registerAccountDeletionRoutes } from "./modules/accountDeletion/index.ts";
+import { registerAuthRoutes, registerUserRoutes } from "./modules/accounts/index.ts";
+import { registerBookingRoutes } from "./modules/bookings/index.ts";
+import { registerBookingWorkflowRoutes } from "./modules/bookingWorkflows/index.ts";
+import { registerEventRoutes, registerInventoryRoutes } from "./modules/events/index.ts";
+import { registerNotificationRoutes } from "./modules/notifications/index.ts";
+import { registerGatewayRoutes, registerPaymentRoutes } from "./modules/payments/index.ts";
+import { registerPhotoRoutes } from "./modules/photos/index.ts";
+
+export function registerModules(app: App, dependencies: Dependencies): void {
+  registerPhotoRoutes(app, dependencies, async () => false);
+  registerAuthRoutes(app, dependencies);
+  registerUserRoutes(app, dependencies);
+  registerEventRoutes(app, dependencies);
+  registerInventoryRoutes(app, dependencies);
+  registerNotificationRoutes(app, dependencies);
+  registerBookingRoutes(app, dependencies);
+  registerPaymentRoutes(app, dependencies);
+  registerGatewayRoutes(app, dependencies);
+  registerBookingWorkflowRoutes(app, dependencies);
+  registerAccountDeletionRoutes(app, dependencies);
+}

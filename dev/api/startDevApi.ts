@@ -1,0 +1,68 @@
+import { buildApp } from "@rueda/api/app";
+import type { Settings } from "@rueda/api/config";
+import { closeDependencies, openDependencies, type Services } from "@rueda/api/dependencies";
+import { createLogger } from "@rueda/api/logger";
+
+import { createFakes, type Fakes } from "./createFakes.ts";
+import { registerCheckoutRoutes } from "./routes/checkoutRoutes.ts";
+import { registerControlRoutes } from "./routes/controlRoutes.ts";
+
+export const devSettings: Settings = {
+  publicUrl: "",
+  tokenSecret: "development-token-secret-not-for-production",
+  organiserName: "Sabor del Sur Eventos S.L.",
+  organiserTaxId: "B12345674",
+  termsUrl: "https://rueda.test/terms",
+  privacyUrl: "https://rueda.test/privacy"
+};
+
+/** The browser preview is served from another loopback port. */
+const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
+
+export interface DevApiOptions {
+  databaseUrl: string;
+  host?: string;
+  /** The default is an ephemeral port. */
+  port?: number;
+  /** The address that phones use, when it is not the listening address. */
+  publicUrl?: string;
+  fakes?: Fakes;
+  serviceOverrides?: Partial<Services>;
+}
+
+/** Serves the real API with fake adapters and the `/dev` routes. It starts no job worker. */
+export async function startDevApi(options: DevApiOptions) {
+  const { databaseUrl, host = "127.0.0.1", port = 0, fakes = createFakes() } = options;
+  const dependencies = await openDependencies({
+    databaseUrl,
+    settings: { ...devSettings },
+    logger: createLogger("error"),
+    ...fakes,
+    ...options.serviceOverrides
+  });
+
+  const app = await buildApp(dependencies);
+  // CORS for the browser preview. As an onSend hook, it also covers refusals by the authentication hook.
+  app.options("*", { config: { access: "public" } }, async () => "");
+  app.addHook("onSend", async ({ headers }, reply) => {
+    if (!LOOPBACK_ORIGIN.test(headers.origin ?? "")) return;
+    reply.headers({
+      "access-control-allow-origin": headers.origin,
+      "access-control-allow-methods": "*",
+      "access-control-allow-headers": "authorization, *"
+    });
+  });
+  registerControlRoutes(app, dependencies, fakes);
+  registerCheckoutRoutes(app, fakes.paymentGateway);
+
+  const url = await app.listen({ host, port });
+  dependencies.settings.publicUrl = options.publicUrl ?? url;
+
+  async function close(): Promise<void> {
+    await app.close();
+    await closeDependencies(dependencies);
+  }
+  return { url, app, dependencies, fakes, close };
+}
+
+export type DevApi = Awaited<ReturnType<typeof startDevApi>>;
