@@ -1,0 +1,74 @@
+import { activeStatuses } from "@rueda/shared/rules/bookingBalance";
+import { sql, type SQL } from "drizzle-orm";
+
+const isActive = sql`bookings.status in ${activeStatuses}`;
+const netPaidCents = sql`(bookings.paid_cents - bookings.refunded_cents)`;
+
+/**
+ * Each query returns one row per record: its id, its stored value and the value derived from the source
+ * rows. They restate the rules in SQL, so that a fault in the application's own functions cannot hide.
+ */
+export const invariants = {
+  "room_inventory.booked": sql`
+    select room_option_id, booked,
+      (select count(*) from bookings where room_option_id = room_inventory.room_option_id and ${isActive})
+    from room_inventory`,
+
+  "extra_inventory.sold": sql`
+    select extra_id, sold, coalesce(booked_qty, 0)
+    from extra_inventory left join (
+      select extra_id, sum(qty) as booked_qty
+      from booking_extras join bookings on bookings.id = booking_id
+      where ${isActive} group by extra_id
+    ) as booked_extras using (extra_id)`,
+
+  "bookings.total_cents": sql`
+    select id, total_cents, room_price_cents - discount_cents +
+      (select coalesce(sum(price_cents * qty), 0) from booking_extras where booking_id = bookings.id)
+    from bookings`,
+
+  "bookings.paid_cents": sql`
+    select id, paid_cents,
+      (select coalesce(sum(amount_cents), 0) from payments where booking_id = bookings.id and state = 'succeeded')
+    from bookings`,
+
+  "bookings.refunded_cents": sql`
+    select id, refunded_cents, (select coalesce(sum(amount_cents), 0) from refunds where booking_id = bookings.id)
+    from bookings`,
+
+  "bookings.outstanding_cents": sql`
+    select id, outstanding_cents, case when ${isActive} then greatest(total_cents - ${netPaidCents}, 0) else 0 end
+    from bookings`,
+
+  "bookings.refund_due_cents": sql`
+    select id, refund_due_cents, greatest(${netPaidCents} - case when ${isActive} then total_cents else 0 end, 0)
+    from bookings`,
+
+  "bookings.status": sql`
+    select id, status,
+      case when ${netPaidCents} >= total_cents then 'paid' when ${netPaidCents} > 0 then 'confirmed' else 'pending' end
+    from bookings where ${isActive}`,
+
+  "instalments.amount_cents": sql`
+    select id, (select coalesce(sum(amount_cents), 0) from instalments where booking_id = bookings.id), total_cents
+    from bookings`,
+
+  "instalments.paid_cents": sql`
+    select instalments.id, instalments.paid_cents,
+      least(amount_cents, greatest(${netPaidCents} - coalesce(sum(amount_cents) over earlier_instalments, 0), 0))
+    from instalments join bookings on bookings.id = booking_id
+    window earlier_instalments as (
+      partition by booking_id order by index rows between unbounded preceding and 1 preceding
+    )`,
+
+  "receipts per payment": sql`
+    select id, (select count(*) from receipts where payment_id = payments.id),
+      case when state in ('succeeded', 'voided') then 1 else 0 end
+    from payments`,
+
+  "receipts.number": sql`
+    select payment_id, number, lag(number, 1, 0) over (order by number) + 1 from receipts`,
+
+  "receipt_counter.last_number": sql`
+    select 'counter', coalesce((select last_number from receipt_counter), 0), coalesce(max(number), 0) from receipts`
+} satisfies Record<string, SQL>;

@@ -1,0 +1,80 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { test } from "node:test";
+
+import { auditDatabase } from "../../src/audit/auditDatabase.ts";
+import { invariants } from "../../src/audit/invariants.ts";
+import {
+  cancelBooking,
+  createBookingFixture,
+  createEventFixture,
+  database,
+  requireData,
+  staff
+} from "../support/harness.ts";
+
+const eventFixture = await createEventFixture();
+const extras = [{ extraId: eventFixture.extra.id, size: "M", qty: 2 }];
+const { booking } = await createBookingFixture({
+  eventFixture,
+  extras,
+  instalmentCount: 3,
+  paidCents: 15_000
+});
+
+function incrementColumn(qualifiedColumn) {
+  const [table, column] = qualifiedColumn.split(".");
+  return {
+    apply: `update ${table} set ${column} = ${column} + 7`,
+    revert: `update ${table} set ${column} = ${column} - 7`
+  };
+}
+
+/** Any other invariant is named after a numeric column, which `incrementColumn` corrupts. */
+const corruptions = {
+  "bookings.status": {
+    apply: `update bookings set status = 'paid' where id = '${booking.id}'`,
+    revert: `update bookings set status = 'confirmed' where id = '${booking.id}'`
+  },
+  "receipts per payment": {
+    apply: `update payments set state = 'failed' where booking_id = '${booking.id}'`,
+    revert: `update payments set state = 'succeeded' where booking_id = '${booking.id}'`
+  }
+};
+
+async function corruptDatabase(testContext, { apply, revert }) {
+  await database.execute(apply);
+  testContext.after(() => database.execute(revert));
+}
+
+for (const invariant of Object.keys(invariants)) {
+  test(`detects a violation of ${invariant}`, async (testContext) => {
+    await corruptDatabase(testContext, corruptions[invariant] ?? incrementColumn(invariant));
+
+    const violations = await auditDatabase(database);
+
+    assert.ok(violations.some((violation) => violation.invariant === invariant));
+  });
+}
+
+test("reports the record with its actual and expected values", async (testContext) => {
+  await corruptDatabase(testContext, incrementColumn("room_inventory.booked"));
+
+  assert.deepEqual(await auditDatabase(database), [
+    { invariant: "room_inventory.booked", recordId: eventFixture.roomOption.id, actual: "8", expected: "1" }
+  ]);
+});
+
+test("passes after a failed payment, a void, a cancellation and a refund", async () => {
+  const fixture = await createBookingFixture({ eventFixture, extras, paidCents: 5_000 });
+  const bookingId = fixture.booking.id;
+  await fixture.attendee.payByCard(bookingId, 1_000, "fail");
+  const cashPayment = await requireData(
+    fixture.collaborator.createCashPayment(bookingId, { amountCents: 2_000 })
+  );
+  await requireData(staff.post(`/payments/${cashPayment.id}/void`, { note: "Wrong booking" }));
+  await cancelBooking(fixture);
+  await requireData(staff.post(`/bookings/${bookingId}/refunds`, { id: randomUUID(), amountCents: 3_000 }));
+
+  assert.deepEqual(await auditDatabase(database), []);
+});
