@@ -14,8 +14,9 @@ interface ScreenProps extends ScreenHeaderProps {
   /**
    * `stack`: a header with a back button. `tab`: a large title, above a tab bar. `plain`: no header.
    * `embedded`: no header, safe areas or offline banner, because a parent layout renders them.
+   * `navigator`: that parent, with a back button; its tab bar covers the bottom inset.
    */
-  variant?: "stack" | "tab" | "plain" | "embedded";
+  variant?: "stack" | "tab" | "plain" | "embedded" | "navigator";
   /** Set to false for a list, a map or a camera, which then fills the screen without padding. */
   isScrollable?: boolean;
   /** Pinned above the keyboard and the home indicator. */
@@ -38,7 +39,7 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
 
   const isEmbedded = variant === "embedded";
-  const hasHeader = variant === "stack" || variant === "tab";
+  const hasHeader = variant !== "plain" && !isEmbedded;
   const bottomInset = variant === "stack" || variant === "plain" ? insets.bottom : 0;
   const contentInset = footer ? 0 : bottomInset;
 

@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+
+import { HubScreen } from "../../../../../src/screens/HubScreen/HubScreen";
+
+export default function HubRoute() {
+  const { eventId } = useLocalSearchParams<{ eventId: string }>();
+  return <HubScreen eventId={eventId} />;
+}
