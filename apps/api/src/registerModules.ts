@@ -2,6 +2,7 @@ import type { Dependencies } from "./dependencies.ts";
 import type { App } from "./http/routing.ts";
 import { registerAccountDeletionRoutes } from "./modules/accountDeletion/index.ts";
 import { registerAuthRoutes, registerUserRoutes } from "./modules/accounts/index.ts";
+import { registerAnnouncementRoutes } from "./modules/announcements/index.ts";
 import { registerBookingRoutes } from "./modules/bookings/index.ts";
 import { registerBookingWorkflowRoutes } from "./modules/bookingWorkflows/index.ts";
 import { registerEventRoutes, registerInventoryRoutes } from "./modules/events/index.ts";
@@ -19,6 +20,7 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerBookingRoutes(app, dependencies);
   registerPaymentRoutes(app, dependencies);
   registerGatewayRoutes(app, dependencies);
+  registerAnnouncementRoutes(app, dependencies);
   registerBookingWorkflowRoutes(app, dependencies);
   registerAccountDeletionRoutes(app, dependencies);
 }

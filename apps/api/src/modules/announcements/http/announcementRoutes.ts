@@ -1,0 +1,49 @@
+import {
+  announcementRequestSchema,
+  announcementSchema,
+  recipientCountSchema
+} from "@rueda/shared/schemas/announcements";
+import { idParamsSchema, pageQuerySchema } from "@rueda/shared/schemas/fields";
+
+import type { Dependencies } from "../../../dependencies.ts";
+import { describeData, describePage, staffAccess, type App } from "../../../http/routing.ts";
+import { sendAnnouncement } from "../application/sendAnnouncement.ts";
+import { listAnnouncements, listRecipientIds } from "../infrastructure/announcementRepository.ts";
+
+export function registerAnnouncementRoutes(app: App, dependencies: Dependencies): void {
+  const { database } = dependencies;
+
+  app.post(
+    "/events/:id/announcements",
+    {
+      config: staffAccess,
+      schema: {
+        params: idParamsSchema,
+        body: announcementRequestSchema,
+        response: describeData(announcementSchema)
+      }
+    },
+    async ({ user, params, body }) => ({
+      data: await sendAnnouncement(dependencies, { ...body, user, eventId: params.id })
+    })
+  );
+
+  app.get(
+    "/events/:id/announcements",
+    {
+      config: staffAccess,
+      schema: {
+        params: idParamsSchema,
+        querystring: pageQuerySchema,
+        response: describePage(announcementSchema)
+      }
+    },
+    ({ params, query }) => listAnnouncements(database, params.id, query)
+  );
+
+  app.get(
+    "/events/:id/announcements/recipient-count",
+    { config: staffAccess, schema: { params: idParamsSchema, response: describeData(recipientCountSchema) } },
+    async ({ params }) => ({ data: { recipientCount: (await listRecipientIds(database, params.id)).length } })
+  );
+}

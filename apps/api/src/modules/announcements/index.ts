@@ -1,0 +1,2 @@
+export { registerAnnouncementRoutes } from "./http/announcementRoutes.ts";
+export { requireAnnouncement } from "./infrastructure/announcementRepository.ts";
