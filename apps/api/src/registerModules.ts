@@ -3,6 +3,7 @@ import type { App } from "./http/routing.ts";
 import { registerAccountDeletionRoutes } from "./modules/accountDeletion/index.ts";
 import { registerAuthRoutes, registerUserRoutes } from "./modules/accounts/index.ts";
 import { registerAnnouncementRoutes } from "./modules/announcements/index.ts";
+import { registerAttendeeRoutes, registerBlockRoutes } from "./modules/attendees/index.ts";
 import { registerBookingRoutes } from "./modules/bookings/index.ts";
 import { registerBookingWorkflowRoutes } from "./modules/bookingWorkflows/index.ts";
 import { registerEventRoutes, registerInventoryRoutes } from "./modules/events/index.ts";
@@ -21,6 +22,8 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerPaymentRoutes(app, dependencies);
   registerGatewayRoutes(app, dependencies);
   registerAnnouncementRoutes(app, dependencies);
+  registerAttendeeRoutes(app, dependencies);
+  registerBlockRoutes(app, dependencies);
   registerBookingWorkflowRoutes(app, dependencies);
   registerAccountDeletionRoutes(app, dependencies);
 }

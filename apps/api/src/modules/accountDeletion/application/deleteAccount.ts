@@ -4,6 +4,7 @@ import { AppError } from "../../../appError.ts";
 import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { eraseAccount, verifyCredentials } from "../../accounts/index.ts";
+import { deleteUserBlocks, deleteUserConnections } from "../../attendees/index.ts";
 import { clearRoommateNames } from "../../bookings/index.ts";
 import { deleteUserDuties } from "../../events/index.ts";
 import { deleteUserNotifications } from "../../notifications/index.ts";
@@ -21,6 +22,8 @@ export async function deleteAccount(
   await runTransaction(dependencies.database, async (transaction) => {
     await eraseAccount(transaction, user.id, dependencies.clock.now());
     await clearRoommateNames(transaction, user.id);
+    await deleteUserBlocks(transaction, user.id);
+    await deleteUserConnections(transaction, user.id);
     await deleteUserDuties(transaction, user.id);
     await deleteUserNotifications(transaction, user.id);
     await deleteUserPhotos(transaction, user.id);

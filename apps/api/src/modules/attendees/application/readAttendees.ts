@@ -1,0 +1,44 @@
+import type { PublicProfile, User } from "@rueda/shared/schemas/accounts";
+import type { AttendeeProfile, ConnectionListItem } from "@rueda/shared/schemas/attendees";
+import type { SearchQuery } from "@rueda/shared/schemas/fields";
+
+import { createNotFoundError } from "../../../appError.ts";
+import type { Page } from "../../../database/paging.ts";
+import type { Dependencies } from "../../../dependencies.ts";
+import { requireParticipant } from "../../bookings/index.ts";
+import {
+  findReachableAttendee,
+  listOpenConnections,
+  searchListedAttendees
+} from "../infrastructure/attendeeViews.ts";
+
+interface EventInput {
+  user: User;
+  eventId: string;
+}
+
+export async function listAttendees(
+  { database }: Dependencies,
+  { user, ...search }: SearchQuery & EventInput
+): Promise<Page<PublicProfile>> {
+  await requireParticipant(database, search.eventId, user);
+  return searchListedAttendees(database, { ...search, viewerId: user.id });
+}
+
+export async function getAttendee(
+  { database }: Dependencies,
+  { user, eventId, userId }: EventInput & { userId: string }
+): Promise<AttendeeProfile> {
+  await requireParticipant(database, eventId, user);
+  const attendee = await findReachableAttendee(database, { eventId, viewerId: user.id }, userId);
+  if (!attendee?.isProfileVisible) throw createNotFoundError("attendee", userId);
+  return attendee;
+}
+
+export async function listConnections(
+  { database }: Dependencies,
+  { user, eventId }: EventInput
+): Promise<ConnectionListItem[]> {
+  await requireParticipant(database, eventId, user);
+  return listOpenConnections(database, { eventId, viewerId: user.id });
+}

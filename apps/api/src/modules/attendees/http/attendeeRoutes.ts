@@ -1,0 +1,71 @@
+import { publicProfileSchema } from "@rueda/shared/schemas/accounts";
+import {
+  answerConnectionRequestSchema,
+  attendeeProfileSchema,
+  connectionListItemSchema,
+  connectionSchema,
+  createConnectionRequestSchema
+} from "@rueda/shared/schemas/attendees";
+import { eventUserParamsSchema } from "@rueda/shared/schemas/events";
+import { idParamsSchema, searchQuerySchema } from "@rueda/shared/schemas/fields";
+
+import type { Dependencies } from "../../../dependencies.ts";
+import { describeData, describePage, emptyResponse, type App } from "../../../http/routing.ts";
+import { answerConnection, removeConnection } from "../application/changeConnection.ts";
+import { getAttendee, listAttendees, listConnections } from "../application/readAttendees.ts";
+import { requestConnection } from "../application/requestConnection.ts";
+
+const connectionRouteSchema = { params: idParamsSchema, response: describeData(connectionSchema) };
+
+export function registerAttendeeRoutes(app: App, dependencies: Dependencies): void {
+  app.get(
+    "/events/:id/attendees",
+    {
+      schema: {
+        params: idParamsSchema,
+        querystring: searchQuerySchema,
+        response: describePage(publicProfileSchema)
+      }
+    },
+    ({ user, params, query }) => listAttendees(dependencies, { ...query, user, eventId: params.id })
+  );
+
+  app.get(
+    "/events/:id/attendees/:userId",
+    { schema: { params: eventUserParamsSchema, response: describeData(attendeeProfileSchema) } },
+    async ({ user, params }) => ({
+      data: await getAttendee(dependencies, { user, eventId: params.id, userId: params.userId })
+    })
+  );
+
+  app.get(
+    "/events/:id/connections",
+    { schema: { params: idParamsSchema, response: describeData(connectionListItemSchema.array()) } },
+    async ({ user, params }) => ({ data: await listConnections(dependencies, { user, eventId: params.id }) })
+  );
+
+  app.post(
+    "/events/:id/connections",
+    { schema: { ...connectionRouteSchema, body: createConnectionRequestSchema } },
+    async ({ user, params, body }) => ({
+      data: await requestConnection(dependencies, { ...body, user, eventId: params.id })
+    })
+  );
+
+  app.patch(
+    "/connections/:id",
+    { schema: { ...connectionRouteSchema, body: answerConnectionRequestSchema } },
+    async ({ user, params, body }) => ({
+      data: await answerConnection(dependencies, { ...body, user, connectionId: params.id })
+    })
+  );
+
+  app.delete(
+    "/connections/:id",
+    { schema: { params: idParamsSchema, response: emptyResponse } },
+    async ({ user, params }) => {
+      await removeConnection(dependencies, { user, connectionId: params.id });
+      return { data: null };
+    }
+  );
+}

@@ -1,0 +1,31 @@
+import { blockedUserSchema } from "@rueda/shared/schemas/attendees";
+import { idParamsSchema } from "@rueda/shared/schemas/fields";
+
+import type { Dependencies } from "../../../dependencies.ts";
+import { describeData, emptyResponse, type App } from "../../../http/routing.ts";
+import { blockUser } from "../application/blockUser.ts";
+import { deleteBlock, listBlockedUsers } from "../infrastructure/blockRepository.ts";
+
+const blockRouteOptions = { schema: { params: idParamsSchema, response: emptyResponse } };
+
+export function registerBlockRoutes(app: App, dependencies: Dependencies): void {
+  const { database } = dependencies;
+
+  app.get(
+    "/me/blocks",
+    { schema: { response: describeData(blockedUserSchema.array()) } },
+    async ({ user }) => ({
+      data: await listBlockedUsers(database, user.id)
+    })
+  );
+
+  app.put("/me/blocks/:id", blockRouteOptions, async ({ user, params }) => {
+    await blockUser(dependencies, { blockerId: user.id, blockedId: params.id });
+    return { data: null };
+  });
+
+  app.delete("/me/blocks/:id", blockRouteOptions, async ({ user, params }) => {
+    await deleteBlock(database, { blockerId: user.id, blockedId: params.id });
+    return { data: null };
+  });
+}

@@ -1,0 +1,33 @@
+import { z } from "zod";
+
+import { publicProfileSchema } from "./accounts.ts";
+import { idSchema } from "./fields.ts";
+
+export const connectionStates = ["requested", "accepted", "declined"] as const;
+
+export const connectionSchema = z.object({
+  id: idSchema,
+  eventId: idSchema,
+  fromUserId: idSchema,
+  toUserId: idSchema,
+  state: z.enum(connectionStates)
+});
+export type Connection = z.infer<typeof connectionSchema>;
+
+/** An item of `GET /events/:id/connections`. `peer` is the user at the other end. */
+export const connectionListItemSchema = connectionSchema.extend({ peer: publicProfileSchema });
+export type ConnectionListItem = z.infer<typeof connectionListItemSchema>;
+
+/** The response of `GET /events/:id/attendees/:userId`. `connection` is the one with the requesting user. */
+export const attendeeProfileSchema = publicProfileSchema.extend({ connection: connectionSchema.nullable() });
+export type AttendeeProfile = z.infer<typeof attendeeProfileSchema>;
+
+export const createConnectionRequestSchema = z.object({ toUserId: idSchema });
+export type CreateConnectionRequest = z.infer<typeof createConnectionRequestSchema>;
+
+export const answerConnectionRequestSchema = z.object({ state: z.enum(["accepted", "declined"]) });
+export type AnswerConnectionRequest = z.infer<typeof answerConnectionRequestSchema>;
+
+/** An item of `GET /me/blocks`. It omits `city`, because a blocked user may be unlisted. */
+export const blockedUserSchema = publicProfileSchema.omit({ city: true });
+export type BlockedUser = z.infer<typeof blockedUserSchema>;
