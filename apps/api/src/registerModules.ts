@@ -6,10 +6,13 @@ import { registerAnnouncementRoutes } from "./modules/announcements/index.ts";
 import { registerAttendeeRoutes, registerBlockRoutes } from "./modules/attendees/index.ts";
 import { registerBookingRoutes } from "./modules/bookings/index.ts";
 import { registerBookingWorkflowRoutes } from "./modules/bookingWorkflows/index.ts";
+import { registerBroadcastRoutes, registerBusRoutes } from "./modules/bus/index.ts";
 import { registerEventRoutes, registerInventoryRoutes } from "./modules/events/index.ts";
+import { registerLocationRoutes } from "./modules/locations/index.ts";
 import { registerNotificationRoutes } from "./modules/notifications/index.ts";
 import { registerGatewayRoutes, registerPaymentRoutes } from "./modules/payments/index.ts";
 import { registerPhotoRoutes } from "./modules/photos/index.ts";
+import { registerVenueRoutes } from "./modules/venue/index.ts";
 
 export function registerModules(app: App, dependencies: Dependencies): void {
   registerPhotoRoutes(app, dependencies, async () => false);
@@ -24,6 +27,10 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerAnnouncementRoutes(app, dependencies);
   registerAttendeeRoutes(app, dependencies);
   registerBlockRoutes(app, dependencies);
+  registerVenueRoutes(app, dependencies);
+  registerBusRoutes(app, dependencies);
+  registerBroadcastRoutes(app, dependencies);
+  registerLocationRoutes(app, dependencies);
   registerBookingWorkflowRoutes(app, dependencies);
   registerAccountDeletionRoutes(app, dependencies);
 }

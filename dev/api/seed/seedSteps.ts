@@ -1,11 +1,17 @@
 import { seedBookings } from "./seedBookings.ts";
+import { seedBus } from "./seedBus.ts";
 import { seedConnections } from "./seedConnections.ts";
 import type { SeedContext } from "./seedContext.ts";
+import { seedLocations } from "./seedLocations.ts";
 import { seedReminders } from "./seedReminders.ts";
+import { seedVenue } from "./seedVenue.ts";
 
 /** Run in this order, after the accounts and events exist. */
 export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
   seedBookings,
   seedConnections,
-  seedReminders
+  seedReminders,
+  seedVenue,
+  seedBus,
+  seedLocations
 ];

@@ -61,7 +61,14 @@ export const errorStatuses = {
   GATEWAY_UNAVAILABLE: 503,
   PAYMENT_NOT_VOIDABLE: 409,
   /** `refundDueCents` */
-  AMOUNT_ABOVE_REFUND_DUE: 400
+  AMOUNT_ABOVE_REFUND_DUE: 400,
+
+  // Bus and location sharing
+  /** `name` */
+  BUS_ROUTE_HAS_BROADCASTER: 409,
+  NOT_BUS_BROADCASTER: 409,
+  EVENT_NOT_RUNNING: 409,
+  LOCATION_SHARING_DISABLED: 409
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;

@@ -1,6 +1,7 @@
 import { deleteExpiredCredentialsJob } from "../modules/accounts/index.ts";
 import { sendRemindersJob } from "../modules/bookings/index.ts";
 import { expireBookingsJob } from "../modules/bookingWorkflows/index.ts";
+import { eraseExpiredLocationsJob } from "../modules/locations/index.ts";
 import { deliverEmailJob, deliverPushJob } from "../modules/notifications/index.ts";
 import { reconcilePaymentsJob } from "../modules/payments/index.ts";
 import type { JobDefinition } from "./jobQueue.ts";
@@ -9,6 +10,7 @@ export const jobDefinitions: JobDefinition[] = [
   deleteExpiredCredentialsJob,
   deliverEmailJob,
   deliverPushJob,
+  eraseExpiredLocationsJob,
   expireBookingsJob,
   reconcilePaymentsJob,
   sendRemindersJob

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import type { ErrorBody } from "../errors.ts";
+import type { BusPositionFrame } from "./bus.ts";
 import type { NotificationKind } from "./notifications.ts";
 
 const ID_PATTERN = "[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}";
@@ -40,6 +41,7 @@ export type ClientFrame =
 export type ServerFrame =
   | { type: "ready" }
   | { type: "pong" }
+  | BusPositionFrame
   | { type: "subscribed"; channel: string }
   // Also sent unprompted, when the user loses access to the channel.
   | { type: "unsubscribed"; channel: string }

@@ -6,7 +6,9 @@ import type { Dependencies } from "../../../dependencies.ts";
 import { eraseAccount, verifyCredentials } from "../../accounts/index.ts";
 import { deleteUserBlocks, deleteUserConnections } from "../../attendees/index.ts";
 import { clearRoommateNames } from "../../bookings/index.ts";
+import { endBroadcasts } from "../../bus/index.ts";
 import { deleteUserDuties } from "../../events/index.ts";
+import { deleteUserLocationShares } from "../../locations/index.ts";
 import { deleteUserNotifications } from "../../notifications/index.ts";
 import { deleteUserPhotos } from "../../photos/index.ts";
 
@@ -25,6 +27,8 @@ export async function deleteAccount(
     await deleteUserBlocks(transaction, user.id);
     await deleteUserConnections(transaction, user.id);
     await deleteUserDuties(transaction, user.id);
+    await endBroadcasts(transaction, user.id);
+    await deleteUserLocationShares(transaction, user.id);
     await deleteUserNotifications(transaction, user.id);
     await deleteUserPhotos(transaction, user.id);
   });

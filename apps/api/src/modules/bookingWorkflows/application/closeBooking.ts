@@ -8,6 +8,7 @@ import {
   type BookingRow
 } from "../../bookings/index.ts";
 import { moveInventory } from "../../events/index.ts";
+import { deleteLocationShare } from "../../locations/index.ts";
 import { bookingCancelledTexts, bookingExpiredTexts } from "../domain/closureTexts.ts";
 
 const textsByStatus = { cancelled: bookingCancelledTexts, expired: bookingExpiredTexts };
@@ -27,6 +28,7 @@ export async function closeBooking(
 ): Promise<void> {
   const now = dependencies.clock.now();
   await recalculateBooking(transaction, booking, { status, cancellationRequestedAt: null }, now);
+  await deleteLocationShare(transaction, booking);
   await recordBookingHistory(transaction, { bookingId: booking.id, action: status, actorId }, now);
   await notifyBookingOwner(transaction, dependencies, {
     booking,

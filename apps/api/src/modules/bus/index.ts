@@ -1,0 +1,3 @@
+export { registerBroadcastRoutes } from "./http/broadcastRoutes.ts";
+export { registerBusRoutes } from "./http/busRoutes.ts";
+export { endBroadcasts } from "./infrastructure/routeRepository.ts";

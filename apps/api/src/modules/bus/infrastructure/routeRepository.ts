@@ -1,0 +1,54 @@
+import { and, eq, getTableColumns } from "drizzle-orm";
+
+import { createNotFoundError } from "../../../appError.ts";
+import type { Executor, Transaction } from "../../../database/connection.ts";
+import { getSingleRow } from "../../../database/rows.ts";
+import { users } from "../../accounts/index.ts";
+import { busRoutes, type BusRouteRow } from "./tables.ts";
+
+export function selectRoutes(executor: Executor, eventId: string) {
+  return executor
+    .select({ ...getTableColumns(busRoutes), broadcaster: { id: users.id, name: users.name } })
+    .from(busRoutes)
+    .leftJoin(users, eq(users.id, busRoutes.broadcasterId))
+    .where(eq(busRoutes.eventId, eventId))
+    .orderBy(busRoutes.name);
+}
+
+export async function lockRoute(transaction: Transaction, routeId: string): Promise<BusRouteRow> {
+  const [route] = await transaction
+    .select()
+    .from(busRoutes)
+    .where(eq(busRoutes.id, routeId))
+    .for("no key update");
+  if (!route) throw createNotFoundError("bus route", routeId);
+  return route;
+}
+
+export async function insertRoute(
+  executor: Executor,
+  route: Pick<BusRouteRow, "eventId" | "name">
+): Promise<BusRouteRow> {
+  return getSingleRow(await executor.insert(busRoutes).values(route).returning());
+}
+
+export async function updateRoute(
+  executor: Executor,
+  routeId: string,
+  changes: Partial<BusRouteRow>
+): Promise<void> {
+  const { rowCount } = await executor.update(busRoutes).set(changes).where(eq(busRoutes.id, routeId));
+  if (rowCount === 0) throw createNotFoundError("bus route", routeId);
+}
+
+export async function deleteRouteRow(executor: Executor, routeId: string): Promise<void> {
+  await executor.delete(busRoutes).where(eq(busRoutes.id, routeId));
+}
+
+/** Ends the user's broadcast on `routeId`, or on every route when it is omitted. The last position remains. */
+export async function endBroadcasts(executor: Executor, userId: string, routeId?: string): Promise<void> {
+  await executor
+    .update(busRoutes)
+    .set({ broadcasterId: null })
+    .where(and(eq(busRoutes.broadcasterId, userId), routeId ? eq(busRoutes.id, routeId) : undefined));
+}

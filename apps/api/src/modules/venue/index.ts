@@ -1,0 +1,1 @@
+export { registerVenueRoutes } from "./http/venueRoutes.ts";
