@@ -129,6 +129,24 @@ CREATE TABLE "instalments" (
 	CONSTRAINT "instalments_booking_id_index_pk" PRIMARY KEY("booking_id","index")
 );
 --> statement-breakpoint
+CREATE TABLE "bus_routes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"position" jsonb,
+	"broadcaster_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "bus_stops" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"route_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"time" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "event_duties" (
 	"event_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -184,6 +202,13 @@ CREATE TABLE "room_options" (
 	"event_id" uuid NOT NULL,
 	"type" text NOT NULL,
 	"price_cents" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "location_shares" (
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"position" jsonb,
+	CONSTRAINT "location_shares_event_id_user_id_pk" PRIMARY KEY("event_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -256,6 +281,15 @@ CREATE TABLE "photos" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "venue_points" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announcements" ADD CONSTRAINT "announcements_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -274,12 +308,18 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_event_id_events_id_fk" FOREIGN K
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_room_option_id_room_options_id_fk" FOREIGN KEY ("room_option_id") REFERENCES "public"."room_options"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_collaborator_id_users_id_fk" FOREIGN KEY ("collaborator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "instalments" ADD CONSTRAINT "instalments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bus_routes" ADD CONSTRAINT "bus_routes_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bus_routes" ADD CONSTRAINT "bus_routes_broadcaster_id_users_id_fk" FOREIGN KEY ("broadcaster_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bus_stops" ADD CONSTRAINT "bus_stops_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bus_stops" ADD CONSTRAINT "bus_stops_route_id_bus_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."bus_routes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_duties" ADD CONSTRAINT "event_duties_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_duties" ADD CONSTRAINT "event_duties_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "extra_inventory" ADD CONSTRAINT "extra_inventory_extra_id_extras_id_fk" FOREIGN KEY ("extra_id") REFERENCES "public"."extras"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "extras" ADD CONSTRAINT "extras_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_inventory" ADD CONSTRAINT "room_inventory_room_option_id_room_options_id_fk" FOREIGN KEY ("room_option_id") REFERENCES "public"."room_options"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_options" ADD CONSTRAINT "room_options_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "location_shares" ADD CONSTRAINT "location_shares_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "location_shares" ADD CONSTRAINT "location_shares_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_payer_id_users_id_fk" FOREIGN KEY ("payer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -287,6 +327,7 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_collected_by_users_id_fk" FOREIG
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_recorded_by_users_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venue_points" ADD CONSTRAINT "venue_points_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_search_vector_index" ON "users" USING gin ("search_vector") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "users_role_index" ON "users" USING btree ("role") WHERE "users"."role" <> 'attendee';--> statement-breakpoint
@@ -305,13 +346,18 @@ CREATE INDEX "bookings_expires_at_index" ON "bookings" USING btree ("expires_at"
 CREATE INDEX "bookings_cancellation_requested" ON "bookings" USING btree ("event_id","serial_number") WHERE "bookings"."cancellation_requested_at" is not null;--> statement-breakpoint
 CREATE INDEX "bookings_refund_due" ON "bookings" USING btree ("event_id","serial_number") WHERE "bookings"."refund_due_cents" > 0;--> statement-breakpoint
 CREATE INDEX "bookings_checked_in" ON "bookings" USING btree ("event_id","serial_number") WHERE "bookings"."checked_in_at" is not null;--> statement-breakpoint
+CREATE INDEX "bus_routes_event_id_index" ON "bus_routes" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "bus_stops_event_id_time_index" ON "bus_stops" USING btree ("event_id","time");--> statement-breakpoint
+CREATE INDEX "bus_stops_route_id_index" ON "bus_stops" USING btree ("route_id");--> statement-breakpoint
 CREATE INDEX "event_duties_user_id_index" ON "event_duties" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "extras_event_id_index" ON "extras" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "room_options_event_id_index" ON "room_options" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "location_shares_user_id_index" ON "location_shares" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_serial_number_index" ON "notifications" USING btree ("user_id","serial_number");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_one_pending_per_booking" ON "payments" USING btree ("booking_id") WHERE "payments"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "payments_booking_id_index" ON "payments" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "payments_payer_id_index" ON "payments" USING btree ("payer_id");--> statement-breakpoint
 CREATE INDEX "payments_collected_by_index" ON "payments" USING btree ("collected_by");--> statement-breakpoint
 CREATE INDEX "refunds_booking_id_index" ON "refunds" USING btree ("booking_id");--> statement-breakpoint
-CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");
+CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "venue_points_event_id_index" ON "venue_points" USING btree ("event_id");

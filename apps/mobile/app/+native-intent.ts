@@ -1,4 +1,4 @@
-import { PAYMENT_RETURN_URL } from "../src/device/paymentReturnUrl";
+import { PAYMENT_RETURN_URL } from "@rueda/shared/schemas/payments";
 
 /** Android also delivers the checkout's return URL as a deep link. Returning null keeps the current screen. */
 export function redirectSystemPath({ path }: { path: string }): string | null {

@@ -1,5 +1,7 @@
 import { useGetProfileQuery } from "./api/accountApi";
 import { useGetConfigQuery } from "./api/configApi";
+import { BusBroadcastTask } from "./location/BusBroadcastTask";
+import { LocationSharingTask } from "./location/LocationSharingTask";
 import { useInboxUpdates } from "./notifications/useInboxUpdates";
 import { useNotificationTaps } from "./notifications/useNotificationTaps";
 import { usePushRegistration } from "./notifications/usePushRegistration";
@@ -11,5 +13,11 @@ export function BackgroundTasks() {
   useInboxUpdates();
   useNotificationTaps();
   usePushRegistration();
-  return null;
+
+  return (
+    <>
+      <BusBroadcastTask />
+      <LocationSharingTask />
+    </>
+  );
 }

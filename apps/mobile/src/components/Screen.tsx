@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { SharingIndicator } from "../location/SharingIndicator";
 import { createStyles } from "../theme/createStyles";
 import { spacing } from "../theme/tokens";
 import { OfflineBanner } from "./screenParts/OfflineBanner";
@@ -47,6 +48,7 @@ export function Screen({
     <View style={[styles.screen, !isEmbedded && { paddingTop: insets.top }]}>
       {hasHeader && <ScreenHeader isRoot={variant === "tab"} {...headerProps} />}
       {!isEmbedded && <OfflineBanner />}
+      {!isEmbedded && <SharingIndicator />}
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + spacing.xxl}

@@ -1,6 +1,8 @@
 import { combineSlices, type UnknownAction } from "@reduxjs/toolkit";
 
 import { baseApi } from "../api/baseApi";
+import { busBroadcastSlice } from "../location/busBroadcastSlice";
+import { locationSharingSlice } from "../location/locationSharingSlice";
 import { accountSlice } from "./accountSlice";
 import { authSlice, signedOut } from "./authSlice";
 import { networkSlice } from "./networkSlice";
@@ -8,9 +10,20 @@ import { offlineCacheSlice } from "./persistence/offlineCacheSlice";
 import { persistenceSlice } from "./persistence/persistenceSlice";
 
 /** Saved to AsyncStorage and restored at launch. */
-export const persistedSlices = [persistenceSlice, offlineCacheSlice, accountSlice] as const;
+export const persistedSlices = [
+  persistenceSlice,
+  offlineCacheSlice,
+  accountSlice,
+  locationSharingSlice
+] as const;
 
-const combinedReducer = combineSlices(baseApi, authSlice, networkSlice, ...persistedSlices);
+const combinedReducer = combineSlices(
+  baseApi,
+  authSlice,
+  busBroadcastSlice,
+  networkSlice,
+  ...persistedSlices
+);
 
 export type RootState = ReturnType<typeof combinedReducer>;
 

@@ -1,5 +1,5 @@
+import { PAYMENT_RETURN_URL } from "@rueda/shared/schemas/payments";
 import * as WebBrowser from "expo-web-browser";
-import { PAYMENT_RETURN_URL } from "../paymentReturnUrl";
 import type { CheckoutBrowser } from "../types/system";
 
 export const checkoutBrowser: CheckoutBrowser = {

@@ -1,0 +1,6 @@
+import { useHubEventId } from "../../../../../src/screens/HubScreen/useHubEventId";
+import { BusScreen } from "../../../../../src/screens/BusScreen/BusScreen";
+
+export default function HubBusRoute() {
+  return <BusScreen eventId={useHubEventId()} />;
+}

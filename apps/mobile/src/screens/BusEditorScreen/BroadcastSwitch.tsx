@@ -1,0 +1,80 @@
+import type { BusRoute } from "@rueda/shared/schemas/bus";
+import RadioTower from "lucide-react-native/icons/radio-tower";
+import { useTranslation } from "react-i18next";
+import { isApiError } from "../../api/ApiError";
+import { useStartBroadcastMutation, useStopBroadcastMutation } from "../../api/busApi";
+import { useNetworkStatus } from "../../api/useNetworkStatus";
+import { ErrorBanner } from "../../components/ErrorBanner";
+import { ListGroup } from "../../components/ListGroup";
+import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
+import { SwitchRow } from "../../components/SwitchRow";
+import { usePendingAction } from "../../components/usePendingAction";
+import { useErrorMessage } from "../../i18n/useErrorMessage";
+import { broadcastStarted, broadcastStopped, selectBroadcastRouteId } from "../../location/busBroadcastSlice";
+import { LocationFailureBanner } from "../../location/LocationFailureBanner";
+import { useLocationRequest } from "../../location/useLocationRequest";
+import { usePositionAge } from "../../location/usePositionAge";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { useCurrentUser } from "../../store/useCurrentUser";
+
+export function BroadcastSwitch({ route: { id: routeId, position, broadcaster } }: { route: BusRoute }) {
+  const { t } = useTranslation("bus");
+  const user = useCurrentUser();
+  const dispatch = useAppDispatch();
+  const getErrorMessage = useErrorMessage();
+  const getPositionAge = usePositionAge();
+  const { isOffline } = useNetworkStatus();
+  const { failure, requestPosition } = useLocationRequest();
+  const [requestStart, { error, reset: clearError }] = useStartBroadcastMutation();
+  const [requestStop] = useStopBroadcastMutation();
+  const isBroadcasting = useAppSelector(selectBroadcastRouteId) === routeId;
+  const requiresTakeOver = isApiError(error) && error.code === "BUS_ROUTE_HAS_BROADCASTER";
+
+  async function startBroadcast() {
+    const coordinates = await requestPosition();
+    if (!coordinates) return;
+    const result = await requestStart({ routeId, body: { ...coordinates, takeOver: requiresTakeOver } });
+    if (!result.error) dispatch(broadcastStarted(routeId));
+  }
+
+  function stopBroadcast() {
+    // Positions stop at once. If the request fails, the route is released when its position becomes stale.
+    dispatch(broadcastStopped(routeId));
+    void requestStop(routeId);
+  }
+
+  function getStatusText() {
+    const age = position && getPositionAge(position);
+    if (age && isBroadcasting) return t("broadcast.active", { ageText: age.ageText });
+    if (age && !age.isStale && broadcaster && broadcaster.id !== user.id)
+      return t("broadcast.byOther", { name: broadcaster.name });
+    return t("broadcast.description");
+  }
+
+  const { runAction: runStart, isPending: isStarting } = usePendingAction(startBroadcast);
+
+  return (
+    <>
+      <ListGroup>
+        <SwitchRow
+          icon={RadioTower}
+          title={t("broadcast.title")}
+          subtitle={getStatusText()}
+          value={isBroadcasting || isStarting}
+          isDisabled={!isBroadcasting && (isOffline || isStarting)}
+          onChange={(isOn) => (isOn ? runStart() : stopBroadcast())}
+        />
+      </ListGroup>
+      <LocationFailureBanner failure={failure} />
+      {!requiresTakeOver && <ErrorBanner error={error} />}
+      <ConfirmSheet
+        isVisible={requiresTakeOver}
+        title={t("broadcast.takeOverTitle")}
+        message={getErrorMessage(error)}
+        confirmLabel={t("broadcast.takeOver")}
+        onConfirm={runStart}
+        onClose={clearError}
+      />
+    </>
+  );
+}

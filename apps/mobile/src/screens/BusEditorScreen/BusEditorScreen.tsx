@@ -1,0 +1,53 @@
+import BusFront from "lucide-react-native/icons/bus-front";
+import Plus from "lucide-react-native/icons/plus";
+import { useTranslation } from "react-i18next";
+import { useGetEventQuery } from "../../api/eventsApi";
+import { useLiveBusRoutes } from "../../api/useLiveBusRoutes";
+import { Button } from "../../components/Button";
+import { EmptyState } from "../../components/EmptyState";
+import { QueryFallback } from "../../components/query/QueryFallback";
+import { QueryView } from "../../components/QueryView";
+import { Screen } from "../../components/Screen";
+import { useSheet } from "../../components/sheets/useSheet";
+import { useCurrentUser } from "../../store/useCurrentUser";
+import { RouteSection } from "./RouteSection";
+import { RouteSheet } from "./RouteSheet";
+
+/** Staff edit routes and broadcast. Bus crew only broadcast. */
+export function BusEditorScreen({ eventId }: { eventId: string }) {
+  const { t } = useTranslation("bus");
+  const isEditable = useCurrentUser().role === "staff";
+  const eventQuery = useGetEventQuery(eventId);
+  const routesQuery = useLiveBusRoutes(eventId);
+  const { openSheet, closeSheet, sheetProps } = useSheet();
+  const event = eventQuery.currentData;
+
+  return (
+    <Screen
+      title={t("editor.title")}
+      onRefresh={routesQuery.refetch}
+      footer={isEditable && <Button icon={Plus} label={t("editor.addRoute")} onPress={openSheet} />}
+    >
+      {event ? (
+        <QueryView query={routesQuery}>
+          {(routes) =>
+            routes.length === 0 ? (
+              <EmptyState
+                icon={BusFront}
+                title={t("empty.title")}
+                message={t(isEditable ? "editor.emptyMessage" : "empty.message")}
+              />
+            ) : (
+              routes.map((route) => (
+                <RouteSection key={route.id} event={event} route={route} isEditable={isEditable} />
+              ))
+            )
+          }
+        </QueryView>
+      ) : (
+        <QueryFallback query={eventQuery} />
+      )}
+      {sheetProps.isVisible && <RouteSheet eventId={eventId} onClose={closeSheet} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { busRouteRequestSchema, type BusRoute, type BusRouteRequest } from "@rueda/shared/schemas/bus";
+import { useTranslation } from "react-i18next";
+import {
+  useCreateBusRouteMutation,
+  useDeleteBusRouteMutation,
+  useRenameBusRouteMutation
+} from "../../api/busApi";
+import { DeleteButton } from "../../components/DeleteButton";
+import { FormSheet } from "../../components/forms/FormSheet";
+import { TextField } from "../../components/forms/TextField";
+import { useZodForm } from "../../components/forms/useZodForm";
+
+interface RouteSheetProps {
+  eventId: string;
+  /** Undefined for a new route. */
+  route?: BusRoute;
+  onClose: () => void;
+}
+
+export function RouteSheet({ eventId, route, onClose }: RouteSheetProps) {
+  const { t } = useTranslation("bus");
+  const [createRoute] = useCreateBusRouteMutation();
+  const [renameRoute] = useRenameBusRouteMutation();
+  const [deleteRoute] = useDeleteBusRouteMutation();
+  const form = useZodForm(busRouteRequestSchema, { name: route?.name ?? "" });
+
+  function saveRoute(body: BusRouteRequest) {
+    return route
+      ? renameRoute({ routeId: route.id, body }).unwrap()
+      : createRoute({ eventId, body }).unwrap();
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={t(route ? "editor.editRoute" : "editor.newRoute")}
+      onSubmit={saveRoute}
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label={t("editor.routeName")}
+        hint={t("editor.routeNameHint")}
+      />
+      {route && (
+        <DeleteButton
+          label={t("editor.deleteRoute")}
+          title={t("editor.deleteTitle", { name: route.name })}
+          message={t("editor.deleteRouteMessage")}
+          onDelete={() => deleteRoute(route.id).unwrap().then(onClose)}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from "react-i18next";
+import { useGetEventQuery } from "../../api/eventsApi";
+import { useSetLocationShareMutation } from "../../api/locationsApi";
+import { useNetworkStatus } from "../../api/useNetworkStatus";
+import { ErrorBanner } from "../../components/ErrorBanner";
+import { ListGroup } from "../../components/ListGroup";
+import { SwitchRow } from "../../components/SwitchRow";
+import { usePendingAction } from "../../components/usePendingAction";
+import { useFormatters } from "../../i18n/useFormatters";
+import { LocationFailureBanner } from "../../location/LocationFailureBanner";
+import {
+  selectPendingStopEventIds,
+  selectSharingEventIds,
+  sharingStopRequested
+} from "../../location/locationSharingSlice";
+import { useLocationRequest } from "../../location/useLocationRequest";
+import { useAppDispatch, useAppSelector } from "../../store/hooks";
+
+export function LocationSharingCard({ eventId }: { eventId: string }) {
+  const { t } = useTranslation("map");
+  const { formatDay } = useFormatters();
+  const dispatch = useAppDispatch();
+  const { isOffline } = useNetworkStatus();
+  const { failure, requestPermission } = useLocationRequest();
+  const { currentData: event } = useGetEventQuery(eventId);
+  const [setLocationShare, { error }] = useSetLocationShareMutation();
+  const isSharing = useAppSelector(selectSharingEventIds).includes(eventId);
+  const isStopping = useAppSelector(selectPendingStopEventIds).includes(eventId);
+
+  const { runAction: startSharing, isPending: isStarting } = usePendingAction(async () => {
+    if (await requestPermission()) await setLocationShare({ eventId, enabled: true });
+  });
+
+  if (!event) return null;
+  const { status, startDate, endDate } = event;
+  const canStart = status === "running" && !isOffline && !isStarting && !isStopping;
+
+  function getExplanation() {
+    if (status === "finished") return t("sharing.finished");
+    if (status !== "running") return t("sharing.notRunning", { day: formatDay(startDate) });
+    if (isOffline && isStopping) return t("sharing.stopPending");
+    if (isOffline && !isSharing) return t("sharing.offline");
+    return t("sharing.description", { day: formatDay(endDate) });
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <SwitchRow
+          title={t("sharing.title")}
+          subtitle={getExplanation()}
+          value={isSharing || isStarting}
+          isDisabled={!isSharing && !canStart}
+          onChange={(isOn) => (isOn ? startSharing() : dispatch(sharingStopRequested(eventId)))}
+        />
+      </ListGroup>
+      <LocationFailureBanner failure={failure} />
+      <ErrorBanner error={error} />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import { useTranslation } from "react-i18next";
+import { Avatar } from "../../components/Avatar";
+import { Icon } from "../../components/Icon";
+import { IconTile } from "../../components/IconTile";
+import { ListGroup } from "../../components/ListGroup";
+import { ListRow } from "../../components/ListRow";
+import { getMarkerAppearance } from "../../components/map/markerAppearance";
+import type { MarkerSelection } from "../../components/map/useMarkerSelection";
+import { Section } from "../../components/Section";
+import type { MapMarker } from "../../device/types/map";
+
+export interface ListedMarker extends MapMarker {
+  ageText?: string;
+  photoUrl?: string | null;
+}
+
+interface MarkerSectionProps extends MarkerSelection {
+  title: string;
+  markers: ListedMarker[];
+}
+
+function MarkerThumbnail({ marker }: { marker: ListedMarker }) {
+  if (marker.kind === "person" && !marker.isStale)
+    return <Avatar name={marker.label} photoUrl={marker.photoUrl} size={40} />;
+  return <IconTile {...getMarkerAppearance(marker)} />;
+}
+
+export function MarkerSection({ title, markers, selectedMarkerId, onSelectMarker }: MarkerSectionProps) {
+  const { t } = useTranslation("map");
+  if (markers.length === 0) return null;
+
+  return (
+    <Section title={title}>
+      <ListGroup>
+        {markers.map((marker) => (
+          <ListRow
+            key={marker.id}
+            title={marker.label}
+            subtitle={
+              marker.kind === "bus" || marker.kind === "person" ? marker.ageText : t(`kinds.${marker.kind}`)
+            }
+            leading={<MarkerThumbnail marker={marker} />}
+            trailing={marker.id === selectedMarkerId && <Icon icon={LocateFixed} color="accentText" />}
+            hasChevron={false}
+            onPress={() => onSelectMarker(marker.id)}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}

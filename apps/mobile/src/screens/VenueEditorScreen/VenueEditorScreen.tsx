@@ -1,0 +1,65 @@
+import type { VenuePoint } from "@rueda/shared/schemas/venue";
+import MapPinned from "lucide-react-native/icons/map-pinned";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useListVenuePointsQuery } from "../../api/venueApi";
+import { Button } from "../../components/Button";
+import { EmptyState } from "../../components/EmptyState";
+import { ListGroup } from "../../components/ListGroup";
+import { ListRow } from "../../components/ListRow";
+import { buildMarker } from "../../components/map/buildMarker";
+import { MapListLayout } from "../../components/map/MapListLayout";
+import { getMarkerAppearance } from "../../components/map/markerAppearance";
+import { QueryView } from "../../components/QueryView";
+import { Screen } from "../../components/Screen";
+import { VenuePointSheet } from "./VenuePointSheet";
+
+export function VenueEditorScreen({ eventId }: { eventId: string }) {
+  const { t } = useTranslation("map");
+  const pointsQuery = useListVenuePointsQuery(eventId);
+  const [openSheet, setOpenSheet] = useState<{ point?: VenuePoint } | null>(null);
+  const markers = (pointsQuery.currentData ?? []).map((point) => buildMarker(point.kind, point));
+
+  return (
+    <Screen
+      title={t("editor.title")}
+      isScrollable={false}
+      footer={<Button icon={Plus} label={t("editor.add")} onPress={() => setOpenSheet({})} />}
+    >
+      <QueryView query={pointsQuery}>
+        {(points) => (
+          <MapListLayout
+            markers={markers}
+            onSelectMarker={(markerId) => setOpenSheet({ point: points.find(({ id }) => id === markerId) })}
+            onRefresh={pointsQuery.refetch}
+          >
+            {points.length === 0 ? (
+              <EmptyState icon={MapPinned} title={t("empty.title")} message={t("editor.emptyMessage")} />
+            ) : (
+              <ListGroup>
+                {points.map((point) => (
+                  <ListRow
+                    key={point.id}
+                    {...getMarkerAppearance(point)}
+                    title={point.name}
+                    subtitle={t(`kinds.${point.kind}`)}
+                    onPress={() => setOpenSheet({ point })}
+                  />
+                ))}
+              </ListGroup>
+            )}
+          </MapListLayout>
+        )}
+      </QueryView>
+      {openSheet && (
+        <VenuePointSheet
+          eventId={eventId}
+          point={openSheet.point}
+          otherMarkers={markers.filter(({ id }) => id !== openSheet.point?.id)}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </Screen>
+  );
+}
