@@ -1,0 +1,25 @@
+import { getLocalDate } from "@rueda/shared/rules/eventTime";
+import type { Dashboard } from "@rueda/shared/schemas/reports";
+
+import type { Dependencies } from "../../../dependencies.ts";
+import { listRoomOptions, requireEvent } from "../../events/index.ts";
+import {
+  countSalesByRoomOption,
+  listDailySales,
+  sumBookings,
+  sumOverdueCents
+} from "../infrastructure/dashboardQueries.ts";
+
+export async function getDashboard({ database, clock }: Dependencies, eventId: string): Promise<Dashboard> {
+  const event = await requireEvent(database, eventId);
+  const today = getLocalDate(clock.now(), event.timeZone);
+  const [totals, overdueCents, soldCounts, roomOptions, dailySales] = await Promise.all([
+    sumBookings(database, eventId, today),
+    sumOverdueCents(database, eventId, today),
+    countSalesByRoomOption(database, eventId),
+    listRoomOptions(database, [eventId]),
+    listDailySales(database, event)
+  ]);
+  const roomSales = roomOptions.map((option) => ({ ...option, soldCount: soldCounts.get(option.id) ?? 0 }));
+  return { ...totals, overdueCents, roomSales, dailySales, today };
+}

@@ -1,0 +1,63 @@
+import type { DailySales } from "@rueda/shared/schemas/reports";
+import { and, count, eq, lt, sql } from "drizzle-orm";
+
+import { countWhere, sumIntegers } from "../../../database/aggregates.ts";
+import type { Executor } from "../../../database/connection.ts";
+import { getSingleRow } from "../../../database/rows.ts";
+import { bookings, getBookingFilterConditions, instalments, isActiveBooking } from "../../bookings/index.ts";
+import type { EventRow } from "../../events/index.ts";
+
+/** The counts use the booking list's own filter conditions, so that a figure always matches its list. */
+export async function sumBookings(executor: Executor, eventId: string, today: string) {
+  const conditions = getBookingFilterConditions(today);
+  const rows = await executor
+    .select({
+      collectedCents: sumIntegers(sql`${bookings.paidCents} - ${bookings.refundedCents}`),
+      outstandingCents: sumIntegers(bookings.outstandingCents),
+      refundDueCents: sumIntegers(bookings.refundDueCents),
+      activeCount: countWhere(conditions.active),
+      checkedInCount: countWhere(conditions.checked_in),
+      cancellationRequestCount: countWhere(conditions.cancellation_requested),
+      refundDueCount: countWhere(conditions.refund_due)
+    })
+    .from(bookings)
+    .where(eq(bookings.eventId, eventId));
+  return getSingleRow(rows);
+}
+
+export async function sumOverdueCents(executor: Executor, eventId: string, today: string): Promise<number> {
+  const rows = await executor
+    .select({ overdueCents: sumIntegers(sql`${instalments.amountCents} - ${instalments.paidCents}`) })
+    .from(bookings)
+    .innerJoin(instalments, eq(instalments.bookingId, bookings.id))
+    .where(
+      and(
+        eq(bookings.eventId, eventId),
+        getBookingFilterConditions(today).overdue,
+        lt(instalments.dueDate, today)
+      )
+    );
+  return getSingleRow(rows).overdueCents;
+}
+
+export async function countSalesByRoomOption(
+  executor: Executor,
+  eventId: string
+): Promise<Map<string, number>> {
+  const rows = await executor
+    .select({ roomOptionId: bookings.roomOptionId, soldCount: count() })
+    .from(bookings)
+    .where(and(eq(bookings.eventId, eventId), isActiveBooking))
+    .groupBy(bookings.roomOptionId);
+  return new Map(rows.map((row) => [row.roomOptionId, row.soldCount]));
+}
+
+export function listDailySales(executor: Executor, event: EventRow): Promise<DailySales[]> {
+  const date = sql<string>`(${bookings.createdAt} at time zone ${event.timeZone})::date`.as("date");
+  return executor
+    .select({ date, bookingCount: count(), totalCents: sumIntegers(bookings.totalCents) })
+    .from(bookings)
+    .where(and(eq(bookings.eventId, event.id), isActiveBooking))
+    .groupBy(date)
+    .orderBy(date);
+}

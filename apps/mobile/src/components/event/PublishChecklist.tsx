@@ -1,0 +1,46 @@
+import { listMissingRequirements } from "@rueda/shared/rules/publication";
+import type { EventDetail } from "@rueda/shared/schemas/events";
+import Check from "lucide-react-native/icons/check";
+import CircleDashed from "lucide-react-native/icons/circle-dashed";
+import { useTranslation } from "react-i18next";
+
+import { useGetConfigQuery } from "../../api/configApi";
+import { Badge } from "../Badge";
+import { Banner } from "../Banner";
+import { ListGroup } from "../ListGroup";
+import { ListRow } from "../ListRow";
+import { Stack } from "../Stack";
+
+export function PublishChecklist({ event }: { event: EventDetail }) {
+  const { t } = useTranslation("manage");
+  const { data: config } = useGetConfigQuery();
+  const missingRequirements = listMissingRequirements(event);
+  const lacksPaymentMethod = config?.features.cardPayments === false && event.collaborators.length === 0;
+
+  return (
+    <Stack>
+      <ListGroup>
+        {(["description", "roomOption"] as const).map((requirement) => {
+          const isMissing = missingRequirements.includes(requirement);
+          return (
+            <ListRow
+              key={requirement}
+              icon={isMissing ? CircleDashed : Check}
+              tone={isMissing ? "neutral" : "success"}
+              title={t(`publish.requirements.${requirement}`)}
+              subtitle={isMissing ? t(`publish.requirementHints.${requirement}`) : undefined}
+              trailing={isMissing && <Badge label={t("publish.missing")} tone="danger" />}
+            />
+          );
+        })}
+      </ListGroup>
+      {lacksPaymentMethod && (
+        <Banner
+          tone="accent"
+          title={t("publish.noPaymentMethod")}
+          message={t("publish.noPaymentMethodHint")}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,77 @@
+import type { Booking } from "@rueda/shared/schemas/bookings";
+import { compact } from "es-toolkit";
+import Mail from "lucide-react-native/icons/mail";
+import MessagesSquare from "lucide-react-native/icons/messages-square";
+import Phone from "lucide-react-native/icons/phone";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { useGetUserQuery } from "../../api/usersApi";
+import { Avatar } from "../../components/Avatar";
+import { ErrorBanner } from "../../components/ErrorBanner";
+import { IconButton } from "../../components/IconButton";
+import { ListGroup } from "../../components/ListGroup";
+import { ListRow } from "../../components/ListRow";
+import { Row } from "../../components/Row";
+import { Stack } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { useToast } from "../../components/toast/useToast";
+import { useDeviceServices } from "../../device/DeviceServicesProvider";
+import { languageNames } from "../../i18n/languageNames";
+
+export function AttendeeHeader({ booking }: { booking: Booking }) {
+  const { t } = useTranslation("manage");
+  const { links } = useDeviceServices();
+  const { showError } = useToast();
+  const isDeleted = booking.attendeeName === "";
+  const { currentData: user, error, refetch } = useGetUserQuery(booking.userId, { skip: isDeleted });
+
+  if (isDeleted)
+    return (
+      <Text variant="heading" color="textMuted">
+        {t("deletedAccount")}
+      </Text>
+    );
+
+  return (
+    <>
+      <Row>
+        <Avatar name={booking.attendeeName} photoUrl={user?.photoUrl} size={56} />
+        <Stack gap="none" flex>
+          <Text variant="heading">{booking.attendeeName}</Text>
+          {user && (
+            <Text variant="caption" color="textMuted">
+              {compact([user.city, languageNames[user.language]]).join(" · ")}
+            </Text>
+          )}
+        </Stack>
+        <IconButton
+          icon={MessagesSquare}
+          variant="outlined"
+          label={t("bookingDetail.openChat")}
+          onPress={() => router.push(`/manage/events/${booking.eventId}/chats/${booking.userId}`)}
+        />
+      </Row>
+      {user ? (
+        <ListGroup>
+          <ListRow
+            icon={Phone}
+            tone="neutral"
+            title={user.phone}
+            hasChevron={false}
+            onPress={() => links.openUrl(`tel:${user.phone}`).catch(showError)}
+          />
+          <ListRow
+            icon={Mail}
+            tone="neutral"
+            title={user.email}
+            hasChevron={false}
+            onPress={() => links.openUrl(`mailto:${user.email}`).catch(showError)}
+          />
+        </ListGroup>
+      ) : (
+        <ErrorBanner error={error} onRetry={refetch} />
+      )}
+    </>
+  );
+}

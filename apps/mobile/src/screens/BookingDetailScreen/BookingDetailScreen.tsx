@@ -1,0 +1,73 @@
+import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
+import { useTranslation } from "react-i18next";
+
+import { useGetReceiptsQuery } from "../../api/paymentsApi";
+import {
+  useGetBookingHistoryQuery,
+  useGetBookingPaymentsQuery,
+  useGetBookingQuery
+} from "../../api/staffBookingsApi";
+import { BookingItems } from "../../components/booking/BookingItems";
+import { InstalmentTimeline } from "../../components/booking/InstalmentTimeline";
+import { QueryView } from "../../components/QueryView";
+import { Screen } from "../../components/Screen";
+import { Section } from "../../components/Section";
+import { Stack } from "../../components/Stack";
+import { AttendeeHeader } from "./AttendeeHeader";
+import { BalanceSummary } from "./BalanceSummary";
+import { CancellationRequestCard } from "./CancellationRequestCard";
+import { HistoryList } from "./HistoryList";
+import { PaymentList } from "./PaymentList";
+
+export function BookingDetailScreen({ bookingId }: { bookingId: string }) {
+  const { t } = useTranslation(["manage", "booking"]);
+  const bookingQuery = useGetBookingQuery(bookingId);
+  const paymentsQuery = useGetBookingPaymentsQuery(bookingId);
+  const receiptsQuery = useGetReceiptsQuery(bookingId);
+  const historyQuery = useGetBookingHistoryQuery(bookingId);
+  const queries = [bookingQuery, paymentsQuery, receiptsQuery, historyQuery];
+
+  return (
+    <Screen
+      title={t("bookingDetail.title", { reference: bookingQuery.currentData?.reference ?? "" })}
+      subtitle={bookingQuery.currentData?.event.name}
+      onRefresh={() => Promise.all(queries.map((query) => query.refetch()))}
+    >
+      <QueryView query={bookingQuery}>
+        {(booking) => (
+          <>
+            <Stack gap="lg">
+              <AttendeeHeader booking={booking} />
+              <CancellationRequestCard booking={booking} />
+              <BalanceSummary booking={booking} />
+            </Stack>
+            <Section title={t("booking:items.title")}>
+              <BookingItems booking={booking} />
+            </Section>
+            {isBookingActive(booking) && (
+              <Section title={t("booking:instalments.title")}>
+                <InstalmentTimeline instalments={booking.instalments} />
+              </Section>
+            )}
+            <Section title={t("payments.title")}>
+              <QueryView query={paymentsQuery}>
+                {(payments) => (
+                  <PaymentList
+                    payments={payments}
+                    receipts={receiptsQuery.currentData ?? []}
+                    timeZone={booking.event.timeZone}
+                  />
+                )}
+              </QueryView>
+            </Section>
+            <Section title={t("history.title")}>
+              <QueryView query={historyQuery}>
+                {(entries) => <HistoryList entries={entries} timeZone={booking.event.timeZone} />}
+              </QueryView>
+            </Section>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

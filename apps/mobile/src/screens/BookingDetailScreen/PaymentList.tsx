@@ -1,0 +1,30 @@
+import type { Payment, Receipt } from "@rueda/shared/schemas/payments";
+import { useTranslation } from "react-i18next";
+
+import { ListGroup } from "../../components/ListGroup";
+import { Text } from "../../components/Text";
+import { PaymentRow } from "./PaymentRow";
+
+interface PaymentListProps {
+  payments: Payment[];
+  receipts: Receipt[];
+  timeZone: string;
+}
+
+export function PaymentList({ payments, receipts, timeZone }: PaymentListProps) {
+  const { t } = useTranslation("manage");
+  if (payments.length === 0) return <Text color="textMuted">{t("payments.empty")}</Text>;
+
+  return (
+    <ListGroup>
+      {payments.map((payment) => (
+        <PaymentRow
+          key={payment.id}
+          payment={payment}
+          receipt={receipts.find((receipt) => receipt.paymentId === payment.id)}
+          timeZone={timeZone}
+        />
+      ))}
+    </ListGroup>
+  );
+}

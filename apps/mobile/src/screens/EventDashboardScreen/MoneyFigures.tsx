@@ -1,0 +1,77 @@
+import type { Dashboard } from "@rueda/shared/schemas/reports";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Card } from "../../components/Card";
+import { Icon } from "../../components/Icon";
+import { ProgressBar } from "../../components/ProgressBar";
+import { Row } from "../../components/Row";
+import { Text } from "../../components/Text";
+import { useFormatters } from "../../i18n/useFormatters";
+import { createStyles } from "../../theme/createStyles";
+import { openBookingList } from "./openBookingList";
+
+interface FigureCardProps {
+  eventId: string;
+  filter: "collected" | "outstanding" | "overdue";
+  children: ReactNode;
+}
+
+function FigureCard({ eventId, filter, children }: FigureCardProps) {
+  const { t } = useTranslation("manage");
+  const styles = useStyles();
+
+  return (
+    <Card
+      gap="xs"
+      style={filter === "collected" ? styles.fullWidth : styles.halfWidth}
+      onPress={() => openBookingList(eventId, { filter })}
+    >
+      <Row gap="xs">
+        <Text variant="label" color="textMuted" flex>
+          {t(`dashboard.${filter}`)}
+        </Text>
+        <Icon icon={ChevronRight} color="textMuted" size={16} />
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+export function MoneyFigures({ eventId, dashboard }: { eventId: string; dashboard: Dashboard }) {
+  const { t } = useTranslation("manage");
+  const { formatPrice } = useFormatters();
+  const { collectedCents, outstandingCents, overdueCents } = dashboard;
+
+  return (
+    <Row align="stretch" wrap>
+      <FigureCard eventId={eventId} filter="collected">
+        <Text variant="title" isTabular>
+          {formatPrice(collectedCents)}
+        </Text>
+        <ProgressBar
+          label={t("dashboard.collected")}
+          value={collectedCents}
+          max={collectedCents + outstandingCents}
+          color="success"
+        />
+      </FigureCard>
+      <FigureCard eventId={eventId} filter="outstanding">
+        <Text variant="heading" isTabular>
+          {formatPrice(outstandingCents)}
+        </Text>
+      </FigureCard>
+      <FigureCard eventId={eventId} filter="overdue">
+        <Text variant="heading" color={overdueCents > 0 ? "danger" : "text"} isTabular>
+          {formatPrice(overdueCents)}
+        </Text>
+      </FigureCard>
+    </Row>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  fullWidth: { width: "100%" },
+  halfWidth: { flexGrow: 1, minWidth: "45%" }
+}));

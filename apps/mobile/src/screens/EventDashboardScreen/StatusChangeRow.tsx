@@ -1,0 +1,51 @@
+import type { PublicationStatus } from "@rueda/shared/schemas/events";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import Lock from "lucide-react-native/icons/lock";
+import LockOpen from "lucide-react-native/icons/lock-open";
+import { useTranslation } from "react-i18next";
+
+import { useUpdateEventMutation } from "../../api/eventEditorApi";
+import { ListRow } from "../../components/ListRow";
+import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
+import { useSheet } from "../../components/sheets/useSheet";
+import { useToast } from "../../components/toast/useToast";
+
+const statusIcons = { open: LockOpen, closed: Lock, draft: EyeOff };
+
+export function StatusChangeRow({
+  eventId,
+  targetStatus
+}: {
+  eventId: string;
+  targetStatus: PublicationStatus;
+}) {
+  const { t } = useTranslation(["manage", "common"]);
+  const { showToast } = useToast();
+  const { openSheet, sheetProps } = useSheet();
+  const [updateEvent] = useUpdateEventMutation();
+  const title = t(`statusChanges.${targetStatus}.title`);
+
+  async function changeStatus() {
+    await updateEvent({ eventId, status: targetStatus }).unwrap();
+    showToast(t("common:saved"));
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={statusIcons[targetStatus]}
+        tone="neutral"
+        title={title}
+        hasChevron={false}
+        onPress={openSheet}
+      />
+      <ConfirmSheet
+        title={title}
+        message={t(`statusChanges.${targetStatus}.message`)}
+        confirmLabel={t("common:actions.confirm")}
+        onConfirm={changeStatus}
+        {...sheetProps}
+      />
+    </>
+  );
+}

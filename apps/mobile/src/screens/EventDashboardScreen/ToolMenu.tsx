@@ -1,0 +1,91 @@
+import { router } from "expo-router";
+import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import Banknote from "lucide-react-native/icons/banknote";
+import BedDouble from "lucide-react-native/icons/bed-double";
+import Bus from "lucide-react-native/icons/bus";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
+import Flag from "lucide-react-native/icons/flag";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import IdCard from "lucide-react-native/icons/id-card";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Megaphone from "lucide-react-native/icons/megaphone";
+import MessagesSquare from "lucide-react-native/icons/messages-square";
+import ScanLine from "lucide-react-native/icons/scan-line";
+import Ticket from "lucide-react-native/icons/ticket";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import { useTranslation } from "react-i18next";
+
+import { CountBadge } from "../../components/CountBadge";
+import { ListGroup } from "../../components/ListGroup";
+import { ListRow } from "../../components/ListRow";
+import { Section } from "../../components/Section";
+
+/** A tool's `name` is its route segment and its translation key. */
+const toolGroups = [
+  {
+    name: "dancers",
+    tone: "accent",
+    tools: [
+      { name: "bookings", icon: Ticket },
+      { name: "rooms", icon: BedDouble },
+      { name: "waitlist", icon: Hourglass },
+      { name: "transfers", icon: ArrowLeftRight }
+    ]
+  },
+  {
+    name: "messages",
+    tone: "info",
+    tools: [
+      { name: "announcements", icon: Megaphone },
+      { name: "chats", icon: MessagesSquare },
+      { name: "reports", icon: Flag }
+    ]
+  },
+  {
+    name: "money",
+    tone: "success",
+    tools: [
+      { name: "cash-ledger", icon: Banknote },
+      { name: "refunds", icon: Undo2 },
+      { name: "exports", icon: FileSpreadsheet }
+    ]
+  },
+  {
+    name: "onSite",
+    tone: "accent",
+    tools: [
+      { name: "scanner", icon: ScanLine },
+      { name: "programme", icon: CalendarClock },
+      { name: "bus", icon: Bus },
+      { name: "venue", icon: MapPin },
+      { name: "crew", icon: IdCard }
+    ]
+  }
+] as const;
+
+type ToolName = (typeof toolGroups)[number]["tools"][number]["name"];
+
+/** The number of items that await staff in each tool. */
+export type ToolCounts = Partial<Record<ToolName, number>>;
+
+export function ToolMenu({ eventId, counts }: { eventId: string; counts: ToolCounts }) {
+  const { t } = useTranslation("manage");
+
+  return toolGroups.map((group) => (
+    <Section key={group.name} title={t(`toolGroups.${group.name}`)}>
+      <ListGroup>
+        {group.tools.map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            tone={group.tone}
+            title={t(`tools.${name}`)}
+            trailing={<CountBadge count={counts[name] ?? 0} />}
+            onPress={() => router.push(`/manage/events/${eventId}/${name}`)}
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  ));
+}

@@ -1,0 +1,38 @@
+import type { EventListItem, EventStatus } from "@rueda/shared/schemas/events";
+import { orderBy } from "es-toolkit";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { EventCover } from "../../components/event/EventCover";
+import { ListGroup } from "../../components/ListGroup";
+import { ListRow } from "../../components/ListRow";
+import { Section } from "../../components/Section";
+import { useFormatters } from "../../i18n/useFormatters";
+
+const sectionOrder: EventStatus[] = ["running", "open", "closed", "draft", "finished"];
+
+export function EventSections({ events }: { events: EventListItem[] }) {
+  const { t } = useTranslation("manage");
+  const { formatDateRange } = useFormatters();
+
+  return sectionOrder.map((status) => {
+    const sectionEvents = events.filter((event) => event.status === status);
+    if (sectionEvents.length === 0) return null;
+
+    return (
+      <Section key={status} title={t(`eventStatuses.${status}`)}>
+        <ListGroup>
+          {orderBy(sectionEvents, ["startDate"], [status === "finished" ? "desc" : "asc"]).map((event) => (
+            <ListRow
+              key={event.id}
+              leading={<EventCover event={event} variant="thumbnail" />}
+              title={event.name}
+              subtitle={`${event.city} · ${formatDateRange(event.startDate, event.endDate)}`}
+              onPress={() => router.push(`/manage/events/${event.id}`)}
+            />
+          ))}
+        </ListGroup>
+      </Section>
+    );
+  });
+}

@@ -1,0 +1,48 @@
+import { router } from "expo-router";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import Plus from "lucide-react-native/icons/plus";
+import UserCog from "lucide-react-native/icons/user-cog";
+import { useTranslation } from "react-i18next";
+
+import { useGetEventsQuery } from "../../api/eventsApi";
+import { Button } from "../../components/Button";
+import { EmptyState } from "../../components/EmptyState";
+import { ListGroup } from "../../components/ListGroup";
+import { ListRow } from "../../components/ListRow";
+import { QueryView } from "../../components/QueryView";
+import { Screen } from "../../components/Screen";
+import { EventSections } from "./EventSections";
+
+export function ManageScreen() {
+  const { t } = useTranslation(["manage", "common"]);
+  const eventsQuery = useGetEventsQuery({ scope: "all" });
+
+  return (
+    <Screen
+      variant="tab"
+      title={t("common:tabs.manage")}
+      onRefresh={eventsQuery.refetch}
+      footer={
+        <Button label={t("home.newEvent")} icon={Plus} onPress={() => router.push("/manage/events/new")} />
+      }
+    >
+      <QueryView query={eventsQuery}>
+        {(events) =>
+          events.length === 0 ? (
+            <EmptyState icon={CalendarPlus} title={t("home.empty")} message={t("home.emptyHint")} />
+          ) : (
+            <EventSections events={events} />
+          )
+        }
+      </QueryView>
+      <ListGroup>
+        <ListRow
+          icon={UserCog}
+          title={t("users.title")}
+          subtitle={t("users.hint")}
+          onPress={() => router.push("/manage/users")}
+        />
+      </ListGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { Role, User } from "@rueda/shared/schemas/accounts";
+import UserSearch from "lucide-react-native/icons/user-search";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useSearchUsersInfiniteQuery } from "../../api/usersApi";
+import { ChipRow } from "../../components/ChipRow";
+import type { Option } from "../../components/Option";
+import { QueryList } from "../../components/QueryList";
+import { Screen } from "../../components/Screen";
+import { SearchField } from "../../components/SearchField";
+import { UserRow } from "../../components/user/UserRow";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { RoleSheet } from "./RoleSheet";
+
+export function UsersScreen() {
+  const { t } = useTranslation("manage");
+  const [searchText, setSearchText] = useState("");
+  const [role, setRole] = useState<Role>();
+  const [selectedUser, setSelectedUser] = useState<User>();
+  const usersQuery = useSearchUsersInfiniteQuery({ query: useDebouncedValue(searchText.trim()), role });
+
+  const roleOptions: Option<Role | undefined>[] = [
+    { value: undefined, label: t("users.everyone") },
+    { value: "staff", label: t("roles.staff") },
+    { value: "collaborator", label: t("collaborators.title") }
+  ];
+
+  return (
+    <Screen title={t("users.title")} isScrollable={false}>
+      <QueryList
+        query={usersQuery}
+        header={
+          <>
+            <SearchField value={searchText} onChangeText={setSearchText} placeholder={t("users.search")} />
+            <ChipRow options={roleOptions} value={role} onChange={setRole} />
+          </>
+        }
+        separator="divider"
+        getKey={(user) => user.id}
+        renderItem={(user) => <UserRow user={user} onPress={() => setSelectedUser(user)} />}
+        empty={{ icon: UserSearch, title: t("users.empty"), message: t("users.searchHint") }}
+      />
+      {selectedUser && <RoleSheet user={selectedUser} onClose={() => setSelectedUser(undefined)} />}
+    </Screen>
+  );
+}

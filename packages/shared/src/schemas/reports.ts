@@ -1,0 +1,32 @@
+import { z } from "zod";
+
+import { roomOptionSchema } from "./events.ts";
+import { dateSchema } from "./fields.ts";
+
+/** The active bookings that were created on `date`, in the event's time zone. */
+export const dailySalesSchema = z.object({ date: dateSchema, bookingCount: z.int(), totalCents: z.int() });
+export type DailySales = z.infer<typeof dailySalesSchema>;
+
+/** Unlike `booked`, `soldCount` excludes waiting-list holds. */
+export const roomSalesSchema = roomOptionSchema.extend({ soldCount: z.int() });
+export type RoomSales = z.infer<typeof roomSalesSchema>;
+
+/** The response of `GET /events/:id/dashboard`. */
+export const dashboardSchema = z.object({
+  /** Succeeded payments minus recorded refunds. */
+  collectedCents: z.int(),
+  outstandingCents: z.int(),
+  /** The part of `outstandingCents` whose due date has passed. */
+  overdueCents: z.int(),
+  refundDueCents: z.int(),
+  activeCount: z.int(),
+  checkedInCount: z.int(),
+  cancellationRequestCount: z.int(),
+  refundDueCount: z.int(),
+  roomSales: z.array(roomSalesSchema),
+  /** Oldest first. A day without sales is omitted. */
+  dailySales: z.array(dailySalesSchema),
+  /** The current date in the event's time zone. */
+  today: dateSchema
+});
+export type Dashboard = z.infer<typeof dashboardSchema>;
