@@ -12,6 +12,7 @@ import { registerLocationRoutes } from "./modules/locations/index.ts";
 import { registerNotificationRoutes } from "./modules/notifications/index.ts";
 import { registerGatewayRoutes, registerPaymentRoutes } from "./modules/payments/index.ts";
 import { registerPhotoRoutes } from "./modules/photos/index.ts";
+import { registerReportRoutes } from "./modules/reports/index.ts";
 import { registerVenueRoutes } from "./modules/venue/index.ts";
 
 export function registerModules(app: App, dependencies: Dependencies): void {
@@ -33,4 +34,5 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerLocationRoutes(app, dependencies);
   registerBookingWorkflowRoutes(app, dependencies);
   registerAccountDeletionRoutes(app, dependencies);
+  registerReportRoutes(app, dependencies);
 }

@@ -128,6 +128,7 @@ export const bookingListItemSchema = bookingBalanceSchema.extend({
   roomType: roomTypeSchema,
   totalCents: z.int(),
   paidCents: z.int(),
+  refundedCents: z.int(),
   refundDueCents: z.int(),
   isOverdue: z.boolean(),
   checkedInAt: instantSchema.nullable(),

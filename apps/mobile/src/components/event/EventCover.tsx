@@ -11,12 +11,14 @@ interface EventCoverProps {
   event: Pick<Event, "name" | "coverPhotoUrl">;
   /** `card` has square corners, for the top of a `Card`. */
   variant: "card" | "hero" | "thumbnail";
+  /** True for an upload that is not yet saved as a cover, which only its owner can load. */
+  requiresAuthorization?: boolean;
 }
 
 /** The cover photo over a generated pattern, which shows while the photo loads or when there is none. */
-export function EventCover({ event, variant }: EventCoverProps) {
+export function EventCover({ event, variant, requiresAuthorization }: EventCoverProps) {
   const styles = useStyles();
-  const photoSource = usePhotoSource(event.coverPhotoUrl);
+  const photoSource = usePhotoSource(event.coverPhotoUrl, { requiresAuthorization });
 
   return (
     <View aria-hidden style={[styles.cover, styles[variant]]}>

@@ -7,12 +7,13 @@ import {
 } from "@rueda/shared/schemas/accounts";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
+import { createNotFoundError } from "../../../appError.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { describeData, describePage, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
 import { registerPushToken } from "../application/registerPushToken.ts";
 import { setRole } from "../application/setRole.ts";
 import { updateProfile } from "../application/updateProfile.ts";
-import { searchUsers } from "../infrastructure/userRepository.ts";
+import { findUser, searchUsers } from "../infrastructure/userRepository.ts";
 
 const userResponse = describeData(userSchema);
 
@@ -38,6 +39,16 @@ export function registerUserRoutes(app: App, dependencies: Dependencies): void {
     "/users",
     { config: staffAccess, schema: { querystring: userListQuerySchema, response: describePage(userSchema) } },
     ({ query }) => searchUsers(dependencies.database, query)
+  );
+
+  app.get(
+    "/users/:id",
+    { config: staffAccess, schema: { params: idParamsSchema, response: userResponse } },
+    async ({ params }) => {
+      const user = await findUser(dependencies.database, params.id);
+      if (!user) throw createNotFoundError("user", params.id);
+      return { data: user };
+    }
   );
 
   app.put(

@@ -13,7 +13,7 @@ import { bookings } from "./tables.ts";
 export function getBookingFilterConditions(today: string): Record<BookingFilter, SQL> {
   return {
     active: isActiveBooking,
-    collected: gt(bookings.paidCents, 0),
+    collected: gt(bookings.paidCents, bookings.refundedCents),
     outstanding: isNotNull(bookings.nextDueDate),
     overdue: lt(bookings.nextDueDate, today),
     cancellation_requested: isNotNull(bookings.cancellationRequestedAt),
