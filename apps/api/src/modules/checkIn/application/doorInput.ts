@@ -1,0 +1,7 @@
+import type { User } from "@rueda/shared/schemas/accounts";
+
+/** The input of a use case in which `user` works the door of one event. */
+export interface DoorInput {
+  user: User;
+  eventId: string;
+}

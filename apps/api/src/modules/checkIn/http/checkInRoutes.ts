@@ -1,0 +1,98 @@
+import type { User } from "@rueda/shared/schemas/accounts";
+import {
+  checkInParamsSchema,
+  doorActivitySchema,
+  guestCheckInRequestSchema,
+  guestSchema,
+  scanConflictSchema,
+  scanOutcomeSchema,
+  scanRequestSchema,
+  scanUploadRequestSchema
+} from "@rueda/shared/schemas/checkIn";
+import { idParamsSchema, pageQuerySchema } from "@rueda/shared/schemas/fields";
+
+import type { Dependencies } from "../../../dependencies.ts";
+import { describeData, describePage, type App } from "../../../http/routing.ts";
+import { requireCrewAccess } from "../../events/index.ts";
+import type { DoorInput } from "../application/doorInput.ts";
+import { getDoorActivity, listScanConflicts } from "../application/readDoorActivity.ts";
+import { recordScan } from "../application/recordScan.ts";
+import { undoCheckIn } from "../application/undoCheckIn.ts";
+import { uploadOfflineScans } from "../application/uploadOfflineScans.ts";
+import { listGuests } from "../infrastructure/guestRepository.ts";
+
+const params = idParamsSchema;
+const outcomeResponse = describeData(scanOutcomeSchema);
+const activityResponse = describeData(doorActivitySchema);
+
+export function registerCheckInRoutes(app: App, dependencies: Dependencies): void {
+  const { database } = dependencies;
+
+  async function requireDoorAccess(request: { user: User; params: { id: string } }): Promise<DoorInput> {
+    await requireCrewAccess(database, request.user, request.params.id, "door");
+    return { user: request.user, eventId: request.params.id };
+  }
+
+  app.post(
+    "/events/:id/scans",
+    { schema: { params, body: scanRequestSchema, response: outcomeResponse } },
+    async (request) => {
+      const door = await requireDoorAccess(request);
+      return { data: await recordScan(dependencies, { ...door, request: request.body }) };
+    }
+  );
+
+  app.post(
+    "/events/:id/check-ins",
+    { schema: { params, body: guestCheckInRequestSchema, response: outcomeResponse } },
+    async (request) => {
+      const door = await requireDoorAccess(request);
+      return { data: await recordScan(dependencies, { ...door, request: request.body }) };
+    }
+  );
+
+  app.delete(
+    "/events/:id/check-ins/:bookingId",
+    { schema: { params: checkInParamsSchema, response: describeData(guestSchema) } },
+    async (request) => {
+      const door = await requireDoorAccess(request);
+      return { data: await undoCheckIn(dependencies, { ...door, bookingId: request.params.bookingId }) };
+    }
+  );
+
+  app.post(
+    "/events/:id/offline-scans",
+    { schema: { params, body: scanUploadRequestSchema, response: activityResponse } },
+    async (request) => {
+      const door = await requireDoorAccess(request);
+      return { data: await uploadOfflineScans(dependencies, { ...door, ...request.body }) };
+    }
+  );
+
+  app.get(
+    "/events/:id/guests",
+    { schema: { params, querystring: pageQuerySchema, response: describePage(guestSchema) } },
+    async (request) => {
+      const { eventId } = await requireDoorAccess(request);
+      return listGuests(database, eventId, request.query);
+    }
+  );
+
+  app.get(
+    "/events/:id/door-activity",
+    { schema: { params, response: activityResponse } },
+    async (request) => {
+      const { eventId } = await requireDoorAccess(request);
+      return { data: await getDoorActivity(dependencies, eventId) };
+    }
+  );
+
+  app.get(
+    "/events/:id/scan-conflicts",
+    { schema: { params, querystring: pageQuerySchema, response: describePage(scanConflictSchema) } },
+    async (request) => {
+      const { eventId } = await requireDoorAccess(request);
+      return listScanConflicts(dependencies, { ...request.query, eventId });
+    }
+  );
+}

@@ -1,0 +1,1 @@
+export { registerCheckInRoutes } from "./http/checkInRoutes.ts";
