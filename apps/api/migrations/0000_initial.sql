@@ -147,6 +147,22 @@ CREATE TABLE "bus_stops" (
 	"time" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "scans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"serial_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "scans_serial_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"event_id" uuid NOT NULL,
+	"scanner_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"booking_id" uuid,
+	"scanned_at" timestamp with time zone NOT NULL,
+	"result" text NOT NULL,
+	"reason" text,
+	"checked_in_at" timestamp with time zone,
+	"admission" text NOT NULL,
+	"is_conflict" boolean DEFAULT false NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "event_duties" (
 	"event_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -312,6 +328,9 @@ ALTER TABLE "bus_routes" ADD CONSTRAINT "bus_routes_event_id_events_id_fk" FOREI
 ALTER TABLE "bus_routes" ADD CONSTRAINT "bus_routes_broadcaster_id_users_id_fk" FOREIGN KEY ("broadcaster_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bus_stops" ADD CONSTRAINT "bus_stops_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bus_stops" ADD CONSTRAINT "bus_stops_route_id_bus_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."bus_routes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_scanner_id_users_id_fk" FOREIGN KEY ("scanner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_duties" ADD CONSTRAINT "event_duties_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "event_duties" ADD CONSTRAINT "event_duties_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "extra_inventory" ADD CONSTRAINT "extra_inventory_extra_id_extras_id_fk" FOREIGN KEY ("extra_id") REFERENCES "public"."extras"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -349,6 +368,9 @@ CREATE INDEX "bookings_checked_in" ON "bookings" USING btree ("event_id","serial
 CREATE INDEX "bus_routes_event_id_index" ON "bus_routes" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "bus_stops_event_id_time_index" ON "bus_stops" USING btree ("event_id","time");--> statement-breakpoint
 CREATE INDEX "bus_stops_route_id_index" ON "bus_stops" USING btree ("route_id");--> statement-breakpoint
+CREATE INDEX "scans_booking_id_index" ON "scans" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "scans_event_id_updated_at_index" ON "scans" USING btree ("event_id","updated_at");--> statement-breakpoint
+CREATE INDEX "scans_conflicts" ON "scans" USING btree ("event_id","serial_number") WHERE "scans"."is_conflict";--> statement-breakpoint
 CREATE INDEX "event_duties_user_id_index" ON "event_duties" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "extras_event_id_index" ON "extras" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "room_options_event_id_index" ON "room_options" USING btree ("event_id");--> statement-breakpoint

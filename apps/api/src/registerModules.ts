@@ -7,7 +7,8 @@ import { registerAttendeeRoutes, registerBlockRoutes } from "./modules/attendees
 import { registerBookingRoutes } from "./modules/bookings/index.ts";
 import { registerBookingWorkflowRoutes } from "./modules/bookingWorkflows/index.ts";
 import { registerBroadcastRoutes, registerBusRoutes } from "./modules/bus/index.ts";
-import { registerEventRoutes, registerInventoryRoutes } from "./modules/events/index.ts";
+import { registerCheckInRoutes } from "./modules/checkIn/index.ts";
+import { registerCrewRoutes, registerEventRoutes, registerInventoryRoutes } from "./modules/events/index.ts";
 import { registerLocationRoutes } from "./modules/locations/index.ts";
 import { registerNotificationRoutes } from "./modules/notifications/index.ts";
 import { registerGatewayRoutes, registerPaymentRoutes } from "./modules/payments/index.ts";
@@ -21,6 +22,7 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerUserRoutes(app, dependencies);
   registerEventRoutes(app, dependencies);
   registerInventoryRoutes(app, dependencies);
+  registerCrewRoutes(app, dependencies);
   registerNotificationRoutes(app, dependencies);
   registerBookingRoutes(app, dependencies);
   registerPaymentRoutes(app, dependencies);
@@ -32,6 +34,7 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerBusRoutes(app, dependencies);
   registerBroadcastRoutes(app, dependencies);
   registerLocationRoutes(app, dependencies);
+  registerCheckInRoutes(app, dependencies);
   registerBookingWorkflowRoutes(app, dependencies);
   registerAccountDeletionRoutes(app, dependencies);
   registerReportRoutes(app, dependencies);

@@ -2,6 +2,7 @@ import { seedBookings } from "./seedBookings.ts";
 import { seedBus } from "./seedBus.ts";
 import { seedConnections } from "./seedConnections.ts";
 import type { SeedContext } from "./seedContext.ts";
+import { seedEntry } from "./seedEntry.ts";
 import { seedLocations } from "./seedLocations.ts";
 import { seedReminders } from "./seedReminders.ts";
 import { seedVenue } from "./seedVenue.ts";
@@ -9,6 +10,7 @@ import { seedVenue } from "./seedVenue.ts";
 /** Run in this order, after the accounts and events exist. */
 export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
   seedBookings,
+  seedEntry,
   seedConnections,
   seedReminders,
   seedVenue,

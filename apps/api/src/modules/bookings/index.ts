@@ -26,6 +26,7 @@ export {
   isConfirmedBooking,
   listBookingIdsPastDeadline,
   lockBooking,
+  setCheckedInAt,
   updateBooking
 } from "./infrastructure/bookingRepository.ts";
 export { buildBookingView, loadBookingView } from "./infrastructure/bookingViews.ts";

@@ -3,6 +3,7 @@ export { moveInventory } from "./application/moveInventory.ts";
 export { addEventStatus } from "./application/readEvents.ts";
 export { createRoomFullError } from "./domain/availabilityErrors.ts";
 export { priceExtras } from "./domain/priceExtras.ts";
+export { registerCrewRoutes } from "./http/crewRoutes.ts";
 export { registerEventRoutes } from "./http/eventRoutes.ts";
 export { registerInventoryRoutes } from "./http/inventoryRoutes.ts";
 export {

@@ -67,6 +67,21 @@ export async function updateBooking(
   );
 }
 
+const updateCheckedInAt = prepareQuery("update_checked_in_at", (executor) =>
+  executor
+    .update(bookings)
+    .set({ checkedInAt: sql`${sql.placeholder("checkedInAt")}` })
+    .where(eq(bookings.id, sql.placeholder("bookingId")))
+);
+
+export async function setCheckedInAt(
+  transaction: Transaction,
+  bookingId: string,
+  checkedInAt: string | null
+): Promise<void> {
+  await updateCheckedInAt(transaction).execute({ bookingId, checkedInAt });
+}
+
 export async function listBookingIdsPastDeadline(executor: Executor, now: Date): Promise<string[]> {
   const rows = await executor
     .select({ id: bookings.id })
