@@ -7,7 +7,7 @@ import { migrateDatabase, MIGRATIONS_DIRECTORY } from "../../src/database/migrat
 
 const serverUrl = getDevDatabaseUrl();
 const migrationHashes = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).map(
-  (migration) => migration.hash
+  (migration) => `${migration.folderMillis}:${migration.hash}`
 );
 const templateName = `rueda_template_${hash("sha256", migrationHashes.join()).slice(0, 12)}`;
 
