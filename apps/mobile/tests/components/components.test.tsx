@@ -1,0 +1,147 @@
+import { describe, expect, jest, test } from "@jest/globals";
+import { dateSchema } from "@rueda/shared/schemas/fields";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { range } from "es-toolkit";
+import { SafeAreaInsetsContext } from "react-native-safe-area-context";
+import { z } from "zod";
+
+import { Button } from "../../src/components/Button";
+import { DateTimeField } from "../../src/components/forms/DateTimeField";
+import { FormSheet } from "../../src/components/forms/FormSheet";
+import { IntegerField } from "../../src/components/forms/IntegerField";
+import { useZodForm } from "../../src/components/forms/useZodForm";
+import { ConfirmSheet } from "../../src/components/sheets/ConfirmSheet";
+import { OptionSheet } from "../../src/components/sheets/OptionSheet";
+import { DeviceServicesProvider } from "../../src/device/DeviceServicesProvider";
+import { createFakeDeviceServices } from "../support/fakeDeviceServices";
+
+const timeoutError = { code: "TIMEOUT", message: "Request exceeded timeoutMs 15000" };
+
+async function renderComponent(element) {
+  const services = createFakeDeviceServices();
+  await render(
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+      <DeviceServicesProvider services={services}>{element}</DeviceServicesProvider>
+    </SafeAreaInsetsContext>
+  );
+  return services;
+}
+
+const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
+
+describe("Button", () => {
+  test("ignores presses while the promise of onPress is pending", async () => {
+    const onPress = jest.fn(() => new Promise(() => {}));
+    await renderComponent(<Button label="Pay" onPress={onPress} />);
+
+    await pressButton("Pay");
+    await pressButton("Pay");
+
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
+
+  test("is enabled again after the promise of onPress resolves", async () => {
+    const { promise, resolve } = Promise.withResolvers();
+    await renderComponent(<Button label="Pay" onPress={() => promise} />);
+
+    await pressButton("Pay");
+    await act(resolve);
+
+    expect(screen.getByRole("button", { name: "Pay" })).toBeEnabled();
+  });
+});
+
+describe("ConfirmSheet", () => {
+  test("stays open and shows the error when onConfirm rejects", async () => {
+    const onClose = jest.fn();
+    await renderComponent(
+      <ConfirmSheet
+        isVisible
+        title="Delete?"
+        confirmLabel="Delete"
+        onConfirm={() => Promise.reject(timeoutError)}
+        onClose={onClose}
+      />
+    );
+
+    await pressButton("Delete");
+
+    expect(await screen.findByRole("alert")).toHaveTextContent("This is taking too long. Try again.");
+    expect(onClose).not.toHaveBeenCalled();
+  });
+});
+
+describe("OptionSheet", () => {
+  test("searches a long list without regard to case or accents", async () => {
+    const labels = [...range(40).map((index) => `Zone ${index}`), "São Paulo"];
+    await renderComponent(
+      <OptionSheet
+        isVisible
+        title="Time zone"
+        options={labels.map((label) => ({ value: label, label }))}
+        onChange={jest.fn()}
+        onClose={jest.fn()}
+      />
+    );
+
+    await fireEvent.changeText(screen.getByLabelText("Search"), "SAO");
+
+    expect(screen.getByRole("radio")).toHaveTextContent("São Paulo");
+  });
+});
+
+describe("FormSheet", () => {
+  const schema = z.object({ capacity: z.int(), date: dateSchema });
+
+  function CapacitySheet({ onSubmit = jest.fn(), onClose = jest.fn() }) {
+    const form = useZodForm(schema, { capacity: 10, date: "2027-04-02" });
+    return (
+      <FormSheet form={form} title="Room" onSubmit={onSubmit} onClose={onClose}>
+        <IntegerField control={form.control} name="capacity" label="Capacity" />
+        <DateTimeField control={form.control} name="date" label="Date" mode="date" />
+      </FormSheet>
+    );
+  }
+
+  test("submits the parsed values of its fields", async () => {
+    const onSubmit = jest.fn();
+    const services = await renderComponent(<CapacitySheet onSubmit={onSubmit} />);
+
+    await fireEvent.changeText(screen.getByLabelText("Capacity"), "25");
+    await pressButton("Date");
+    await services.PICK("2027-05-01");
+    await pressButton("Save");
+
+    expect(onSubmit).toHaveBeenCalledWith({ capacity: 25, date: "2027-05-01" });
+  });
+
+  test("keeps the input when onSubmit rejects", async () => {
+    await renderComponent(<CapacitySheet onSubmit={() => Promise.reject(timeoutError)} />);
+
+    await fireEvent.changeText(screen.getByLabelText("Capacity"), "25");
+    await pressButton("Save");
+
+    expect(await screen.findByRole("alert")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Capacity")).toHaveDisplayValue("25");
+  });
+
+  test("asks for confirmation before it discards changed input", async () => {
+    const onClose = jest.fn();
+    await renderComponent(<CapacitySheet onClose={onClose} />);
+
+    await fireEvent.changeText(screen.getByLabelText("Capacity"), "25");
+    await pressButton("Close");
+
+    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  test("closes without confirmation when nothing changed", async () => {
+    const onClose = jest.fn();
+    await renderComponent(<CapacitySheet onClose={onClose} />);
+
+    await pressButton("Close");
+
+    expect(onClose).toHaveBeenCalled();
+  });
+});
