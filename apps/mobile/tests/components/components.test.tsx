@@ -109,7 +109,7 @@ describe("FormSheet", () => {
 
     await fireEvent.changeText(screen.getByLabelText("Capacity"), "25");
     await pressButton("Date");
-    await services.PICK("2027-05-01");
+    await services.confirmDateTime("2027-05-01");
     await pressButton("Save");
 
     expect(onSubmit).toHaveBeenCalledWith({ capacity: 25, date: "2027-05-01" });

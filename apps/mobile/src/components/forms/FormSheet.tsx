@@ -5,8 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../Button";
 import { ErrorBanner } from "../ErrorBanner";
 import { BottomSheet } from "../sheets/BottomSheet";
-import { useSheet } from "../sheets/useSheet";
-import { DiscardSheet } from "./DiscardSheet";
+import { DiscardPrompt } from "./DiscardPrompt";
 
 interface FormSheetProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
@@ -34,7 +33,7 @@ export function FormSheet<Values extends FieldValues, Output>({
 }: FormSheetProps<Values, Output>) {
   const { t } = useTranslation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const discardSheet = useSheet();
+  const [isDiscardPromptVisible, setIsDiscardPromptVisible] = useState(false);
   const [error, setError] = useState<unknown>();
 
   const submitForm = form.handleSubmit(async (values) => {
@@ -52,20 +51,23 @@ export function FormSheet<Values extends FieldValues, Output>({
       title={title}
       subtitle={subtitle}
       isDismissible={!isSubmitting}
-      onClose={isDirty ? discardSheet.openSheet : onClose}
+      onClose={isDirty ? () => setIsDiscardPromptVisible(true) : onClose}
       footer={
-        <>
-          <ErrorBanner error={error} />
-          <Button
-            label={submitLabel ?? t("actions.save")}
-            variant={isDestructive ? "danger" : "primary"}
-            onPress={submitForm}
-          />
-        </>
+        isDiscardPromptVisible ? (
+          <DiscardPrompt onDiscard={onClose} onCancel={() => setIsDiscardPromptVisible(false)} />
+        ) : (
+          <>
+            <ErrorBanner error={error} />
+            <Button
+              label={submitLabel ?? t("actions.save")}
+              variant={isDestructive ? "danger" : "primary"}
+              onPress={submitForm}
+            />
+          </>
+        )
       }
     >
       {children}
-      <DiscardSheet onDiscard={onClose} {...discardSheet.sheetProps} />
     </BottomSheet>
   );
 }

@@ -1,13 +1,15 @@
 import { usePreventRemove } from "expo-router";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
-import { DiscardSheet } from "./DiscardSheet";
+import { ConfirmSheet } from "../sheets/ConfirmSheet";
 
 /**
  * Asks for confirmation before the screen is removed while `isDirty` is true.
  * Render `discardSheet`, and call `disableGuard` before navigating away after a successful save.
  */
 export function useDiscardGuard(isDirty: boolean) {
+  const { t } = useTranslation();
   const [isEnabled, setIsEnabled] = useState(true);
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void }>();
   const disablePrevention = usePreventRemove(isDirty && isEnabled, setBlockedNavigation);
@@ -23,10 +25,15 @@ export function useDiscardGuard(isDirty: boolean) {
   }
 
   const discardSheet = (
-    <DiscardSheet
+    <ConfirmSheet
+      title={t("discard.title")}
+      message={t("discard.message")}
+      confirmLabel={t("discard.confirm")}
+      cancelLabel={t("discard.cancel")}
+      isDestructive
       isVisible={isEnabled && blockedNavigation !== undefined}
       onClose={() => setBlockedNavigation(undefined)}
-      onDiscard={discardChanges}
+      onConfirm={discardChanges}
     />
   );
 

@@ -25,9 +25,11 @@ export function useCardPayment() {
   const [createCardPayment] = useCreateCardPaymentMutation();
   const [confirmPayment] = useConfirmPaymentMutation();
   const [state, setState] = useState<CardPaymentState>({ step: "idle" });
+  const [isOutcomeUnknown, setIsOutcomeUnknown] = useState(false);
 
   function showResult(payment: Payment) {
     setState({ step: "result", payment });
+    setIsOutcomeUnknown(payment.state === "pending");
     if (payment.state !== "pending")
       haptics.playFeedback(payment.state === "succeeded" ? "success" : "error");
   }
@@ -75,6 +77,8 @@ export function useCardPayment() {
 
   return {
     state,
+    /** Stays true after the sheet closes on a `pending` payment. */
+    isOutcomeUnknown,
     startPayment: (bookingId: string, amountCents: number) =>
       sendRequest({ id: generateUuid(), bookingId, amountCents }),
     retryRequest: sendRequest,

@@ -20,12 +20,17 @@ import { BookingNotices } from "./BookingNotices";
 import { CancelButton } from "./CancelButton";
 import { InactiveBookingCard } from "./InactiveBookingCard";
 import { ReceiptsSection } from "./ReceiptsSection";
+import { useBalancePolling } from "./useBalancePolling";
 
 export function MyBookingScreen({ bookingId }: { bookingId: string }) {
   const { t } = useTranslation("booking");
   const bookingQuery = useMyBookingQuery(bookingId);
   const receiptsQuery = useGetReceiptsQuery(bookingId);
   const cardPayment = useCardPayment();
+
+  const awaitsFirstCardPayment =
+    bookingQuery.data?.status === "pending" && bookingQuery.data.method === "card";
+  useBalancePolling(bookingId, awaitsFirstCardPayment || cardPayment.isOutcomeUnknown);
 
   return (
     <Screen
