@@ -9,6 +9,8 @@ import { offlineCacheMiddleware } from "./persistence/offlineCacheMiddleware";
 import { persistedSlices, rootReducer, type RootState } from "./rootReducer";
 import { createSessionMiddleware } from "./sessionMiddleware";
 
+export const STORAGE_KEY_PREFIX = "rueda.";
+
 export function createStore(services: DeviceServices, apiUrl: string) {
   const persistedKeys = persistedSlices.map((slice) => slice.reducerPath);
 
@@ -26,7 +28,10 @@ export function createStore(services: DeviceServices, apiUrl: string) {
         .concat(offlineCacheMiddleware, baseApi.middleware),
     enhancers: (getDefaultEnhancers) =>
       getDefaultEnhancers().prepend(
-        rememberEnhancer(chunkedStorage, persistedKeys, { prefix: "rueda.", migrate: migratePersistedState })
+        rememberEnhancer(chunkedStorage, persistedKeys, {
+          prefix: STORAGE_KEY_PREFIX,
+          migrate: migratePersistedState
+        })
       )
   });
 }

@@ -1,0 +1,40 @@
+// Keeps Node's fetch as the global, so that the app reaches the test API over real HTTP.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
+
+/** Name prefixes of the packages that are published as ESM, Flow or TypeScript. */
+const transformedPackages = [
+  "@?react-native",
+  "@?expo",
+  "@reduxjs/toolkit",
+  "@shopify/flash-list",
+  "@formatjs",
+  "immer",
+  "lucide-react-native",
+  "react-redux",
+  "standard-navigation"
+];
+
+function createProject(platform) {
+  const preset = `jest-expo/${platform}`;
+  const { transform } = require(`${preset}/jest-preset`);
+  return {
+    preset,
+    displayName: platform,
+    testMatch: ["<rootDir>/tests/**/*.test.ts?(x)"],
+    resolver: "react-native-reanimated/jest/resolver",
+    setupFiles: ["<rootDir>/tests/support/mockNativeModules.ts"],
+    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${transformedPackages.join("|")})`,
+      "/node_modules/@react-native/babel-preset/"
+    ]
+  };
+}
+
+module.exports = {
+  projects: [createProject("ios"), createProject("android")],
+  // Each worker also runs an API process.
+  maxWorkers: "50%",
+  workerIdleMemoryLimit: "1GB",
+  testTimeout: 120_000
+};

@@ -1,0 +1,22 @@
+import { TEST_PASSWORD } from "@rueda/dev-api/testLogins";
+import { screen } from "@testing-library/react-native";
+
+import { fillField, pressButton, pressLabel } from "./interactions";
+
+/** Resolves once the app is signed in. */
+export function findTabBar() {
+  return screen.findByLabelText("Profile");
+}
+
+export async function submitSignIn(email: string, password = TEST_PASSWORD) {
+  await fillField("E-mail", email);
+  await fillField("Password", password);
+  await pressButton("Sign in");
+}
+
+export async function submitSignOut() {
+  await pressLabel("Profile");
+  await pressButton("Sign out");
+  await pressButton("Yes, sign out");
+  await screen.findByRole("button", { name: "Create an account" });
+}

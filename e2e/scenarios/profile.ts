@@ -1,0 +1,13 @@
+import type { Scenario } from "../screenshots/Scenario.ts";
+import { pressButton } from "../support/pageSteps.ts";
+
+const profile = { role: "attendee", path: "/profile" } as const;
+
+export const scenarios: Scenario[] = [
+  { name: "profile", ...profile },
+  { name: "details", ...profile, steps: (page) => pressButton(page, /Personal details/) },
+  { name: "photo", ...profile, steps: (page) => pressButton(page, "Change photo") },
+  { name: "language", ...profile, steps: (page) => pressButton(page, /Language/) },
+  { name: "sign-out", ...profile, steps: (page) => pressButton(page, "Sign out") },
+  { name: "delete-account", ...profile, steps: (page) => pressButton(page, "Delete account") }
+];

@@ -1,0 +1,50 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import type { AddressInfo } from "node:net";
+
+import { createTestDatabase } from "@rueda/api/tests/support/testDatabase";
+import { dropDatabase } from "@rueda/dev-api/databases";
+import { seedDatabase } from "@rueda/dev-api/seed/seedDatabase";
+import { startDevApi } from "@rueda/dev-api/startDevApi";
+import type { BrowserContextOptions, Page } from "playwright-core";
+import sirv from "sirv";
+
+import { exportApp } from "./exportApp.ts";
+import { launchChromium } from "./launchChromium.ts";
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+/** Serves the web export of dev/mobile and a seeded dev API, on a temporary database and ephemeral ports. */
+export async function startBrowserApp() {
+  await using resources = new AsyncDisposableStack();
+
+  const webExport = resources.use(await exportApp("dev/mobile", ["--platform", "web", "--no-minify"]));
+  const webServer = resources.use(createServer(sirv(webExport.path, { single: true })));
+  await once(webServer.listen(0, "127.0.0.1"), "listening");
+  const baseURL = `http://127.0.0.1:${(webServer.address() as AddressInfo).port}`;
+
+  const databaseUrl = resources.adopt(await createTestDatabase(), dropDatabase);
+  await seedDatabase(databaseUrl);
+  const api = await startDevApi({ databaseUrl });
+  resources.defer(api.close);
+  const browser = resources.use(await launchChromium());
+
+  /** Opens a blank page with its own storage, as one phone. `page.goto` takes an app route. */
+  async function openPage(options: BrowserContextOptions = {}): Promise<Page> {
+    const context = await browser.newContext({
+      baseURL,
+      viewport: PHONE_VIEWPORT,
+      locale: "en-GB",
+      timezoneId: "Europe/Madrid",
+      reducedMotion: "reduce",
+      ...options
+    });
+    await context.addInitScript(`globalThis.ruedaApiUrl = ${JSON.stringify(api.url)}`);
+    return context.newPage();
+  }
+
+  const openResources = resources.move();
+  return { api, openPage, close: () => openResources.disposeAsync() };
+}
+
+export type BrowserApp = Awaited<ReturnType<typeof startBrowserApp>>;
