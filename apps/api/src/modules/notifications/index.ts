@@ -8,4 +8,6 @@ export {
   type NotificationText
 } from "./domain/notificationText.ts";
 export { registerNotificationRoutes } from "./http/notificationRoutes.ts";
+export { createGorushPushSender } from "./infrastructure/gorushPushSender.ts";
 export { deleteUserNotifications } from "./infrastructure/notificationRepository.ts";
+export { createSmtpMailer } from "./infrastructure/smtpMailer.ts";

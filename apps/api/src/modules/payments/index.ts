@@ -2,5 +2,6 @@ export { CHECKOUT_TTL_MINUTES, reconcilePaymentsJob } from "./application/reconc
 export { formatReceiptNo } from "./domain/formatReceiptNo.ts";
 export { registerGatewayRoutes } from "./http/gatewayRoutes.ts";
 export { registerPaymentRoutes } from "./http/paymentRoutes.ts";
+export { createHyperswitchGateway } from "./infrastructure/hyperswitchGateway.ts";
 export { findPendingPayment } from "./infrastructure/paymentRepository.ts";
 export { payments, receipts, refunds } from "./infrastructure/tables.ts";
