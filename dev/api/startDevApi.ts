@@ -7,13 +7,20 @@ import { createFakes, type Fakes } from "./createFakes.ts";
 import { registerCheckoutRoutes } from "./routes/checkoutRoutes.ts";
 import { registerControlRoutes } from "./routes/controlRoutes.ts";
 
+/** High enough that the seed, the tests and the benchmarks are never limited. */
+const RATE_LIMIT = 100_000_000;
+
 export const devSettings: Settings = {
   publicUrl: "",
   tokenSecret: "development-token-secret-not-for-production",
   organiserName: "Sabor del Sur Eventos S.L.",
   organiserTaxId: "B12345674",
   termsUrl: "https://rueda.test/terms",
-  privacyUrl: "https://rueda.test/privacy"
+  privacyUrl: "https://rueda.test/privacy",
+  trustedProxies: [],
+  accountRequestsPerMinute: RATE_LIMIT,
+  addressRequestsPerMinute: RATE_LIMIT,
+  photoUploadsPerHour: RATE_LIMIT
 };
 
 /** The browser preview is served from another loopback port. */
@@ -45,6 +52,10 @@ export async function startDevApi(options: DevApiOptions) {
   // CORS for the browser preview. As an onSend hook, it also covers refusals by the authentication hook.
   app.options("*", { config: { access: "public" } }, async () => "");
   app.addHook("onSend", async ({ headers }, reply) => {
+    reply.headers({
+      "cross-origin-resource-policy": "cross-origin",
+      "cross-origin-opener-policy": "unsafe-none"
+    });
     if (!LOOPBACK_ORIGIN.test(headers.origin ?? "")) return;
     reply.headers({
       "access-control-allow-origin": headers.origin,

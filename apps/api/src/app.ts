@@ -1,27 +1,22 @@
-import multipart from "@fastify/multipart";
-import { MAX_JSON_BODY_BYTES } from "@rueda/shared/limits";
-import { fastify, type FastifyBaseLogger } from "fastify";
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
-
 import type { Dependencies } from "./dependencies.ts";
 import { registerAuthentication } from "./http/authentication.ts";
-import { registerErrorHandlers } from "./http/errorHandlers.ts";
+import { createHttpServer } from "./http/createHttpServer.ts";
+import { registerRateLimits } from "./http/rateLimits.ts";
 import type { App } from "./http/routing.ts";
 import { registerSystemRoutes } from "./http/systemRoutes.ts";
 import { registerRealtime } from "./realtime/registerRealtime.ts";
 import { registerModules } from "./registerModules.ts";
 
-export async function buildApp(dependencies: Dependencies): Promise<App> {
-  const loggerInstance: FastifyBaseLogger = dependencies.logger;
-  const app = fastify({ loggerInstance, bodyLimit: MAX_JSON_BODY_BYTES }).withTypeProvider<ZodTypeProvider>();
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
-  await app.register(multipart);
-
-  registerErrorHandlers(app);
+export async function registerApi(app: App, dependencies: Dependencies): Promise<void> {
   registerAuthentication(app, dependencies);
-  registerSystemRoutes(app, dependencies);
+  await registerRateLimits(app, dependencies.settings);
   await registerRealtime(app, dependencies);
+  registerSystemRoutes(app, dependencies);
   registerModules(app, dependencies);
+}
+
+export async function buildApp(dependencies: Dependencies): Promise<App> {
+  const app = await createHttpServer(dependencies);
+  await registerApi(app, dependencies);
   return app;
 }

@@ -1,18 +1,11 @@
-import { z } from "zod";
+import { mapValues } from "es-toolkit";
+import type { z } from "zod";
 
-const environmentSchema = z.object({
-  DATABASE_URL: z.url(),
-  HOST: z.string().default("127.0.0.1"),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  PUBLIC_URL: z.url({ protocol: /^https$/ }),
-  TOKEN_SECRET: z.string().min(32),
-  ORGANISER_NAME: z.string().min(1),
-  ORGANISER_TAX_ID: z.string().min(1),
-  TERMS_URL: z.url(),
-  PRIVACY_URL: z.url()
-});
+import { adapterVariableSchemas, databaseVariablesSchema, environmentSchema } from "./environmentSchema.ts";
 
-/** The configuration that use cases read. */
+type Environment = Record<string, string | undefined>;
+
+/** The configuration that use cases and the HTTP layer read. */
 export interface Settings {
   publicUrl: string;
   tokenSecret: string;
@@ -20,20 +13,74 @@ export interface Settings {
   organiserTaxId: string;
   termsUrl: string;
   privacyUrl: string;
+  /** The peers whose `X-Forwarded-For` header is trusted. */
+  trustedProxies: string[];
+  accountRequestsPerMinute: number;
+  addressRequestsPerMinute: number;
+  photoUploadsPerHour: number;
 }
 
-export function loadConfig() {
-  const result = environmentSchema.safeParse(process.env);
-  if (!result.success) throw new Error(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
+/** An invalid variable or argument. Its message is complete without a stack trace. */
+export class ConfigError extends Error {}
 
-  const environment = result.data;
+/** Throws a `ConfigError` that names each invalid field. It never quotes a value, which may be a secret. */
+export function parseConfig<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input, {
+    error: (issue) => (issue.input === undefined ? "is required" : undefined)
+  });
+  if (result.success) return result.data;
+  throw new ConfigError(
+    result.error.issues.map(({ path, message }) => `${String(path.at(-1))}: ${message}`).join("\n")
+  );
+}
+
+/** Compose passes a variable that has no value as an empty string. */
+function unsetEmptyVariables(environment: Environment): Environment {
+  return mapValues(environment, (value) => value?.trim() || undefined);
+}
+
+export function loadDatabaseUrl(): string {
+  return parseConfig(databaseVariablesSchema, unsetEmptyVariables(process.env)).DATABASE_URL;
+}
+
+export function loadConfig(environment: Environment = process.env) {
+  const variables = unsetEmptyVariables(environment);
+  const { server, hyperswitch, gorush, smtp, libreTranslate } = parseConfig(environmentSchema, {
+    server: variables,
+    ...mapValues(adapterVariableSchemas, ({ shape }) =>
+      Object.keys(shape).some((name) => variables[name]) ? variables : undefined
+    )
+  });
+
   const settings: Settings = {
-    publicUrl: environment.PUBLIC_URL,
-    tokenSecret: environment.TOKEN_SECRET,
-    organiserName: environment.ORGANISER_NAME,
-    organiserTaxId: environment.ORGANISER_TAX_ID,
-    termsUrl: environment.TERMS_URL,
-    privacyUrl: environment.PRIVACY_URL
+    publicUrl: server.PUBLIC_URL,
+    tokenSecret: server.TOKEN_SECRET,
+    organiserName: server.ORGANISER_NAME,
+    organiserTaxId: server.ORGANISER_TAX_ID,
+    termsUrl: server.TERMS_URL,
+    privacyUrl: server.PRIVACY_URL,
+    trustedProxies: server.TRUSTED_PROXIES,
+    accountRequestsPerMinute: server.ACCOUNT_REQUESTS_PER_MINUTE,
+    addressRequestsPerMinute: server.ADDRESS_REQUESTS_PER_MINUTE,
+    photoUploadsPerHour: server.PHOTO_UPLOADS_PER_HOUR
   };
-  return { databaseUrl: environment.DATABASE_URL, host: environment.HOST, port: environment.PORT, settings };
+
+  return {
+    databaseUrl: server.DATABASE_URL,
+    host: server.HOST,
+    port: server.PORT,
+    logLevel: server.LOG_LEVEL,
+    settings,
+    hyperswitch: hyperswitch && {
+      url: hyperswitch.HYPERSWITCH_URL,
+      apiKey: hyperswitch.HYPERSWITCH_API_KEY,
+      webhookSecret: hyperswitch.HYPERSWITCH_WEBHOOK_SECRET
+    },
+    gorush: gorush && { url: gorush.GORUSH_URL, iosBundleId: gorush.GORUSH_IOS_BUNDLE_ID },
+    smtp: smtp && { url: smtp.SMTP_URL, from: smtp.SMTP_FROM },
+    libreTranslate: libreTranslate && {
+      url: libreTranslate.LIBRETRANSLATE_URL,
+      apiKey: libreTranslate.LIBRETRANSLATE_API_KEY
+    }
+  };
 }

@@ -1,13 +1,34 @@
 import { DrizzleQueryError } from "drizzle-orm";
-import { pino, stdSerializers, type LevelWithSilent, type Logger } from "pino";
+import type { FastifyRequest } from "fastify";
+import { pino, type DestinationStream, type LevelWithSilent, type Logger } from "pino";
 
-export function createLogger(level: LevelWithSilent): Logger {
-  return pino({
-    level,
-    serializers: {
-      // A DrizzleQueryError quotes its bound parameters, so only its cause is logged.
-      err: (error: Error) => stdSerializers.err((error instanceof DrizzleQueryError && error.cause) || error)
+/** Keeps only known fields: libraries attach rows, URLs and connection options to their errors. */
+function serializeError(error: unknown): object {
+  // A DrizzleQueryError quotes its bound parameters in its message and its stack.
+  if (error instanceof DrizzleQueryError) return { ...serializeError(error.cause), query: error.query };
+  if (!(error instanceof Error)) return { type: typeof error };
+  return {
+    type: error.name,
+    code: "code" in error ? error.code : undefined,
+    message: error.message,
+    stack: error.stack,
+    cause: error.cause === undefined ? undefined : serializeError(error.cause)
+  };
+}
+
+/** Logs the route pattern, because the URL can hold search text. */
+function serializeRequest({ method, routeOptions, ip }: FastifyRequest): object {
+  return { method, route: routeOptions.url, address: ip };
+}
+
+export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
+  return pino(
+    {
+      level,
+      serializers: { err: serializeError, req: serializeRequest },
+      // @fastify/websocket logs the URL of a refused upgrade as `path`.
+      redact: { paths: ["path"], remove: true }
     },
-    redact: { paths: ["err.detail", "err.client"], remove: true }
-  });
+    destination
+  );
 }

@@ -1,30 +1,46 @@
 import closeWithGrace from "close-with-grace";
 
 import { buildApp } from "./app.ts";
-import { loadConfig } from "./config.ts";
+import { requireDatabaseConnection, runCommand } from "./commands/runCommand.ts";
+import { ConfigError, loadConfig } from "./config.ts";
 import { closeDependencies, openDependencies } from "./dependencies.ts";
 import { scheduleJobs, startWorkers } from "./jobs/workers.ts";
 import { createLogger } from "./logger.ts";
+import { createGorushPushSender, createSmtpMailer } from "./modules/notifications/index.ts";
+import { createHyperswitchGateway } from "./modules/payments/index.ts";
 import { systemClock } from "./ports/clock.ts";
 
-const config = loadConfig();
-const dependencies = await openDependencies({
-  databaseUrl: config.databaseUrl,
-  settings: config.settings,
-  logger: createLogger("info"),
-  clock: systemClock,
-  mailer: null,
-  paymentGateway: null,
-  pushSender: null,
-  translator: null
-});
-const app = await buildApp(dependencies);
+const SHUTDOWN_TIMEOUT_MS = 25_000;
 
-await startWorkers(dependencies);
-await scheduleJobs(dependencies);
-await app.listen({ host: config.host, port: config.port });
+await runCommand(async () => {
+  const config = loadConfig();
+  const { databaseUrl, settings, host, port } = config;
+  const logger = createLogger(config.logLevel);
+  await requireDatabaseConnection(databaseUrl);
 
-closeWithGrace(async () => {
-  await app.close();
-  await closeDependencies(dependencies);
+  const dependencies = await openDependencies({
+    databaseUrl,
+    settings,
+    logger,
+    clock: systemClock,
+    mailer: config.smtp ? createSmtpMailer(config.smtp) : null,
+    paymentGateway: config.hyperswitch ? createHyperswitchGateway(config.hyperswitch) : null,
+    pushSender: config.gorush ? createGorushPushSender(config.gorush) : null,
+    translator: null
+  });
+  const app = await buildApp(dependencies);
+
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ signal, err }) => {
+    if (err) logger.fatal({ err }, "shutting down after an uncaught error");
+    else logger.info({ signal }, "shutting down");
+    await app.close();
+    await closeDependencies(dependencies);
+  });
+
+  await startWorkers(dependencies);
+  await scheduleJobs(dependencies);
+  await app.ready();
+  await app.listen({ host, port }).catch((error: Error) => {
+    throw new ConfigError(`HOST, PORT: ${error.message}`);
+  });
 });

@@ -1,9 +1,10 @@
-import { errorStatuses } from "@rueda/shared/errors";
+import type { Socket } from "node:net";
+
+import { errorStatuses, type ErrorBody } from "@rueda/shared/errors";
 import { BYTES_PER_MEGABYTE, MAX_JSON_BODY_BYTES } from "@rueda/shared/limits";
-import type { FastifyError } from "fastify";
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from "fastify";
 
 import { AppError, createNotFoundError, createValidationError } from "../appError.ts";
-import type { App } from "./routing.ts";
 
 function convertToAppError(error: FastifyError): AppError {
   if (error instanceof AppError) return error;
@@ -24,14 +25,24 @@ function convertToAppError(error: FastifyError): AppError {
   return new AppError("INTERNAL_ERROR", "internal server error");
 }
 
-export function registerErrorHandlers(app: App): void {
-  app.setErrorHandler((error: FastifyError, request, reply) => {
-    const { code, message, details } = convertToAppError(error);
-    if (code === "INTERNAL_ERROR") request.log.error({ err: error }, "request failed");
-    return reply.status(errorStatuses[code]).send({ error: { code, message, details } });
-  });
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { code, message, details } = convertToAppError(error);
+  if (code === "INTERNAL_ERROR") request.log.error({ err: error }, "request failed");
+  reply.status(errorStatuses[code]).send({ error: { code, message, details } });
+}
 
-  app.setNotFoundHandler(async (request) => {
-    throw createNotFoundError("route", `${request.method} ${request.url}`);
-  });
+export async function handleUnknownRoute(request: FastifyRequest): Promise<never> {
+  throw createNotFoundError("route", `${request.method} ${request.url}`);
+}
+
+/** Answers a request that Node's HTTP parser refused, for which Fastify has no reply object. */
+export function handleClientError(error: ConnectionError, socket: Socket): void {
+  const errorBody: ErrorBody = {
+    code: "VALIDATION_FAILED",
+    message: `malformed HTTP request (${error.code})`
+  };
+  const body = JSON.stringify({ error: errorBody });
+  const headers = `Content-Type: application/json\r\nContent-Length: ${body.length}\r\nConnection: close`;
+  if (socket.writable) socket.write(`HTTP/1.1 400 Bad Request\r\n${headers}\r\n\r\n${body}`);
+  socket.destroy();
 }

@@ -14,6 +14,7 @@ export type App = FastifyInstance<
 
 // Values for a route's `config`. A route without one requires a signed-in user.
 export const publicAccess = { access: "public" } as const;
+export const unlimitedPublicAccess = { ...publicAccess, rateLimit: false } as const;
 export const staffAccess = { access: "staff" } as const;
 
 export function describeData<Schema extends z.ZodType>(schema: Schema) {
@@ -25,3 +26,6 @@ export function describePage<Schema extends z.ZodType>(itemSchema: Schema) {
 }
 
 export const emptyResponse = describeData(z.null());
+
+/** Part of the `schema` of a route that calls `readUploadedFile`. */
+export const fileUploadSchema = { consumes: ["multipart/form-data"] };

@@ -3,16 +3,21 @@ import { sql } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Dependencies } from "../dependencies.ts";
-import { describeData, publicAccess, type App } from "./routing.ts";
+import { describeData, publicAccess, unlimitedPublicAccess, type App } from "./routing.ts";
 
-const statusResponse = describeData(z.object({ status: z.string() }));
+/** Phones and load balancers poll these routes, so they are neither rate-limited nor logged. */
+const probeOptions = {
+  config: unlimitedPublicAccess,
+  logLevel: "error",
+  schema: { response: describeData(z.object({ status: z.string() })) }
+} as const;
 
 export function registerSystemRoutes(app: App, dependencies: Dependencies): void {
-  app.get("/health", { config: publicAccess, schema: { response: statusResponse } }, async () => ({
+  app.get("/health", probeOptions, async () => ({
     data: { status: "ok" }
   }));
 
-  app.get("/ready", { config: publicAccess, schema: { response: statusResponse } }, async () => {
+  app.get("/ready", probeOptions, async () => {
     await dependencies.database.execute(sql`select 1`);
     return { data: { status: "ok" } };
   });

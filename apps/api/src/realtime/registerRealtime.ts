@@ -6,6 +6,7 @@ import {
   unsubscribeFrameSchema
 } from "@rueda/shared/schemas/realtime";
 
+import { AppError } from "../appError.ts";
 import type { Dependencies } from "../dependencies.ts";
 import { publicAccess, type App } from "../http/routing.ts";
 import { acceptSocket } from "./acceptSocket.ts";
@@ -19,6 +20,9 @@ declare module "fastify" {
     realtime: Realtime;
   }
 }
+
+/** `closeTimeout` keeps a phone that has lost its signal from delaying shutdown. */
+const socketOptions = { maxPayload: MAX_FRAME_BYTES, closeTimeout: 2_000 };
 
 function registerTransportFrames(realtime: Realtime): void {
   realtime.onFrame("ping", pingFrameSchema, (_frame, { connection }) =>
@@ -60,8 +64,14 @@ export async function registerRealtime(app: App, dependencies: Dependencies): Pr
   app.addHook("onReady", () => realtime.signals.start());
   app.addHook("onClose", () => realtime.signals.stop());
 
-  await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
-  app.get("/ws", { websocket: true, config: publicAccess }, (socket) =>
-    acceptSocket(dependencies, realtime, socket)
-  );
+  await app.register(websocket, { options: socketOptions });
+  app.route({
+    method: "GET",
+    url: "/ws",
+    config: publicAccess,
+    wsHandler: (socket) => acceptSocket(dependencies, realtime, socket),
+    handler: async () => {
+      throw new AppError("VALIDATION_FAILED", "GET /ws requires a WebSocket upgrade");
+    }
+  });
 }

@@ -7,7 +7,7 @@ import { createNotFoundError } from "../../../appError.ts";
 import type { Executor } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { readUploadedFile } from "../../../http/readUploadedFile.ts";
-import { describeData, publicAccess, type App } from "../../../http/routing.ts";
+import { describeData, fileUploadSchema, unlimitedPublicAccess, type App } from "../../../http/routing.ts";
 import { uploadPhoto } from "../application/uploadPhoto.ts";
 import { findPhotoContent } from "../infrastructure/photoRepository.ts";
 
@@ -19,14 +19,22 @@ export function registerPhotoRoutes(
   dependencies: Dependencies,
   canViewPhoto: PhotoAuthoriser
 ): void {
-  app.post("/photos", { schema: { response: describeData(uploadedPhotoSchema) } }, async (request) => {
-    const { content } = await readUploadedFile(request, MAX_PHOTO_BYTES);
-    return { data: await uploadPhoto(dependencies, { ownerId: request.user.id, content }) };
-  });
+  app.post(
+    "/photos",
+    {
+      config: { rateLimit: { max: dependencies.settings.photoUploadsPerHour, timeWindow: "1 hour" } },
+      schema: { ...fileUploadSchema, response: describeData(uploadedPhotoSchema) }
+    },
+    async (request) => {
+      const { content } = await readUploadedFile(request, MAX_PHOTO_BYTES);
+      return { data: await uploadPhoto(dependencies, { ownerId: request.user.id, content }) };
+    }
+  );
 
+  // Image requests carry no account, and every list on every phone in the hotel makes dozens of them.
   app.get(
     "/photos/:id",
-    { config: publicAccess, schema: { params: idParamsSchema, querystring: photoQuerySchema } },
+    { config: unlimitedPublicAccess, schema: { params: idParamsSchema, querystring: photoQuerySchema } },
     async (request, reply) => {
       const { database } = dependencies;
       const photoId = request.params.id;

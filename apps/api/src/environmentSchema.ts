@@ -1,0 +1,75 @@
+import { z } from "zod";
+
+const MIN_SECRET_LENGTH = 32;
+const MIN_DISTINCT_SECRET_CHARACTERS = 8;
+const PLACEHOLDER_PATTERN =
+  /change.?(me|this)|replace.?(me|this|with)|example|placeholder|not.for.production/i;
+
+const secretSchema = z
+  .string()
+  .refine(
+    (secret) => secret.length >= MIN_SECRET_LENGTH && new Set(secret).size >= MIN_DISTINCT_SECRET_CHARACTERS,
+    `must be a random value of at least ${MIN_SECRET_LENGTH} characters`
+  )
+  .refine((secret) => !PLACEHOLDER_PATTERN.test(secret), "must not be an example value");
+
+function createUrlSchema(...protocols: string[]) {
+  const error = `must be a URL that starts with ${protocols.map((protocol) => `${protocol}://`).join(" or ")}`;
+  return z.string().pipe(z.url({ protocol: new RegExp(`^(${protocols.join("|")})$`), error }));
+}
+
+const removeTrailingSlashes = (url: string) => url.replace(/\/+$/, "");
+const webUrlSchema = createUrlSchema("https", "http");
+const baseUrlSchema = webUrlSchema.transform(removeTrailingSlashes);
+const limitSchema = z.coerce.number("must be a positive integer").int().min(1);
+
+const addressRangeSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const addressListSchema = z
+  .string()
+  .transform((list) => list.split(",").map((address) => address.trim()))
+  .refine(
+    (addresses) =>
+      addresses.every((address) => addressRangeSchema.safeParse(address).success && !address.endsWith("/0")),
+    "must be IP addresses or CIDR ranges other than /0, separated by commas"
+  );
+
+export const databaseVariablesSchema = z.object({ DATABASE_URL: createUrlSchema("postgres", "postgresql") });
+
+export const serverVariablesSchema = databaseVariablesSchema.extend({
+  HOST: z.string().default("127.0.0.1"),
+  PORT: z.coerce.number("must be an integer from 0 to 65535").int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: createUrlSchema("https").transform(removeTrailingSlashes),
+  TOKEN_SECRET: secretSchema,
+  ORGANISER_NAME: z.string(),
+  ORGANISER_TAX_ID: z.string(),
+  TERMS_URL: webUrlSchema,
+  PRIVACY_URL: webUrlSchema,
+  LOG_LEVEL: z.enum(["error", "warn", "info", "debug"]).default("info"),
+  TRUSTED_PROXIES: addressListSchema.default([]),
+  ACCOUNT_REQUESTS_PER_MINUTE: limitSchema.default(600),
+  ADDRESS_REQUESTS_PER_MINUTE: limitSchema.default(6_000),
+  PHOTO_UPLOADS_PER_HOUR: limitSchema.default(60)
+});
+
+/** An adapter is configured once any of its variables is set. */
+export const adapterVariableSchemas = {
+  hyperswitch: z.object({
+    HYPERSWITCH_URL: baseUrlSchema,
+    HYPERSWITCH_API_KEY: secretSchema,
+    HYPERSWITCH_WEBHOOK_SECRET: secretSchema
+  }),
+  gorush: z.object({ GORUSH_URL: baseUrlSchema, GORUSH_IOS_BUNDLE_ID: z.string() }),
+  smtp: z.object({
+    SMTP_URL: createUrlSchema("smtps", "smtp"),
+    SMTP_FROM: z.string().regex(/\S@\S/, "must contain an e-mail address")
+  }),
+  libreTranslate: z.object({
+    LIBRETRANSLATE_URL: baseUrlSchema,
+    LIBRETRANSLATE_API_KEY: z.string().optional()
+  })
+};
+
+export const environmentSchema = z
+  .object(adapterVariableSchemas)
+  .partial()
+  .extend({ server: serverVariablesSchema });

@@ -1,0 +1,62 @@
+import helmet from "@fastify/helmet";
+import multipart from "@fastify/multipart";
+import { MAX_JSON_BODY_BYTES } from "@rueda/shared/limits";
+import { fastify, type FastifyBaseLogger } from "fastify";
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+
+import type { Dependencies } from "../dependencies.ts";
+import { handleClientError, handleError, handleUnknownRoute } from "./errorHandlers.ts";
+import type { App } from "./routing.ts";
+
+/** Long enough to receive the largest photo over a slow mobile connection. */
+const REQUEST_TIMEOUT_MS = 120_000;
+
+/** Many clients send `Content-Type: application/json` with every request, even one without a body. */
+function acceptEmptyJsonBody(app: App): void {
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, body, done) =>
+    body === "" ? done(null, undefined) : parseJson(request, body, done)
+  );
+}
+
+/** Otherwise a connection that is busy when shutdown begins stays open until its keep-alive timeout. */
+function disableKeepAliveOnClose(app: App): void {
+  let isClosing = false;
+  app.addHook("preClose", async () => {
+    isClosing = true;
+  });
+  app.addHook("onSend", (_request, reply, _payload, done) => {
+    if (isClosing) reply.header("connection", "close");
+    done();
+  });
+}
+
+/** A Fastify instance with parsers, security headers and error handling, and no routes yet. */
+export async function createHttpServer({ logger, settings }: Dependencies): Promise<App> {
+  const loggerInstance: FastifyBaseLogger = logger;
+  const app = fastify({
+    loggerInstance,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.trustedProxies,
+    return503OnClosing: false,
+    frameworkErrors: handleError,
+    clientErrorHandler: handleClientError
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleUnknownRoute);
+  acceptEmptyJsonBody(app);
+  disableKeepAliveOnClose(app);
+
+  await app.register(multipart);
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: "'none'", frameAncestors: "'none'" }
+    }
+  });
+  return app;
+}

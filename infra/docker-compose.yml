@@ -1,0 +1,42 @@
+# From the repository root:
+#   docker compose --env-file apps/api/.env --file infra/docker-compose.yml up --build --detach
+name: rueda
+
+services:
+  api:
+    build:
+      context: ..
+      dockerfile: apps/api/Dockerfile
+    env_file: ../apps/api/.env
+    environment:
+      DATABASE_URL: postgres://rueda:${POSTGRES_PASSWORD}@database:5432/rueda
+      HOST: 0.0.0.0
+      PORT: "3000"
+    # Loopback only: a reverse proxy on the host terminates TLS.
+    ports:
+      - "127.0.0.1:${PORT:-3000}:3000"
+    depends_on:
+      database:
+        condition: service_healthy
+    init: true
+    cap_drop: [ALL]
+    restart: unless-stopped
+    # Longer than the server's shutdown timeout of 25 seconds.
+    stop_grace_period: 30s
+
+  database:
+    image: postgres:17
+    environment:
+      POSTGRES_USER: rueda
+      POSTGRES_DB: rueda
+      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in apps/api/.env}
+    volumes:
+      - database:/var/lib/postgresql/data
+    healthcheck:
+      test: ["CMD", "pg_isready", "--host=127.0.0.1", "--username=rueda"]
+      interval: 5s
+      retries: 12
+    restart: unless-stopped
+
+volumes:
+  database:
