@@ -1,0 +1,65 @@
+import { announcementTextSchema, type AnnouncementText } from "@rueda/shared/schemas/announcements";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useGetRecipientCountQuery, useSendAnnouncementMutation } from "../../api/announcementsApi";
+import { Button } from "../../components/Button";
+import { DiscardSheet } from "../../components/forms/DiscardSheet";
+import { TextField } from "../../components/forms/TextField";
+import { useZodForm } from "../../components/forms/useZodForm";
+import { BottomSheet } from "../../components/sheets/BottomSheet";
+import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
+import { useSheet } from "../../components/sheets/useSheet";
+import { useToast } from "../../components/toast/useToast";
+import { useDeviceServices } from "../../device/DeviceServicesProvider";
+import { AnnouncementCard } from "./AnnouncementCard";
+
+/** Two steps, because a push cannot be recalled: write the text, then confirm its preview. */
+export function ComposerSheet({ eventId, onClose }: { eventId: string; onClose: () => void }) {
+  const { t } = useTranslation(["manage", "common"]);
+  const { showToast } = useToast();
+  const { generateUuid } = useDeviceServices();
+  const discardSheet = useSheet();
+  const { currentData: audience } = useGetRecipientCountQuery(eventId);
+  const [sendAnnouncement] = useSendAnnouncementMutation();
+  const { control, formState, handleSubmit } = useZodForm(announcementTextSchema, { title: "", body: "" });
+  const [preview, setPreview] = useState<AnnouncementText>();
+  // One id per sheet, so that a retry after a lost response cannot notify everyone twice.
+  const [id] = useState(generateUuid);
+  const recipientsText = audience && t("announcements.recipients", { count: audience.recipientCount });
+
+  async function sendText(text: AnnouncementText) {
+    await sendAnnouncement({ ...text, id, eventId }).unwrap();
+    showToast(t("announcements.sent"));
+    onClose();
+  }
+
+  return (
+    <BottomSheet
+      isVisible
+      title={t("announcements.new")}
+      subtitle={recipientsText}
+      footer={
+        <Button label={t("announcements.preview")} onPress={handleSubmit((text) => setPreview(text))} />
+      }
+      onClose={formState.isDirty ? discardSheet.openSheet : onClose}
+    >
+      <TextField control={control} name="title" label={t("announcements.title")} />
+      <TextField control={control} name="body" label={t("announcements.body")} multiline />
+      <DiscardSheet onDiscard={onClose} {...discardSheet.sheetProps} />
+      {preview && (
+        <ConfirmSheet
+          isVisible
+          title={t("announcements.confirmTitle")}
+          message={t("announcements.confirmMessage")}
+          confirmLabel={t("announcements.send")}
+          cancelLabel={t("common:discard.cancel")}
+          onConfirm={() => sendText(preview)}
+          onClose={() => setPreview(undefined)}
+        >
+          <AnnouncementCard {...preview} caption={recipientsText} />
+        </ConfirmSheet>
+      )}
+    </BottomSheet>
+  );
+}

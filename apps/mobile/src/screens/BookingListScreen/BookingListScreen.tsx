@@ -1,0 +1,67 @@
+import SearchX from "lucide-react-native/icons/search-x";
+import Ticket from "lucide-react-native/icons/ticket";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useSearchBookingsInfiniteQuery, type BookingFilters } from "../../api/staffBookingsApi";
+import { QueryList } from "../../components/QueryList";
+import { Screen } from "../../components/Screen";
+import { SearchField } from "../../components/SearchField";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useGetEventQuery } from "../../api/eventsApi";
+import { BookingFilterChips } from "./BookingFilterChips";
+import { BookingRow } from "./BookingRow";
+
+interface BookingListScreenProps {
+  eventId: string;
+  initialFilters: BookingFilters;
+}
+
+export function BookingListScreen({ eventId, initialFilters }: BookingListScreenProps) {
+  const { t } = useTranslation(["manage", "payments"]);
+  const { currentData: event } = useGetEventQuery(eventId);
+  const [searchText, setSearchText] = useState("");
+  const [filters, setFilters] = useState(initialFilters);
+  const query = useDebouncedValue(searchText.trim());
+  const bookingsQuery = useSearchBookingsInfiniteQuery({ ...filters, eventId, query });
+  const isFiltered = query !== "" || Object.values(filters).some(Boolean);
+
+  function clearFilters() {
+    setSearchText("");
+    setFilters({});
+  }
+
+  return (
+    <Screen title={t("tools.bookings")} subtitle={event?.name} isScrollable={false}>
+      <QueryList
+        query={bookingsQuery}
+        header={
+          <>
+            <SearchField
+              value={searchText}
+              onChangeText={setSearchText}
+              placeholder={t("payments:cash.search")}
+            />
+            <BookingFilterChips
+              roomOptions={event?.roomOptions ?? []}
+              filters={filters}
+              onChange={setFilters}
+            />
+          </>
+        }
+        separator="divider"
+        getKey={(booking) => booking.id}
+        renderItem={(booking) => <BookingRow booking={booking} />}
+        empty={
+          isFiltered
+            ? {
+                icon: SearchX,
+                title: t("bookingList.noMatches"),
+                action: { label: t("bookingList.showAll"), onPress: clearFilters }
+              }
+            : { icon: Ticket, title: t("bookingList.empty"), message: t("payments:cash.noBookingsHint") }
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { getNetPaidCents } from "@rueda/shared/rules/bookingBalance";
+import type { BookingListItem } from "@rueda/shared/schemas/bookings";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { Avatar } from "../../components/Avatar";
+import { Badge } from "../../components/Badge";
+import { BookingStatusBadge } from "../../components/booking/BookingStatusBadge";
+import { Row } from "../../components/Row";
+import { Stack } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { useFormatters } from "../../i18n/useFormatters";
+import { createStyles } from "../../theme/createStyles";
+import { spacing } from "../../theme/tokens";
+
+export function BookingRow({ booking }: { booking: BookingListItem }) {
+  const { t } = useTranslation(["manage", "events"]);
+  const { formatPrice } = useFormatters();
+  const styles = useStyles();
+
+  return (
+    <Touchable onPress={() => router.push(`/manage/bookings/${booking.id}`)} style={styles.row}>
+      <Avatar name={booking.name} />
+      <Stack gap="xs" flex>
+        <Row align="flex-start">
+          <Stack gap="none" flex>
+            <Text variant="bodyStrong">{booking.name || t("deletedAccount")}</Text>
+            <Text variant="caption" color="textMuted">
+              {booking.reference} · {t(`events:roomTypes.${booking.roomType}`)}
+            </Text>
+          </Stack>
+          <Stack gap="none" align="flex-end">
+            <Text variant="bodyStrong" isTabular>
+              {formatPrice(getNetPaidCents(booking))}
+            </Text>
+            <Text variant="caption" color="textMuted" isTabular>
+              {t("bookingList.ofTotal", { total: formatPrice(booking.totalCents) })}
+            </Text>
+          </Stack>
+        </Row>
+        <Row gap="xs" wrap>
+          <BookingStatusBadge status={booking.status} />
+          {booking.isOverdue && <Badge label={t("filters.overdue")} tone="danger" />}
+          {booking.cancellationRequestedAt !== null && (
+            <Badge label={t("filters.cancellation_requested")} tone="danger" />
+          )}
+          {booking.refundDueCents > 0 && <Badge label={t("filters.refund_due")} tone="accent" />}
+          {booking.checkedInAt !== null && <Badge label={t("filters.checked_in")} tone="neutral" />}
+        </Row>
+      </Stack>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  row: { flexDirection: "row", gap: spacing.md, paddingVertical: spacing.md }
+}));

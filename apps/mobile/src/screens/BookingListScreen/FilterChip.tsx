@@ -1,0 +1,37 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { useTranslation } from "react-i18next";
+
+import { Chip } from "../../components/Chip";
+import type { SingleChoiceProps } from "../../components/Option";
+import { OptionSheet } from "../../components/sheets/OptionSheet";
+import { useSheet } from "../../components/sheets/useSheet";
+
+/** Shows `label` while `value` is undefined, and the selected option's label otherwise. */
+export function FilterChip<Value>({
+  label,
+  options,
+  value,
+  onChange
+}: SingleChoiceProps<Value | undefined> & { label: string }) {
+  const { t } = useTranslation("manage");
+  const { openSheet, sheetProps } = useSheet();
+  const selectedOption = options.find((option) => option.value === value);
+
+  return (
+    <>
+      <Chip
+        label={selectedOption?.label ?? label}
+        icon={ChevronDown}
+        isSelected={value !== undefined}
+        onPress={openSheet}
+      />
+      <OptionSheet
+        title={label}
+        options={[{ value: undefined, label: t("bookingList.all") }, ...options]}
+        value={value}
+        onChange={onChange}
+        {...sheetProps}
+      />
+    </>
+  );
+}

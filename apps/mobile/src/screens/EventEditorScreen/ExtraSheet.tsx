@@ -1,0 +1,84 @@
+import type { Extra, ExtraRequest } from "@rueda/shared/schemas/events";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import {
+  useCreateExtraMutation,
+  useDeleteExtraMutation,
+  useUpdateExtraMutation
+} from "../../api/eventEditorApi";
+import { Badge } from "../../components/Badge";
+import { FormSheet } from "../../components/forms/FormSheet";
+import { IntegerField } from "../../components/forms/IntegerField";
+import { MoneyField } from "../../components/forms/MoneyField";
+import { TextField } from "../../components/forms/TextField";
+import { useChangedFields } from "../../components/forms/useChangedFields";
+import { useZodForm } from "../../components/forms/useZodForm";
+import { Row } from "../../components/Row";
+import { Stack } from "../../components/Stack";
+import { useFormatters } from "../../i18n/useFormatters";
+import { DeleteItemButton } from "./DeleteItemButton";
+import { extraFormSchema, parseSizes } from "./offerFormSchemas";
+
+interface ExtraSheetProps {
+  eventId: string;
+  /** Undefined adds an extra. */
+  extra: Extra | undefined;
+  onClose: () => void;
+}
+
+export function ExtraSheet({ eventId, extra, onClose }: ExtraSheetProps) {
+  const { t } = useTranslation("manage");
+  const { formatAmountInput } = useFormatters();
+  const [createExtra] = useCreateExtraMutation();
+  const [updateExtra] = useUpdateExtraMutation();
+  const [deleteExtra] = useDeleteExtraMutation();
+
+  const form = useZodForm(extraFormSchema, {
+    name: extra?.name ?? "",
+    priceCents: extra ? formatAmountInput(extra.priceCents) : "",
+    sizes: extra?.sizes.join(", ") ?? "",
+    stock: extra?.stock
+  });
+  const { control } = form;
+  const pickChangedFields = useChangedFields(control);
+  const sizes = parseSizes(useWatch({ control, name: "sizes" }));
+
+  function saveExtra(values: ExtraRequest) {
+    return extra
+      ? updateExtra({ ...pickChangedFields(values), id: extra.id }).unwrap()
+      : createExtra({ ...values, eventId }).unwrap();
+  }
+
+  return (
+    <FormSheet form={form} title={extra?.name ?? t("extras.new")} onSubmit={saveExtra} onClose={onClose}>
+      <TextField control={control} name="name" label={t("extras.name")} />
+      <MoneyField
+        control={control}
+        name="priceCents"
+        label={t("extras.price")}
+        hint={extra && t("editor.priceHint")}
+      />
+      <Stack gap="sm">
+        <TextField
+          control={control}
+          name="sizes"
+          label={t("extras.sizes")}
+          hint={t("extras.sizesHint")}
+          isOptional
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        {sizes.length > 0 && (
+          <Row gap="xs" wrap>
+            {sizes.map((size) => (
+              <Badge key={size} label={size} tone="accent" />
+            ))}
+          </Row>
+        )}
+      </Stack>
+      <IntegerField control={control} name="stock" label={t("extras.stock")} hint={t("extras.stockHint")} />
+      {extra && <DeleteItemButton onDelete={() => deleteExtra(extra.id).unwrap().then(onClose)} />}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,86 @@
+import {
+  roomTypes,
+  type EventDetail,
+  type RoomOption,
+  type RoomOptionRequest
+} from "@rueda/shared/schemas/events";
+import { useTranslation } from "react-i18next";
+
+import {
+  useCreateRoomOptionMutation,
+  useDeleteRoomOptionMutation,
+  useUpdateRoomOptionMutation
+} from "../../api/eventEditorApi";
+import { FormSheet } from "../../components/forms/FormSheet";
+import { IntegerField } from "../../components/forms/IntegerField";
+import { MoneyField } from "../../components/forms/MoneyField";
+import { SelectField } from "../../components/forms/SelectField";
+import { useChangedFields } from "../../components/forms/useChangedFields";
+import { useZodForm } from "../../components/forms/useZodForm";
+import { useFormatters } from "../../i18n/useFormatters";
+import { DeleteItemButton } from "./DeleteItemButton";
+import { roomOptionFormSchema } from "./offerFormSchemas";
+
+interface RoomOptionSheetProps {
+  event: EventDetail;
+  /** Undefined adds an option. */
+  roomOption: RoomOption | undefined;
+  onClose: () => void;
+}
+
+export function RoomOptionSheet({ event, roomOption, onClose }: RoomOptionSheetProps) {
+  const { t } = useTranslation(["manage", "events"]);
+  const { formatAmountInput } = useFormatters();
+  const [createRoomOption] = useCreateRoomOptionMutation();
+  const [updateRoomOption] = useUpdateRoomOptionMutation();
+  const [deleteRoomOption] = useDeleteRoomOptionMutation();
+
+  const firstUnusedType = roomTypes.find((type) => event.roomOptions.every((option) => option.type !== type));
+  const form = useZodForm(roomOptionFormSchema, {
+    type: roomOption?.type ?? firstUnusedType,
+    priceCents: roomOption ? formatAmountInput(roomOption.priceCents) : "",
+    capacity: roomOption?.capacity
+  });
+  const { control } = form;
+  const pickChangedFields = useChangedFields(control);
+  const hasSales = roomOption !== undefined && roomOption.booked > 0;
+
+  function saveRoomOption(values: RoomOptionRequest) {
+    return roomOption
+      ? updateRoomOption({ ...pickChangedFields(values), id: roomOption.id }).unwrap()
+      : createRoomOption({ ...values, eventId: event.id }).unwrap();
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={roomOption ? t(`events:roomTypes.${roomOption.type}`) : t("roomOptions.new")}
+      onSubmit={saveRoomOption}
+      onClose={onClose}
+    >
+      {!hasSales && (
+        <SelectField
+          control={control}
+          name="type"
+          label={t("roomOptions.type")}
+          options={roomTypes.map((value) => ({ value, label: t(`events:roomTypes.${value}`) }))}
+        />
+      )}
+      <MoneyField
+        control={control}
+        name="priceCents"
+        label={t("roomOptions.price")}
+        hint={hasSales ? t("editor.priceHint") : undefined}
+      />
+      <IntegerField
+        control={control}
+        name="capacity"
+        label={t("roomOptions.capacity")}
+        hint={t("roomOptions.capacityHint")}
+      />
+      {roomOption && !hasSales && (
+        <DeleteItemButton onDelete={() => deleteRoomOption(roomOption.id).unwrap().then(onClose)} />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,36 @@
+import type { EventDetail, RoomOption } from "@rueda/shared/schemas/events";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListGroup } from "../../components/ListGroup";
+import { ListRow } from "../../components/ListRow";
+import { Section } from "../../components/Section";
+import { useFormatters } from "../../i18n/useFormatters";
+import { RoomOptionSheet } from "./RoomOptionSheet";
+
+export function RoomOptionsSection({ event }: { event: EventDetail }) {
+  const { t } = useTranslation(["manage", "events"]);
+  const { formatPrice } = useFormatters();
+  const [sheet, setSheet] = useState<{ roomOption?: RoomOption }>();
+
+  return (
+    <Section title={t("events:accommodation")} description={t("roomOptions.hint")}>
+      <ListGroup>
+        {event.roomOptions.map((roomOption) => (
+          <ListRow
+            key={roomOption.id}
+            title={t(`events:roomTypes.${roomOption.type}`)}
+            subtitle={t("roomOptions.booked", { booked: roomOption.booked, capacity: roomOption.capacity })}
+            value={formatPrice(roomOption.priceCents)}
+            onPress={() => setSheet({ roomOption })}
+          />
+        ))}
+        <ListRow icon={Plus} title={t("roomOptions.add")} hasChevron={false} onPress={() => setSheet({})} />
+      </ListGroup>
+      {sheet && (
+        <RoomOptionSheet event={event} roomOption={sheet.roomOption} onClose={() => setSheet(undefined)} />
+      )}
+    </Section>
+  );
+}

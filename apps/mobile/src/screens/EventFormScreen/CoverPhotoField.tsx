@@ -1,0 +1,51 @@
+import ImagePlus from "lucide-react-native/icons/image-plus";
+import Trash from "lucide-react-native/icons/trash";
+import { useController, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { usePhotoUpload } from "../../api/usePhotoUpload";
+import { Button } from "../../components/Button";
+import { EventCover } from "../../components/event/EventCover";
+import { IconButton } from "../../components/IconButton";
+import { Row } from "../../components/Row";
+import { Stack } from "../../components/Stack";
+import { useToast } from "../../components/toast/useToast";
+import type { EventFieldsProps } from "./EventFieldsProps";
+
+export function CoverPhotoField({ control }: EventFieldsProps) {
+  const { t } = useTranslation("manage");
+  const { showError } = useToast();
+  const { pickAndUploadPhoto } = usePhotoUpload();
+  const name = useWatch({ control, name: "name" });
+  const { value: coverPhotoUrl, onChange } = useController({ control, name: "coverPhotoUrl" }).field;
+
+  async function replacePhoto() {
+    const photo = await pickAndUploadPhoto();
+    if (photo) onChange(photo.photoUrl);
+  }
+
+  return (
+    <Stack gap="sm">
+      {coverPhotoUrl ? (
+        <EventCover event={{ name, coverPhotoUrl }} variant="hero" requiresAuthorization />
+      ) : null}
+      <Row gap="sm">
+        <Button
+          label={t(coverPhotoUrl ? "eventForm.changeCover" : "eventForm.addCover")}
+          icon={ImagePlus}
+          variant="secondary"
+          flex
+          onPress={() => replacePhoto().catch(showError)}
+        />
+        {coverPhotoUrl ? (
+          <IconButton
+            icon={Trash}
+            color="danger"
+            label={t("eventForm.removeCover")}
+            onPress={() => onChange(null)}
+          />
+        ) : null}
+      </Row>
+    </Stack>
+  );
+}

@@ -1,0 +1,40 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { useUpdateEventMutation } from "../../api/eventEditorApi";
+import { useGetEventQuery } from "../../api/eventsApi";
+import { QueryFallback } from "../../components/query/QueryFallback";
+import { Screen } from "../../components/Screen";
+import { useToast } from "../../components/toast/useToast";
+import { EventForm } from "./EventForm";
+
+/** Edits the details of an existing event. */
+export function EventFormScreen({ eventId }: { eventId: string }) {
+  const { t } = useTranslation(["manage", "common"]);
+  const { showToast } = useToast();
+  const eventQuery = useGetEventQuery(eventId);
+  const [updateEvent] = useUpdateEventMutation();
+
+  function returnToEditor() {
+    showToast(t("common:saved"));
+    router.dismissTo(`/manage/events/${eventId}/edit`);
+  }
+
+  if (!eventQuery.currentData) {
+    return (
+      <Screen title={t("editor.details")}>
+        <QueryFallback query={eventQuery} />
+      </Screen>
+    );
+  }
+
+  return (
+    <EventForm
+      title={t("editor.details")}
+      submitLabel={t("common:actions.save")}
+      defaultValues={eventQuery.currentData}
+      onSave={({ changedValues }) => updateEvent({ ...changedValues, eventId }).unwrap()}
+      onSaved={returnToEditor}
+    />
+  );
+}

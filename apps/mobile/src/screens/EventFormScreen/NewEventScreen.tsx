@@ -1,0 +1,44 @@
+import { DEFAULT_CARD_HOLD_MINUTES, DEFAULT_CASH_HOLD_DAYS } from "@rueda/shared/schemas/events";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { useCreateEventMutation } from "../../api/eventEditorApi";
+import { useToast } from "../../components/toast/useToast";
+import { EventForm } from "./EventForm";
+import { getDefaultTimeZone } from "./timeZones";
+
+const DEFAULT_MAX_INSTALMENTS = 3;
+
+export function NewEventScreen() {
+  const { t } = useTranslation("manage");
+  const { showToast } = useToast();
+  const [createEvent] = useCreateEventMutation();
+
+  function openEditor(eventId: string) {
+    showToast(t("eventForm.draftCreated"));
+    router.replace(`/manage/events/${eventId}/edit`);
+  }
+
+  return (
+    <EventForm
+      title={t("home.newEvent")}
+      submitLabel={t("eventForm.createDraft")}
+      defaultValues={{
+        name: "",
+        city: "",
+        description: "",
+        coverPhotoUrl: null,
+        whatsappNumber: "",
+        timeZone: getDefaultTimeZone(),
+        startDate: "",
+        endDate: "",
+        lastDueDate: "",
+        maxInstalments: DEFAULT_MAX_INSTALMENTS,
+        cardHoldMinutes: DEFAULT_CARD_HOLD_MINUTES,
+        cashHoldDays: DEFAULT_CASH_HOLD_DAYS
+      }}
+      onSave={({ values }) => createEvent(values).unwrap()}
+      onSaved={openEditor}
+    />
+  );
+}
