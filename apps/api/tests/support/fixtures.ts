@@ -37,10 +37,16 @@ export async function createFixtures(baseUrl) {
   }
 
   /** An open event in 180 days, with a €300 single room, a €20 T-shirt and an assigned collaborator. */
-  async function createEventFixture({ priceCents = 30_000, capacity = 50, stock = 50, ...definition } = {}) {
+  async function createEventFixture({
+    priceCents = 30_000,
+    capacity = 50,
+    stock = 50,
+    collaborator,
+    ...definition
+  } = {}) {
     const startDate =
       definition.startDate ?? addDaysToDate(getLocalDate(await getServerTime(), TIME_ZONE), 180);
-    const collaborator = await createUser({ name: "Yoel Marrero", role: "collaborator" });
+    collaborator ??= await createUser({ name: "Yoel Marrero", role: "collaborator" });
     const event = await publishEvent(staff, {
       name: "Cádiz Salsa Weekend",
       city: "Cádiz",
