@@ -23,7 +23,8 @@ const moduleTiers = [
     "waitlist"
   ],
   ["chat", "locations"],
-  ["bookingWorkflows", "accountDeletion", "reports"]
+  ["bookingWorkflows"],
+  ["accountDeletion", "reports"]
 ];
 
 const tierPolicies = moduleTiers.slice(1).map((names, index) => ({

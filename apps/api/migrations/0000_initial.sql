@@ -129,6 +129,21 @@ CREATE TABLE "instalments" (
 	CONSTRAINT "instalments_booking_id_index_pk" PRIMARY KEY("booking_id","index")
 );
 --> statement-breakpoint
+CREATE TABLE "booking_transfers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"serial_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "booking_transfers_serial_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"booking_id" uuid NOT NULL,
+	"from_user_id" uuid NOT NULL,
+	"to_user_id" uuid NOT NULL,
+	"state" text DEFAULT 'offered' NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "extra_orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"request_hash" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "bus_routes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"event_id" uuid NOT NULL,
@@ -297,6 +312,14 @@ CREATE TABLE "photos" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "room_assignments" (
+	"booking_id" uuid PRIMARY KEY NOT NULL,
+	"event_id" uuid NOT NULL,
+	"roommate_booking_id" uuid,
+	"room_number" text,
+	CONSTRAINT "room_assignments_roommateBookingId_unique" UNIQUE("roommate_booking_id")
+);
+--> statement-breakpoint
 CREATE TABLE "venue_points" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"event_id" uuid NOT NULL,
@@ -304,6 +327,17 @@ CREATE TABLE "venue_points" (
 	"name" text NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "waitlist_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "waitlist_entries_serial_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	"room_option_id" uuid NOT NULL,
+	"held_until" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "waitlist_entries_userId_eventId_unique" UNIQUE("user_id","event_id")
 );
 --> statement-breakpoint
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -324,6 +358,9 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_event_id_events_id_fk" FOREIGN K
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_room_option_id_room_options_id_fk" FOREIGN KEY ("room_option_id") REFERENCES "public"."room_options"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_collaborator_id_users_id_fk" FOREIGN KEY ("collaborator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "instalments" ADD CONSTRAINT "instalments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_transfers" ADD CONSTRAINT "booking_transfers_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_transfers" ADD CONSTRAINT "booking_transfers_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_transfers" ADD CONSTRAINT "booking_transfers_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bus_routes" ADD CONSTRAINT "bus_routes_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bus_routes" ADD CONSTRAINT "bus_routes_broadcaster_id_users_id_fk" FOREIGN KEY ("broadcaster_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bus_stops" ADD CONSTRAINT "bus_stops_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -346,7 +383,13 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_collected_by_users_id_fk" FOREIG
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_recorded_by_users_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_assignments" ADD CONSTRAINT "room_assignments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_assignments" ADD CONSTRAINT "room_assignments_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_assignments" ADD CONSTRAINT "room_assignments_roommate_booking_id_bookings_id_fk" FOREIGN KEY ("roommate_booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "venue_points" ADD CONSTRAINT "venue_points_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waitlist_entries" ADD CONSTRAINT "waitlist_entries_room_option_id_room_options_id_fk" FOREIGN KEY ("room_option_id") REFERENCES "public"."room_options"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_search_vector_index" ON "users" USING gin ("search_vector") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "users_role_index" ON "users" USING btree ("role") WHERE "users"."role" <> 'attendee';--> statement-breakpoint
@@ -365,6 +408,9 @@ CREATE INDEX "bookings_expires_at_index" ON "bookings" USING btree ("expires_at"
 CREATE INDEX "bookings_cancellation_requested" ON "bookings" USING btree ("event_id","serial_number") WHERE "bookings"."cancellation_requested_at" is not null;--> statement-breakpoint
 CREATE INDEX "bookings_refund_due" ON "bookings" USING btree ("event_id","serial_number") WHERE "bookings"."refund_due_cents" > 0;--> statement-breakpoint
 CREATE INDEX "bookings_checked_in" ON "bookings" USING btree ("event_id","serial_number") WHERE "bookings"."checked_in_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "booking_transfers_one_open_per_booking" ON "booking_transfers" USING btree ("booking_id") WHERE "booking_transfers"."state" in ('offered', 'accepted');--> statement-breakpoint
+CREATE INDEX "booking_transfers_from_user_id_index" ON "booking_transfers" USING btree ("from_user_id");--> statement-breakpoint
+CREATE INDEX "booking_transfers_to_user_id_index" ON "booking_transfers" USING btree ("to_user_id");--> statement-breakpoint
 CREATE INDEX "bus_routes_event_id_index" ON "bus_routes" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "bus_stops_event_id_time_index" ON "bus_stops" USING btree ("event_id","time");--> statement-breakpoint
 CREATE INDEX "bus_stops_route_id_index" ON "bus_stops" USING btree ("route_id");--> statement-breakpoint
@@ -382,4 +428,7 @@ CREATE INDEX "payments_payer_id_index" ON "payments" USING btree ("payer_id");--
 CREATE INDEX "payments_collected_by_index" ON "payments" USING btree ("collected_by");--> statement-breakpoint
 CREATE INDEX "refunds_booking_id_index" ON "refunds" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "venue_points_event_id_index" ON "venue_points" USING btree ("event_id");
+CREATE INDEX "room_assignments_event_id_room_number_index" ON "room_assignments" USING btree ("event_id","room_number");--> statement-breakpoint
+CREATE INDEX "venue_points_event_id_index" ON "venue_points" USING btree ("event_id");--> statement-breakpoint
+CREATE INDEX "waitlist_entries_room_option_id_serial_number_index" ON "waitlist_entries" USING btree ("room_option_id","serial_number");--> statement-breakpoint
+CREATE INDEX "waitlist_entries_event_id_serial_number_index" ON "waitlist_entries" USING btree ("event_id","serial_number");

@@ -1,3 +1,5 @@
+import { hash } from "node:crypto";
+
 import { isEqual } from "es-toolkit";
 
 import { AppError } from "./appError.ts";
@@ -12,4 +14,9 @@ export function requireSameRequest<Stored extends { id: string }>(
   expected: Partial<Stored>
 ): void {
   if (!isEqual(stored, { ...stored, ...expected })) throw createIdempotencyError(stored.id);
+}
+
+/** `request` must come from a Zod schema, which fixes the order of its keys. */
+export function hashRequest(request: object): string {
+  return hash("sha256", JSON.stringify(request), "base64url");
 }

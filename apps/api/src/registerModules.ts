@@ -5,7 +5,10 @@ import { registerAuthRoutes, registerUserRoutes } from "./modules/accounts/index
 import { registerAnnouncementRoutes } from "./modules/announcements/index.ts";
 import { registerAttendeeRoutes, registerBlockRoutes } from "./modules/attendees/index.ts";
 import { registerBookingRoutes } from "./modules/bookings/index.ts";
-import { registerBookingWorkflowRoutes } from "./modules/bookingWorkflows/index.ts";
+import {
+  registerBookingChangeRoutes,
+  registerBookingWorkflowRoutes
+} from "./modules/bookingWorkflows/index.ts";
 import { registerBroadcastRoutes, registerBusRoutes } from "./modules/bus/index.ts";
 import { registerCheckInRoutes } from "./modules/checkIn/index.ts";
 import { registerCrewRoutes, registerEventRoutes, registerInventoryRoutes } from "./modules/events/index.ts";
@@ -15,6 +18,8 @@ import { registerGatewayRoutes, registerPaymentRoutes } from "./modules/payments
 import { registerPhotoRoutes } from "./modules/photos/index.ts";
 import { registerReportRoutes } from "./modules/reports/index.ts";
 import { registerVenueRoutes } from "./modules/venue/index.ts";
+import { registerRoomAssignmentRoutes } from "./modules/roomAssignments/index.ts";
+import { registerWaitlistRoutes } from "./modules/waitlist/index.ts";
 
 export function registerModules(app: App, dependencies: Dependencies): void {
   registerPhotoRoutes(app, dependencies, async () => false);
@@ -35,7 +40,10 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerBroadcastRoutes(app, dependencies);
   registerLocationRoutes(app, dependencies);
   registerCheckInRoutes(app, dependencies);
+  registerRoomAssignmentRoutes(app, dependencies);
+  registerWaitlistRoutes(app, dependencies);
   registerBookingWorkflowRoutes(app, dependencies);
+  registerBookingChangeRoutes(app, dependencies);
   registerAccountDeletionRoutes(app, dependencies);
   registerReportRoutes(app, dependencies);
 }

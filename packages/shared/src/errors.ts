@@ -52,6 +52,21 @@ export const errorStatuses = {
   BOOKING_REQUIRED: 403,
   CANCELLATION_NOT_REQUESTED: 409,
 
+  // Booking changes, transfers, waiting list and rooms
+  /** `subtotalCents` */
+  DISCOUNT_ABOVE_TOTAL: 400,
+  RECIPIENT_NOT_FOUND: 400,
+  RECIPIENT_ALREADY_BOOKED: 409,
+  BOOKING_CHECKED_IN: 409,
+  TRANSFER_IN_PROGRESS: 409,
+  TRANSFER_STATE_INVALID: 409,
+  ROOM_NOT_FULL: 409,
+  ALREADY_WAITING: 409,
+  ROOM_ASSIGNMENT_INVALID: 409,
+  ALREADY_PAIRED: 409,
+  /** `roomNumber` */
+  ROOM_NUMBER_TAKEN: 409,
+
   // Payments
   /** `outstandingCents` */
   AMOUNT_ABOVE_BALANCE: 400,

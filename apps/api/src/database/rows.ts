@@ -2,6 +2,7 @@ import { DrizzleQueryError } from "drizzle-orm";
 import pg from "pg";
 
 const FOREIGN_KEY_VIOLATION = "23503";
+const UNIQUE_VIOLATION = "23505";
 
 /** The row of a statement that always returns one. */
 export function getSingleRow<Row>(rows: Row[]): Row {
@@ -10,10 +11,16 @@ export function getSingleRow<Row>(rows: Row[]): Row {
   return row;
 }
 
+function getSqlState(error: unknown): string | undefined {
+  return error instanceof DrizzleQueryError && error.cause instanceof pg.DatabaseError
+    ? error.cause.code
+    : undefined;
+}
+
 export function isForeignKeyViolation(error: unknown): boolean {
-  return (
-    error instanceof DrizzleQueryError &&
-    error.cause instanceof pg.DatabaseError &&
-    error.cause.code === FOREIGN_KEY_VIOLATION
-  );
+  return getSqlState(error) === FOREIGN_KEY_VIOLATION;
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return getSqlState(error) === UNIQUE_VIOLATION;
 }

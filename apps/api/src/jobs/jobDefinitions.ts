@@ -4,6 +4,7 @@ import { expireBookingsJob } from "../modules/bookingWorkflows/index.ts";
 import { eraseExpiredLocationsJob } from "../modules/locations/index.ts";
 import { deliverEmailJob, deliverPushJob } from "../modules/notifications/index.ts";
 import { reconcilePaymentsJob } from "../modules/payments/index.ts";
+import { expireWaitlistHoldsJob } from "../modules/waitlist/index.ts";
 import type { JobDefinition } from "./jobQueue.ts";
 
 export const jobDefinitions: JobDefinition[] = [
@@ -12,6 +13,7 @@ export const jobDefinitions: JobDefinition[] = [
   deliverPushJob,
   eraseExpiredLocationsJob,
   expireBookingsJob,
+  expireWaitlistHoldsJob,
   reconcilePaymentsJob,
   sendRemindersJob
 ];

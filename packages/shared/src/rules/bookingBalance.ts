@@ -33,7 +33,10 @@ export function getNetPaidCents(booking: Pick<Booking, "paidCents" | "refundedCe
 
 /** A cancelled or expired booking keeps its status, and all of its money is due for refund. */
 export function deriveBalance(
-  booking: Pick<Booking, "status" | "totalCents" | "paidCents" | "refundedCents">
+  booking: Pick<
+    Booking,
+    "status" | "roomPriceCents" | "discountCents" | "totalCents" | "paidCents" | "refundedCents"
+  >
 ): Pick<Booking, "status" | "outstandingCents" | "refundDueCents"> {
   const netPaidCents = getNetPaidCents(booking);
   if (!isBookingActive(booking)) {
@@ -42,8 +45,10 @@ export function deriveBalance(
   if (netPaidCents >= booking.totalCents) {
     return { status: "paid", outstandingCents: 0, refundDueCents: netPaidCents - booking.totalCents };
   }
+  // A free pass stays valid when its holder adds an extra.
+  const isBedFree = booking.discountCents >= booking.roomPriceCents;
   return {
-    status: netPaidCents > 0 ? "confirmed" : "pending",
+    status: netPaidCents > 0 || isBedFree ? "confirmed" : "pending",
     outstandingCents: booking.totalCents - netPaidCents,
     refundDueCents: 0
   };

@@ -12,4 +12,9 @@ export {
   type Identity
 } from "./infrastructure/authSessionRepository.ts";
 export { users } from "./infrastructure/tables.ts";
-export { findUser, listUsersByIds, publicProfileColumns } from "./infrastructure/userRepository.ts";
+export {
+  findUser,
+  findUserByEmail,
+  listUsersByIds,
+  publicProfileColumns
+} from "./infrastructure/userRepository.ts";

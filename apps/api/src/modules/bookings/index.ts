@@ -15,7 +15,10 @@ export { registerBookingRoutes } from "./http/bookingRoutes.ts";
 export {
   insertBookingExtras,
   insertInstalments,
-  listBookingExtras
+  listBookingExtras,
+  listInstalments,
+  replaceBookingExtras,
+  replaceInstalments
 } from "./infrastructure/bookingItemRepository.ts";
 export {
   clearRoommateNames,

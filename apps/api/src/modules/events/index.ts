@@ -1,7 +1,8 @@
 export { requireCrewAccess } from "./application/eventDuties.ts";
-export { moveInventory } from "./application/moveInventory.ts";
+export { updateRoomOption } from "./application/editOffer.ts";
+export { moveInventory, type InventoryItems } from "./application/moveInventory.ts";
 export { addEventStatus } from "./application/readEvents.ts";
-export { createRoomFullError } from "./domain/availabilityErrors.ts";
+export { createRoomFullError, requireOpenEvent } from "./domain/availabilityErrors.ts";
 export { priceExtras } from "./domain/priceExtras.ts";
 export { registerCrewRoutes } from "./http/crewRoutes.ts";
 export { registerEventRoutes } from "./http/eventRoutes.ts";
@@ -19,7 +20,12 @@ export {
   setEventScheduleEnd
 } from "./infrastructure/eventRepository.ts";
 export { listExtras } from "./infrastructure/extraRepository.ts";
-export { listRoomOptions, lockRoomOption, requireRoomOption } from "./infrastructure/roomOptionRepository.ts";
+export {
+  addBookedBeds,
+  listRoomOptions,
+  lockRoomOption,
+  requireRoomOption
+} from "./infrastructure/roomOptionRepository.ts";
 export {
   events,
   extraInventory,

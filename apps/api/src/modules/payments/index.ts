@@ -1,4 +1,5 @@
 export { CHECKOUT_TTL_MINUTES, reconcilePaymentsJob } from "./application/reconcilePayments.ts";
+export { resolvePendingPayment } from "./application/syncCardPayment.ts";
 export { formatReceiptNo } from "./domain/formatReceiptNo.ts";
 export { registerGatewayRoutes } from "./http/gatewayRoutes.ts";
 export { registerPaymentRoutes } from "./http/paymentRoutes.ts";

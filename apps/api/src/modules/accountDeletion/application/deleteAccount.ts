@@ -7,10 +7,12 @@ import { eraseAccount, verifyCredentials } from "../../accounts/index.ts";
 import { deleteUserBlocks, deleteUserConnections } from "../../attendees/index.ts";
 import { clearRoommateNames } from "../../bookings/index.ts";
 import { endBroadcasts } from "../../bus/index.ts";
+import { withdrawUserTransfers } from "../../bookingWorkflows/index.ts";
 import { deleteUserDuties } from "../../events/index.ts";
 import { deleteUserLocationShares } from "../../locations/index.ts";
 import { deleteUserNotifications } from "../../notifications/index.ts";
 import { deleteUserPhotos } from "../../photos/index.ts";
+import { removeUserWaitlistEntries } from "../../waitlist/index.ts";
 
 /** Removes the user's personal data. Bookings, payments and receipts remain as financial records. */
 export async function deleteAccount(
@@ -31,5 +33,7 @@ export async function deleteAccount(
     await deleteUserLocationShares(transaction, user.id);
     await deleteUserNotifications(transaction, user.id);
     await deleteUserPhotos(transaction, user.id);
+    await withdrawUserTransfers(transaction, user.id);
+    await removeUserWaitlistEntries(transaction, dependencies, user.id);
   });
 }

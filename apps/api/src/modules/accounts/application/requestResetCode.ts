@@ -8,7 +8,7 @@ import type { Dependencies } from "../../../dependencies.ts";
 import { resetEmailTexts } from "../domain/resetEmailTexts.ts";
 import { savePasswordReset } from "../infrastructure/passwordResetRepository.ts";
 import { hashSecret } from "../infrastructure/tokens.ts";
-import { findCredentials } from "../infrastructure/userRepository.ts";
+import { findUserByEmail } from "../infrastructure/userRepository.ts";
 import { getAttemptLimiter } from "./attemptLimits.ts";
 
 const RESET_CODE_TTL_MINUTES = 15;
@@ -19,12 +19,12 @@ export async function requestResetCode(dependencies: Dependencies, email: string
   if (!mailer) throw new AppError("FEATURE_UNAVAILABLE", "no mailer is configured");
   await getAttemptLimiter(dependencies, "resetRequest", email).recordAttempt();
 
-  const credentials = await findCredentials(database, email);
-  if (!credentials) return;
+  const user = await findUserByEmail(database, email);
+  if (!user) return;
 
   const code = String(randomInt(10 ** RESET_CODE_LENGTH)).padStart(RESET_CODE_LENGTH, "0");
   await savePasswordReset(database, {
-    userId: credentials.user.id,
+    userId: user.id,
     codeHash: hashSecret(settings.tokenSecret, "reset-code", code),
     expiresAt: addMinutes(clock.now(), RESET_CODE_TTL_MINUTES).toISOString()
   });
@@ -32,7 +32,7 @@ export async function requestResetCode(dependencies: Dependencies, email: string
   try {
     await mailer.sendEmail({
       to: email,
-      ...resetEmailTexts[credentials.user.language](code, RESET_CODE_TTL_MINUTES)
+      ...resetEmailTexts[user.language](code, RESET_CODE_TTL_MINUTES)
     });
   } catch (error) {
     logger.error({ err: error }, "password reset e-mail failed");

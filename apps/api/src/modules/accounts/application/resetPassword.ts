@@ -8,7 +8,7 @@ import { deleteUserAuthSessions } from "../infrastructure/authSessionRepository.
 import { consumePasswordReset } from "../infrastructure/passwordResetRepository.ts";
 import { hashPassword } from "../infrastructure/passwords.ts";
 import { hashSecret } from "../infrastructure/tokens.ts";
-import { findCredentials, updateUser } from "../infrastructure/userRepository.ts";
+import { findUserByEmail, updateUser } from "../infrastructure/userRepository.ts";
 import { getAttemptLimiter } from "./attemptLimits.ts";
 import { startAuthSession } from "./authSessions.ts";
 
@@ -23,7 +23,7 @@ export async function resetPassword(
   const codeHash = hashSecret(settings.tokenSecret, "reset-code", code);
 
   const user = await runTransaction(database, async (transaction) => {
-    const user = (await findCredentials(transaction, email))?.user;
+    const user = await findUserByEmail(transaction, email);
     if (!user || !(await consumePasswordReset(transaction, user.id, codeHash, clock.now()))) {
       throw new AppError("RESET_CODE_INVALID", "code is incorrect or has expired");
     }

@@ -102,3 +102,7 @@ export async function searchUsers(executor: Executor, listQuery: UserListQuery):
     .limit(limit + 1);
   return buildPage(rows, listQuery, (row) => row.serialNumber);
 }
+
+export async function findUserByEmail(executor: Executor, email: string): Promise<User | undefined> {
+  return (await findCredentials(executor, email))?.user;
+}

@@ -9,7 +9,10 @@ import {
 } from "../../bookings/index.ts";
 import { moveInventory } from "../../events/index.ts";
 import { deleteLocationShare } from "../../locations/index.ts";
+import { releaseRoomAssignment } from "../../roomAssignments/index.ts";
+import { offerFreeBeds } from "../../waitlist/index.ts";
 import { bookingCancelledTexts, bookingExpiredTexts } from "../domain/closureTexts.ts";
+import { withdrawBookingTransfer } from "../infrastructure/transferRepository.ts";
 
 const textsByStatus = { cancelled: bookingCancelledTexts, expired: bookingExpiredTexts };
 
@@ -36,6 +39,10 @@ export async function closeBooking(
     getText: (language, eventName) => textsByStatus[status][language](eventName)
   });
 
+  await withdrawBookingTransfer(transaction, booking.id);
+  await releaseRoomAssignment(transaction, booking, actorId, now);
+
   const extras = await listBookingExtras(transaction, [booking.id]);
   await moveInventory(transaction, { release: { roomOptionId: booking.roomOptionId, extras } });
+  await offerFreeBeds(transaction, dependencies, booking.roomOptionId);
 }

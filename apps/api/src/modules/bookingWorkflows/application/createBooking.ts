@@ -1,5 +1,3 @@
-import { hash } from "node:crypto";
-
 import { deriveBalance } from "@rueda/shared/rules/bookingBalance";
 import { getHoldExpiry } from "@rueda/shared/rules/instalments";
 import type { User } from "@rueda/shared/schemas/accounts";
@@ -8,7 +6,7 @@ import type { Booking, CreateBookingRequest } from "@rueda/shared/schemas/bookin
 import { AppError } from "../../../appError.ts";
 import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
-import { requireSameRequest } from "../../../idempotency.ts";
+import { hashRequest, requireSameRequest } from "../../../idempotency.ts";
 import {
   buildBookingView,
   findBooking,
@@ -20,6 +18,7 @@ import {
   recordBookingHistory
 } from "../../bookings/index.ts";
 import { moveInventory } from "../../events/index.ts";
+import { removeWaitlistEntry } from "../../waitlist/index.ts";
 import { quoteBooking, type BookingQuote } from "./quoteBooking.ts";
 
 interface CreateBookingInput {
@@ -27,13 +26,16 @@ interface CreateBookingInput {
   request: CreateBookingRequest;
 }
 
-function hashRequest(request: CreateBookingRequest): string {
-  return hash("sha256", JSON.stringify(request), "base64url");
-}
-
 function buildBookingRow({ user, request }: CreateBookingInput, quote: BookingQuote, now: Date) {
   const { event, roomOption, collaborator, totalCents, schedule } = quote;
-  const balance = deriveBalance({ status: "pending", totalCents, paidCents: 0, refundedCents: 0 });
+  const balance = deriveBalance({
+    status: "pending",
+    roomPriceCents: roomOption.priceCents,
+    discountCents: 0,
+    totalCents,
+    paidCents: 0,
+    refundedCents: 0
+  });
   const isPending = balance.status === "pending";
   return {
     ...balance,
@@ -58,7 +60,7 @@ function buildBookingRow({ user, request }: CreateBookingInput, quote: BookingQu
 async function createNewBooking(dependencies: Dependencies, input: CreateBookingInput): Promise<Booking> {
   const { user, request } = input;
   const now = dependencies.clock.now();
-  const quote = await quoteBooking(dependencies, request, now);
+  const quote = await quoteBooking(dependencies, user.id, request, now);
   const { event, roomOption, collaborator, extras, totalCents, schedule } = quote;
 
   const rows = await runTransaction(dependencies.database, async (transaction) => {
@@ -76,7 +78,11 @@ async function createNewBooking(dependencies: Dependencies, input: CreateBooking
       { bookingId: booking.id, action: "created", actorId: user.id, amountCents: totalCents },
       now
     );
-    await moveInventory(transaction, { reserve: { roomOptionId: roomOption.id, extras } });
+
+    const reserve = { roomOptionId: roomOption.id, extras };
+    if (quote.waitlistEntry)
+      await removeWaitlistEntry(transaction, dependencies, quote.waitlistEntry, reserve);
+    else await moveInventory(transaction, { reserve });
     return { booking, instalments };
   });
 

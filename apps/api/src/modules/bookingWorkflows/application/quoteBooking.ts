@@ -1,6 +1,5 @@
 import { countFreePlaces } from "@rueda/shared/rules/availability";
 import { calculateTotalCents } from "@rueda/shared/rules/bookingBalance";
-import { getEventStatus } from "@rueda/shared/rules/eventTime";
 import { buildInstalmentSchedule, getMaxInstalmentCount } from "@rueda/shared/rules/instalments";
 import type { PublicProfile } from "@rueda/shared/schemas/accounts";
 import type { CreateBookingRequest } from "@rueda/shared/schemas/bookings";
@@ -12,8 +11,10 @@ import {
   findCollaborator,
   listExtras,
   priceExtras,
+  requireOpenEvent,
   requireRoomOption
 } from "../../events/index.ts";
+import { findUserWaitlistRow } from "../../waitlist/index.ts";
 
 /** Checks that `method` is available. Returns the collaborator of a cash booking. */
 async function requirePaymentMethod(
@@ -33,15 +34,21 @@ async function requirePaymentMethod(
 }
 
 /** Validates and prices a booking request. It takes no lock, so a sold-out option is refused cheaply. */
-export async function quoteBooking(dependencies: Dependencies, request: CreateBookingRequest, now: Date) {
+export async function quoteBooking(
+  dependencies: Dependencies,
+  userId: string,
+  request: CreateBookingRequest,
+  now: Date
+) {
   const { database } = dependencies;
   const { instalmentCount, method } = request;
   const { roomOption, event } = await requireRoomOption(database, request.roomOptionId);
 
-  if (getEventStatus(event, now) !== "open") {
-    throw new AppError("EVENT_NOT_OPEN", `the event of room option ${roomOption.id} is not open for booking`);
-  }
-  if (countFreePlaces(roomOption) === 0) throw createRoomFullError(roomOption.id);
+  requireOpenEvent(event, now);
+
+  const waitlistEntry = await findUserWaitlistRow(database, event.id, userId);
+  const hasHeldBed = waitlistEntry?.roomOptionId === roomOption.id && waitlistEntry.heldUntil !== null;
+  if (countFreePlaces(roomOption) === 0 && !hasHeldBed) throw createRoomFullError(roomOption.id);
 
   const maxInstalmentCount = getMaxInstalmentCount(event, now);
   if (instalmentCount > maxInstalmentCount) {
@@ -57,7 +64,7 @@ export async function quoteBooking(dependencies: Dependencies, request: CreateBo
     request.extras.length > 0 ? priceExtras(await listExtras(database, event.id), request.extras) : [];
   const totalCents = calculateTotalCents(roomOption.priceCents, extras);
   const schedule = buildInstalmentSchedule({ totalCents, instalmentCount, method, terms: event, now });
-  return { event, roomOption, collaborator, extras, totalCents, schedule };
+  return { event, roomOption, collaborator, extras, totalCents, schedule, waitlistEntry };
 }
 
 export type BookingQuote = Awaited<ReturnType<typeof quoteBooking>>;

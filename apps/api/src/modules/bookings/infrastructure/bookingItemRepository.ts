@@ -1,6 +1,6 @@
 import type { ScheduledInstalment } from "@rueda/shared/rules/instalments";
 import type { BookingExtra } from "@rueda/shared/schemas/bookings";
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, gte, inArray, sql } from "drizzle-orm";
 
 import type { Executor, Transaction } from "../../../database/connection.ts";
 import { bookingExtras, instalments, type InstalmentRow } from "./tables.ts";
@@ -53,4 +53,34 @@ export function listBookingExtras(executor: Executor, bookingIds: string[]) {
     .from(bookingExtras)
     .where(inArray(bookingExtras.bookingId, bookingIds))
     .orderBy(bookingExtras.index);
+}
+
+export async function replaceBookingExtras(
+  transaction: Transaction,
+  bookingId: string,
+  extras: BookingExtra[]
+): Promise<void> {
+  await transaction.delete(bookingExtras).where(eq(bookingExtras.bookingId, bookingId));
+  await insertBookingExtras(transaction, bookingId, extras);
+}
+
+/** An instalment that keeps its index and due date is not reminded of again. */
+export async function replaceInstalments(
+  transaction: Transaction,
+  bookingId: string,
+  schedule: ScheduledInstalment[]
+): Promise<void> {
+  await transaction
+    .delete(instalments)
+    .where(and(eq(instalments.bookingId, bookingId), gte(instalments.index, schedule.length)));
+  for (const instalment of schedule) {
+    const lastReminderKind = sql`case when ${instalments.dueDate} = ${instalment.dueDate} then ${instalments.lastReminderKind} end`;
+    await transaction
+      .insert(instalments)
+      .values({ ...instalment, bookingId })
+      .onConflictDoUpdate({
+        target: [instalments.bookingId, instalments.index],
+        set: { ...instalment, lastReminderKind }
+      });
+  }
 }

@@ -1,7 +1,7 @@
 import type { Extra, ExtraRequest, RoomOption, RoomOptionRequest } from "@rueda/shared/schemas/events";
 
 import { AppError } from "../../../appError.ts";
-import { runTransaction } from "../../../database/connection.ts";
+import { runTransaction, type Transaction } from "../../../database/connection.ts";
 import { isForeignKeyViolation } from "../../../database/rows.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireEvent } from "../infrastructure/eventRepository.ts";
@@ -23,26 +23,23 @@ export function createRoomOption(
   });
 }
 
-export function updateRoomOption(
-  { database }: Dependencies,
+export async function updateRoomOption(
+  transaction: Transaction,
   changes: Partial<RoomOptionRequest> & { id: string }
-): Promise<RoomOption> {
-  return runTransaction(database, async (transaction) => {
-    const { roomOption } = await lockRoomOption(transaction, changes.id);
-    const updatedOption = { ...roomOption, ...changes };
-    const { capacity, booked } = updatedOption;
-    if (capacity < booked) {
-      throw new AppError("CAPACITY_BELOW_BOOKED", `capacity ${capacity} is below booked ${booked}`, {
-        capacity,
-        booked
-      });
-    }
-    if (booked > 0 && updatedOption.type !== roomOption.type) {
-      throw new AppError("ITEM_ALREADY_SOLD", `type of room option ${changes.id} cannot change after a sale`);
-    }
-    await saveRoomOption(transaction, updatedOption);
-    return updatedOption;
-  });
+): Promise<void> {
+  const { roomOption } = await lockRoomOption(transaction, changes.id);
+  const updatedOption = { ...roomOption, ...changes };
+  const { capacity, booked } = updatedOption;
+  if (capacity < booked) {
+    throw new AppError("CAPACITY_BELOW_BOOKED", `capacity ${capacity} is below booked ${booked}`, {
+      capacity,
+      booked
+    });
+  }
+  if (booked > 0 && updatedOption.type !== roomOption.type) {
+    throw new AppError("ITEM_ALREADY_SOLD", `type of room option ${changes.id} cannot change after a sale`);
+  }
+  await saveRoomOption(transaction, updatedOption);
 }
 
 export function createExtra(

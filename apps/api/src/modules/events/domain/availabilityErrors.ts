@@ -1,4 +1,5 @@
-import type { Extra } from "@rueda/shared/schemas/events";
+import { getEventStatus } from "@rueda/shared/rules/eventTime";
+import type { Event, Extra } from "@rueda/shared/schemas/events";
 
 import { AppError } from "../../../appError.ts";
 
@@ -11,4 +12,9 @@ export function createOutOfStockError({ id, name, stock }: Extra, qty: number): 
     name,
     stock
   });
+}
+
+export function requireOpenEvent(event: Omit<Event, "status">, now: Date): void {
+  const status = getEventStatus(event, now);
+  if (status !== "open") throw new AppError("EVENT_NOT_OPEN", `event has status ${status}, not open`);
 }

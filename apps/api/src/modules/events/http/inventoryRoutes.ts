@@ -13,8 +13,7 @@ import {
   createRoomOption,
   deleteExtra,
   deleteRoomOption,
-  updateExtra,
-  updateRoomOption
+  updateExtra
 } from "../application/editOffer.ts";
 
 const roomOptionRouteSchema = { params: idParamsSchema, response: describeData(roomOptionSchema) };
@@ -28,12 +27,6 @@ export function registerInventoryRoutes(app: App, dependencies: Dependencies): v
     async ({ params, body }) => ({
       data: await createRoomOption(dependencies, { ...body, eventId: params.id })
     })
-  );
-
-  app.patch(
-    "/room-options/:id",
-    { config: staffAccess, schema: { ...roomOptionRouteSchema, body: roomOptionRequestSchema.partial() } },
-    async ({ params, body }) => ({ data: await updateRoomOption(dependencies, { ...body, id: params.id }) })
   );
 
   app.delete("/room-options/:id", deletionOptions, async ({ params }) => {

@@ -48,7 +48,7 @@ export async function syncCardPayment(
 export async function resolvePendingPayment(
   dependencies: Dependencies,
   bookingId: string,
-  requestId: string
+  requestId?: string
 ): Promise<StoredPayment | undefined> {
   const payment = await findPendingPayment(dependencies.database, bookingId);
   if (!payment || payment.id === requestId) return undefined;

@@ -1,0 +1,82 @@
+import type { ChangeBookingRequest } from "@rueda/shared/schemas/bookingChanges";
+import type { Booking } from "@rueda/shared/schemas/bookings";
+
+import { createNotFoundError, createValidationError } from "../../../appError.ts";
+import type { Transaction } from "../../../database/connection.ts";
+import type { Dependencies } from "../../../dependencies.ts";
+import {
+  listBookingExtras,
+  notifyBookingOwner,
+  requireActiveStatus,
+  type BookingInput,
+  type BookingRow
+} from "../../bookings/index.ts";
+import { listExtras, requireRoomOption } from "../../events/index.ts";
+import { formatEuros } from "../../notifications/index.ts";
+import { resolvePendingPayment } from "../../payments/index.ts";
+import { bookingChangedTexts } from "../domain/changeTexts.ts";
+import { priceChangedExtras } from "../domain/priceChangedExtras.ts";
+import { applyBookingChange } from "./applyBookingChange.ts";
+import { modifyBooking } from "./modifyBooking.ts";
+
+async function findNewRoomOption(
+  transaction: Transaction,
+  booking: BookingRow,
+  { roomOptionId }: ChangeBookingRequest
+) {
+  if (!roomOptionId || roomOptionId === booking.roomOptionId) return undefined;
+  const { roomOption } = await requireRoomOption(transaction, roomOptionId);
+  if (roomOption.eventId !== booking.eventId) throw createNotFoundError("room option", roomOptionId);
+  return roomOption;
+}
+
+async function findNewExtras(
+  transaction: Transaction,
+  booking: BookingRow,
+  { extras }: ChangeBookingRequest
+) {
+  if (!extras) return undefined;
+  return priceChangedExtras(
+    await listExtras(transaction, booking.eventId),
+    await listBookingExtras(transaction, [booking.id]),
+    extras
+  );
+}
+
+function findNewDiscount(booking: BookingRow, { discountCents, note }: ChangeBookingRequest) {
+  if (discountCents === undefined || discountCents === booking.discountCents) return undefined;
+  if (!note)
+    throw createValidationError([{ field: "note", message: "is required when discountCents changes" }]);
+  return discountCents;
+}
+
+/** A request that differs in nothing from the booking changes nothing, so a repeat is safe. */
+export async function changeBooking(
+  dependencies: Dependencies,
+  { user, bookingId, ...request }: BookingInput & ChangeBookingRequest
+): Promise<Booking> {
+  // An open checkout could otherwise collect more than the new total.
+  await resolvePendingPayment(dependencies, bookingId);
+
+  return modifyBooking(dependencies, bookingId, async (transaction, booking) => {
+    requireActiveStatus(booking);
+    const roomOption = await findNewRoomOption(transaction, booking, request);
+    const extras = await findNewExtras(transaction, booking, request);
+    const discountCents = findNewDiscount(booking, request);
+    if (!roomOption && !extras && discountCents === undefined) return;
+
+    const { totalCents } = await applyBookingChange(transaction, dependencies, booking, {
+      roomOption,
+      extras,
+      discountCents,
+      actorId: user.id,
+      note: request.note
+    });
+    await notifyBookingOwner(transaction, dependencies, {
+      booking,
+      kind: "booking_changed",
+      getText: (language, eventName) =>
+        bookingChangedTexts[language]({ eventName, total: formatEuros(totalCents, language) })
+    });
+  });
+}

@@ -1,0 +1,59 @@
+import { AppError } from "../../../appError.ts";
+import type { Transaction } from "../../../database/connection.ts";
+import { isUniqueViolation } from "../../../database/rows.ts";
+import type { Dependencies } from "../../../dependencies.ts";
+import { publishAccessChange } from "../../../realtime/signals.ts";
+import {
+  findActiveBooking,
+  generateQrToken,
+  requireActiveStatus,
+  updateBooking,
+  type BookingRow
+} from "../../bookings/index.ts";
+import { deleteLocationShare } from "../../locations/index.ts";
+import { releaseRoomAssignment } from "../../roomAssignments/index.ts";
+import { findUserWaitlistRow, removeWaitlistEntry } from "../../waitlist/index.ts";
+
+function createRecipientBookedError(recipientId: string): AppError {
+  return new AppError(
+    "RECIPIENT_ALREADY_BOOKED",
+    `user ${recipientId} already has an active booking for the event`
+  );
+}
+
+export async function requireTransferable(
+  transaction: Transaction,
+  booking: BookingRow,
+  recipientId: string
+): Promise<void> {
+  requireActiveStatus(booking);
+  if (booking.checkedInAt)
+    throw new AppError("BOOKING_CHECKED_IN", `booking ${booking.id} is already checked in`);
+  if (await findActiveBooking(transaction, booking.eventId, recipientId))
+    throw createRecipientBookedError(recipientId);
+}
+
+/** Gives a locked booking to `recipientId`, with a new QR token and without the previous holder's room. */
+export async function moveBookingOwnership(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  { booking, recipientId, actorId }: { booking: BookingRow; recipientId: string; actorId: string }
+): Promise<void> {
+  await requireTransferable(transaction, booking, recipientId);
+  await releaseRoomAssignment(transaction, booking, actorId, dependencies.clock.now());
+  try {
+    await updateBooking(transaction, booking.id, {
+      userId: recipientId,
+      qrToken: generateQrToken(),
+      roommateName: null,
+      cancellationRequestedAt: null
+    });
+  } catch (error) {
+    throw isUniqueViolation(error) ? createRecipientBookedError(recipientId) : error;
+  }
+  await deleteLocationShare(transaction, booking);
+  await publishAccessChange(transaction, booking.userId);
+
+  const waitlistEntry = await findUserWaitlistRow(transaction, booking.eventId, recipientId);
+  if (waitlistEntry) await removeWaitlistEntry(transaction, dependencies, waitlistEntry);
+}

@@ -1,0 +1,84 @@
+import type { RoomGuest, RoomGuestQuery } from "@rueda/shared/schemas/roomAssignments";
+import { and, desc, eq, gt, isNotNull, isNull, ne, or, type SQL } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+
+import type { Executor } from "../../../database/connection.ts";
+import { matchesSearchQuery } from "../../../database/nameSearch.ts";
+import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
+import { users } from "../../accounts/index.ts";
+import { bookings, formatBookingReference, isActiveBooking } from "../../bookings/index.ts";
+import { roomAssignments } from "./tables.ts";
+
+const roommateBookings = alias(bookings, "roommate_bookings");
+const roommates = alias(users, "roommates");
+
+const hasNoRoommate = isNull(roomAssignments.roommateBookingId);
+const isCompleteRoom = or(eq(bookings.roomType, "single"), isNotNull(roomAssignments.roommateBookingId));
+const isNewestInRoom = or(hasNoRoommate, gt(bookings.serialNumber, roommateBookings.serialNumber));
+
+const filterConditions = {
+  unmatched: and(eq(bookings.roomType, "shared_double"), hasNoRoommate),
+  unnumbered: and(isCompleteRoom, isNull(roomAssignments.roomNumber)),
+  numbered: and(isCompleteRoom, isNotNull(roomAssignments.roomNumber))
+};
+
+function selectGuests(executor: Executor, ...conditions: (SQL | undefined)[]) {
+  return executor
+    .select({
+      bookingId: bookings.id,
+      serialNumber: bookings.serialNumber,
+      name: users.name,
+      city: users.city,
+      status: bookings.status,
+      roomType: bookings.roomType,
+      requestedRoommateName: bookings.roommateName,
+      roomNumber: roomAssignments.roomNumber,
+      roommateBookingId: roomAssignments.roommateBookingId,
+      roommateName: roommates.name
+    })
+    .from(bookings)
+    .innerJoin(users, eq(users.id, bookings.userId))
+    .leftJoin(roomAssignments, eq(roomAssignments.bookingId, bookings.id))
+    .leftJoin(roommateBookings, eq(roommateBookings.id, roomAssignments.roommateBookingId))
+    .leftJoin(roommates, eq(roommates.id, roommateBookings.userId))
+    .where(and(isActiveBooking, ne(bookings.roomType, "pass"), ...conditions))
+    .orderBy(desc(bookings.serialNumber));
+}
+
+function addReference<Row extends { serialNumber: number }>(row: Row) {
+  return { ...row, reference: formatBookingReference(row.serialNumber) };
+}
+
+export async function findRoomGuest(executor: Executor, bookingId: string): Promise<RoomGuest | undefined> {
+  const [row] = await selectGuests(executor, eq(bookings.id, bookingId));
+  return row && addReference(row);
+}
+
+export async function listRoomGuests(
+  executor: Executor,
+  eventId: string,
+  filter?: RoomGuestQuery["filter"]
+): Promise<RoomGuest[]> {
+  const rows = await selectGuests(
+    executor,
+    eq(bookings.eventId, eventId),
+    filter && filterConditions[filter]
+  );
+  return rows.map(addReference);
+}
+
+export async function searchRoomGuests(
+  executor: Executor,
+  eventId: string,
+  search: RoomGuestQuery
+): Promise<Page<RoomGuest>> {
+  const { filter, query, limit } = search;
+  const rows = await selectGuests(
+    executor,
+    eq(bookings.eventId, eventId),
+    isBeforeCursor(bookings.serialNumber, search),
+    filter && filterConditions[filter],
+    query ? matchesSearchQuery(users.searchVector, query) : isNewestInRoom
+  ).limit(limit + 1);
+  return buildPage(rows.map(addReference), search, (row) => row.serialNumber);
+}

@@ -1,0 +1,23 @@
+import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+
+import { bookings } from "../../bookings/index.ts";
+import { events } from "../../events/index.ts";
+
+/** The two rows of a pair reference each other and have the same `roomNumber`. */
+export const roomAssignments = pgTable(
+  "room_assignments",
+  {
+    bookingId: uuid()
+      .primaryKey()
+      .references(() => bookings.id),
+    eventId: uuid()
+      .notNull()
+      .references(() => events.id),
+    roommateBookingId: uuid()
+      .unique()
+      .references(() => bookings.id),
+    roomNumber: text()
+  },
+  (table) => [index().on(table.eventId, table.roomNumber)]
+);
+export type RoomAssignmentRow = typeof roomAssignments.$inferSelect;

@@ -1,0 +1,46 @@
+import { idParamsSchema, pageQuerySchema } from "@rueda/shared/schemas/fields";
+import { ownWaitlistEntrySchema, waitlistEntrySchema } from "@rueda/shared/schemas/waitlist";
+
+import type { Dependencies } from "../../../dependencies.ts";
+import { describeData, describePage, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
+import { joinWaitlist } from "../application/joinWaitlist.ts";
+import { leaveWaitlist } from "../application/removeWaitlistEntry.ts";
+import { listEventEntries, listOwnEntries } from "../infrastructure/waitlistViews.ts";
+
+export function registerWaitlistRoutes(app: App, dependencies: Dependencies): void {
+  app.get(
+    "/me/waitlist-entries",
+    { schema: { response: describeData(ownWaitlistEntrySchema.array()) } },
+    async ({ user }) => ({ data: await listOwnEntries(dependencies.database, user.id) })
+  );
+
+  app.get(
+    "/events/:id/waitlist-entries",
+    {
+      config: staffAccess,
+      schema: {
+        params: idParamsSchema,
+        querystring: pageQuerySchema,
+        response: describePage(waitlistEntrySchema)
+      }
+    },
+    ({ params, query }) => listEventEntries(dependencies.database, params.id, query)
+  );
+
+  app.post(
+    "/room-options/:id/waitlist-entries",
+    { schema: { params: idParamsSchema, response: describeData(ownWaitlistEntrySchema) } },
+    async ({ user, params }) => ({
+      data: await joinWaitlist(dependencies, { user, roomOptionId: params.id })
+    })
+  );
+
+  app.delete(
+    "/waitlist-entries/:id",
+    { schema: { params: idParamsSchema, response: emptyResponse } },
+    async ({ user, params }) => {
+      await leaveWaitlist(dependencies, { user, entryId: params.id });
+      return { data: null };
+    }
+  );
+}

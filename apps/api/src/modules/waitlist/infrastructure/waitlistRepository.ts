@@ -1,0 +1,90 @@
+import { getLocalDate } from "@rueda/shared/rules/eventTime";
+import { and, eq, getTableColumns, inArray, isNull, lt, lte, or, sql } from "drizzle-orm";
+
+import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
+import { events } from "../../events/index.ts";
+import { waitlistEntries, type WaitlistRow } from "./tables.ts";
+
+const isWaiting = isNull(waitlistEntries.heldUntil);
+
+const selectUserEntries = prepareQuery("select_user_waitlist_entries", (executor) =>
+  executor
+    .select()
+    .from(waitlistEntries)
+    .where(eq(waitlistEntries.userId, sql.placeholder("userId")))
+    .orderBy(waitlistEntries.roomOptionId)
+);
+
+export function listUserWaitlistRows(executor: Executor, userId: string): Promise<WaitlistRow[]> {
+  return selectUserEntries(executor).execute({ userId });
+}
+
+export async function findUserWaitlistRow(
+  executor: Executor,
+  eventId: string,
+  userId: string
+): Promise<WaitlistRow | undefined> {
+  return (await listUserWaitlistRows(executor, userId)).find((entry) => entry.eventId === eventId);
+}
+
+export async function findWaitlistRow(executor: Executor, entryId: string): Promise<WaitlistRow | undefined> {
+  const [entry] = await executor.select().from(waitlistEntries).where(eq(waitlistEntries.id, entryId));
+  return entry;
+}
+
+/** Keeps the user's existing entry for the event, if there is one. */
+export async function insertWaitlistRow(
+  transaction: Transaction,
+  values: typeof waitlistEntries.$inferInsert
+): Promise<void> {
+  await transaction.insert(waitlistEntries).values(values).onConflictDoNothing();
+}
+
+export async function deleteWaitlistRow(
+  transaction: Transaction,
+  entryId: string
+): Promise<WaitlistRow | undefined> {
+  const [entry] = await transaction
+    .delete(waitlistEntries)
+    .where(eq(waitlistEntries.id, entryId))
+    .returning();
+  return entry;
+}
+
+/** Starts a hold for the first `entryCount` waiting entries and returns them. */
+export function holdFirstEntries(
+  transaction: Transaction,
+  roomOptionId: string,
+  entryCount: number,
+  heldUntil: Date
+): Promise<WaitlistRow[]> {
+  const firstIds = transaction
+    .select({ id: waitlistEntries.id })
+    .from(waitlistEntries)
+    .where(and(eq(waitlistEntries.roomOptionId, roomOptionId), isWaiting))
+    .orderBy(waitlistEntries.serialNumber)
+    .limit(entryCount);
+  return transaction
+    .update(waitlistEntries)
+    .set({ heldUntil: heldUntil.toISOString() })
+    .where(inArray(waitlistEntries.id, firstIds))
+    .returning();
+}
+
+/** Entries whose hold has run out, or whose event has started. */
+export function listObsoleteEntries(executor: Executor, now: Date): Promise<WaitlistRow[]> {
+  return executor
+    .select(getTableColumns(waitlistEntries))
+    .from(waitlistEntries)
+    .innerJoin(events, eq(events.id, waitlistEntries.eventId))
+    .where(
+      or(lte(waitlistEntries.heldUntil, now.toISOString()), lt(events.startDate, getLocalDate(now, "UTC")))
+    );
+}
+
+export function listAwaitedRoomOptions(executor: Executor) {
+  return executor
+    .selectDistinct({ roomOptionId: waitlistEntries.roomOptionId })
+    .from(waitlistEntries)
+    .where(isWaiting);
+}
