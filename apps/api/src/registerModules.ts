@@ -11,6 +11,12 @@ import {
 } from "./modules/bookingWorkflows/index.ts";
 import { registerBroadcastRoutes, registerBusRoutes } from "./modules/bus/index.ts";
 import { registerCheckInRoutes } from "./modules/checkIn/index.ts";
+import {
+  canViewChatPhoto,
+  registerChatFrames,
+  registerChatRoutes,
+  registerModerationRoutes
+} from "./modules/chat/index.ts";
 import { registerCrewRoutes, registerEventRoutes, registerInventoryRoutes } from "./modules/events/index.ts";
 import { registerLocationRoutes } from "./modules/locations/index.ts";
 import { registerNotificationRoutes } from "./modules/notifications/index.ts";
@@ -22,7 +28,7 @@ import { registerRoomAssignmentRoutes } from "./modules/roomAssignments/index.ts
 import { registerWaitlistRoutes } from "./modules/waitlist/index.ts";
 
 export function registerModules(app: App, dependencies: Dependencies): void {
-  registerPhotoRoutes(app, dependencies, async () => false);
+  registerPhotoRoutes(app, dependencies, canViewChatPhoto);
   registerAuthRoutes(app, dependencies);
   registerUserRoutes(app, dependencies);
   registerEventRoutes(app, dependencies);
@@ -42,6 +48,9 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerCheckInRoutes(app, dependencies);
   registerRoomAssignmentRoutes(app, dependencies);
   registerWaitlistRoutes(app, dependencies);
+  registerChatFrames(app, dependencies);
+  registerChatRoutes(app, dependencies);
+  registerModerationRoutes(app, dependencies);
   registerBookingWorkflowRoutes(app, dependencies);
   registerBookingChangeRoutes(app, dependencies);
   registerAccountDeletionRoutes(app, dependencies);

@@ -83,7 +83,11 @@ export const errorStatuses = {
   BUS_ROUTE_HAS_BROADCASTER: 409,
   NOT_BUS_BROADCASTER: 409,
   EVENT_NOT_RUNNING: 409,
-  LOCATION_SHARING_DISABLED: 409
+  LOCATION_SHARING_DISABLED: 409,
+
+  // Chat
+  CHAT_MUTED: 403,
+  TRANSLATOR_UNAVAILABLE: 503
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;

@@ -16,6 +16,8 @@ export class Connection {
   readonly channels = new Set<string>();
   /** Null until the `auth` frame is accepted. */
   identity: Identity | null = null;
+  /** The token of the latest accepted `auth` frame. */
+  accessToken = "";
 
   constructor(socket: WebSocket) {
     this.socket = socket;

@@ -29,6 +29,12 @@ class ConnectionIndex {
 export class ConnectionRegistry {
   readonly byUserId = new ConnectionIndex();
   readonly byChannel = new ConnectionIndex();
+  readonly #channelEmptiedListeners: ((channel: string) => void)[] = [];
+
+  /** `listener` runs when a channel loses its last subscriber. */
+  onChannelEmptied(listener: (channel: string) => void): void {
+    this.#channelEmptiedListeners.push(listener);
+  }
 
   addSubscription(connection: Connection, channel: string): void {
     connection.channels.add(channel);
@@ -38,6 +44,8 @@ export class ConnectionRegistry {
   removeSubscription(connection: Connection, channel: string): void {
     connection.channels.delete(channel);
     this.byChannel.delete(channel, connection);
+    if (this.byChannel.get(channel).size > 0) return;
+    for (const listener of this.#channelEmptiedListeners) listener(channel);
   }
 
   removeConnection(connection: Connection): void {

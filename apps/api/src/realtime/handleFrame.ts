@@ -28,12 +28,14 @@ async function authenticateConnection(
   connection: Connection,
   frame: Envelope
 ): Promise<void> {
-  const identity = await authenticateAccessToken(dependencies, authFrameSchema.parse(frame).accessToken);
+  const { accessToken } = authFrameSchema.parse(frame);
+  const identity = await authenticateAccessToken(dependencies, accessToken);
   if (connection.identity && connection.identity.user.id !== identity.user.id) {
     throw new AppError("UNAUTHENTICATED", "accessToken belongs to another user than the socket");
   }
   if (!connection.isOpen) return;
   connection.identity = identity;
+  connection.accessToken = accessToken;
   realtime.connections.byUserId.add(identity.user.id, connection);
   connection.sendFrame({ type: "ready" });
 }

@@ -15,14 +15,20 @@ export interface FrameContext {
 type FrameHandler<Frame> = (frame: Frame, context: FrameContext) => void | Promise<void>;
 
 /** Throws an `AppError` unless `user` may subscribe. */
-type ChannelAuthoriser = (user: User, channel: ChannelParts) => Promise<unknown>;
+type ChannelAuthoriser = (user: User, parts: ChannelParts & { channel: string }) => Promise<unknown>;
+
+interface ChannelKind {
+  authorise: ChannelAuthoriser;
+  /** Runs after a subscription is registered and before it is confirmed to the client. */
+  onSubscribe?: (channel: string) => Promise<void>;
+}
 
 /** What a module uses to add channels, client frames and signals to the WebSocket. */
 export class Realtime {
   readonly connections = new ConnectionRegistry();
   readonly frameHandlers = new Map<string, FrameHandler<unknown>>();
   readonly signals: SignalListener;
-  readonly #channelAuthorisers = new Map<string, ChannelAuthoriser>();
+  readonly #channelKinds = new Map<string, ChannelKind>();
 
   constructor(signals: SignalListener) {
     this.signals = signals;
@@ -38,14 +44,17 @@ export class Realtime {
   }
 
   /** `authorise` runs on `subscribe` and again after each `publishAccessChange` for the subscriber. */
-  addChannelKind(kind: string, authorise: ChannelAuthoriser): void {
-    this.#channelAuthorisers.set(kind, authorise);
+  addChannelKind(kind: string, authorise: ChannelAuthoriser, onSubscribe?: ChannelKind["onSubscribe"]): void {
+    this.#channelKinds.set(kind, { authorise, onSubscribe });
   }
 
   async requireChannelAccess(user: User, channel: string): Promise<void> {
-    const parts = parseChannel(channel);
-    const authorise = this.#channelAuthorisers.get(parts.kind);
-    if (!authorise) throw createNotFoundError("channel", channel);
-    await authorise(user, parts);
+    await this.getChannelKind(channel).authorise(user, { ...parseChannel(channel), channel });
+  }
+
+  getChannelKind(channel: string): ChannelKind {
+    const channelKind = this.#channelKinds.get(parseChannel(channel).kind);
+    if (!channelKind) throw createNotFoundError("channel", channel);
+    return channelKind;
   }
 }

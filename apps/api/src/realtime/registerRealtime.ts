@@ -38,6 +38,7 @@ function registerTransportFrames(realtime: Realtime): void {
       if (!connection.isOpen) return;
     }
     realtime.connections.addSubscription(connection, channel);
+    await realtime.getChannelKind(channel).onSubscribe?.(channel);
     connection.sendFrame({ type: "subscribed", channel });
   });
 

@@ -50,8 +50,13 @@ export class SignalListener {
       });
     });
     await client.connect();
-    await client.query(`listen ${NOTIFY_CHANNEL}`);
-    for (const handler of this.#resyncHandlers) this.#enqueueTask(handler);
+    const listenResult = client.query(`listen ${NOTIFY_CHANNEL}`);
+    // Enqueued before LISTEN completes, so that the resync precedes the first signal.
+    this.#enqueueTask(async () => {
+      await listenResult;
+      for (const handler of this.#resyncHandlers) await handler();
+    });
+    await listenResult;
   }
 
   async stop(): Promise<void> {

@@ -2,14 +2,15 @@ import { z } from "zod";
 
 import type { ErrorBody } from "../errors.ts";
 import type { BusPositionFrame } from "./bus.ts";
+import type { ChatClientFrame, ChatServerFrame } from "./chat.ts";
 import type { NotificationKind } from "./notifications.ts";
 
 const ID_PATTERN = "[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}";
 
-/** `event:<eventId>`, `bus:<eventId>` or `admin:<eventId>:<attendeeId>`. */
+/** `event:<eventId>`, `bus:<eventId>`, `staff:<eventId>` or `admin:<eventId>:<attendeeId>`. */
 export const channelSchema = z
   .string()
-  .regex(new RegExp(`^(?:event|bus|admin:${ID_PATTERN}):${ID_PATTERN}$`), "must be a channel name");
+  .regex(new RegExp(`^(?:event|bus|staff|admin:${ID_PATTERN}):${ID_PATTERN}$`), "must be a channel name");
 
 export interface ChannelParts {
   kind: string;
@@ -36,11 +37,15 @@ export type ClientFrame =
   | z.infer<typeof authFrameSchema>
   | z.infer<typeof pingFrameSchema>
   | z.infer<typeof subscribeFrameSchema>
-  | z.infer<typeof unsubscribeFrameSchema>;
+  | z.infer<typeof unsubscribeFrameSchema>
+  | ChatClientFrame;
 
 export type ServerFrame =
   | { type: "ready" }
   | { type: "pong" }
+  // The client must repeat `auth` with a refreshed token, or the socket is closed once its token has expired.
+  | { type: "token_expiring" }
+  | ChatServerFrame
   | BusPositionFrame
   | { type: "subscribed"; channel: string }
   // Also sent unprompted, when the user loses access to the channel.

@@ -12,6 +12,7 @@ export {
   type Identity
 } from "./infrastructure/authSessionRepository.ts";
 export { users } from "./infrastructure/tables.ts";
+export { isAccessTokenValid } from "./infrastructure/tokens.ts";
 export {
   findUser,
   findUserByEmail,

@@ -9,5 +9,5 @@ export {
 } from "./domain/notificationText.ts";
 export { registerNotificationRoutes } from "./http/notificationRoutes.ts";
 export { createGorushPushSender } from "./infrastructure/gorushPushSender.ts";
-export { deleteUserNotifications } from "./infrastructure/notificationRepository.ts";
+export { deleteUserNotifications, hasReceivedAnnouncement } from "./infrastructure/notificationRepository.ts";
 export { createSmtpMailer } from "./infrastructure/smtpMailer.ts";

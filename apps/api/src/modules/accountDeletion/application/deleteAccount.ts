@@ -8,6 +8,7 @@ import { deleteUserBlocks, deleteUserConnections } from "../../attendees/index.t
 import { clearRoommateNames } from "../../bookings/index.ts";
 import { endBroadcasts } from "../../bus/index.ts";
 import { withdrawUserTransfers } from "../../bookingWorkflows/index.ts";
+import { deleteUserChatData } from "../../chat/index.ts";
 import { deleteUserDuties } from "../../events/index.ts";
 import { deleteUserLocationShares } from "../../locations/index.ts";
 import { deleteUserNotifications } from "../../notifications/index.ts";
@@ -35,5 +36,7 @@ export async function deleteAccount(
     await deleteUserPhotos(transaction, user.id);
     await withdrawUserTransfers(transaction, user.id);
     await removeUserWaitlistEntries(transaction, dependencies, user.id);
+    // Last, because it locks the user's chats until the commit.
+    await deleteUserChatData(transaction, user.id, dependencies.clock.now());
   });
 }

@@ -33,6 +33,11 @@ export function verifyAccessToken(secret: string, accessToken: string, now: Date
   return claims.sid;
 }
 
+export function isAccessTokenValid(secret: string, accessToken: string, now: Date): boolean {
+  const [error] = attempt(() => verifyAccessToken(secret, accessToken, now));
+  return error === null;
+}
+
 /** A keyed hash. `purpose` keeps the hashes of one value distinct between uses. */
 export function hashSecret(
   secret: string,

@@ -4,14 +4,18 @@ import {
   recipientCountSchema
 } from "@rueda/shared/schemas/announcements";
 import { idParamsSchema, pageQuerySchema } from "@rueda/shared/schemas/fields";
+import { announcementTranslationSchema, translationTargetSchema } from "@rueda/shared/schemas/translations";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { describeData, describePage, staffAccess, type App } from "../../../http/routing.ts";
+import { TranslationCache } from "../../translations/index.ts";
 import { sendAnnouncement } from "../application/sendAnnouncement.ts";
+import { translateAnnouncement } from "../application/translateAnnouncement.ts";
 import { listAnnouncements, listRecipientIds } from "../infrastructure/announcementRepository.ts";
 
 export function registerAnnouncementRoutes(app: App, dependencies: Dependencies): void {
   const { database } = dependencies;
+  const translationCache = new TranslationCache(dependencies);
 
   app.post(
     "/events/:id/announcements",
@@ -45,5 +49,23 @@ export function registerAnnouncementRoutes(app: App, dependencies: Dependencies)
     "/events/:id/announcements/recipient-count",
     { config: staffAccess, schema: { params: idParamsSchema, response: describeData(recipientCountSchema) } },
     async ({ params }) => ({ data: { recipientCount: (await listRecipientIds(database, params.id)).length } })
+  );
+
+  app.post(
+    "/announcements/:id/translation",
+    {
+      schema: {
+        params: idParamsSchema,
+        body: translationTargetSchema,
+        response: describeData(announcementTranslationSchema)
+      }
+    },
+    async ({ user, params, body }) => ({
+      data: await translateAnnouncement(dependencies, translationCache, {
+        user,
+        announcementId: params.id,
+        target: body.target
+      })
+    })
   );
 }

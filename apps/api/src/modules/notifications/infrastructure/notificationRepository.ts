@@ -49,3 +49,12 @@ export async function markNotificationsRead(
 export async function deleteUserNotifications(executor: Executor, userId: string): Promise<void> {
   await executor.delete(notifications).where(eq(notifications.userId, userId));
 }
+
+export async function hasReceivedAnnouncement(
+  executor: Executor,
+  userId: string,
+  announcementId: string
+): Promise<boolean> {
+  const isReceived = and(eq(notifications.userId, userId), eq(notifications.announcementId, announcementId));
+  return (await executor.$count(notifications, isReceived)) > 0;
+}

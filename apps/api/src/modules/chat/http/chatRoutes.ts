@@ -1,0 +1,99 @@
+import {
+  adminChatItemSchema,
+  adminChatSchema,
+  channelParamsSchema,
+  chatSummarySchema,
+  eventUserParamsSchema,
+  messageListQuerySchema,
+  messageSchema,
+  staffChatSummarySchema
+} from "@rueda/shared/schemas/chat";
+import { idParamsSchema, pageQuerySchema } from "@rueda/shared/schemas/fields";
+import { translateRequestSchema, translationSchema } from "@rueda/shared/schemas/translations";
+
+import type { Dependencies } from "../../../dependencies.ts";
+import { describeData, describePage, staffAccess, type App } from "../../../http/routing.ts";
+import { TranslationCache } from "../../translations/index.ts";
+import { deleteMessage } from "../application/deleteMessages.ts";
+import { listMessages } from "../application/listMessages.ts";
+import { getAdminChat, listChatSummaries } from "../application/readChats.ts";
+import { translateMessage } from "../application/translateMessage.ts";
+import { countUnreadAdminChats, listAdminChats } from "../infrastructure/adminChatRepository.ts";
+import { countReportedMessages } from "../infrastructure/reportRepository.ts";
+
+export function registerChatRoutes(app: App, dependencies: Dependencies): void {
+  const { database } = dependencies;
+  const translationCache = new TranslationCache(dependencies);
+
+  app.get(
+    "/events/:id/chats",
+    { schema: { params: idParamsSchema, response: describeData(chatSummarySchema.array()) } },
+    async ({ user, params }) => ({
+      data: await listChatSummaries(dependencies, { user, eventId: params.id })
+    })
+  );
+
+  app.get(
+    "/channels/:channel/messages",
+    {
+      schema: {
+        params: channelParamsSchema,
+        querystring: messageListQuerySchema,
+        response: describePage(messageSchema)
+      }
+    },
+    ({ user, params, query }) => listMessages(dependencies, { user, channel: params.channel, query })
+  );
+
+  app.delete(
+    "/messages/:id",
+    { schema: { params: idParamsSchema, response: describeData(messageSchema) } },
+    async ({ user, params }) => ({ data: await deleteMessage(dependencies, { user, messageId: params.id }) })
+  );
+
+  app.post(
+    "/translate",
+    { schema: { body: translateRequestSchema, response: describeData(translationSchema) } },
+    async ({ user, body }) => ({
+      data: await translateMessage(dependencies, translationCache, { user, ...body })
+    })
+  );
+
+  app.get(
+    "/events/:id/admin-chats",
+    {
+      config: staffAccess,
+      schema: {
+        params: idParamsSchema,
+        querystring: pageQuerySchema,
+        response: describePage(adminChatItemSchema)
+      }
+    },
+    ({ params, query }) => listAdminChats(database, params.id, query)
+  );
+
+  app.get(
+    "/events/:id/admin-chats/:userId",
+    {
+      config: staffAccess,
+      schema: { params: eventUserParamsSchema, response: describeData(adminChatSchema) }
+    },
+    async ({ params }) => ({
+      data: await getAdminChat(dependencies, { eventId: params.id, attendeeId: params.userId })
+    })
+  );
+
+  app.get(
+    "/events/:id/staff-chat-summary",
+    {
+      config: staffAccess,
+      schema: { params: idParamsSchema, response: describeData(staffChatSummarySchema) }
+    },
+    async ({ params }) => ({
+      data: {
+        unreadConversationCount: await countUnreadAdminChats(database, params.id),
+        openReportCount: await countReportedMessages(database, params.id)
+      }
+    })
+  );
+}

@@ -1,0 +1,17 @@
+import { languages } from "@rueda/shared/schemas/fields";
+import { pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+
+export const translations = pgTable(
+  "translations",
+  {
+    /** The id of the message or announcement. */
+    recordId: uuid().notNull(),
+    field: text({ enum: ["text", "title", "body"] }).notNull(),
+    target: text({ enum: languages }).notNull(),
+    source: text({ enum: languages }).notNull(),
+    text: text().notNull()
+  },
+  (table) => [primaryKey({ columns: [table.recordId, table.field, table.target] })]
+);
+
+export type TranslationKey = Pick<typeof translations.$inferSelect, "recordId" | "field" | "target">;
