@@ -16,7 +16,7 @@ export function useTabBarOptions() {
     tabBarInactiveTintColor: colors.textMuted,
     tabBarLabelPosition: "below-icon",
     tabBarAllowFontScaling: false,
-    tabBarLabelStyle: { fontSize: 11, lineHeight: 14, fontWeight: "600" },
+    tabBarLabelStyle: { fontFamily: "System", fontSize: 11, lineHeight: 14, fontWeight: "600" },
     tabBarBadgeStyle: { backgroundColor: colors.accent, color: colors.onAccent, fontWeight: "600" },
     tabBarStyle: {
       height: TAB_BAR_HEIGHT + insets.bottom,

@@ -1,7 +1,6 @@
 import ExternalLink from "lucide-react-native/icons/external-link";
 import FileText from "lucide-react-native/icons/file-text";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useLazyGetConfigQuery } from "../../api/configApi";
@@ -16,8 +15,8 @@ const documents = [
   { urlKey: "privacyUrl", titleKey: "legal.privacy", icon: ShieldCheck }
 ] as const;
 
-/** Rows that open the operator's terms and privacy notice, after any rows in `children`. */
-export function LegalLinks({ children }: { children?: ReactNode }) {
+/** Rows that open the operator's terms and privacy notice. */
+export function LegalLinks() {
   const { t } = useTranslation("auth");
   const { links } = useDeviceServices();
   const { showError } = useToast();
@@ -31,7 +30,6 @@ export function LegalLinks({ children }: { children?: ReactNode }) {
 
   return (
     <ListGroup>
-      {children}
       {documents.map(({ urlKey, titleKey, icon }) => (
         <ListRow
           key={urlKey}

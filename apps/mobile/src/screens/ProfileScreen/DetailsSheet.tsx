@@ -1,3 +1,4 @@
+import { formatPhoneNumber } from "@rueda/shared/rules/phoneNumber";
 import { updateProfileRequestSchema } from "@rueda/shared/schemas/accounts";
 import { useTranslation } from "react-i18next";
 
@@ -13,7 +14,7 @@ const detailsSchema = updateProfileRequestSchema.pick({ name: true, phone: true,
 export function DetailsSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(["profile", "auth"]);
   const { name, phone, city } = useCurrentUser();
-  const form = useZodForm(detailsSchema, { name, phone, city: city ?? "" });
+  const form = useZodForm(detailsSchema, { name, phone: formatPhoneNumber(phone), city: city ?? "" });
   const [updateProfile] = useUpdateProfileMutation();
 
   return (

@@ -1,3 +1,4 @@
+import { formatPhoneNumber } from "@rueda/shared/rules/phoneNumber";
 import { compact } from "es-toolkit";
 import LogOut from "lucide-react-native/icons/log-out";
 import Trash from "lucide-react-native/icons/trash";
@@ -18,6 +19,7 @@ import { Text } from "../../components/Text";
 import { useCurrentUser } from "../../store/useCurrentUser";
 import { DeleteAccountSheet } from "./DeleteAccountSheet";
 import { DetailsSheet } from "./DetailsSheet";
+import { OrganiserContact } from "./OrganiserContact";
 import { Preferences } from "./Preferences";
 import { ProfilePhoto } from "./ProfilePhoto";
 
@@ -41,12 +43,13 @@ export function ProfileScreen() {
         <ListRow
           icon={UserRoundPen}
           title={t("details.title")}
-          subtitle={compact([user.phone, user.city]).join(" · ")}
+          subtitle={compact([formatPhoneNumber(user.phone), user.city]).join(" · ")}
           onPress={() => setActiveSheet("details")}
         />
       </ListGroup>
       <Preferences />
       <Section title={t("help")}>
+        <OrganiserContact />
         <LegalLinks />
       </Section>
       <ListGroup>

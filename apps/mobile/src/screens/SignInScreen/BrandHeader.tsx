@@ -8,19 +8,18 @@ import { Text } from "../../components/Text";
 import { createStyles } from "../../theme/createStyles";
 import { brandColors, darkColors, radii } from "../../theme/tokens";
 
-const DOT_COUNT = 6;
-
-/** The brand mark, repeated outwards with each ring rotated by half a step. */
+/** The brand mark, surrounded by rings that fade outwards. */
 const rings = [
-  { radius: 34, dotRadius: 11, opacity: 1 },
-  { radius: 74, dotRadius: 17, opacity: 0.22 },
-  { radius: 126, dotRadius: 25, opacity: 0.1 },
-  { radius: 194, dotRadius: 34, opacity: 0.05 }
+  { radius: 30, dotCount: 6, dotRadius: 10, opacity: 1 },
+  { radius: 60, dotCount: 18, dotRadius: 5, opacity: 0.6 },
+  { radius: 82, dotCount: 42, dotRadius: 2, opacity: 0.5 },
+  { radius: 108, dotCount: 24, dotRadius: 7, opacity: 0.16 },
+  { radius: 134, dotCount: 66, dotRadius: 2, opacity: 0.14 }
 ];
 
-const dots = rings.flatMap(({ radius, dotRadius, opacity }, ringIndex) =>
-  range(DOT_COUNT).map((dotIndex) => {
-    const angle = (2 * Math.PI * (dotIndex + ringIndex / 2)) / DOT_COUNT;
+const dots = rings.flatMap(({ radius, dotCount, dotRadius, opacity }) =>
+  range(dotCount).map((dotIndex) => {
+    const angle = (2 * Math.PI * dotIndex) / dotCount;
     return { cx: radius * Math.sin(angle), cy: radius * Math.cos(angle), r: dotRadius, opacity };
   })
 );
@@ -47,7 +46,7 @@ export function BrandHeader() {
 }
 
 const useStyles = createStyles(() => ({
-  panel: { paddingTop: 120, borderRadius: radii.md, backgroundColor: "#33193F", overflow: "hidden" },
+  panel: { paddingTop: 144, borderRadius: radii.md, backgroundColor: "#33193F", overflow: "hidden" },
   pattern: { position: "absolute", top: -164, right: -164 },
   name: { color: brandColors.white, fontSize: 44, lineHeight: 50 },
   tagline: { color: darkColors.text }

@@ -44,8 +44,10 @@ export function UnlockScreen() {
   return (
     <Screen variant="plain" footer={footer}>
       <Stack gap="xl" justify="center" style={styles.content}>
-        <Stack gap="sm" align="center">
-          <BrandMark size={80} />
+        <Stack align="center">
+          <BrandMark size={88} />
+        </Stack>
+        <Stack gap="xs" align="center">
           <Text variant="title" role="heading" align="center">
             {t("unlock.title")}
           </Text>
