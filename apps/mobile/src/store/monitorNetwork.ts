@@ -9,7 +9,8 @@ import { connectivityChanged, selectApiUrl, selectIsOffline } from "./networkSli
 export function monitorNetwork(store: AppStore): () => void {
   NetInfo.configure({
     reachabilityUrl: `${selectApiUrl(store.getState())}/health`,
-    reachabilityTest: (response) => Promise.resolve(response.ok),
+    // A 429 for the IP address that a whole hotel shares still proves that the API is reachable.
+    reachabilityTest: (response) => Promise.resolve(response.status < 500),
     useNativeReachability: false
   });
 
@@ -22,6 +23,8 @@ export function monitorNetwork(store: AppStore): () => void {
       dispatch(isOffline ? onOffline() : onOnline());
     });
     const appStateSubscription = AppState.addEventListener("change", (appState) => {
+      // A reachability request can fail merely because the app was suspended.
+      if (appState === "active") void NetInfo.refresh();
       dispatch(appState === "active" ? onFocus() : onFocusLost());
     });
 

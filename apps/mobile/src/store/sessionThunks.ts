@@ -27,11 +27,10 @@ export function restoreSession(): AppThunk<Promise<void>> {
   };
 }
 
-/** Clears the device at once, online or not. Revoking the session on the server deletes its push token. */
-export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { tokenStorage }) => {
+/** Asks the server to delete the stored session and its push token, without waiting for the response. */
+function revokeSession(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { tokenStorage }) => {
     const refreshToken = selectRefreshToken(getState()) ?? (await readTokens(tokenStorage))?.refreshToken;
-    dispatch(signedOut());
     if (!refreshToken) return;
     void sendRequest(selectApiUrl(getState()), {
       url: "/auth/logout",
@@ -41,12 +40,22 @@ export function signOut(): AppThunk<Promise<void>> {
   };
 }
 
+/** Clears the device, online or not. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(revokeSession());
+    dispatch(signedOut());
+  };
+}
+
 export function startSession({ user, ...tokens }: AuthResult): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    // A password reset that starts on the unlock screen can end in another account.
     const lockedUser = selectUser(getState());
-    if (lockedUser && lockedUser.id !== user.id) await dispatch(signOut());
-
+    if (lockedUser) {
+      await dispatch(revokeSession());
+      // A password reset that starts on the unlock screen can end in another account.
+      if (lockedUser.id !== user.id) dispatch(signedOut());
+    }
     dispatch(userReceived(user));
     dispatch(tokensReceived(tokens));
   };
