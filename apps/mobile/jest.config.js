@@ -8,6 +8,7 @@ const transformedPackages = [
   "@reduxjs/toolkit",
   "@shopify/flash-list",
   "@formatjs",
+  "@noble/hashes",
   "immer",
   "lucide-react-native",
   "react-redux",

@@ -14,6 +14,7 @@ type Interception = { status: number; body?: unknown } | "no-response" | "drop-r
 const interceptions = new Map<string, Interception>();
 const netInfoListeners = new Set<(state: unknown) => void>();
 const webSockets = new Set<{ destroy(): void }>();
+const readySockets = new WeakSet();
 const state = { isOffline: false, isSocketDown: false };
 
 const getNetInfoState = () => ({ isConnected: !state.isOffline, isInternetReachable: !state.isOffline });
@@ -49,6 +50,8 @@ function forwardUpgrade({ url, headers }, socket) {
   const headerLines = Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`);
   upstream.write(`GET ${url} HTTP/1.1\r\n${headerLines.join("")}\r\n`);
   webSockets.add(socket);
+  // Frames from the server are unmasked, so their JSON is readable here.
+  upstream.on("data", (chunk) => chunk.includes('"ready"') && readySockets.add(socket));
   pipeline(socket, upstream, socket, () => webSockets.delete(socket));
 }
 
@@ -61,6 +64,8 @@ export const network = {
   getUrl: () => `http://127.0.0.1:${proxy.address().port}`,
 
   countRequests: (route: string) => network.requests.filter((request) => request === route).length,
+
+  isSocketReady: () => [...webSockets].some((socket) => readySockets.has(socket)),
 
   async setOffline(isOffline: boolean) {
     state.isOffline = isOffline;

@@ -1,7 +1,9 @@
 import { TEST_PASSWORD } from "@rueda/dev-api/testLogins";
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
+import { baseApi } from "../../src/api/baseApi";
 import { fillField, pressButton, pressLabel } from "./interactions";
+import { network } from "./network";
 
 /** Resolves once the app is signed in. */
 export function findTabBar() {
@@ -19,4 +21,12 @@ export async function submitSignOut() {
   await pressButton("Sign out");
   await pressButton("Yes, sign out");
   await screen.findByRole("button", { name: "Create an account" });
+}
+
+/** Resolves once the signed-in app's socket is authenticated and no query is running. */
+export async function waitUntilIdle(store) {
+  await waitFor(() => {
+    expect(network.isSocketReady()).toBe(true);
+    expect(store.dispatch(baseApi.util.getRunningQueriesThunk())).toEqual([]);
+  });
 }
