@@ -4,12 +4,11 @@ import { useTranslation } from "react-i18next";
 
 import { useGetRecipientCountQuery, useSendAnnouncementMutation } from "../../api/announcementsApi";
 import { Button } from "../../components/Button";
-import { DiscardSheet } from "../../components/forms/DiscardSheet";
+import { DiscardPrompt } from "../../components/forms/DiscardPrompt";
 import { TextField } from "../../components/forms/TextField";
 import { useZodForm } from "../../components/forms/useZodForm";
 import { BottomSheet } from "../../components/sheets/BottomSheet";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
-import { useSheet } from "../../components/sheets/useSheet";
 import { useToast } from "../../components/toast/useToast";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
 import { AnnouncementCard } from "./AnnouncementCard";
@@ -19,7 +18,7 @@ export function ComposerSheet({ eventId, onClose }: { eventId: string; onClose: 
   const { t } = useTranslation(["manage", "common"]);
   const { showToast } = useToast();
   const { generateUuid } = useDeviceServices();
-  const discardSheet = useSheet();
+  const [isDiscardPromptVisible, setIsDiscardPromptVisible] = useState(false);
   const { currentData: audience } = useGetRecipientCountQuery(eventId);
   const [sendAnnouncement] = useSendAnnouncementMutation();
   const { control, formState, handleSubmit } = useZodForm(announcementTextSchema, { title: "", body: "" });
@@ -40,13 +39,16 @@ export function ComposerSheet({ eventId, onClose }: { eventId: string; onClose: 
       title={t("announcements.new")}
       subtitle={recipientsText}
       footer={
-        <Button label={t("announcements.preview")} onPress={handleSubmit((text) => setPreview(text))} />
+        isDiscardPromptVisible ? (
+          <DiscardPrompt onDiscard={onClose} onCancel={() => setIsDiscardPromptVisible(false)} />
+        ) : (
+          <Button label={t("announcements.preview")} onPress={handleSubmit((text) => setPreview(text))} />
+        )
       }
-      onClose={formState.isDirty ? discardSheet.openSheet : onClose}
+      onClose={formState.isDirty ? () => setIsDiscardPromptVisible(true) : onClose}
     >
       <TextField control={control} name="title" label={t("announcements.title")} />
       <TextField control={control} name="body" label={t("announcements.body")} multiline />
-      <DiscardSheet onDiscard={onClose} {...discardSheet.sheetProps} />
       {preview && (
         <ConfirmSheet
           isVisible
