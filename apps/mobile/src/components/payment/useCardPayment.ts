@@ -1,7 +1,6 @@
 import type { Payment } from "@rueda/shared/schemas/payments";
 import { useState } from "react";
 
-import { isApiError } from "../../api/ApiError";
 import {
   useConfirmPaymentMutation,
   useCreateCardPaymentMutation,
@@ -55,13 +54,8 @@ export function useCardPayment() {
     const { data: payment, error } = await createCardPayment(request);
     if (payment) return runCheckout(payment);
 
-    // A request without a response may have been stored, so its retry must have the same id.
-    const hasResponse = isApiError(error) && error.status !== undefined;
-    setState({
-      step: "error",
-      error,
-      retryRequest: hasResponse ? { ...request, id: generateUuid() } : request
-    });
+    // The server may have stored the request, so a retry keeps its id.
+    setState({ step: "error", error, retryRequest: request });
   }
 
   /** Reopens the same checkout if it is still unused. One checkout cannot be charged twice. */

@@ -5,6 +5,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { BookingItems } from "../../components/booking/BookingItems";
+import { Button } from "../../components/Button";
 import { useDiscardGuard } from "../../components/forms/useDiscardGuard";
 import { useZodForm } from "../../components/forms/useZodForm";
 import { PaySheet } from "../../components/payment/PaySheet";
@@ -26,7 +27,7 @@ interface BookingFormProps {
 }
 
 export function BookingForm({ event, methods, initialRoomOptionId = "" }: BookingFormProps) {
-  const { t } = useTranslation("booking");
+  const { t } = useTranslation(["booking", "events"]);
   const now = useNow();
   const { control, formState, handleSubmit } = useZodForm(bookingFormSchema, {
     roomOptionId: initialRoomOptionId,
@@ -37,7 +38,8 @@ export function BookingForm({ event, methods, initialRoomOptionId = "" }: Bookin
     collaboratorId: null
   });
   const { discardSheet, disableGuard } = useDiscardGuard(formState.isDirty);
-  const { submitBooking, error, cardPayment, openBooking } = useBookingSubmission(disableGuard);
+  const { submitBooking, error, isResponseLost, cardPayment, openBooking } =
+    useBookingSubmission(disableGuard);
 
   const currentValues = useWatch({ control, compute: (values: BookingFormValues) => values });
   const quote = buildQuote(event, currentValues, now);
@@ -48,13 +50,17 @@ export function BookingForm({ event, methods, initialRoomOptionId = "" }: Bookin
       title={t("form.title")}
       subtitle={event.name}
       footer={
-        <BookingFooter
-          quote={quote}
-          method={methods.find((method) => method === currentValues.method)}
-          requestError={error}
-          fieldErrorMessage={Object.values(formState.errors)[0]?.message}
-          onSubmit={submitForm}
-        />
+        isResponseLost ? (
+          <Button label={t("events:detail.viewBooking")} onPress={openBooking} />
+        ) : (
+          <BookingFooter
+            quote={quote}
+            method={methods.find((method) => method === currentValues.method)}
+            requestError={error}
+            fieldErrorMessage={Object.values(formState.errors)[0]?.message}
+            onSubmit={submitForm}
+          />
+        )
       }
     >
       <ItemSections control={control} event={event} hasRoommate={quote?.roomType === "shared_double"} />

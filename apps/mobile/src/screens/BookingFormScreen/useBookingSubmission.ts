@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import { useState } from "react";
 
-import { useCreateBookingMutation } from "../../api/bookingsApi";
+import { useCreateBookingMutation, useGetMyBookingsQuery } from "../../api/bookingsApi";
 import { getNextPaymentCents } from "../../components/booking/nextPayment";
 import { useCardPayment } from "../../components/payment/useCardPayment";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
@@ -9,14 +9,20 @@ import type { BookingFormValues } from "./bookingFormSchema";
 import type { Quote } from "./buildQuote";
 
 /** Creates the booking, then starts the first card payment or opens My booking. */
-export function useBookingSubmission(onCreated: () => void) {
+export function useBookingSubmission(onBeforeLeave: () => void) {
   const router = useRouter();
   const cardPayment = useCardPayment();
   const [createBooking, { error }] = useCreateBookingMutation();
   // One id per form, so that a retry after a lost response returns the first booking.
   const [bookingId] = useState(useDeviceServices().generateUuid);
 
-  const openBooking = () => router.replace(`/bookings/${bookingId}`);
+  const { data: bookings = [] } = useGetMyBookingsQuery();
+  const isResponseLost = error !== undefined && bookings.some(({ id }) => id === bookingId);
+
+  function openBooking() {
+    onBeforeLeave();
+    router.replace(`/bookings/${bookingId}`);
+  }
 
   async function submitBooking(values: BookingFormValues, quote: Quote) {
     const { data: booking } = await createBooking({
@@ -30,11 +36,10 @@ export function useBookingSubmission(onCreated: () => void) {
     });
     if (!booking) return;
 
-    onCreated();
     const dueNowCents = booking.method === "card" ? getNextPaymentCents(booking) : 0;
     if (dueNowCents > 0) await cardPayment.startPayment(booking.id, dueNowCents);
     else openBooking();
   }
 
-  return { submitBooking, error, cardPayment, openBooking };
+  return { submitBooking, error, isResponseLost, cardPayment, openBooking };
 }

@@ -1,0 +1,251 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { fillField, pressButton, pressText } from "../support/interactions";
+import { network } from "../support/network";
+import { getInstalmentStates, queueCheckoutOutcome } from "../support/paymentSteps";
+import { renderApp } from "../support/renderApp";
+import { fixtures } from "../support/testApi";
+
+async function openEvent(eventFixture, subpath = "") {
+  const attendee = await fixtures.createUser();
+  const app = await renderApp({ user: attendee, path: `/events/${eventFixture.event.id}${subpath}` });
+  return { ...eventFixture, ...app, attendee };
+}
+
+/** Opens the form with the event's first room option selected. */
+async function openBookingForm(eventOptions = {}) {
+  const eventFixture = await fixtures.createEventFixture(eventOptions);
+  const context = await openEvent(eventFixture, `/book?roomOptionId=${eventFixture.roomOption.id}`);
+  await screen.findByText("Instalment plan");
+  return context;
+}
+
+async function fetchBookings(attendee) {
+  return (await attendee.get("/me/bookings")).data;
+}
+
+describe("Events", () => {
+  test("shows the empty message when no event is open", async () => {
+    network.interceptRoute("GET /events", { status: 200, body: { data: [] } });
+
+    await renderApp({ user: await fixtures.createUser() });
+
+    expect(await screen.findByText("No upcoming events")).toBeOnTheScreen();
+  });
+
+  test("shows an event's dates, city, from price and remaining places", async () => {
+    await fixtures.createEventFixture({
+      name: "Son de Otoño",
+      city: "Gijón",
+      startDate: "2090-10-06",
+      capacity: 7
+    });
+
+    await renderApp({ user: await fixtures.createUser() });
+
+    const card = await screen.findByRole("button", { name: /Son de Otoño/ });
+    expect(card).toHaveTextContent(/6–8 Oct 2090.*Gijón.*From €300.*7 places left/);
+  });
+
+  test("loads the list on retry after a server error", async () => {
+    await fixtures.createEventFixture({ name: "Rumba en el Puerto" });
+    const restoreRoute = network.interceptRoute("GET /events", { status: 500 });
+    await renderApp({ user: await fixtures.createUser() });
+    await screen.findByText("We couldn't load this");
+
+    restoreRoute();
+    await pressButton("Try again");
+
+    expect(await screen.findByText("Rumba en el Puerto")).toBeOnTheScreen();
+  });
+
+  test("starts with a hub card while a confirmed booking's event is running", async () => {
+    const { attendee, event } = await fixtures.createBookingFixture({ paidCents: 100 });
+    await fixtures.startEvent(event);
+
+    await renderApp({ user: attendee });
+
+    expect(await screen.findByRole("button", { name: /Open the event hub/ })).toHaveTextContent(
+      /Happening now/
+    );
+  });
+});
+
+describe("Event detail", () => {
+  test("acceptance check 12: a full room option reads Full and cannot be selected", async () => {
+    const eventFixture = await fixtures.createEventFixture({ capacity: 1 });
+    await fixtures.createBookingFixture({ eventFixture });
+    await openEvent(eventFixture);
+
+    const roomOption = await screen.findByRole("radio", { name: /Single room/ });
+    await fireEvent.press(roomOption);
+
+    expect(roomOption).toHaveTextContent(/Full/);
+    expect(roomOption).toBeDisabled();
+    expect(roomOption).not.toBeChecked();
+  });
+
+  test("opens the wa.me link of the event's number", async () => {
+    const { services } = await openEvent(await fixtures.createEventFixture());
+
+    await pressButton("Contact us on WhatsApp");
+
+    expect(services.links.openUrl).toHaveBeenCalledWith("https://wa.me/34600100200");
+  });
+
+  test("links to the user's active booking instead of the form", async () => {
+    const { attendee, event, booking } = await fixtures.createBookingFixture();
+    await renderApp({ user: attendee, path: `/events/${event.id}` });
+
+    await pressButton("View my booking");
+
+    expect(await screen.findByText(`Reference ${booking.reference}`)).toBeOnTheScreen();
+  });
+
+  test("disables Book for a closed event", async () => {
+    await openEvent(await fixtures.createEventFixture({ status: "closed" }));
+
+    expect(await screen.findByRole("button", { name: "Book" })).toBeDisabled();
+    expect(screen.getByText("Bookings for this event are closed.")).toBeOnTheScreen();
+  });
+
+  test("disables Book while offline", async () => {
+    await openEvent(await fixtures.createEventFixture());
+    await screen.findByRole("button", { name: "Book", disabled: false });
+
+    await network.setOffline(true);
+
+    expect(screen.getByRole("button", { name: "Book" })).toBeDisabled();
+  });
+});
+
+describe("Booking form", () => {
+  test("acceptance check 1: books a single room and a T-shirt in 3 card instalments and pays the first", async () => {
+    const { services, event } = await openEvent(await fixtures.createEventFixture());
+    queueCheckoutOutcome(services, "succeed");
+
+    await pressText("Single room");
+    await pressButton("Book");
+    await pressButton("T-shirt, size M");
+    await pressButton("3 instalments");
+    await pressButton("Book and pay €106.68");
+    await pressButton("Done");
+
+    expect(await screen.findByText("Confirmed")).toBeOnTheScreen();
+    expect(screen.getByText("1 × T-shirt, size M")).toBeOnTheScreen();
+    expect(getInstalmentStates()).toEqual(["Paid", "Due", "Due"]);
+    expect((await fixtures.getEvent(event.id)).remainingPlaces).toBe(event.remainingPlaces - 1);
+  });
+
+  test("updates the total when an extra's quantity changes", async () => {
+    await openBookingForm();
+
+    await pressButton("T-shirt, size M");
+    await pressButton("Increase T-shirt, size M");
+
+    expect(await screen.findByRole("button", { name: "Book and pay €340.00" })).toBeEnabled();
+  });
+
+  test("limits an extra's quantity across sizes to its stock", async () => {
+    await openBookingForm({ stock: 2 });
+
+    await pressButton("T-shirt, size S");
+    await pressButton("T-shirt, size M");
+
+    expect(screen.getByRole("button", { name: "Increase T-shirt, size M" })).toBeDisabled();
+    expect(screen.getByRole("button", { name: "T-shirt, size L" })).toBeDisabled();
+  });
+
+  test("offers one instalment only after lastDueDate", async () => {
+    await openBookingForm({ lastDueDate: "2020-01-01" });
+
+    expect(screen.getByRole("button", { name: "1 payment" })).toBeSelected();
+    expect(screen.queryByText("2 instalments")).toBeNull();
+  });
+
+  test("requires a collaborator for a cash booking", async () => {
+    await openBookingForm();
+
+    await pressText("Cash");
+    await pressButton("Confirm booking");
+
+    expect(await screen.findByRole("alert")).toHaveTextContent("Choose who you'll hand the cash to.");
+  });
+
+  test("creates a pending cash booking and shows its deadline and collaborator", async () => {
+    await openBookingForm();
+
+    await pressText("Cash");
+    await pressButton("Collaborator");
+    await pressText("Yoel Marrero");
+    await pressButton("Confirm booking");
+
+    expect(await screen.findByText("Pending")).toBeOnTheScreen();
+    expect(screen.getByText(/^Pay by /)).toBeOnTheScreen();
+    expect(screen.getByText("Hand your cash to Yoel Marrero")).toBeOnTheScreen();
+  });
+
+  test("stores the roommate name of a shared double", async () => {
+    const roomOptions = [{ type: "shared_double", priceCents: 20_000, capacity: 2 }];
+    const { attendee } = await openBookingForm({ roomOptions });
+
+    await fillField("Roommate's name", " María Díaz ");
+    await pressButton(/^Book and pay/);
+
+    await screen.findByText("Card payment");
+    expect(await fetchBookings(attendee)).toMatchObject([{ roommateName: "María Díaz" }]);
+  });
+
+  test("hides the card method when no gateway is configured", async () => {
+    const { data: config } = await fixtures.anonymous.get("/config");
+    const data = { ...config, features: { ...config.features, cardPayments: false } };
+    network.interceptRoute("GET /config", { status: 200, body: { data } });
+
+    await openBookingForm();
+
+    expect(screen.queryByText("Card")).toBeNull();
+    expect(screen.getByRole("radio", { name: /Cash/ })).toBeChecked();
+  });
+
+  test("keeps the other choices when the room option sells out meanwhile", async () => {
+    const { event, roomOption } = await openBookingForm({ capacity: 1 });
+    await pressButton("T-shirt, size M");
+    await fixtures.createBookingFixture({ eventFixture: { event, roomOption } });
+
+    await pressButton(/^Book and pay/);
+
+    expect(await screen.findByRole("alert")).toHaveTextContent("That option is now full. Choose another.");
+    expect(await screen.findByText("Full")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "T-shirt, size M" })).toBeSelected();
+  });
+
+  test("opens the booking of the last bed when its response was lost", async () => {
+    await openBookingForm({ capacity: 1 });
+    network.interceptRoute("POST /bookings", "drop-response");
+
+    await pressButton(/^Book and pay/);
+    await pressButton("View my booking");
+
+    expect(await screen.findByText("€0 of €300 paid")).toBeOnTheScreen();
+  });
+
+  test("disables the submit button while offline", async () => {
+    await openBookingForm();
+
+    await network.setOffline(true);
+
+    expect(screen.getByText("You're offline")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: /^Book and pay/ })).toBeDisabled();
+  });
+
+  test("leaves a changed form only after Discard", async () => {
+    await openBookingForm();
+    await pressButton("T-shirt, size M");
+
+    await pressButton("Back");
+    expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+    await pressButton("Discard");
+
+    await waitFor(() => expect(screen.queryByText("Instalment plan")).toBeNull());
+  });
+});
