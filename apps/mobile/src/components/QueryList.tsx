@@ -8,7 +8,7 @@ import { Divider } from "./Divider";
 import { EmptyState, type EmptyStateProps } from "./EmptyState";
 import { LoadingState } from "./LoadingState";
 import { QueryFallback } from "./query/QueryFallback";
-import type { QueryState } from "./query/QueryState";
+import { getDisplayableData, type QueryState } from "./query/QueryState";
 import { RefetchErrorBanner } from "./query/RefetchErrorBanner";
 import { useRefreshControl } from "./screenParts/useRefreshControl";
 import { Stack } from "./Stack";
@@ -49,7 +49,7 @@ export function QueryList<Item>({
   const refreshControl = useRefreshControl(query.refetch);
 
   // The previous argument's items stay visible while a search loads, but not after it fails.
-  const data = query.error ? query.currentData : query.data;
+  const data = query.error ? getDisplayableData(query) : query.data;
   const items = useMemo(
     () => (Array.isArray(data) ? data : data?.pages.flatMap((page) => page.items)),
     [data]

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { QueryFallback } from "./query/QueryFallback";
-import type { QueryState } from "./query/QueryState";
+import { getDisplayableData, type QueryState } from "./query/QueryState";
 import { RefetchErrorBanner } from "./query/RefetchErrorBanner";
 
 interface QueryViewProps<Data> {
@@ -11,12 +11,13 @@ interface QueryViewProps<Data> {
 
 /** Renders `children` with the query's data, cached data included, or else its loading or error state. */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
-  if (query.currentData === undefined) return <QueryFallback query={query} />;
+  const data = getDisplayableData(query);
+  if (data === undefined) return <QueryFallback query={query} />;
 
   return (
     <>
       <RefetchErrorBanner query={query} />
-      {children(query.currentData)}
+      {children(data)}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { describe, expect, jest, test } from "@jest/globals";
 import { dateSchema } from "@rueda/shared/schemas/fields";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { range } from "es-toolkit";

@@ -1,4 +1,3 @@
-import { describe, expect, test } from "@jest/globals";
 import { parseAmount } from "@rueda/shared/rules/money";
 import { languages } from "@rueda/shared/schemas/fields";
 

@@ -1,4 +1,3 @@
-import { expect, test } from "@jest/globals";
 import { typedAmountSchema } from "@rueda/shared/rules/money";
 import { registerRequestSchema } from "@rueda/shared/schemas/accounts";
 import { roomOptionRequestSchema } from "@rueda/shared/schemas/events";

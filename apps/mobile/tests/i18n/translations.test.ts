@@ -1,4 +1,3 @@
-import { describe, expect, test } from "@jest/globals";
 import { errorStatuses, fieldErrorCodes } from "@rueda/shared/errors";
 import { flattenObject, mapValues, uniq } from "es-toolkit";
 
@@ -6,7 +5,9 @@ import { resources } from "../../src/i18n/resources";
 import { findErrorTemplate, translateError } from "../../src/i18n/translateError";
 
 function getPlaceholdersByKey(language) {
-  return mapValues(flattenObject(resources[language]), (text) => uniq(text.match(/{{.+?}}/g) ?? []).sort());
+  return mapValues(flattenObject(resources[language]), (text) =>
+    uniq(String(text).match(/{{.+?}}/g) ?? []).sort()
+  );
 }
 
 describe.each(["es", "fr", "de", "it", "pt"])("language %s", (language) => {

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { fillField, pressButton, pressText } from "../support/interactions";
 import { network } from "../support/network";
 import { getInstalmentStates, queueCheckoutOutcome } from "../support/paymentSteps";
-import { renderApp } from "../support/renderApp";
+import { renderApp, setAppState } from "../support/renderApp";
 import { fixtures } from "../support/testApi";
 
 async function openEvent(eventFixture, subpath = "") {
@@ -107,6 +107,28 @@ describe("Event detail", () => {
 
     expect(await screen.findByRole("button", { name: "Book" })).toBeDisabled();
     expect(screen.getByText("Bookings for this event are closed.")).toBeOnTheScreen();
+  });
+
+  test("keeps the cached event when a refetch fails", async () => {
+    const { event } = await openEvent(await fixtures.createEventFixture());
+    await screen.findByText("Accommodation");
+    network.interceptRoute(`GET /events/${event.id}`, { status: 500 });
+
+    await setAppState("active");
+
+    expect(await screen.findByText(/^Couldn't refresh/)).toBeOnTheScreen();
+    expect(screen.getByText("Accommodation")).toBeOnTheScreen();
+  });
+
+  test("hides the cached event once it is a draft again", async () => {
+    const { event } = await openEvent(await fixtures.createEventFixture());
+    await screen.findByText("Accommodation");
+    await fixtures.staff.patch(`/events/${event.id}`, { status: "draft" });
+
+    await setAppState("active");
+
+    expect(await screen.findByText(/^We couldn't find that/)).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Book" })).toBeNull();
   });
 
   test("disables Book while offline", async () => {

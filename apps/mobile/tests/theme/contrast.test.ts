@@ -1,5 +1,3 @@
-import { describe, expect, test } from "@jest/globals";
-
 import { darkColors, lightColors, tones } from "../../src/theme/tokens";
 
 /** WCAG 2 relative luminance of a `#RRGGBB` colour. */

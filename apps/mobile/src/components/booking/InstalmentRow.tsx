@@ -1,8 +1,8 @@
 import type { ScheduledInstalment } from "@rueda/shared/rules/instalments";
 import type { Instalment } from "@rueda/shared/schemas/bookings";
-import Circle from "lucide-react-native/icons/circle";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CircleCheck from "lucide-react-native/icons/circle-check";
+import Clock from "lucide-react-native/icons/clock";
 import Contrast from "lucide-react-native/icons/contrast";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -19,7 +19,7 @@ import { Text } from "../Text";
 export type TimelineInstalment = ScheduledInstalment & Partial<Pick<Instalment, "state" | "paidCents">>;
 
 const stateMarkers = {
-  due: { icon: Circle, color: "textMuted" },
+  due: { icon: Clock, color: "textMuted" },
   partial: { icon: Contrast, color: "info" },
   paid: { icon: CircleCheck, color: "success" },
   overdue: { icon: CircleAlert, color: "danger" }

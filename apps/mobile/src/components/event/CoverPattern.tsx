@@ -1,7 +1,7 @@
 import { useId } from "react";
 import Svg, { Circle, Defs, G, LinearGradient, Rect, Stop } from "react-native-svg";
 
-import { coverPalettes, type CoverPalette } from "../../theme/coverPalettes";
+import type { CoverPalette } from "../../theme/coverPalettes";
 import { pickBySeed } from "../../theme/pickBySeed";
 
 const width = 360;
@@ -28,6 +28,8 @@ const layouts = [
   ["translate(258 150) scale(1.1)", "translate(22 18) scale(0.55)"]
 ] as const;
 
+const centeredLayout = [`translate(${width / 2} ${height / 2})`];
+
 function Rosette({ transform, palette }: { transform: string; palette: CoverPalette }) {
   return (
     <G transform={transform}>
@@ -46,10 +48,18 @@ function Rosette({ transform, palette }: { transform: string; palette: CoverPale
   );
 }
 
-/** Concentric rings of dots. `seed` determines the palette and the layout. */
-export function CoverPattern({ seed }: { seed: string }) {
+interface CoverPatternProps {
+  palette: CoverPalette;
+  /** Determines the layout. */
+  seed: string;
+  /** Draws one centred rosette, for a square crop. */
+  isCentered: boolean;
+}
+
+/** Concentric rings of dots on a gradient. */
+export function CoverPattern({ palette, seed, isCentered }: CoverPatternProps) {
   const gradientId = useId();
-  const palette = pickBySeed(coverPalettes, seed);
+  const transforms = isCentered ? centeredLayout : pickBySeed(layouts, seed);
 
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`} preserveAspectRatio="xMidYMid slice">
@@ -60,7 +70,7 @@ export function CoverPattern({ seed }: { seed: string }) {
         </LinearGradient>
       </Defs>
       <Rect width={width} height={height} fill={`url(#${gradientId})`} />
-      {pickBySeed(layouts, seed).map((transform) => (
+      {transforms.map((transform) => (
         <Rosette key={transform} transform={transform} palette={palette} />
       ))}
     </Svg>

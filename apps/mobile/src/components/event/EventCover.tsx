@@ -3,12 +3,13 @@ import { Image } from "expo-image";
 import { View } from "react-native";
 
 import { usePhotoSource } from "../../api/usePhotoSource";
+import { getCoverPalette } from "../../theme/coverPalettes";
 import { createStyles } from "../../theme/createStyles";
 import { radii } from "../../theme/tokens";
 import { CoverPattern } from "./CoverPattern";
 
 interface EventCoverProps {
-  event: Pick<Event, "name" | "coverPhotoUrl">;
+  event: Pick<Event, "city" | "startDate" | "coverPhotoUrl">;
   /** `card` has square corners, for the top of a `Card`. */
   variant: "card" | "hero" | "thumbnail";
   /** True for an upload that is not yet saved as a cover, which only its owner can load. */
@@ -22,7 +23,11 @@ export function EventCover({ event, variant, requiresAuthorization }: EventCover
 
   return (
     <View aria-hidden style={[styles.cover, styles[variant]]}>
-      <CoverPattern seed={event.name} />
+      <CoverPattern
+        palette={getCoverPalette(event.startDate)}
+        seed={event.city}
+        isCentered={variant === "thumbnail"}
+      />
       {photoSource && (
         <Image
           source={photoSource}

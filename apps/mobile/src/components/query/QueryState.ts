@@ -1,3 +1,5 @@
+import { isPermanentError } from "../../api/ApiError";
+
 /** The part of an RTK Query hook result that `QueryView` and `QueryList` read. */
 export interface QueryState<Data> {
   /** The latest result, possibly for a previous argument. */
@@ -7,4 +9,9 @@ export interface QueryState<Data> {
   error?: unknown;
   isFetching: boolean;
   refetch: () => unknown;
+}
+
+/** Cached data outlives a network or server failure, but not a refusal such as 403 or 404. */
+export function getDisplayableData<Data>(query: QueryState<Data>): Data | undefined {
+  return isPermanentError(query.error) ? undefined : query.currentData;
 }

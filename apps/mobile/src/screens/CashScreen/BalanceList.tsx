@@ -44,7 +44,11 @@ export function BalanceList({ event, children }: BalanceListProps) {
         }}
       />
       {selectedBooking && (
-        <CashPaymentSheet booking={selectedBooking} onClose={() => setSelectedBooking(undefined)} />
+        <CashPaymentSheet
+          eventName={event.name}
+          booking={selectedBooking}
+          onClose={() => setSelectedBooking(undefined)}
+        />
       )}
     </>
   );

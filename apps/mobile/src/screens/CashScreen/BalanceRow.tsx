@@ -1,9 +1,10 @@
 import type { BookingBalance } from "@rueda/shared/schemas/bookings";
 import { compact } from "es-toolkit";
+import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
 
 import { Avatar } from "../../components/Avatar";
-import { Badge } from "../../components/Badge";
+import { IconLabel } from "../../components/IconLabel";
 import { ListRow } from "../../components/ListRow";
 import { Stack } from "../../components/Stack";
 import { Text } from "../../components/Text";
@@ -31,7 +32,7 @@ export function BalanceRow({ booking, onPress }: { booking: BookingBalance; onPr
             </Text>
           </Stack>
         ) : (
-          <Badge label={t("cash.nothingDue")} tone="success" />
+          <IconLabel icon={Check} label={t("cash.nothingDue")} variant="caption" />
         )
       }
     />

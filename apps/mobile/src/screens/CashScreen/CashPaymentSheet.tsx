@@ -16,9 +16,15 @@ import { useFormatters } from "../../i18n/useFormatters";
 import { CashReceipt } from "./CashReceipt";
 import { CashReview } from "./CashReview";
 
+interface CashPaymentSheetProps {
+  eventName: string;
+  booking: BookingBalance;
+  onClose: () => void;
+}
+
 /** Three steps: enter the amount, confirm it, and show the receipt. */
-export function CashPaymentSheet({ booking, onClose }: { booking: BookingBalance; onClose: () => void }) {
-  const { t } = useTranslation(["payments", "booking", "common"]);
+export function CashPaymentSheet({ eventName, booking, onClose }: CashPaymentSheetProps) {
+  const { t } = useTranslation(["payments", "common"]);
   const { formatMoney } = useFormatters();
   const { isOffline } = useNetworkStatus();
   const { generateUuid, haptics } = useDeviceServices();
@@ -66,7 +72,7 @@ export function CashPaymentSheet({ booking, onClose }: { booking: BookingBalance
     <BottomSheet
       isVisible
       title={booking.name}
-      subtitle={t("booking:detail.reference", { reference: booking.reference })}
+      subtitle={`${eventName} · ${booking.reference}`}
       isDismissible={!isLoading}
       onClose={onClose}
     >

@@ -31,7 +31,12 @@ export function CashScreen() {
   }
 
   return (
-    <Screen variant="tab" title={t("cash.title")} subtitle={event.name} isScrollable={false}>
+    <Screen
+      variant="tab"
+      title={t("cash.title")}
+      subtitle={events.length === 1 ? event.name : undefined}
+      isScrollable={false}
+    >
       <BalanceList event={event}>
         {events.length > 1 && (
           <ChipRow

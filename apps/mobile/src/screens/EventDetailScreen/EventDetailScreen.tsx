@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useGetEventQuery } from "../../api/eventsApi";
 import { RoomOptionPicker } from "../../components/booking/RoomOptionPicker";
+import { getDisplayableData } from "../../components/query/QueryState";
 import { QueryView } from "../../components/QueryView";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
@@ -14,15 +15,14 @@ import { ExtrasSection } from "./ExtrasSection";
 export function EventDetailScreen({ eventId }: { eventId: string }) {
   const { t } = useTranslation("events");
   const eventQuery = useGetEventQuery(eventId);
+  const loadedEvent = getDisplayableData(eventQuery);
   const [roomOptionId, setRoomOptionId] = useState<string>();
 
   return (
     <Screen
       title={t("detail.title")}
       onRefresh={eventQuery.refetch}
-      footer={
-        eventQuery.currentData && <BookButton event={eventQuery.currentData} roomOptionId={roomOptionId} />
-      }
+      footer={loadedEvent && <BookButton event={loadedEvent} roomOptionId={roomOptionId} />}
     >
       <QueryView query={eventQuery}>
         {(event) => (

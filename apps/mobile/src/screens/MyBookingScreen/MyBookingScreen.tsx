@@ -17,7 +17,7 @@ import { NotificationOffer } from "../../notifications/NotificationOffer";
 import { BalanceCard } from "./BalanceCard";
 import { BookingLinks } from "./BookingLinks";
 import { BookingNotices } from "./BookingNotices";
-import { CancelButton } from "./CancelButton";
+import { CancellationRow } from "./CancellationRow";
 import { InactiveBookingCard } from "./InactiveBookingCard";
 import { ReceiptsSection } from "./ReceiptsSection";
 import { useBalancePolling } from "./useBalancePolling";
@@ -68,7 +68,7 @@ export function MyBookingScreen({ bookingId }: { bookingId: string }) {
             <ReceiptsSection query={receiptsQuery} />
             <Stack gap="sm">
               <WhatsAppButton phoneNumber={booking.event.whatsappNumber} />
-              <CancelButton booking={booking} />
+              <CancellationRow booking={booking} />
             </Stack>
           </>
         )}

@@ -5,11 +5,12 @@ import { useTranslation } from "react-i18next";
 import { useRequestCancellationMutation } from "../../api/bookingsApi";
 import { useNetworkStatus } from "../../api/useNetworkStatus";
 import { Button } from "../../components/Button";
+import { ListRow } from "../../components/ListRow";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { useSheet } from "../../components/sheets/useSheet";
 import { useToast } from "../../components/toast/useToast";
 
-export function CancelButton({ booking }: { booking: Booking }) {
+export function CancellationRow({ booking }: { booking: Booking }) {
   const { t } = useTranslation("booking");
   const { isOffline } = useNetworkStatus();
   const { showToast } = useToast();
@@ -29,7 +30,18 @@ export function CancelButton({ booking }: { booking: Booking }) {
 
   return (
     <>
-      <Button label={t("cancellation.cancel")} variant="danger" isDisabled={isOffline} onPress={openSheet} />
+      <ListRow
+        title={t("cancellation.question")}
+        subtitle={t("cancellation.questionHint")}
+        trailing={
+          <Button
+            label={t("cancellation.cancel")}
+            variant="danger"
+            isDisabled={isOffline}
+            onPress={openSheet}
+          />
+        }
+      />
       <ConfirmSheet
         title={t("cancellation.title")}
         message={t("cancellation.message")}
