@@ -1,0 +1,58 @@
+import { randomUUID } from "node:crypto";
+
+import type { Event } from "@rueda/shared/schemas/events";
+import type { ImportedSession, ProgrammeSession, SessionRequest } from "@rueda/shared/schemas/programme";
+import { difference, isEqual } from "es-toolkit";
+
+import { getSessionKey, getTitleAndDayKey } from "./sessionKeys.ts";
+
+type Matches = Map<SessionRequest, ProgrammeSession>;
+
+/** Pairs a row with a stored session when each is the only one with its key. */
+function matchByKey(
+  rows: SessionRequest[],
+  storedSessions: ProgrammeSession[],
+  getKey: (session: SessionRequest) => string
+): Matches {
+  const storedByKey = Map.groupBy(storedSessions, getKey);
+  const matches: Matches = new Map();
+  for (const [key, [row, secondRow]] of Map.groupBy(rows, getKey)) {
+    const [stored, secondStored] = storedByKey.get(key) ?? [];
+    if (row && stored && !secondRow && !secondStored) matches.set(row, stored);
+  }
+  return matches;
+}
+
+function matchStoredSessions(
+  rows: SessionRequest[],
+  storedSessions: ProgrammeSession[],
+  timeZone: string
+): Matches {
+  const exactMatches = matchByKey(rows, storedSessions, getSessionKey);
+  // A file that repeats no stored session is an addition, not a revision, so it moves nothing.
+  if (exactMatches.size === 0) return exactMatches;
+
+  const movedMatches = matchByKey(
+    difference(rows, [...exactMatches.keys()]),
+    difference(storedSessions, [...exactMatches.values()]),
+    (session) => getTitleAndDayKey(session, timeZone)
+  );
+  return new Map([...exactMatches, ...movedMatches]);
+}
+
+/** A row that matches a stored session takes its `id`, which keeps the attendees' favourites. */
+export function planImport(
+  rows: SessionRequest[],
+  storedSessions: ProgrammeSession[],
+  event: Pick<Event, "id" | "timeZone">
+): ImportedSession[] {
+  const matches = matchStoredSessions(rows, storedSessions, event.timeZone);
+  return rows.map((row) => {
+    const previous = matches.get(row);
+    const session = { ...row, id: previous?.id ?? randomUUID(), eventId: event.id };
+    if (!previous) return { ...session, change: "added" };
+    return isEqual(session, previous)
+      ? { ...session, change: "unchanged" }
+      : { ...session, change: "updated", previous };
+  });
+}

@@ -1,0 +1,77 @@
+import { MAX_IMPORT_BYTES } from "@rueda/shared/limits";
+import { XLSX_MIME_TYPE } from "@rueda/shared/mimeTypes";
+import { idParamsSchema } from "@rueda/shared/schemas/fields";
+import {
+  importedSessionSchema,
+  importQuerySchema,
+  programmeSessionSchema,
+  sessionRequestSchema
+} from "@rueda/shared/schemas/programme";
+
+import type { Dependencies } from "../../../dependencies.ts";
+import { readUploadedFile } from "../../../http/readUploadedFile.ts";
+import { describeData, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
+import { createSession, deleteSession, updateSession } from "../application/editSessions.ts";
+import { importProgramme } from "../application/importProgramme.ts";
+import { getImportTemplate, getProgramme } from "../application/readProgramme.ts";
+
+const sessionRouteOptions = {
+  config: staffAccess,
+  schema: {
+    params: idParamsSchema,
+    body: sessionRequestSchema,
+    response: describeData(programmeSessionSchema)
+  }
+};
+
+export function registerProgrammeRoutes(app: App, dependencies: Dependencies): void {
+  app.get(
+    "/events/:id/programme",
+    { schema: { params: idParamsSchema, response: describeData(programmeSessionSchema.array()) } },
+    async ({ user, params }) => ({ data: await getProgramme(dependencies, { user, eventId: params.id }) })
+  );
+
+  app.post("/events/:id/programme", sessionRouteOptions, async ({ params, body }) => ({
+    data: await createSession(dependencies, { ...body, eventId: params.id })
+  }));
+
+  app.put("/programme-sessions/:id", sessionRouteOptions, async ({ params, body }) => ({
+    data: await updateSession(dependencies, { ...body, id: params.id })
+  }));
+
+  app.delete(
+    "/programme-sessions/:id",
+    { config: staffAccess, schema: { params: idParamsSchema, response: emptyResponse } },
+    async ({ params }) => {
+      await deleteSession(dependencies, params.id);
+      return { data: null };
+    }
+  );
+
+  app.post(
+    "/events/:id/programme/import",
+    {
+      config: staffAccess,
+      schema: {
+        params: idParamsSchema,
+        querystring: importQuerySchema,
+        response: describeData(importedSessionSchema.array())
+      }
+    },
+    async (request) => {
+      const { content } = await readUploadedFile(request, MAX_IMPORT_BYTES);
+      return {
+        data: await importProgramme(dependencies, { ...request.query, eventId: request.params.id, content })
+      };
+    }
+  );
+
+  app.get(
+    "/events/:id/programme/template.xlsx",
+    { config: staffAccess, schema: { params: idParamsSchema } },
+    async ({ user, params }, reply) => {
+      const template = await getImportTemplate(dependencies, { user, eventId: params.id });
+      return reply.type(XLSX_MIME_TYPE).send(template);
+    }
+  );
+}

@@ -1,0 +1,1 @@
+export { registerProgrammeRoutes } from "./http/programmeRoutes.ts";

@@ -1,0 +1,25 @@
+import { AppError } from "../../../appError.ts";
+import type { Sheet } from "../domain/sheet.ts";
+import { readCsvSheet } from "./readCsvSheet.ts";
+import { readWorkbookSheets } from "./readWorkbookSheets.ts";
+
+const ZIP_SIGNATURE = "504b0304";
+/** An `.xls` file, or an `.xlsx` file with a password. */
+const COMPOUND_FILE_SIGNATURE = "d0cf11e0";
+
+/** Selects the format by content, because a document picker may supply any file name. */
+export async function readSheets(content: Buffer): Promise<Sheet[]> {
+  const signature = content.toString("hex", 0, 4);
+  if (signature === COMPOUND_FILE_SIGNATURE) {
+    throw new AppError(
+      "IMPORT_FILE_UNREADABLE",
+      "file is an XLS or encrypted workbook; expected CSV or XLSX"
+    );
+  }
+  try {
+    return signature === ZIP_SIGNATURE ? await readWorkbookSheets(content) : [readCsvSheet(content)];
+  } catch (error) {
+    if (error instanceof AppError) throw error;
+    throw new AppError("IMPORT_FILE_UNREADABLE", `file is not valid CSV or XLSX: ${String(error)}`);
+  }
+}

@@ -1,0 +1,67 @@
+import { deburr, minBy } from "es-toolkit";
+
+import type { ProgrammeSession } from "../schemas/programme.ts";
+import { addDaysToDate, getInstant, getLocalDate, getLocalTime } from "./eventTime.ts";
+
+const PROGRAMME_DAY_START = "06:00";
+
+export type SessionPeriod = Pick<ProgrammeSession, "start" | "end">;
+
+/** A period as staff write it: the calendar date of the start, and two `HH:mm` times. */
+export interface LocalPeriod {
+  date: string;
+  startTime: string;
+  endTime: string;
+}
+
+/** A programme day runs from 06:00 to 06:00, so Sunday 01:30 belongs to Saturday. */
+export function getProgrammeDay(instant: string | Date, timeZone: string): string {
+  const date = getLocalDate(new Date(instant), timeZone);
+  return getLocalTime(new Date(instant), timeZone) < PROGRAMME_DAY_START ? addDaysToDate(date, -1) : date;
+}
+
+/** Titles, rooms and levels are compared without case or accents. */
+export function normalizeLabel(label: string): string {
+  return deburr(label).toLowerCase();
+}
+
+/** An `endTime` before `startTime` is on the next day. */
+export function buildSessionPeriod(
+  { date, startTime, endTime }: LocalPeriod,
+  timeZone: string
+): SessionPeriod {
+  const endDate = endTime < startTime ? addDaysToDate(date, 1) : date;
+  return {
+    start: getInstant(date, startTime, timeZone).toISOString(),
+    end: getInstant(endDate, endTime, timeZone).toISOString()
+  };
+}
+
+export function getLocalPeriod({ start, end }: SessionPeriod, timeZone: string): LocalPeriod {
+  return {
+    date: getLocalDate(new Date(start), timeZone),
+    startTime: getLocalTime(new Date(start), timeZone),
+    endTime: getLocalTime(new Date(end), timeZone)
+  };
+}
+
+export function isSessionRunning({ start, end }: SessionPeriod, now: Date): boolean {
+  return new Date(start) <= now && now < new Date(end);
+}
+
+/** The sessions that share the earliest start after `now`. */
+export function listNextSessions(sessions: ProgrammeSession[], now: Date): ProgrammeSession[] {
+  const upcoming = sessions.filter((session) => new Date(session.start) > now);
+  const nextStart = minBy(upcoming, (session) => Date.parse(session.start))?.start;
+  return upcoming.filter((session) => session.start === nextStart);
+}
+
+/** The `candidates` that overlap `session`. Back-to-back sessions do not overlap. */
+export function listOverlappingSessions(
+  session: ProgrammeSession,
+  candidates: ProgrammeSession[]
+): ProgrammeSession[] {
+  return candidates.filter(
+    ({ id, start, end }) => id !== session.id && start < session.end && session.start < end
+  );
+}
