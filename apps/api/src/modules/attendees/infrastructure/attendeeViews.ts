@@ -67,7 +67,7 @@ export async function findReachableAttendee(executor: Executor, scope: ViewScope
   return attendee;
 }
 
-/** The viewer's requested and accepted connections. */
+/** The viewer's accepted connections, then the requested ones. */
 export function listOpenConnections(executor: Executor, scope: ViewScope): Promise<ConnectionListItem[]> {
   return executor
     .select({ ...getTableColumns(connections), peer: publicProfileColumns })
@@ -75,5 +75,5 @@ export function listOpenConnections(executor: Executor, scope: ViewScope): Promi
     .innerJoin(users, isViewerConnection(scope))
     .innerJoin(bookings, isReachableAttendee(executor, scope))
     .where(and(ne(connections.state, "declined"), isProfileVisible))
-    .orderBy(users.name);
+    .orderBy(connections.state, users.name);
 }

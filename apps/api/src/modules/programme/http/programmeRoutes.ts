@@ -10,7 +10,13 @@ import {
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { readUploadedFile } from "../../../http/readUploadedFile.ts";
-import { describeData, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
+import {
+  describeData,
+  emptyResponse,
+  fileUploadSchema,
+  staffAccess,
+  type App
+} from "../../../http/routing.ts";
 import { createSession, deleteSession, updateSession } from "../application/editSessions.ts";
 import { importProgramme } from "../application/importProgramme.ts";
 import { getImportTemplate, getProgramme } from "../application/readProgramme.ts";
@@ -53,6 +59,7 @@ export function registerProgrammeRoutes(app: App, dependencies: Dependencies): v
     {
       config: staffAccess,
       schema: {
+        ...fileUploadSchema,
         params: idParamsSchema,
         querystring: importQuerySchema,
         response: describeData(importedSessionSchema.array())

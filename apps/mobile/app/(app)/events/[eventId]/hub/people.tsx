@@ -1,0 +1,6 @@
+import { useHubEventId } from "../../../../../src/screens/HubScreen/useHubEventId";
+import { PeopleScreen } from "../../../../../src/screens/PeopleScreen/PeopleScreen";
+
+export default function HubPeopleRoute() {
+  return <PeopleScreen eventId={useHubEventId()} />;
+}

@@ -1,0 +1,72 @@
+import type { ProgrammeSession } from "@rueda/shared/schemas/programme";
+import { minutesInHour } from "date-fns/constants";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { compact } from "es-toolkit";
+import MapPin from "lucide-react-native/icons/map-pin";
+import UserRound from "lucide-react-native/icons/user-round";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useFormatters } from "../../i18n/useFormatters";
+import { createStyles } from "../../theme/createStyles";
+import { Badge } from "../Badge";
+import { Card } from "../Card";
+import { IconLabel } from "../IconLabel";
+import { Row } from "../Row";
+import { Stack } from "../Stack";
+import { Text } from "../Text";
+
+interface SessionCardProps {
+  session: ProgrammeSession;
+  timeZone: string;
+  /** Rendered before the level's badge. */
+  badge?: ReactNode;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Notes below the session's details. */
+  children?: ReactNode;
+}
+
+export function SessionCard({ session, timeZone, badge, trailing, onPress, children }: SessionCardProps) {
+  const { t } = useTranslation("programme");
+  const { formatTime } = useFormatters();
+  const styles = useStyles();
+
+  const totalMinutes = differenceInMinutes(session.end, session.start);
+  const hours = Math.floor(totalMinutes / minutesInHour);
+  const minutes = totalMinutes % minutesInHour;
+  const duration = compact([
+    hours && t("duration.hours", { hours }),
+    minutes && t("duration.minutes", { minutes })
+  ]).join(" ");
+
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <Stack gap="xs">
+        <Text variant="bodyStrong" isTabular>
+          {formatTime(session.start, timeZone)}
+        </Text>
+        <Text variant="caption" color="textMuted" isTabular>
+          {formatTime(session.end, timeZone)}
+        </Text>
+      </Stack>
+      <Stack gap="sm" flex>
+        <Stack gap="xs">
+          <Text variant="bodyStrong">{session.title}</Text>
+          <IconLabel icon={MapPin} variant="caption" label={`${session.room} · ${duration}`} />
+          {session.teacher ? <IconLabel icon={UserRound} variant="caption" label={session.teacher} /> : null}
+        </Stack>
+        {badge || session.level ? (
+          <Row gap="xs" wrap>
+            {badge}
+            {session.level ? <Badge label={session.level} /> : null}
+          </Row>
+        ) : null}
+        {children}
+      </Stack>
+      {trailing}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(() => ({ card: { flexDirection: "row", alignItems: "flex-start" } }));

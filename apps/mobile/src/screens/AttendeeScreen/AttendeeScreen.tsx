@@ -1,0 +1,67 @@
+import { useRouter } from "expo-router";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import { useTranslation } from "react-i18next";
+
+import { isApiError } from "../../api/ApiError";
+import { useGetAttendeeQuery } from "../../api/attendeesApi";
+import { useActiveBooking } from "../../api/useActiveBooking";
+import { EmptyState } from "../../components/EmptyState";
+import { getRelationship } from "../../components/people/getRelationship";
+import { QueryView } from "../../components/QueryView";
+import { Screen } from "../../components/Screen";
+import { useCurrentUser } from "../../store/useCurrentUser";
+import { AttendeeMenu } from "./AttendeeMenu";
+import { AttendeeSummary } from "./AttendeeSummary";
+import { ConnectionAction } from "./ConnectionAction";
+
+export function AttendeeScreen({ eventId, userId }: { eventId: string; userId: string }) {
+  const { t } = useTranslation("people");
+  const router = useRouter();
+  const currentUserId = useCurrentUser().id;
+  const booking = useActiveBooking(eventId);
+  const attendeeQuery = useGetAttendeeQuery({ eventId, userId });
+
+  if (isApiError(attendeeQuery.error) && attendeeQuery.error.code === "NOT_FOUND") {
+    return (
+      <Screen title={t("profile.title")}>
+        <EmptyState
+          icon={EyeOff}
+          tone="neutral"
+          title={t("unavailable.title")}
+          message={t("unavailable.message")}
+        />
+      </Screen>
+    );
+  }
+
+  const isSelf = userId === currentUserId;
+  const peer = isSelf ? undefined : attendeeQuery.currentData;
+  const relationship = getRelationship(peer?.connection, currentUserId);
+  const hasAction = peer && booking && relationship !== "declined";
+
+  function closeProfile() {
+    if (router.canGoBack()) router.back();
+  }
+
+  return (
+    <Screen
+      title={t("profile.title")}
+      actions={peer && <AttendeeMenu attendee={peer} onDisconnected={closeProfile} />}
+      footer={
+        hasAction && (
+          <ConnectionAction
+            eventId={eventId}
+            attendee={peer}
+            relationship={relationship}
+            onDeclined={closeProfile}
+          />
+        )
+      }
+      onRefresh={attendeeQuery.refetch}
+    >
+      <QueryView query={attendeeQuery}>
+        {(attendee) => <AttendeeSummary attendee={attendee} relationship={relationship} isSelf={isSelf} />}
+      </QueryView>
+    </Screen>
+  );
+}

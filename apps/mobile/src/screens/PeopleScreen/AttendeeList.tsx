@@ -1,0 +1,49 @@
+import type { ConnectionListItem } from "@rueda/shared/schemas/attendees";
+import UserSearch from "lucide-react-native/icons/user-search";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useListAttendeesInfiniteQuery } from "../../api/attendeesApi";
+import { QueryList } from "../../components/QueryList";
+import { SearchField } from "../../components/SearchField";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { AttendeeRow } from "./AttendeeRow";
+import { ListingPrompt } from "./ListingPrompt";
+
+interface AttendeeListProps {
+  eventId: string;
+  header: ReactNode;
+  connections: ConnectionListItem[];
+  onRefresh: () => unknown;
+}
+
+export function AttendeeList({ eventId, header, connections, onRefresh }: AttendeeListProps) {
+  const { t } = useTranslation("people");
+  const [searchText, setSearchText] = useState("");
+  const query = useDebouncedValue(searchText.trim());
+  const attendeesQuery = useListAttendeesInfiniteQuery({ eventId, query });
+  const emptyReason = query ? "noMatches" : "nobodyListed";
+
+  return (
+    <QueryList
+      query={{ ...attendeesQuery, refetch: () => Promise.all([attendeesQuery.refetch(), onRefresh()]) }}
+      header={
+        <>
+          {header}
+          <ListingPrompt eventId={eventId} />
+          <SearchField value={searchText} onChangeText={setSearchText} placeholder={t("search")} />
+        </>
+      }
+      separator="divider"
+      getKey={(attendee) => attendee.id}
+      renderItem={(attendee) => (
+        <AttendeeRow
+          eventId={eventId}
+          attendee={attendee}
+          connection={connections.find(({ peer }) => peer.id === attendee.id)}
+        />
+      )}
+      empty={{ icon: UserSearch, title: t(`${emptyReason}.title`), message: t(`${emptyReason}.message`) }}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import type { ConnectionListItem } from "@rueda/shared/schemas/attendees";
+import { useTranslation } from "react-i18next";
+
+import { Card } from "../../components/Card";
+import { AnswerButtons } from "../../components/people/AnswerButtons";
+import { Stack } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { createStyles } from "../../theme/createStyles";
+import { spacing } from "../../theme/tokens";
+import { AttendeeRow } from "./AttendeeRow";
+
+export function RequestCard({ request }: { request: ConnectionListItem }) {
+  const { t } = useTranslation("people");
+  const styles = useStyles();
+
+  return (
+    <Card style={styles.card}>
+      <Stack gap="none">
+        <AttendeeRow eventId={request.eventId} attendee={request.peer} connection={request} />
+        <Text variant="caption" color="textMuted">
+          {t("explanations.incoming")}
+        </Text>
+      </Stack>
+      <AnswerButtons connectionId={request.id} senderName={request.peer.name} isCompact />
+    </Card>
+  );
+}
+
+const useStyles = createStyles(() => ({ card: { paddingTop: spacing.xs } }));

@@ -1,0 +1,81 @@
+import { getProgrammeDay } from "@rueda/shared/rules/programme";
+import type { ProgrammeSession } from "@rueda/shared/schemas/programme";
+import { useRouter } from "expo-router";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import FileUp from "lucide-react-native/icons/file-up";
+import Pencil from "lucide-react-native/icons/pencil";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { EventProgramme } from "../../api/useEventProgrammeQuery";
+import { Button } from "../../components/Button";
+import { Icon } from "../../components/Icon";
+import { IconButton } from "../../components/IconButton";
+import { DayPicker } from "../../components/programme/DayPicker";
+import { SessionCard } from "../../components/programme/SessionCard";
+import { useProgrammeDays } from "../../components/programme/useProgrammeDays";
+import type { QueryState } from "../../components/query/QueryState";
+import { replaceQueryData } from "../../components/query/replaceQueryData";
+import { QueryList } from "../../components/QueryList";
+import { Screen } from "../../components/Screen";
+import { useNow } from "../../hooks/useNow";
+import { SessionSheet } from "./SessionSheet";
+
+export function ProgrammeEditor({
+  query,
+  programme
+}: {
+  query: QueryState<unknown>;
+  programme: EventProgramme;
+}) {
+  const { t } = useTranslation("programme");
+  const router = useRouter();
+  const { event } = programme;
+  const { days, selectedDay, selectDay, daySessions } = useProgrammeDays(programme, useNow());
+  const [editedSession, setEditedSession] = useState<ProgrammeSession | "new">();
+
+  const importAction = {
+    label: t("import.open"),
+    onPress: () => router.navigate(`/manage/events/${event.id}/programme-import`)
+  };
+
+  return (
+    <Screen
+      title={t("title")}
+      subtitle={event.name}
+      isScrollable={false}
+      actions={days.length > 0 && <IconButton icon={FileUp} variant="outlined" {...importAction} />}
+      footer={<Button label={t("editor.add")} icon={Plus} onPress={() => setEditedSession("new")} />}
+    >
+      <QueryList
+        query={replaceQueryData(query, daySessions)}
+        header={<DayPicker days={days} value={selectedDay} onChange={selectDay} />}
+        getKey={(session) => session.id}
+        renderItem={(session) => (
+          <SessionCard
+            session={session}
+            timeZone={event.timeZone}
+            trailing={<Icon icon={Pencil} color="textMuted" size={18} />}
+            onPress={() => setEditedSession(session)}
+          />
+        )}
+        empty={{
+          icon: CalendarDays,
+          title: t("editor.emptyTitle"),
+          message: t("editor.emptyMessage"),
+          action: importAction
+        }}
+      />
+      {editedSession && (
+        <SessionSheet
+          programme={programme}
+          session={editedSession === "new" ? undefined : editedSession}
+          defaultDate={selectedDay}
+          onSaved={(session) => selectDay(getProgrammeDay(session.start, event.timeZone))}
+          onClose={() => setEditedSession(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from "react-i18next";
+
+import { useEventProgrammeQuery } from "../../api/useEventProgrammeQuery";
+import { QueryFallback } from "../../components/query/QueryFallback";
+import { Screen } from "../../components/Screen";
+import { ProgrammeEditor } from "./ProgrammeEditor";
+
+export function ProgrammeEditorScreen({ eventId }: { eventId: string }) {
+  const { t } = useTranslation("programme");
+  const query = useEventProgrammeQuery(eventId);
+  if (query.data) return <ProgrammeEditor query={query} programme={query.data} />;
+
+  return (
+    <Screen title={t("title")}>
+      <QueryFallback query={query} />
+    </Screen>
+  );
+}

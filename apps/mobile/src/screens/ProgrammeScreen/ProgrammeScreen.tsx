@@ -1,0 +1,17 @@
+import { useTranslation } from "react-i18next";
+
+import { useEventProgrammeQuery } from "../../api/useEventProgrammeQuery";
+import { QueryFallback } from "../../components/query/QueryFallback";
+import { Screen } from "../../components/Screen";
+import { SessionList } from "./SessionList";
+
+export function ProgrammeScreen({ eventId, variant }: { eventId: string; variant: "stack" | "embedded" }) {
+  const { t } = useTranslation("programme");
+  const query = useEventProgrammeQuery(eventId);
+
+  return (
+    <Screen variant={variant} title={t("title")} subtitle={query.data?.event.name} isScrollable={false}>
+      {query.data ? <SessionList query={query} programme={query.data} /> : <QueryFallback query={query} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { isSessionRunning, listOverlappingSessions } from "@rueda/shared/rules/programme";
+import type { ProgrammeSession } from "@rueda/shared/schemas/programme";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { useTranslation } from "react-i18next";
+
+import { Badge } from "../../components/Badge";
+import { IconLabel } from "../../components/IconLabel";
+import { SessionCard } from "../../components/programme/SessionCard";
+import { FavouriteButton } from "./FavouriteButton";
+
+interface SessionItemProps {
+  session: ProgrammeSession;
+  favourites: ProgrammeSession[];
+  timeZone: string;
+  now: Date;
+}
+
+export function SessionItem({ session, favourites, timeZone, now }: SessionItemProps) {
+  const { t } = useTranslation("programme");
+  const isFavourite = favourites.includes(session);
+  const clashes = isFavourite ? listOverlappingSessions(session, favourites) : [];
+
+  return (
+    <SessionCard
+      session={session}
+      timeZone={timeZone}
+      badge={isSessionRunning(session, now) && <Badge label={t("running")} tone="success" />}
+      trailing={<FavouriteButton session={session} isFavourite={isFavourite} />}
+    >
+      {clashes.map(({ id, title }) => (
+        <IconLabel
+          key={id}
+          icon={TriangleAlert}
+          variant="caption"
+          color="danger"
+          label={t("clash", { title })}
+        />
+      ))}
+    </SessionCard>
+  );
+}
