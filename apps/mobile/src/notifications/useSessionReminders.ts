@@ -1,6 +1,7 @@
 import { isEqual, noop } from "es-toolkit";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
 
 import { isPermanentError } from "../api/ApiError";
 import { eventsApi } from "../api/eventsApi";
@@ -16,12 +17,17 @@ import { buildSessionReminder, replaceSessionReminders } from "./sessionReminder
 /** Repeating the update schedules the favourites beyond the platform's limit, and retries after a failure. */
 const UPDATE_INTERVAL_MS = 30 * 60_000;
 
+/** `RootState` is typed from the base API, which lacks the tag types that each area adds. */
+type CacheState = RootState & {
+  api: ReturnType<typeof programmeApi.reducer> & ReturnType<typeof eventsApi.reducer>;
+};
+
 function selectEventIds(state: RootState): string[] {
   return Object.keys(selectFavouriteIdsByEventId(state));
 }
 
 /** Omits an event whose programme the server refuses, as it does after a cancellation. */
-function selectFavourites(state: RootState) {
+function selectFavourites(state: CacheState) {
   return Object.entries(selectFavouriteIdsByEventId(state)).flatMap(([eventId, sessionIds]) => {
     const { data: sessions = [], error } = programmeApi.endpoints.getProgramme.select(eventId)(state);
     const { data: event } = eventsApi.endpoints.getEvent.select(eventId)(state);
@@ -40,7 +46,7 @@ export function useSessionReminders(): void {
   const { data: permission } = useGetPushPermissionQuery();
   const dispatch = useAppDispatch();
   const eventIds = useAppSelector(selectEventIds, isEqual);
-  const favourites = useAppSelector(selectFavourites, isEqual);
+  const favourites = useSelector(selectFavourites, isEqual);
   const lastUpdate = useRef(Promise.resolve());
 
   // A subscribed programme is refetched at launch, on focus and on reconnect.

@@ -5,6 +5,7 @@ import { busBroadcastSlice } from "../location/busBroadcastSlice";
 import { locationSharingSlice } from "../location/locationSharingSlice";
 import { accountSlice } from "./accountSlice";
 import { authSlice, signedOut } from "./authSlice";
+import { favouritesSlice } from "./favouritesSlice";
 import { networkSlice } from "./networkSlice";
 import { offlineCacheSlice } from "./persistence/offlineCacheSlice";
 import { persistenceSlice } from "./persistence/persistenceSlice";
@@ -14,7 +15,8 @@ export const persistedSlices = [
   persistenceSlice,
   offlineCacheSlice,
   accountSlice,
-  locationSharingSlice
+  locationSharingSlice,
+  favouritesSlice
 ] as const;
 
 const combinedReducer = combineSlices(
