@@ -366,6 +366,18 @@ CREATE TABLE "photos" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "programme_sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"event_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"start" timestamp with time zone NOT NULL,
+	"end" timestamp with time zone NOT NULL,
+	"room" text NOT NULL,
+	"teacher" text,
+	"level" text,
+	CONSTRAINT "end_after_start" CHECK ("programme_sessions"."end" > "programme_sessions"."start")
+);
+--> statement-breakpoint
 CREATE TABLE "room_assignments" (
 	"booking_id" uuid PRIMARY KEY NOT NULL,
 	"event_id" uuid NOT NULL,
@@ -453,6 +465,7 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_collected_by_users_id_fk" FOREIG
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_recorded_by_users_id_fk" FOREIGN KEY ("recorded_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "programme_sessions" ADD CONSTRAINT "programme_sessions_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_assignments" ADD CONSTRAINT "room_assignments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_assignments" ADD CONSTRAINT "room_assignments_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_assignments" ADD CONSTRAINT "room_assignments_roommate_booking_id_bookings_id_fk" FOREIGN KEY ("roommate_booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -507,6 +520,7 @@ CREATE INDEX "payments_payer_id_index" ON "payments" USING btree ("payer_id");--
 CREATE INDEX "payments_collected_by_index" ON "payments" USING btree ("collected_by");--> statement-breakpoint
 CREATE INDEX "refunds_booking_id_index" ON "refunds" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "programme_sessions_event_id_start_index" ON "programme_sessions" USING btree ("event_id","start");--> statement-breakpoint
 CREATE INDEX "room_assignments_event_id_room_number_index" ON "room_assignments" USING btree ("event_id","room_number");--> statement-breakpoint
 CREATE INDEX "venue_points_event_id_index" ON "venue_points" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "waitlist_entries_room_option_id_serial_number_index" ON "waitlist_entries" USING btree ("room_option_id","serial_number");--> statement-breakpoint

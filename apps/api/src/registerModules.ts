@@ -22,6 +22,7 @@ import { registerLocationRoutes } from "./modules/locations/index.ts";
 import { registerNotificationRoutes } from "./modules/notifications/index.ts";
 import { registerGatewayRoutes, registerPaymentRoutes } from "./modules/payments/index.ts";
 import { registerPhotoRoutes } from "./modules/photos/index.ts";
+import { registerProgrammeRoutes } from "./modules/programme/index.ts";
 import { registerReportRoutes } from "./modules/reports/index.ts";
 import { registerVenueRoutes } from "./modules/venue/index.ts";
 import { registerRoomAssignmentRoutes } from "./modules/roomAssignments/index.ts";
@@ -39,6 +40,7 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerPaymentRoutes(app, dependencies);
   registerGatewayRoutes(app, dependencies);
   registerAnnouncementRoutes(app, dependencies);
+  registerProgrammeRoutes(app, dependencies);
   registerAttendeeRoutes(app, dependencies);
   registerBlockRoutes(app, dependencies);
   registerVenueRoutes(app, dependencies);

@@ -4,6 +4,7 @@ import { seedConnections } from "./seedConnections.ts";
 import type { SeedContext } from "./seedContext.ts";
 import { seedEntry } from "./seedEntry.ts";
 import { seedLocations } from "./seedLocations.ts";
+import { seedProgramme } from "./seedProgramme.ts";
 import { seedReminders } from "./seedReminders.ts";
 import { seedVenue } from "./seedVenue.ts";
 
@@ -12,6 +13,7 @@ export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
   seedBookings,
   seedEntry,
   seedConnections,
+  seedProgramme,
   seedReminders,
   seedVenue,
   seedBus,

@@ -67,6 +67,18 @@ export const errorStatuses = {
   /** `roomNumber` */
   ROOM_NUMBER_TAKEN: 409,
 
+  // Programme
+  SESSION_DUPLICATE: 409,
+  IMPORT_FILE_UNREADABLE: 400,
+  IMPORT_WORKBOOK_TOO_LARGE: 413,
+  /** `limitRows` */
+  IMPORT_TOO_MANY_ROWS: 413,
+  /** `columns`: `ImportColumn[]` */
+  IMPORT_COLUMNS_MISSING: 400,
+  IMPORT_EMPTY: 400,
+  /** `issues`: `ImportIssue[]`, `issueCount` */
+  IMPORT_ROWS_INVALID: 400,
+
   // Payments
   /** `outstandingCents` */
   AMOUNT_ABOVE_BALANCE: 400,
@@ -105,6 +117,7 @@ export const fieldErrorCodes = [
   "DATE_OUT_OF_RANGE",
   "TIME_ZONE_INVALID",
   "END_BEFORE_START",
+  "END_NOT_AFTER_START",
   "LAST_DUE_DATE_AFTER_END",
   "AMOUNT_INVALID",
   "AMOUNT_AMBIGUOUS"
