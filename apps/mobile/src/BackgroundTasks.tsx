@@ -5,6 +5,7 @@ import { LocationSharingTask } from "./location/LocationSharingTask";
 import { useInboxUpdates } from "./notifications/useInboxUpdates";
 import { useNotificationTaps } from "./notifications/useNotificationTaps";
 import { usePushRegistration } from "./notifications/usePushRegistration";
+import { useSessionReminders } from "./notifications/useSessionReminders";
 
 /** Runs the hooks that must stay active on every screen while a user is signed in. */
 export function BackgroundTasks() {
@@ -13,6 +14,7 @@ export function BackgroundTasks() {
   useInboxUpdates();
   useNotificationTaps();
   usePushRegistration();
+  useSessionReminders();
 
   return (
     <>

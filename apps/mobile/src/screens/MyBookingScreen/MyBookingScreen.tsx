@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useGetReceiptsQuery } from "../../api/paymentsApi";
 import { useMyBookingQuery } from "../../api/useMyBookingQuery";
+import { CalendarButton } from "../../calendar/CalendarButton";
 import { BookingItems } from "../../components/booking/BookingItems";
 import { InstalmentTimeline } from "../../components/booking/InstalmentTimeline";
 import { EventSummary } from "../../components/event/EventSummary";
@@ -67,6 +68,7 @@ export function MyBookingScreen({ bookingId }: { bookingId: string }) {
             </Section>
             <ReceiptsSection query={receiptsQuery} />
             <Stack gap="sm">
+              {isBookingActive(booking) && <CalendarButton event={booking.event} />}
               <WhatsAppButton phoneNumber={booking.event.whatsappNumber} />
               <CancellationRow booking={booking} />
             </Stack>

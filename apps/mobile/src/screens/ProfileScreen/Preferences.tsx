@@ -1,5 +1,7 @@
 import type { UpdateProfileRequest } from "@rueda/shared/schemas/accounts";
 import { languages } from "@rueda/shared/schemas/fields";
+import { useRouter } from "expo-router";
+import Ban from "lucide-react-native/icons/ban";
 import Languages from "lucide-react-native/icons/languages";
 import ScanFace from "lucide-react-native/icons/scan-face";
 import Users from "lucide-react-native/icons/users";
@@ -21,7 +23,8 @@ import { NotificationsRow } from "./NotificationsRow";
 const languageOptions = languages.map((value) => ({ value, label: languageNames[value] }));
 
 export function Preferences() {
-  const { t } = useTranslation("profile");
+  const { t } = useTranslation(["profile", "people"]);
+  const router = useRouter();
   const user = useCurrentUser();
   const { showError } = useToast();
   const languageSheet = useSheet();
@@ -56,6 +59,11 @@ export function Preferences() {
           title={t("language")}
           value={languageNames[user.language]}
           onPress={languageSheet.openSheet}
+        />
+        <ListRow
+          icon={Ban}
+          title={t("people:blocked.title")}
+          onPress={() => router.navigate("/blocked-users")}
         />
       </ListGroup>
       <OptionSheet
