@@ -1,0 +1,104 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { sumBy } from "es-toolkit";
+import * as fc from "fast-check";
+
+import { auditDatabase } from "../../../src/audit/auditDatabase.ts";
+import {
+  createBookingFixture,
+  createEventFixture,
+  createUser,
+  database,
+  requireData,
+  runConcurrently,
+  staff
+} from "../../support/harness.ts";
+import * as commands from "./seasonCommands.ts";
+import { ModelBooking, SeasonModel, SHIRT_STOCK } from "./seasonModel.ts";
+
+const STEP_COUNT = 200;
+const USER_COUNT = 8;
+const COMPARED_FIELDS = ["status", "totalCents", "paidCents", "outstandingCents", "refundDueCents"];
+
+const paymentArbitraries = {
+  cents: fc.integer({ min: 100, max: 20_000 }),
+  outcome: fc.constantFrom("succeed", "fail", "timeout")
+};
+
+const stepArbitrary = fc.record({
+  ...paymentArbitraries,
+  commandName: fc.constantFrom("createBooking", "createBooking", "payInCash", ...Object.keys(commands)),
+  userIndex: fc.nat(USER_COUNT - 1),
+  roomOptionIndex: fc.nat(1),
+  bookingOffset: fc.integer({ min: 1, max: 3 }),
+  count: fc.integer({ min: 1, max: 3 })
+});
+
+async function assertMatchesModel(modelBooking, stepLabel) {
+  const booking = await modelBooking.owner.getBooking(modelBooking.id);
+  for (const field of COMPARED_FIELDS)
+    assert.equal(booking[field], modelBooking[field], `${field} after ${stepLabel}`);
+}
+
+for (const seed of [1, 2]) {
+  test(`matches the model and passes the audit after each of ${STEP_COUNT} random steps, seed ${seed}`, async () => {
+    const { event, extra, collaborator } = await createEventFixture({
+      startDate: "2029-06-01",
+      stock: SHIRT_STOCK,
+      roomOptions: [
+        { type: "single", priceCents: 30_000, capacity: 2 },
+        { type: "pass", priceCents: 9_999, capacity: 4 }
+      ]
+    });
+    const users = await runConcurrently(USER_COUNT, () => createUser());
+    const model = new SeasonModel();
+
+    const steps = await fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT });
+
+    for (const [index, step] of steps.entries()) {
+      const candidates = index % 4 === 0 ? model.bookings : model.activeBookings;
+      const booking = candidates.at(-step.bookingOffset);
+      const commandName = booking ? step.commandName : "createBooking";
+      const stepLabel = `step ${index} (${commandName})`;
+
+      await commands[commandName]({
+        ...step,
+        model,
+        booking,
+        extra,
+        collaborator,
+        user: users[step.userIndex],
+        roomOption: event.roomOptions[step.roomOptionIndex]
+      });
+
+      assert.deepEqual(await auditDatabase(database), [], `audit after ${stepLabel}`);
+      if (booking) await assertMatchesModel(booking, stepLabel);
+    }
+    for (const booking of model.bookings) await assertMatchesModel(booking, "the last step");
+  });
+}
+
+test("keeps paidCents equal to the succeeded sum after any sequence of payments", async () => {
+  const eventFixture = await createEventFixture();
+  const paymentStep = fc.record({
+    ...paymentArbitraries,
+    commandName: fc.constantFrom("payByCard", "payInCash", "voidLastPayment")
+  });
+
+  const property = fc.asyncProperty(fc.array(paymentStep, { minLength: 1, maxLength: 8 }), async (steps) => {
+    const {
+      attendee,
+      booking: { id }
+    } = await createBookingFixture({ eventFixture, instalmentCount: 3 });
+    const booking = new ModelBooking(id, attendee, eventFixture.roomOption);
+    for (const step of steps) await commands[step.commandName]({ ...eventFixture, ...step, booking });
+
+    const payments = await requireData(staff.get(`/bookings/${id}/payments`));
+    const succeededCents = sumBy(payments, ({ state, amountCents }) =>
+      state === "succeeded" ? amountCents : 0
+    );
+    assert.equal((await attendee.getBooking(id)).paidCents, succeededCents);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 15 });
+});
