@@ -310,6 +310,20 @@ CREATE TABLE "notifications" (
 	"read_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "cash_handovers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"serial_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "cash_handovers_serial_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"event_id" uuid NOT NULL,
+	"collaborator_id" uuid NOT NULL,
+	"amount_cents" integer NOT NULL,
+	"note" text,
+	"received_by" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"voided_by" uuid,
+	"voided_at" timestamp with time zone,
+	CONSTRAINT "handover_amount_positive" CHECK ("cash_handovers"."amount_cents" > 0)
+);
+--> statement-breakpoint
 CREATE TABLE "payments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"booking_id" uuid NOT NULL,
@@ -459,6 +473,10 @@ ALTER TABLE "room_options" ADD CONSTRAINT "room_options_event_id_events_id_fk" F
 ALTER TABLE "location_shares" ADD CONSTRAINT "location_shares_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "location_shares" ADD CONSTRAINT "location_shares_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_handovers" ADD CONSTRAINT "cash_handovers_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_handovers" ADD CONSTRAINT "cash_handovers_collaborator_id_users_id_fk" FOREIGN KEY ("collaborator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_handovers" ADD CONSTRAINT "cash_handovers_received_by_users_id_fk" FOREIGN KEY ("received_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_handovers" ADD CONSTRAINT "cash_handovers_voided_by_users_id_fk" FOREIGN KEY ("voided_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_payer_id_users_id_fk" FOREIGN KEY ("payer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_collected_by_users_id_fk" FOREIGN KEY ("collected_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -514,6 +532,7 @@ CREATE INDEX "extras_event_id_index" ON "extras" USING btree ("event_id");--> st
 CREATE INDEX "room_options_event_id_index" ON "room_options" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "location_shares_user_id_index" ON "location_shares" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_serial_number_index" ON "notifications" USING btree ("user_id","serial_number");--> statement-breakpoint
+CREATE INDEX "cash_handovers_event_id_collaborator_id_serial_number_index" ON "cash_handovers" USING btree ("event_id","collaborator_id","serial_number");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_one_pending_per_booking" ON "payments" USING btree ("booking_id") WHERE "payments"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "payments_booking_id_index" ON "payments" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "payments_payer_id_index" ON "payments" USING btree ("payer_id");--> statement-breakpoint

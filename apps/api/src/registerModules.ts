@@ -20,7 +20,11 @@ import {
 import { registerCrewRoutes, registerEventRoutes, registerInventoryRoutes } from "./modules/events/index.ts";
 import { registerLocationRoutes } from "./modules/locations/index.ts";
 import { registerNotificationRoutes } from "./modules/notifications/index.ts";
-import { registerGatewayRoutes, registerPaymentRoutes } from "./modules/payments/index.ts";
+import {
+  registerCashLedgerRoutes,
+  registerGatewayRoutes,
+  registerPaymentRoutes
+} from "./modules/payments/index.ts";
 import { registerPhotoRoutes } from "./modules/photos/index.ts";
 import { registerProgrammeRoutes } from "./modules/programme/index.ts";
 import { registerReportRoutes } from "./modules/reports/index.ts";
@@ -39,6 +43,7 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerBookingRoutes(app, dependencies);
   registerPaymentRoutes(app, dependencies);
   registerGatewayRoutes(app, dependencies);
+  registerCashLedgerRoutes(app, dependencies);
   registerAnnouncementRoutes(app, dependencies);
   registerProgrammeRoutes(app, dependencies);
   registerAttendeeRoutes(app, dependencies);

@@ -5,6 +5,7 @@ import type { SeedContext } from "./seedContext.ts";
 import { seedEntry } from "./seedEntry.ts";
 import { seedLocations } from "./seedLocations.ts";
 import { seedProgramme } from "./seedProgramme.ts";
+import { seedAnnouncements, seedCashHandovers, seedDraftEvent } from "./seedOrganiserActivity.ts";
 import { seedReminders } from "./seedReminders.ts";
 import { seedVenue } from "./seedVenue.ts";
 
@@ -14,6 +15,9 @@ export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
   seedEntry,
   seedConnections,
   seedProgramme,
+  seedCashHandovers,
+  seedDraftEvent,
+  seedAnnouncements,
   seedReminders,
   seedVenue,
   seedBus,

@@ -87,6 +87,8 @@ export const errorStatuses = {
   PAYMENT_IN_PROGRESS: 409,
   GATEWAY_UNAVAILABLE: 503,
   PAYMENT_NOT_VOIDABLE: 409,
+  /** `heldCents` */
+  AMOUNT_ABOVE_CASH_HELD: 400,
   /** `refundDueCents` */
   AMOUNT_ABOVE_REFUND_DUE: 400,
 

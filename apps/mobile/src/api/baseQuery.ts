@@ -13,7 +13,7 @@ export interface EndpointOptions {
   isCachedOffline?: boolean;
 }
 
-function sendAuthorizedRequest(request: ApiRequest): AppThunk<Promise<ApiResult>> {
+export function sendAuthorizedRequest(request: ApiRequest): AppThunk<Promise<ApiResult>> {
   return async (dispatch, getState) => {
     if (selectIsOffline(getState())) {
       return {

@@ -5,11 +5,14 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGetBookingBalancesInfiniteQuery } from "../../api/bookingsApi";
+import { useGetCashAccountQuery } from "../../api/cashLedgerApi";
 import { QueryList } from "../../components/QueryList";
 import { SearchField } from "../../components/SearchField";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useCurrentUser } from "../../store/useCurrentUser";
 import { BalanceRow } from "./BalanceRow";
 import { CashPaymentSheet } from "./CashPaymentSheet";
+import { HeldCashRow } from "./HeldCashRow";
 
 interface BalanceListProps {
   event: Event;
@@ -23,14 +26,19 @@ export function BalanceList({ event, children }: BalanceListProps) {
   const [selectedBooking, setSelectedBooking] = useState<BookingBalance>();
   const query = useDebouncedValue(searchText.trim());
   const balancesQuery = useGetBookingBalancesInfiniteQuery({ eventId: event.id, query });
+  const accountQuery = useGetCashAccountQuery({ eventId: event.id, collaboratorId: useCurrentUser().id });
+  const refetch = () => Promise.all([balancesQuery.refetch(), accountQuery.refetch()]);
 
   return (
     <>
       <QueryList
-        query={balancesQuery}
+        query={{ ...balancesQuery, refetch }}
         header={
           <>
             {children}
+            {accountQuery.currentData && (
+              <HeldCashRow eventId={event.id} account={accountQuery.currentData} />
+            )}
             <SearchField value={searchText} onChangeText={setSearchText} placeholder={t("cash.search")} />
           </>
         }

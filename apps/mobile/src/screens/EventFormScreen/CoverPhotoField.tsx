@@ -1,6 +1,6 @@
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import Trash from "lucide-react-native/icons/trash";
-import { useController, useWatch } from "react-hook-form";
+import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { usePhotoUpload } from "../../api/usePhotoUpload";
@@ -16,7 +16,6 @@ export function CoverPhotoField({ control }: EventFieldsProps) {
   const { t } = useTranslation("manage");
   const { showError } = useToast();
   const { pickAndUploadPhoto } = usePhotoUpload();
-  const name = useWatch({ control, name: "name" });
   const { value: coverPhotoUrl, onChange } = useController({ control, name: "coverPhotoUrl" }).field;
 
   async function replacePhoto() {
@@ -27,7 +26,7 @@ export function CoverPhotoField({ control }: EventFieldsProps) {
   return (
     <Stack gap="sm">
       {coverPhotoUrl ? (
-        <EventCover event={{ name, coverPhotoUrl }} variant="hero" requiresAuthorization />
+        <EventCover event={{ id: coverPhotoUrl, coverPhotoUrl }} variant="hero" requiresAuthorization />
       ) : null}
       <Row gap="sm">
         <Button

@@ -3,9 +3,10 @@ import { paymentStates } from "@rueda/shared/schemas/payments";
 import { sql } from "drizzle-orm";
 import { boolean, check, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
-import { instant } from "../../../database/columns.ts";
+import { identity, instant } from "../../../database/columns.ts";
 import { users } from "../../accounts/index.ts";
 import { bookings } from "../../bookings/index.ts";
+import { events } from "../../events/index.ts";
 
 /** One row per attempt. */
 export const payments = pgTable(
@@ -81,4 +82,31 @@ export const refunds = pgTable(
     createdAt: instant().notNull()
   },
   (table) => [index().on(table.bookingId)]
+);
+
+/** Cash that a collaborator has passed on to staff. A wrong entry is voided, never deleted. */
+export const cashHandovers = pgTable(
+  "cash_handovers",
+  {
+    id: uuid().primaryKey(),
+    serialNumber: identity(),
+    eventId: uuid()
+      .notNull()
+      .references(() => events.id),
+    collaboratorId: uuid()
+      .notNull()
+      .references(() => users.id),
+    amountCents: integer().notNull(),
+    note: text(),
+    receivedBy: uuid()
+      .notNull()
+      .references(() => users.id),
+    createdAt: instant().notNull(),
+    voidedBy: uuid().references(() => users.id),
+    voidedAt: instant()
+  },
+  (table) => [
+    check("handover_amount_positive", sql`${table.amountCents} > 0`),
+    index().on(table.eventId, table.collaboratorId, table.serialNumber)
+  ]
 );

@@ -3,12 +3,8 @@ import type { Dashboard } from "@rueda/shared/schemas/reports";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { listRoomOptions, requireEvent } from "../../events/index.ts";
-import {
-  countSalesByRoomOption,
-  listDailySales,
-  sumBookings,
-  sumOverdueCents
-} from "../infrastructure/dashboardQueries.ts";
+import { countSalesByRoomOption, sumBookings, sumOverdueCents } from "../infrastructure/dashboardQueries.ts";
+import { listDailySales } from "../infrastructure/listDailySales.ts";
 
 export async function getDashboard({ database, clock }: Dependencies, eventId: string): Promise<Dashboard> {
   const event = await requireEvent(database, eventId);

@@ -1,11 +1,9 @@
-import type { DailySales } from "@rueda/shared/schemas/reports";
 import { and, count, eq, lt, sql } from "drizzle-orm";
 
 import { countWhere, sumIntegers } from "../../../database/aggregates.ts";
 import type { Executor } from "../../../database/connection.ts";
 import { getSingleRow } from "../../../database/rows.ts";
 import { bookings, getBookingFilterConditions, instalments, isActiveBooking } from "../../bookings/index.ts";
-import type { EventRow } from "../../events/index.ts";
 
 /** The counts use the booking list's own filter conditions, so that a figure always matches its list. */
 export async function sumBookings(executor: Executor, eventId: string, today: string) {
@@ -50,14 +48,4 @@ export async function countSalesByRoomOption(
     .where(and(eq(bookings.eventId, eventId), isActiveBooking))
     .groupBy(bookings.roomOptionId);
   return new Map(rows.map((row) => [row.roomOptionId, row.soldCount]));
-}
-
-export function listDailySales(executor: Executor, event: EventRow): Promise<DailySales[]> {
-  const date = sql<string>`(${bookings.createdAt} at time zone ${event.timeZone})::date`.as("date");
-  return executor
-    .select({ date, bookingCount: count(), totalCents: sumIntegers(bookings.totalCents) })
-    .from(bookings)
-    .where(and(eq(bookings.eventId, event.id), isActiveBooking))
-    .groupBy(date)
-    .orderBy(date);
 }

@@ -1,0 +1,86 @@
+import { isBookingConfirmed } from "@rueda/shared/rules/bookingBalance";
+import type { ExportTableName } from "@rueda/shared/schemas/exports";
+
+import type { Executor } from "../../../database/connection.ts";
+import { listRoomGuests } from "../../roomAssignments/index.ts";
+import type { CellValue, ColumnName, ExportData } from "../domain/exportColumns.ts";
+import { compareText, sortRoomGuests } from "../domain/sortRoomGuests.ts";
+import { listBookingRows, listExtraRows } from "../infrastructure/bookingExportQueries.ts";
+import { listPaymentRows } from "../infrastructure/paymentExportQueries.ts";
+
+type EventQuery<Result> = (executor: Executor, eventId: string) => Promise<Result>;
+
+/** Fails to compile when `listRows` omits one of `columnNames`. */
+function defineTable<Name extends ColumnName>(
+  columnNames: Name[],
+  listRows: EventQuery<(ExportData["rows"][number] & Record<NoInfer<Name>, CellValue>)[]>
+): EventQuery<ExportData> {
+  return async (executor, eventId) => ({ columnNames, rows: await listRows(executor, eventId) });
+}
+
+async function listRoomingRows(executor: Executor, eventId: string) {
+  return sortRoomGuests(await listRoomGuests(executor, eventId));
+}
+
+/** Only the bookings whose QR code is valid, by name. */
+async function listDoorRows(executor: Executor, eventId: string) {
+  const guests = await listRoomGuests(executor, eventId);
+  const roomNumbers = new Map(guests.map((guest) => [guest.bookingId, guest.roomNumber]));
+  return (await listBookingRows(executor, eventId))
+    .filter(isBookingConfirmed)
+    .map((row) => ({ ...row, roomNumber: roomNumbers.get(row.bookingId) ?? null }))
+    .sort((first, second) => compareText(first.name, second.name));
+}
+
+/** The rooming and door lists leave the organiser's hands, so they have no contact details. */
+export const exportTables: Record<ExportTableName, EventQuery<ExportData>> = {
+  bookings: defineTable(
+    [
+      "reference",
+      "name",
+      "email",
+      "phone",
+      "city",
+      "status",
+      "roomType",
+      "requestedRoommateName",
+      "extras",
+      "method",
+      "collaboratorName",
+      "discount",
+      "total",
+      "paid",
+      "refunded",
+      "outstanding",
+      "refundDue",
+      "nextDueDate",
+      "bookedAt",
+      "checkedInAt"
+    ],
+    listBookingRows
+  ),
+  payments: defineTable(
+    [
+      "recordedAt",
+      "receiptNo",
+      "reference",
+      "name",
+      "state",
+      "method",
+      "collaboratorName",
+      "amount",
+      "netAmount",
+      "note"
+    ],
+    listPaymentRows
+  ),
+  "rooming-list": defineTable(
+    ["roomNumber", "roomType", "name", "roommateName", "reference", "status"],
+    listRoomingRows
+  ),
+  extras: defineTable(["extra", "size", "quantity", "confirmedQuantity"], listExtraRows),
+  "door-list": defineTable(
+    ["name", "reference", "roomType", "roomNumber", "extras", "outstanding", "checkedInAt"],
+    listDoorRows
+  )
+};

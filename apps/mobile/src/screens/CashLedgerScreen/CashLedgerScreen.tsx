@@ -1,0 +1,62 @@
+import { sumBy } from "es-toolkit";
+import { router } from "expo-router";
+import Banknote from "lucide-react-native/icons/banknote";
+import { useTranslation } from "react-i18next";
+
+import { useGetCashAccountsQuery } from "../../api/cashLedgerApi";
+import { useGetEventQuery } from "../../api/eventsApi";
+import { Avatar } from "../../components/Avatar";
+import { EmptyState } from "../../components/EmptyState";
+import { ListGroup } from "../../components/ListGroup";
+import { ListRow } from "../../components/ListRow";
+import { CashFigures } from "../../components/payment/CashFigures";
+import { QueryView } from "../../components/QueryView";
+import { Screen } from "../../components/Screen";
+import { Section } from "../../components/Section";
+import { useFormatters } from "../../i18n/useFormatters";
+
+export function CashLedgerScreen({ eventId }: { eventId: string }) {
+  const { t } = useTranslation(["ledger", "manage"]);
+  const { formatMoney } = useFormatters();
+  const { currentData: event } = useGetEventQuery(eventId);
+  const accountsQuery = useGetCashAccountsQuery(eventId);
+  const editAction = {
+    label: t("manage:editor.title"),
+    onPress: () => router.replace(`/manage/events/${eventId}/edit`)
+  };
+
+  return (
+    <Screen title={t("manage:tools.cash-ledger")} subtitle={event?.name} onRefresh={accountsQuery.refetch}>
+      <QueryView query={accountsQuery}>
+        {(accounts) =>
+          accounts.length === 0 ? (
+            <EmptyState icon={Banknote} title={t("empty")} message={t("emptyHint")} action={editAction} />
+          ) : (
+            <>
+              <CashFigures
+                collectedCents={sumBy(accounts, (account) => account.collectedCents)}
+                voidedCents={sumBy(accounts, (account) => account.voidedCents)}
+                handedOverCents={sumBy(accounts, (account) => account.handedOverCents)}
+                heldCents={sumBy(accounts, (account) => account.heldCents)}
+              />
+              <Section title={t("heldBy")}>
+                <ListGroup>
+                  {accounts.map(({ collaborator, heldCents }) => (
+                    <ListRow
+                      key={collaborator.id}
+                      leading={<Avatar name={collaborator.name} photoUrl={collaborator.photoUrl} />}
+                      title={collaborator.name || t("manage:deletedAccount")}
+                      subtitle={collaborator.city}
+                      value={formatMoney(heldCents)}
+                      onPress={() => router.push(`/events/${eventId}/cash/${collaborator.id}`)}
+                    />
+                  ))}
+                </ListGroup>
+              </Section>
+            </>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { exportFormats, exportTableNames, type ExportFormat } from "@rueda/shared/schemas/exports";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useGetEventQuery } from "../../api/eventsApi";
+import { ListGroup } from "../../components/ListGroup";
+import { QueryView } from "../../components/QueryView";
+import { Screen } from "../../components/Screen";
+import { SegmentedControl } from "../../components/SegmentedControl";
+import { Stack } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { ExportRow } from "./ExportRow";
+
+export function ExportsScreen({ eventId }: { eventId: string }) {
+  const { t } = useTranslation("manage");
+  const eventQuery = useGetEventQuery(eventId);
+  const [format, setFormat] = useState<ExportFormat>("xlsx");
+
+  return (
+    <Screen title={t("tools.exports")} subtitle={eventQuery.currentData?.name}>
+      <QueryView query={eventQuery}>
+        {(event) => (
+          <Stack gap="lg">
+            <SegmentedControl
+              options={exportFormats.map((value) => ({ value, label: t(`exports.formats.${value}`) }))}
+              value={format}
+              onChange={setFormat}
+            />
+            <ListGroup>
+              {exportTableNames.map((table) => (
+                <ExportRow key={table} event={event} table={table} format={format} />
+              ))}
+            </ListGroup>
+            <Text variant="caption" color="textMuted">
+              {t("exports.privacy")}
+            </Text>
+          </Stack>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
