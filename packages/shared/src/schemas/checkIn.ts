@@ -32,7 +32,7 @@ export const guestSchema = z.object({
 });
 export type Guest = z.infer<typeof guestSchema>;
 
-export const qrTokenSchema = createTextSchema(MAX_QR_CODE_LENGTH).min(1);
+const qrTokenSchema = createTextSchema(MAX_QR_CODE_LENGTH).min(1);
 
 export const scanRequestSchema = z.object({ id: idSchema, qrToken: qrTokenSchema });
 export type ScanRequest = z.infer<typeof scanRequestSchema>;

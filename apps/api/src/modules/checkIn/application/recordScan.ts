@@ -1,4 +1,4 @@
-import { hashQrToken } from "@rueda/shared/rules/entry";
+import { getTokenHash } from "@rueda/shared/rules/entry";
 import type { GuestCheckInRequest, ScanOutcome, ScanRequest } from "@rueda/shared/schemas/checkIn";
 
 import { runTransaction } from "../../../database/connection.ts";
@@ -15,15 +15,14 @@ export function recordScan(
   { database, clock }: Dependencies,
   { user, eventId, request }: DoorInput & { request: ScanRequest | GuestCheckInRequest }
 ): Promise<ScanOutcome> {
-  const hasQrToken = "qrToken" in request;
-  const tokenHash = hasQrToken ? hashQrToken(request.qrToken) : request.tokenHash;
-  const identity = { id: request.id, eventId, scannerId: user.id, tokenHash };
+  const identity = { id: request.id, eventId, scannerId: user.id, tokenHash: getTokenHash(request) };
   const scannedAt = clock.now().toISOString();
 
   return runTransaction(database, async (transaction) => {
-    const guest = hasQrToken
-      ? await lockGuestByQrToken(transaction, request.qrToken)
-      : await lockGuestByBookingId(transaction, request.bookingId);
+    const guest =
+      "qrToken" in request
+        ? await lockGuestByQrToken(transaction, request.qrToken)
+        : await lockGuestByBookingId(transaction, request.bookingId);
     const outcome = evaluateEventScan(guest, identity, scannedAt);
     const bookingId = outcome.guest?.bookingId ?? null;
     if (!bookingId) await requireEvent(transaction, eventId);

@@ -1,0 +1,83 @@
+import type { PublicProfile } from "@rueda/shared/schemas/accounts";
+import type { CrewDuty } from "@rueda/shared/schemas/events";
+import Plus from "lucide-react-native/icons/plus";
+import X from "lucide-react-native/icons/x";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAddCrewMemberMutation, useRemoveCrewMemberMutation } from "../../api/crewApi";
+import { Avatar } from "../../components/Avatar";
+import { IconButton } from "../../components/IconButton";
+import { ListGroup } from "../../components/ListGroup";
+import { ListRow } from "../../components/ListRow";
+import { Section } from "../../components/Section";
+import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
+import { useSheet } from "../../components/sheets/useSheet";
+import { useToast } from "../../components/toast/useToast";
+import { UserPickerSheet } from "../../components/user/UserPickerSheet";
+
+interface DutySectionProps {
+  eventId: string;
+  duty: CrewDuty;
+  users: PublicProfile[];
+}
+
+export function DutySection({ eventId, duty, users }: DutySectionProps) {
+  const { t } = useTranslation(["entry", "common"]);
+  const { showToast, showError } = useToast();
+  const picker = useSheet();
+  const [userToRemove, setUserToRemove] = useState<PublicProfile>();
+  const [addCrewMember, { isLoading: isAdding }] = useAddCrewMemberMutation();
+  const [removeCrewMember] = useRemoveCrewMemberMutation();
+
+  async function addUser({ id, name }: PublicProfile) {
+    picker.closeSheet();
+    const { error } = await addCrewMember({ eventId, duty, userId: id });
+    if (error) showError(error);
+    else showToast(t("crew.added", { name }));
+  }
+
+  return (
+    <Section title={t(`crew.${duty}.title`)} description={t(`crew.${duty}.description`)}>
+      <ListGroup>
+        {users.map((user) => (
+          <ListRow
+            key={user.id}
+            title={user.name}
+            subtitle={user.city}
+            leading={<Avatar name={user.name} photoUrl={user.photoUrl} />}
+            trailing={
+              <IconButton
+                icon={X}
+                color="textMuted"
+                label={t("crew.remove", { name: user.name })}
+                onPress={() => setUserToRemove(user)}
+              />
+            }
+          />
+        ))}
+        <ListRow
+          icon={Plus}
+          title={t(`crew.${duty}.add`)}
+          hasChevron={false}
+          isDisabled={isAdding}
+          onPress={picker.openSheet}
+        />
+      </ListGroup>
+      {picker.sheetProps.isVisible && (
+        <UserPickerSheet title={t(`crew.${duty}.add`)} onSelect={addUser} onClose={picker.closeSheet} />
+      )}
+      {userToRemove && (
+        <ConfirmSheet
+          isVisible
+          title={t("crew.removeTitle", { name: userToRemove.name })}
+          message={t(`crew.${duty}.removeMessage`)}
+          confirmLabel={t("common:actions.remove")}
+          isDestructive
+          onConfirm={() => removeCrewMember({ eventId, duty, userId: userToRemove.id }).unwrap()}
+          onClose={() => setUserToRemove(undefined)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,33 @@
+import type { CrewAssignment } from "@rueda/shared/schemas/crew";
+import { useRouter } from "expo-router";
+import Bus from "lucide-react-native/icons/bus";
+import ScanLine from "lucide-react-native/icons/scan-line";
+import { useTranslation } from "react-i18next";
+
+import { ListGroup } from "../../components/ListGroup";
+import { ListRow } from "../../components/ListRow";
+import { useFormatters } from "../../i18n/useFormatters";
+
+const toolsByDuty = { door: { icon: ScanLine, route: "scanner" }, bus: { icon: Bus, route: "bus" } };
+
+/** Crew have no Manage tab: this is their way to the tool of each duty. */
+export function CrewShortcuts({ assignments }: { assignments: CrewAssignment[] }) {
+  const { t } = useTranslation("entry");
+  const { formatDateRange } = useFormatters();
+  const router = useRouter();
+  if (assignments.length === 0) return null;
+
+  return (
+    <ListGroup>
+      {assignments.map(({ event, duty }) => (
+        <ListRow
+          key={`${event.id}:${duty}`}
+          icon={toolsByDuty[duty].icon}
+          title={t(`crew.${duty}.open`)}
+          subtitle={`${event.name} · ${formatDateRange(event.startDate, event.endDate)}`}
+          onPress={() => router.navigate(`/manage/events/${event.id}/${toolsByDuty[duty].route}`)}
+        />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Guest } from "@rueda/shared/schemas/checkIn";
+import type { Event } from "@rueda/shared/schemas/events";
+import UserSearch from "lucide-react-native/icons/user-search";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+
+import { ScanResult } from "../../components/entry/ScanResult";
+import { QueryList } from "../../components/QueryList";
+import { SearchField } from "../../components/SearchField";
+import { useGuestListQuery } from "../../entry/useGuestListQuery";
+import { useScanSubmission } from "../../entry/useScanSubmission";
+import { GuestRow } from "./GuestRow";
+import { GuestSheet } from "./GuestSheet";
+import { useGuestSearch } from "./useGuestSearch";
+
+export function GuestList({ event }: { event: Event }) {
+  const { t } = useTranslation(["entry", "common"]);
+  const [searchText, setSearchText] = useState("");
+  const [selectedGuest, setSelectedGuest] = useState<Guest>();
+  const guestsQuery = useGuestListQuery(event.id);
+  const matches = useGuestSearch(guestsQuery.data, searchText);
+  const { decision, submitCredential, dismissDecision } = useScanSubmission(event.id);
+
+  function selectGuest(guest: Guest) {
+    Keyboard.dismiss();
+    setSelectedGuest(guest);
+  }
+
+  return (
+    <>
+      <QueryList
+        query={{ ...guestsQuery, data: matches, currentData: matches }}
+        header={
+          <SearchField value={searchText} onChangeText={setSearchText} placeholder={t("guestList.search")} />
+        }
+        separator="divider"
+        getKey={(guest) => guest.bookingId}
+        renderItem={(guest) => (
+          <GuestRow guest={guest} timeZone={event.timeZone} onPress={() => selectGuest(guest)} />
+        )}
+        empty={{
+          icon: UserSearch,
+          title: t("guestList.empty"),
+          message: searchText ? t("guestList.noMatchesHint") : t("guestList.emptyHint")
+        }}
+      />
+      {selectedGuest && (
+        <GuestSheet
+          eventId={event.id}
+          guest={selectedGuest}
+          onCheckIn={submitCredential}
+          onClose={() => setSelectedGuest(undefined)}
+        />
+      )}
+      {decision && !selectedGuest && (
+        <ScanResult
+          event={event}
+          decision={decision}
+          dismissLabel={t("common:actions.done")}
+          onDismiss={dismissDecision}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { isBookingConfirmed } from "@rueda/shared/rules/bookingBalance";
+import type { Guest } from "@rueda/shared/schemas/checkIn";
+import Check from "lucide-react-native/icons/check";
+import { useTranslation } from "react-i18next";
+
+import { Avatar } from "../../components/Avatar";
+import { Badge } from "../../components/Badge";
+import { BookingStatusBadge } from "../../components/booking/BookingStatusBadge";
+import { ListRow } from "../../components/ListRow";
+import { useFormatters } from "../../i18n/useFormatters";
+
+interface GuestRowProps {
+  guest: Guest;
+  timeZone: string;
+  onPress: () => void;
+}
+
+export function GuestRow({ guest, timeZone, onPress }: GuestRowProps) {
+  const { t } = useTranslation(["entry", "events", "manage"]);
+  const { formatDayTime } = useFormatters();
+
+  const name = guest.name || t("manage:deletedAccount");
+  const description = guest.checkedInAt
+    ? t("checkedIn", { time: formatDayTime(guest.checkedInAt, timeZone) })
+    : `${t(`events:roomTypes.${guest.roomType}`)} · ${guest.reference}`;
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={description}
+      leading={<Avatar name={name} photoUrl={null} />}
+      trailing={
+        isBookingConfirmed(guest) ? (
+          guest.checkedInAt !== null && <Badge tone="success" icon={Check} label={t("guestList.inside")} />
+        ) : (
+          <BookingStatusBadge status={guest.status} />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { isBookingConfirmed } from "@rueda/shared/rules/bookingBalance";
+import QrCodeIcon from "lucide-react-native/icons/qr-code";
+import { useTranslation } from "react-i18next";
+
+import { useMyBookingQuery } from "../../api/useMyBookingQuery";
+import { EmptyState } from "../../components/EmptyState";
+import { QueryFallback } from "../../components/query/QueryFallback";
+import { Screen } from "../../components/Screen";
+import { EntryPass } from "./EntryPass";
+
+/** Omits `QueryView`'s refetch banner, which would move the code while it is being scanned. */
+function QrContent({ bookingId }: { bookingId: string }) {
+  const { t } = useTranslation("entry");
+  const bookingQuery = useMyBookingQuery(bookingId);
+  const booking = bookingQuery.data;
+
+  if (!booking) return <QueryFallback query={bookingQuery} />;
+  if (isBookingConfirmed(booking)) return <EntryPass booking={booking} />;
+  return (
+    <EmptyState
+      icon={QrCodeIcon}
+      tone="neutral"
+      title={t("qr.unavailable")}
+      message={booking.status === "pending" ? t("qr.pendingHint") : t("qr.inactiveHint")}
+    />
+  );
+}
+
+export function QrScreen({ bookingId }: { bookingId: string }) {
+  const { t } = useTranslation("booking");
+
+  return (
+    <Screen title={t("links.qr")}>
+      <QrContent bookingId={bookingId} />
+    </Screen>
+  );
+}

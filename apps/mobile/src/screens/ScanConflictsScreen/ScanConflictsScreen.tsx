@@ -1,0 +1,27 @@
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { useTranslation } from "react-i18next";
+
+import { useListScanConflictsInfiniteQuery } from "../../api/checkInApi";
+import { DoorScreen } from "../../components/entry/DoorScreen";
+import { QueryList } from "../../components/QueryList";
+import { Text } from "../../components/Text";
+import { ConflictCard } from "./ConflictCard";
+
+export function ScanConflictsScreen({ eventId }: { eventId: string }) {
+  const { t } = useTranslation("entry");
+  const conflictsQuery = useListScanConflictsInfiniteQuery(eventId);
+
+  return (
+    <DoorScreen eventId={eventId} title={t("conflicts.title")}>
+      {({ timeZone }) => (
+        <QueryList
+          query={conflictsQuery}
+          header={<Text color="textMuted">{t("conflicts.description")}</Text>}
+          getKey={(conflict) => conflict.id}
+          renderItem={(conflict) => <ConflictCard conflict={conflict} timeZone={timeZone} />}
+          empty={{ icon: ShieldCheck, tone: "success", title: t("conflicts.empty") }}
+        />
+      )}
+    </DoorScreen>
+  );
+}

@@ -1,0 +1,76 @@
+import { isBookingConfirmed } from "@rueda/shared/rules/bookingBalance";
+import type { Guest } from "@rueda/shared/schemas/checkIn";
+import { useRouter } from "expo-router";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { useTranslation } from "react-i18next";
+
+import { useGetDoorActivityQuery } from "../../api/checkInApi";
+import { Banner } from "../../components/Banner";
+import { Button } from "../../components/Button";
+import { ProgressBar } from "../../components/ProgressBar";
+import type { QueryState } from "../../components/query/QueryState";
+import { Row } from "../../components/Row";
+import { Stack } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { selectGuestList } from "../../entry/entrySelectors";
+import { useNow } from "../../hooks/useNow";
+import { useFormatters } from "../../i18n/useFormatters";
+import { useAppSelector } from "../../store/hooks";
+
+const ACTIVITY_INTERVAL_MS = 15_000;
+
+interface DoorStatusProps {
+  eventId: string;
+  guestsQuery: QueryState<Guest[]>;
+}
+
+/** The running count of all doors, the age of the guest list and the link to conflicts. */
+export function DoorStatus({ eventId, guestsQuery }: DoorStatusProps) {
+  const { t } = useTranslation(["entry", "common"]);
+  const { formatAge, formatNumber } = useFormatters();
+  const router = useRouter();
+  const now = useNow();
+  const list = useAppSelector((state) => selectGuestList(state, eventId));
+  const { data: activity } = useGetDoorActivityQuery(eventId, {
+    pollingInterval: ACTIVITY_INTERVAL_MS,
+    skipPollingIfUnfocused: true
+  });
+
+  if (!list || !guestsQuery.data) {
+    if (guestsQuery.isFetching) return <Banner tone="neutral" message={t("scanner.downloading")} />;
+    const action = { label: t("common:actions.retry"), onPress: guestsQuery.refetch };
+    return <Banner tone="accent" message={t("scanner.listMissing")} action={action} />;
+  }
+
+  const expectedGuests = guestsQuery.data.filter(isBookingConfirmed);
+  const checkedInCount = expectedGuests.filter((guest) => guest.checkedInAt).length;
+  const countLabel = t("scanner.count", {
+    checkedIn: formatNumber(checkedInCount),
+    expected: formatNumber(expectedGuests.length)
+  });
+
+  return (
+    <Stack gap="sm">
+      <Row gap="sm" justify="space-between" wrap>
+        <Stack gap="none">
+          <Text variant="heading" isTabular>
+            {countLabel}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {t("scanner.listAge", { age: formatAge(new Date(list.observedAt).toISOString(), now) })}
+          </Text>
+        </Stack>
+        {activity && activity.conflictCount > 0 && (
+          <Button
+            variant="danger"
+            isCompact
+            icon={TriangleAlert}
+            label={t("scanner.conflicts", { count: activity.conflictCount })}
+            onPress={() => router.navigate(`/manage/events/${eventId}/scan-conflicts`)}
+          />
+        )}
+      </Row>
+      <ProgressBar value={checkedInCount} max={expectedGuests.length} label={countLabel} color="success" />
+    </Stack>
+  );
+}

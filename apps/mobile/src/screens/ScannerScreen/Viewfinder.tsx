@@ -1,0 +1,42 @@
+import Scan from "lucide-react-native/icons/scan";
+import { StyleSheet, View } from "react-native";
+
+import { Stack } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { createStyles } from "../../theme/createStyles";
+import { brandColors, darkColors, radii, spacing } from "../../theme/tokens";
+
+export function Viewfinder({ hint }: { hint: string }) {
+  const styles = useStyles();
+
+  return (
+    <Stack
+      gap="none"
+      padding="lg"
+      align="center"
+      justify="center"
+      style={[StyleSheet.absoluteFill, styles.overlay]}
+    >
+      <View aria-hidden style={styles.frame}>
+        <Scan size="100%" color={brandColors.mango} strokeWidth={0.35} />
+      </View>
+      <View style={styles.hint}>
+        <Text variant="label" align="center" aria-live="polite" style={styles.hintText}>
+          {hint}
+        </Text>
+      </View>
+    </Stack>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  overlay: { pointerEvents: "none" },
+  frame: { flex: 1, width: "100%", maxHeight: 320 },
+  hint: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+    backgroundColor: darkColors.overlay
+  },
+  hintText: { color: brandColors.white }
+}));
