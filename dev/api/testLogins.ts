@@ -7,5 +7,7 @@ export const testLogins = {
   /** Has no booking yet. */
   newcomer: "newcomer@rueda.test",
   collaborator: "collaborator@rueda.test",
+  /** An attendee who is door and bus crew at the running event. */
+  crew: "crew@rueda.test",
   staff: "staff@rueda.test"
 };

@@ -1,11 +1,13 @@
 import { useGetProfileQuery } from "./api/accountApi";
 import { useGetConfigQuery } from "./api/configApi";
+import { ScanUploadTask } from "./entry/ScanUploadTask";
 import { BusBroadcastTask } from "./location/BusBroadcastTask";
 import { LocationSharingTask } from "./location/LocationSharingTask";
 import { useInboxUpdates } from "./notifications/useInboxUpdates";
 import { useNotificationTaps } from "./notifications/useNotificationTaps";
 import { usePushRegistration } from "./notifications/usePushRegistration";
 import { useSessionReminders } from "./notifications/useSessionReminders";
+import { OfflinePrefetch } from "./offline/OfflinePrefetch";
 
 /** Runs the hooks that must stay active on every screen while a user is signed in. */
 export function BackgroundTasks() {
@@ -20,6 +22,8 @@ export function BackgroundTasks() {
     <>
       <BusBroadcastTask />
       <LocationSharingTask />
+      <OfflinePrefetch />
+      <ScanUploadTask />
     </>
   );
 }

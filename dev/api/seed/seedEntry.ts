@@ -1,17 +1,25 @@
 import { randomUUID } from "node:crypto";
 
 import { hashQrToken } from "@rueda/shared/rules/entry";
+import { crewDuties } from "@rueda/shared/schemas/events";
 import { subMinutes } from "date-fns";
 
 import { requireData } from "../client/ApiClient.ts";
+import { UserClient } from "../client/UserClient.ts";
+import { testLogins } from "../testLogins.ts";
 import { getSeededBooking, type SeedContext } from "./seedContext.ts";
 
 /** Gives the running event a crew, six check-ins and one duplicate from a phone that was offline. */
 export async function seedEntry({ staff, runningEvent, dancers, clock, now }: SeedContext): Promise<void> {
-  const { elodie: doorCrew, lukas: busCrew, maria, camille, theo, jonas, giulia, matteo } = dancers;
+  const { maria, camille, theo, jonas, giulia, matteo } = dancers;
   const eventPath = `/events/${runningEvent.id}`;
-  await requireData(staff.put(`${eventPath}/crew/door/${doorCrew.id}`));
-  await requireData(staff.put(`${eventPath}/crew/bus/${busCrew.id}`));
+  const crew = await UserClient.signUp(staff.baseUrl, {
+    name: "Dani Ortega",
+    city: "Alicante",
+    language: "en",
+    email: testLogins.crew
+  });
+  for (const duty of crewDuties) await requireData(staff.put(`${eventPath}/crew/${duty}/${crew.id}`));
 
   for (const [index, dancer] of [maria, camille, theo, jonas, giulia, matteo].entries()) {
     clock.setTime(subMinutes(now, 180 - index * 17));
@@ -27,5 +35,5 @@ export async function seedEntry({ staff, runningEvent, dancers, clock, now }: Se
     tokenHash: hashQrToken(qrToken),
     scannedAt: subMinutes(now, 40)
   };
-  await requireData(doorCrew.post(`${eventPath}/offline-scans`, { sentAt: now, scans: [duplicateScan] }));
+  await requireData(crew.post(`${eventPath}/offline-scans`, { sentAt: now, scans: [duplicateScan] }));
 }

@@ -33,6 +33,7 @@ function RootStack() {
       </Stack.Protected>
       <Stack.Protected guard={status === "locked"} redirectTo={homeRoute}>
         <Stack.Screen name="unlock" />
+        <Stack.Screen name="locked-qr" />
       </Stack.Protected>
       <Stack.Protected guard={status === "signedOut"} redirectTo={homeRoute}>
         <Stack.Screen name="sign-in" />

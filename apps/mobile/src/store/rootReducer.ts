@@ -1,6 +1,9 @@
 import { combineSlices, type UnknownAction } from "@reduxjs/toolkit";
 
 import { baseApi } from "../api/baseApi";
+import { guestListsSlice } from "../entry/guestListsSlice";
+import { guestUpdatesSlice } from "../entry/guestUpdatesSlice";
+import { scanQueueSlice } from "../entry/scanQueueSlice";
 import { busBroadcastSlice } from "../location/busBroadcastSlice";
 import { locationSharingSlice } from "../location/locationSharingSlice";
 import { accountSlice } from "./accountSlice";
@@ -15,6 +18,9 @@ export const persistedSlices = [
   persistenceSlice,
   offlineCacheSlice,
   accountSlice,
+  guestListsSlice,
+  guestUpdatesSlice,
+  scanQueueSlice,
   locationSharingSlice,
   favouritesSlice
 ] as const;
@@ -29,7 +35,11 @@ const combinedReducer = combineSlices(
 
 export type RootState = ReturnType<typeof combinedReducer>;
 
-/** Sign-out resets every slice except `network`, so a new slice cannot leak data to the next account. */
+/**
+ * Sign-out resets every slice that is not named here, so a new slice cannot leak data to the next account.
+ * Queued scans are discarded only by `SignOutSheet`, after its warning.
+ */
 export function rootReducer(state: Partial<RootState> | undefined, action: UnknownAction): RootState {
-  return combinedReducer(signedOut.match(action) ? { network: state?.network } : state, action);
+  if (!signedOut.match(action)) return combinedReducer(state, action);
+  return combinedReducer({ network: state?.network, scanQueue: state?.scanQueue }, action);
 }

@@ -64,6 +64,13 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
+/** Full-screen scan results look the same in both themes. */
+export const scanResultColors = {
+  valid: { foreground: brandColors.aubergine, background: darkColors.success },
+  used: { foreground: brandColors.aubergine, background: brandColors.mango },
+  invalid: { foreground: brandColors.white, background: lightColors.danger }
+};
+
 export const spacing = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export type SpacingName = keyof typeof spacing;

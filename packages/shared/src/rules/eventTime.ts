@@ -79,11 +79,13 @@ export function getHubOpeningDate(event: Pick<Event, "startDate">): string {
   return addDaysToDate(event.startDate, -HUB_LEAD_DAYS);
 }
 
+type HubPeriod = EventPeriod & Pick<Event, "programmeEndsAt" | "busEndsAt">;
+
 /** The hub closes once the event, its last programme session and its last bus stop have all passed. */
-export function isHubOpen(
-  event: EventPeriod & Pick<Event, "programmeEndsAt" | "busEndsAt">,
-  now: Date
-): boolean {
-  const closesAt = max([getEventEnd(event), event.programmeEndsAt ?? 0, event.busEndsAt ?? 0]);
-  return getLocalDate(now, event.timeZone) >= getHubOpeningDate(event) && now < closesAt;
+export function hasHubClosed(event: HubPeriod, now: Date): boolean {
+  return now >= max([getEventEnd(event), event.programmeEndsAt ?? 0, event.busEndsAt ?? 0]);
+}
+
+export function isHubOpen(event: HubPeriod, now: Date): boolean {
+  return getLocalDate(now, event.timeZone) >= getHubOpeningDate(event) && !hasHubClosed(event, now);
 }

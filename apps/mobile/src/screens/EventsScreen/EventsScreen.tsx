@@ -4,10 +4,13 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { useTranslation } from "react-i18next";
 
 import { useGetMyBookingsQuery } from "../../api/bookingsApi";
+import { useListCrewAssignmentsQuery } from "../../api/crewApi";
 import { useGetEventsQuery } from "../../api/eventsApi";
+import { QueuedScansBanner } from "../../components/entry/QueuedScansBanner";
 import { QueryList } from "../../components/QueryList";
 import { Screen } from "../../components/Screen";
 import { useNow } from "../../hooks/useNow";
+import { CrewShortcuts } from "./CrewShortcuts";
 import { EventCard } from "./EventCard";
 import { HubCard } from "./HubCard";
 
@@ -16,20 +19,27 @@ export function EventsScreen() {
   const now = useNow();
   const eventsQuery = useGetEventsQuery({ scope: "open" });
   const { data: bookings = [], refetch: refetchBookings } = useGetMyBookingsQuery();
+  const { data: assignments = [], refetch: refetchAssignments } = useListCrewAssignmentsQuery();
 
   const hubBookings = bookings.filter(
     (booking) => isBookingConfirmed(booking) && isHubOpen(booking.event, now)
   );
   const bookedEventIds = bookings.filter(isBookingActive).map((booking) => booking.eventId);
-  const refetch = () => Promise.all([eventsQuery.refetch(), refetchBookings()]);
+  const refetch = () => Promise.all([eventsQuery.refetch(), refetchBookings(), refetchAssignments()]);
 
   return (
     <Screen variant="tab" title={t("list.title")} isScrollable={false}>
       <QueryList
         query={{ ...eventsQuery, refetch }}
-        header={hubBookings.map((booking) => (
-          <HubCard key={booking.id} booking={booking} now={now} />
-        ))}
+        header={
+          <>
+            {hubBookings.map((booking) => (
+              <HubCard key={booking.id} booking={booking} now={now} />
+            ))}
+            <CrewShortcuts assignments={assignments} />
+            <QueuedScansBanner />
+          </>
+        }
         getKey={(event) => event.id}
         renderItem={(event) => <EventCard event={event} isBooked={bookedEventIds.includes(event.id)} />}
         empty={{ icon: CalendarDays, title: t("list.empty"), message: t("list.emptyHint") }}

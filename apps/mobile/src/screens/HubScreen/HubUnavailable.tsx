@@ -1,5 +1,5 @@
 import { isBookingConfirmed } from "@rueda/shared/rules/bookingBalance";
-import { getEventEnd, getHubOpeningDate } from "@rueda/shared/rules/eventTime";
+import { getHubOpeningDate, hasHubClosed } from "@rueda/shared/rules/eventTime";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import { useRouter } from "expo-router";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
@@ -22,7 +22,7 @@ function getUnavailability({ eventId, booking, now }: HubUnavailableProps) {
   if (!isBookingConfirmed(booking)) {
     return { reason: "unpaid", icon: Ticket, path: `/bookings/${booking.id}` } as const;
   }
-  if (now >= getEventEnd(booking.event)) return { reason: "finished", icon: PartyPopper, path: "/" } as const;
+  if (hasHubClosed(booking.event, now)) return { reason: "finished", icon: PartyPopper, path: "/" } as const;
   return { reason: "notOpenYet", icon: CalendarClock, path: `/events/${eventId}/programme` } as const;
 }
 

@@ -17,6 +17,7 @@ import { Stack } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { useCurrentUser } from "../../store/useCurrentUser";
 import { createStyles } from "../../theme/createStyles";
+import { QrShortcuts } from "./QrShortcuts";
 import { useBiometricUnlock } from "./useBiometricUnlock";
 
 export function UnlockScreen() {
@@ -73,6 +74,7 @@ export function UnlockScreen() {
             <ForgotPasswordButton getEmail={() => email} />
           </Stack>
         )}
+        <QrShortcuts />
       </Stack>
       <SignOutSheet {...signOutSheet.sheetProps} />
     </Screen>

@@ -1,4 +1,4 @@
-import { isHubOpen } from "@rueda/shared/rules/eventTime";
+import { hasHubClosed } from "@rueda/shared/rules/eventTime";
 import type { CrewAssignment } from "@rueda/shared/schemas/crew";
 
 import { runTransaction } from "../../../database/connection.ts";
@@ -9,7 +9,7 @@ import { deleteDuty } from "../infrastructure/dutyRepository.ts";
 import type { EventDuty } from "../infrastructure/tables.ts";
 import { addEventStatus } from "./readEvents.ts";
 
-/** Omits drafts, and finished events once their return bus has left. */
+/** Omits drafts, and events whose hub has closed. */
 export async function listCrewAssignments(
   { database, clock }: Dependencies,
   userId: string
@@ -18,9 +18,7 @@ export async function listCrewAssignments(
   const duties = await listUserCrewDuties(database, userId);
   return duties
     .map(({ event, duty }) => ({ event: addEventStatus(event, now), duty }))
-    .filter(
-      ({ event }) => event.status !== "draft" && (event.status !== "finished" || isHubOpen(event, now))
-    );
+    .filter(({ event }) => event.status !== "draft" && !hasHubClosed(event, now));
 }
 
 export function removeCrewMember({ database }: Dependencies, eventDuty: EventDuty): Promise<void> {
