@@ -28,12 +28,18 @@ const layouts = [
   ["translate(258 150) scale(1.1)", "translate(22 18) scale(0.55)"]
 ] as const;
 
-const centeredLayout = [`translate(${width / 2} ${height / 2})`];
+const centeredTransform = `translate(${width / 2} ${height / 2}) scale(1.1)`;
 
-function Rosette({ transform, palette }: { transform: string; palette: CoverPalette }) {
+interface RosetteProps {
+  transform: string;
+  palette: CoverPalette;
+  ringCount?: number;
+}
+
+function Rosette({ transform, palette, ringCount = rings.length }: RosetteProps) {
   return (
     <G transform={transform}>
-      {rings.map(({ radius, strokeWidth, count, dashLength, colorIndex }) => (
+      {rings.slice(0, ringCount).map(({ radius, strokeWidth, count, dashLength, colorIndex }) => (
         <Circle
           key={radius}
           r={radius}
@@ -59,7 +65,6 @@ interface CoverPatternProps {
 /** Concentric rings of dots on a gradient. */
 export function CoverPattern({ palette, seed, isCentered }: CoverPatternProps) {
   const gradientId = useId();
-  const transforms = isCentered ? centeredLayout : pickBySeed(layouts, seed);
 
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`} preserveAspectRatio="xMidYMid slice">
@@ -70,9 +75,13 @@ export function CoverPattern({ palette, seed, isCentered }: CoverPatternProps) {
         </LinearGradient>
       </Defs>
       <Rect width={width} height={height} fill={`url(#${gradientId})`} />
-      {transforms.map((transform) => (
-        <Rosette key={transform} transform={transform} palette={palette} />
-      ))}
+      {isCentered ? (
+        <Rosette transform={centeredTransform} palette={palette} ringCount={3} />
+      ) : (
+        pickBySeed(layouts, seed).map((transform) => (
+          <Rosette key={transform} transform={transform} palette={palette} />
+        ))
+      )}
     </Svg>
   );
 }

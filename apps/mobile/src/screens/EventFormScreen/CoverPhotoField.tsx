@@ -1,6 +1,6 @@
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import Trash from "lucide-react-native/icons/trash";
-import { useController } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { usePhotoUpload } from "../../api/usePhotoUpload";
@@ -17,6 +17,7 @@ export function CoverPhotoField({ control }: EventFieldsProps) {
   const { showError } = useToast();
   const { pickAndUploadPhoto } = usePhotoUpload();
   const { value: coverPhotoUrl, onChange } = useController({ control, name: "coverPhotoUrl" }).field;
+  const [city, startDate] = useWatch({ control, name: ["city", "startDate"] });
 
   async function replacePhoto() {
     const photo = await pickAndUploadPhoto();
@@ -26,7 +27,7 @@ export function CoverPhotoField({ control }: EventFieldsProps) {
   return (
     <Stack gap="sm">
       {coverPhotoUrl ? (
-        <EventCover event={{ id: coverPhotoUrl, coverPhotoUrl }} variant="hero" requiresAuthorization />
+        <EventCover event={{ city, startDate, coverPhotoUrl }} variant="hero" requiresAuthorization />
       ) : null}
       <Row gap="sm">
         <Button
