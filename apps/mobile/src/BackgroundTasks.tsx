@@ -1,5 +1,7 @@
 import { useGetProfileQuery } from "./api/accountApi";
 import { useGetConfigQuery } from "./api/configApi";
+import { useChatFrames } from "./chat/useChatFrames";
+import { useOutboxDelivery } from "./chat/useOutboxDelivery";
 import { ScanUploadTask } from "./entry/ScanUploadTask";
 import { BusBroadcastTask } from "./location/BusBroadcastTask";
 import { LocationSharingTask } from "./location/LocationSharingTask";
@@ -13,6 +15,8 @@ import { OfflinePrefetch } from "./offline/OfflinePrefetch";
 export function BackgroundTasks() {
   useGetConfigQuery();
   useGetProfileQuery();
+  useChatFrames();
+  useOutboxDelivery();
   useInboxUpdates();
   useNotificationTaps();
   usePushRegistration();

@@ -1,5 +1,6 @@
 import { seedBookings } from "./seedBookings.ts";
 import { seedBus } from "./seedBus.ts";
+import { seedChats } from "./seedChats.ts";
 import { seedConnections } from "./seedConnections.ts";
 import type { SeedContext } from "./seedContext.ts";
 import { seedEntry } from "./seedEntry.ts";
@@ -14,6 +15,7 @@ export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
   seedBookings,
   seedEntry,
   seedConnections,
+  seedChats,
   seedProgramme,
   seedCashHandovers,
   seedDraftEvent,

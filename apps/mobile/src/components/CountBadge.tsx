@@ -6,6 +6,10 @@ import { Text } from "./Text";
 
 const maxDisplayedCount = 99;
 
+export function formatCount(count: number): string {
+  return count > maxDisplayedCount ? `${maxDisplayedCount}+` : String(count);
+}
+
 /** An unread or pending count. Renders nothing when `count` is 0. */
 export function CountBadge({ count }: { count: number }) {
   const styles = useStyles();
@@ -14,7 +18,7 @@ export function CountBadge({ count }: { count: number }) {
   return (
     <View style={styles.badge}>
       <Text variant="label" color="onAccent" align="center" isTabular>
-        {count > maxDisplayedCount ? `${maxDisplayedCount}+` : count}
+        {formatCount(count)}
       </Text>
     </View>
   );

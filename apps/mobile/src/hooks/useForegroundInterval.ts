@@ -1,16 +1,11 @@
-import { useEffect, useEffectEvent, useState } from "react";
-import { AppState } from "react-native";
+import { useEffect, useEffectEvent } from "react";
+
+import { useIsInBackground } from "./useIsInBackground";
 
 /** Calls `callback` on mount, on each return to the foreground, and every `intervalMs` in the foreground. */
 export function useForegroundInterval(callback: () => unknown, intervalMs: number): void {
-  const [appState, setAppState] = useState(AppState.currentState);
-  const isInBackground = appState === "background";
+  const isInBackground = useIsInBackground();
   const runCallback = useEffectEvent(callback);
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", setAppState);
-    return () => subscription.remove();
-  }, []);
 
   useEffect(() => {
     if (isInBackground) return;

@@ -54,6 +54,11 @@ export function openConnection(store: AppStore, { onFrame, onDisconnect }: Conne
     sendFrame({ type: "auth", accessToken });
   }
 
+  function renewAccessToken() {
+    const refreshToken = selectRefreshToken(store.getState());
+    if (refreshToken) pendingRefresh = store.dispatch(refreshTokens(refreshToken));
+  }
+
   socket.onopen = () => {
     sentAccessToken = undefined;
     sendAccessToken();
@@ -61,15 +66,14 @@ export function openConnection(store: AppStore, { onFrame, onDisconnect }: Conne
   };
   socket.onmessage = ({ data }) => {
     heartbeat.schedulePing();
-    onFrame(JSON.parse(String(data)) as ServerFrame);
+    const frame = JSON.parse(String(data)) as ServerFrame;
+    if (frame.type === "token_expiring") renewAccessToken();
+    onFrame(frame);
   };
   socket.onclose = ({ code }) => {
     heartbeat.cancelPing();
     onDisconnect();
-    const refreshToken = selectRefreshToken(store.getState());
-    if (code === CLOSE_CODE_UNAUTHENTICATED && refreshToken) {
-      pendingRefresh = store.dispatch(refreshTokens(refreshToken));
-    }
+    if (code === CLOSE_CODE_UNAUTHENTICATED) renewAccessToken();
   };
 
   const unsubscribeFromStore = store.subscribe(sendAccessToken);

@@ -1,6 +1,11 @@
 import { combineSlices, type UnknownAction } from "@reduxjs/toolkit";
 
 import { baseApi } from "../api/baseApi";
+import { autoTranslationSlice } from "../chat/autoTranslationSlice";
+import { draftsSlice } from "../chat/draftsSlice";
+import { outboxSlice } from "../chat/outboxSlice";
+import { snapshotsSlice } from "../chat/snapshotsSlice";
+import { timelinesSlice } from "../chat/timelinesSlice";
 import { guestListsSlice } from "../entry/guestListsSlice";
 import { guestUpdatesSlice } from "../entry/guestUpdatesSlice";
 import { scanQueueSlice } from "../entry/scanQueueSlice";
@@ -18,6 +23,10 @@ export const persistedSlices = [
   persistenceSlice,
   offlineCacheSlice,
   accountSlice,
+  autoTranslationSlice,
+  draftsSlice,
+  outboxSlice,
+  snapshotsSlice,
   guestListsSlice,
   guestUpdatesSlice,
   scanQueueSlice,
@@ -30,6 +39,7 @@ const combinedReducer = combineSlices(
   authSlice,
   busBroadcastSlice,
   networkSlice,
+  timelinesSlice,
   ...persistedSlices
 );
 

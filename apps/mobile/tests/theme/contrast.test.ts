@@ -17,6 +17,7 @@ function getContrastRatio(foreground, background) {
 const colorPairs = [
   ["onAccent", "accent"],
   ["text", "background"],
+  ...["text", "textMuted", "info"].map((foreground) => [foreground, "ownBubble"]),
   ...Object.values(tones).flatMap(({ foreground, background }) => [
     [foreground, background],
     [foreground, "background"],

@@ -136,6 +136,7 @@ export const adminChatSchema = z.object({
   attendee: publicProfileSchema,
   /** Shared by all staff. */
   readSequence: z.int(),
+  unreadCount: z.int(),
   /** The attendee's active booking, or else the latest one. Null after it was transferred. */
   booking: z.object({ id: idSchema, status: z.enum(bookingStatuses) }).nullable()
 });

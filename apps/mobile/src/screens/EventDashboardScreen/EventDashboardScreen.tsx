@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { useGetEventQuery } from "../../api/eventsApi";
 import { useGetDashboardQuery } from "../../api/reportsApi";
+import { useStaffChatSummary } from "../../chat/useStaffChatSummary";
 import { EventStatusBadge } from "../../components/event/EventStatusBadge";
 import { PublishChecklist } from "../../components/event/PublishChecklist";
 import { IconButton } from "../../components/IconButton";
@@ -28,6 +29,7 @@ export function EventDashboardScreen({ eventId }: { eventId: string }) {
   const { formatDateRange } = useFormatters();
   const eventQuery = useGetEventQuery(eventId);
   const dashboardQuery = useGetDashboardQuery(eventId);
+  const chatSummary = useStaffChatSummary(eventId);
   const [tab, setTab] = useState<(typeof tabs)[number]>("overview");
 
   return (
@@ -75,7 +77,11 @@ export function EventDashboardScreen({ eventId }: { eventId: string }) {
               <>
                 <ToolMenu
                   eventId={eventId}
-                  counts={{ refunds: dashboardQuery.currentData?.refundDueCount }}
+                  counts={{
+                    chats: chatSummary.unreadConversationCount,
+                    reports: chatSummary.openReportCount,
+                    refunds: dashboardQuery.currentData?.refundDueCount
+                  }}
                 />
                 <EventActions event={event} />
               </>

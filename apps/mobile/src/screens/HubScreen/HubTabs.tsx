@@ -6,6 +6,8 @@ import MessagesSquare from "lucide-react-native/icons/messages-square";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 
+import { useEventChats } from "../../chat/useEventChats";
+import { formatCount } from "../../components/CountBadge";
 import { createTabOptions } from "../../navigation/createTabOptions";
 import { useTabBarOptions } from "../../navigation/useTabBarOptions";
 import { HubEventIdContext } from "./useHubEventId";
@@ -19,15 +21,29 @@ const tabs = [
 ] as const;
 
 export function HubTabs({ eventId }: { eventId: string }) {
-  const { t } = useTranslation("hub");
+  const { t } = useTranslation(["hub", "chat"]);
   const screenOptions = useTabBarOptions();
+  const chats = useEventChats(eventId);
+
+  const unreadCount = chats.event.unreadCount + chats.admin.unreadCount;
+  const chatBadgeOptions = unreadCount > 0 && {
+    tabBarBadge: formatCount(unreadCount),
+    tabBarAccessibilityLabel: `${t("tabs.chat")}, ${t("chat:unread", { count: unreadCount })}`
+  };
 
   // With the default `backBehavior`, the header's back button would return to the first tab.
   return (
     <HubEventIdContext value={eventId}>
       <Tabs backBehavior="none" screenOptions={screenOptions}>
         {tabs.map(({ name, icon }) => (
-          <Tabs.Screen key={name} name={name} options={createTabOptions(t(`tabs.${name}`), icon)} />
+          <Tabs.Screen
+            key={name}
+            name={name}
+            options={{
+              ...createTabOptions(t(`tabs.${name}`), icon),
+              ...(name === "chat" && chatBadgeOptions)
+            }}
+          />
         ))}
       </Tabs>
     </HubEventIdContext>

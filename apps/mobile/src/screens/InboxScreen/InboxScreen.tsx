@@ -20,6 +20,7 @@ import { useNow } from "../../hooks/useNow";
 import { useFormatters } from "../../i18n/useFormatters";
 import { getNotificationPath, INBOX_PATH } from "../../notifications/getNotificationPath";
 import { useCurrentUser } from "../../store/useCurrentUser";
+import { AnnouncementTranslation } from "./AnnouncementTranslation";
 import { NotificationCard } from "./NotificationCard";
 
 export function InboxScreen() {
@@ -68,6 +69,9 @@ export function InboxScreen() {
           onClose={() => setOpenedItem(undefined)}
         >
           <Text selectable>{openedItem.body}</Text>
+          {openedItem.announcementId && (
+            <AnnouncementTranslation announcementId={openedItem.announcementId} />
+          )}
         </BottomSheet>
       )}
     </Screen>

@@ -1,7 +1,7 @@
 import { getAdminChannel, getEventChannel, isEventChannel } from "@rueda/shared/rules/chatChannels";
 import type { User } from "@rueda/shared/schemas/accounts";
 import type { AdminChat, ChatSummary } from "@rueda/shared/schemas/chat";
-import { notInArray } from "drizzle-orm";
+import { eq, notInArray } from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
 import type { Dependencies } from "../../../dependencies.ts";
@@ -46,5 +46,9 @@ export async function getAdminChat(
     findAdminChat(database, channel)
   ]);
   if (!attendee || !(booking || adminChat)) throw createNotFoundError("channel", channel);
-  return { attendee, booking: booking ?? null, readSequence: adminChat?.staffReadSequence ?? 0 };
+
+  const readSequence = adminChat?.staffReadSequence ?? 0;
+  const senderCondition = eq(messages.senderId, attendeeId);
+  const unreadCount = await countUnreadMessages(database, { channel, readSequence, senderCondition });
+  return { attendee, booking: booking ?? null, readSequence, unreadCount };
 }

@@ -1,0 +1,60 @@
+import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
+import type { ErrorBody } from "@rueda/shared/errors";
+import type { Message } from "@rueda/shared/schemas/chat";
+
+import { changesLoaded, latestPageLoaded, messageReceived } from "./timelinesSlice";
+
+/** A submitted message that the server has not acknowledged. */
+export interface OutboxMessage extends Omit<Message, "sequence" | "revision" | "readBy"> {
+  sequence: null;
+  /** Set once the server has refused the message. */
+  error: Pick<ErrorBody, "code" | "details"> | null;
+}
+
+/** What a conversation displays: a stored message or a queued one. */
+export type ChatMessage = Message | OutboxMessage;
+
+export function isSending(message: ChatMessage): boolean {
+  return message.sequence === null && message.error === null;
+}
+
+const initialState: OutboxMessage[] = [];
+
+function removeAcknowledged(state: OutboxMessage[], storedMessages: Message[]): void {
+  for (const { id } of storedMessages) removeMessage(state, id);
+}
+
+function removeMessage(state: OutboxMessage[], id: string): void {
+  const index = state.findIndex((message) => message.id === id);
+  if (index >= 0) state.splice(index, 1);
+}
+
+function setError(state: OutboxMessage[], { id, error }: Pick<OutboxMessage, "id" | "error">): void {
+  const message = state.find((candidate) => candidate.id === id);
+  if (message) message.error = error;
+}
+
+export const outboxSlice = createSlice({
+  name: "chatOutbox",
+  initialState,
+  reducers: {
+    messageQueued: (state, { payload }: PayloadAction<OutboxMessage>) => [...state, payload],
+    messageRefused: (state, { payload }: PayloadAction<Pick<OutboxMessage, "id" | "error">>) =>
+      setError(state, payload),
+    messageRetried: (state, { payload: id }: PayloadAction<string>) => setError(state, { id, error: null }),
+    messageDiscarded: (state, { payload: id }: PayloadAction<string>) => removeMessage(state, id)
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(messageReceived, (state, { payload }) => removeAcknowledged(state, [payload]))
+      .addMatcher(isAnyOf(changesLoaded, latestPageLoaded), (state, { payload }) =>
+        removeAcknowledged(state, payload.page)
+      ),
+  selectors: {
+    selectOutbox: (state) => state,
+    selectNextOutboxMessage: (state) => state.find(isSending)
+  }
+});
+
+export const { messageDiscarded, messageQueued, messageRefused, messageRetried } = outboxSlice.actions;
+export const { selectNextOutboxMessage, selectOutbox } = outboxSlice.selectors;

@@ -1,0 +1,49 @@
+import { isEventChannel } from "@rueda/shared/rules/chatChannels";
+import { useIsFocused } from "expo-router";
+import { useCallback, useEffect } from "react";
+
+import { useIsInBackground } from "../hooks/useIsInBackground";
+import { useThrottledCallback } from "../hooks/useThrottledCallback";
+import { useIsRealtimeConnected } from "../realtime/hooks";
+import { useRealtimeClient } from "../realtime/RealtimeProvider";
+import { useAppDispatch } from "../store/hooks";
+import { updateChatSummary } from "./updateChatSummary";
+
+const EVENT_READ_INTERVAL_MS = 3_000;
+const ADMIN_READ_INTERVAL_MS = 300;
+
+interface ReadState {
+  /** The latest message on screen, or 0 while the user is scrolled up. */
+  sequence: number;
+  unreadCount: number;
+}
+
+/** Marks the channel as read while its screen is focused and the app is in the foreground. */
+export function useReadReceipts(channel: string, { sequence, unreadCount }: ReadState): void {
+  const dispatch = useAppDispatch();
+  const client = useRealtimeClient();
+  const isConnected = useIsRealtimeConnected();
+  const isFocused = useIsFocused();
+  const isInBackground = useIsInBackground();
+  const readSequence = isFocused && !isInBackground ? sequence : 0;
+
+  const sendRead = useThrottledCallback(
+    useCallback(
+      (value: number) => client.sendFrame({ type: "read", channel, sequence: value }),
+      [channel, client]
+    ),
+    isEventChannel(channel) ? EVENT_READ_INTERVAL_MS : ADMIN_READ_INTERVAL_MS
+  );
+
+  useEffect(() => {
+    if (isConnected && readSequence > 0) sendRead(readSequence);
+  }, [isConnected, readSequence, sendRead]);
+
+  // `unreadCount` is a dependency because a refetch can return a count from before the server stored the read.
+  useEffect(() => {
+    if (readSequence === 0) return;
+    dispatch(
+      updateChatSummary(channel, (summary) => Object.assign(summary, { readSequence, unreadCount: 0 }))
+    );
+  }, [channel, dispatch, readSequence, unreadCount]);
+}

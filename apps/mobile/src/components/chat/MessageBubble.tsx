@@ -1,0 +1,144 @@
+import { skipToken } from "@reduxjs/toolkit/query/react";
+import type { Language } from "@rueda/shared/schemas/fields";
+import { parseChannel } from "@rueda/shared/schemas/realtime";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { translationQueryOptions, useTranslateMessageQuery } from "../../api/translationsApi";
+import { isSending, type ChatMessage } from "../../chat/outboxSlice";
+import { useDeviceServices } from "../../device/DeviceServicesProvider";
+import { useErrorMessage } from "../../i18n/useErrorMessage";
+import { createStyles } from "../../theme/createStyles";
+import { radii, spacing } from "../../theme/tokens";
+import { Row } from "../Row";
+import { Touchable } from "../Touchable";
+import { FailureNotice } from "./FailureNotice";
+import { MessagePhoto, PHOTO_WIDTH } from "./MessagePhoto";
+import { MessageStatus } from "./MessageStatus";
+import { MessageText } from "./MessageText";
+import { MessageTranslation } from "./MessageTranslation";
+import { QuoteBlock } from "./QuoteBlock";
+import { SenderName } from "./SenderName";
+
+export interface MessageBubbleProps {
+  message: ChatMessage;
+  timeZone: string;
+  isOwn: boolean;
+  isRead: boolean;
+  isGroupStart: boolean;
+  isGroupEnd: boolean;
+  isHighlighted: boolean;
+  translationTarget: Language | null;
+  isTranslationAutomatic: boolean;
+  onOpenMenu: (messageId: string) => void;
+  onOpenPhoto: (messageId: string) => void;
+  onOpenQuote: (sequence: number) => void;
+}
+
+export function MessageBubble(props: MessageBubbleProps) {
+  const { message, isOwn, translationTarget: target, onOpenMenu, onOpenPhoto, onOpenQuote } = props;
+  const { id, replyTo, photoUrl } = message;
+  const { t } = useTranslation("chat");
+  const { haptics } = useDeviceServices();
+  const getErrorMessage = useErrorMessage();
+  const styles = useStyles();
+
+  const translationRequest = target && message.text ? { messageId: id, target } : null;
+  const translation = useTranslateMessageQuery(translationRequest ?? skipToken, translationQueryOptions);
+  const isTranslated = translation.currentData !== undefined && translation.currentData.source !== target;
+  // An automatic translation takes no space until it turns out to be needed.
+  const hasTranslation =
+    translationRequest && (props.isTranslationAutomatic ? isTranslated : !translation.isError);
+  const hasSenderName =
+    props.isGroupStart && !isOwn && message.senderId !== parseChannel(message.channel).attendeeId;
+
+  function openMenu() {
+    if (!isSending(message)) onOpenMenu(id);
+  }
+
+  function handleLongPress() {
+    haptics.playFeedback("selection");
+    openMenu();
+  }
+
+  return (
+    <>
+      <View
+        style={[
+          styles.bubble,
+          isOwn ? styles.own : styles.incoming,
+          !props.isGroupEnd && (isOwn ? styles.ownContinued : styles.incomingContinued),
+          photoUrl !== null && styles.withPhoto,
+          props.isHighlighted && styles.highlighted
+        ]}
+      >
+        {hasSenderName && (
+          <View style={styles.sender}>
+            <SenderName name={message.senderName} isStaff={message.isFromStaff} />
+          </View>
+        )}
+        {replyTo && (
+          <Touchable
+            accessibilityHint={t("showOriginal")}
+            onPress={() => onOpenQuote(replyTo.sequence)}
+            onLongPress={handleLongPress}
+            style={styles.attachment}
+          >
+            <QuoteBlock quote={replyTo} />
+          </Touchable>
+        )}
+        {photoUrl && (
+          <Touchable
+            aria-label={t("photo.open")}
+            onPress={() => onOpenPhoto(id)}
+            onLongPress={handleLongPress}
+            style={styles.attachment}
+          >
+            <MessagePhoto photoUrl={photoUrl} aspectRatio={message.photoAspectRatio} />
+          </Touchable>
+        )}
+        <Touchable
+          accessibilityHint={t("menu.hint")}
+          aria-selected={props.isHighlighted}
+          onPress={openMenu}
+          onLongPress={handleLongPress}
+          hitSlop={spacing.xs}
+          style={[styles.body, hasSenderName && !replyTo && !photoUrl && styles.bodyBelowName]}
+        >
+          {hasTranslation && <MessageText message={message} />}
+          <Row gap="none" align="flex-end" wrap>
+            {hasTranslation ? (
+              <MessageTranslation target={translationRequest.target} translation={translation.currentData} />
+            ) : (
+              <MessageText message={message} />
+            )}
+            <MessageStatus message={message} timeZone={props.timeZone} isOwn={isOwn} isRead={props.isRead} />
+          </Row>
+        </Touchable>
+      </View>
+      {translation.isError && (
+        <FailureNotice message={t("translation.failed")} onPress={translation.refetch} />
+      )}
+      {message.sequence === null && message.error && (
+        <FailureNotice
+          message={`${t("status.failed")}. ${getErrorMessage(message.error)}`}
+          onPress={openMenu}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bubble: { maxWidth: "100%", borderRadius: radii.md, borderWidth: 1 },
+  own: { borderTopRightRadius: spacing.xs, borderColor: colors.ownBubble, backgroundColor: colors.ownBubble },
+  incoming: { borderTopLeftRadius: spacing.xs, borderColor: colors.border, backgroundColor: colors.surface },
+  ownContinued: { borderBottomRightRadius: spacing.xs },
+  incomingContinued: { borderBottomLeftRadius: spacing.xs },
+  withPhoto: { width: PHOTO_WIDTH },
+  highlighted: { outlineWidth: 2, outlineStyle: "solid", outlineColor: colors.accentText },
+  sender: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  attachment: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
+  body: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  bodyBelowName: { paddingTop: 2 }
+}));

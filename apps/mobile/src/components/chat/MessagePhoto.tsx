@@ -1,0 +1,37 @@
+import { clamp } from "es-toolkit";
+import { Image } from "expo-image";
+
+import { usePhotoSource } from "../../api/usePhotoSource";
+import { createStyles } from "../../theme/createStyles";
+import { radii } from "../../theme/tokens";
+
+export const PHOTO_WIDTH = 260;
+
+// A panorama or a screenshot is cropped to these ratios. The viewer shows all of it.
+const MIN_ASPECT_RATIO = 0.75;
+const MAX_ASPECT_RATIO = 2;
+
+interface MessagePhotoProps {
+  photoUrl: string;
+  /** Reserves the height before the image loads. The default is a square. */
+  aspectRatio?: number | null;
+  /** The default fills the parent. */
+  width?: number;
+}
+
+export function MessagePhoto({ photoUrl, aspectRatio, width }: MessagePhotoProps) {
+  const styles = useStyles();
+  const source = usePhotoSource(photoUrl, { size: "thumbnail", requiresAuthorization: true });
+  const size = {
+    width: width ?? "100%",
+    aspectRatio: clamp(aspectRatio ?? 1, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO)
+  } as const;
+
+  return (
+    <Image testID="message-photo" source={source} recyclingKey={photoUrl} style={[styles.photo, size]} />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  photo: { borderRadius: radii.sm, backgroundColor: colors.surfaceMuted }
+}));

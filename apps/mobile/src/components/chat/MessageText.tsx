@@ -1,0 +1,40 @@
+import Ban from "lucide-react-native/icons/ban";
+import { useTranslation } from "react-i18next";
+
+import type { ChatMessage } from "../../chat/outboxSlice";
+import { useDeviceServices } from "../../device/DeviceServicesProvider";
+import { createStyles } from "../../theme/createStyles";
+import { IconLabel } from "../IconLabel";
+import { Text } from "../Text";
+import { useToast } from "../toast/useToast";
+
+/** Captures a web address without its trailing punctuation, so `split` returns links at odd indexes. */
+const LINK_PATTERN = /(https?:\/\/\S*[^\s.,;:!?)"'»”])/i;
+
+function Link({ url }: { url: string }) {
+  const { links } = useDeviceServices();
+  const { showError } = useToast();
+  const styles = useStyles();
+
+  return (
+    <Text role="link" color="info" onPress={() => links.openUrl(url).catch(showError)} style={styles.link}>
+      {url}
+    </Text>
+  );
+}
+
+export function MessageText({ message: { text, deletedAt } }: { message: ChatMessage }) {
+  const { t } = useTranslation("chat");
+  if (deletedAt) return <IconLabel icon={Ban} label={t("deletedMessage")} color="textMuted" />;
+  if (!text) return null;
+
+  return (
+    <Text>
+      {text
+        .split(LINK_PATTERN)
+        .map((part, index) => (index % 2 === 1 ? <Link key={index} url={part} /> : part))}
+    </Text>
+  );
+}
+
+const useStyles = createStyles(() => ({ link: { textDecorationLine: "underline" } }));

@@ -1,0 +1,50 @@
+import type { Language } from "@rueda/shared/schemas/fields";
+import type { Translation } from "@rueda/shared/schemas/translations";
+import Languages from "lucide-react-native/icons/languages";
+import { useTranslation } from "react-i18next";
+
+import { languageNames } from "../../i18n/languageNames";
+import { createStyles } from "../../theme/createStyles";
+import { spacing } from "../../theme/tokens";
+import { IconLabel } from "../IconLabel";
+import { Stack } from "../Stack";
+import { Text } from "../Text";
+
+interface MessageTranslationProps {
+  target: Language;
+  /** Undefined while it loads. */
+  translation: Translation | undefined;
+}
+
+export function MessageTranslation({ target, translation }: MessageTranslationProps) {
+  const { t } = useTranslation("chat");
+  const styles = useStyles();
+  const language = languageNames[target];
+
+  function getCaption() {
+    if (!translation) return t("translation.loading");
+    if (translation.source === target) return t("translation.unnecessary", { language });
+    return `${languageNames[translation.source]} → ${language}`;
+  }
+
+  return (
+    <>
+      <Stack style={styles.translation}>
+        {translation && translation.source !== target && <Text>{translation.text}</Text>}
+      </Stack>
+      <IconLabel icon={Languages} label={getCaption()} variant="caption" color="textMuted" />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  translation: {
+    minWidth: "100%",
+    flexShrink: 1,
+    marginTop: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: 2,
+    borderTopWidth: 1,
+    borderTopColor: colors.border
+  }
+}));

@@ -1,0 +1,49 @@
+import { StatusBar } from "expo-status-bar";
+import X from "lucide-react-native/icons/x";
+import { useTranslation } from "react-i18next";
+import { Modal } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import type { ChatMessage } from "../../chat/outboxSlice";
+import { createStyles } from "../../theme/createStyles";
+import { brandColors } from "../../theme/tokens";
+import { IconButton } from "../IconButton";
+import { Row } from "../Row";
+import { Stack } from "../Stack";
+import { Text } from "../Text";
+import { ZoomablePhoto } from "./ZoomablePhoto";
+
+export function PhotoViewer({ message, onClose }: { message: ChatMessage; onClose: () => void }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
+      <StatusBar style="light" />
+      {/* On Android, a modal is outside the app's own gesture root. */}
+      <GestureHandlerRootView
+        style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      >
+        <Row padding="lg">
+          <Text variant="heading" role="heading" numberOfLines={1} flex style={styles.text}>
+            {message.senderName}
+          </Text>
+          <IconButton icon={X} variant="outlined" label={t("actions.close")} onPress={onClose} />
+        </Row>
+        <ZoomablePhoto photoUrl={message.photoUrl} />
+        <Stack padding="xl">
+          <Text align="center" numberOfLines={4} style={styles.text}>
+            {message.text}
+          </Text>
+        </Stack>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  viewer: { flex: 1, backgroundColor: brandColors.black },
+  text: { color: brandColors.white }
+}));

@@ -1,0 +1,62 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useGetEventQuery } from "../../api/eventsApi";
+import { useEventChats } from "../../chat/useEventChats";
+import { AdminChatList } from "../../components/chat/AdminChatList";
+import { AutoTranslationButton } from "../../components/chat/AutoTranslationButton";
+import { Conversation } from "../../components/chat/Conversation";
+import { Row } from "../../components/Row";
+import { Screen } from "../../components/Screen";
+import { SegmentedControl } from "../../components/SegmentedControl";
+import { Stack } from "../../components/Stack";
+import { useCurrentUser } from "../../store/useCurrentUser";
+import { createStyles } from "../../theme/createStyles";
+import { spacing } from "../../theme/tokens";
+
+const chatTabs = ["event", "admin"] as const;
+
+interface ChatScreenProps {
+  eventId: string;
+  initialTab?: (typeof chatTabs)[number];
+  variant?: "stack" | "embedded";
+}
+
+export function ChatScreen({ eventId, initialTab = "event", variant }: ChatScreenProps) {
+  const { t } = useTranslation("chat");
+  const styles = useStyles();
+  const { role } = useCurrentUser();
+  const { currentData: event } = useGetEventQuery(eventId);
+  const chats = useEventChats(eventId);
+  const [tab, setTab] = useState(initialTab);
+
+  const { channel, summary } = chats[tab];
+  const isStaffInbox = tab === "admin" && role === "staff";
+  const labels = { event: t("tabs.event"), admin: t(role === "staff" ? "tabs.inbox" : "tabs.admin") };
+  const options = chatTabs.map((value) => ({ value, label: labels[value], count: chats[value].unreadCount }));
+
+  return (
+    <Screen variant={variant} title={t("title")} subtitle={event?.name} isScrollable={false}>
+      <Row gap="sm" style={styles.toolbar}>
+        <Stack flex>
+          <SegmentedControl options={options} value={tab} onChange={setTab} />
+        </Stack>
+        {!isStaffInbox && <AutoTranslationButton channel={channel} />}
+      </Row>
+      {isStaffInbox ? (
+        <AdminChatList eventId={eventId} />
+      ) : (
+        <Conversation key={channel} channel={channel} summary={summary} />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  toolbar: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border
+  }
+}));

@@ -1,0 +1,87 @@
+import type { ReportedMessage } from "@rueda/shared/schemas/moderation";
+import Flag from "lucide-react-native/icons/flag";
+import Volume2 from "lucide-react-native/icons/volume-2";
+import VolumeX from "lucide-react-native/icons/volume-x";
+import { useTranslation } from "react-i18next";
+
+import { useDismissReportsMutation } from "../../api/moderationApi";
+import { useSetMuted } from "../../chat/useSetMuted";
+import { Avatar } from "../../components/Avatar";
+import { Badge } from "../../components/Badge";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { MessagePhoto } from "../../components/chat/MessagePhoto";
+import { QuoteBlock } from "../../components/chat/QuoteBlock";
+import { IconButton } from "../../components/IconButton";
+import { Row } from "../../components/Row";
+import { Stack } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { useToast } from "../../components/toast/useToast";
+import { Touchable } from "../../components/Touchable";
+import { useNow } from "../../hooks/useNow";
+import { useFormatters } from "../../i18n/useFormatters";
+import { ReportedText } from "./ReportedText";
+
+interface ReportCardProps {
+  eventId: string;
+  report: ReportedMessage;
+  onDelete: () => void;
+  onOpenPhoto: () => void;
+}
+
+export function ReportCard({ eventId, report, onDelete, onOpenPhoto }: ReportCardProps) {
+  const { message, reportCount, reasons, isSenderMuted } = report;
+  const { t } = useTranslation("chat");
+  const { formatAge } = useFormatters();
+  const { showError } = useToast();
+  const now = useNow();
+  const setMuted = useSetMuted(eventId);
+  const [dismissReports] = useDismissReportsMutation();
+  const sender = { id: message.senderId, name: message.senderName };
+
+  return (
+    <Card>
+      <Row>
+        <Avatar name={sender.name} photoUrl={message.senderPhotoUrl} />
+        <Stack gap="none" flex>
+          <Text variant="bodyStrong">{sender.name}</Text>
+          <Text variant="caption" color="textMuted">
+            {formatAge(message.sentAt, now)}
+          </Text>
+        </Stack>
+        {!message.isFromStaff && (
+          <IconButton
+            icon={isSenderMuted ? Volume2 : VolumeX}
+            variant="outlined"
+            label={isSenderMuted ? t("mute.undo") : t("mute.action", sender)}
+            onPress={() => setMuted(sender, !isSenderMuted)}
+          />
+        )}
+      </Row>
+      {message.replyTo && <QuoteBlock quote={message.replyTo} />}
+      {message.photoUrl && (
+        <Touchable aria-label={t("photo.open")} onPress={onOpenPhoto}>
+          <MessagePhoto photoUrl={message.photoUrl} aspectRatio={message.photoAspectRatio} />
+        </Touchable>
+      )}
+      {message.text && <ReportedText messageId={message.id} text={message.text} />}
+      <Row gap="sm" wrap>
+        <Badge tone="danger" icon={Flag} label={t("moderation.reportCount", { count: reportCount })} />
+        {reasons.map((reason) => (
+          <Badge key={reason} label={t(`report.reasons.${reason}`)} />
+        ))}
+        {isSenderMuted && <Badge tone="accent" icon={VolumeX} label={t("mute.badge")} />}
+      </Row>
+      <Row gap="sm">
+        <Button
+          isCompact
+          flex
+          variant="secondary"
+          label={t("moderation.dismiss")}
+          onPress={() => dismissReports(message.id).unwrap().catch(showError)}
+        />
+        <Button isCompact flex variant="danger" label={t("delete.action")} onPress={onDelete} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+import { skipToken } from "@reduxjs/toolkit/query/react";
+
+import {
+  translationQueryOptions,
+  useIsTranslationAvailable,
+  useTranslateMessageQuery
+} from "../../api/translationsApi";
+import { MessageTranslation } from "../../components/chat/MessageTranslation";
+import { Stack } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { useCurrentUser } from "../../store/useCurrentUser";
+
+/** The text and, when it is in another language than the reviewer's, its translation. */
+export function ReportedText({ messageId, text }: { messageId: string; text: string }) {
+  const { language: target } = useCurrentUser();
+  const request = useIsTranslationAvailable() ? { messageId, target } : skipToken;
+  const { currentData: translation } = useTranslateMessageQuery(request, translationQueryOptions);
+
+  return (
+    <Stack gap="none">
+      <Text selectable>{text}</Text>
+      {translation && translation.source !== target && (
+        <MessageTranslation target={target} translation={translation} />
+      )}
+    </Stack>
+  );
+}
