@@ -30,7 +30,10 @@ const yearIssue = createFieldIssue("DATE_OUT_OF_RANGE", "year must be between 20
 
 export const idSchema = z.uuid().toLowerCase();
 export const dateSchema = z.iso.date().refine(isSupportedYear, yearIssue);
-export const instantSchema = z.iso.datetime({ offset: true }).refine(isSupportedYear, yearIssue);
+export const instantSchema = z.iso
+  .datetime({ offset: true })
+  // The UTC year counts, because the instant is stored and returned in UTC.
+  .refine((isoText) => isSupportedYear(new Date(isoText).toJSON() ?? isoText), yearIssue);
 export const priceCentsSchema = z.int().min(0).max(MAX_PRICE_CENTS);
 export const amountCentsSchema = z.int().min(1).max(MAX_AMOUNT_CENTS);
 export const noteSchema = createTextSchema(500).min(1);
