@@ -1,4 +1,7 @@
-import { addMilliseconds, clamp, differenceInMilliseconds, subYears } from "date-fns";
+import { addMilliseconds } from "date-fns/addMilliseconds";
+import { clamp } from "date-fns/clamp";
+import { differenceInMilliseconds } from "date-fns/differenceInMilliseconds";
+import { subYears } from "date-fns/subYears";
 
 /** A smaller difference between the clocks cannot be told from the latency of the upload. */
 const CLOCK_TOLERANCE_MS = 60_000;
