@@ -3,7 +3,8 @@ import { jobDefinitions } from "./jobDefinitions.ts";
 import type { JobDefinition } from "./jobQueue.ts";
 
 const scheduledWorkerOptions = { pollingIntervalSeconds: 10 };
-const payloadWorkerOptions = { pollingIntervalSeconds: 1, localConcurrency: 3 };
+// Without `burstWhenBatchFull`, a worker waits for the polling interval after each job of a backlog.
+const payloadWorkerOptions = { pollingIntervalSeconds: 1, localConcurrency: 3, burstWhenBatchFull: true };
 
 async function runJob(dependencies: Dependencies, job: JobDefinition, payload: object): Promise<void> {
   try {
