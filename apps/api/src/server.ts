@@ -8,6 +8,7 @@ import { scheduleJobs, startWorkers } from "./jobs/workers.ts";
 import { createLogger } from "./logger.ts";
 import { createGorushPushSender, createSmtpMailer } from "./modules/notifications/index.ts";
 import { createHyperswitchGateway } from "./modules/payments/index.ts";
+import { LibreTranslateTranslator } from "./modules/translations/index.ts";
 import { systemClock } from "./ports/clock.ts";
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
@@ -26,7 +27,7 @@ await runCommand(async () => {
     mailer: config.smtp ? createSmtpMailer(config.smtp) : null,
     paymentGateway: config.hyperswitch ? createHyperswitchGateway(config.hyperswitch) : null,
     pushSender: config.gorush ? createGorushPushSender(config.gorush) : null,
-    translator: null
+    translator: config.libreTranslate ? new LibreTranslateTranslator(config.libreTranslate) : null
   });
   const app = await buildApp(dependencies);
 

@@ -11,7 +11,8 @@ const netPaidCents = sql`(bookings.paid_cents - bookings.refunded_cents)`;
 export const invariants = {
   "room_inventory.booked": sql`
     select room_option_id, booked,
-      (select count(*) from bookings where room_option_id = room_inventory.room_option_id and ${isActive})
+      (select count(*) from bookings where room_option_id = room_inventory.room_option_id and ${isActive}) +
+      (select count(held_until) from waitlist_entries where room_option_id = room_inventory.room_option_id)
     from room_inventory`,
 
   "extra_inventory.sold": sql`

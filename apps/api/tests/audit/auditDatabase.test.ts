@@ -8,6 +8,7 @@ import {
   cancelBooking,
   createBookingFixture,
   createEventFixture,
+  createUser,
   database,
   requireData,
   staff
@@ -75,6 +76,16 @@ test("passes after a failed payment, a void, a cancellation and a refund", async
   await requireData(staff.post(`/payments/${cashPayment.id}/void`, { note: "Wrong booking" }));
   await cancelBooking(fixture);
   await requireData(staff.post(`/bookings/${bookingId}/refunds`, { id: randomUUID(), amountCents: 3_000 }));
+
+  assert.deepEqual(await auditDatabase(database), []);
+});
+
+test("counts a waiting-list hold, but no other entry, as a reserved bed", async () => {
+  const fixture = await createBookingFixture({ eventFixture: await createEventFixture({ capacity: 1 }) });
+  for (const user of [await createUser(), await createUser()]) {
+    await requireData(user.post(`/room-options/${fixture.roomOption.id}/waitlist-entries`));
+  }
+  await cancelBooking(fixture);
 
   assert.deepEqual(await auditDatabase(database), []);
 });

@@ -66,8 +66,7 @@ test("settles a card payment from a Hyperswitch webhook", async (testContext) =>
 
 test("delivers a push through gorush", async (testContext) => {
   const gorush = await startGorushSimulator(testContext);
-  const environment = { GORUSH_URL: gorush.url, GORUSH_IOS_BUNDLE_ID: "app.rueda.mobile" };
-  const { attendee, booking, collaborator } = await startServerWithBooking(testContext, environment);
+  const { attendee, booking, collaborator } = await startServerWithBooking(testContext, gorush.environment);
   await requireData(attendee.put("/me/push-token", { token: "iphone", platform: "ios" }));
 
   await requireData(collaborator.createCashPayment(booking.id, { amountCents: 5_000 }));

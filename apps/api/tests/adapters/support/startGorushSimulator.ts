@@ -27,5 +27,6 @@ export async function startGorushSimulator(testContext, options = {}) {
     return { success: "ok", counts: accepted.length, logs: logs.reverse() };
   });
 
-  return { url: await server.listen({ host: "127.0.0.1", port: 0 }), notifications };
+  const url = await server.listen({ host: "127.0.0.1", port: 0 });
+  return { url, notifications, environment: { GORUSH_URL: url, GORUSH_IOS_BUNDLE_ID: "app.rueda.mobile" } };
 }
