@@ -67,6 +67,20 @@ describe("CSV", () => {
     });
   }
 
+  for (const teacher of ["Muñoz", "João", "Inês", "Lefèvre", "¡Azúcar!", "ÑICO", "Niño – 5€"]) {
+    test(`reads "${teacher}" as the only non-ASCII text of a windows-1252 file`, async () => {
+      const rows = Array(30).fill(buildRow({ title: "Salsa", room: "A", teacher, level: "" }));
+
+      const [session] = await parseFile(iconv.encode(buildCsv(...rows), "windows-1252"));
+
+      assert.equal(session.teacher, teacher);
+    });
+  }
+
+  test("ignores a separator row", async () => {
+    assert.deepEqual(await parseFile(buildCsv(["-----"], cleanRow)), [expectedSession]);
+  });
+
   for (const delimiter of [",", "\t", "|"]) {
     test(`reads the delimiter ${JSON.stringify(delimiter)}`, async () => {
       assert.deepEqual(await parseFile(buildCsv(cleanRow).replaceAll(";", delimiter)), [expectedSession]);

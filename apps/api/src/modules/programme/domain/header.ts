@@ -2,10 +2,8 @@ import { getSearchWords } from "@rueda/shared/rules/nameSearch";
 import { importColumns, requiredImportColumns, type ImportColumn } from "@rueda/shared/schemas/programme";
 import { minBy } from "es-toolkit";
 
-import type { Sheet } from "./sheet.ts";
-
 /** Rows after this many are not considered as the header. */
-const HEADER_SEARCH_ROW_COUNT = 50;
+export const HEADER_SEARCH_ROW_COUNT = 50;
 
 /** Lower case and without accents. When a sheet has several labels of one column, the earliest here is used. */
 const labelsByColumn: Record<ImportColumn, string[]> = {
@@ -40,11 +38,6 @@ export function readHeader(cells: string[], rowIndex: number): Header {
 export function findHeader(rows: string[][]): Header {
   const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(readHeader);
   return minBy(candidates, (header) => header.missingColumns.length) ?? readHeader([], 0);
-}
-
-/** The first sheet whose header names the most required columns. */
-export function findBestSheet(sheets: Sheet[]): Sheet {
-  return minBy(sheets, (sheet) => findHeader(sheet.rows).missingColumns.length) ?? { rows: [] };
 }
 
 export function isHeaderComplete(header: Header): boolean {

@@ -1,8 +1,9 @@
 import { MAX_IMPORT_ROWS } from "@rueda/shared/limits";
 import type { ImportColumn, ImportIssue } from "@rueda/shared/schemas/programme";
+import { minBy } from "es-toolkit";
 
 import { AppError } from "../../../appError.ts";
-import { findBestSheet, findHeader, isHeaderComplete, readHeader, type Header } from "./header.ts";
+import { findHeader, isHeaderComplete, readHeader, type Header } from "./header.ts";
 import type { RowValues } from "./parseSessionRow.ts";
 import type { Sheet } from "./sheet.ts";
 
@@ -25,13 +26,17 @@ function readValues(cells: string[], header: Header): RowValues {
   };
 }
 
-/** Omits empty rows and repeats of the header. A sheet without a header has no data rows. */
+function hasLetterOrDigit(cell: string): boolean {
+  return /[\p{L}\p{N}]/u.test(cell);
+}
+
+/** Omits empty rows, separators and repeats of the header. A sheet without a header has no data rows. */
 function* iterateSheetRows({ name, rows, malformedRowIndexes }: Sheet): Generator<DataRow> {
   let header = findHeader(rows);
   if (!isHeaderComplete(header)) return;
 
   for (const [rowIndex, cells] of rows.entries()) {
-    if (rowIndex <= header.rowIndex || !cells.some(Boolean)) continue;
+    if (rowIndex <= header.rowIndex || !cells.some(hasLetterOrDigit)) continue;
     const repeatedHeader = readHeader(cells, rowIndex);
     if (isHeaderComplete(repeatedHeader)) {
       header = repeatedHeader;
@@ -47,7 +52,8 @@ function* iterateSheetRows({ name, rows, malformedRowIndexes }: Sheet): Generato
 }
 
 export function listDataRows(sheets: Sheet[]): DataRow[] {
-  const { missingColumns } = findHeader(findBestSheet(sheets).rows);
+  const headers = sheets.map((sheet) => findHeader(sheet.rows));
+  const missingColumns = minBy(headers, (header) => header.missingColumns.length)?.missingColumns ?? [];
   if (missingColumns.length > 0) {
     throw new AppError(
       "IMPORT_COLUMNS_MISSING",

@@ -1,19 +1,32 @@
 import chardet from "chardet";
+import { minBy } from "es-toolkit";
 import iconv from "iconv-lite";
 import Papa from "papaparse";
 
-import { findBestSheet } from "../domain/header.ts";
+import { findHeader, HEADER_SEARCH_ROW_COUNT } from "../domain/header.ts";
 import { normalizeCellText, type Sheet } from "../domain/sheet.ts";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 
-function parseCsv(text: string, delimiter: string): Sheet {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, transform: normalizeCellText });
-  return { rows: data, malformedRowIndexes: new Set(errors.flatMap((error) => error.row ?? [])) };
+/** Excel saves Unicode or Windows-1252. For a short file, chardet can rank Big5 or ISO-8859-2 above the latter. */
+function decodeText(content: Buffer): string {
+  const encoding = chardet.detect(content);
+  return iconv.decode(content, encoding?.startsWith("UTF") ? encoding : "windows-1252");
 }
 
-/** The delimiter is the one that splits the header: a title row or `18,30` misleads Papa Parse's own guess. */
+/** The delimiter that splits the header. A title row or a time such as `18,30` can mislead a frequency count. */
+function findDelimiter(text: string): string | undefined {
+  return minBy(DELIMITERS, (delimiter) => {
+    const { data } = Papa.parse<string[]>(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT });
+    return findHeader(data).missingColumns.length;
+  });
+}
+
 export function readCsvSheet(content: Buffer): Sheet {
-  const text = iconv.decode(content, chardet.detect(content) ?? "UTF-8").replace(/\r\n?/g, "\n");
-  return findBestSheet(DELIMITERS.map((delimiter) => parseCsv(text, delimiter)));
+  const text = decodeText(content).replace(/\r\n?/g, "\n").trimEnd();
+  const { data, errors } = Papa.parse<string[]>(text, {
+    delimiter: findDelimiter(text),
+    transform: normalizeCellText
+  });
+  return { rows: data, malformedRowIndexes: new Set(errors.flatMap((error) => error.row ?? [])) };
 }
