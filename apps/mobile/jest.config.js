@@ -1,5 +1,7 @@
 // Keeps Node's fetch as the global, so that the app reaches the test API over real HTTP.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
+// The device is in another zone than the fixtures' Madrid events, on every machine.
+process.env.TZ = "Europe/London";
 
 /** Name prefixes of the packages that are published as ESM, Flow or TypeScript. */
 const transformedPackages = [
