@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
-import { advanceClock, createEventFixture, requireData, staff } from "../support/harness.ts";
+import { advanceClock, createEventFixture, requireData, SocketClient, staff } from "../support/harness.ts";
 import {
   buildCheckInRequest,
   buildOfflineScan,
@@ -137,6 +137,24 @@ test("refuses door crew the booking list", async () => {
   const { doorCrew, event } = await createDoorCrewFixture();
 
   assert.equal((await doorCrew.get(`/events/${event.id}/bookings`)).status, 403);
+});
+
+test("refuses door crew the history of a guest's admin chat", async () => {
+  const { doorCrew, event, attendee } = await createDoorCrewFixture();
+  const historyPath = `/channels/admin:${event.id}:${attendee.id}/messages`;
+  await requireData(attendee.get(historyPath));
+
+  assert.equal((await doorCrew.get(historyPath)).status, 404);
+});
+
+test("refuses door crew a subscription to a guest's admin chat", async (context) => {
+  const { doorCrew, event, attendee } = await createDoorCrewFixture();
+  const socket = await SocketClient.open(doorCrew);
+  context.after(() => socket.close());
+
+  const frame = await socket.subscribe(`admin:${event.id}:${attendee.id}`);
+
+  assert.partialDeepStrictEqual(frame, { type: "error", code: "NOT_FOUND" });
 });
 
 test("refuses door crew the assignment of a duty", async () => {

@@ -1,25 +1,22 @@
-import { useEffect } from "react";
 import { isPermanentError } from "../api/ApiError";
 import { useUpdateBusPositionMutation } from "../api/busApi";
 import { useToast } from "../components/toast/useToast";
 import { useDeviceServices } from "../device/DeviceServicesProvider";
 import { useForegroundInterval } from "../hooks/useForegroundInterval";
+import { useKeepAwake } from "../hooks/useKeepAwake";
 import { useAppSelector, useAppStore } from "../store/hooks";
 import { broadcastStopped, selectBroadcastRouteId } from "./busBroadcastSlice";
 
 const BROADCAST_INTERVAL_MS = 15_000;
 
 function BusPositionSender({ routeId }: { routeId: string }) {
-  const { location, keepAwake } = useDeviceServices();
+  const { location } = useDeviceServices();
   const { showError } = useToast();
   const store = useAppStore();
   const [updateBusPosition] = useUpdateBusPositionMutation();
 
   // Location is read in the foreground only, so a locked screen would pause the broadcast.
-  useEffect(() => {
-    void keepAwake.acquireLock(routeId);
-    return () => void keepAwake.releaseLock(routeId);
-  }, [keepAwake, routeId]);
+  useKeepAwake(routeId);
 
   useForegroundInterval(async () => {
     // Without a fix, attendees keep the previous position and see its age.

@@ -1,16 +1,17 @@
 import { isHubOpen } from "@rueda/shared/rules/eventTime";
+import { uniq } from "es-toolkit";
 
 import { useGetMyBookingsQuery } from "../api/bookingsApi";
 import { useListBusRoutesQuery } from "../api/busApi";
 import { useDownloadGuestListQuery } from "../api/checkInApi";
 import { useListCrewAssignmentsQuery } from "../api/crewApi";
-import { useGetEventQuery, useGetEventsQuery } from "../api/eventsApi";
+import { useGetEventQuery } from "../api/eventsApi";
 import { useGetReceiptsQuery } from "../api/paymentsApi";
 import { useGetProgrammeQuery } from "../api/programmeApi";
+import { useStaffHubEvents } from "../api/useStaffHubEvents";
 import { useListVenuePointsQuery } from "../api/venueApi";
 import { useCachedEntryBookings } from "../entry/useCachedEntryBookings";
 import { useNow } from "../hooks/useNow";
-import { useCurrentUser } from "../store/useCurrentUser";
 
 function ReceiptsPrefetch({ bookingId }: { bookingId: string }) {
   useGetReceiptsQuery(bookingId, { refetchOnFocus: false });
@@ -31,13 +32,15 @@ function ScannerPrefetch({ eventId }: { eventId: string }) {
   return null;
 }
 
-/** The events at whose door the user may scan. */
-function useDoorEvents() {
-  const isStaff = useCurrentUser().role === "staff";
-  const { data: allEvents = [] } = useGetEventsQuery({ scope: "all" }, { skip: !isStaff });
+/** The events at whose door the user may scan now. */
+function useDoorEventIds(): string[] {
+  const now = useNow();
+  const staffEvents = useStaffHubEvents(now);
   const { data: assignments = [] } = useListCrewAssignmentsQuery();
-  if (isStaff) return allEvents.filter((event) => event.status !== "draft");
-  return assignments.filter(({ duty }) => duty === "door").map(({ event }) => event);
+  const crewEvents = assignments
+    .filter(({ event, duty }) => duty === "door" && isHubOpen(event, now))
+    .map(({ event }) => event);
+  return uniq([...staffEvents, ...crewEvents].map((event) => event.id));
 }
 
 /**
@@ -45,22 +48,21 @@ function useDoorEvents() {
  * opened, and fetched again on each launch and reconnect.
  */
 export function OfflinePrefetch() {
-  const now = useNow();
   const { data: bookings = [] } = useGetMyBookingsQuery();
-  const doorEvents = useDoorEvents().filter((event) => isHubOpen(event, now));
+  const doorEventIds = useDoorEventIds();
   const hubBookings = useCachedEntryBookings();
 
   return (
     <>
       {/* A change of `paidCents` remounts the subscription, which fetches the new receipt. */}
-      {bookings.map(
-        ({ id, paidCents }) => paidCents > 0 && <ReceiptsPrefetch key={`${id}:${paidCents}`} bookingId={id} />
-      )}
+      {bookings.map(({ id, paidCents }) => (
+        <ReceiptsPrefetch key={`${id}:${paidCents}`} bookingId={id} />
+      ))}
       {hubBookings.map(({ eventId }) => (
         <HubPrefetch key={eventId} eventId={eventId} />
       ))}
-      {doorEvents.map(({ id }) => (
-        <ScannerPrefetch key={id} eventId={id} />
+      {doorEventIds.map((eventId) => (
+        <ScannerPrefetch key={eventId} eventId={eventId} />
       ))}
     </>
   );

@@ -89,9 +89,11 @@ describe("hub", () => {
 
   test("opens for staff without a booking", async () => {
     const { event } = await createHubFixture();
-    const user = await fixtures.createUser({ role: "staff" });
+    await requireData(fixtures.staff.patch(`/events/${event.id}`, { name: "Timba Camp", status: "closed" }));
+    await renderApp({ user: await fixtures.createUser({ role: "staff" }) });
 
-    await renderApp({ user, path: `/events/${event.id}/hub/programme` });
+    await pressButton(/Timba Camp/);
+    await pressLabel("Programme");
 
     expect(await screen.findByText("Rueda basics")).toBeOnTheScreen();
   });
@@ -254,7 +256,7 @@ describe("offline", () => {
 
     const payment = await requireData(collaborator.createCashPayment(booking.id, { amountCents: 5_000 }));
 
-    await waitUntilPrefetched(store);
+    await waitFor(() => expect(JSON.stringify(store.getState().offlineCache)).toContain(payment.receiptNo));
     await network.setOffline(true);
     await restartApp({ path: `/bookings/${booking.id}` });
     expect(await screen.findByText(payment.receiptNo, { exact: false })).toBeOnTheScreen();

@@ -1,4 +1,6 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { requireData } from "@rueda/dev-api/client/ApiClient";
+import { BYTES_PER_MEGABYTE, MAX_PAGE_SIZE } from "@rueda/shared/limits";
 import { hashQrToken } from "@rueda/shared/rules/entry";
 import { screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
@@ -83,6 +85,41 @@ describe("validation", () => {
     expect(await screen.findByText("Valid")).toBeOnTheScreen();
   });
 
+  test("validates a guest on the second page of the list", async () => {
+    const fixture = await createDoorFixture();
+    const attendee = await fixtures.createUser();
+    for (let index = 0; index < MAX_PAGE_SIZE; index += 1) {
+      const booking = await requireData(attendee.createBooking({ roomOptionId: fixture.roomOption.id }));
+      await fixtures.cancelBooking({ attendee, booking });
+    }
+    const { booking, scanCode } = await openScannerOffline(fixture);
+
+    await scanCode(booking.qrToken);
+
+    expect(await screen.findByText("Valid")).toBeOnTheScreen();
+  });
+
+  test("restores a list of 10,000 guests from storage rows below Android's 2 MB limit", async () => {
+    const { event, doorCrew, scannerPath } = await createDoorFixture();
+    const [guest] = await requireData(doorCrew.get(`/events/${event.id}/guests`));
+    const data = Array.from({ length: 10_000 }, () => ({ ...guest, bookingId: randomUUID() }));
+    network.interceptRoute(`GET /events/${event.id}/guests`, {
+      status: 200,
+      body: { data, nextCursor: null }
+    });
+    const { restartApp } = await renderApp({ user: doorCrew, path: scannerPath });
+    await screen.findByText("0 of 10,000 checked in");
+    await network.setOffline(true);
+
+    await restartApp({ path: scannerPath });
+
+    expect(await screen.findByText("0 of 10,000 checked in")).toBeOnTheScreen();
+    const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(Math.max(...rows.map(([, value]) => Buffer.byteLength(value)))).toBeLessThan(
+      2 * BYTES_PER_MEGABYTE
+    );
+  });
+
   test("gives no verdict without a guest list", async () => {
     const { event, booking, doorCrew, scannerPath } = await createDoorFixture();
     network.interceptRoute(`GET /events/${event.id}/guests`, { status: 503 });
@@ -97,6 +134,19 @@ describe("validation", () => {
 });
 
 describe("Wi-Fi without an uplink", () => {
+  test("decides from the list before the request's own timeout", async () => {
+    const { booking, scanCode, scanRoute } = await openScanner(await createDoorFixture());
+    network.interceptRoute(scanRoute, "no-response");
+    const fetchSpy = jest.spyOn(globalThis, "fetch");
+
+    await scanCode(booking.qrToken);
+    await screen.findByText("Valid");
+
+    const [, { signal }] = fetchSpy.mock.calls.find(([url]) => url.endsWith("/scans"));
+    fetchSpy.mockRestore();
+    expect(signal.aborted).toBe(false);
+  });
+
   test("waits for the server on the first scan only", async () => {
     const fixture = await createDoorFixture();
     const second = await fixtures.createConfirmedAttendee(fixture);

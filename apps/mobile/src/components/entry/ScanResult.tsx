@@ -62,7 +62,7 @@ export function ScanResult({ event, decision, dismissLabel, onDismiss }: ScanRes
           <ScanVerdict decision={decision} timeZone={event.timeZone} />
           {admittedGuest && <GuestDetails guest={admittedGuest} />}
         </ScrollView>
-        <Stack gap="xs" padding="lg">
+        <Stack gap="sm" padding="lg">
           {admittedGuest && (
             <Touchable onPress={undoSheet.openSheet} style={styles.button}>
               <Text variant="bodyStrong" align="center" style={{ color: foreground }}>

@@ -60,4 +60,4 @@ export function ScanVerdict({ decision, timeZone }: { decision: ScanDecision; ti
 }
 
 // Larger than the type scale, to be readable at arm's length.
-const useStyles = createStyles(() => ({ title: { fontSize: 44, lineHeight: 50 } }));
+const useStyles = createStyles(() => ({ title: { fontSize: 40, lineHeight: 46 } }));

@@ -1,11 +1,13 @@
 import { isBookingActive, isBookingConfirmed } from "@rueda/shared/rules/bookingBalance";
 import { isHubOpen } from "@rueda/shared/rules/eventTime";
+import { uniqBy } from "es-toolkit";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { useTranslation } from "react-i18next";
 
 import { useGetMyBookingsQuery } from "../../api/bookingsApi";
 import { useListCrewAssignmentsQuery } from "../../api/crewApi";
 import { useGetEventsQuery } from "../../api/eventsApi";
+import { useStaffHubEvents } from "../../api/useStaffHubEvents";
 import { QueuedScansBanner } from "../../components/entry/QueuedScansBanner";
 import { QueryList } from "../../components/QueryList";
 import { Screen } from "../../components/Screen";
@@ -20,9 +22,14 @@ export function EventsScreen() {
   const eventsQuery = useGetEventsQuery({ scope: "open" });
   const { data: bookings = [], refetch: refetchBookings } = useGetMyBookingsQuery();
   const { data: assignments = [], refetch: refetchAssignments } = useListCrewAssignmentsQuery();
+  const staffHubEvents = useStaffHubEvents(now);
 
   const hubBookings = bookings.filter(
     (booking) => isBookingConfirmed(booking) && isHubOpen(booking.event, now)
+  );
+  const hubEvents = uniqBy(
+    [...hubBookings.map((booking) => booking.event), ...staffHubEvents],
+    (event) => event.id
   );
   const bookedEventIds = bookings.filter(isBookingActive).map((booking) => booking.eventId);
   const refetch = () => Promise.all([eventsQuery.refetch(), refetchBookings(), refetchAssignments()]);
@@ -33,8 +40,13 @@ export function EventsScreen() {
         query={{ ...eventsQuery, refetch }}
         header={
           <>
-            {hubBookings.map((booking) => (
-              <HubCard key={booking.id} booking={booking} now={now} />
+            {hubEvents.map((event) => (
+              <HubCard
+                key={event.id}
+                event={event}
+                bookingId={hubBookings.find((booking) => booking.eventId === event.id)?.id}
+                now={now}
+              />
             ))}
             <CrewShortcuts assignments={assignments} />
             <QueuedScansBanner />

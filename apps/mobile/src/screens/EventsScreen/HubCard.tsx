@@ -1,8 +1,9 @@
 import { getLocalDate } from "@rueda/shared/rules/eventTime";
-import type { Booking } from "@rueda/shared/schemas/bookings";
+import type { Event } from "@rueda/shared/schemas/events";
 import { useRouter } from "expo-router";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import QrCode from "lucide-react-native/icons/qr-code";
+import ScanLine from "lucide-react-native/icons/scan-line";
 import { useTranslation } from "react-i18next";
 
 import { Icon } from "../../components/Icon";
@@ -14,14 +15,23 @@ import { useFormatters } from "../../i18n/useFormatters";
 import { createStyles } from "../../theme/createStyles";
 import { radii, spacing } from "../../theme/tokens";
 
-export function HubCard({ booking, now }: { booking: Booking; now: Date }) {
-  const { t } = useTranslation(["events", "booking"]);
+interface HubCardProps {
+  event: Event;
+  /** Absent for staff without a booking, who get the scanner in place of a QR code. */
+  bookingId?: string;
+  now: Date;
+}
+
+export function HubCard({ event, bookingId, now }: HubCardProps) {
+  const { t } = useTranslation(["events", "booking", "entry"]);
   const { formatDay } = useFormatters();
   const router = useRouter();
   const styles = useStyles();
 
-  const { event } = booking;
   const hasStarted = getLocalDate(now, event.timeZone) >= event.startDate;
+  const shortcut = bookingId
+    ? { icon: QrCode, label: t("booking:links.qr"), path: `/bookings/${bookingId}/qr` }
+    : { icon: ScanLine, label: t("entry:scanner.title"), path: `/manage/events/${event.id}/scanner` };
 
   return (
     <Row gap="none" style={styles.card}>
@@ -38,10 +48,10 @@ export function HubCard({ booking, now }: { booking: Booking; now: Date }) {
         </Row>
       </Touchable>
       <IconButton
-        icon={QrCode}
+        icon={shortcut.icon}
         variant="outlined"
-        label={t("booking:links.qr")}
-        onPress={() => router.navigate(`/bookings/${booking.id}/qr`)}
+        label={shortcut.label}
+        onPress={() => router.navigate(shortcut.path)}
       />
     </Row>
   );

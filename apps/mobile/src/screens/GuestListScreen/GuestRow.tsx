@@ -3,7 +3,6 @@ import type { Guest } from "@rueda/shared/schemas/checkIn";
 import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
 
-import { Avatar } from "../../components/Avatar";
 import { Badge } from "../../components/Badge";
 import { BookingStatusBadge } from "../../components/booking/BookingStatusBadge";
 import { ListRow } from "../../components/ListRow";
@@ -19,16 +18,14 @@ export function GuestRow({ guest, timeZone, onPress }: GuestRowProps) {
   const { t } = useTranslation(["entry", "events", "manage"]);
   const { formatDayTime } = useFormatters();
 
-  const name = guest.name || t("manage:deletedAccount");
   const description = guest.checkedInAt
     ? t("checkedIn", { time: formatDayTime(guest.checkedInAt, timeZone) })
     : `${t(`events:roomTypes.${guest.roomType}`)} · ${guest.reference}`;
 
   return (
     <ListRow
-      title={name}
+      title={guest.name || t("manage:deletedAccount")}
       subtitle={description}
-      leading={<Avatar name={name} photoUrl={null} />}
       trailing={
         isBookingConfirmed(guest) ? (
           guest.checkedInAt !== null && <Badge tone="success" icon={Check} label={t("guestList.inside")} />
