@@ -16,7 +16,15 @@ export function useTabBarOptions() {
     tabBarInactiveTintColor: colors.textMuted,
     tabBarLabelPosition: "below-icon",
     tabBarAllowFontScaling: false,
-    tabBarLabelStyle: { fontFamily: "System", fontSize: 11, lineHeight: 14, fontWeight: "600" },
+    tabBarLabelStyle: {
+      fontFamily: "System",
+      fontSize: 11,
+      lineHeight: 14,
+      fontWeight: "600",
+      // The label extends into its tab's padding, so that five labels fit at 320 pt.
+      marginHorizontal: -spacing.sm,
+      maxWidth: "130%"
+    },
     tabBarBadgeStyle: { backgroundColor: colors.accent, color: colors.onAccent, fontWeight: "600" },
     tabBarStyle: {
       height: TAB_BAR_HEIGHT + insets.bottom,

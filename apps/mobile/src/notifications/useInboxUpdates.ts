@@ -5,9 +5,14 @@ import { useAppDispatch } from "../store/hooks";
 
 export function useInboxUpdates(): void {
   const dispatch = useAppDispatch();
+  const refetchInbox = () => dispatch(notificationsApi.util.invalidateTags(["Notification"]));
 
-  // A notification reports a change that someone else made, so every mounted query may be stale.
-  useFrameListener("notification", () => dispatch(baseApi.internalActions.onFocus()));
+  useFrameListener("notification", ({ kind }) => {
+    // These two reach thousands of phones at once and change no other data.
+    if (kind === "announcement" || kind === "reminder") refetchInbox();
+    // Any other kind reports a change that someone else made, so every mounted query may be stale.
+    else dispatch(baseApi.internalActions.onFocus());
+  });
   // Frames that were sent while the socket was down are lost.
-  useFrameListener("ready", () => dispatch(notificationsApi.util.invalidateTags(["Notification"])));
+  useFrameListener("ready", refetchInbox);
 }
