@@ -1,0 +1,291 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { TEST_PASSWORD } from "@rueda/dev-api/testLogins";
+import { screen, waitFor } from "@testing-library/react-native";
+import { addHours } from "date-fns";
+import { range } from "es-toolkit";
+import { Image } from "expo-image";
+
+import { baseApi } from "../../src/api/baseApi";
+import { createFakeDeviceServices } from "../support/fakeDeviceServices";
+import { fillField, pressButton, pressLabel, pressText } from "../support/interactions";
+import { network } from "../support/network";
+import { renderApp } from "../support/renderApp";
+import { findTabBar, submitSignIn, submitSignOut, waitUntilIdle } from "../support/sessionSteps";
+import { fixtures } from "../support/testApi";
+
+const { requestProfile } = baseApi.injectEndpoints({
+  endpoints: (build) => ({ requestProfile: build.mutation({ query: () => "/me" }) })
+}).endpoints;
+
+async function expireAccessTokens() {
+  await fixtures.setServerTime(addHours(await fixtures.getServerTime(), 1));
+}
+
+async function renderWithExpiredToken() {
+  const user = await fixtures.createUser();
+  const app = await renderApp({ user });
+  await waitUntilIdle(app.store);
+  await expireAccessTokens();
+  return { ...app, user, sendRequest: () => app.store.dispatch(requestProfile.initiate()) };
+}
+
+function createBiometricDevice() {
+  const services = createFakeDeviceServices();
+  services.biometrics.isAvailable.mockResolvedValue(true);
+  return services;
+}
+
+async function renderWithBiometricsEnabled() {
+  const user = await fixtures.createUser();
+  user.user = (await user.patch("/me", { biometricEnabled: true })).data;
+  return { user, ...(await renderApp({ user, services: createBiometricDevice() })) };
+}
+
+async function readStoredText() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+describe("token refresh", () => {
+  test("5 concurrent 401s cause 1 refresh and 5 successful retries", async () => {
+    const { sendRequest, user } = await renderWithExpiredToken();
+    const initialRequestCount = network.countRequests("GET /me");
+
+    const results = await Promise.all(range(5).map(sendRequest));
+
+    expect(results.map(({ data }) => data.id)).toEqual(Array(5).fill(user.id));
+    expect(network.countRequests("GET /me") - initialRequestCount).toBe(10);
+    expect(network.countRequests("POST /auth/refresh")).toBe(1);
+  });
+
+  test("stores the rotated refresh token", async () => {
+    const { sendRequest, services, store, user } = await renderWithExpiredToken();
+
+    await sendRequest();
+
+    const { refreshToken } = store.getState().auth.tokens;
+    expect(refreshToken).not.toBe(user.refreshToken);
+    expect([...services.storedItems.values()].join()).toContain(refreshToken);
+  });
+
+  test.each([
+    ["a 503", { status: 503 }, "INTERNAL_ERROR"],
+    ["a 429", { status: 429, body: { error: { code: "RATE_LIMITED" } } }, "RATE_LIMITED"],
+    ["a timeout", "no-response", "TIMEOUT"],
+    ["a lost response", "drop-response", "OFFLINE"]
+  ])("keeps the session after %s from the refresh", async (_name, interception, expectedCode) => {
+    const { sendRequest, user } = await renderWithExpiredToken();
+    const restoreRoute = network.interceptRoute("POST /auth/refresh", interception);
+
+    const failedResult = await sendRequest();
+    restoreRoute();
+    const retriedResult = await sendRequest();
+
+    expect(failedResult.error.code).toBe(expectedCode);
+    expect(retriedResult.data.id).toBe(user.id);
+  });
+
+  test("signs out with a notice when the refresh is refused", async () => {
+    network.setSocketDown(true);
+    const user = await fixtures.createUser();
+    const { store } = await renderApp({ user });
+    await user.post("/auth/logout", { refreshToken: user.refreshToken });
+
+    await store.dispatch(requestProfile.initiate());
+
+    expect(await screen.findByText(/You were signed out/)).toBeOnTheScreen();
+  });
+});
+
+describe("cold start", () => {
+  test("keeps both tokens out of AsyncStorage", async () => {
+    const user = await fixtures.createUser();
+    const { restartApp } = await renderApp({ user });
+
+    await restartApp();
+
+    const storedText = await readStoredText();
+    expect(storedText).toContain(user.id);
+    expect(storedText).not.toContain(user.accessToken);
+    expect(storedText).not.toContain(user.refreshToken);
+  });
+
+  test("shows cached bookings offline with an expired access token", async () => {
+    const { attendee, event } = await fixtures.createBookingFixture({ paidCents: 100 });
+    const { restartApp } = await renderApp({ user: attendee, path: "/bookings" });
+    await screen.findByText(event.name);
+    await expireAccessTokens();
+
+    await network.setOffline(true);
+    await restartApp({ path: "/bookings" });
+
+    expect(await screen.findByText(event.name)).toBeOnTheScreen();
+    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  });
+
+  test("shows cached bookings before their request is answered", async () => {
+    const { attendee, event } = await fixtures.createBookingFixture({ paidCents: 100 });
+    const { restartApp } = await renderApp({ user: attendee, path: "/bookings" });
+    await screen.findByText(event.name);
+
+    network.interceptRoute("GET /me/bookings", "no-response");
+    const { store } = await restartApp({ path: "/bookings" });
+
+    expect(await screen.findByText(event.name)).toBeOnTheScreen();
+    expect(store.getState().api.queries["getMyBookings(undefined)"].status).toBe("pending");
+  });
+
+  test("discards tokens that survived a reinstallation", async () => {
+    const services = createFakeDeviceServices();
+    services.storedItems.set("rueda.tokens", JSON.stringify({ accessToken: "a", refreshToken: "r" }));
+
+    await renderApp({ services });
+
+    await screen.findByRole("button", { name: "Sign in" });
+    expect(services.storedItems.size).toBe(0);
+  });
+});
+
+describe("biometric unlock", () => {
+  test("is offered after the first sign-in and saved on acceptance", async () => {
+    const user = await fixtures.createUser();
+    await renderApp({ services: createBiometricDevice() });
+    await submitSignIn(user.user.email);
+
+    await pressButton("Turn on");
+
+    await waitFor(async () => expect((await user.get("/me")).data.biometricEnabled).toBe(true));
+  });
+
+  test("is not offered again after it is declined", async () => {
+    const { restartApp } = await renderApp({
+      user: await fixtures.createUser(),
+      services: createBiometricDevice()
+    });
+    await pressButton("Not now");
+
+    const { store } = await restartApp();
+
+    await waitUntilIdle(store);
+    expect(screen.queryByText("Unlock with face or fingerprint?")).toBeNull();
+  });
+
+  test("opens the tabs after a successful prompt at launch", async () => {
+    const { restartApp, services } = await renderWithBiometricsEnabled();
+
+    await restartApp();
+
+    await findTabBar();
+    expect(services.biometrics.authenticate).toHaveBeenCalledTimes(1);
+  });
+
+  test("does not read the tokens after a failed prompt", async () => {
+    const { restartApp, services } = await renderWithBiometricsEnabled();
+    services.biometrics.authenticate.mockResolvedValue("failed");
+
+    await restartApp({ path: "/profile" });
+
+    await screen.findByRole("button", { name: "Unlock", disabled: false });
+    expect(services.tokenStorage.getItem).not.toHaveBeenCalled();
+  });
+
+  test("falls back to the password after 3 failures", async () => {
+    const { restartApp, services } = await renderWithBiometricsEnabled();
+    services.biometrics.authenticate.mockResolvedValue("failed");
+
+    await restartApp();
+    await pressButton("Unlock");
+    await pressButton("Unlock");
+
+    expect(await screen.findByLabelText("Password")).toBeOnTheScreen();
+    expect(services.biometrics.authenticate).toHaveBeenCalledTimes(3);
+  });
+
+  test.each([
+    ["biometrics are unavailable", ({ biometrics }) => biometrics.isAvailable.mockResolvedValue(false)],
+    [
+      "the sensor is locked out",
+      ({ biometrics }) => biometrics.authenticate.mockResolvedValue("password_required")
+    ],
+    [
+      "the keystore throws",
+      ({ tokenStorage }) => tokenStorage.getItem.mockRejectedValue(new Error("decryption failed"))
+    ]
+  ])("unlocks with the password when %s", async (_name, breakDevice) => {
+    const { restartApp, services } = await renderWithBiometricsEnabled();
+    breakDevice(services);
+    await restartApp();
+
+    await fillField("Password", TEST_PASSWORD);
+    await pressButton("Sign in");
+
+    expect(await findTabBar()).toBeOnTheScreen();
+  });
+
+  test("lets another person sign out from the unlock screen", async () => {
+    const { restartApp, services } = await renderWithBiometricsEnabled();
+    services.biometrics.authenticate.mockResolvedValue("failed");
+    await restartApp();
+
+    await pressButton("Not you?");
+    await pressButton("Yes, sign out");
+
+    expect(await screen.findByRole("button", { name: "Create an account" })).toBeOnTheScreen();
+  });
+});
+
+describe("sign-out", () => {
+  test("revokes the session on the server", async () => {
+    const user = await fixtures.createUser();
+    await renderApp({ user });
+
+    await submitSignOut();
+
+    await waitFor(async () => expect((await user.get("/me")).status).toBe(401));
+  });
+
+  test("by the server closes a form that has unsaved input", async () => {
+    const { event } = await fixtures.createEventFixture();
+    const user = await fixtures.createUser();
+    await renderApp({ user, path: `/events/${event.id}/book` });
+    await pressText("Cash");
+
+    await user.post("/auth/logout", { refreshToken: user.refreshToken });
+
+    expect(await screen.findByText(/You were signed out/)).toBeOnTheScreen();
+  });
+
+  test("clears the tokens and every cache, also offline", async () => {
+    const clearDiskCache = jest.spyOn(Image, "clearDiskCache");
+    const { attendee, booking } = await fixtures.createBookingFixture({ paidCents: 100 });
+    const { services } = await renderApp({ user: attendee });
+    await waitFor(async () => expect(await readStoredText()).toContain(booking.id));
+    await services.notifications.scheduleNotification({ id: "reminder" });
+    await network.setOffline(true);
+    jest.clearAllMocks();
+
+    await submitSignOut();
+
+    await waitFor(async () =>
+      expect(await readStoredText()).not.toMatch(new RegExp(`${booking.id}|${attendee.id}`))
+    );
+    expect(services.storedItems.size).toBe(0);
+    expect(services.notifications.scheduledById.size).toBe(0);
+    expect(services.fileSharing.deleteCachedFiles).toHaveBeenCalled();
+    expect(clearDiskCache).toHaveBeenCalled();
+  });
+
+  test("A signs out, B signs in: B sees none of A's cached data", async () => {
+    const { attendee: userA, event } = await fixtures.createBookingFixture({ paidCents: 100 });
+    const userB = await fixtures.createUser();
+    await renderApp({ user: userA, path: "/bookings" });
+    await screen.findByText(event.name);
+    await submitSignOut();
+
+    network.interceptRoute("GET /me/bookings", { status: 503 });
+    await submitSignIn(userB.user.email);
+    await pressLabel("My bookings");
+
+    expect(await screen.findByText("We couldn't load this")).toBeOnTheScreen();
+    expect(screen.queryByText(event.name)).toBeNull();
+  });
+});
