@@ -1,3 +1,4 @@
+import { seedRooms, seedTransfers, seedWaitlist } from "./seedBookingChanges.ts";
 import { seedBookings } from "./seedBookings.ts";
 import { seedBus } from "./seedBus.ts";
 import { seedChats } from "./seedChats.ts";
@@ -13,6 +14,9 @@ import { seedVenue } from "./seedVenue.ts";
 /** Run in this order, after the accounts and events exist. */
 export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
   seedBookings,
+  seedRooms,
+  seedTransfers,
+  seedWaitlist,
   seedEntry,
   seedConnections,
   seedChats,

@@ -9,12 +9,14 @@ import { useGetEventQuery } from "../api/eventsApi";
 import { useGetReceiptsQuery } from "../api/paymentsApi";
 import { useGetProgrammeQuery } from "../api/programmeApi";
 import { useStaffHubEvents } from "../api/useStaffHubEvents";
+import { useGetRoomAssignmentQuery } from "../api/roomsApi";
 import { useListVenuePointsQuery } from "../api/venueApi";
 import { useCachedEntryBookings } from "../entry/useCachedEntryBookings";
 import { useNow } from "../hooks/useNow";
 
-function ReceiptsPrefetch({ bookingId }: { bookingId: string }) {
+function BookingPrefetch({ bookingId }: { bookingId: string }) {
   useGetReceiptsQuery(bookingId, { refetchOnFocus: false });
+  useGetRoomAssignmentQuery(bookingId);
   return null;
 }
 
@@ -56,7 +58,7 @@ export function OfflinePrefetch() {
     <>
       {/* A change of `paidCents` remounts the subscription, which fetches the new receipt. */}
       {bookings.map(({ id, paidCents }) => (
-        <ReceiptsPrefetch key={`${id}:${paidCents}`} bookingId={id} />
+        <BookingPrefetch key={`${id}:${paidCents}`} bookingId={id} />
       ))}
       {hubBookings.map(({ eventId }) => (
         <HubPrefetch key={eventId} eventId={eventId} />

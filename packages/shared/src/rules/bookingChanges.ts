@@ -1,6 +1,7 @@
-import { groupBy, sumBy } from "es-toolkit";
+import { compact, groupBy, sumBy, union } from "es-toolkit";
 
 import type { BookingExtra, Instalment } from "../schemas/bookings.ts";
+import type { Extra } from "../schemas/events.ts";
 import { allocatePayment, getUnpaidCents, splitAmount, type ScheduledInstalment } from "./instalments.ts";
 
 type CurrentInstalment = Pick<Instalment, "amountCents" | "paidCents" | "dueDate">;
@@ -60,4 +61,14 @@ export function applySoldPrices(sold: BookingExtra[], requested: BookingExtra[])
     lines.set(lineKey, { ...unit, priceCents, qty: (lines.get(lineKey)?.qty ?? 0) + 1 });
   }
   return [...lines.values()];
+}
+
+/** What the booking already holds stays available to it, even when sold out or no longer offered in that size. */
+export function addSoldUnits(extra: Extra, sold: BookingExtra[]): Extra {
+  const lines = sold.filter((line) => line.extraId === extra.id);
+  return {
+    ...extra,
+    stock: extra.stock + sumBy(lines, (line) => line.qty),
+    sizes: union(extra.sizes, compact(lines.map((line) => line.size)))
+  };
 }

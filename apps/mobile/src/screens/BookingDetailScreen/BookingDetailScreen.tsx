@@ -1,4 +1,5 @@
 import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useGetReceiptsQuery } from "../../api/paymentsApi";
@@ -9,6 +10,8 @@ import {
 } from "../../api/staffBookingsApi";
 import { BookingItems } from "../../components/booking/BookingItems";
 import { InstalmentTimeline } from "../../components/booking/InstalmentTimeline";
+import { RoomAssignmentCard } from "../../components/booking/RoomAssignmentCard";
+import { Button } from "../../components/Button";
 import { QueryView } from "../../components/QueryView";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
@@ -20,7 +23,7 @@ import { HistoryList } from "./HistoryList";
 import { PaymentList } from "./PaymentList";
 
 export function BookingDetailScreen({ bookingId }: { bookingId: string }) {
-  const { t } = useTranslation(["manage", "booking"]);
+  const { t } = useTranslation(["manage", "booking", "changes"]);
   const bookingQuery = useGetBookingQuery(bookingId);
   const paymentsQuery = useGetBookingPaymentsQuery(bookingId);
   const receiptsQuery = useGetReceiptsQuery(bookingId);
@@ -43,6 +46,14 @@ export function BookingDetailScreen({ bookingId }: { bookingId: string }) {
             </Stack>
             <Section title={t("booking:items.title")}>
               <BookingItems booking={booking} />
+              <RoomAssignmentCard bookingId={bookingId} />
+              {isBookingActive(booking) && (
+                <Button
+                  label={t("changes:change.title")}
+                  variant="secondary"
+                  onPress={() => router.navigate(`/manage/bookings/${bookingId}/change`)}
+                />
+              )}
             </Section>
             {isBookingActive(booking) && (
               <Section title={t("booking:instalments.title")}>

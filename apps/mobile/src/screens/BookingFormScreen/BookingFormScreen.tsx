@@ -2,7 +2,7 @@ import { paymentMethods } from "@rueda/shared/schemas/bookings";
 import { useTranslation } from "react-i18next";
 
 import { useGetConfigQuery } from "../../api/configApi";
-import { useGetEventQuery } from "../../api/eventsApi";
+import { useBookableEventQuery } from "../../api/useBookableEventQuery";
 import { QueryFallback } from "../../components/query/QueryFallback";
 import { Screen } from "../../components/Screen";
 import { BookingForm } from "./BookingForm";
@@ -14,7 +14,7 @@ interface BookingFormScreenProps {
 
 export function BookingFormScreen({ eventId, initialRoomOptionId }: BookingFormScreenProps) {
   const { t } = useTranslation("booking");
-  const eventQuery = useGetEventQuery(eventId);
+  const eventQuery = useBookableEventQuery(eventId);
   const configQuery = useGetConfigQuery();
   const event = eventQuery.currentData;
   const config = configQuery.currentData;

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useGetEventQuery } from "../../api/eventsApi";
+import { useBookableEventQuery } from "../../api/useBookableEventQuery";
 import { RoomOptionPicker } from "../../components/booking/RoomOptionPicker";
 import { getDisplayableData } from "../../components/query/QueryState";
 import { QueryView } from "../../components/QueryView";
@@ -11,10 +11,11 @@ import { WhatsAppButton } from "../../components/WhatsAppButton";
 import { BookButton } from "./BookButton";
 import { EventOverview } from "./EventOverview";
 import { ExtrasSection } from "./ExtrasSection";
+import { WaitlistOffers } from "./WaitlistOffers";
 
 export function EventDetailScreen({ eventId }: { eventId: string }) {
   const { t } = useTranslation("events");
-  const eventQuery = useGetEventQuery(eventId);
+  const eventQuery = useBookableEventQuery(eventId);
   const loadedEvent = getDisplayableData(eventQuery);
   const [roomOptionId, setRoomOptionId] = useState<string>();
 
@@ -34,6 +35,7 @@ export function EventDetailScreen({ eventId }: { eventId: string }) {
                 selectedId={roomOptionId}
                 onChange={setRoomOptionId}
               />
+              <WaitlistOffers event={event} />
             </Section>
             <ExtrasSection extras={event.extras} />
             <WhatsAppButton phoneNumber={event.whatsappNumber} />

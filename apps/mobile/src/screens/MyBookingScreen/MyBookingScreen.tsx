@@ -6,8 +6,10 @@ import { useMyBookingQuery } from "../../api/useMyBookingQuery";
 import { CalendarButton } from "../../calendar/CalendarButton";
 import { BookingItems } from "../../components/booking/BookingItems";
 import { InstalmentTimeline } from "../../components/booking/InstalmentTimeline";
+import { RoomAssignmentCard } from "../../components/booking/RoomAssignmentCard";
 import { EventSummary } from "../../components/event/EventSummary";
 import { PaySheet } from "../../components/payment/PaySheet";
+import { ReceiptsSection } from "../../components/payment/ReceiptsSection";
 import { useCardPayment } from "../../components/payment/useCardPayment";
 import { QueryView } from "../../components/QueryView";
 import { Screen } from "../../components/Screen";
@@ -16,11 +18,11 @@ import { Stack } from "../../components/Stack";
 import { WhatsAppButton } from "../../components/WhatsAppButton";
 import { NotificationOffer } from "../../notifications/NotificationOffer";
 import { BalanceCard } from "./BalanceCard";
+import { BookingChangeLinks } from "./BookingChangeLinks";
 import { BookingLinks } from "./BookingLinks";
 import { BookingNotices } from "./BookingNotices";
 import { CancellationRow } from "./CancellationRow";
 import { InactiveBookingCard } from "./InactiveBookingCard";
-import { ReceiptsSection } from "./ReceiptsSection";
 import { useBalancePolling } from "./useBalancePolling";
 
 export function MyBookingScreen({ bookingId }: { bookingId: string }) {
@@ -55,6 +57,7 @@ export function MyBookingScreen({ bookingId }: { bookingId: string }) {
               ) : (
                 <InactiveBookingCard booking={booking} />
               )}
+              <RoomAssignmentCard bookingId={booking.id} />
               <BookingLinks booking={booking} />
               {isBookingActive(booking) && <NotificationOffer />}
             </Stack>
@@ -65,6 +68,7 @@ export function MyBookingScreen({ bookingId }: { bookingId: string }) {
             )}
             <Section title={t("items.title")}>
               <BookingItems booking={booking} />
+              <BookingChangeLinks booking={booking} />
             </Section>
             <ReceiptsSection query={receiptsQuery} />
             <Stack gap="sm">

@@ -6,6 +6,7 @@ import { useGetMyBookingsQuery } from "../../api/bookingsApi";
 import { QueryList } from "../../components/QueryList";
 import { Screen } from "../../components/Screen";
 import { BookingCard } from "./BookingCard";
+import { TransfersAndWaitlists } from "./TransfersAndWaitlists";
 
 export function MyBookingsScreen() {
   const { t } = useTranslation("booking");
@@ -16,6 +17,7 @@ export function MyBookingsScreen() {
     <Screen variant="tab" title={t("list.title")} isScrollable={false}>
       <QueryList
         query={bookingsQuery}
+        header={<TransfersAndWaitlists />}
         getKey={(booking) => booking.id}
         renderItem={(booking) => <BookingCard booking={booking} />}
         empty={{

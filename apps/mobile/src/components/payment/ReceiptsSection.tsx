@@ -1,12 +1,12 @@
 import type { Receipt } from "@rueda/shared/schemas/payments";
 import { useTranslation } from "react-i18next";
 
-import { ListGroup } from "../../components/ListGroup";
-import { ReceiptRow } from "../../components/payment/ReceiptRow";
-import type { QueryState } from "../../components/query/QueryState";
-import { QueryView } from "../../components/QueryView";
-import { Section } from "../../components/Section";
-import { Text } from "../../components/Text";
+import { ListGroup } from "../ListGroup";
+import { ReceiptRow } from "./ReceiptRow";
+import type { QueryState } from "../query/QueryState";
+import { QueryView } from "../QueryView";
+import { Section } from "../Section";
+import { Text } from "../Text";
 
 export function ReceiptsSection({ query }: { query: QueryState<Receipt[]> }) {
   const { t } = useTranslation("payments");

@@ -1,0 +1,61 @@
+import { calculateTotalCents } from "@rueda/shared/rules/bookingBalance";
+import type { Booking, ExtraSelection } from "@rueda/shared/schemas/bookings";
+import type { EventDetail } from "@rueda/shared/schemas/events";
+import { router } from "expo-router";
+import Shirt from "lucide-react-native/icons/shirt";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAddExtrasMutation } from "../../api/bookingChangesApi";
+import { useNetworkStatus } from "../../api/useNetworkStatus";
+import { ExtrasPicker } from "../../components/booking/ExtrasPicker";
+import { priceExtraSelections } from "../../components/booking/priceExtraSelections";
+import { Button } from "../../components/Button";
+import { DetailRow } from "../../components/DetailRow";
+import { EmptyState } from "../../components/EmptyState";
+import { ErrorBanner } from "../../components/ErrorBanner";
+import { Screen } from "../../components/Screen";
+import { useToast } from "../../components/toast/useToast";
+import { useDeviceServices } from "../../device/DeviceServicesProvider";
+import { useFormatters } from "../../i18n/useFormatters";
+
+export function AddExtrasForm({ booking, event }: { booking: Booking; event: EventDetail }) {
+  const { t } = useTranslation("changes");
+  const { formatMoney } = useFormatters();
+  const { showToast } = useToast();
+  const { isOffline } = useNetworkStatus();
+  const [addExtras, { error }] = useAddExtrasMutation();
+  // One id per form, so that a retry after a lost response adds nothing twice.
+  const [orderId] = useState(useDeviceServices().generateUuid);
+  const [selections, setSelections] = useState<ExtraSelection[]>([]);
+  const addedCents = calculateTotalCents(0, priceExtraSelections(selections, event.extras));
+
+  async function submitOrder() {
+    const result = await addExtras({ bookingId: booking.id, id: orderId, extras: selections });
+    if (result.error) return;
+    showToast(t("extras.added"));
+    router.dismissTo(`/bookings/${booking.id}`);
+  }
+
+  const footer = (
+    <>
+      <ErrorBanner error={error} />
+      <DetailRow label={t("extras.addedToBalance")} value={formatMoney(addedCents)} isStrong />
+      <Button
+        label={t("extras.submit")}
+        isDisabled={isOffline || selections.length === 0}
+        onPress={submitOrder}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t("extras.title")} subtitle={event.name} footer={event.extras.length > 0 && footer}>
+      {event.extras.length > 0 ? (
+        <ExtrasPicker extras={event.extras} selections={selections} onChange={setSelections} />
+      ) : (
+        <EmptyState icon={Shirt} title={t("extras.empty")} />
+      )}
+    </Screen>
+  );
+}

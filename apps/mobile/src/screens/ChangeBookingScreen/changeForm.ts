@@ -1,0 +1,73 @@
+import { calculateTotalCents, deriveBalance } from "@rueda/shared/rules/bookingBalance";
+import { addSoldUnits, applySoldPrices } from "@rueda/shared/rules/bookingChanges";
+import { typedAmountSchema } from "@rueda/shared/rules/money";
+import { extraSelectionsSchema, type Booking } from "@rueda/shared/schemas/bookings";
+import type { EventDetail } from "@rueda/shared/schemas/events";
+import { createTextSchema, idSchema } from "@rueda/shared/schemas/fields";
+import { z } from "zod";
+
+import { priceExtraSelections } from "../../components/booking/priceExtraSelections";
+
+const fieldsSchema = z.object({
+  roomOptionId: idSchema,
+  extras: extraSelectionsSchema,
+  // A blank field means no discount.
+  discountCents: z
+    .string()
+    .overwrite((text) => text.trim() || "0")
+    .pipe(typedAmountSchema),
+  note: createTextSchema(500)
+});
+
+export type ChangeFormValues = z.input<typeof fieldsSchema>;
+
+export function createChangeFormSchema(booking: Booking) {
+  return fieldsSchema.superRefine(({ discountCents, note }, context) => {
+    if (discountCents === booking.discountCents || note !== "") return;
+    context.addIssue({ code: "too_small", origin: "string", minimum: 1, input: note, path: ["note"] });
+  });
+}
+
+export function getDefaultValues(booking: Booking, discountText: string): ChangeFormValues {
+  // The picker has one line per extra and size, whatever prices its units were sold at.
+  const lines = applySoldPrices(
+    [],
+    booking.extras.map((line) => ({ ...line, priceCents: 0 }))
+  );
+  const extras = lines.map(({ extraId, size, qty }) => ({ extraId, size, qty }));
+  return { roomOptionId: booking.roomOptionId, extras, discountCents: discountText, note: "" };
+}
+
+/** The event's offer, with the booking's own bed and extras still available to it. */
+export function getOfferForBooking(event: EventDetail, booking: Booking) {
+  return {
+    roomOptions: event.roomOptions.map((option) =>
+      option.id === booking.roomOptionId
+        ? { ...option, booked: option.booked - 1, priceCents: booking.roomPriceCents }
+        : option
+    ),
+    extras: event.extras.map((extra) => addSoldUnits(extra, booking.extras))
+  };
+}
+
+export function previewChange(
+  booking: Booking,
+  offer: Pick<EventDetail, "roomOptions" | "extras">,
+  values: ChangeFormValues
+): Booking {
+  const roomOption = offer.roomOptions.find(({ id }) => id === values.roomOptionId);
+  const roomPriceCents = roomOption?.priceCents ?? booking.roomPriceCents;
+  const extras = applySoldPrices(booking.extras, priceExtraSelections(values.extras, offer.extras));
+  const subtotalCents = calculateTotalCents(roomPriceCents, extras);
+  const discountCents = Math.min(typedAmountSchema.safeParse(values.discountCents).data ?? 0, subtotalCents);
+
+  const changedBooking = {
+    ...booking,
+    roomType: roomOption?.type ?? booking.roomType,
+    roomPriceCents,
+    extras,
+    discountCents,
+    totalCents: subtotalCents - discountCents
+  };
+  return { ...changedBooking, ...deriveBalance(changedBooking) };
+}

@@ -1,0 +1,62 @@
+import { roomTypes } from "@rueda/shared/schemas/events";
+import type { RoomGuest } from "@rueda/shared/schemas/roomAssignments";
+import { compact } from "es-toolkit";
+import KeyRound from "lucide-react-native/icons/key-round";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import { useTranslation } from "react-i18next";
+
+import { Avatar } from "../../components/Avatar";
+import { Badge } from "../../components/Badge";
+import { roomTypeIcons } from "../../components/booking/RoomOptionPicker";
+import { IconButton } from "../../components/IconButton";
+import { ListRow } from "../../components/ListRow";
+import { Row } from "../../components/Row";
+import { useGuestLabels } from "./useGuestLabels";
+
+interface RoomGuestRowProps {
+  guest: RoomGuest;
+  onPair: () => void;
+  onEditNumber: () => void;
+}
+
+export function RoomGuestRow({ guest, onPair, onEditNumber }: RoomGuestRowProps) {
+  const { t } = useTranslation(["rooms", "events"]);
+  const { formatOccupants, formatMatchingHint } = useGuestLabels();
+  const { roomType, roomNumber } = guest;
+
+  if (roomType === "shared_double" && guest.roommateBookingId === null) {
+    return (
+      <ListRow
+        leading={<Avatar name={guest.name} />}
+        title={formatOccupants(guest)}
+        subtitle={compact([roomNumber && t("room", { roomNumber }), formatMatchingHint(guest)]).join(" · ")}
+        trailing={
+          <Row gap="xs">
+            <IconButton
+              icon={KeyRound}
+              color="textMuted"
+              label={t("numberFor", { name: guest.name })}
+              onPress={onEditNumber}
+            />
+            <IconButton
+              icon={UserPlus}
+              variant="outlined"
+              label={t("roommateFor", { name: guest.name })}
+              onPress={onPair}
+            />
+          </Row>
+        }
+      />
+    );
+  }
+
+  return (
+    <ListRow
+      icon={roomTypeIcons[roomType]}
+      title={formatOccupants(guest)}
+      subtitle={t(`events:roomTypes.${roomType}`)}
+      trailing={roomNumber ? <Badge label={roomNumber} tone="accent" icon={KeyRound} /> : undefined}
+      onPress={onEditNumber}
+    />
+  );
+}

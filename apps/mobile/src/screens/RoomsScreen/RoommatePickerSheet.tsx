@@ -1,0 +1,72 @@
+import type { RoomGuest } from "@rueda/shared/schemas/roomAssignments";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { flattenPages } from "../../api/pagination";
+import { usePairRoommatesMutation, useSearchRoomGuestsInfiniteQuery } from "../../api/roomsApi";
+import { Avatar } from "../../components/Avatar";
+import { ErrorBanner } from "../../components/ErrorBanner";
+import { ListRow } from "../../components/ListRow";
+import { QueryView } from "../../components/QueryView";
+import { SearchField } from "../../components/SearchField";
+import { BottomSheet } from "../../components/sheets/BottomSheet";
+import { Stack } from "../../components/Stack";
+import { Text } from "../../components/Text";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useGuestLabels } from "./useGuestLabels";
+
+interface RoommatePickerSheetProps {
+  eventId: string;
+  guest: RoomGuest;
+  onClose: () => void;
+}
+
+export function RoommatePickerSheet({ eventId, guest, onClose }: RoommatePickerSheetProps) {
+  const { t } = useTranslation("rooms");
+  const { formatOccupants, formatMatchingHint } = useGuestLabels();
+  const [searchText, setSearchText] = useState("");
+  const query = useDebouncedValue(searchText.trim());
+  const guestsQuery = useSearchRoomGuestsInfiniteQuery({ eventId, filter: "unmatched", query });
+  const [pairRoommates, { error, isLoading }] = usePairRoommatesMutation();
+
+  async function pairWith(candidate: RoomGuest) {
+    const result = await pairRoommates({
+      bookingId: guest.bookingId,
+      roommateBookingId: candidate.bookingId
+    });
+    if (!result.error) onClose();
+  }
+
+  function renderCandidates(candidates: RoomGuest[]) {
+    if (candidates.length === 0) return <Text color="textMuted">{t("noCandidates")}</Text>;
+    return candidates.map((candidate) => (
+      <ListRow
+        key={candidate.bookingId}
+        leading={<Avatar name={candidate.name} />}
+        title={formatOccupants(candidate)}
+        subtitle={formatMatchingHint(candidate)}
+        isDisabled={isLoading}
+        onPress={() => pairWith(candidate)}
+      />
+    ));
+  }
+
+  return (
+    <BottomSheet
+      isVisible
+      title={t("roommateFor", { name: guest.name })}
+      subtitle={formatMatchingHint(guest)}
+      onClose={onClose}
+    >
+      <SearchField value={searchText} onChangeText={setSearchText} placeholder={t("search")} />
+      <ErrorBanner error={error} />
+      <Stack gap="none">
+        <QueryView query={guestsQuery}>
+          {(data) =>
+            renderCandidates(flattenPages(data).filter(({ bookingId }) => bookingId !== guest.bookingId))
+          }
+        </QueryView>
+      </Stack>
+    </BottomSheet>
+  );
+}

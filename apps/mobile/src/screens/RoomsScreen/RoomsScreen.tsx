@@ -1,0 +1,68 @@
+import type { RoomGuest } from "@rueda/shared/schemas/roomAssignments";
+import BedDouble from "lucide-react-native/icons/bed-double";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useGetEventQuery } from "../../api/eventsApi";
+import { useSearchRoomGuestsInfiniteQuery } from "../../api/roomsApi";
+import { ChipRow } from "../../components/ChipRow";
+import { QueryList } from "../../components/QueryList";
+import { Screen } from "../../components/Screen";
+import { SearchField } from "../../components/SearchField";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { RoomGuestRow } from "./RoomGuestRow";
+import { RoommatePickerSheet } from "./RoommatePickerSheet";
+import { RoomNumberSheet } from "./RoomNumberSheet";
+import { SuggestedPairs } from "./SuggestedPairs";
+
+const filters = ["unmatched", "unnumbered", "numbered"] as const;
+
+export function RoomsScreen({ eventId }: { eventId: string }) {
+  const { t } = useTranslation("rooms");
+  const { currentData: event } = useGetEventQuery(eventId);
+  const [filter, setFilter] = useState<(typeof filters)[number]>("unmatched");
+  const [searchText, setSearchText] = useState("");
+  const [guestToPair, setGuestToPair] = useState<RoomGuest>();
+  const [guestToNumber, setGuestToNumber] = useState<RoomGuest>();
+  const query = useDebouncedValue(searchText.trim());
+  const guestsQuery = useSearchRoomGuestsInfiniteQuery({ eventId, filter, query });
+
+  const header = (
+    <>
+      <SearchField value={searchText} onChangeText={setSearchText} placeholder={t("search")} />
+      <ChipRow
+        options={filters.map((value) => ({ value, label: t(`filters.${value}`) }))}
+        value={filter}
+        onChange={setFilter}
+      />
+      {filter === "unmatched" && query === "" && <SuggestedPairs eventId={eventId} />}
+    </>
+  );
+
+  return (
+    <Screen title={t("title")} subtitle={event?.name} isScrollable={false}>
+      <QueryList
+        query={guestsQuery}
+        header={header}
+        separator="divider"
+        getKey={(guest) => guest.bookingId}
+        renderItem={(guest) => (
+          <RoomGuestRow
+            guest={guest}
+            onPair={() => setGuestToPair(guest)}
+            onEditNumber={() => setGuestToNumber(guest)}
+          />
+        )}
+        empty={{ icon: BedDouble, title: query ? t("noMatches") : t(`empty.${filter}`) }}
+      />
+      {guestToPair && (
+        <RoommatePickerSheet
+          eventId={eventId}
+          guest={guestToPair}
+          onClose={() => setGuestToPair(undefined)}
+        />
+      )}
+      {guestToNumber && <RoomNumberSheet guest={guestToNumber} onClose={() => setGuestToNumber(undefined)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import type { RoomSuggestion } from "@rueda/shared/schemas/roomAssignments";
+import { useTranslation } from "react-i18next";
+
+import { useGetRoomSuggestionsQuery, usePairRoommatesMutation } from "../../api/roomsApi";
+import { Button } from "../../components/Button";
+import { CountBadge } from "../../components/CountBadge";
+import { ListGroup } from "../../components/ListGroup";
+import { ListRow } from "../../components/ListRow";
+import { Section } from "../../components/Section";
+import { useToast } from "../../components/toast/useToast";
+import { useGuestLabels } from "./useGuestLabels";
+
+/** The next suggestions move up as these are confirmed. */
+const VISIBLE_SUGGESTION_COUNT = 5;
+
+export function SuggestedPairs({ eventId }: { eventId: string }) {
+  const { t } = useTranslation(["rooms", "common"]);
+  const { formatOccupants } = useGuestLabels();
+  const { showError } = useToast();
+  const { currentData: suggestions = [] } = useGetRoomSuggestionsQuery(eventId);
+  const [pairRoommates] = usePairRoommatesMutation();
+  if (suggestions.length === 0) return null;
+
+  const confirmPair = ({ first, second }: RoomSuggestion) =>
+    pairRoommates({ bookingId: first.bookingId, roommateBookingId: second.bookingId })
+      .unwrap()
+      .catch(showError);
+
+  return (
+    <Section
+      title={t("suggestions")}
+      description={t("suggestionsHint")}
+      trailing={<CountBadge count={suggestions.length} />}
+    >
+      <ListGroup>
+        {suggestions.slice(0, VISIBLE_SUGGESTION_COUNT).map((suggestion) => (
+          <ListRow
+            key={suggestion.first.bookingId}
+            title={formatOccupants({ name: suggestion.first.name, roommateName: suggestion.second.name })}
+            trailing={
+              <Button label={t("common:actions.confirm")} isCompact onPress={() => confirmPair(suggestion)} />
+            }
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}

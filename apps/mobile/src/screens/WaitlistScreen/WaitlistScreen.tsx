@@ -1,0 +1,68 @@
+import { roomTypes } from "@rueda/shared/schemas/events";
+import { WAITLIST_HOLD_HOURS, type WaitlistEntry } from "@rueda/shared/schemas/waitlist";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import X from "lucide-react-native/icons/x";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useGetEventQuery } from "../../api/eventsApi";
+import { useGetEventWaitlistInfiniteQuery, useLeaveWaitlistMutation } from "../../api/waitlistApi";
+import { Avatar } from "../../components/Avatar";
+import { IconButton } from "../../components/IconButton";
+import { ListRow } from "../../components/ListRow";
+import { QueryList } from "../../components/QueryList";
+import { Screen } from "../../components/Screen";
+import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
+import { Text } from "../../components/Text";
+import { useFormatters } from "../../i18n/useFormatters";
+
+export function WaitlistScreen({ eventId }: { eventId: string }) {
+  const { t } = useTranslation(["changes", "events", "common"]);
+  const { formatDayTime } = useFormatters();
+  const { currentData: event } = useGetEventQuery(eventId);
+  const entriesQuery = useGetEventWaitlistInfiniteQuery(eventId);
+  const [leaveWaitlist] = useLeaveWaitlistMutation();
+  const [selectedEntry, setSelectedEntry] = useState<WaitlistEntry>();
+
+  function describeEntry({ roomType, heldUntil, createdAt, timeZone }: WaitlistEntry) {
+    const time = formatDayTime(heldUntil ?? createdAt, timeZone);
+    return `${t(`events:roomTypes.${roomType}`)} · ${t(heldUntil ? "waitlist.heldUntil" : "waitlist.since", { time })}`;
+  }
+
+  return (
+    <Screen title={t("waitlist.title")} subtitle={event?.name} isScrollable={false}>
+      <QueryList
+        query={entriesQuery}
+        separator="divider"
+        header={<Text color="textMuted">{t("waitlist.staffHint", { hours: WAITLIST_HOLD_HOURS })}</Text>}
+        getKey={(entry) => entry.id}
+        renderItem={(entry) => (
+          <ListRow
+            leading={<Avatar name={entry.name} />}
+            title={entry.name}
+            subtitle={describeEntry(entry)}
+            trailing={
+              <IconButton
+                icon={X}
+                label={t("waitlist.remove", { name: entry.name })}
+                onPress={() => setSelectedEntry(entry)}
+              />
+            }
+          />
+        )}
+        empty={{ icon: Hourglass, title: t("waitlist.empty"), message: t("waitlist.emptyHint") }}
+      />
+      {selectedEntry && (
+        <ConfirmSheet
+          isVisible
+          title={t("waitlist.remove", { name: selectedEntry.name })}
+          message={t("waitlist.removalMessage")}
+          confirmLabel={t("common:actions.remove")}
+          isDestructive
+          onConfirm={() => leaveWaitlist(selectedEntry.id).unwrap()}
+          onClose={() => setSelectedEntry(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
