@@ -1,9 +1,14 @@
+import Check from "lucide-react-native/icons/check";
 import Languages from "lucide-react-native/icons/languages";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { useIsTranslationAvailable } from "../../api/translationsApi";
 import { autoTranslationSet, selectIsAutoTranslated } from "../../chat/autoTranslationSlice";
 import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { createStyles } from "../../theme/createStyles";
+import { radii } from "../../theme/tokens";
+import { Icon } from "../Icon";
 import { IconButton } from "../IconButton";
 import { ListGroup } from "../ListGroup";
 import { BottomSheet } from "../sheets/BottomSheet";
@@ -21,13 +26,20 @@ export function AutoTranslationButton({ channel }: { channel: string }) {
 
   return (
     <>
-      <IconButton
-        icon={Languages}
-        variant={isAutoTranslated ? "primary" : "outlined"}
-        label={t("translation.title")}
-        isSelected={isAutoTranslated}
-        onPress={openSheet}
-      />
+      <View>
+        <IconButton
+          icon={Languages}
+          variant="outlined"
+          label={t("translation.title")}
+          isSelected={isAutoTranslated}
+          onPress={openSheet}
+        />
+        {isAutoTranslated && (
+          <View style={styles.mark}>
+            <Icon icon={Check} color="onAccent" size={12} />
+          </View>
+        )}
+      </View>
       <BottomSheet title={t("translation.title")} {...sheetProps}>
         <ListGroup>
           <SwitchRow
@@ -44,3 +56,15 @@ export function AutoTranslationButton({ channel }: { channel: string }) {
     </>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  mark: {
+    position: "absolute",
+    right: -2,
+    bottom: -2,
+    padding: 3,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+    pointerEvents: "none"
+  }
+}));

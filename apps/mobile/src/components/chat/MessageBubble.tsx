@@ -10,11 +10,10 @@ import { useDeviceServices } from "../../device/DeviceServicesProvider";
 import { useErrorMessage } from "../../i18n/useErrorMessage";
 import { createStyles } from "../../theme/createStyles";
 import { radii, spacing } from "../../theme/tokens";
-import { Row } from "../Row";
 import { Touchable } from "../Touchable";
 import { FailureNotice } from "./FailureNotice";
 import { MessagePhoto, PHOTO_WIDTH } from "./MessagePhoto";
-import { MessageStatus } from "./MessageStatus";
+import { MessageStatus, useStatusWidth } from "./MessageStatus";
 import { MessageText } from "./MessageText";
 import { MessageTranslation } from "./MessageTranslation";
 import { QuoteBlock } from "./QuoteBlock";
@@ -42,6 +41,7 @@ export function MessageBubble(props: MessageBubbleProps) {
   const { haptics } = useDeviceServices();
   const getErrorMessage = useErrorMessage();
   const styles = useStyles();
+  const statusWidth = useStatusWidth(message, isOwn);
 
   const translationRequest = target && message.text ? { messageId: id, target } : null;
   const translation = useTranslateMessageQuery(translationRequest ?? skipToken, translationQueryOptions);
@@ -105,15 +105,17 @@ export function MessageBubble(props: MessageBubbleProps) {
           hitSlop={spacing.xs}
           style={[styles.body, hasSenderName && !replyTo && !photoUrl && styles.bodyBelowName]}
         >
-          {hasTranslation && <MessageText message={message} />}
-          <Row gap="none" align="flex-end" wrap>
-            {hasTranslation ? (
-              <MessageTranslation target={translationRequest.target} translation={translation.currentData} />
-            ) : (
-              <MessageText message={message} />
-            )}
+          <MessageText message={message} trailingWidth={hasTranslation ? 0 : statusWidth} />
+          {hasTranslation && (
+            <MessageTranslation
+              target={translationRequest.target}
+              translation={translation.currentData}
+              trailingWidth={statusWidth}
+            />
+          )}
+          <View style={photoUrl && !message.text ? styles.status : styles.overlaidStatus}>
             <MessageStatus message={message} timeZone={props.timeZone} isOwn={isOwn} isRead={props.isRead} />
-          </Row>
+          </View>
         </Touchable>
       </View>
       {translation.isError && (
@@ -140,5 +142,7 @@ const useStyles = createStyles(({ colors }) => ({
   sender: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   attachment: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
   body: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  status: { alignSelf: "flex-end" },
+  overlaidStatus: { position: "absolute", right: spacing.md, bottom: 6 },
   bodyBelowName: { paddingTop: 2 }
 }));

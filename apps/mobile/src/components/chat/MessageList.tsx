@@ -79,7 +79,10 @@ export function MessageList({
   return (
     <Stack gap="none" flex>
       {messages.length === 0 && !hasEarlierMessages ? (
-        <EmptyConversation channel={channel} />
+        <>
+          <EmptyConversation channel={channel} />
+          <TypingIndicator channel={channel} />
+        </>
       ) : (
         <FlashList
           ref={listRef}
@@ -94,14 +97,15 @@ export function MessageList({
               <HistoryStatus error={scrolling.historyError} onRetry={scrolling.loadEarlierPage} />
             ) : null
           }
+          ListFooterComponent={<TypingIndicator channel={channel} />}
           onStartReached={scrolling.loadEarlierPage}
           onStartReachedThreshold={1}
           onScroll={scrolling.handleScroll}
+          onContentSizeChange={scrolling.handleContentSizeChange}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
         />
       )}
-      <TypingIndicator channel={channel} />
       {!scrolling.isAtEnd && <ScrollToEndButton unreadCount={unreadCount} onPress={scrolling.scrollToEnd} />}
       {menuMessage?.sequence === null && <OutboxMenu message={menuMessage} onClose={closeMenu} />}
       {menuMessage && menuMessage.sequence !== null && (

@@ -2,15 +2,25 @@ import Check from "lucide-react-native/icons/check";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import Clock from "lucide-react-native/icons/clock";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { isSending, type ChatMessage } from "../../chat/outboxSlice";
 import { useFormatters } from "../../i18n/useFormatters";
-import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 import { Icon } from "../Icon";
 import { Row } from "../Row";
 import { Text } from "../Text";
+
+const TICK_SIZE = 16;
+const MAX_CHARACTER_WIDTH = 7.5;
+
+/** An upper bound on the width of `MessageStatus`, which the last line of text leaves free for it. */
+export function useStatusWidth(message: ChatMessage, isOwn: boolean): number {
+  const { t } = useTranslation("chat");
+  const { fontScale } = useWindowDimensions();
+  const label = isSending(message) ? t("status.sending") : "00:00";
+  return spacing.sm + label.length * MAX_CHARACTER_WIDTH * fontScale + (isOwn ? spacing.xs + TICK_SIZE : 0);
+}
 
 interface MessageStatusProps {
   message: ChatMessage;
@@ -23,22 +33,19 @@ interface MessageStatusProps {
 export function MessageStatus({ message, timeZone, isOwn, isRead }: MessageStatusProps) {
   const { t } = useTranslation("chat");
   const { formatTime } = useFormatters();
-  const styles = useStyles();
   const hasTick = isOwn && message.sequence !== null && !message.deletedAt;
 
   return (
-    <Row gap="xs" style={styles.status}>
+    <Row gap="xs">
       <Text variant="caption" color="textMuted" isTabular>
         {isSending(message) ? t("status.sending") : formatTime(message.sentAt, timeZone)}
       </Text>
       {isSending(message) && <Icon icon={Clock} color="textMuted" size={14} />}
       {hasTick && (
         <View role="img" aria-label={t(isRead ? "status.read" : "status.sent")}>
-          <Icon icon={isRead ? CheckCheck : Check} color={isRead ? "info" : "textMuted"} size={16} />
+          <Icon icon={isRead ? CheckCheck : Check} color={isRead ? "info" : "textMuted"} size={TICK_SIZE} />
         </View>
       )}
     </Row>
   );
 }
-
-const useStyles = createStyles(() => ({ status: { marginLeft: "auto", paddingLeft: spacing.sm } }));

@@ -1,5 +1,6 @@
 import Ban from "lucide-react-native/icons/ban";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import type { ChatMessage } from "../../chat/outboxSlice";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
@@ -23,9 +24,21 @@ function Link({ url }: { url: string }) {
   );
 }
 
-export function MessageText({ message: { text, deletedAt } }: { message: ChatMessage }) {
+interface MessageTextProps {
+  message: ChatMessage;
+  /** Kept free at the end of the last line, or on a new line when it does not fit. */
+  trailingWidth: number;
+}
+
+export function MessageText({ message: { text, deletedAt }, trailingWidth }: MessageTextProps) {
   const { t } = useTranslation("chat");
-  if (deletedAt) return <IconLabel icon={Ban} label={t("deletedMessage")} color="textMuted" />;
+  if (deletedAt) {
+    return (
+      <View style={{ paddingRight: trailingWidth }}>
+        <IconLabel icon={Ban} label={t("deletedMessage")} />
+      </View>
+    );
+  }
   if (!text) return null;
 
   return (
@@ -33,6 +46,7 @@ export function MessageText({ message: { text, deletedAt } }: { message: ChatMes
       {text
         .split(LINK_PATTERN)
         .map((part, index) => (index % 2 === 1 ? <Link key={index} url={part} /> : part))}
+      <View style={{ width: trailingWidth, height: 1 }} />
     </Text>
   );
 }

@@ -14,9 +14,11 @@ interface MessageTranslationProps {
   target: Language;
   /** Undefined while it loads. */
   translation: Translation | undefined;
+  /** Kept free beside the caption. */
+  trailingWidth?: number;
 }
 
-export function MessageTranslation({ target, translation }: MessageTranslationProps) {
+export function MessageTranslation({ target, translation, trailingWidth }: MessageTranslationProps) {
   const { t } = useTranslation("chat");
   const styles = useStyles();
   const language = languageNames[target];
@@ -28,22 +30,19 @@ export function MessageTranslation({ target, translation }: MessageTranslationPr
   }
 
   return (
-    <>
-      <Stack style={styles.translation}>
-        {translation && translation.source !== target && <Text>{translation.text}</Text>}
+    <Stack gap="xs" style={styles.translation}>
+      {translation && translation.source !== target && <Text>{translation.text}</Text>}
+      <Stack style={{ paddingRight: trailingWidth }}>
+        <IconLabel icon={Languages} label={getCaption()} variant="caption" />
       </Stack>
-      <IconLabel icon={Languages} label={getCaption()} variant="caption" color="textMuted" />
-    </>
+    </Stack>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   translation: {
-    minWidth: "100%",
-    flexShrink: 1,
     marginTop: spacing.sm,
     paddingTop: spacing.sm,
-    paddingBottom: 2,
     borderTopWidth: 1,
     borderTopColor: colors.border
   }

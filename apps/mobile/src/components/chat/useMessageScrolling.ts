@@ -17,6 +17,7 @@ export function useMessageScrolling(channel: string, messages: ChatMessage[], fi
   const dispatch = useAppDispatch();
   const { showError } = useToast();
   const listRef = useRef<FlashListRef<ChatMessage>>(null);
+  const previousOffset = useRef(0);
   const [isAtEnd, setIsAtEnd] = useState(true);
   const [historyError, setHistoryError] = useState<unknown>();
   const [highlightedSequence, setHighlightedSequence] = useState<number>();
@@ -24,7 +25,16 @@ export function useMessageScrolling(channel: string, messages: ChatMessage[], fi
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
     const distanceFromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    setIsAtEnd(distanceFromEnd <= layoutMeasurement.height * END_THRESHOLD);
+    if (distanceFromEnd <= layoutMeasurement.height * END_THRESHOLD) setIsAtEnd(true);
+    // Growing content also moves the end away, so only an upward scroll counts as leaving it.
+    else if (contentOffset.y < previousOffset.current) setIsAtEnd(false);
+    previousOffset.current = contentOffset.y;
+  }
+
+  /** FlashList follows new messages by itself, but not rows that grow when their translations arrive. */
+  function handleContentSizeChange() {
+    if (isAtEnd && highlightedSequence === undefined)
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
   async function loadEarlierPage() {
@@ -63,6 +73,7 @@ export function useMessageScrolling(channel: string, messages: ChatMessage[], fi
     historyError,
     highlightedSequence,
     handleScroll,
+    handleContentSizeChange,
     loadEarlierPage,
     scrollToSequence,
     scrollToEnd
