@@ -12,7 +12,12 @@ export interface UploadedFile {
 export async function readUploadedFile(request: FastifyRequest, maxBytes: number): Promise<UploadedFile> {
   try {
     const part = await request.file({ limits: { fileSize: maxBytes, files: 1 } });
-    if (part) return { fileName: part.filename, content: await part.toBuffer() };
+    if (part) {
+      const content = await part.toBuffer();
+      // `toBuffer` returns the truncated file when the limit falls exactly between two chunks.
+      if (part.file.truncated) throw new request.server.multipartErrors.RequestFileTooLargeError();
+      return { fileName: part.filename, content };
+    }
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
       const limitMegabytes = maxBytes / BYTES_PER_MEGABYTE;

@@ -1,10 +1,12 @@
 import assert from "node:assert/strict";
+import { Readable } from "node:stream";
 import { test } from "node:test";
+import { setTimeout } from "node:timers/promises";
 
 import { MAX_PHOTO_BYTES } from "@rueda/shared/limits";
 import sharp from "sharp";
 
-import { anonymous, cancelBooking, createUser } from "../support/harness.ts";
+import { anonymous, api, cancelBooking, createUser } from "../support/harness.ts";
 import { createChatFixture, createImage, uploadPhoto } from "./chatFixtures.ts";
 
 async function createPhotoMessageFixture(image) {
@@ -61,6 +63,28 @@ test("refuses a photo of 10 MB plus 1 byte and names the limit", async () => {
     code: "PAYLOAD_TOO_LARGE",
     message: "file exceeds the limit of 10 MB"
   });
+});
+
+test("refuses a photo whose byte above the limit arrives in a later chunk", async () => {
+  const { accessToken } = await createUser();
+  async function* generateChunks() {
+    yield '--boundary\r\nContent-Disposition: form-data; name="file"; filename="photo.jpg"\r\n\r\n';
+    yield await createPaddedJpeg(MAX_PHOTO_BYTES);
+    await setTimeout(200);
+    yield "x\r\n--boundary--\r\n";
+  }
+
+  const response = await api.app.inject({
+    method: "POST",
+    url: "/photos",
+    headers: {
+      authorization: `Bearer ${accessToken}`,
+      "content-type": "multipart/form-data; boundary=boundary"
+    },
+    payload: Readable.from(generateChunks(), { objectMode: false })
+  });
+
+  assert.equal(response.statusCode, 413);
 });
 
 test("refuses a photoUrl that another user uploaded", async () => {
