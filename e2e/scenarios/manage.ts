@@ -37,7 +37,7 @@ async function getCashAccountPath(client: ApiClient) {
   const event = await requireData(
     client.get<EventDetail>(`/events/${await findEventId(client, RUNNING_EVENT)}`)
   );
-  return `/events/${event.id}/cash/${event.collaborators[0]?.id}`;
+  return `/events/${event.id}/cash/${event.collaborators.at(-1)?.id}`;
 }
 
 function pressButtons(...names: (string | RegExp)[]) {
@@ -90,6 +90,11 @@ export const scenarios: Scenario[] = [
   { name: "refund", ...openEventTool(OPEN_EVENT, "/refunds"), steps: pressButtons("Mark as refunded") },
   { name: "announcements", ...openEventTool(RUNNING_EVENT, "/announcements") },
   { name: "composer", ...openEventTool(RUNNING_EVENT, "/announcements"), steps: writeAnnouncement },
+  {
+    name: "announcement-preview",
+    ...openEventTool(RUNNING_EVENT, "/announcements"),
+    steps: (page) => writeAnnouncement(page).then(() => pressButton(page, "Preview"))
+  },
   {
     name: "duplicate",
     ...openEventTool(OPEN_EVENT),

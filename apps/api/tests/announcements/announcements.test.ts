@@ -10,8 +10,8 @@ import {
   createEventFixture,
   requireData,
   runConcurrently,
-  staff,
-  waitUntil
+  runJob,
+  staff
 } from "../support/harness.ts";
 
 const text = { title: "Room change", body: "Rumba moves to the terrace." };
@@ -45,10 +45,9 @@ test("pushes an announcement", async () => {
   await attendee.put("/me/push-token", { token, platform: "ios" });
 
   await sendAnnouncement(event);
+  await runJob("deliver-push");
 
-  const push = await waitUntil(async () =>
-    (await staff.get("/dev/pushes")).data.find((item) => item.token === token)
-  );
+  const push = (await staff.get("/dev/pushes")).data.find((item) => item.token === token);
   assert.partialDeepStrictEqual(push, text);
 });
 

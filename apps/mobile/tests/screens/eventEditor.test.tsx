@@ -189,6 +189,15 @@ describe("publication", () => {
     expect(await screen.findByText("Nobody could pay yet")).toBeOnTheScreen();
   });
 
+  test("warns when the first day has passed", async () => {
+    const { event } = await fixtures.createEventFixture({ status: "draft", startDate: "2020-03-06" });
+    await openEventTool(event, "/edit");
+
+    await pressButton("Publish");
+
+    expect(await screen.findByText(/Sales end when the event starts/)).toBeOnTheScreen();
+  });
+
   test.each([
     { action: "Close sales", status: "open", expectedStatus: "closed" },
     { action: "Reopen sales", status: "closed", expectedStatus: "open" },

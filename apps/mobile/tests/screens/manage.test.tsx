@@ -56,6 +56,16 @@ describe("dashboard", () => {
 
     await waitForListedNames(["María Díaz"]);
   });
+
+  test("leads from a waiting cancellation request to its booking", async () => {
+    const { event, attendee } = await createCancellationRequestFixture();
+    await openEventTool(event);
+
+    await pressText("Cancellation requests");
+    await pressText(attendee.user.name);
+
+    expect(await screen.findByRole("button", { name: "Approve" })).toBeOnTheScreen();
+  });
 });
 
 describe("booking list", () => {

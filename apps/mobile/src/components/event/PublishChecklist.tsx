@@ -1,3 +1,4 @@
+import { getLocalDate } from "@rueda/shared/rules/eventTime";
 import { listMissingRequirements } from "@rueda/shared/rules/publication";
 import type { EventDetail } from "@rueda/shared/schemas/events";
 import Check from "lucide-react-native/icons/check";
@@ -5,6 +6,7 @@ import CircleDashed from "lucide-react-native/icons/circle-dashed";
 import { useTranslation } from "react-i18next";
 
 import { useGetConfigQuery } from "../../api/configApi";
+import { useNow } from "../../hooks/useNow";
 import { Badge } from "../Badge";
 import { Banner } from "../Banner";
 import { ListGroup } from "../ListGroup";
@@ -16,6 +18,7 @@ export function PublishChecklist({ event }: { event: EventDetail }) {
   const { data: config } = useGetConfigQuery();
   const missingRequirements = listMissingRequirements(event);
   const lacksPaymentMethod = config?.features.cardPayments === false && event.collaborators.length === 0;
+  const hasStarted = event.startDate <= getLocalDate(useNow(), event.timeZone);
 
   return (
     <Stack>
@@ -41,6 +44,7 @@ export function PublishChecklist({ event }: { event: EventDetail }) {
           message={t("publish.noPaymentMethodHint")}
         />
       )}
+      {hasStarted && <Banner tone="accent" message={t("publish.alreadyStarted")} />}
     </Stack>
   );
 }

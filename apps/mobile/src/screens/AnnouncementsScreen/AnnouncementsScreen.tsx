@@ -13,7 +13,7 @@ import { ComposerSheet } from "./ComposerSheet";
 
 export function AnnouncementsScreen({ eventId }: { eventId: string }) {
   const { t } = useTranslation("manage");
-  const { formatDayTime } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const { currentData: event } = useGetEventQuery(eventId);
   const announcementsQuery = useGetAnnouncementsInfiniteQuery(eventId);
   const composerSheet = useSheet();
@@ -32,7 +32,7 @@ export function AnnouncementsScreen({ eventId }: { eventId: string }) {
           <AnnouncementCard
             title={title}
             body={body}
-            caption={`${formatDayTime(sentAt, event?.timeZone)} · ${t("announcements.recipients", { count: recipientCount })}`}
+            caption={`${formatDateTime(sentAt, event?.timeZone)} · ${t("announcements.recipients", { count: recipientCount })}`}
           />
         )}
         empty={{ icon: Megaphone, title: t("announcements.empty"), message: t("announcements.emptyHint") }}

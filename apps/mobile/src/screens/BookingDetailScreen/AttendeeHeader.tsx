@@ -1,9 +1,10 @@
+import { formatPhoneNumber } from "@rueda/shared/rules/phoneNumber";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import { compact } from "es-toolkit";
+import { router } from "expo-router";
 import Mail from "lucide-react-native/icons/mail";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import Phone from "lucide-react-native/icons/phone";
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useGetUserQuery } from "../../api/usersApi";
@@ -57,7 +58,7 @@ export function AttendeeHeader({ booking }: { booking: Booking }) {
           <ListRow
             icon={Phone}
             tone="neutral"
-            title={user.phone}
+            title={formatPhoneNumber(user.phone)}
             hasChevron={false}
             onPress={() => links.openUrl(`tel:${user.phone}`).catch(showError)}
           />

@@ -1,10 +1,13 @@
-import type { BookingHistoryEntry } from "@rueda/shared/schemas/bookings";
+import type { BookingAction, BookingHistoryEntry } from "@rueda/shared/schemas/bookings";
 import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 
 import { ListGroup } from "../../components/ListGroup";
 import { ListRow } from "../../components/ListRow";
 import { useFormatters } from "../../i18n/useFormatters";
+
+/** For these actions, `amountCents` is the new price of the changed part, not a payment. */
+const repricingActions: BookingAction[] = ["room_changed", "extras_changed", "discount_changed"];
 
 export function HistoryList({ entries, timeZone }: { entries: BookingHistoryEntry[]; timeZone: string }) {
   const { t } = useTranslation("manage");
@@ -15,6 +18,12 @@ export function HistoryList({ entries, timeZone }: { entries: BookingHistoryEntr
     return compact([note, `${actor} · ${formatDateTime(createdAt, timeZone)}`]).join("\n");
   }
 
+  function formatAmount({ action, amountCents }: BookingHistoryEntry) {
+    if (amountCents === null) return undefined;
+    const amount = formatMoney(amountCents);
+    return repricingActions.includes(action) ? t("history.newAmount", { amount }) : amount;
+  }
+
   return (
     <ListGroup>
       {entries.map((entry) => (
@@ -22,7 +31,7 @@ export function HistoryList({ entries, timeZone }: { entries: BookingHistoryEntr
           key={entry.id}
           title={t(`history.actions.${entry.action}`)}
           subtitle={describeEntry(entry)}
-          value={entry.amountCents === null ? undefined : formatMoney(entry.amountCents)}
+          value={formatAmount(entry)}
         />
       ))}
     </ListGroup>

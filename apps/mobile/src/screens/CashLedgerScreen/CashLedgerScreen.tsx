@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit";
+import { orderBy, sumBy } from "es-toolkit";
 import { router } from "expo-router";
 import Banknote from "lucide-react-native/icons/banknote";
 import { useTranslation } from "react-i18next";
@@ -41,7 +41,7 @@ export function CashLedgerScreen({ eventId }: { eventId: string }) {
               />
               <Section title={t("heldBy")}>
                 <ListGroup>
-                  {accounts.map(({ collaborator, heldCents }) => (
+                  {orderBy(accounts, ["heldCents"], ["desc"]).map(({ collaborator, heldCents }) => (
                     <ListRow
                       key={collaborator.id}
                       leading={<Avatar name={collaborator.name} photoUrl={collaborator.photoUrl} />}

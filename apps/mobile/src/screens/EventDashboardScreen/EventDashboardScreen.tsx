@@ -3,7 +3,9 @@ import Pencil from "lucide-react-native/icons/pencil";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useGetEventTransfersInfiniteQuery } from "../../api/bookingChangesApi";
 import { useGetEventQuery } from "../../api/eventsApi";
+import { flattenPages } from "../../api/pagination";
 import { useGetDashboardQuery } from "../../api/reportsApi";
 import { useStaffChatSummary } from "../../chat/useStaffChatSummary";
 import { EventStatusBadge } from "../../components/event/EventStatusBadge";
@@ -29,8 +31,16 @@ export function EventDashboardScreen({ eventId }: { eventId: string }) {
   const { formatDateRange } = useFormatters();
   const eventQuery = useGetEventQuery(eventId);
   const dashboardQuery = useGetDashboardQuery(eventId);
+  const transfersQuery = useGetEventTransfersInfiniteQuery(eventId);
   const chatSummary = useStaffChatSummary(eventId);
   const [tab, setTab] = useState<(typeof tabs)[number]>("overview");
+
+  const toolCounts = {
+    chats: chatSummary.unreadConversationCount,
+    reports: chatSummary.openReportCount,
+    transfers: flattenPages(transfersQuery.currentData).filter(({ state }) => state === "accepted").length,
+    refunds: dashboardQuery.currentData?.refundDueCount
+  };
 
   return (
     <Screen
@@ -45,7 +55,9 @@ export function EventDashboardScreen({ eventId }: { eventId: string }) {
       footer={
         eventQuery.currentData && tab === "overview" && <MainActionButton event={eventQuery.currentData} />
       }
-      onRefresh={() => Promise.all([eventQuery.refetch(), dashboardQuery.refetch()])}
+      onRefresh={() =>
+        Promise.all([eventQuery.refetch(), dashboardQuery.refetch(), transfersQuery.refetch()])
+      }
     >
       <QueryView query={eventQuery}>
         {(event) => (
@@ -70,19 +82,12 @@ export function EventDashboardScreen({ eventId }: { eventId: string }) {
             )}
             {tab === "overview" && event.status !== "draft" && (
               <QueryView query={dashboardQuery}>
-                {(dashboard) => <Overview event={event} dashboard={dashboard} />}
+                {(dashboard) => <Overview event={event} dashboard={dashboard} toolCounts={toolCounts} />}
               </QueryView>
             )}
             {tab === "tools" && (
               <>
-                <ToolMenu
-                  eventId={eventId}
-                  counts={{
-                    chats: chatSummary.unreadConversationCount,
-                    reports: chatSummary.openReportCount,
-                    refunds: dashboardQuery.currentData?.refundDueCount
-                  }}
-                />
+                <ToolMenu eventId={eventId} counts={toolCounts} />
                 <EventActions event={event} />
               </>
             )}

@@ -43,17 +43,23 @@ export function MoneyFigures({ eventId, dashboard }: { eventId: string; dashboar
   const { t } = useTranslation("manage");
   const { formatPrice } = useFormatters();
   const { collectedCents, outstandingCents, overdueCents } = dashboard;
+  const expectedCents = collectedCents + outstandingCents;
 
   return (
     <Row align="stretch" wrap>
       <FigureCard eventId={eventId} filter="collected">
-        <Text variant="title" isTabular>
-          {formatPrice(collectedCents)}
-        </Text>
+        <Row gap="sm" align="baseline" wrap>
+          <Text variant="title" isTabular>
+            {formatPrice(collectedCents)}
+          </Text>
+          <Text color="textMuted" isTabular>
+            {t("bookingList.ofTotal", { total: formatPrice(expectedCents) })}
+          </Text>
+        </Row>
         <ProgressBar
           label={t("dashboard.collected")}
           value={collectedCents}
-          max={collectedCents + outstandingCents}
+          max={expectedCents}
           color="success"
         />
       </FigureCard>

@@ -1,11 +1,7 @@
 import type { Event } from "@rueda/shared/schemas/events";
 import type { Dashboard } from "@rueda/shared/schemas/reports";
-import { router } from "expo-router";
-import CalendarX from "lucide-react-native/icons/calendar-x";
-import Undo2 from "lucide-react-native/icons/undo-2";
 import { useTranslation } from "react-i18next";
 
-import { CountBadge } from "../../components/CountBadge";
 import { ListGroup } from "../../components/ListGroup";
 import { ListRow } from "../../components/ListRow";
 import { Section } from "../../components/Section";
@@ -15,11 +11,19 @@ import { MoneyFigures } from "./MoneyFigures";
 import { openBookingList } from "./openBookingList";
 import { ProgressRow } from "./ProgressRow";
 import { SalesCard } from "./SalesCard";
+import { TaskList } from "./TaskList";
+import type { ToolCounts } from "./ToolMenu";
 
-export function Overview({ event, dashboard }: { event: Event; dashboard: Dashboard }) {
+interface OverviewProps {
+  event: Event;
+  dashboard: Dashboard;
+  toolCounts: ToolCounts;
+}
+
+export function Overview({ event, dashboard, toolCounts }: OverviewProps) {
   const { t } = useTranslation(["manage", "events"]);
   const { formatPrice } = useFormatters();
-  const { cancellationRequestCount, refundDueCount, checkedInCount } = dashboard;
+  const { checkedInCount } = dashboard;
 
   return (
     <>
@@ -35,26 +39,7 @@ export function Overview({ event, dashboard }: { event: Event; dashboard: Dashbo
           </ListGroup>
         )}
         <MoneyFigures eventId={event.id} dashboard={dashboard} />
-        {cancellationRequestCount + refundDueCount > 0 && (
-          <ListGroup>
-            {cancellationRequestCount > 0 && (
-              <ListRow
-                icon={CalendarX}
-                title={t("dashboard.cancellationRequests")}
-                trailing={<CountBadge count={cancellationRequestCount} />}
-                onPress={() => openBookingList(event.id, { filter: "cancellation_requested" })}
-              />
-            )}
-            {refundDueCount > 0 && (
-              <ListRow
-                icon={Undo2}
-                title={t("refunds.due", { amount: formatPrice(dashboard.refundDueCents) })}
-                trailing={<CountBadge count={refundDueCount} />}
-                onPress={() => router.push(`/manage/events/${event.id}/refunds`)}
-              />
-            )}
-          </ListGroup>
-        )}
+        <TaskList eventId={event.id} dashboard={dashboard} toolCounts={toolCounts} />
       </Stack>
       <Section title={t("dashboard.placesSold")}>
         <ListGroup>

@@ -12,8 +12,14 @@ import { useFormatters } from "../../i18n/useFormatters";
 const sectionOrder: EventStatus[] = ["running", "open", "closed", "draft", "finished"];
 
 export function EventSections({ events }: { events: EventListItem[] }) {
-  const { t } = useTranslation("manage");
+  const { t } = useTranslation(["manage", "events"]);
   const { formatDateRange } = useFormatters();
+
+  function describeEvent({ city, startDate, endDate, status, remainingPlaces }: EventListItem) {
+    const summary = `${city} · ${formatDateRange(startDate, endDate)}`;
+    if (status !== "open") return summary;
+    return `${summary}\n${remainingPlaces > 0 ? t("events:placesLeft", { count: remainingPlaces }) : t("events:soldOut")}`;
+  }
 
   return sectionOrder.map((status) => {
     const sectionEvents = events.filter((event) => event.status === status);
@@ -27,7 +33,7 @@ export function EventSections({ events }: { events: EventListItem[] }) {
               key={event.id}
               leading={<EventCover event={event} variant="thumbnail" />}
               title={event.name}
-              subtitle={`${event.city} · ${formatDateRange(event.startDate, event.endDate)}`}
+              subtitle={describeEvent(event)}
               onPress={() => router.push(`/manage/events/${event.id}`)}
             />
           ))}
