@@ -106,6 +106,19 @@ describe("programme", () => {
     expect(await screen.findByRole("tab", { selected: true })).toHaveTextContent("Sun 4 Apr");
   });
 
+  test("collapses the day's ended sessions until they are requested", async () => {
+    const endedClasses = ["Sala 1", "Sala 2", "Sala 3"].map((room) => ({ ...sonClass, room }));
+    const { openProgramme } = await createProgrammeFixture([...endedClasses, rumbaClass]);
+    setDeviceTime("2027-04-03T11:10:00+02:00");
+    await openProgramme();
+    await screen.findByText("On now");
+    expect(screen.queryByText("Son")).not.toBeOnTheScreen();
+
+    await pressButton("Show earlier sessions");
+
+    await waitFor(() => expect(screen.getAllByText("Son")).toHaveLength(3));
+  });
+
   test("explains an empty programme", async () => {
     const { openProgramme } = await createProgrammeFixture([]);
 

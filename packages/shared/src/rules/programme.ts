@@ -45,8 +45,12 @@ export function getLocalPeriod({ start, end }: SessionPeriod, timeZone: string):
   };
 }
 
-export function isSessionRunning({ start, end }: SessionPeriod, now: Date): boolean {
-  return new Date(start) <= now && now < new Date(end);
+export function hasSessionEnded(session: SessionPeriod, now: Date): boolean {
+  return new Date(session.end) <= now;
+}
+
+export function isSessionRunning(session: SessionPeriod, now: Date): boolean {
+  return new Date(session.start) <= now && !hasSessionEnded(session, now);
 }
 
 /** The sessions that share the earliest start after `now`. */

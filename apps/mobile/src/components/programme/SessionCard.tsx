@@ -19,6 +19,7 @@ import { Text } from "../Text";
 interface SessionCardProps {
   session: ProgrammeSession;
   timeZone: string;
+  isMuted?: boolean;
   /** Rendered before the level's badge. */
   badge?: ReactNode;
   trailing?: ReactNode;
@@ -27,11 +28,20 @@ interface SessionCardProps {
   children?: ReactNode;
 }
 
-export function SessionCard({ session, timeZone, badge, trailing, onPress, children }: SessionCardProps) {
+export function SessionCard({
+  session,
+  timeZone,
+  isMuted,
+  badge,
+  trailing,
+  onPress,
+  children
+}: SessionCardProps) {
   const { t } = useTranslation("programme");
   const { formatTime } = useFormatters();
   const styles = useStyles();
 
+  const color = isMuted ? "textMuted" : "text";
   const totalMinutes = differenceInMinutes(session.end, session.start);
   const hours = Math.floor(totalMinutes / minutesInHour);
   const minutes = totalMinutes % minutesInHour;
@@ -41,9 +51,9 @@ export function SessionCard({ session, timeZone, badge, trailing, onPress, child
   ]).join(" ");
 
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={onPress} style={[styles.card, isMuted && styles.muted]}>
       <Stack gap="xs">
-        <Text variant="bodyStrong" isTabular>
+        <Text variant="bodyStrong" color={color} isTabular>
           {formatTime(session.start, timeZone)}
         </Text>
         <Text variant="caption" color="textMuted" isTabular>
@@ -52,7 +62,9 @@ export function SessionCard({ session, timeZone, badge, trailing, onPress, child
       </Stack>
       <Stack gap="sm" flex>
         <Stack gap="xs">
-          <Text variant="bodyStrong">{session.title}</Text>
+          <Text variant="bodyStrong" color={color}>
+            {session.title}
+          </Text>
           <IconLabel icon={MapPin} variant="caption" label={`${session.room} · ${duration}`} />
           {session.teacher ? <IconLabel icon={UserRound} variant="caption" label={session.teacher} /> : null}
         </Stack>
@@ -69,4 +81,7 @@ export function SessionCard({ session, timeZone, badge, trailing, onPress, child
   );
 }
 
-const useStyles = createStyles(() => ({ card: { flexDirection: "row", alignItems: "flex-start" } }));
+const useStyles = createStyles(({ colors }) => ({
+  card: { flexDirection: "row", alignItems: "flex-start" },
+  muted: { backgroundColor: colors.background }
+}));

@@ -1,4 +1,4 @@
-import { getProgrammeDay } from "@rueda/shared/rules/programme";
+import { getProgrammeDay, hasSessionEnded } from "@rueda/shared/rules/programme";
 import { groupBy } from "es-toolkit";
 import { useMemo, useState } from "react";
 
@@ -15,7 +15,7 @@ export function useProgrammeDays({ event: { timeZone, startDate }, sessions }: E
   const days = Object.keys(sessionsByDay);
   const today = getProgrammeDay(now, timeZone);
   const currentDay = days.find(
-    (day) => day >= today && sessionsByDay[day]?.some(({ end }) => new Date(end) > now)
+    (day) => day >= today && sessionsByDay[day]?.some((session) => !hasSessionEnded(session, now))
   );
   const defaultDay = currentDay ?? days.at(-1) ?? startDate;
   const selectedDay = days.find((day) => day === requestedDay) ?? defaultDay;

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useEventProgrammeQuery } from "../../api/useEventProgrammeQuery";
 import { QueryFallback } from "../../components/query/QueryFallback";
 import { Screen } from "../../components/Screen";
-import { SessionList } from "./SessionList";
+import { Timetable } from "./Timetable";
 
 export function ProgrammeScreen({ eventId, variant }: { eventId: string; variant: "stack" | "embedded" }) {
   const { t } = useTranslation("programme");
@@ -11,7 +11,7 @@ export function ProgrammeScreen({ eventId, variant }: { eventId: string; variant
 
   return (
     <Screen variant={variant} title={t("title")} subtitle={query.data?.event.name} isScrollable={false}>
-      {query.data ? <SessionList query={query} programme={query.data} /> : <QueryFallback query={query} />}
+      {query.data ? <Timetable query={query} programme={query.data} /> : <QueryFallback query={query} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { isSessionRunning, listOverlappingSessions } from "@rueda/shared/rules/programme";
+import { hasSessionEnded, isSessionRunning, listOverlappingSessions } from "@rueda/shared/rules/programme";
 import type { ProgrammeSession } from "@rueda/shared/schemas/programme";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
@@ -8,7 +8,7 @@ import { IconLabel } from "../../components/IconLabel";
 import { SessionCard } from "../../components/programme/SessionCard";
 import { FavouriteButton } from "./FavouriteButton";
 
-interface SessionItemProps {
+export interface SessionItemProps {
   session: ProgrammeSession;
   favourites: ProgrammeSession[];
   timeZone: string;
@@ -24,6 +24,7 @@ export function SessionItem({ session, favourites, timeZone, now }: SessionItemP
     <SessionCard
       session={session}
       timeZone={timeZone}
+      isMuted={hasSessionEnded(session, now)}
       badge={isSessionRunning(session, now) && <Badge label={t("running")} tone="success" />}
       trailing={<FavouriteButton session={session} isFavourite={isFavourite} />}
     >

@@ -1,96 +1,57 @@
-import { getLocalDate } from "@rueda/shared/rules/eventTime";
-import { upperFirst } from "es-toolkit";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
-import Star from "lucide-react-native/icons/star";
-import { useState } from "react";
+import { hasSessionEnded } from "@rueda/shared/rules/programme";
+import type { ProgrammeSession } from "@rueda/shared/schemas/programme";
+import { partition } from "es-toolkit";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { EventProgramme } from "../../api/useEventProgrammeQuery";
-import { CalendarButton } from "../../calendar/CalendarButton";
-import { DayPicker } from "../../components/programme/DayPicker";
-import { useProgrammeDays } from "../../components/programme/useProgrammeDays";
+import { Button } from "../../components/Button";
+import type { EmptyStateProps } from "../../components/EmptyState";
 import type { QueryState } from "../../components/query/QueryState";
 import { replaceQueryData } from "../../components/query/replaceQueryData";
 import { QueryList } from "../../components/QueryList";
-import { Row } from "../../components/Row";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
-import { useNow } from "../../hooks/useNow";
-import { useFormatters } from "../../i18n/useFormatters";
-import { useFavouriteSessions } from "../../store/useFavouriteSessions";
-import { createStyles } from "../../theme/createStyles";
-import { spacing } from "../../theme/tokens";
-import { FilterChips } from "./FilterChips";
-import { NowAndNext } from "./NowAndNext";
-import { ReminderNotice } from "./ReminderNotice";
-import { filterSessions, type SessionFilter } from "./sessionFilter";
-import { SessionItem } from "./SessionItem";
+import { SessionItem, type SessionItemProps } from "./SessionItem";
 
-export function SessionList({ query, programme }: { query: QueryState<unknown>; programme: EventProgramme }) {
-  const { t } = useTranslation("programme");
-  const { formatCalendarDate } = useFormatters();
-  const styles = useStyles();
-  const now = useNow();
-  const { event, sessions } = programme;
-  const favourites = useFavouriteSessions(sessions);
-  const { days, defaultDay, selectedDay, selectDay, daySessions } = useProgrammeDays(programme, now);
-  const [filter, setFilter] = useState<SessionFilter>("all");
+/** Fewer ended sessions do not push the current ones off the screen. */
+const MIN_COLLAPSED_COUNT = 3;
 
-  const hasSessions = sessions.length > 0;
-  const hasStarted = getLocalDate(now, event.timeZone) >= event.startDate;
-  const emptyReason = filter === "favourites" ? "noFavourites" : "noMatches";
-
-  return (
-    <>
-      {hasSessions && (
-        <Stack gap="xs" style={styles.filters}>
-          <DayPicker days={days} value={selectedDay} onChange={selectDay} />
-          <FilterChips sessions={sessions} value={filter} onChange={setFilter} />
-        </Stack>
-      )}
-      <QueryList
-        // A new key scrolls each selection to its top.
-        key={`${selectedDay} ${filter}`}
-        query={replaceQueryData(query, filterSessions(daySessions, filter, favourites))}
-        header={
-          hasSessions && (
-            <>
-              {hasStarted && selectedDay === defaultDay && (
-                <NowAndNext
-                  sessions={filterSessions(sessions, filter, favourites)}
-                  timeZone={event.timeZone}
-                  now={now}
-                />
-              )}
-              <Row>
-                <Text variant="heading" role="heading" flex>
-                  {upperFirst(formatCalendarDate(selectedDay, "cccc"))}
-                </Text>
-                <CalendarButton event={event} isIconOnly />
-              </Row>
-              {filter === "favourites" && favourites.length > 0 && <ReminderNotice />}
-            </>
-          )
-        }
-        getKey={(session) => session.id}
-        renderItem={(session) => (
-          <SessionItem session={session} favourites={favourites} timeZone={event.timeZone} now={now} />
-        )}
-        empty={
-          hasSessions
-            ? {
-                icon: filter === "favourites" ? Star : CalendarDays,
-                title: t(`${emptyReason}.title`),
-                message: t(`${emptyReason}.message`),
-                action: { label: t("filters.showAll"), onPress: () => setFilter("all") }
-              }
-            : { icon: CalendarDays, title: t("unpublished.title"), message: t("unpublished.message") }
-        }
-      />
-    </>
-  );
+interface SessionListProps extends Omit<SessionItemProps, "session"> {
+  query: QueryState<unknown>;
+  sessions: ProgrammeSession[];
+  header?: ReactNode;
+  empty: EmptyStateProps;
 }
 
-const useStyles = createStyles(() => ({
-  filters: { paddingHorizontal: spacing.lg, paddingTop: spacing.md }
-}));
+export function SessionList({ query, sessions, header, empty, ...itemProps }: SessionListProps) {
+  const { t } = useTranslation("programme");
+  const [isExpanded, setIsExpanded] = useState(false);
+
+  const [endedSessions, remainingSessions] = partition(sessions, (session) =>
+    hasSessionEnded(session, itemProps.now)
+  );
+  const isCollapsed =
+    !isExpanded && remainingSessions.length > 0 && endedSessions.length >= MIN_COLLAPSED_COUNT;
+
+  return (
+    <QueryList
+      query={replaceQueryData(query, isCollapsed ? remainingSessions : sessions)}
+      header={
+        <>
+          {header}
+          {isCollapsed && (
+            <Button
+              label={t("showEarlier")}
+              icon={ChevronUp}
+              variant="ghost"
+              isCompact
+              onPress={() => setIsExpanded(true)}
+            />
+          )}
+        </>
+      }
+      getKey={(session) => session.id}
+      renderItem={(session) => <SessionItem session={session} {...itemProps} />}
+      empty={empty}
+    />
+  );
+}
