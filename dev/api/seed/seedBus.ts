@@ -31,8 +31,8 @@ export async function seedBus(context: SeedContext): Promise<void> {
     departure: roundToNearestMinutes(subMinutes(now, 40), { nearestTo: 5 }),
     stops: [
       { name: "Alicante airport", lat: 38.2869, lng: -0.5531, offsetMinutes: 0 },
-      { name: "Alicante station", lat: 38.3446, lng: -0.4951, offsetMinutes: 20 },
-      { ...hotelEntrance, offsetMinutes: 70 }
+      { name: "San Juan", lat: 38.3705, lng: -0.4145, offsetMinutes: 25 },
+      { ...hotelEntrance, offsetMinutes: 60 }
     ]
   });
 
@@ -47,5 +47,5 @@ export async function seedBus(context: SeedContext): Promise<void> {
   });
 
   clock.setTime(subMinutes(now, 2));
-  await requireData(staff.put(`/bus-routes/${shuttle.id}/broadcast`, { lat: 38.462, lng: -0.355 }));
+  await requireData(staff.put(`/bus-routes/${shuttle.id}/broadcast`, { lat: 38.475, lng: -0.335 }));
 }

@@ -1,5 +1,5 @@
 import type { Coordinates } from "@rueda/shared/schemas/coordinates";
-import type { GroupPosition, LocationShare } from "@rueda/shared/schemas/locations";
+import type { GroupPosition, LocationShare, LocationShareRequest } from "@rueda/shared/schemas/locations";
 import { baseApi } from "./baseApi";
 
 export const locationsApi = baseApi
@@ -10,7 +10,7 @@ export const locationsApi = baseApi
         query: () => "/me/location-shares",
         providesTags: ["LocationShares"]
       }),
-      setLocationShare: build.mutation<LocationShare, { eventId: string; enabled: boolean }>({
+      setLocationShare: build.mutation<LocationShare, LocationShareRequest & { eventId: string }>({
         query: ({ eventId, ...body }) => ({ url: `/events/${eventId}/location-share`, method: "PUT", body }),
         invalidatesTags: ["LocationShares"]
       }),
@@ -19,7 +19,8 @@ export const locationsApi = baseApi
           url: `/events/${eventId}/location-share/position`,
           method: "PUT",
           body
-        })
+        }),
+        invalidatesTags: ["LocationShares"]
       }),
       listGroupPositions: build.query<GroupPosition[], string>({
         query: (eventId) => `/events/${eventId}/locations`,

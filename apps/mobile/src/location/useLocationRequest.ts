@@ -4,26 +4,21 @@ import { useDeviceServices } from "../device/DeviceServicesProvider";
 
 export type LocationFailure = "denied" | "unavailable";
 
-/** Location access for a user's action. Show `failure` with `LocationFailureBanner`. */
+/** Reads the position for a user's action, prompting if needed. Show `failure` with `LocationFailureBanner`. */
 export function useLocationRequest() {
   const { location } = useDeviceServices();
   const [failure, setFailure] = useState<LocationFailure | null>(null);
 
-  async function requestPermission(): Promise<boolean> {
-    const isGranted = (await location.requestPermission()) === "granted";
-    setFailure(isGranted ? null : "denied");
-    return isGranted;
-  }
-
   async function requestPosition(): Promise<Coordinates | null> {
-    if (!(await requestPermission())) return null;
-    try {
-      return await location.getCurrentPosition();
-    } catch {
-      setFailure("unavailable");
+    if ((await location.requestPermission()) !== "granted") {
+      setFailure("denied");
       return null;
     }
+
+    const coordinates = await location.getCurrentPosition().catch(() => null);
+    setFailure(coordinates ? null : "unavailable");
+    return coordinates;
   }
 
-  return { failure, requestPermission, requestPosition };
+  return { failure, requestPosition };
 }

@@ -47,10 +47,12 @@ export function MapCanvas({
           </View>
         );
       })}
-      <View style={styles.zoomControls}>
-        <IconButton icon={Minus} label="Zoom out" variant="outlined" onPress={() => zoomCamera(0.5)} />
-        <IconButton icon={Plus} label="Zoom in" variant="outlined" onPress={() => zoomCamera(2)} />
-      </View>
+      {onPressMap && (
+        <View style={styles.zoomControls}>
+          <IconButton icon={Minus} label="Zoom out" variant="outlined" onPress={() => zoomCamera(0.5)} />
+          <IconButton icon={Plus} label="Zoom in" variant="outlined" onPress={() => zoomCamera(2)} />
+        </View>
+      )}
     </View>
   );
 }

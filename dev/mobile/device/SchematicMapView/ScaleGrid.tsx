@@ -24,13 +24,8 @@ export function ScaleGrid({ width, height, metresPerPixel }: Size & { metresPerP
     <Svg width={width} height={height}>
       <Rect width={width} height={height} fill={colors.surfaceMuted} />
       <Path d={gridPath} stroke={colors.borderStrong} strokeOpacity={0.18} />
-      <Path
-        d={`M12 ${height - 17}v5h${cellPixels}v-5`}
-        fill="none"
-        stroke={colors.textMuted}
-        strokeWidth={1.5}
-      />
-      <Text x={12} y={height - 22} fill={colors.textMuted} fontFamily="sans-serif" fontSize={11}>
+      <Path d={`M12 10v5h${cellPixels}v-5`} fill="none" stroke={colors.textMuted} strokeWidth={1.5} />
+      <Text x={cellPixels + 18} y={17} fill={colors.textMuted} fontFamily="sans-serif" fontSize={11}>
         {cellMetres < 1000 ? `${cellMetres} m` : `${cellMetres / 1000} km`}
       </Text>
     </Svg>

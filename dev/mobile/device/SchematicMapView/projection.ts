@@ -18,7 +18,7 @@ interface Offset {
 }
 
 const METRES_PER_LATITUDE_DEGREE = 111_320;
-const PADDING_PIXELS = 44;
+const PADDING_PIXELS = { x: 56, y: 46 };
 
 function getMetresPerLongitudeDegree({ lat }: Coordinates): number {
   return METRES_PER_LATITUDE_DEGREE * Math.cos((lat * Math.PI) / 180);
@@ -45,8 +45,8 @@ export function fitBounds({ north, south, east, west }: Bounds, { width, height 
   return {
     centre,
     metresPerPixel: Math.max(
-      cornerMetres.x / (width / 2 - PADDING_PIXELS),
-      cornerMetres.y / (height / 2 - PADDING_PIXELS)
+      cornerMetres.x / (width / 2 - PADDING_PIXELS.x),
+      cornerMetres.y / (height / 2 - PADDING_PIXELS.y)
     )
   };
 }

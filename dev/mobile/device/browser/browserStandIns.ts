@@ -5,7 +5,7 @@ import { documentPicker, fileSharing, pdfPrinter, photoPicker } from "./browserF
 import { KeyboardScannerView } from "./KeyboardScannerView";
 
 /** Inside the venue of the seeded event that is running. */
-const SIMULATED_POSITION = { lat: 38.5372, lng: -0.1123 };
+const SIMULATED_POSITION = { lat: 38.5372, lng: -0.1125 };
 
 /** Replacements for the native modules that a browser lacks. */
 export const browserStandIns = {

@@ -33,7 +33,8 @@ export function CoordinatesField<Values extends FieldValues, Output>({
   const { t } = useTranslation("map");
   const { field, fieldState } = useController({ control, name });
   const { failure, requestPosition } = useLocationRequest();
-  // Each position fix remounts the map, which frames it on the draft marker.
+  // The camera moves to an existing position and to each position fix, but not to a press.
+  const [hasInitialValue] = useState(field.value !== undefined);
   const [fixCount, setFixCount] = useState(0);
   const coordinates: Coordinates | undefined = field.value;
   const draftMarkers = coordinates
@@ -58,7 +59,7 @@ export function CoordinatesField<Values extends FieldValues, Output>({
           key={fixCount}
           height={MAP_HEIGHT}
           markers={[...otherMarkers, ...draftMarkers]}
-          selectedMarkerId={coordinates && DRAFT_MARKER_ID}
+          selectedMarkerId={hasInitialValue || fixCount > 0 ? DRAFT_MARKER_ID : null}
           onPressMap={field.onChange}
         />
       </FieldLayout>

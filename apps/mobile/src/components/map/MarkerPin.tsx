@@ -21,6 +21,13 @@ export function MarkerPin({ marker, isSelected, onSelect }: MarkerPinProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   const { icon, tone } = getMarkerAppearance(marker);
+  const { foreground } = tones[tone];
+  // Outlined stops leave the bus as the only filled marker of its route.
+  const isOutlined = marker.kind === "bus_stop";
+  const circleColors = {
+    backgroundColor: colors[isOutlined ? "surface" : foreground],
+    borderColor: colors[isOutlined ? foreground : "surface"]
+  };
 
   return (
     <View pointerEvents={onSelect ? "box-none" : "none"} style={styles.box}>
@@ -31,14 +38,12 @@ export function MarkerPin({ marker, isSelected, onSelect }: MarkerPinProps) {
         onPress={() => onSelect?.(marker.id)}
         style={styles.target}
       >
-        <View
-          style={[
-            styles.circle,
-            isSelected && styles.selected,
-            { backgroundColor: colors[tones[tone].foreground] }
-          ]}
-        >
-          <Icon icon={icon} color="surface" size={isSelected ? 20 : 16} />
+        <View style={[styles.circle, circleColors, isSelected && styles.selected]}>
+          <Icon
+            icon={icon}
+            color={isOutlined ? foreground : "surface"}
+            size={isSelected || marker.kind === "bus" ? 20 : 16}
+          />
         </View>
       </Touchable>
       <Text
@@ -63,7 +68,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "center"
   },
-  circle: { padding: 6, borderRadius: radii.pill, borderWidth: 2, borderColor: colors.surface },
+  circle: { padding: 6, borderRadius: radii.pill, borderWidth: 2 },
   selected: { padding: 8, borderWidth: 3, borderColor: colors.text },
   label: {
     position: "absolute",

@@ -6,7 +6,7 @@ import { MarkerPin } from "../../components/map/MarkerPin";
 import { useTheme } from "../../theme/useTheme";
 import type { MapViewProps } from "../types/map";
 
-const CAMERA_PADDING = { paddingTop: 44, paddingBottom: 44, paddingLeft: 44, paddingRight: 44 };
+const CAMERA_PADDING = { paddingTop: 32, paddingBottom: 64, paddingLeft: 64, paddingRight: 64 };
 const CAMERA_ANIMATION_MS = 600;
 
 function getCameraStop(props: MapViewProps) {

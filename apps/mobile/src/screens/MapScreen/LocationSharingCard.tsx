@@ -21,14 +21,15 @@ export function LocationSharingCard({ eventId }: { eventId: string }) {
   const { formatDay } = useFormatters();
   const dispatch = useAppDispatch();
   const { isOffline } = useNetworkStatus();
-  const { failure, requestPermission } = useLocationRequest();
+  const { failure, requestPosition } = useLocationRequest();
   const { currentData: event } = useGetEventQuery(eventId);
   const [setLocationShare, { error }] = useSetLocationShareMutation();
   const isSharing = useAppSelector(selectSharingEventIds).includes(eventId);
   const isStopping = useAppSelector(selectPendingStopEventIds).includes(eventId);
 
   const { runAction: startSharing, isPending: isStarting } = usePendingAction(async () => {
-    if (await requestPermission()) await setLocationShare({ eventId, enabled: true });
+    const coordinates = await requestPosition();
+    if (coordinates) await setLocationShare({ eventId, enabled: true, ...coordinates });
   });
 
   if (!event) return null;

@@ -1,17 +1,34 @@
+import { positionSchema } from "@rueda/shared/schemas/coordinates";
+import type { GroupPosition } from "@rueda/shared/schemas/locations";
 import { useIsFocused } from "expo-router";
-import { useListGroupPositionsQuery } from "../../api/locationsApi";
+import { useTranslation } from "react-i18next";
+import { useListGroupPositionsQuery, useListLocationSharesQuery } from "../../api/locationsApi";
 import { useLiveBusRoutes } from "../../api/useLiveBusRoutes";
 import { buildMarker } from "../../components/map/buildMarker";
+import { selectSharingEventIds } from "../../location/locationSharingSlice";
 import { usePositionAge } from "../../location/usePositionAge";
+import { useAppSelector } from "../../store/hooks";
+import { useCurrentUser } from "../../store/useCurrentUser";
 import type { ListedMarker } from "./MarkerSection";
 
 const GROUP_POLLING_INTERVAL_MS = 30_000;
+
+/** The user's own position as their group sees it. Empty while sharing is off. */
+function useOwnPositions(eventId: string): GroupPosition[] {
+  const { t } = useTranslation("map");
+  const { id: userId, photoUrl } = useCurrentUser();
+  const { data: shares } = useListLocationSharesQuery();
+  const isSharing = useAppSelector(selectSharingEventIds).includes(eventId);
+  const { data: position } = positionSchema.safeParse(shares?.find((share) => share.eventId === eventId));
+  return isSharing && position ? [{ ...position, userId, photoUrl, name: t("you") }] : [];
+}
 
 /** The markers that move: the buses and the members of the user's group. */
 export function useLiveMarkers(eventId: string) {
   const isFocused = useIsFocused();
   const getPositionAge = usePositionAge();
   const routesQuery = useLiveBusRoutes(eventId);
+  const ownPositions = useOwnPositions(eventId);
   const groupQuery = useListGroupPositionsQuery(eventId, {
     skip: !isFocused,
     pollingInterval: GROUP_POLLING_INTERVAL_MS,
@@ -21,7 +38,7 @@ export function useLiveMarkers(eventId: string) {
   const busMarkers = (routesQuery.currentData ?? []).flatMap(({ id, name, position }): ListedMarker[] =>
     position ? [{ ...buildMarker("bus", { id, name, ...position }), ...getPositionAge(position) }] : []
   );
-  const groupMarkers = (groupQuery.currentData ?? []).map((member): ListedMarker => ({
+  const groupMarkers = [...ownPositions, ...(groupQuery.currentData ?? [])].map((member): ListedMarker => ({
     ...buildMarker("person", { id: member.userId, ...member }),
     ...getPositionAge(member),
     photoUrl: member.photoUrl
