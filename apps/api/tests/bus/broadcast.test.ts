@@ -1,12 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { insertDuty } from "../../src/modules/events/infrastructure/dutyRepository.ts";
 import {
   advanceClock,
   cancelBooking,
   createUser,
-  database,
   requireData,
   SocketClient,
   staff,
@@ -27,7 +25,7 @@ function sendPosition(user, route) {
 
 async function createCrewMember(event, duty) {
   const member = await createUser({ name: "Paco Ruiz" });
-  await insertDuty(database, { eventId: event.id, userId: member.id, duty });
+  await requireData(staff.put(`/events/${event.id}/crew/${duty}/${member.id}`));
   return member;
 }
 

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { describe, test } from "node:test";
 
 import { connectUsers } from "@rueda/dev-api/client/connectUsers";
@@ -11,6 +12,7 @@ import {
   createBookingFixture,
   createConfirmedAttendee,
   createEventFixture,
+  createUser,
   database,
   fakes,
   requireData,
@@ -247,6 +249,27 @@ describe("erasure", () => {
     await cancelBooking({ attendee: sharer, booking });
 
     assert.equal(await countStoredShares(sharer), 0);
+  });
+
+  test("a transfer erases the sender's coordinates", async () => {
+    const { sharer, booking } = await createSharingFixture();
+    const recipient = await createUser();
+    const id = randomUUID();
+    await requireData(sharer.post(`/bookings/${booking.id}/transfers`, { id, email: recipient.user.email }));
+    await requireData(recipient.patch(`/transfers/${id}`, { state: "accepted" }));
+
+    await requireData(staff.patch(`/transfers/${id}`, { state: "approved" }));
+
+    assert.equal(await countStoredShares(sharer), 0);
+  });
+
+  test("a deleted sharer is absent from the group's positions and connections", async () => {
+    const { event, sharer, viewer } = await createSharingFixture();
+
+    await sharer.delete("/me", { password: TEST_PASSWORD });
+
+    assert.deepEqual(await listPositions(viewer, event), []);
+    assert.deepEqual(await requireData(viewer.get(`/events/${event.id}/connections`)), []);
   });
 
   test("account deletion erases the coordinates", async () => {

@@ -2,7 +2,21 @@ import * as ExpoNotifications from "expo-notifications";
 import { Platform } from "react-native";
 import { notifications } from "../../src/device/native/notifications";
 
-jest.mock("expo-notifications");
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: "date" },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn()
+}));
 
 const subscription = { remove: jest.fn() };
 

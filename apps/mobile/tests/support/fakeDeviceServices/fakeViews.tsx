@@ -27,8 +27,10 @@ export const viewControls = {
   async scanCode(code: string) {
     await fireEvent(await screen.findByTestId("scanner-view", { includeHiddenElements: true }), "scan", code);
   },
+  /** Presses the topmost map. */
   async pressMap(coordinates: Coordinates) {
-    await fireEvent(await screen.findByTestId("map-view"), "pressMap", coordinates);
+    const maps = await screen.findAllByTestId("map-view");
+    await fireEvent(maps.at(-1), "pressMap", coordinates);
   },
   async failMapLoad() {
     await fireEvent(await screen.findByTestId("map-view"), "loadStatusChange", "failed");
