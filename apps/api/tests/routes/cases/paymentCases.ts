@@ -1,0 +1,74 @@
+import { randomUUID } from "node:crypto";
+
+import { cancelBooking, fakes, requireData } from "../../support/harness.ts";
+import { everyone, ownerAndStaff, ownerOnly, staffOnly } from "../support/actors.ts";
+import { targetBooking, targetEvent, targetEventUser, targetRecord } from "../support/requests.ts";
+
+const buildPaymentBody = () => ({ id: randomUUID(), amountCents: 1_000 });
+
+async function createChargedPayment({ owner, booking }) {
+  const payment = await requireData(owner.createCardPayment(booking.id, buildPaymentBody()));
+  fakes.paymentGateway.submitCard(payment.id, "succeed");
+  return payment;
+}
+
+function createCashPayment({ assignedCollaborator, booking }) {
+  return requireData(assignedCollaborator.createCashPayment(booking.id, buildPaymentBody()));
+}
+
+const cashAccountReaders = ["assignedCollaborator", "staff"];
+const targetCashAccount = targetEventUser("assignedCollaborator");
+
+async function buildHandoverRequest(scenario) {
+  await createCashPayment(scenario);
+  return { ...targetCashAccount(scenario), body: buildPaymentBody() };
+}
+
+async function createHandover(scenario) {
+  const { params, body } = await buildHandoverRequest(scenario);
+  return requireData(
+    scenario.staff.post(`/events/${params.id}/cash-accounts/${params.userId}/handovers`, body)
+  );
+}
+
+async function buildSignedWebhook(scenario) {
+  const { payload, headers } = fakes.paymentGateway.buildWebhook((await createChargedPayment(scenario)).id);
+  return { body: JSON.parse(payload), headers };
+}
+
+export const paymentCases = {
+  "GET /bookings/:id/payments": { allowed: ownerAndStaff, buildRequest: targetBooking() },
+  "GET /bookings/:id/receipts": { allowed: ownerAndStaff, buildRequest: targetBooking() },
+  "POST /bookings/:id/card-payments": { allowed: ownerOnly, buildRequest: targetBooking(buildPaymentBody) },
+  "POST /payments/:id/confirmation": { allowed: ownerOnly, buildRequest: targetRecord(createChargedPayment) },
+  "GET /payments/return": { allowed: everyone, expectedStatus: 302 },
+  "POST /payments/webhook": { allowed: everyone, buildRequest: buildSignedWebhook },
+
+  "POST /bookings/:id/cash-payments": {
+    allowed: ["assignedCollaborator"],
+    buildRequest: targetBooking(buildPaymentBody)
+  },
+  "POST /payments/:id/void": {
+    allowed: staffOnly,
+    buildRequest: targetRecord(createCashPayment, () => ({ note: "Wrong booking" }))
+  },
+  "POST /bookings/:id/refunds": {
+    allowed: staffOnly,
+    buildRequest: targetRecord(
+      ({ owner, booking }) => cancelBooking({ attendee: owner, booking }),
+      buildPaymentBody
+    )
+  },
+
+  "GET /events/:id/cash-accounts": { allowed: staffOnly, buildRequest: targetEvent() },
+  "GET /events/:id/cash-accounts/:userId": { allowed: cashAccountReaders, buildRequest: targetCashAccount },
+  "GET /events/:id/cash-accounts/:userId/handovers": {
+    allowed: cashAccountReaders,
+    buildRequest: targetCashAccount
+  },
+  "POST /events/:id/cash-accounts/:userId/handovers": {
+    allowed: staffOnly,
+    buildRequest: buildHandoverRequest
+  },
+  "POST /cash-handovers/:id/void": { allowed: staffOnly, buildRequest: targetRecord(createHandover) }
+};

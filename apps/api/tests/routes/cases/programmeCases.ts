@@ -1,0 +1,33 @@
+import { requireData } from "../../support/harness.ts";
+import { attendeesAndStaff, staffOnly } from "../support/actors.ts";
+import { targetEvent, targetRecord } from "../support/requests.ts";
+
+function buildSessionBody({ event: { startDate } }) {
+  return {
+    title: "Son cubano",
+    room: "Main hall",
+    start: `${startDate}T10:00:00Z`,
+    end: `${startDate}T11:00:00Z`
+  };
+}
+
+function createSession({ staff, event }) {
+  return requireData(staff.post(`/events/${event.id}/programme`, buildSessionBody({ event })));
+}
+
+function buildImportRequest({ event }) {
+  const content = `title,date,start,end,room\nSon cubano,${event.startDate},18:00,19:00,Main hall\n`;
+  return { params: { id: event.id }, file: { name: "programme.csv", content } };
+}
+
+export const programmeCases = {
+  "GET /events/:id/programme": { allowed: attendeesAndStaff, buildRequest: targetEvent() },
+  "POST /events/:id/programme": { allowed: staffOnly, buildRequest: targetEvent(buildSessionBody) },
+  "PUT /programme-sessions/:id": {
+    allowed: staffOnly,
+    buildRequest: targetRecord(createSession, buildSessionBody)
+  },
+  "DELETE /programme-sessions/:id": { allowed: staffOnly, buildRequest: targetRecord(createSession) },
+  "POST /events/:id/programme/import": { allowed: staffOnly, buildRequest: buildImportRequest },
+  "GET /events/:id/programme/template.xlsx": { allowed: staffOnly, buildRequest: targetEvent() }
+};

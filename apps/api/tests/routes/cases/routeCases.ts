@@ -1,0 +1,31 @@
+import { accountCases } from "./accountCases.ts";
+import { attendeeCases } from "./attendeeCases.ts";
+import { bookingCases } from "./bookingCases.ts";
+import { bookingChangeCases } from "./bookingChangeCases.ts";
+import { chatCases } from "./chatCases.ts";
+import { checkInCases } from "./checkInCases.ts";
+import { eventCases } from "./eventCases.ts";
+import { mapCases } from "./mapCases.ts";
+import { paymentCases } from "./paymentCases.ts";
+import { programmeCases } from "./programmeCases.ts";
+import { roomCases } from "./roomCases.ts";
+
+/**
+ * The authorisation matrix. A key is a route, followed in parentheses by the name of any further case.
+ * - `allowed`: the actors who get `expectedStatus` (200 by default). Every other actor must be refused.
+ * - `buildRequest(scenario, client)`: a request that is valid for `client`, an allowed actor.
+ * - `createScenario`: the records that the request needs, `createEventScenario` by default.
+ */
+export const routeCases = {
+  ...accountCases,
+  ...attendeeCases,
+  ...bookingCases,
+  ...bookingChangeCases,
+  ...chatCases,
+  ...checkInCases,
+  ...eventCases,
+  ...mapCases,
+  ...paymentCases,
+  ...programmeCases,
+  ...roomCases
+};
