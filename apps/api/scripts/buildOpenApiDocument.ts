@@ -17,7 +17,9 @@ const errorSchema = z.object({
   })
 });
 
-const undescribedResponse = { default: { description: "See the special routes in api.md.", content: {} } };
+const undescribedResponse = {
+  default: { description: "See the special routes in api.md.", content: { "*/*": { schema: z.unknown() } } }
+};
 
 /** Adds what every route has in common, which its own schema leaves out. */
 function completeRouteSchema({ schema = {}, config }: RouteOptions): FastifySchema {

@@ -3,6 +3,7 @@ import { execFileSync } from "node:child_process";
 import { test } from "node:test";
 
 import { UserClient } from "@rueda/dev-api/client/UserClient";
+
 import { formatReceiptNo } from "../../src/modules/payments/index.ts";
 import { createEmptyDatabase } from "../support/createEmptyDatabase.ts";
 import { api, cancelBooking, createBookingFixture, requireData } from "../support/harness.ts";

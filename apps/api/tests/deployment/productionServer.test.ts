@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { UserClient } from "@rueda/dev-api/client/UserClient";
+import { fastify } from "fastify";
 
 import { HyperswitchSimulator } from "../adapters/support/HyperswitchSimulator.ts";
 import { startGorushSimulator } from "../adapters/support/startGorushSimulator.ts";
@@ -12,6 +13,7 @@ import {
   fakes,
   requireData,
   SocketClient,
+  staff,
   waitUntil
 } from "../support/harness.ts";
 import { startServerProcess } from "../support/productionProcess.ts";
@@ -84,6 +86,21 @@ test("sends a reset code through SMTP", async (testContext) => {
   await requireData(attendee.post("/auth/password-reset/request", { email }));
 
   assert.match(messages.find(({ recipients }) => recipients.includes(email)).text, /\d{6}/);
+});
+
+test("translates an announcement through LibreTranslate", async (testContext) => {
+  const libreTranslate = fastify({ forceCloseConnections: true });
+  testContext.after(() => libreTranslate.close());
+  libreTranslate.post("/translate", async ({ body }) => ({ translatedText: `${body.target}: ${body.q}` }));
+  const environment = { LIBRETRANSLATE_URL: await libreTranslate.listen({ host: "127.0.0.1", port: 0 }) };
+  const { attendee, event } = await startServerWithBooking(testContext, environment);
+  const { id } = await requireData(
+    staff.post(`/events/${event.id}/announcements`, { title: "Bus", body: "The bus leaves at ten." })
+  );
+
+  const translation = await requireData(attendee.post(`/announcements/${id}/translation`, { target: "de" }));
+
+  assert.equal(translation.body, "de: The bus leaves at ten.");
 });
 
 test("completes a request in progress before it exits on SIGTERM", async (testContext) => {
