@@ -1,5 +1,4 @@
 import { toNestErrors } from "@hookform/resolvers";
-import { cloneDeep } from "es-toolkit";
 import {
   useForm,
   type DefaultValues,
@@ -32,9 +31,5 @@ export function useZodForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: NoInfer<DefaultValues<Input>>
 ) {
-  return useForm<Input, unknown, Output>({
-    resolver: createResolver(schema),
-    // react-hook-form throws on a frozen object, and query results are frozen.
-    defaultValues: cloneDeep(defaultValues)
-  });
+  return useForm<Input, unknown, Output>({ resolver: createResolver(schema), defaultValues });
 }

@@ -1,3 +1,5 @@
+import { eventFieldsSchema } from "@rueda/shared/schemas/events";
+import { pick } from "es-toolkit";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
@@ -32,7 +34,7 @@ export function EventFormScreen({ eventId }: { eventId: string }) {
     <EventForm
       title={t("editor.details")}
       submitLabel={t("common:actions.save")}
-      defaultValues={eventQuery.currentData}
+      defaultValues={pick(eventQuery.currentData, eventFieldsSchema.keyof().options)}
       onSave={({ changedValues }) => updateEvent({ ...changedValues, eventId }).unwrap()}
       onSaved={returnToEditor}
     />
