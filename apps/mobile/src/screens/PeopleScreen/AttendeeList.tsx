@@ -12,12 +12,19 @@ import { ListingPrompt } from "./ListingPrompt";
 
 interface AttendeeListProps {
   eventId: string;
-  header: ReactNode;
+  viewPicker: ReactNode;
+  requestCards: ReactNode;
   connections: ConnectionListItem[];
   onRefresh: () => unknown;
 }
 
-export function AttendeeList({ eventId, header, connections, onRefresh }: AttendeeListProps) {
+export function AttendeeList({
+  eventId,
+  viewPicker,
+  requestCards,
+  connections,
+  onRefresh
+}: AttendeeListProps) {
   const { t } = useTranslation("people");
   const [searchText, setSearchText] = useState("");
   const query = useDebouncedValue(searchText.trim());
@@ -29,9 +36,10 @@ export function AttendeeList({ eventId, header, connections, onRefresh }: Attend
       query={{ ...attendeesQuery, refetch: () => Promise.all([attendeesQuery.refetch(), onRefresh()]) }}
       header={
         <>
-          {header}
-          <ListingPrompt eventId={eventId} />
+          {viewPicker}
           <SearchField value={searchText} onChangeText={setSearchText} placeholder={t("search")} />
+          {!query && requestCards}
+          {!query && <ListingPrompt eventId={eventId} />}
         </>
       }
       separator="divider"

@@ -11,13 +11,19 @@ import { AttendeeList } from "./AttendeeList";
 import { GroupList } from "./GroupList";
 import { RequestCard } from "./RequestCard";
 
+/** No notification reports an accepted request or a removal. */
+const POLLING_INTERVAL_MS = 60_000;
+
 const views = ["everyone", "group"] as const;
 
 export function PeopleScreen({ eventId }: { eventId: string }) {
   const { t } = useTranslation("people");
   const userId = useCurrentUser().id;
   const [view, setView] = useState<(typeof views)[number]>("everyone");
-  const connectionsQuery = useListConnectionsQuery(eventId);
+  const connectionsQuery = useListConnectionsQuery(eventId, {
+    pollingInterval: POLLING_INTERVAL_MS,
+    skipPollingIfUnfocused: true
+  });
 
   const connections = connectionsQuery.currentData ?? [];
   const [incomingRequests, groupConnections] = partition(
@@ -25,32 +31,29 @@ export function PeopleScreen({ eventId }: { eventId: string }) {
     ({ state, toUserId }) => state === "requested" && toUserId === userId
   );
 
-  const header = (
-    <>
-      <SegmentedControl
-        options={views.map((value) => ({ value, label: t(`views.${value}`) }))}
-        value={view}
-        onChange={setView}
-      />
-      {incomingRequests.map((request) => (
-        <RequestCard key={request.id} request={request} />
-      ))}
-    </>
-  );
+  const viewOptions = views.map((value) => ({ value, label: t(`views.${value}`) }));
+  const viewPicker = <SegmentedControl options={viewOptions} value={view} onChange={setView} />;
+  const requestCards = incomingRequests.map((request) => <RequestCard key={request.id} request={request} />);
 
   return (
     <Screen variant="embedded" isScrollable={false}>
       {view === "everyone" ? (
         <AttendeeList
           eventId={eventId}
-          header={header}
+          viewPicker={viewPicker}
+          requestCards={requestCards}
           connections={connections}
           onRefresh={connectionsQuery.refetch}
         />
       ) : (
         <GroupList
           query={replaceQueryData(connectionsQuery, groupConnections)}
-          header={header}
+          header={
+            <>
+              {viewPicker}
+              {requestCards}
+            </>
+          }
           onFindPeople={() => setView("everyone")}
         />
       )}
