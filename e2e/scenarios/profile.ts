@@ -5,6 +5,7 @@ const profile = { role: "attendee", path: "/profile" } as const;
 
 export const scenarios: Scenario[] = [
   { name: "profile", ...profile },
+  { name: "staff", ...profile, role: "staff", viewportHeight: 1100 },
   { name: "details", ...profile, steps: (page) => pressButton(page, /Personal details/) },
   { name: "photo", ...profile, steps: (page) => pressButton(page, "Change photo") },
   { name: "language", ...profile, steps: (page) => pressButton(page, /Language/) },
