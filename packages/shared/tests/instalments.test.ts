@@ -57,8 +57,8 @@ const scheduleInputs = fc
     };
   });
 
-test("builds a schedule that sums to totalCents", () => {
-  fc.assert(
+test("builds a schedule that sums to totalCents", async () => {
+  await fc.assert(
     fc.property(scheduleInputs, (input) => {
       assert.equal(sum(listAmounts(buildInstalmentSchedule(input))), input.totalCents);
     }),
@@ -66,8 +66,8 @@ test("builds a schedule that sums to totalCents", () => {
   );
 });
 
-test("builds a schedule whose due dates ascend and end by lastDueDate", () => {
-  fc.assert(
+test("builds a schedule whose due dates ascend and end by lastDueDate", async () => {
+  await fc.assert(
     fc.property(scheduleInputs, (input) => {
       const dates = [...listDueDates(buildInstalmentSchedule(input)), input.terms.lastDueDate];
       assert.deepEqual(dates, dates.toSorted());
@@ -76,8 +76,8 @@ test("builds a schedule whose due dates ascend and end by lastDueDate", () => {
   );
 });
 
-test("allocates exactly the money paid, up to the total", () => {
-  fc.assert(
+test("allocates exactly the money paid, up to the total", async () => {
+  await fc.assert(
     fc.property(scheduleInputs, fc.nat(2_000_000), (input, paidCents) => {
       const allocated = allocatePayment(buildInstalmentSchedule(input), paidCents);
       assert.equal(
@@ -89,8 +89,8 @@ test("allocates exactly the money paid, up to the total", () => {
   );
 });
 
-test("reschedules to a schedule that sums to the new total", () => {
-  fc.assert(
+test("reschedules to a schedule that sums to the new total", async () => {
+  await fc.assert(
     fc.property(scheduleInputs, fc.nat(2_000_000), fc.nat(2_000_000), (input, paidCents, newTotalCents) => {
       const allocated = allocatePayment(buildInstalmentSchedule(input), paidCents);
       assert.equal(

@@ -36,11 +36,11 @@ for (const text of ["", "€", ",", "-5", "1e3", "ten", "1,2,3", "0.005", "1.25.
   });
 }
 
-test("parses every amount as any of the app's locales formats it", () => {
+test("parses every amount as any of the app's locales formats it", async () => {
   const locales = fc.constantFrom(...Object.values(localesByLanguage));
   const property = fc.property(fc.nat(1_000_000_000), locales, (cents, locale) => {
     const text = (cents / 100).toLocaleString(locale, { style: "currency", currency: "EUR" });
     assert.deepEqual(parseAmount(text), { cents });
   });
-  fc.assert(property, { seed: 1, numRuns: 1_000 });
+  await fc.assert(property, { seed: 1, numRuns: 1_000 });
 });
