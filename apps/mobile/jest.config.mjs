@@ -1,3 +1,6 @@
+import androidPreset from "jest-expo/android/jest-preset.js";
+import iosPreset from "jest-expo/ios/jest-preset.js";
+
 // Keeps Node's fetch as the global, so that the app reaches the test API over real HTTP.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 // The device is in another zone than the fixtures' Madrid events, on every machine.
@@ -17,11 +20,9 @@ const transformedPackages = [
   "standard-navigation"
 ];
 
-function createProject(platform) {
-  const preset = `jest-expo/${platform}`;
-  const { transform } = require(`${preset}/jest-preset`);
+function createProject(platform, { transform }) {
   return {
-    preset,
+    preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ["<rootDir>/tests/**/*.test.ts?(x)"],
     resolver: "react-native-reanimated/jest/resolver",
@@ -34,8 +35,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = {
-  projects: [createProject("ios"), createProject("android")],
+export default {
+  projects: [createProject("ios", iosPreset), createProject("android", androidPreset)],
   // Each worker also runs an API process.
   maxWorkers: "50%",
   workerIdleMemoryLimit: "1GB",

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Guest } from "@rueda/shared/schemas/checkIn";
+import { omit } from "es-toolkit";
 
 /** Android limits AsyncStorage to 6 MB in total, and 2,000 guests take about 0.6 MB. */
 const MAX_LIST_COUNT = 3;
@@ -18,14 +19,13 @@ export const guestListsSlice = createSlice({
   initialState,
   reducers: {
     guestListDownloaded(state, { payload }: PayloadAction<{ eventId: string; list: GuestList }>) {
-      state[payload.eventId] = payload.list;
-      const newestFirst = Object.entries(state).sort(
+      const newestFirst = Object.entries({ ...state, [payload.eventId]: payload.list }).sort(
         ([, left], [, right]) => right.observedAt - left.observedAt
       );
-      for (const [eventId] of newestFirst.slice(MAX_LIST_COUNT)) delete state[eventId];
+      return Object.fromEntries(newestFirst.slice(0, MAX_LIST_COUNT));
     },
     doorAccessRefused(state, { payload: eventId }: PayloadAction<string>) {
-      delete state[eventId];
+      return omit(state, [eventId]);
     }
   }
 });

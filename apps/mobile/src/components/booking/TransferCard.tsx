@@ -1,5 +1,4 @@
 import type { Transfer } from "@rueda/shared/schemas/bookingChanges";
-import { roomTypes } from "@rueda/shared/schemas/events";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import { useTranslation } from "react-i18next";
 

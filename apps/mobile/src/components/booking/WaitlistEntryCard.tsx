@@ -1,4 +1,3 @@
-import { roomTypes } from "@rueda/shared/schemas/events";
 import { WAITLIST_HOLD_HOURS, type OwnWaitlistEntry } from "@rueda/shared/schemas/waitlist";
 import { router } from "expo-router";
 import Hourglass from "lucide-react-native/icons/hourglass";

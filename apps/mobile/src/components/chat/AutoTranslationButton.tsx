@@ -18,6 +18,7 @@ import { Text } from "../Text";
 
 export function AutoTranslationButton({ channel }: { channel: string }) {
   const { t } = useTranslation("chat");
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const isAvailable = useIsTranslationAvailable();
   const isAutoTranslated = useAppSelector((state) => selectIsAutoTranslated(state, channel));

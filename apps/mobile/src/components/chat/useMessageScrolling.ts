@@ -32,9 +32,9 @@ export function useMessageScrolling(channel: string, messages: ChatMessage[], fi
   }
 
   /** FlashList follows new messages by itself, but not rows that grow when their translations arrive. */
-  function handleContentSizeChange() {
+  function handleContentSizeChange(_width: number, contentHeight: number) {
     if (isAtEnd && highlightedSequence === undefined)
-      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+      listRef.current?.scrollToOffset({ offset: contentHeight, animated: false });
   }
 
   async function loadEarlierPage() {

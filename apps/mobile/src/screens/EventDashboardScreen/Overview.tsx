@@ -3,7 +3,6 @@ import type { Dashboard } from "@rueda/shared/schemas/reports";
 import { useTranslation } from "react-i18next";
 
 import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
 import { Section } from "../../components/Section";
 import { Stack } from "../../components/Stack";
 import { useFormatters } from "../../i18n/useFormatters";

@@ -1,5 +1,5 @@
 import { countFreePlaces } from "@rueda/shared/rules/availability";
-import { roomTypes, type EventDetail } from "@rueda/shared/schemas/events";
+import type { EventDetail } from "@rueda/shared/schemas/events";
 import { WAITLIST_HOLD_HOURS } from "@rueda/shared/schemas/waitlist";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import { useTranslation } from "react-i18next";

@@ -1,4 +1,3 @@
-import { roomTypes } from "@rueda/shared/schemas/events";
 import type { RoomGuest } from "@rueda/shared/schemas/roomAssignments";
 import { compact } from "es-toolkit";
 import KeyRound from "lucide-react-native/icons/key-round";

@@ -1,4 +1,3 @@
-import { roomTypes } from "@rueda/shared/schemas/events";
 import { WAITLIST_HOLD_HOURS, type WaitlistEntry } from "@rueda/shared/schemas/waitlist";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import X from "lucide-react-native/icons/x";

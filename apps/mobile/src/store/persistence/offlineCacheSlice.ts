@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { QueryStatus } from "@reduxjs/toolkit/query/react";
+import { omit } from "es-toolkit";
 
 /** Bounds the stored size for staff, who open many bookings. The least recently fetched entry is dropped. */
 export const MAX_OFFLINE_ENTRY_COUNT = 300;
@@ -23,14 +24,14 @@ export const offlineCacheSlice = createSlice({
   initialState,
   reducers: {
     offlineEntryStored(state, action: PayloadAction<{ cacheKey: string; entry: OfflineEntry }>) {
-      state[action.payload.cacheKey] = action.payload.entry;
-      const newestFirst = Object.entries(state).sort(
+      const { cacheKey, entry } = action.payload;
+      const newestFirst = Object.entries({ ...state, [cacheKey]: entry }).sort(
         ([, left], [, right]) => right.fulfilledTimeStamp - left.fulfilledTimeStamp
       );
-      for (const [cacheKey] of newestFirst.slice(MAX_OFFLINE_ENTRY_COUNT)) delete state[cacheKey];
+      return Object.fromEntries(newestFirst.slice(0, MAX_OFFLINE_ENTRY_COUNT));
     },
     offlineEntryRemoved(state, action: PayloadAction<{ cacheKey: string }>) {
-      delete state[action.payload.cacheKey];
+      return omit(state, [action.payload.cacheKey]);
     }
   }
 });

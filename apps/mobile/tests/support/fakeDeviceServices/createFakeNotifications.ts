@@ -17,7 +17,7 @@ export function createFakeNotifications() {
     ...createFakePermission(),
     pushToken,
     scheduledById,
-    configureDisplay: jest.fn(async (_channelName: string) => {}),
+    configureDisplay: jest.fn(async () => {}),
     getPushToken: jest.fn(async () => pushToken),
     async scheduleNotification(notification: LocalNotification) {
       scheduledById.set(notification.id, notification);

@@ -2,13 +2,7 @@ import { jest } from "@jest/globals";
 import { randomUUID } from "node:crypto";
 import type { DeviceServices } from "../../../src/device/DeviceServices";
 import type { Biometrics } from "../../../src/device/types/authentication";
-import type {
-  DocumentPicker,
-  PdfDocument,
-  PhotoPicker,
-  PickedFile,
-  SharedFile
-} from "../../../src/device/types/files";
+import type { DocumentPicker, PhotoPicker, PickedFile, SharedFile } from "../../../src/device/types/files";
 import type { Haptics } from "../../../src/device/types/system";
 import { createFakeNotifications } from "./createFakeNotifications";
 import { createFakePermission } from "./createFakePermission";
@@ -34,10 +28,12 @@ export function createFakeDeviceServices() {
       isAvailable: jest.fn<Biometrics["isAvailable"]>(async () => false),
       authenticate: jest.fn<Biometrics["authenticate"]>(async () => "success")
     },
-    checkoutBrowser: { openCheckout: jest.fn(async (_checkoutUrl: string) => {}) },
-    pdfPrinter: { sharePdf: jest.fn(async (_document: PdfDocument) => {}) },
+    checkoutBrowser: {
+      openCheckout: jest.fn<DeviceServices["checkoutBrowser"]["openCheckout"]>(async () => {})
+    },
+    pdfPrinter: { sharePdf: jest.fn<DeviceServices["pdfPrinter"]["sharePdf"]>(async () => {}) },
     fileSharing: {
-      shareFile: jest.fn(async (_file: SharedFile) => {}),
+      shareFile: jest.fn<DeviceServices["fileSharing"]["shareFile"]>(async () => {}),
       deleteCachedFiles: jest.fn(async () => {})
     },
     documentPicker: { pickDocument: jest.fn<DocumentPicker["pickDocument"]>(async () => null) },
@@ -54,7 +50,10 @@ export function createFakeDeviceServices() {
       acquireLock: jest.fn(async (tag: string) => void keepAwakeTags.add(tag)),
       releaseLock: jest.fn(async (tag: string) => void keepAwakeTags.delete(tag))
     },
-    links: { openUrl: jest.fn(async (_url: string) => {}), openSettings: jest.fn(async () => {}) },
+    links: {
+      openUrl: jest.fn<DeviceServices["links"]["openUrl"]>(async () => {}),
+      openSettings: jest.fn(async () => {})
+    },
     DateTimePicker: FakeDateTimePicker,
     MapView: FakeMapView,
     generateUuid: (): string => randomUUID()
