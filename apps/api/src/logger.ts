@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from "drizzle-orm";
-import type { FastifyRequest } from "fastify";
+import { LogController, type FastifyReply, type FastifyRequest } from "fastify";
 import { pino, type DestinationStream, type LevelWithSilent, type Logger } from "pino";
 
 /** Keeps only known fields: libraries attach rows, URLs and connection options to their errors. */
@@ -19,6 +19,17 @@ function serializeError(error: unknown): object {
 /** Logs the route pattern, because the URL can hold search text. */
 function serializeRequest({ method, routeOptions, ip }: FastifyRequest): object {
   return { method, route: routeOptions.url, address: ip };
+}
+
+/** Logs one line per request, where Fastify's default logs two. */
+export class RequestLogController extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(error: Error | null, request: FastifyRequest, reply: FastifyReply): void {
+    const fields = { req: request, res: reply, responseTime: reply.elapsedTime };
+    if (error) reply.log.error({ ...fields, err: error }, "request errored");
+    else reply.log.info(fields, "request completed");
+  }
 }
 
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {

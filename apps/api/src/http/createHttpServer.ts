@@ -5,6 +5,7 @@ import { fastify, type FastifyBaseLogger } from "fastify";
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
 
 import type { Dependencies } from "../dependencies.ts";
+import { RequestLogController } from "../logger.ts";
 import { handleClientError, handleError, handleUnknownRoute } from "./errorHandlers.ts";
 import type { App } from "./routing.ts";
 
@@ -36,6 +37,7 @@ export async function createHttpServer({ logger, settings }: Dependencies): Prom
   const loggerInstance: FastifyBaseLogger = logger;
   const app = fastify({
     loggerInstance,
+    logController: new RequestLogController(),
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustedProxies,

@@ -23,8 +23,19 @@ export function isTimeZone(timeZone: string): boolean {
   }
 }
 
+// A conversion goes through `Intl`, which is slow, and consecutive rules convert the same `now`.
+let lastConversion = { epochMs: NaN, timeZone: "", wallClock: "" };
+
 function formatWallClock(instant: Date, timeZone: string): string {
-  return addMinutes(instant.getTime(), tzOffset(timeZone, instant)).toISOString();
+  const epochMs = instant.getTime();
+  if (epochMs !== lastConversion.epochMs || timeZone !== lastConversion.timeZone) {
+    lastConversion = {
+      epochMs,
+      timeZone,
+      wallClock: addMinutes(epochMs, tzOffset(timeZone, instant)).toISOString()
+    };
+  }
+  return lastConversion.wallClock;
 }
 
 /** The `YYYY-MM-DD` date of `instant` in `timeZone`. */

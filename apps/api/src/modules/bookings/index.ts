@@ -13,8 +13,6 @@ export { sendRemindersJob } from "./application/sendReminders.ts";
 export { formatBookingReference, generateQrToken } from "./domain/bookingIdentifiers.ts";
 export { registerBookingRoutes } from "./http/bookingRoutes.ts";
 export {
-  insertBookingExtras,
-  insertInstalments,
   listBookingExtras,
   listInstalments,
   replaceBookingExtras,
@@ -24,7 +22,6 @@ export {
   clearRoommateNames,
   findActiveBooking,
   findBooking,
-  insertBooking,
   isActiveBooking,
   isConfirmedBooking,
   listBookingIdsPastDeadline,
@@ -34,5 +31,6 @@ export {
 } from "./infrastructure/bookingRepository.ts";
 export { buildBookingView, loadBookingView } from "./infrastructure/bookingViews.ts";
 export { recordBookingHistory } from "./infrastructure/historyRepository.ts";
+export { insertBooking, type NewBookingRow } from "./infrastructure/insertBooking.ts";
 export { getBookingFilterConditions } from "./infrastructure/searchBookings.ts";
 export { bookingExtras, bookings, instalments, type BookingRow } from "./infrastructure/tables.ts";

@@ -24,7 +24,8 @@ export {
   addBookedBeds,
   listRoomOptions,
   lockRoomOption,
-  requireRoomOption
+  requireRoomOption,
+  roomOptionColumns
 } from "./infrastructure/roomOptionRepository.ts";
 export {
   events,

@@ -6,15 +6,8 @@ import type { CreateBookingRequest } from "@rueda/shared/schemas/bookings";
 
 import { AppError } from "../../../appError.ts";
 import type { Dependencies } from "../../../dependencies.ts";
-import {
-  createRoomFullError,
-  findCollaborator,
-  listExtras,
-  priceExtras,
-  requireOpenEvent,
-  requireRoomOption
-} from "../../events/index.ts";
-import { findUserWaitlistRow } from "../../waitlist/index.ts";
+import { createRoomFullError, findCollaborator, priceExtras, requireOpenEvent } from "../../events/index.ts";
+import type { Offer } from "../infrastructure/requireOffer.ts";
 
 /** Checks that `method` is available. Returns the collaborator of a cash booking. */
 async function requirePaymentMethod(
@@ -33,20 +26,17 @@ async function requirePaymentMethod(
   return collaborator;
 }
 
-/** Validates and prices a booking request. It takes no lock, so a sold-out option is refused cheaply. */
+/** Validates and prices a booking request. `moveInventory` checks availability again, under its locks. */
 export async function quoteBooking(
   dependencies: Dependencies,
-  userId: string,
+  { roomOption, event, eventExtras, waitlistEntry }: Offer,
   request: CreateBookingRequest,
   now: Date
 ) {
-  const { database } = dependencies;
   const { instalmentCount, method } = request;
-  const { roomOption, event } = await requireRoomOption(database, request.roomOptionId);
 
   requireOpenEvent(event, now);
 
-  const waitlistEntry = await findUserWaitlistRow(database, event.id, userId);
   const hasHeldBed = waitlistEntry?.roomOptionId === roomOption.id && waitlistEntry.heldUntil !== null;
   if (countFreePlaces(roomOption) === 0 && !hasHeldBed) throw createRoomFullError(roomOption.id);
 
@@ -60,11 +50,10 @@ export async function quoteBooking(
   }
 
   const collaborator = await requirePaymentMethod(dependencies, event.id, request);
-  const extras =
-    request.extras.length > 0 ? priceExtras(await listExtras(database, event.id), request.extras) : [];
+  const extras = priceExtras(eventExtras, request.extras);
   const totalCents = calculateTotalCents(roomOption.priceCents, extras);
   const schedule = buildInstalmentSchedule({ totalCents, instalmentCount, method, terms: event, now });
-  return { event, roomOption, collaborator, extras, totalCents, schedule, waitlistEntry };
+  return { event, roomOption, collaborator, extras, totalCents, schedule };
 }
 
 export type BookingQuote = Awaited<ReturnType<typeof quoteBooking>>;

@@ -5,17 +5,6 @@ import { and, eq, gte, inArray, sql } from "drizzle-orm";
 import type { Executor, Transaction } from "../../../database/connection.ts";
 import { bookingExtras, instalments, type InstalmentRow } from "./tables.ts";
 
-export function insertInstalments(
-  transaction: Transaction,
-  bookingId: string,
-  schedule: ScheduledInstalment[]
-): Promise<InstalmentRow[]> {
-  return transaction
-    .insert(instalments)
-    .values(schedule.map((instalment) => ({ ...instalment, bookingId })))
-    .returning();
-}
-
 /** Ordered oldest first within each booking. */
 export function listInstalments(executor: Executor, bookingIds: string[]): Promise<InstalmentRow[]> {
   return executor
@@ -36,17 +25,6 @@ export async function updateInstalment(
     .where(and(eq(instalments.bookingId, bookingId), eq(instalments.index, index)));
 }
 
-export async function insertBookingExtras(
-  transaction: Transaction,
-  bookingId: string,
-  extras: BookingExtra[]
-): Promise<void> {
-  if (extras.length === 0) return;
-  await transaction
-    .insert(bookingExtras)
-    .values(extras.map((extra, index) => ({ ...extra, bookingId, index })));
-}
-
 export function listBookingExtras(executor: Executor, bookingIds: string[]) {
   return executor
     .select()
@@ -61,7 +39,10 @@ export async function replaceBookingExtras(
   extras: BookingExtra[]
 ): Promise<void> {
   await transaction.delete(bookingExtras).where(eq(bookingExtras.bookingId, bookingId));
-  await insertBookingExtras(transaction, bookingId, extras);
+  if (extras.length === 0) return;
+  await transaction
+    .insert(bookingExtras)
+    .values(extras.map((extra, index) => ({ ...extra, bookingId, index })));
 }
 
 /** An instalment that keeps its index and due date is not reminded of again. */

@@ -9,17 +9,15 @@ import { bookings, type BookingRow } from "./tables.ts";
 export const isActiveBooking = inArray(bookings.status, activeStatuses);
 export const isConfirmedBooking = inArray(bookings.status, confirmedStatuses);
 
-/** Returns undefined when `id` is taken or the user already has an active booking for the event. */
-export async function insertBooking(
-  transaction: Transaction,
-  values: typeof bookings.$inferInsert
-): Promise<BookingRow | undefined> {
-  const [booking] = await transaction.insert(bookings).values(values).onConflictDoNothing().returning();
-  return booking;
-}
+const selectBooking = prepareQuery("select_booking", (executor) =>
+  executor
+    .select()
+    .from(bookings)
+    .where(eq(bookings.id, sql.placeholder("bookingId")))
+);
 
 export async function findBooking(executor: Executor, bookingId: string): Promise<BookingRow | undefined> {
-  const [booking] = await executor.select().from(bookings).where(eq(bookings.id, bookingId));
+  const [booking] = await selectBooking(executor).execute({ bookingId });
   return booking;
 }
 

@@ -6,7 +6,7 @@ import { prepareQuery, type Executor, type Transaction } from "../../../database
 import { getSingleRow } from "../../../database/rows.ts";
 import { events, roomInventory, roomOptions } from "./tables.ts";
 
-const roomOptionColumns = {
+export const roomOptionColumns = {
   id: roomOptions.id,
   eventId: roomOptions.eventId,
   type: roomOptions.type,

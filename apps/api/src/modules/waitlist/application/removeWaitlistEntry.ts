@@ -17,7 +17,7 @@ import { offerFreeBeds } from "./offerFreeBeds.ts";
 export async function removeWaitlistEntry(
   transaction: Transaction,
   dependencies: Dependencies,
-  { id, roomOptionId }: WaitlistRow,
+  { id, roomOptionId }: Pick<WaitlistRow, "id" | "roomOptionId">,
   reserve: InventoryItems = {}
 ): Promise<void> {
   for (const lockedId of compact([roomOptionId, reserve.roomOptionId]).sort()) {
