@@ -510,6 +510,7 @@ CREATE INDEX "bookings_cancellation_requested" ON "bookings" USING btree ("event
 CREATE INDEX "bookings_refund_due" ON "bookings" USING btree ("event_id","serial_number") WHERE "bookings"."refund_due_cents" > 0;--> statement-breakpoint
 CREATE INDEX "bookings_checked_in" ON "bookings" USING btree ("event_id","serial_number") WHERE "bookings"."checked_in_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "booking_transfers_one_open_per_booking" ON "booking_transfers" USING btree ("booking_id") WHERE "booking_transfers"."state" in ('offered', 'accepted');--> statement-breakpoint
+CREATE INDEX "booking_transfers_serial_number_index" ON "booking_transfers" USING btree ("serial_number");--> statement-breakpoint
 CREATE INDEX "booking_transfers_from_user_id_index" ON "booking_transfers" USING btree ("from_user_id");--> statement-breakpoint
 CREATE INDEX "booking_transfers_to_user_id_index" ON "booking_transfers" USING btree ("to_user_id");--> statement-breakpoint
 CREATE INDEX "bus_routes_event_id_index" ON "bus_routes" USING btree ("event_id");--> statement-breakpoint

@@ -12,7 +12,12 @@ export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 export type Executor = NodePgDatabase;
 
 export function openDatabase(databaseUrl: string, logger: Logger): Database {
-  const pool = new pg.Pool({ connectionString: databaseUrl, max: POOL_SIZE });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    // The default of 4 assumes a spinning disk, and makes a name search scan every booking.
+    onConnect: (client) => client.query("set random_page_cost = 1.1")
+  });
   const logConnectionError = (error: Error) => logger.warn({ err: error }, "database connection lost");
   // An unhandled "error" event ends the process. The pool emits it for idle clients only.
   pool.on("error", logConnectionError);

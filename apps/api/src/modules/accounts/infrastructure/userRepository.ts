@@ -1,7 +1,7 @@
 import type { User, UserListQuery } from "@rueda/shared/schemas/accounts";
 import { and, desc, eq, isNull, or, sql } from "drizzle-orm";
 
-import type { Executor, Transaction } from "../../../database/connection.ts";
+import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
 import { buildSearchVector, matchesSearchQuery } from "../../../database/nameSearch.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
 import { users } from "./tables.ts";
@@ -52,12 +52,16 @@ export async function updateUser(
   return user;
 }
 
-/** Omits deleted accounts. */
-export function listUsersByIds(executor: Executor, userIds: string[]): Promise<User[]> {
-  return executor
+const selectUsers = prepareQuery("select_users", (executor) =>
+  executor
     .select(userColumns)
     .from(users)
-    .where(and(sql`${users.id} = any(${sql.param(userIds)})`, isNotDeleted));
+    .where(and(sql`${users.id} = any(${sql.placeholder("userIds")})`, isNotDeleted))
+);
+
+/** Omits deleted accounts. */
+export function listUsersByIds(executor: Executor, userIds: string[]): Promise<User[]> {
+  return selectUsers(executor).execute({ userIds });
 }
 
 export async function findUser(executor: Executor, userId: string): Promise<User | undefined> {

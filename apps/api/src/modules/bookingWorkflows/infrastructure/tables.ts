@@ -27,6 +27,7 @@ export const bookingTransfers = pgTable(
     uniqueIndex("booking_transfers_one_open_per_booking")
       .on(table.bookingId)
       .where(sql`${table.state} in ('offered', 'accepted')`),
+    index().on(table.serialNumber),
     index().on(table.fromUserId),
     index().on(table.toUserId)
   ]

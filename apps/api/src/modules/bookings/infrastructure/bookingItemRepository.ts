@@ -2,16 +2,20 @@ import type { ScheduledInstalment } from "@rueda/shared/rules/instalments";
 import type { BookingExtra } from "@rueda/shared/schemas/bookings";
 import { and, eq, gte, inArray, sql } from "drizzle-orm";
 
-import type { Executor, Transaction } from "../../../database/connection.ts";
+import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
 import { bookingExtras, instalments, type InstalmentRow } from "./tables.ts";
+
+const selectInstalments = prepareQuery("select_instalments", (executor) =>
+  executor
+    .select()
+    .from(instalments)
+    .where(sql`${instalments.bookingId} = any(${sql.placeholder("bookingIds")})`)
+    .orderBy(instalments.index)
+);
 
 /** Ordered oldest first within each booking. */
 export function listInstalments(executor: Executor, bookingIds: string[]): Promise<InstalmentRow[]> {
-  return executor
-    .select()
-    .from(instalments)
-    .where(inArray(instalments.bookingId, bookingIds))
-    .orderBy(instalments.index);
+  return selectInstalments(executor).execute({ bookingIds });
 }
 
 export async function updateInstalment(

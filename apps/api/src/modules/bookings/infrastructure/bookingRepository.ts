@@ -21,13 +21,17 @@ export async function findBooking(executor: Executor, bookingId: string): Promis
   return booking;
 }
 
-/** Every change to a booking or its payments takes this lock first. */
-export async function lockBooking(transaction: Transaction, bookingId: string): Promise<BookingRow> {
-  const [booking] = await transaction
+const selectBookingForUpdate = prepareQuery("select_booking_for_update", (executor) =>
+  executor
     .select()
     .from(bookings)
-    .where(eq(bookings.id, bookingId))
-    .for("no key update");
+    .where(eq(bookings.id, sql.placeholder("bookingId")))
+    .for("no key update")
+);
+
+/** Every change to a booking or its payments takes this lock first. */
+export async function lockBooking(transaction: Transaction, bookingId: string): Promise<BookingRow> {
+  const [booking] = await selectBookingForUpdate(transaction).execute({ bookingId });
   if (!booking) throw createNotFoundError("booking", bookingId);
   return booking;
 }

@@ -1,48 +1,57 @@
 import type { Payment } from "@rueda/shared/schemas/payments";
-import { and, desc, eq, getTableColumns, sum, type SQL } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, sql, sum, type SQL } from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
-import type { Executor, Transaction } from "../../../database/connection.ts";
+import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
 import { getSingleRow } from "../../../database/rows.ts";
 import { formatReceiptNo } from "../domain/formatReceiptNo.ts";
 import { payments, receipts, refunds, type PaymentRow } from "./tables.ts";
 
 export type StoredPayment = PaymentRow & Payment;
 
-async function listPayments(executor: Executor, ...conditions: SQL[]): Promise<StoredPayment[]> {
-  const rows = await executor
+function selectPayments(executor: Executor, ...conditions: SQL[]) {
+  return executor
     .select({ ...getTableColumns(payments), receiptNumber: receipts.number })
     .from(payments)
     .leftJoin(receipts, eq(receipts.paymentId, payments.id))
     .where(and(...conditions))
     .orderBy(desc(payments.createdAt));
-  return rows.map((row) => ({
-    ...row,
-    receiptNo: row.receiptNumber === null ? null : formatReceiptNo(row.receiptNumber)
-  }));
 }
 
-const isPending = eq(payments.state, "pending");
-
-export function listBookingPayments(executor: Executor, bookingId: string): Promise<StoredPayment[]> {
-  return listPayments(executor, eq(payments.bookingId, bookingId));
+function addReceiptNo(row: PaymentRow & { receiptNumber: number | null }): StoredPayment {
+  return { ...row, receiptNo: row.receiptNumber === null ? null : formatReceiptNo(row.receiptNumber) };
 }
 
-export function listPendingPayments(executor: Executor): Promise<StoredPayment[]> {
-  return listPayments(executor, isPending);
+// A literal, so that a prepared statement can use the partial index.
+const isPending = sql`${payments.state} = 'pending'`;
+
+const selectPayment = prepareQuery("select_payment", (executor) =>
+  selectPayments(executor, eq(payments.id, sql.placeholder("paymentId")))
+);
+
+const selectPendingPayment = prepareQuery("select_pending_payment", (executor) =>
+  selectPayments(executor, isPending, eq(payments.bookingId, sql.placeholder("bookingId")))
+);
+
+export async function listBookingPayments(executor: Executor, bookingId: string): Promise<StoredPayment[]> {
+  return (await selectPayments(executor, eq(payments.bookingId, bookingId))).map(addReceiptNo);
+}
+
+export async function listPendingPayments(executor: Executor): Promise<StoredPayment[]> {
+  return (await selectPayments(executor, isPending)).map(addReceiptNo);
 }
 
 export async function findPendingPayment(
   executor: Executor,
   bookingId: string
 ): Promise<StoredPayment | undefined> {
-  const [payment] = await listPayments(executor, isPending, eq(payments.bookingId, bookingId));
-  return payment;
+  const [row] = await selectPendingPayment(executor).execute({ bookingId });
+  return row && addReceiptNo(row);
 }
 
 export async function findPayment(executor: Executor, paymentId: string): Promise<StoredPayment | undefined> {
-  const [payment] = await listPayments(executor, eq(payments.id, paymentId));
-  return payment;
+  const [row] = await selectPayment(executor).execute({ paymentId });
+  return row && addReceiptNo(row);
 }
 
 export async function requirePayment(executor: Executor, paymentId: string): Promise<StoredPayment> {
