@@ -47,7 +47,11 @@ export const invariants = {
 
   "bookings.status": sql`
     select id, status,
-      case when ${netPaidCents} >= total_cents then 'paid' when ${netPaidCents} > 0 then 'confirmed' else 'pending' end
+      case
+        when ${netPaidCents} >= total_cents then 'paid'
+        when ${netPaidCents} > 0 or discount_cents >= room_price_cents then 'confirmed'
+        else 'pending'
+      end
     from bookings where ${isActive}`,
 
   "instalments.amount_cents": sql`

@@ -1,10 +1,12 @@
-// Importing this module gives the test file its own API, database and fixtures.
+// Importing this module gives the test file its own API, database and fixtures. The audit runs last.
+import assert from "node:assert/strict";
 import { after, beforeEach } from "node:test";
 import { setTimeout } from "node:timers/promises";
 
 import { startDevApi } from "@rueda/dev-api/startDevApi";
 import { add } from "date-fns/add";
 
+import { auditDatabase } from "../../src/audit/auditDatabase.ts";
 import { createFixtures } from "./fixtures.ts";
 import { startTestApi } from "./startTestApi.ts";
 
@@ -22,7 +24,10 @@ export const { database } = api.dependencies;
 
 fakes.clock.setTime(START_TIME);
 beforeEach(() => fakes.clock.setTime(START_TIME));
-after(() => api.close());
+after(async () => {
+  const violations = await auditDatabase(database).finally(api.close);
+  assert.deepEqual(violations, []);
+});
 
 export const {
   anonymous,
