@@ -3,7 +3,7 @@ export interface ApiError {
   code: string;
   message: string;
   details?: Record<string, unknown>;
-  /** The HTTP status. Absent when no response arrived. */
+  /** The HTTP status. Absent unless the API itself responded. */
   status?: number;
 }
 

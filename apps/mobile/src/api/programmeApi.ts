@@ -35,13 +35,6 @@ export const programmeApi = baseApi.enhanceEndpoints({ addTagTypes: ["Programme"
     importProgramme: build.mutation<ImportedSession[], ImportArguments>({
       query: ({ eventId, file }) => buildUploadRequest(`/events/${eventId}/programme/import`, file),
       invalidatesTags: ["Programme"]
-    }),
-    /** A mutation, so that the file is neither cached nor refetched. */
-    downloadProgrammeTemplate: build.mutation<ArrayBuffer, string>({
-      query: (eventId) => ({
-        url: `/events/${eventId}/programme/template.xlsx`,
-        responseHandler: (response) => response.arrayBuffer()
-      })
     })
   })
 });
@@ -52,6 +45,5 @@ export const {
   useUpdateProgrammeSessionMutation,
   useDeleteProgrammeSessionMutation,
   usePreviewProgrammeImportMutation,
-  useImportProgrammeMutation,
-  useDownloadProgrammeTemplateMutation
+  useImportProgrammeMutation
 } = programmeApi;

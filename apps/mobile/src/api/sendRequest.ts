@@ -39,15 +39,14 @@ function buildRequestInit({ method = "GET", body }: ApiRequest, accessToken?: st
 
 async function readResponse(response: Response, { responseHandler }: ApiRequest): Promise<ApiResult> {
   const { status } = response;
-  if (status === 204) return { data: null };
   if (response.ok && responseHandler) return { data: await responseHandler(response) };
 
   // A proxy or a captive portal answers with HTML.
   const isJson = response.headers.get("Content-Type")?.includes("application/json");
   const envelope: Envelope = isJson ? await response.json() : {};
-  if (!response.ok || !isJson) {
-    return { error: { code: "INTERNAL_ERROR", message: `HTTP status ${status}`, ...envelope.error, status } };
-  }
+  if (envelope.error?.code) return { error: { ...envelope.error, status } };
+  // Without `status`, a proxy's 401 or 404 cannot end the session or clear cached data.
+  if (!response.ok || !isJson) return { error: { code: "INTERNAL_ERROR", message: `HTTP status ${status}` } };
 
   const { data = null, nextCursor } = envelope;
   return { data: nextCursor === undefined ? data : { items: data, nextCursor } };

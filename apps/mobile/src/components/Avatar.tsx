@@ -26,7 +26,7 @@ function getInitials(name: string) {
 export function Avatar({ name, photoUrl, size = 44 }: AvatarProps) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const photoSource = usePhotoSource(photoUrl);
+  const photoSource = usePhotoSource(photoUrl, { size: "thumbnail" });
   const tone = tones[pickBySeed(["accent", "info", "success", "danger"] as const, name)];
 
   return (

@@ -290,8 +290,9 @@ describe("queue", () => {
 
   test("uploads after the session expires and the user signs in again", async () => {
     const { event, booking, doorCrew, store } = await admitOffline(await createDoorFixture());
-    const restoreRoute = network.interceptRoute(`POST /events/${event.id}/offline-scans`, { status: 401 });
-    network.interceptRoute("POST /auth/refresh", { status: 401 });
+    const refusal = { status: 401, body: { error: { code: "UNAUTHENTICATED" } } };
+    const restoreRoute = network.interceptRoute(`POST /events/${event.id}/offline-scans`, refusal);
+    network.interceptRoute("POST /auth/refresh", refusal);
     await network.setOffline(false);
     await screen.findByLabelText("E-mail");
     restoreRoute();

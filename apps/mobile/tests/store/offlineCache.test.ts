@@ -31,14 +31,17 @@ test.each([
   expect(readName(store)).toBe(event.name);
 });
 
-test("restores an entry whose last refetch failed with a 503", async () => {
-  const { event, fetchEvent, readName } = await cacheEvent();
-  network.interceptRoute(`GET /events/${event.id}`, { status: 503 });
+test.each([401, 403, 404, 503])(
+  "restores an entry after a proxy answers its refetch with %i",
+  async (status) => {
+    const { event, fetchEvent, readName } = await cacheEvent();
+    network.interceptRoute(`GET /events/${event.id}`, { status });
 
-  await fetchEvent();
+    await fetchEvent();
 
-  expect(readName(await openStore())).toBe(event.name);
-});
+    expect(readName(await openStore())).toBe(event.name);
+  }
+);
 
 test("does not restore an entry whose last refetch was answered with a 404", async () => {
   const { event, fetchEvent, readName } = await cacheEvent();

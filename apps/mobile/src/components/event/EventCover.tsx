@@ -19,7 +19,10 @@ interface EventCoverProps {
 /** The cover photo over a generated pattern, which shows while the photo loads or when there is none. */
 export function EventCover({ event, variant, requiresAuthorization }: EventCoverProps) {
   const styles = useStyles();
-  const photoSource = usePhotoSource(event.coverPhotoUrl, { requiresAuthorization });
+  const photoSource = usePhotoSource(event.coverPhotoUrl, {
+    requiresAuthorization,
+    size: variant === "thumbnail" ? "thumbnail" : "full"
+  });
 
   return (
     <View aria-hidden style={[styles.cover, styles[variant]]}>

@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 
 import { useRecordCashPaymentMutation } from "../../api/paymentsApi";
 import { useNetworkStatus } from "../../api/useNetworkStatus";
-import { Banner } from "../../components/Banner";
-import { Button } from "../../components/Button";
-import { DetailRow } from "../../components/DetailRow";
-import { MoneyField } from "../../components/forms/MoneyField";
-import { useZodForm } from "../../components/forms/useZodForm";
-import { createAmountFormSchema } from "../../components/payment/createAmountFormSchema";
-import { BottomSheet } from "../../components/sheets/BottomSheet";
+import { Banner } from "../Banner";
+import { Button } from "../Button";
+import { DetailRow } from "../DetailRow";
+import { MoneyField } from "../forms/MoneyField";
+import { useZodForm } from "../forms/useZodForm";
+import { createAmountFormSchema } from "./createAmountFormSchema";
+import { BottomSheet } from "../sheets/BottomSheet";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
 import { useFormatters } from "../../i18n/useFormatters";
 import { CashReceipt } from "./CashReceipt";
@@ -18,7 +18,7 @@ import { CashReview } from "./CashReview";
 
 interface CashPaymentSheetProps {
   eventName: string;
-  booking: BookingBalance;
+  booking: Omit<BookingBalance, "city">;
   onClose: () => void;
 }
 

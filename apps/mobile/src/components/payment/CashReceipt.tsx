@@ -3,9 +3,9 @@ import Check from "lucide-react-native/icons/check";
 import Share from "lucide-react-native/icons/share";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../../components/Button";
-import { EmptyState } from "../../components/EmptyState";
-import { Stack } from "../../components/Stack";
+import { Button } from "../Button";
+import { EmptyState } from "../EmptyState";
+import { Stack } from "../Stack";
 import { useFormatters } from "../../i18n/useFormatters";
 import { useShareReceipt } from "../../receipts/useShareReceipt";
 

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { DetailRow } from "../../components/DetailRow";
-import { ErrorBanner } from "../../components/ErrorBanner";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
+import { Button } from "../Button";
+import { Card } from "../Card";
+import { DetailRow } from "../DetailRow";
+import { ErrorBanner } from "../ErrorBanner";
+import { Stack } from "../Stack";
+import { Text } from "../Text";
 import { useFormatters } from "../../i18n/useFormatters";
 
 interface CashReviewProps {

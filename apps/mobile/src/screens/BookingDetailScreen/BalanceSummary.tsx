@@ -11,6 +11,7 @@ import { RefundSheet } from "../../components/payment/RefundSheet";
 import { Row } from "../../components/Row";
 import { useSheet } from "../../components/sheets/useSheet";
 import { useFormatters } from "../../i18n/useFormatters";
+import { RecordCashButton } from "./RecordCashButton";
 
 export function BalanceSummary({ booking }: { booking: Booking }) {
   const { t } = useTranslation("manage");
@@ -47,6 +48,7 @@ export function BalanceSummary({ booking }: { booking: Booking }) {
           <Button label={t("refunds.mark")} isCompact onPress={refundSheet.openSheet} />
         </>
       )}
+      <RecordCashButton booking={booking} />
       {refundSheet.sheetProps.isVisible && (
         <RefundSheet booking={booking} attendeeName={booking.attendeeName} onClose={refundSheet.closeSheet} />
       )}

@@ -6,12 +6,12 @@ import { useTranslation } from "react-i18next";
 
 import { useGetBookingBalancesInfiniteQuery } from "../../api/bookingsApi";
 import { useGetCashAccountQuery } from "../../api/cashLedgerApi";
+import { CashPaymentSheet } from "../../components/payment/CashPaymentSheet";
 import { QueryList } from "../../components/QueryList";
 import { SearchField } from "../../components/SearchField";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useCurrentUser } from "../../store/useCurrentUser";
 import { BalanceRow } from "./BalanceRow";
-import { CashPaymentSheet } from "./CashPaymentSheet";
 import { HeldCashRow } from "./HeldCashRow";
 
 interface BalanceListProps {

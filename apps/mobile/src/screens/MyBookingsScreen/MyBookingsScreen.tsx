@@ -2,7 +2,9 @@ import { useRouter } from "expo-router";
 import Ticket from "lucide-react-native/icons/ticket";
 import { useTranslation } from "react-i18next";
 
+import { useGetMyTransfersQuery } from "../../api/bookingChangesApi";
 import { useGetMyBookingsQuery } from "../../api/bookingsApi";
+import { useGetMyWaitlistEntriesQuery } from "../../api/waitlistApi";
 import { QueryList } from "../../components/QueryList";
 import { Screen } from "../../components/Screen";
 import { BookingCard } from "./BookingCard";
@@ -12,12 +14,15 @@ export function MyBookingsScreen() {
   const { t } = useTranslation("booking");
   const router = useRouter();
   const bookingsQuery = useGetMyBookingsQuery();
+  const { data: transfers = [], refetch: refetchTransfers } = useGetMyTransfersQuery();
+  const { data: entries = [], refetch: refetchEntries } = useGetMyWaitlistEntriesQuery();
+  const refetch = () => Promise.all([bookingsQuery.refetch(), refetchTransfers(), refetchEntries()]);
 
   return (
     <Screen variant="tab" title={t("list.title")} isScrollable={false}>
       <QueryList
-        query={bookingsQuery}
-        header={<TransfersAndWaitlists />}
+        query={{ ...bookingsQuery, refetch }}
+        header={<TransfersAndWaitlists transfers={transfers} entries={entries} />}
         getKey={(booking) => booking.id}
         renderItem={(booking) => <BookingCard booking={booking} />}
         empty={{

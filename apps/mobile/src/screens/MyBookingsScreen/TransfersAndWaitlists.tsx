@@ -1,21 +1,24 @@
+import type { Transfer } from "@rueda/shared/schemas/bookingChanges";
+import type { OwnWaitlistEntry } from "@rueda/shared/schemas/waitlist";
 import { router } from "expo-router";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import { useTranslation } from "react-i18next";
 
-import { useGetMyTransfersQuery } from "../../api/bookingChangesApi";
-import { useGetMyWaitlistEntriesQuery } from "../../api/waitlistApi";
 import { TransferCard } from "../../components/booking/TransferCard";
 import { WaitlistEntryCard } from "../../components/booking/WaitlistEntryCard";
 import { ListGroup } from "../../components/ListGroup";
 import { ListRow } from "../../components/ListRow";
 import { useCurrentUser } from "../../store/useCurrentUser";
 
+interface TransfersAndWaitlistsProps {
+  transfers: Transfer[];
+  entries: OwnWaitlistEntry[];
+}
+
 /** What the user has at an event besides a booking: offers, waiting lists and bookings given away. */
-export function TransfersAndWaitlists() {
+export function TransfersAndWaitlists({ transfers, entries }: TransfersAndWaitlistsProps) {
   const { t } = useTranslation("changes");
   const userId = useCurrentUser().id;
-  const { data: transfers = [] } = useGetMyTransfersQuery();
-  const { data: entries = [] } = useGetMyWaitlistEntriesQuery();
 
   return (
     <>

@@ -1,12 +1,16 @@
 import type { ProgrammeSession, SessionRequest } from "@rueda/shared/schemas/programme";
 import { useTranslation } from "react-i18next";
 
-import { useCreateProgrammeSessionMutation, useUpdateProgrammeSessionMutation } from "../../api/programmeApi";
+import {
+  useCreateProgrammeSessionMutation,
+  useDeleteProgrammeSessionMutation,
+  useUpdateProgrammeSessionMutation
+} from "../../api/programmeApi";
 import type { EventProgramme } from "../../api/useEventProgrammeQuery";
+import { DeleteButton } from "../../components/DeleteButton";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { TextField } from "../../components/forms/TextField";
 import { useZodForm } from "../../components/forms/useZodForm";
-import { DeleteSessionButton } from "./DeleteSessionButton";
 import { PeriodFields } from "./PeriodFields";
 import { createSessionFormSchema, getEmptyFormValues, getSessionFormValues } from "./sessionForm";
 import { SuggestingField } from "./SuggestingField";
@@ -30,6 +34,7 @@ export function SessionSheet({
   const { t } = useTranslation("programme");
   const [createSession] = useCreateProgrammeSessionMutation();
   const [updateSession] = useUpdateProgrammeSessionMutation();
+  const [deleteSession] = useDeleteProgrammeSessionMutation();
   const form = useZodForm(
     createSessionFormSchema(event.timeZone),
     session ? getSessionFormValues(session, event.timeZone) : getEmptyFormValues(defaultDate)
@@ -55,7 +60,14 @@ export function SessionSheet({
       <SuggestingField control={form.control} name="room" sessions={sessions} />
       <SuggestingField control={form.control} name="teacher" sessions={sessions} isOptional />
       <SuggestingField control={form.control} name="level" sessions={sessions} isOptional />
-      {session && <DeleteSessionButton session={session} onDeleted={onClose} />}
+      {session && (
+        <DeleteButton
+          label={t("editor.delete")}
+          title={t("editor.deleteTitle", { title: session.title })}
+          message={t("editor.deleteMessage")}
+          onDelete={() => deleteSession(session.id).unwrap().then(onClose)}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -5,13 +5,14 @@ import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useTranslation } from "react-i18next";
 
-import { useDownloadProgrammeTemplateMutation } from "../../api/programmeApi";
+import { downloadFile } from "../../api/downloadFile";
 import { Button } from "../../components/Button";
 import { ListGroup } from "../../components/ListGroup";
 import { ListRow } from "../../components/ListRow";
 import { Section } from "../../components/Section";
 import { useToast } from "../../components/toast/useToast";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
+import { useAppDispatch } from "../../store/hooks";
 
 const topics = [
   { name: "columns", icon: FileSpreadsheet },
@@ -23,10 +24,10 @@ export function ImportGuide({ eventId }: { eventId: string }) {
   const { t } = useTranslation("programme");
   const { showError } = useToast();
   const { fileSharing } = useDeviceServices();
-  const [downloadTemplate] = useDownloadProgrammeTemplateMutation();
+  const dispatch = useAppDispatch();
 
   async function shareTemplate() {
-    const content = new Uint8Array(await downloadTemplate(eventId).unwrap());
+    const content = await dispatch(downloadFile(`/events/${eventId}/programme/template.xlsx`));
     await fileSharing.shareFile({ fileName: `${t("title")}.xlsx`, mimeType: XLSX_MIME_TYPE, content });
   }
 

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGetEventQuery } from "../../api/eventsApi";
-import { useSearchRoomGuestsInfiniteQuery } from "../../api/roomsApi";
+import { useGetRoomSuggestionsQuery, useSearchRoomGuestsInfiniteQuery } from "../../api/roomsApi";
 import { ChipRow } from "../../components/ChipRow";
 import { QueryList } from "../../components/QueryList";
 import { Screen } from "../../components/Screen";
@@ -26,6 +26,8 @@ export function RoomsScreen({ eventId }: { eventId: string }) {
   const [guestToNumber, setGuestToNumber] = useState<RoomGuest>();
   const query = useDebouncedValue(searchText.trim());
   const guestsQuery = useSearchRoomGuestsInfiniteQuery({ eventId, filter, query });
+  const { currentData: suggestions = [], refetch: refetchSuggestions } = useGetRoomSuggestionsQuery(eventId);
+  const refetch = () => Promise.all([guestsQuery.refetch(), refetchSuggestions()]);
 
   const header = (
     <>
@@ -35,14 +37,14 @@ export function RoomsScreen({ eventId }: { eventId: string }) {
         value={filter}
         onChange={setFilter}
       />
-      {filter === "unmatched" && query === "" && <SuggestedPairs eventId={eventId} />}
+      {filter === "unmatched" && query === "" && <SuggestedPairs suggestions={suggestions} />}
     </>
   );
 
   return (
     <Screen title={t("title")} subtitle={event?.name} isScrollable={false}>
       <QueryList
-        query={guestsQuery}
+        query={{ ...guestsQuery, refetch }}
         header={header}
         separator="divider"
         getKey={(guest) => guest.bookingId}

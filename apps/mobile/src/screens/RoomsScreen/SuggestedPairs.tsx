@@ -1,7 +1,7 @@
 import type { RoomSuggestion } from "@rueda/shared/schemas/roomAssignments";
 import { useTranslation } from "react-i18next";
 
-import { useGetRoomSuggestionsQuery, usePairRoommatesMutation } from "../../api/roomsApi";
+import { usePairRoommatesMutation } from "../../api/roomsApi";
 import { Button } from "../../components/Button";
 import { CountBadge } from "../../components/CountBadge";
 import { ListGroup } from "../../components/ListGroup";
@@ -13,11 +13,10 @@ import { useGuestLabels } from "./useGuestLabels";
 /** The next suggestions move up as these are confirmed. */
 const VISIBLE_SUGGESTION_COUNT = 5;
 
-export function SuggestedPairs({ eventId }: { eventId: string }) {
+export function SuggestedPairs({ suggestions }: { suggestions: RoomSuggestion[] }) {
   const { t } = useTranslation(["rooms", "common"]);
   const { formatOccupants } = useGuestLabels();
   const { showError } = useToast();
-  const { currentData: suggestions = [] } = useGetRoomSuggestionsQuery(eventId);
   const [pairRoommates] = usePairRoommatesMutation();
   if (suggestions.length === 0) return null;
 

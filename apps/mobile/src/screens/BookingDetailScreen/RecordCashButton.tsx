@@ -1,0 +1,33 @@
+import type { Booking } from "@rueda/shared/schemas/bookings";
+import Banknote from "lucide-react-native/icons/banknote";
+import { useTranslation } from "react-i18next";
+
+import { useGetEventQuery } from "../../api/eventsApi";
+import { Button } from "../../components/Button";
+import { CashPaymentSheet } from "../../components/payment/CashPaymentSheet";
+import { useSheet } from "../../components/sheets/useSheet";
+import { useCurrentUser } from "../../store/useCurrentUser";
+
+/** For staff who are also collaborators of the booking's event. They have no Cash tab. */
+export function RecordCashButton({ booking }: { booking: Booking }) {
+  const { t } = useTranslation("payments");
+  const userId = useCurrentUser().id;
+  const { currentData: event } = useGetEventQuery(booking.eventId);
+  const { openSheet, closeSheet, sheetProps } = useSheet();
+  if (!event?.collaborators.some(({ id }) => id === userId)) return null;
+
+  return (
+    <>
+      {booking.outstandingCents > 0 && (
+        <Button label={t("cash.record")} icon={Banknote} variant="secondary" isCompact onPress={openSheet} />
+      )}
+      {sheetProps.isVisible && (
+        <CashPaymentSheet
+          eventName={event.name}
+          booking={{ ...booking, name: booking.attendeeName }}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}
