@@ -334,6 +334,7 @@ CREATE TABLE "payments" (
 	"collected_by" uuid,
 	"provider_ref" text,
 	"checkout_url" text,
+	"retry_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"void_note" text,
 	"voided_at" timestamp with time zone,
 	"created_at" timestamp with time zone NOT NULL,

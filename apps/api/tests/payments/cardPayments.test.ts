@@ -134,6 +134,17 @@ test("returns the charged payment to a retry after a timeout, without a second c
   assert.equal(gateway.checkouts.size, checkoutCount);
 });
 
+test("returns the charged payment to every repeat of a retry", async () => {
+  const { attendee, booking } = await createBookingFixture();
+  const { id } = await attendee.payByCard(booking.id, 10_000, "timeout");
+  const retry = { id: randomUUID(), amountCents: 10_000 };
+  await runConcurrently(3, () => attendee.createCardPayment(booking.id, retry));
+
+  const repeat = await attendee.createCardPayment(booking.id, retry);
+
+  assert.partialDeepStrictEqual(repeat.data, { id, state: "succeeded", checkoutUrl: null });
+});
+
 test("refuses a new attempt while the gateway cannot resolve the pending one", async (context) => {
   const { attendee, booking } = await createCheckoutFixture();
   context.mock.method(gateway, "cancelCheckout", rejectWithTimeout);

@@ -11,7 +11,12 @@ import {
   type BookingInput
 } from "../../bookings/index.ts";
 import { requireEvent } from "../../events/index.ts";
-import { updatePayment, type StoredPayment } from "../infrastructure/paymentRepository.ts";
+import {
+  findRetriedPayment,
+  recordRetry,
+  updatePayment,
+  type StoredPayment
+} from "../infrastructure/paymentRepository.ts";
 import { findRepeatedPayment, openPayment, type PaymentIntent } from "./openPayment.ts";
 import { lockPayment } from "./settlement.ts";
 import { resolvePendingPayment, syncCardPayment } from "./syncCardPayment.ts";
@@ -26,8 +31,11 @@ async function findOrOpenPayment(dependencies: Dependencies, intent: PaymentInte
     return syncCardPayment(dependencies, repeatedPayment, "getCheckoutStatus");
   if (repeatedPayment) return repeatedPayment;
 
-  const previousPayment = await resolvePendingPayment(dependencies, intent.bookingId, intent.id);
-  if (previousPayment?.state === "succeeded") return previousPayment;
+  // Recorded first, so that a repeat of this request finds the same charge.
+  await recordRetry(database, intent.bookingId, intent.id);
+  await resolvePendingPayment(dependencies, intent.bookingId, intent.id);
+  const chargedPayment = await findRetriedPayment(database, intent.bookingId, intent.id);
+  if (chargedPayment) return chargedPayment;
 
   const { payment } = await runTransaction(database, (transaction) =>
     openPayment(transaction, intent, clock.now())

@@ -1,5 +1,5 @@
 import type { Payment } from "@rueda/shared/schemas/payments";
-import { and, desc, eq, getTableColumns, sql, sum, type SQL } from "drizzle-orm";
+import { and, arrayContains, desc, eq, not, getTableColumns, sql, sum, type SQL } from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
@@ -75,6 +75,31 @@ export async function updatePayment(
   changes: Partial<PaymentRow>
 ): Promise<void> {
   await transaction.update(payments).set(changes).where(eq(payments.id, paymentId));
+}
+
+/** Marks `requestId` as a retry of the booking's pending payment, if it has one. */
+export async function recordRetry(executor: Executor, bookingId: string, requestId: string): Promise<void> {
+  await executor
+    .update(payments)
+    .set({ retryIds: sql`array_append(${payments.retryIds}, ${requestId})` })
+    .where(
+      and(eq(payments.bookingId, bookingId), isPending, not(arrayContains(payments.retryIds, [requestId])))
+    );
+}
+
+/** The succeeded payment of which `requestId` is a retry. */
+export async function findRetriedPayment(
+  executor: Executor,
+  bookingId: string,
+  requestId: string
+): Promise<StoredPayment | undefined> {
+  const [row] = await selectPayments(
+    executor,
+    eq(payments.bookingId, bookingId),
+    eq(payments.state, "succeeded"),
+    arrayContains(payments.retryIds, [requestId])
+  );
+  return row && addReceiptNo(row);
 }
 
 export async function sumSucceededPayments(transaction: Transaction, bookingId: string): Promise<number> {

@@ -26,6 +26,8 @@ export const payments = pgTable(
     collectedBy: uuid().references(() => users.id),
     providerRef: text(),
     checkoutUrl: text(),
+    /** The ids of the card requests that arrived while this payment was pending. */
+    retryIds: uuid().array().notNull().default([]),
     voidNote: text(),
     voidedAt: instant(),
     createdAt: instant().notNull()
