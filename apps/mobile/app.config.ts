@@ -43,6 +43,8 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/brand/adaptive-icon.png",
       backgroundColor: ICON_BACKGROUND
     },
+    // For the reminder before a favourite session.
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
     // WRITE_EXTERNAL_STORAGE stays: expo-image-picker needs it to take a photo on Android 9 and earlier.
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",

@@ -1,5 +1,6 @@
 import "@expo/metro-runtime";
 import "@rueda/mobile/src/i18n/intlPolyfills";
+import "./device/browser/browser.css";
 
 import { App } from "@rueda/mobile/src/App";
 import { registerRootComponent } from "expo";

@@ -36,6 +36,7 @@ test("declares only the Android permissions that the app uses", () => {
     "ACCESS_FINE_LOCATION",
     "CAMERA",
     "INTERNET",
+    "SCHEDULE_EXACT_ALARM",
     "USE_BIOMETRIC",
     "USE_FINGERPRINT",
     "VIBRATE",

@@ -8,6 +8,7 @@ const scheduledIds = new Set<string>();
 /** Displays nothing. Pushes sent to its token are listed at the dev API's `GET /dev/pushes`. */
 export const inMemoryNotifications: Notifications = {
   ...createSimulatedPermission("undetermined"),
+  exactAlarms: createSimulatedPermission("granted"),
   configureDisplay: async () => {},
   getPushToken: async () => ({ token, platform: "android" }),
   scheduleNotification: async ({ id }) => void scheduledIds.add(id),

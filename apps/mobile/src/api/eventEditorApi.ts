@@ -1,5 +1,7 @@
 import type {
   CreateEventRequest,
+  CreateExtraRequest,
+  CreateRoomOptionRequest,
   DuplicateEventRequest,
   EventDetail,
   Extra,
@@ -33,7 +35,7 @@ export const eventEditorApi = baseApi
         query: ({ eventId, ...body }) => ({ url: `/events/${eventId}/duplicate`, method: "POST", body }),
         invalidatesTags: ["Event"]
       }),
-      createRoomOption: build.mutation<RoomOption, RoomOptionRequest & { eventId: string }>({
+      createRoomOption: build.mutation<RoomOption, CreateRoomOptionRequest & { eventId: string }>({
         query: ({ eventId, ...body }) => ({ url: `/events/${eventId}/room-options`, method: "POST", body }),
         invalidatesTags: ["Event"]
       }),
@@ -45,7 +47,7 @@ export const eventEditorApi = baseApi
         query: (id) => ({ url: `/room-options/${id}`, method: "DELETE" }),
         invalidatesTags: ["Event"]
       }),
-      createExtra: build.mutation<Extra, ExtraRequest & { eventId: string }>({
+      createExtra: build.mutation<Extra, CreateExtraRequest & { eventId: string }>({
         query: ({ eventId, ...body }) => ({ url: `/events/${eventId}/extras`, method: "POST", body }),
         invalidatesTags: ["Event"]
       }),

@@ -15,6 +15,16 @@ const pushApi = baseApi.enhanceEndpoints({ addTagTypes: ["PushPermission"] }).in
       queryFn: async (_argument, api) => ({ data: await getNotifications(api).requestPermission() }),
       invalidatesTags: ["PushPermission"]
     }),
+    getExactAlarmPermission: build.query<PermissionStatus, void>({
+      queryFn: async (_argument, api) => ({ data: await getNotifications(api).exactAlarms.getPermission() }),
+      providesTags: ["PushPermission"]
+    }),
+    requestExactAlarmPermission: build.mutation<PermissionStatus, void>({
+      queryFn: async (_argument, api) => ({
+        data: await getNotifications(api).exactAlarms.requestPermission()
+      }),
+      invalidatesTags: ["PushPermission"]
+    }),
     registerPushToken: build.query<unknown, void>({
       async queryFn(_argument, api, _extraOptions, baseQuery) {
         try {
@@ -28,5 +38,10 @@ const pushApi = baseApi.enhanceEndpoints({ addTagTypes: ["PushPermission"] }).in
   })
 });
 
-export const { useGetPushPermissionQuery, useRequestPushPermissionMutation, useRegisterPushTokenQuery } =
-  pushApi;
+export const {
+  useGetPushPermissionQuery,
+  useRequestPushPermissionMutation,
+  useGetExactAlarmPermissionQuery,
+  useRequestExactAlarmPermissionMutation,
+  useRegisterPushTokenQuery
+} = pushApi;

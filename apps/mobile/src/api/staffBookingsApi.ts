@@ -40,6 +40,10 @@ export const staffBookingsApi = baseApi
         query: (bookingId) => ({ url: `/bookings/${bookingId}/cancellation-approval`, method: "POST" }),
         invalidatesTags: ["Booking", "Event"]
       }),
+      cancelBooking: build.mutation<Booking, string>({
+        query: (bookingId) => ({ url: `/bookings/${bookingId}/cancellation`, method: "POST" }),
+        invalidatesTags: ["Booking", "Event"]
+      }),
       rejectCancellation: build.mutation<Booking, string>({
         query: (bookingId) => ({ url: `/bookings/${bookingId}/cancellation-rejection`, method: "POST" }),
         invalidatesTags: ["Booking"]
@@ -61,6 +65,7 @@ export const {
   useGetBookingPaymentsQuery,
   useGetBookingHistoryQuery,
   useApproveCancellationMutation,
+  useCancelBookingMutation,
   useRejectCancellationMutation,
   useVoidPaymentMutation,
   useRecordRefundMutation

@@ -11,7 +11,7 @@ export function LoadingState({ message }: { message?: string }) {
 
   return (
     <Stack gap="lg" padding="xxl" align="center" justify="center" style={{ flexGrow: 1 }}>
-      <ActivityIndicator aria-label={t("loading")} size="large" color={colors.accentText} />
+      <ActivityIndicator accessibilityLabel={t("loading")} size="large" color={colors.accentText} />
       {message ? (
         <Text color="textMuted" align="center">
           {message}

@@ -22,7 +22,9 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessible
+          // The native switch ignores `aria-label`.
+          accessibilityLabel={rowProps.title}
           aria-disabled={isDisabled}
           value={value}
           onValueChange={onChange}

@@ -25,7 +25,12 @@ export function useTabBarOptions() {
       marginHorizontal: -spacing.sm,
       maxWidth: "130%"
     },
-    tabBarBadgeStyle: { backgroundColor: colors.accent, color: colors.onAccent, fontWeight: "600" },
+    tabBarBadgeStyle: {
+      backgroundColor: colors.accent,
+      color: colors.onAccent,
+      fontFamily: "System",
+      fontWeight: "600"
+    },
     tabBarStyle: {
       height: TAB_BAR_HEIGHT + insets.bottom,
       paddingTop: spacing.xs,

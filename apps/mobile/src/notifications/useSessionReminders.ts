@@ -6,7 +6,7 @@ import { useSelector } from "react-redux";
 import { isPermanentError } from "../api/ApiError";
 import { eventsApi } from "../api/eventsApi";
 import { programmeApi } from "../api/programmeApi";
-import { useGetPushPermissionQuery } from "../api/pushApi";
+import { useGetExactAlarmPermissionQuery, useGetPushPermissionQuery } from "../api/pushApi";
 import { useDeviceServices } from "../device/DeviceServicesProvider";
 import { useFormatters } from "../i18n/useFormatters";
 import { selectFavouriteIdsByEventId } from "../store/favouritesSlice";
@@ -44,6 +44,8 @@ export function useSessionReminders(): void {
   const { formatTime } = useFormatters();
   const { notifications } = useDeviceServices();
   const { data: permission } = useGetPushPermissionQuery();
+  // A reminder becomes exact only when it is scheduled again.
+  const { data: alarmPermission } = useGetExactAlarmPermissionQuery();
   const dispatch = useAppDispatch();
   const eventIds = useAppSelector(selectEventIds, isEqual);
   const favourites = useSelector(selectFavourites, isEqual);
@@ -76,5 +78,5 @@ export function useSessionReminders(): void {
     enqueueUpdate();
     const timer = setInterval(enqueueUpdate, UPDATE_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [favourites, formatTime, notifications, permission, t]);
+  }, [alarmPermission, favourites, formatTime, notifications, permission, t]);
 }

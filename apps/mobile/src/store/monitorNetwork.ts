@@ -1,27 +1,64 @@
-import NetInfo from "@react-native-community/netinfo";
+import NetInfo, { type NetInfoState } from "@react-native-community/netinfo";
 import { setupListeners } from "@reduxjs/toolkit/query/react";
+import { withTimeout } from "es-toolkit";
 import { AppState } from "react-native";
 
 import type { AppStore } from "./createStore";
 import { connectivityChanged, selectApiUrl, selectIsOffline } from "./networkSlice";
 
-/** Tracks connectivity and triggers refetching on reconnect and focus. Returns the unsubscribe function. */
-export function monitorNetwork(store: AppStore): () => void {
+const PROBE_TIMEOUT_MS = 3_000;
+const PROBE_INTERVAL_MS = 10_000;
+
+/** A 429 for the IP address that a whole hotel shares still proves that the API is reachable. */
+const isApiResponse = async (response: Response) => response.status < 500;
+
+function probeApi(healthUrl: string): Promise<boolean> {
+  return withTimeout(() => fetch(healthUrl), PROBE_TIMEOUT_MS).then(isApiResponse, () => false);
+}
+
+function subscribeToConnectivity(healthUrl: string, setOffline: (isOffline: boolean) => void): () => void {
+  let latestState: NetInfoState | undefined;
+  let probeTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function handleState(state: NetInfoState) {
+    latestState = state;
+    clearTimeout(probeTimer);
+    if (state.isConnected === false) return setOffline(true);
+    // `null` means unknown, which counts as online.
+    if (state.isInternetReachable !== false) return setOffline(false);
+
+    // Android also reports false for a network that blocks only Google's connectivity check.
+    const isReachable = await probeApi(healthUrl);
+    if (state !== latestState) return;
+    setOffline(!isReachable);
+    if (!isReachable) probeTimer = setTimeout(() => handleState(state), PROBE_INTERVAL_MS);
+  }
+
   NetInfo.configure({
-    reachabilityUrl: `${selectApiUrl(store.getState())}/health`,
-    // A 429 for the IP address that a whole hotel shares still proves that the API is reachable.
-    reachabilityTest: (response) => Promise.resolve(response.status < 500),
+    reachabilityUrl: healthUrl,
+    reachabilityTest: isApiResponse,
     useNativeReachability: false
   });
+  const unsubscribe = NetInfo.addEventListener(handleState);
+  return () => {
+    unsubscribe();
+    latestState = undefined;
+    clearTimeout(probeTimer);
+  };
+}
 
+/** Tracks connectivity and triggers refetching on reconnect and focus. Returns the unsubscribe function. */
+export function monitorNetwork(store: AppStore): () => void {
   return setupListeners(store.dispatch, (dispatch, { onOnline, onOffline, onFocus, onFocusLost }) => {
-    const unsubscribeFromNetInfo = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-      // `null` means unknown, which counts as online.
-      const isOffline = isConnected === false || isInternetReachable === false;
-      if (isOffline === selectIsOffline(store.getState())) return;
-      dispatch(connectivityChanged({ isOffline }));
-      dispatch(isOffline ? onOffline() : onOnline());
-    });
+    const unsubscribeFromConnectivity = subscribeToConnectivity(
+      `${selectApiUrl(store.getState())}/health`,
+      (isOffline) => {
+        if (isOffline === selectIsOffline(store.getState())) return;
+        dispatch(connectivityChanged({ isOffline }));
+        dispatch(isOffline ? onOffline() : onOnline());
+      }
+    );
+
     const appStateSubscription = AppState.addEventListener("change", (appState) => {
       // A reachability request can fail merely because the app was suspended.
       if (appState === "active") void NetInfo.refresh();
@@ -29,7 +66,7 @@ export function monitorNetwork(store: AppStore): () => void {
     });
 
     return () => {
-      unsubscribeFromNetInfo();
+      unsubscribeFromConnectivity();
       appStateSubscription.remove();
     };
   });

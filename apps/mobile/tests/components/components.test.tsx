@@ -26,7 +26,7 @@ async function renderComponent(element) {
   return services;
 }
 
-const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
+const pressButton = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 
 describe("Button", () => {
   test("ignores presses while the promise of onPress is pending", async () => {
@@ -83,7 +83,7 @@ describe("OptionSheet", () => {
       />
     );
 
-    await fireEvent.changeText(screen.getByLabelText("Search"), "SAO");
+    await fireEvent.changeText(await screen.findByLabelText("Search"), "SAO");
 
     expect(screen.getByRole("radio")).toHaveTextContent("São Paulo");
   });
@@ -106,7 +106,7 @@ describe("FormSheet", () => {
     const onSubmit = jest.fn();
     const services = await renderComponent(<CapacitySheet onSubmit={onSubmit} />);
 
-    await fireEvent.changeText(screen.getByLabelText("Capacity"), "25");
+    await fireEvent.changeText(await screen.findByLabelText("Capacity"), "25");
     await pressButton("Date");
     await services.confirmDateTime("2027-05-01");
     await pressButton("Save");
@@ -117,7 +117,7 @@ describe("FormSheet", () => {
   test("keeps the input when onSubmit rejects", async () => {
     await renderComponent(<CapacitySheet onSubmit={() => Promise.reject(timeoutError)} />);
 
-    await fireEvent.changeText(screen.getByLabelText("Capacity"), "25");
+    await fireEvent.changeText(await screen.findByLabelText("Capacity"), "25");
     await pressButton("Save");
 
     expect(await screen.findByRole("alert")).toBeOnTheScreen();
@@ -128,7 +128,7 @@ describe("FormSheet", () => {
     const onClose = jest.fn();
     await renderComponent(<CapacitySheet onClose={onClose} />);
 
-    await fireEvent.changeText(screen.getByLabelText("Capacity"), "25");
+    await fireEvent.changeText(await screen.findByLabelText("Capacity"), "25");
     await pressButton("Close");
 
     expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();

@@ -12,6 +12,7 @@ jest.mock("expo-notifications", () => ({
   getAllScheduledNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -31,6 +32,22 @@ beforeEach(() => {
     ExpoNotifications.getLastNotificationResponse.mockReturnValue(null)
   );
 });
+
+test.each([
+  { apiLevel: 33, canAskAgain: true, expectedOnAndroid: "undetermined" },
+  { apiLevel: 33, canAskAgain: false, expectedOnAndroid: "denied" },
+  { apiLevel: 32, canAskAgain: true, expectedOnAndroid: "denied" }
+])(
+  "reads a denial as $expectedOnAndroid at apiLevel $apiLevel with canAskAgain $canAskAgain",
+  async ({ apiLevel, canAskAgain, expectedOnAndroid }) => {
+    jest.spyOn(Platform, "Version", "get").mockReturnValue(apiLevel);
+    ExpoNotifications.getPermissionsAsync.mockResolvedValue({ status: "denied", canAskAgain });
+
+    expect(await notifications.getPermission()).toBe(
+      Platform.OS === "android" ? expectedOnAndroid : "denied"
+    );
+  }
+);
 
 test("shows a banner while the app is in the foreground", async () => {
   await notifications.configureDisplay("Reminders");

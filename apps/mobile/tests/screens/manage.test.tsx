@@ -109,6 +109,19 @@ describe("booking detail", () => {
     expect(services.links.openUrl).toHaveBeenCalledWith(`tel:${attendee.user.phone}`);
   });
 
+  test("lets staff who are collaborators of the event record cash", async () => {
+    const eventFixture = await fixtures.createEventFixture({ collaborator: fixtures.staff });
+    const { booking } = await fixtures.createBookingFixture({ eventFixture });
+    await openBooking(booking);
+
+    await pressButton("Record cash");
+    await fillField("Cash received", "300");
+    await pressButton("Continue");
+    await pressButton("Confirm €300.00");
+
+    expect(await screen.findByText("€300.00 recorded")).toBeOnTheScreen();
+  });
+
   test("offers the refund after a cancellation is approved", async () => {
     const { booking } = await createCancellationRequestFixture();
     await openBooking(booking);
@@ -118,6 +131,16 @@ describe("booking detail", () => {
 
     expect(await screen.findByText("Cancelled")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Mark as refunded" })).toBeOnTheScreen();
+  });
+
+  test("cancels a booking that has no request", async () => {
+    const { booking } = await fixtures.createBookingFixture();
+    await openBooking(booking);
+
+    await pressButton("Cancel booking");
+    await pressButton("Cancel the booking");
+
+    expect(await screen.findByText("Cancelled")).toBeOnTheScreen();
   });
 
   test("keeps the booking after a cancellation is rejected", async () => {

@@ -154,6 +154,18 @@ describe("favourites", () => {
     expect(screen.queryByText("Son")).not.toBeOnTheScreen();
   });
 
+  test("requests exact alarms when a reminder could be late", async () => {
+    const { openProgramme } = await createProgrammeFixture([sonClass]);
+    const services = createFakeDeviceServices();
+    services.notifications.exactAlarms.setPermission("denied");
+    await openProgramme({ services });
+
+    await pressButton("Favourite: Son");
+    await pressButton("Allow on-time reminders");
+
+    expect(services.notifications.exactAlarms.requestPermission).toHaveBeenCalled();
+  });
+
   test("links to Settings when notifications are denied", async () => {
     const { openProgramme } = await createProgrammeFixture([sonClass]);
     const services = createFakeDeviceServices();

@@ -1,6 +1,6 @@
 import { ChatClient } from "@rueda/dev-api/client/ChatClient";
 import { getAdminChannel, getEventChannel } from "@rueda/shared/rules/chatChannels";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createPickedFile } from "./fakeDeviceServices";
 import { fillField, pressButton } from "./interactions";
@@ -69,4 +69,8 @@ export async function attachPhoto(
   services.photoPicker.pickPhoto.mockResolvedValueOnce({ status: "picked", photo });
   await pressButton("Add a photo");
   await pressButton(sourceLabel);
+}
+
+export function waitUntilRemoved(text) {
+  return waitFor(() => expect(screen.queryByText(text)).toBeNull());
 }

@@ -72,6 +72,12 @@ export const network = {
     await act(async () => netInfoListeners.forEach((listener) => listener(getNetInfoState())));
   },
 
+  /** What Android reports for a network that fails the system's own connectivity check. */
+  async reportUnvalidatedNetwork() {
+    const netInfoState = { isConnected: true, isInternetReachable: false };
+    await act(() => Promise.all([...netInfoListeners].map((listener) => listener(netInfoState))));
+  },
+
   /** Drops and refuses WebSocket connections while HTTP keeps working. */
   setSocketDown(isSocketDown: boolean) {
     state.isSocketDown = isSocketDown;

@@ -15,7 +15,7 @@ export function HistoryStatus({ error, onRetry }: { error: unknown; onRetry: () 
       {error ? (
         <ErrorBanner error={error} onRetry={onRetry} />
       ) : (
-        <ActivityIndicator aria-label={t("loading")} color={colors.textMuted} />
+        <ActivityIndicator accessibilityLabel={t("loading")} color={colors.textMuted} />
       )}
     </Stack>
   );

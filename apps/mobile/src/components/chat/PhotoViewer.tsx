@@ -1,13 +1,13 @@
 import { StatusBar } from "expo-status-bar";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
-import { Modal } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { ChatMessage } from "../../chat/outboxSlice";
 import { createStyles } from "../../theme/createStyles";
 import { brandColors } from "../../theme/tokens";
+import { FullScreenModal } from "../FullScreenModal";
 import { IconButton } from "../IconButton";
 import { Row } from "../Row";
 import { Stack } from "../Stack";
@@ -20,7 +20,7 @@ export function PhotoViewer({ message, onClose }: { message: ChatMessage; onClos
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
+    <FullScreenModal onRequestClose={onClose}>
       <StatusBar style="light" />
       {/* On Android, a modal is outside the app's own gesture root. */}
       <GestureHandlerRootView
@@ -39,7 +39,7 @@ export function PhotoViewer({ message, onClose }: { message: ChatMessage; onClos
           </Text>
         </Stack>
       </GestureHandlerRootView>
-    </Modal>
+    </FullScreenModal>
   );
 }
 

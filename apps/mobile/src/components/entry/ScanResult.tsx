@@ -1,19 +1,21 @@
 import type { Event } from "@rueda/shared/schemas/events";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView } from "react-native";
+import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { ScanDecision } from "../../entry/scanThunks";
 import { createStyles } from "../../theme/createStyles";
 import { radii, scanResultColors, sizes, spacing } from "../../theme/tokens";
-import { useSheet } from "../sheets/useSheet";
+import { Card } from "../Card";
+import { FullScreenModal } from "../FullScreenModal";
+import { ConfirmPrompt } from "../sheets/ConfirmPrompt";
 import { Stack } from "../Stack";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 import { GuestDetails } from "./GuestDetails";
 import { ScanVerdict } from "./ScanVerdict";
-import { UndoCheckInSheet } from "./UndoCheckInSheet";
+import { useUndoConfirmation } from "./useUndoConfirmation";
 
 const AUTO_DISMISS_MS = 4_000;
 
@@ -29,14 +31,13 @@ export function ScanResult({ event, decision, dismissLabel, onDismiss }: ScanRes
   const { t } = useTranslation("entry");
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const undoSheet = useSheet();
+  const [isUndoing, setIsUndoing] = useState(false);
+  const getUndoProps = useUndoConfirmation(event.id, onDismiss);
 
   const { foreground, background } = scanResultColors[decision.result];
   const admittedGuest = decision.result === "valid" ? decision.guest : undefined;
   const isAutoDismissed =
-    admittedGuest?.extras.length === 0 &&
-    admittedGuest.outstandingCents === 0 &&
-    !undoSheet.sheetProps.isVisible;
+    admittedGuest?.extras.length === 0 && admittedGuest.outstandingCents === 0 && !isUndoing;
 
   const dismissResult = useEffectEvent(onDismiss);
   useEffect(() => {
@@ -46,13 +47,7 @@ export function ScanResult({ event, decision, dismissLabel, onDismiss }: ScanRes
   }, [isAutoDismissed]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      onRequestClose={onDismiss}
-    >
+    <FullScreenModal onRequestClose={onDismiss}>
       <Stack
         gap="none"
         flex
@@ -63,8 +58,13 @@ export function ScanResult({ event, decision, dismissLabel, onDismiss }: ScanRes
           {admittedGuest && <GuestDetails guest={admittedGuest} />}
         </ScrollView>
         <Stack gap="sm" padding="lg">
-          {admittedGuest && (
-            <Touchable onPress={undoSheet.openSheet} style={styles.button}>
+          {admittedGuest && isUndoing && (
+            <Card>
+              <ConfirmPrompt {...getUndoProps(admittedGuest)} onCancel={() => setIsUndoing(false)} />
+            </Card>
+          )}
+          {admittedGuest && !isUndoing && (
+            <Touchable onPress={() => setIsUndoing(true)} style={styles.button}>
               <Text variant="bodyStrong" align="center" style={{ color: foreground }}>
                 {t("undo.action")}
               </Text>
@@ -77,15 +77,7 @@ export function ScanResult({ event, decision, dismissLabel, onDismiss }: ScanRes
           </Touchable>
         </Stack>
       </Stack>
-      {admittedGuest && (
-        <UndoCheckInSheet
-          eventId={event.id}
-          guest={admittedGuest}
-          onUndone={onDismiss}
-          {...undoSheet.sheetProps}
-        />
-      )}
-    </Modal>
+    </FullScreenModal>
   );
 }
 

@@ -1,3 +1,4 @@
+import Trash from "lucide-react-native/icons/trash";
 import { useState, type ReactNode } from "react";
 import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -5,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "../Button";
 import { ErrorBanner } from "../ErrorBanner";
 import { BottomSheet } from "../sheets/BottomSheet";
+import { ConfirmPrompt } from "../sheets/ConfirmPrompt";
 import { DiscardPrompt } from "./DiscardPrompt";
 
 interface FormSheetProps<Values extends FieldValues, Output> {
@@ -16,6 +18,8 @@ interface FormSheetProps<Values extends FieldValues, Output> {
   isDestructive?: boolean;
   /** The sheet closes when the result resolves. When it rejects, the sheet keeps the input and shows the error. */
   onSubmit: (values: Output) => unknown;
+  /** Adds a delete button with a confirmation. The sheet closes when `onDelete` resolves. */
+  deletion?: { label: string; title: string; message: string; onDelete: () => Promise<unknown> };
   onClose: () => void;
   children: ReactNode;
 }
@@ -28,12 +32,14 @@ export function FormSheet<Values extends FieldValues, Output>({
   submitLabel,
   isDestructive,
   onSubmit,
+  deletion,
   onClose,
   children
 }: FormSheetProps<Values, Output>) {
   const { t } = useTranslation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const [isDiscardPromptVisible, setIsDiscardPromptVisible] = useState(false);
+  const [prompt, setPrompt] = useState<"discard" | "delete">();
+  const closePrompt = () => setPrompt(undefined);
   const [error, setError] = useState<unknown>();
 
   const submitForm = form.handleSubmit(async (values) => {
@@ -45,29 +51,44 @@ export function FormSheet<Values extends FieldValues, Output>({
     }
   });
 
+  function renderFooter() {
+    if (prompt === "discard") return <DiscardPrompt onDiscard={onClose} onCancel={closePrompt} />;
+    if (prompt === "delete" && deletion) {
+      return (
+        <ConfirmPrompt
+          title={deletion.title}
+          message={deletion.message}
+          confirmLabel={t("actions.delete")}
+          onConfirm={() => deletion.onDelete().then(onClose)}
+          onCancel={closePrompt}
+        />
+      );
+    }
+    return (
+      <>
+        <ErrorBanner error={error} />
+        <Button
+          label={submitLabel ?? t("actions.save")}
+          variant={isDestructive ? "danger" : "primary"}
+          onPress={submitForm}
+        />
+      </>
+    );
+  }
+
   return (
     <BottomSheet
       isVisible
       title={title}
       subtitle={subtitle}
       isDismissible={!isSubmitting}
-      onClose={isDirty ? () => setIsDiscardPromptVisible(true) : onClose}
-      footer={
-        isDiscardPromptVisible ? (
-          <DiscardPrompt onDiscard={onClose} onCancel={() => setIsDiscardPromptVisible(false)} />
-        ) : (
-          <>
-            <ErrorBanner error={error} />
-            <Button
-              label={submitLabel ?? t("actions.save")}
-              variant={isDestructive ? "danger" : "primary"}
-              onPress={submitForm}
-            />
-          </>
-        )
-      }
+      onClose={isDirty ? () => setPrompt("discard") : onClose}
+      footer={renderFooter()}
     >
       {children}
+      {deletion && !prompt && (
+        <Button variant="danger" icon={Trash} label={deletion.label} onPress={() => setPrompt("delete")} />
+      )}
     </BottomSheet>
   );
 }

@@ -1,10 +1,9 @@
 import { typedAmountSchema } from "@rueda/shared/rules/money";
 import { amountCentsSchema, noteSchema } from "@rueda/shared/schemas/fields";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { useDeviceServices } from "../../device/DeviceServicesProvider";
+import { useRequestId } from "../../api/useRequestId";
 import { useFormatters } from "../../i18n/useFormatters";
 import { FormSheet } from "../forms/FormSheet";
 import { MoneyField } from "../forms/MoneyField";
@@ -42,10 +41,8 @@ export function AmountEntrySheet({
 }: AmountEntrySheetProps) {
   const { t } = useTranslation("manage");
   const { formatAmountInput } = useFormatters();
-  const { generateUuid } = useDeviceServices();
   const form = useZodForm(entryFormSchema, { amountCents: formatAmountInput(defaultAmountCents), note: "" });
-  // One id per sheet, so that a retry after a lost response cannot record the amount twice.
-  const [id] = useState(generateUuid);
+  const id = useRequestId();
 
   return (
     <FormSheet form={form} onSubmit={(values) => onSubmit({ ...values, id })} {...sheetProps}>

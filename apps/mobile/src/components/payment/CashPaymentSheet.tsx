@@ -1,9 +1,10 @@
 import type { BookingBalance } from "@rueda/shared/schemas/bookings";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRecordCashPaymentMutation } from "../../api/paymentsApi";
 import { useNetworkStatus } from "../../api/useNetworkStatus";
+import { useRequestId } from "../../api/useRequestId";
 import { Banner } from "../Banner";
 import { Button } from "../Button";
 import { DetailRow } from "../DetailRow";
@@ -16,6 +17,9 @@ import { useFormatters } from "../../i18n/useFormatters";
 import { CashReceipt } from "./CashReceipt";
 import { CashReview } from "./CashReview";
 
+/** Android shows no keyboard for a field that is focused before its modal has the window focus. */
+const FOCUS_DELAY_MS = 350;
+
 interface CashPaymentSheetProps {
   eventName: string;
   booking: Omit<BookingBalance, "city">;
@@ -27,14 +31,19 @@ export function CashPaymentSheet({ eventName, booking, onClose }: CashPaymentShe
   const { t } = useTranslation(["payments", "common"]);
   const { formatMoney } = useFormatters();
   const { isOffline } = useNetworkStatus();
-  const { generateUuid, haptics } = useDeviceServices();
-  const { control, handleSubmit } = useZodForm(createAmountFormSchema(booking.outstandingCents), {
+  const { haptics } = useDeviceServices();
+  const { control, handleSubmit, setFocus } = useZodForm(createAmountFormSchema(booking.outstandingCents), {
     amountCents: ""
   });
   const [recordCashPayment, { data: payment, error, isLoading }] = useRecordCashPaymentMutation();
   const [reviewedCents, setReviewedCents] = useState<number>();
-  // One id per sheet, so that a retry after a lost response cannot record the cash twice.
-  const [paymentId] = useState(generateUuid);
+  const paymentId = useRequestId();
+
+  useEffect(() => {
+    if (reviewedCents !== undefined) return;
+    const timer = setTimeout(() => setFocus("amountCents"), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [reviewedCents, setFocus]);
 
   async function recordPayment(amountCents: number) {
     const result = await recordCashPayment({ id: paymentId, bookingId: booking.id, amountCents });
@@ -57,7 +66,7 @@ export function CashPaymentSheet({ eventName, booking, onClose }: CashPaymentShe
     return (
       <>
         <DetailRow label={t("cash.outstanding")} value={formatMoney(booking.outstandingCents)} />
-        <MoneyField control={control} name="amountCents" label={t("cash.amount")} isLarge autoFocus />
+        <MoneyField control={control} name="amountCents" label={t("cash.amount")} isLarge />
         {isOffline && <Banner tone="neutral" message={t("common:offline")} />}
         <Button
           label={t("common:actions.continue")}

@@ -1,10 +1,11 @@
 import { noop } from "es-toolkit";
-import { Modal, Pressable } from "react-native";
+import { Pressable } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
+import { FullScreenModal } from "../FullScreenModal";
 import { SheetPanel, type SheetPanelProps } from "./SheetPanel";
 import type { SheetProps } from "./useSheet";
 
@@ -20,15 +21,8 @@ export function BottomSheet({
 
   const requestClose = isDismissible ? panelProps.onClose : noop;
 
-  // The modal has no exit animation, because iOS cannot present another sheet or a picker during one.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      onRequestClose={() => requestClose()}
-    >
+    <FullScreenModal onRequestClose={requestClose}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.overlay}>
         <Pressable
           aria-hidden
@@ -38,7 +32,7 @@ export function BottomSheet({
         />
         <SheetPanel isDismissible={isDismissible} {...panelProps} />
       </KeyboardAvoidingView>
-    </Modal>
+    </FullScreenModal>
   );
 }
 

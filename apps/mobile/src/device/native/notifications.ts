@@ -1,14 +1,26 @@
 import * as ExpoNotifications from "expo-notifications";
+import { Platform } from "react-native";
 import type { Notifications } from "../types/notifications";
+import type { PermissionStatus } from "../types/permission";
 import { createPermissionControl } from "./createPermissionControl";
 
 // Equals defaultChannel in app.config.ts, which receives the pushes.
 const ANDROID_CHANNEL_ID = "default";
+const ANDROID_13_API_LEVEL = 33;
+
+/** Android 13 and later report `denied` before the first prompt. */
+async function getNotificationPermission(): Promise<{ status: PermissionStatus }> {
+  const { status, canAskAgain } = await ExpoNotifications.getPermissionsAsync();
+  const canPrompt = Platform.OS === "android" && Platform.Version >= ANDROID_13_API_LEVEL && canAskAgain;
+  return { status: status === "denied" && canPrompt ? "undetermined" : status };
+}
 
 export const notifications: Notifications = {
-  ...createPermissionControl(
-    ExpoNotifications.getPermissionsAsync,
-    ExpoNotifications.requestPermissionsAsync
+  ...createPermissionControl(getNotificationPermission, ExpoNotifications.requestPermissionsAsync),
+
+  exactAlarms: createPermissionControl(
+    ExpoNotifications.getExactAlarmPermissionsAsync,
+    ExpoNotifications.requestExactAlarmPermissionsAsync
   ),
 
   async configureDisplay(channelName) {

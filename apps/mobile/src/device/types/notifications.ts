@@ -18,6 +18,8 @@ export interface LocalNotification {
 }
 
 export interface Notifications extends PermissionControl {
+  /** Without it, Android can delay a scheduled notification by up to an hour. Always granted on iOS. */
+  exactAlarms: PermissionControl;
   /**
    * Enables banners while the app is in the foreground and creates the Android channel, which must exist
    * before `requestPermission`. `channelName` appears in the system settings.

@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 
 import { useAddExtrasMutation } from "../../api/bookingChangesApi";
 import { useNetworkStatus } from "../../api/useNetworkStatus";
+import { useRequestId } from "../../api/useRequestId";
 import { ExtrasPicker } from "../../components/booking/ExtrasPicker";
 import { priceExtraSelections } from "../../components/booking/priceExtraSelections";
 import { Button } from "../../components/Button";
@@ -16,7 +17,6 @@ import { EmptyState } from "../../components/EmptyState";
 import { ErrorBanner } from "../../components/ErrorBanner";
 import { Screen } from "../../components/Screen";
 import { useToast } from "../../components/toast/useToast";
-import { useDeviceServices } from "../../device/DeviceServicesProvider";
 import { useFormatters } from "../../i18n/useFormatters";
 
 export function AddExtrasForm({ booking, event }: { booking: Booking; event: EventDetail }) {
@@ -25,8 +25,7 @@ export function AddExtrasForm({ booking, event }: { booking: Booking; event: Eve
   const { showToast } = useToast();
   const { isOffline } = useNetworkStatus();
   const [addExtras, { error }] = useAddExtrasMutation();
-  // One id per form, so that a retry after a lost response adds nothing twice.
-  const [orderId] = useState(useDeviceServices().generateUuid);
+  const orderId = useRequestId();
   const [selections, setSelections] = useState<ExtraSelection[]>([]);
   const addedCents = calculateTotalCents(0, priceExtraSelections(selections, event.extras));
 

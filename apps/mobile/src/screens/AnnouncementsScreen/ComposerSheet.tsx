@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGetRecipientCountQuery, useSendAnnouncementMutation } from "../../api/announcementsApi";
+import { useRequestId } from "../../api/useRequestId";
 import { Button } from "../../components/Button";
 import { DiscardPrompt } from "../../components/forms/DiscardPrompt";
 import { TextField } from "../../components/forms/TextField";
@@ -10,27 +11,40 @@ import { useZodForm } from "../../components/forms/useZodForm";
 import { BottomSheet } from "../../components/sheets/BottomSheet";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { useToast } from "../../components/toast/useToast";
-import { useDeviceServices } from "../../device/DeviceServicesProvider";
 import { AnnouncementCard } from "./AnnouncementCard";
 
 /** Two steps, because a push cannot be recalled: write the text, then confirm its preview. */
 export function ComposerSheet({ eventId, onClose }: { eventId: string; onClose: () => void }) {
   const { t } = useTranslation(["manage", "common"]);
   const { showToast } = useToast();
-  const { generateUuid } = useDeviceServices();
   const [isDiscardPromptVisible, setIsDiscardPromptVisible] = useState(false);
   const { currentData: audience } = useGetRecipientCountQuery(eventId);
   const [sendAnnouncement] = useSendAnnouncementMutation();
   const { control, formState, handleSubmit } = useZodForm(announcementTextSchema, { title: "", body: "" });
   const [preview, setPreview] = useState<AnnouncementText>();
-  // One id per sheet, so that a retry after a lost response cannot notify everyone twice.
-  const [id] = useState(generateUuid);
+  const id = useRequestId();
   const recipientsText = audience && t("announcements.recipients", { count: audience.recipientCount });
 
   async function sendText(text: AnnouncementText) {
     await sendAnnouncement({ ...text, id, eventId }).unwrap();
     showToast(t("announcements.sent"));
     onClose();
+  }
+
+  if (preview) {
+    return (
+      <ConfirmSheet
+        isVisible
+        title={t("announcements.confirmTitle")}
+        message={t("announcements.confirmMessage")}
+        confirmLabel={t("announcements.send")}
+        cancelLabel={t("common:discard.cancel")}
+        onConfirm={() => sendText(preview)}
+        onClose={() => setPreview(undefined)}
+      >
+        <AnnouncementCard {...preview} caption={recipientsText} />
+      </ConfirmSheet>
+    );
   }
 
   return (
@@ -49,19 +63,6 @@ export function ComposerSheet({ eventId, onClose }: { eventId: string; onClose: 
     >
       <TextField control={control} name="title" label={t("announcements.title")} />
       <TextField control={control} name="body" label={t("announcements.body")} multiline />
-      {preview && (
-        <ConfirmSheet
-          isVisible
-          title={t("announcements.confirmTitle")}
-          message={t("announcements.confirmMessage")}
-          confirmLabel={t("announcements.send")}
-          cancelLabel={t("common:discard.cancel")}
-          onConfirm={() => sendText(preview)}
-          onClose={() => setPreview(undefined)}
-        >
-          <AnnouncementCard {...preview} caption={recipientsText} />
-        </ConfirmSheet>
-      )}
     </BottomSheet>
   );
 }

@@ -1,5 +1,4 @@
 import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useGetReceiptsQuery } from "../../api/paymentsApi";
@@ -11,19 +10,19 @@ import {
 import { BookingItems } from "../../components/booking/BookingItems";
 import { InstalmentTimeline } from "../../components/booking/InstalmentTimeline";
 import { RoomAssignmentCard } from "../../components/booking/RoomAssignmentCard";
-import { Button } from "../../components/Button";
 import { QueryView } from "../../components/QueryView";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
 import { Stack } from "../../components/Stack";
 import { AttendeeHeader } from "./AttendeeHeader";
 import { BalanceSummary } from "./BalanceSummary";
+import { BookingActions } from "./BookingActions";
 import { CancellationRequestCard } from "./CancellationRequestCard";
 import { HistoryList } from "./HistoryList";
 import { PaymentList } from "./PaymentList";
 
 export function BookingDetailScreen({ bookingId }: { bookingId: string }) {
-  const { t } = useTranslation(["manage", "booking", "changes"]);
+  const { t } = useTranslation(["manage", "booking"]);
   const bookingQuery = useGetBookingQuery(bookingId);
   const paymentsQuery = useGetBookingPaymentsQuery(bookingId);
   const receiptsQuery = useGetReceiptsQuery(bookingId);
@@ -47,13 +46,7 @@ export function BookingDetailScreen({ bookingId }: { bookingId: string }) {
             <Section title={t("booking:items.title")}>
               <BookingItems booking={booking} />
               <RoomAssignmentCard bookingId={bookingId} />
-              {isBookingActive(booking) && (
-                <Button
-                  label={t("changes:change.title")}
-                  variant="secondary"
-                  onPress={() => router.navigate(`/manage/bookings/${bookingId}/change`)}
-                />
-              )}
+              {isBookingActive(booking) && <BookingActions booking={booking} />}
             </Section>
             {isBookingActive(booking) && (
               <Section title={t("booking:instalments.title")}>

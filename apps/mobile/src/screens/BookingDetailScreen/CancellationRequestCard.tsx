@@ -1,4 +1,3 @@
-import { getNetPaidCents } from "@rueda/shared/rules/bookingBalance";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import { useTranslation } from "react-i18next";
@@ -6,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { useApproveCancellationMutation, useRejectCancellationMutation } from "../../api/staffBookingsApi";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
-import { DetailRow } from "../../components/DetailRow";
 import { IconTile } from "../../components/IconTile";
 import { Row } from "../../components/Row";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
@@ -14,18 +12,17 @@ import { useSheet } from "../../components/sheets/useSheet";
 import { Stack } from "../../components/Stack";
 import { Text } from "../../components/Text";
 import { useFormatters } from "../../i18n/useFormatters";
+import { CancelBookingSheet } from "./CancelBookingSheet";
 
 /** Renders nothing unless the booking has an open cancellation request. */
 export function CancellationRequestCard({ booking }: { booking: Booking }) {
   const { t } = useTranslation(["manage", "common"]);
-  const { formatDayTime, formatMoney } = useFormatters();
+  const { formatDayTime } = useFormatters();
   const approvalSheet = useSheet();
   const rejectionSheet = useSheet();
   const [approveCancellation] = useApproveCancellationMutation();
   const [rejectCancellation] = useRejectCancellationMutation();
   if (!booking.cancellationRequestedAt) return null;
-
-  const netPaidCents = getNetPaidCents(booking);
 
   return (
     <Card>
@@ -48,19 +45,11 @@ export function CancellationRequestCard({ booking }: { booking: Booking }) {
         />
         <Button label={t("cancellation.approve")} isCompact flex onPress={approvalSheet.openSheet} />
       </Row>
-      <ConfirmSheet
-        title={t("cancellation.approveTitle")}
-        message={t("cancellation.approveMessage")}
-        confirmLabel={t("cancellation.approveConfirm")}
-        cancelLabel={t("common:actions.notNow")}
-        isDestructive
+      <CancelBookingSheet
+        booking={booking}
         onConfirm={() => approveCancellation(booking.id).unwrap()}
         {...approvalSheet.sheetProps}
-      >
-        {netPaidCents > 0 && (
-          <DetailRow label={t("cancellation.toRefundList")} value={formatMoney(netPaidCents)} isStrong />
-        )}
-      </ConfirmSheet>
+      />
       <ConfirmSheet
         title={t("cancellation.rejectTitle")}
         message={t("cancellation.rejectMessage")}

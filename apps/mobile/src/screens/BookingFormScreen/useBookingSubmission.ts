@@ -1,10 +1,9 @@
 import { useRouter } from "expo-router";
-import { useState } from "react";
 
 import { useCreateBookingMutation, useGetMyBookingsQuery } from "../../api/bookingsApi";
+import { useRequestId } from "../../api/useRequestId";
 import { getNextPaymentCents } from "../../components/booking/nextPayment";
 import { useCardPayment } from "../../components/payment/useCardPayment";
-import { useDeviceServices } from "../../device/DeviceServicesProvider";
 import type { BookingFormValues } from "./bookingFormSchema";
 import type { Quote } from "./buildQuote";
 
@@ -13,8 +12,7 @@ export function useBookingSubmission(onBeforeLeave: () => void) {
   const router = useRouter();
   const cardPayment = useCardPayment();
   const [createBooking, { error }] = useCreateBookingMutation();
-  // One id per form, so that a retry after a lost response returns the first booking.
-  const [bookingId] = useState(useDeviceServices().generateUuid);
+  const bookingId = useRequestId();
 
   const { data: bookings = [] } = useGetMyBookingsQuery();
   const isResponseLost = error !== undefined && bookings.some(({ id }) => id === bookingId);

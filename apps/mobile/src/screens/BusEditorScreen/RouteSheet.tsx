@@ -5,7 +5,6 @@ import {
   useDeleteBusRouteMutation,
   useRenameBusRouteMutation
 } from "../../api/busApi";
-import { DeleteButton } from "../../components/DeleteButton";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { TextField } from "../../components/forms/TextField";
 import { useZodForm } from "../../components/forms/useZodForm";
@@ -35,6 +34,14 @@ export function RouteSheet({ eventId, route, onClose }: RouteSheetProps) {
       form={form}
       title={t(route ? "editor.editRoute" : "editor.newRoute")}
       onSubmit={saveRoute}
+      deletion={
+        route && {
+          label: t("editor.deleteRoute"),
+          title: t("editor.deleteTitle", { name: route.name }),
+          message: t("editor.deleteRouteMessage"),
+          onDelete: () => deleteRoute(route.id).unwrap()
+        }
+      }
       onClose={onClose}
     >
       <TextField
@@ -43,14 +50,6 @@ export function RouteSheet({ eventId, route, onClose }: RouteSheetProps) {
         label={t("editor.routeName")}
         hint={t("editor.routeNameHint")}
       />
-      {route && (
-        <DeleteButton
-          label={t("editor.deleteRoute")}
-          title={t("editor.deleteTitle", { name: route.name })}
-          message={t("editor.deleteRouteMessage")}
-          onDelete={() => deleteRoute(route.id).unwrap().then(onClose)}
-        />
-      )}
     </FormSheet>
   );
 }

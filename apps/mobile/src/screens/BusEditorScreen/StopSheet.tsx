@@ -10,7 +10,6 @@ import {
   useDeleteBusStopMutation,
   useUpdateBusStopMutation
 } from "../../api/busApi";
-import { DeleteButton } from "../../components/DeleteButton";
 import { DateTimeField } from "../../components/forms/DateTimeField";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { TextField } from "../../components/forms/TextField";
@@ -57,6 +56,14 @@ export function StopSheet({ event: { startDate, timeZone }, route, stop, onClose
       title={t(stop ? "editor.editStop" : "editor.newStop")}
       subtitle={route.name}
       onSubmit={saveStop}
+      deletion={
+        stop && {
+          label: t("editor.deleteStop"),
+          title: t("editor.deleteTitle", { name: stop.name }),
+          message: t("editor.deleteStopMessage"),
+          onDelete: () => deleteStop(stop.id).unwrap()
+        }
+      }
       onClose={onClose}
     >
       <TextField control={form.control} name="name" label={t("editor.stopName")} />
@@ -74,14 +81,6 @@ export function StopSheet({ event: { startDate, timeZone }, route, stop, onClose
         kind="bus_stop"
         otherMarkers={otherStops.map((otherStop) => buildMarker("bus_stop", otherStop))}
       />
-      {stop && (
-        <DeleteButton
-          label={t("editor.deleteStop")}
-          title={t("editor.deleteTitle", { name: stop.name })}
-          message={t("editor.deleteStopMessage")}
-          onDelete={() => deleteStop(stop.id).unwrap().then(onClose)}
-        />
-      )}
     </FormSheet>
   );
 }

@@ -7,6 +7,7 @@ import {
   useDeleteExtraMutation,
   useUpdateExtraMutation
 } from "../../api/eventEditorApi";
+import { useRequestId } from "../../api/useRequestId";
 import { Badge } from "../../components/Badge";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { IntegerField } from "../../components/forms/IntegerField";
@@ -17,7 +18,6 @@ import { useZodForm } from "../../components/forms/useZodForm";
 import { Row } from "../../components/Row";
 import { Stack } from "../../components/Stack";
 import { useFormatters } from "../../i18n/useFormatters";
-import { DeleteItemButton } from "./DeleteItemButton";
 import { extraFormSchema, parseSizes } from "./offerFormSchemas";
 
 interface ExtraSheetProps {
@@ -31,6 +31,7 @@ export function ExtraSheet({ eventId, extra, onClose }: ExtraSheetProps) {
   const { t } = useTranslation("manage");
   const { formatAmountInput } = useFormatters();
   const [createExtra] = useCreateExtraMutation();
+  const requestId = useRequestId();
   const [updateExtra] = useUpdateExtraMutation();
   const [deleteExtra] = useDeleteExtraMutation();
 
@@ -47,11 +48,24 @@ export function ExtraSheet({ eventId, extra, onClose }: ExtraSheetProps) {
   function saveExtra(values: ExtraRequest) {
     return extra
       ? updateExtra({ ...pickChangedFields(values), id: extra.id }).unwrap()
-      : createExtra({ ...values, eventId }).unwrap();
+      : createExtra({ ...values, id: requestId, eventId }).unwrap();
   }
 
   return (
-    <FormSheet form={form} title={extra?.name ?? t("extras.new")} onSubmit={saveExtra} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={extra?.name ?? t("extras.new")}
+      onSubmit={saveExtra}
+      deletion={
+        extra && {
+          label: t("editor.deleteItem"),
+          title: t("editor.deleteTitle"),
+          message: t("editor.deleteMessage"),
+          onDelete: () => deleteExtra(extra.id).unwrap()
+        }
+      }
+      onClose={onClose}
+    >
       <TextField control={control} name="name" label={t("extras.name")} />
       <MoneyField
         control={control}
@@ -78,7 +92,6 @@ export function ExtraSheet({ eventId, extra, onClose }: ExtraSheetProps) {
         )}
       </Stack>
       <IntegerField control={control} name="stock" label={t("extras.stock")} hint={t("extras.stockHint")} />
-      {extra && <DeleteItemButton onDelete={() => deleteExtra(extra.id).unwrap().then(onClose)} />}
     </FormSheet>
   );
 }

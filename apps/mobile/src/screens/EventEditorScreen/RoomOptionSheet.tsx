@@ -11,6 +11,7 @@ import {
   useDeleteRoomOptionMutation,
   useUpdateRoomOptionMutation
 } from "../../api/eventEditorApi";
+import { useRequestId } from "../../api/useRequestId";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { IntegerField } from "../../components/forms/IntegerField";
 import { MoneyField } from "../../components/forms/MoneyField";
@@ -18,7 +19,6 @@ import { SelectField } from "../../components/forms/SelectField";
 import { useChangedFields } from "../../components/forms/useChangedFields";
 import { useZodForm } from "../../components/forms/useZodForm";
 import { useFormatters } from "../../i18n/useFormatters";
-import { DeleteItemButton } from "./DeleteItemButton";
 import { roomOptionFormSchema } from "./offerFormSchemas";
 
 interface RoomOptionSheetProps {
@@ -32,6 +32,7 @@ export function RoomOptionSheet({ event, roomOption, onClose }: RoomOptionSheetP
   const { t } = useTranslation(["manage", "events"]);
   const { formatAmountInput } = useFormatters();
   const [createRoomOption] = useCreateRoomOptionMutation();
+  const requestId = useRequestId();
   const [updateRoomOption] = useUpdateRoomOptionMutation();
   const [deleteRoomOption] = useDeleteRoomOptionMutation();
 
@@ -44,11 +45,17 @@ export function RoomOptionSheet({ event, roomOption, onClose }: RoomOptionSheetP
   const { control } = form;
   const pickChangedFields = useChangedFields(control);
   const hasSales = roomOption !== undefined && roomOption.booked > 0;
+  const deletion = roomOption && {
+    label: t("editor.deleteItem"),
+    title: t("editor.deleteTitle"),
+    message: t("editor.deleteMessage"),
+    onDelete: () => deleteRoomOption(roomOption.id).unwrap()
+  };
 
   function saveRoomOption(values: RoomOptionRequest) {
     return roomOption
       ? updateRoomOption({ ...pickChangedFields(values), id: roomOption.id }).unwrap()
-      : createRoomOption({ ...values, eventId: event.id }).unwrap();
+      : createRoomOption({ ...values, id: requestId, eventId: event.id }).unwrap();
   }
 
   return (
@@ -56,6 +63,7 @@ export function RoomOptionSheet({ event, roomOption, onClose }: RoomOptionSheetP
       form={form}
       title={roomOption ? t(`events:roomTypes.${roomOption.type}`) : t("roomOptions.new")}
       onSubmit={saveRoomOption}
+      deletion={hasSales ? undefined : deletion}
       onClose={onClose}
     >
       {!hasSales && (
@@ -78,9 +86,6 @@ export function RoomOptionSheet({ event, roomOption, onClose }: RoomOptionSheetP
         label={t("roomOptions.capacity")}
         hint={t("roomOptions.capacityHint")}
       />
-      {roomOption && !hasSales && (
-        <DeleteItemButton onDelete={() => deleteRoomOption(roomOption.id).unwrap().then(onClose)} />
-      )}
     </FormSheet>
   );
 }

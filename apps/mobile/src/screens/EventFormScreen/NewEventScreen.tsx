@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useCreateEventMutation } from "../../api/eventEditorApi";
+import { useRequestId } from "../../api/useRequestId";
 import { useToast } from "../../components/toast/useToast";
 import { EventForm } from "./EventForm";
 import { getDefaultTimeZone } from "./timeZones";
@@ -13,6 +14,7 @@ export function NewEventScreen() {
   const { t } = useTranslation("manage");
   const { showToast } = useToast();
   const [createEvent] = useCreateEventMutation();
+  const id = useRequestId();
 
   function openEditor(eventId: string) {
     showToast(t("eventForm.draftCreated"));
@@ -37,7 +39,7 @@ export function NewEventScreen() {
         cardHoldMinutes: DEFAULT_CARD_HOLD_MINUTES,
         cashHoldDays: DEFAULT_CASH_HOLD_DAYS
       }}
-      onSave={({ values }) => createEvent(values).unwrap()}
+      onSave={({ values }) => createEvent({ ...values, id }).unwrap()}
       onSaved={openEditor}
     />
   );

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Banner } from "../../components/Banner";
 import { GuestDetails } from "../../components/entry/GuestDetails";
-import { UndoCheckInSheet } from "../../components/entry/UndoCheckInSheet";
+import { useUndoConfirmation } from "../../components/entry/useUndoConfirmation";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 
 interface GuestSheetProps {
@@ -17,10 +17,15 @@ interface GuestSheetProps {
 /** Offers the check-in for any status, because the list can predate a payment made at the door. */
 export function GuestSheet({ eventId, guest, onCheckIn, onClose }: GuestSheetProps) {
   const { t } = useTranslation(["entry", "manage"]);
+  const getUndoProps = useUndoConfirmation(eventId);
   const invalidReason = getInvalidReason(guest);
 
   if (guest.checkedInAt && !invalidReason) {
-    return <UndoCheckInSheet isVisible eventId={eventId} guest={guest} onClose={onClose} />;
+    return (
+      <ConfirmSheet isVisible isDestructive onClose={onClose} {...getUndoProps(guest)}>
+        <GuestDetails guest={guest} />
+      </ConfirmSheet>
+    );
   }
 
   return (

@@ -7,7 +7,6 @@ import {
   useUpdateProgrammeSessionMutation
 } from "../../api/programmeApi";
 import type { EventProgramme } from "../../api/useEventProgrammeQuery";
-import { DeleteButton } from "../../components/DeleteButton";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { TextField } from "../../components/forms/TextField";
 import { useZodForm } from "../../components/forms/useZodForm";
@@ -53,6 +52,14 @@ export function SessionSheet({
       title={session ? t("editor.editTitle") : t("editor.newTitle")}
       subtitle={t("editor.localTime", { city: event.city })}
       onSubmit={saveSession}
+      deletion={
+        session && {
+          label: t("editor.delete"),
+          title: t("editor.deleteTitle", { title: session.title }),
+          message: t("editor.deleteMessage"),
+          onDelete: () => deleteSession(session.id).unwrap()
+        }
+      }
       onClose={onClose}
     >
       <TextField control={form.control} name="title" label={t("columns.title")} />
@@ -60,14 +67,6 @@ export function SessionSheet({
       <SuggestingField control={form.control} name="room" sessions={sessions} />
       <SuggestingField control={form.control} name="teacher" sessions={sessions} isOptional />
       <SuggestingField control={form.control} name="level" sessions={sessions} isOptional />
-      {session && (
-        <DeleteButton
-          label={t("editor.delete")}
-          title={t("editor.deleteTitle", { title: session.title })}
-          message={t("editor.deleteMessage")}
-          onDelete={() => deleteSession(session.id).unwrap().then(onClose)}
-        />
-      )}
     </FormSheet>
   );
 }

@@ -19,6 +19,7 @@ import { useFavouriteSessions } from "../../store/useFavouriteSessions";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 import { FilterChips } from "./FilterChips";
+import { LateReminderNotice } from "./LateReminderNotice";
 import { NowAndNext } from "./NowAndNext";
 import { ReminderNotice } from "./ReminderNotice";
 import { filterSessions, type SessionFilter } from "./sessionFilter";
@@ -59,6 +60,7 @@ export function Timetable({ query, programme }: { query: QueryState<unknown>; pr
         <CalendarButton event={event} isIconOnly />
       </Row>
       {filter === "favourites" && favourites.length > 0 && <ReminderNotice />}
+      {favourites.length > 0 && <LateReminderNotice />}
     </>
   );
 

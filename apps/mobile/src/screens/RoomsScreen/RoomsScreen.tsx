@@ -9,6 +9,8 @@ import { ChipRow } from "../../components/ChipRow";
 import { QueryList } from "../../components/QueryList";
 import { Screen } from "../../components/Screen";
 import { SearchField } from "../../components/SearchField";
+import { Stack } from "../../components/Stack";
+import { Text } from "../../components/Text";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { RoomGuestRow } from "./RoomGuestRow";
 import { RoommatePickerSheet } from "./RoommatePickerSheet";
@@ -37,7 +39,14 @@ export function RoomsScreen({ eventId }: { eventId: string }) {
         value={filter}
         onChange={setFilter}
       />
-      {filter === "unmatched" && query === "" && <SuggestedPairs suggestions={suggestions} />}
+      {filter === "unmatched" && query === "" && suggestions.length > 0 && (
+        <Stack gap="xl">
+          <SuggestedPairs suggestions={suggestions} />
+          <Text variant="heading" role="heading">
+            {t("withoutRoommate")}
+          </Text>
+        </Stack>
+      )}
     </>
   );
 

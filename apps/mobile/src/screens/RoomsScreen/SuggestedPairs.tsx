@@ -18,7 +18,6 @@ export function SuggestedPairs({ suggestions }: { suggestions: RoomSuggestion[] 
   const { formatOccupants } = useGuestLabels();
   const { showError } = useToast();
   const [pairRoommates] = usePairRoommatesMutation();
-  if (suggestions.length === 0) return null;
 
   const confirmPair = ({ first, second }: RoomSuggestion) =>
     pairRoommates({ bookingId: first.bookingId, roommateBookingId: second.bookingId })

@@ -3,11 +3,11 @@ import { router } from "expo-router";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import HandCoins from "lucide-react-native/icons/hand-coins";
 import UserCheck from "lucide-react-native/icons/user-check";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useOfferTransferMutation } from "../../api/bookingChangesApi";
 import { useMyBookingQuery } from "../../api/useMyBookingQuery";
+import { useRequestId } from "../../api/useRequestId";
 import { Button } from "../../components/Button";
 import { ErrorBanner } from "../../components/ErrorBanner";
 import { TextField } from "../../components/forms/TextField";
@@ -18,14 +18,13 @@ import { ListRow } from "../../components/ListRow";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
 import { useToast } from "../../components/toast/useToast";
-import { useDeviceServices } from "../../device/DeviceServicesProvider";
 
 export function TransferScreen({ bookingId }: { bookingId: string }) {
   const { t } = useTranslation("changes");
   const { showToast } = useToast();
   const { data: booking } = useMyBookingQuery(bookingId);
   const [offerTransfer, { error }] = useOfferTransferMutation();
-  const [transferId] = useState(useDeviceServices().generateUuid);
+  const transferId = useRequestId();
   const form = useZodForm(offerTransferRequestSchema, { id: transferId, email: "" });
   const { discardSheet, disableGuard } = useDiscardGuard(form.formState.isDirty);
 

@@ -8,7 +8,6 @@ import {
   useDeleteVenuePointMutation,
   useUpdateVenuePointMutation
 } from "../../api/venueApi";
-import { DeleteButton } from "../../components/DeleteButton";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { TextField } from "../../components/forms/TextField";
 import { useZodForm } from "../../components/forms/useZodForm";
@@ -50,6 +49,14 @@ export function VenuePointSheet({ eventId, point, otherMarkers, onClose }: Venue
       form={form}
       title={t(point ? "editor.edit" : "editor.new")}
       onSubmit={savePoint}
+      deletion={
+        point && {
+          label: t("editor.delete"),
+          title: t("editor.deleteTitle", { name: point.name }),
+          message: t("editor.deleteMessage"),
+          onDelete: () => deletePoint(point.id).unwrap()
+        }
+      }
       onClose={onClose}
     >
       <SegmentedControl
@@ -64,14 +71,6 @@ export function VenuePointSheet({ eventId, point, otherMarkers, onClose }: Venue
         kind={kindField.value}
         otherMarkers={otherMarkers}
       />
-      {point && (
-        <DeleteButton
-          label={t("editor.delete")}
-          title={t("editor.deleteTitle", { name: point.name })}
-          message={t("editor.deleteMessage")}
-          onDelete={() => deletePoint(point.id).unwrap().then(onClose)}
-        />
-      )}
     </FormSheet>
   );
 }

@@ -15,6 +15,7 @@ export function createFakeNotifications() {
 
   return {
     ...createFakePermission(),
+    exactAlarms: createFakePermission("granted"),
     pushToken,
     scheduledById,
     configureDisplay: jest.fn(async () => {}),

@@ -1,9 +1,9 @@
 import { jest } from "@jest/globals";
 import type { PermissionStatus } from "../../../src/device/types/permission";
 
-/** Starts `undetermined` and is granted on request. As on a phone, a denial is not prompted for again. */
-export function createFakePermission() {
-  let status: PermissionStatus = "undetermined";
+/** A request grants it. As on a phone, a denial is not prompted for again. */
+export function createFakePermission(initialStatus: PermissionStatus = "undetermined") {
+  let status = initialStatus;
 
   return {
     getPermission: jest.fn(async () => status),

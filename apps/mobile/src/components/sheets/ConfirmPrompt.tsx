@@ -1,0 +1,53 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../Button";
+import { ErrorBanner } from "../ErrorBanner";
+import { Row } from "../Row";
+import { Stack } from "../Stack";
+import { Text } from "../Text";
+
+interface ConfirmPromptProps {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** When the result rejects, the prompt shows the error. */
+  onConfirm: () => unknown;
+  onCancel: () => void;
+}
+
+/** Confirms a destructive action inside a modal that the action closes, where a `ConfirmSheet` cannot be nested. */
+export function ConfirmPrompt({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel
+}: ConfirmPromptProps) {
+  const { t } = useTranslation();
+  const [error, setError] = useState<unknown>();
+
+  async function confirmAction() {
+    try {
+      await onConfirm();
+    } catch (caughtError) {
+      setError(caughtError);
+    }
+  }
+
+  return (
+    <>
+      <Stack gap="xs" accessible role="alert" aria-live="polite">
+        <Text variant="bodyStrong">{title}</Text>
+        {message ? <Text color="textMuted">{message}</Text> : null}
+      </Stack>
+      <ErrorBanner error={error} />
+      <Row gap="sm" align="stretch">
+        <Button label={cancelLabel ?? t("actions.cancel")} variant="secondary" onPress={onCancel} flex />
+        <Button label={confirmLabel} variant="danger" onPress={confirmAction} flex />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Booking } from "@rueda/shared/schemas/bookings";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { useCancelBookingMutation } from "../../api/staffBookingsApi";
+import { Button } from "../../components/Button";
+import { Row } from "../../components/Row";
+import { useSheet } from "../../components/sheets/useSheet";
+import { CancelBookingSheet } from "./CancelBookingSheet";
+
+export function BookingActions({ booking }: { booking: Booking }) {
+  const { t } = useTranslation(["manage", "changes"]);
+  const { openSheet, sheetProps } = useSheet();
+  const [cancelBooking] = useCancelBookingMutation();
+
+  return (
+    <Row gap="sm" align="stretch">
+      <Button
+        label={t("changes:change.title")}
+        variant="secondary"
+        isCompact
+        flex
+        onPress={() => router.navigate(`/manage/bookings/${booking.id}/change`)}
+      />
+      {booking.cancellationRequestedAt === null && (
+        <Button label={t("cancellation.open")} variant="danger" isCompact flex onPress={openSheet} />
+      )}
+      <CancelBookingSheet
+        booking={booking}
+        onConfirm={() => cancelBooking(booking.id).unwrap()}
+        {...sheetProps}
+      />
+    </Row>
+  );
+}
