@@ -14,7 +14,7 @@ export function isBeforeCursor(column: Column, { cursor }: PageQuery): SQL | und
 /** `rows` is the result of a query limited to `limit + 1`; the extra row shows that another page exists. */
 export function buildPage<Row>(
   rows: Row[],
-  { limit }: PageQuery,
+  { limit }: Pick<PageQuery, "limit">,
   getCursor: (row: Row) => number
 ): Page<Row> {
   const data = rows.slice(0, limit);

@@ -117,3 +117,11 @@ test("records who changed what in the history", async () => {
     ["payment_voided: Carmen Ortega", "cash_paid: Yoel Marrero", "created: Ana García"]
   );
 });
+
+test("returns the first page for an empty cursor", async () => {
+  const { event } = await createBookingFixture();
+
+  const { data } = await staff.get(`/events/${event.id}/bookings?cursor=`);
+
+  assert.equal(data.length, 1);
+});

@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { TEST_PASSWORD } from "@rueda/dev-api/testLogins";
+
 import {
   advanceClock,
   cancelBooking,
@@ -155,4 +157,14 @@ test("keeps the receipts of a cancelled booking", async () => {
   const { data } = await fixture.attendee.get(`/bookings/${fixture.booking.id}/receipts`);
 
   assert.equal(data.length, 1);
+});
+
+test("releases the bed of a deleted account's booking when staff cancel it", async () => {
+  const { attendee, booking, event } = await createBookingFixture({ paidCents: 1_000 });
+  await requireData(attendee.delete("/me", { password: TEST_PASSWORD }));
+
+  const { data } = await staff.post(`/bookings/${booking.id}/cancellation`);
+
+  assert.partialDeepStrictEqual(data, { status: "cancelled", refundDueCents: 1_000 });
+  assert.equal((await getEvent(event.id)).roomOptions[0].booked, 0);
 });

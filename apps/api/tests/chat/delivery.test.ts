@@ -36,11 +36,7 @@ test("catch-up by sequence returns 120 missed messages and 1 sent meanwhile, in 
 
   const firstPage = await recipient.attendee.get(`/channels/${channel}/messages?afterSequence=0&limit=100`);
   await staffChat.sendMessage({ text: "during catch-up" });
-  const secondPage = await listMessages(
-    recipient.attendee,
-    channel,
-    `afterSequence=0&cursor=${firstPage.nextCursor}`
-  );
+  const secondPage = await listMessages(recipient.attendee, channel, `cursor=${firstPage.nextCursor}`);
 
   assert.deepEqual(getSequences([...firstPage.data, ...secondPage]), range(1, 122));
 });

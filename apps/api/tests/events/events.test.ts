@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
 import {
@@ -167,4 +168,48 @@ test("duplicates an event's offer with nothing sold", async () => {
     roomOptions: [{ capacity: 20, booked: 0 }],
     extras: [{ stock: 30 }]
   });
+});
+
+const offerRequestsByPath = {
+  "room-options": { type: "pass", priceCents: 9_000, capacity: 5 },
+  extras: { name: "Dinner", priceCents: 3_500, sizes: [], stock: 5 }
+};
+for (const [path, fields] of Object.entries(offerRequestsByPath)) {
+  test(`stores one of ${path} for a repeated id`, async () => {
+    const { event } = await createEventFixture();
+    const request = { ...fields, id: randomUUID() };
+
+    const responses = await runConcurrently(2, () => staff.post(`/events/${event.id}/${path}`, request));
+
+    assert.deepEqual(
+      responses.map(({ data }) => data.id),
+      [request.id, request.id]
+    );
+  });
+
+  test(`rejects a repeated id of ${path} with another priceCents`, async () => {
+    const { event } = await createEventFixture();
+    const { id } = await requireData(staff.post(`/events/${event.id}/${path}`, fields));
+
+    const response = await staff.post(`/events/${event.id}/${path}`, { ...fields, id, priceCents: 1 });
+
+    assert.equal(response.error.code, "IDEMPOTENCY_CONFLICT");
+  });
+}
+
+test("returns the stored event for a repeated id", async () => {
+  const { event } = await createEventFixture();
+
+  assert.deepEqual((await staff.post("/events", event)).data, event);
+});
+
+test("moves lastDueDate to an earlier endDate", async () => {
+  const { event } = await createEventFixture();
+
+  const { data } = await staff.patch(`/events/${event.id}`, {
+    startDate: "2027-02-05",
+    endDate: "2027-02-07"
+  });
+
+  assert.equal(data.lastDueDate, "2027-02-07");
 });

@@ -280,3 +280,15 @@ describe("erasure", () => {
     assert.equal(await countStoredShares(sharer), 0);
   });
 });
+
+test("accepts null coordinates in a request that disables sharing", async () => {
+  const { attendee, event } = await createBookingFixture({ paidCents: 100 });
+
+  const { data } = await attendee.put(`/events/${event.id}/location-share`, {
+    enabled: false,
+    lat: null,
+    lng: null
+  });
+
+  assert.equal(data.enabled, false);
+});

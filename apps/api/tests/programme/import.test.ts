@@ -113,6 +113,16 @@ describe("importing again", () => {
     });
   });
 
+  test("adds no session when the same file is imported after a timeZone correction", async () => {
+    const { event, importRows, listSessions } = await createProgrammeFixture();
+    await importRows([SON_WORKSHOP_ROW, PARTY_ROW]);
+    await requireData(staff.patch(`/events/${event.id}`, { timeZone: "Atlantic/Canary" }));
+
+    await importRows([SON_WORKSHOP_ROW, PARTY_ROW]);
+
+    assert.equal((await listSessions()).length, 2);
+  });
+
   test("keeps a stored session of the same title when the file is an addition", async () => {
     const { importRows, listSessions } = await createProgrammeFixture();
     await importRows([PARTY_ROW]);

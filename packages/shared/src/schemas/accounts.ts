@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { MIN_PASSWORD_LENGTH } from "../limits.ts";
 import {
+  createNameSchema,
   createTextSchema,
   idSchema,
   languageSchema,
@@ -15,7 +16,7 @@ export const roleSchema = z.enum(roles);
 export type Role = z.infer<typeof roleSchema>;
 
 const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
-const nameSchema = createTextSchema(100).min(1);
+const nameSchema = createNameSchema(100);
 const currentPasswordSchema = z.string().min(1).max(200);
 const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(200);
 

@@ -98,11 +98,15 @@ const counterParameterSchema = z.coerce.number().pipe(counterSchema).optional();
 /**
  * The query of `GET /channels/:channel/messages`. Every page is ascending. With `afterSequence`, pages move
  * forward; with `afterRevision`, they also include earlier messages that were deleted since. With neither,
- * the first page holds the latest messages and pages move backward.
+ * the first page holds the latest messages and pages move backward. A forward `cursor` starts with the name of
+ * its field, and a backward one is a sequence.
  */
 export const messageListQuerySchema = pageQuerySchema
   .extend({
-    cursor: counterParameterSchema,
+    cursor: z
+      .string()
+      .regex(/^((sequence:|revision:)?\d{1,9})?$/, "must be the nextCursor of a page")
+      .optional(),
     afterSequence: counterParameterSchema,
     afterRevision: counterParameterSchema
   })

@@ -5,6 +5,7 @@ import { isTimeZone } from "../rules/eventTime.ts";
 import { publicProfileSchema } from "./accounts.ts";
 import {
   createFieldIssue,
+  createNameSchema,
   createTextSchema,
   dateSchema,
   idSchema,
@@ -99,8 +100,8 @@ export const eventListQuerySchema = z.object({ scope: z.enum(["open", "assigned"
 export type EventListQuery = z.infer<typeof eventListQuerySchema>;
 
 export const eventFieldsSchema = z.object({
-  name: createTextSchema(120).min(1),
-  city: createTextSchema(100).min(1),
+  name: createNameSchema(120),
+  city: createNameSchema(100),
   description: createTextSchema(5_000),
   coverPhotoUrl: photoUrlSchema.nullable().optional(),
   timeZone: z
@@ -137,7 +138,9 @@ export const eventDatesSchema = eventFieldsSchema
   .pick({ startDate: true, endDate: true, lastDueDate: true })
   .superRefine(checkEventDates);
 
-export const createEventRequestSchema = eventFieldsSchema.superRefine(checkEventDates);
+export const createEventRequestSchema = eventFieldsSchema
+  .extend({ id: idSchema.optional() })
+  .superRefine(checkEventDates);
 export type CreateEventRequest = z.infer<typeof createEventRequestSchema>;
 
 export const updateEventRequestSchema = eventFieldsSchema
@@ -157,10 +160,10 @@ export const roomOptionRequestSchema = z.object({
 export type RoomOptionRequest = z.infer<typeof roomOptionRequestSchema>;
 
 export const extraRequestSchema = z.object({
-  name: createTextSchema(100).min(1),
+  name: createNameSchema(100),
   priceCents: priceCentsSchema,
   sizes: z
-    .array(createTextSchema(20).min(1))
+    .array(createNameSchema(20))
     .max(20)
     .overwrite((sizes) => [...new Set(sizes)]),
   stock: quantitySchema
@@ -168,3 +171,9 @@ export const extraRequestSchema = z.object({
 export type ExtraRequest = z.infer<typeof extraRequestSchema>;
 
 export const eventUserParamsSchema = z.object({ id: idSchema, userId: idSchema });
+
+export const createRoomOptionRequestSchema = roomOptionRequestSchema.extend({ id: idSchema.optional() });
+export type CreateRoomOptionRequest = z.infer<typeof createRoomOptionRequestSchema>;
+
+export const createExtraRequestSchema = extraRequestSchema.extend({ id: idSchema.optional() });
+export type CreateExtraRequest = z.infer<typeof createExtraRequestSchema>;

@@ -25,6 +25,15 @@ export function createTextSchema(maxLength: number) {
   return storableStringSchema.trim().max(maxLength);
 }
 
+/** A required name on one line, without the zero-width characters that pasted text can carry. */
+export function createNameSchema(maxLength: number) {
+  return storableStringSchema
+    .overwrite((text) => text.replace(/[\u200B\u200E\u200F\u2060]/g, "").replace(/\s+/g, " "))
+    .trim()
+    .min(1)
+    .max(maxLength);
+}
+
 const isSupportedYear = (isoText: string) => isoText.startsWith("20");
 const yearIssue = createFieldIssue("DATE_OUT_OF_RANGE", "year must be between 2000 and 2099");
 
@@ -48,7 +57,7 @@ export const phoneSchema = z
   .string()
   .max(40)
   .transform((text, context) => {
-    const phoneNumber = parsePhoneNumberFromString(text, DEFAULT_PHONE_COUNTRY);
+    const phoneNumber = parsePhoneNumberFromString(text.normalize("NFKC"), DEFAULT_PHONE_COUNTRY);
     if (phoneNumber?.isPossible()) return String(phoneNumber.number);
     context.addIssue({
       code: "custom",
@@ -61,7 +70,13 @@ export const idParamsSchema = z.object({ id: idSchema });
 
 /** Keyset paging. `cursor` is the previous page's `nextCursor`. */
 export const pageQuerySchema = z.object({
-  cursor: z.coerce.number().int().min(0).optional(),
+  // An empty parameter is coerced to 0, which no page returns as its `nextCursor`.
+  cursor: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .transform((cursor) => cursor || undefined)
+    .optional(),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE)
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;

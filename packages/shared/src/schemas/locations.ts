@@ -1,11 +1,15 @@
+import { isNil } from "es-toolkit";
 import { z } from "zod";
 import { coordinatesSchema, positionSchema } from "./coordinates.ts";
 import { idSchema, instantSchema } from "./fields.ts";
 
-export const locationShareRequestSchema = coordinatesSchema
-  .partial()
-  .extend({ enabled: z.boolean() })
-  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
+export const locationShareRequestSchema = z
+  .object({
+    enabled: z.boolean(),
+    lat: coordinatesSchema.shape.lat.nullish(),
+    lng: coordinatesSchema.shape.lng.nullish()
+  })
+  .refine(({ lat, lng }) => isNil(lat) === isNil(lng), {
     path: ["lat"],
     message: "lat and lng must be sent together"
   });

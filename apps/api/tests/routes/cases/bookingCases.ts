@@ -38,6 +38,7 @@ export const bookingCases = {
     allowed: ownerOnly,
     buildRequest: targetCancellationRequest
   },
+  "POST /bookings/:id/cancellation": { allowed: staffOnly, buildRequest: targetCancellationRequest },
   "POST /bookings/:id/cancellation-approval": { allowed: staffOnly, buildRequest: targetCancellationRequest },
   "POST /bookings/:id/cancellation-rejection": { allowed: staffOnly, buildRequest: targetCancellationRequest }
 };

@@ -71,3 +71,12 @@ export function approveCancellation(dependencies: Dependencies, input: BookingIn
     await closeBooking(transaction, dependencies, { booking, status: "cancelled", actorId: input.user.id });
   });
 }
+
+/** For an attendee who cannot or does not request it. Cancelling again changes nothing. */
+export function cancelBooking(dependencies: Dependencies, input: BookingInput): Promise<Booking> {
+  return modifyBooking(dependencies, input.bookingId, async (transaction, booking) => {
+    if (booking.status === "cancelled") return;
+    requireActiveStatus(booking);
+    await closeBooking(transaction, dependencies, { booking, status: "cancelled", actorId: input.user.id });
+  });
+}

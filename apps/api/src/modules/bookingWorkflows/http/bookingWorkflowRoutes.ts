@@ -5,6 +5,7 @@ import type { Dependencies } from "../../../dependencies.ts";
 import { describeData, staffAccess, type App } from "../../../http/routing.ts";
 import {
   approveCancellation,
+  cancelBooking,
   rejectCancellation,
   requestCancellation,
   withdrawCancellation
@@ -36,5 +37,9 @@ export function registerBookingWorkflowRoutes(app: App, dependencies: Dependenci
 
   app.post("/bookings/:id/cancellation-rejection", staffOptions, async ({ user, params }) => ({
     data: await rejectCancellation(dependencies, { user, bookingId: params.id })
+  }));
+
+  app.post("/bookings/:id/cancellation", staffOptions, async ({ user, params }) => ({
+    data: await cancelBooking(dependencies, { user, bookingId: params.id })
   }));
 }

@@ -13,21 +13,31 @@ import { requireChannelMember } from "./channelAccess.ts";
 const MAX_EVENT_READER_COUNT = 10;
 const MAX_ADMIN_READER_COUNT = 200;
 
+/** Returns undefined for a page that moves backward. */
+function getForwardRange({ cursor, afterSequence, afterRevision }: MessageListQuery) {
+  const [field, after] = cursor?.split(":") ?? [];
+  if (field === "sequence" || field === "revision") return { field, after: Number(after) } as const;
+  if (afterRevision !== undefined) return { field: "revision", after: afterRevision } as const;
+  if (afterSequence !== undefined) return { field: "sequence", after: afterSequence } as const;
+  return undefined;
+}
+
 async function loadPage(
   executor: Executor,
   channel: string,
   query: MessageListQuery
 ): Promise<Page<Message>> {
   const limit = query.limit + 1;
-  const after = query.afterRevision ?? query.afterSequence;
-  if (after === undefined) {
-    const rows = await listMessagesBefore(executor, channel, { sequence: query.cursor, limit });
-    const { data, nextCursor } = buildPage(rows, query, (message) => message.sequence);
-    return { data: data.toReversed(), nextCursor };
+  const range = getForwardRange(query);
+  if (range) {
+    const rows = await listMessagesAfter(executor, channel, { ...range, limit });
+    const { data, nextCursor } = buildPage(rows, query, (message) => message[range.field]);
+    return { data, nextCursor: nextCursor && `${range.field}:${nextCursor}` };
   }
-  const field = query.afterRevision === undefined ? "sequence" : "revision";
-  const rows = await listMessagesAfter(executor, channel, { field, after: query.cursor ?? after, limit });
-  return buildPage(rows, query, (message) => message[field]);
+  const sequence = query.cursor ? Number(query.cursor) : undefined;
+  const rows = await listMessagesBefore(executor, channel, { sequence, limit });
+  const { data, nextCursor } = buildPage(rows, query, (message) => message.sequence);
+  return { data: data.toReversed(), nextCursor };
 }
 
 export async function listMessages(

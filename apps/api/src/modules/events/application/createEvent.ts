@@ -1,8 +1,11 @@
+import { randomUUID } from "node:crypto";
+
 import type { User } from "@rueda/shared/schemas/accounts";
 import type { CreateEventRequest, EventDetail } from "@rueda/shared/schemas/events";
 
 import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
+import { requireSameRequest } from "../../../idempotency.ts";
 import { publishPhoto } from "../../photos/index.ts";
 import { insertEvent } from "../infrastructure/eventRepository.ts";
 import { loadEventDetail } from "./readEvents.ts";
@@ -13,6 +16,8 @@ export function createEvent(
 ): Promise<EventDetail> {
   return runTransaction(database, async (transaction) => {
     if (fields.coverPhotoUrl) await publishPhoto(transaction, user.id, fields.coverPhotoUrl, "cover");
-    return loadEventDetail(transaction, await insertEvent(transaction, fields), clock.now());
+    const event = await insertEvent(transaction, { id: randomUUID(), ...fields });
+    requireSameRequest(event, fields);
+    return loadEventDetail(transaction, event, clock.now());
   });
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { addDaysToDate, countDaysBetween } from "@rueda/shared/rules/eventTime";
 import { eventDatesSchema, type DuplicateEventRequest, type EventDetail } from "@rueda/shared/schemas/events";
 import { omit } from "es-toolkit";
@@ -27,15 +29,21 @@ export function duplicateEvent(
     if (!dates.success) throw convertZodError(dates.error);
 
     const copy = await insertEvent(transaction, {
-      ...omit(source, ["id", "programmeEndsAt", "busEndsAt", "publicationStatus"]),
+      ...omit(source, ["programmeEndsAt", "busEndsAt", "publicationStatus"]),
       ...dates.data,
+      id: randomUUID(),
       name
     });
     for (const option of await listRoomOptions(transaction, [eventId])) {
-      await insertRoomOption(transaction, copy.id, option);
+      await insertRoomOption(transaction, { ...option, id: randomUUID(), eventId: copy.id });
     }
     for (const extra of await listExtras(transaction, eventId)) {
-      await insertExtra(transaction, copy.id, { ...extra, stock: extra.stock + extra.sold });
+      await insertExtra(transaction, {
+        ...extra,
+        id: randomUUID(),
+        eventId: copy.id,
+        stock: extra.stock + extra.sold
+      });
     }
     for (const collaborator of await listCollaborators(transaction, eventId)) {
       await insertDuty(transaction, { eventId: copy.id, userId: collaborator.id, duty: "cash" });

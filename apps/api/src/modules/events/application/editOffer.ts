@@ -1,9 +1,20 @@
-import type { Extra, ExtraRequest, RoomOption, RoomOptionRequest } from "@rueda/shared/schemas/events";
+import { randomUUID } from "node:crypto";
+
+import type {
+  CreateExtraRequest,
+  CreateRoomOptionRequest,
+  Extra,
+  ExtraRequest,
+  RoomOption,
+  RoomOptionRequest
+} from "@rueda/shared/schemas/events";
+import { omit } from "es-toolkit";
 
 import { AppError } from "../../../appError.ts";
 import { runTransaction, type Transaction } from "../../../database/connection.ts";
 import { isForeignKeyViolation } from "../../../database/rows.ts";
 import type { Dependencies } from "../../../dependencies.ts";
+import { requireSameRequest } from "../../../idempotency.ts";
 import { requireEvent } from "../infrastructure/eventRepository.ts";
 import { deleteExtraRow, insertExtra, lockExtra, saveExtra } from "../infrastructure/extraRepository.ts";
 import {
@@ -15,11 +26,15 @@ import {
 
 export function createRoomOption(
   { database }: Dependencies,
-  input: RoomOptionRequest & { eventId: string }
+  { id = randomUUID(), ...fields }: CreateRoomOptionRequest & { eventId: string }
 ): Promise<RoomOption> {
   return runTransaction(database, async (transaction) => {
-    await requireEvent(transaction, input.eventId);
-    return insertRoomOption(transaction, input.eventId, input);
+    await requireEvent(transaction, fields.eventId);
+    const option =
+      (await insertRoomOption(transaction, { ...fields, id })) ??
+      (await lockRoomOption(transaction, id)).roomOption;
+    requireSameRequest(option, fields);
+    return option;
   });
 }
 
@@ -44,11 +59,14 @@ export async function updateRoomOption(
 
 export function createExtra(
   { database }: Dependencies,
-  input: ExtraRequest & { eventId: string }
+  { id = randomUUID(), ...fields }: CreateExtraRequest & { eventId: string }
 ): Promise<Extra> {
   return runTransaction(database, async (transaction) => {
-    await requireEvent(transaction, input.eventId);
-    return insertExtra(transaction, input.eventId, input);
+    await requireEvent(transaction, fields.eventId);
+    const extra = (await insertExtra(transaction, { ...fields, id })) ?? (await lockExtra(transaction, id));
+    // Sales since the first request have changed `stock`.
+    requireSameRequest(extra, omit(fields, ["stock"]));
+    return extra;
   });
 }
 

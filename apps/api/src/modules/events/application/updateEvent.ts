@@ -31,7 +31,10 @@ export function updateEvent(
   const { status, ...fields } = changes;
   return runTransaction(database, async (transaction) => {
     const current = await lockEvent(transaction, eventId);
-    const dates = eventDatesSchema.safeParse({ ...current, ...fields });
+    const { endDate = current.endDate } = fields;
+    // An earlier `endDate` moves `lastDueDate` with it, unless the request sets that too.
+    const lastDueDate = current.lastDueDate > endDate ? endDate : current.lastDueDate;
+    const dates = eventDatesSchema.safeParse({ ...current, lastDueDate, ...fields });
     if (!dates.success) throw convertZodError(dates.error);
 
     if (fields.coverPhotoUrl && fields.coverPhotoUrl !== current.coverPhotoUrl) {
@@ -39,7 +42,11 @@ export function updateEvent(
     }
 
     const publicationStatus = status ?? current.publicationStatus;
-    const updatedRow = await updateEventRow(transaction, eventId, { ...fields, publicationStatus });
+    const updatedRow = await updateEventRow(transaction, eventId, {
+      ...fields,
+      ...dates.data,
+      publicationStatus
+    });
     const event = await loadEventDetail(transaction, updatedRow, clock.now());
     const isClosingSales = current.publicationStatus === "open" && status === "closed";
     if (status && !isClosingSales) requireValidPublicationStatus(event);

@@ -1,7 +1,8 @@
 import {
+  createExtraRequestSchema,
+  createRoomOptionRequestSchema,
   extraRequestSchema,
   extraSchema,
-  roomOptionRequestSchema,
   roomOptionSchema
 } from "@rueda/shared/schemas/events";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
@@ -23,7 +24,7 @@ const deletionOptions = { config: staffAccess, schema: { params: idParamsSchema,
 export function registerInventoryRoutes(app: App, dependencies: Dependencies): void {
   app.post(
     "/events/:id/room-options",
-    { config: staffAccess, schema: { ...roomOptionRouteSchema, body: roomOptionRequestSchema } },
+    { config: staffAccess, schema: { ...roomOptionRouteSchema, body: createRoomOptionRequestSchema } },
     async ({ params, body }) => ({
       data: await createRoomOption(dependencies, { ...body, eventId: params.id })
     })
@@ -36,7 +37,7 @@ export function registerInventoryRoutes(app: App, dependencies: Dependencies): v
 
   app.post(
     "/events/:id/extras",
-    { config: staffAccess, schema: { ...extraRouteSchema, body: extraRequestSchema } },
+    { config: staffAccess, schema: { ...extraRouteSchema, body: createExtraRequestSchema } },
     async ({ params, body }) => ({ data: await createExtra(dependencies, { ...body, eventId: params.id }) })
   );
 

@@ -40,8 +40,13 @@ export function listCollaboratorEvents(executor: Executor, userId: string): Prom
     .orderBy(events.startDate, events.id);
 }
 
-export async function insertEvent(executor: Executor, values: typeof events.$inferInsert): Promise<EventRow> {
-  return getSingleRow(await executor.insert(events).values(values).returning());
+/** Returns the stored event when `id` is taken. */
+export async function insertEvent(
+  executor: Executor,
+  values: typeof events.$inferInsert & { id: string }
+): Promise<EventRow> {
+  const [event] = await executor.insert(events).values(values).onConflictDoNothing().returning();
+  return event ?? requireEvent(executor, values.id);
 }
 
 export async function updateEventRow(

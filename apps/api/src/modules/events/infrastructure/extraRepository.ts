@@ -1,9 +1,8 @@
-import type { Extra, ExtraRequest } from "@rueda/shared/schemas/events";
+import type { Extra } from "@rueda/shared/schemas/events";
 import { and, eq, gte, sql } from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
-import { getSingleRow } from "../../../database/rows.ts";
 import { extraInventory, extras } from "./tables.ts";
 
 function selectExtras(executor: Executor) {
@@ -40,15 +39,18 @@ export async function lockExtra(transaction: Transaction, extraId: string): Prom
   return extra;
 }
 
+/** Returns undefined when `id` is taken. */
 export async function insertExtra(
   transaction: Transaction,
-  eventId: string,
-  { name, priceCents, sizes, stock }: ExtraRequest
-): Promise<Extra> {
-  const extra = getSingleRow(
-    await transaction.insert(extras).values({ eventId, name, priceCents, sizes }).returning()
-  );
-  await transaction.insert(extraInventory).values({ extraId: extra.id, stock });
+  { id, eventId, name, priceCents, sizes, stock }: Extra
+): Promise<Extra | undefined> {
+  const [extra] = await transaction
+    .insert(extras)
+    .values({ id, eventId, name, priceCents, sizes })
+    .onConflictDoNothing()
+    .returning();
+  if (!extra) return undefined;
+  await transaction.insert(extraInventory).values({ extraId: id, stock });
   return { ...extra, stock };
 }
 

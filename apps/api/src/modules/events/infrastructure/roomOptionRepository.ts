@@ -1,9 +1,8 @@
-import type { RoomOption, RoomOptionRequest } from "@rueda/shared/schemas/events";
+import type { RoomOption } from "@rueda/shared/schemas/events";
 import { and, eq, inArray, sql } from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
-import { getSingleRow } from "../../../database/rows.ts";
 import { events, roomInventory, roomOptions } from "./tables.ts";
 
 export const roomOptionColumns = {
@@ -52,15 +51,18 @@ export async function lockRoomOption(transaction: Transaction, roomOptionId: str
   return requireRoomOption(transaction, roomOptionId);
 }
 
+/** Returns undefined when `id` is taken. */
 export async function insertRoomOption(
   transaction: Transaction,
-  eventId: string,
-  { type, priceCents, capacity }: RoomOptionRequest
-): Promise<RoomOption> {
-  const option = getSingleRow(
-    await transaction.insert(roomOptions).values({ eventId, type, priceCents }).returning()
-  );
-  await transaction.insert(roomInventory).values({ roomOptionId: option.id, capacity });
+  { id, eventId, type, priceCents, capacity }: Omit<RoomOption, "booked">
+): Promise<RoomOption | undefined> {
+  const [option] = await transaction
+    .insert(roomOptions)
+    .values({ id, eventId, type, priceCents })
+    .onConflictDoNothing()
+    .returning();
+  if (!option) return undefined;
+  await transaction.insert(roomInventory).values({ roomOptionId: id, capacity });
   return { ...option, capacity, booked: 0 };
 }
 

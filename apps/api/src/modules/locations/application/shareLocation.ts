@@ -1,5 +1,5 @@
 import type { Coordinates } from "@rueda/shared/schemas/coordinates";
-import type { LocationShare } from "@rueda/shared/schemas/locations";
+import type { LocationShare, LocationShareRequest } from "@rueda/shared/schemas/locations";
 
 import { AppError } from "../../../appError.ts";
 import { runTransaction } from "../../../database/connection.ts";
@@ -23,7 +23,7 @@ function buildEnabledShare({ eventId, userId, position }: LocationShareRow): Loc
 
 export function enableSharing(
   { database, clock }: Dependencies,
-  { eventId, userId, lat, lng }: LocationShareKey & Partial<Coordinates>
+  { eventId, userId, lat = null, lng = null }: LocationShareKey & LocationShareRequest
 ): Promise<LocationShare> {
   return runTransaction(database, async (transaction) => {
     const booking = await requireConfirmedBooking(transaction, eventId, userId);
@@ -32,8 +32,7 @@ export function enableSharing(
     await requireConfirmedBooking(transaction, eventId, userId);
     requireSharingAllowed(await requireEvent(transaction, eventId), clock.now());
 
-    const position =
-      lat === undefined || lng === undefined ? null : { lat, lng, at: clock.now().toISOString() };
+    const position = lat === null || lng === null ? null : { lat, lng, at: clock.now().toISOString() };
     const share = { eventId, userId, position };
     await upsertLocationShare(transaction, share);
     return buildEnabledShare(share);

@@ -29,15 +29,15 @@ function matchStoredSessions(
   timeZone: string
 ): Matches {
   const exactMatches = matchByKey(rows, storedSessions, getSessionKey);
-  // A file that repeats no stored session is an addition, not a revision, so it moves nothing.
-  if (exactMatches.size === 0) return exactMatches;
-
   const movedMatches = matchByKey(
     difference(rows, [...exactMatches.keys()]),
     difference(storedSessions, [...exactMatches.values()]),
     (session) => getTitleAndDayKey(session, timeZone)
   );
-  return new Map([...exactMatches, ...movedMatches]);
+  const isRetimed = rows.length > 1 && rows.every((row) => movedMatches.get(row)?.room === row.room);
+  // Any other file is an addition, such as a second room's timetable, and moves nothing.
+  const isRevision = exactMatches.size > 0 || isRetimed;
+  return new Map(isRevision ? [...exactMatches, ...movedMatches] : []);
 }
 
 /** A row that matches a stored session takes its `id`, which keeps the attendees' favourites. */
