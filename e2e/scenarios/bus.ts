@@ -23,5 +23,13 @@ export const scenarios: Scenario[] = [
   { name: "editor", ...editor },
   { name: "new-route", ...editor, steps: (page) => pressButton(page, "Add route") },
   { name: "edit-stop", ...editor, steps: (page) => pressButton(page, /San Juan/) },
+  {
+    name: "delete-stop",
+    ...editor,
+    async steps(page) {
+      await pressButton(page, /San Juan/);
+      await pressButton(page, "Delete stop");
+    }
+  },
   { name: "time-picker", ...editor, steps: openTimePicker }
 ];

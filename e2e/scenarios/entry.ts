@@ -63,6 +63,14 @@ export const scenarios: Scenario[] = [
   { name: "crew-shortcuts", role: "crew", path: "/" },
   { ...scanner, name: "scanner" },
   { ...scanner, name: "valid", steps: (page, staff) => scanGuest(page, staff, "Javier") },
+  {
+    ...scanner,
+    name: "undo-scan",
+    async steps(page, staff) {
+      await scanGuest(page, staff, "Alvaro");
+      await pressButton(page, "Undo");
+    }
+  },
   { ...scanner, name: "used", steps: (page, staff) => scanGuest(page, staff, "Maria") },
   { ...scanner, name: "invalid", steps: (page) => scanCode(page, "a boarding pass") },
   { ...scanner, name: "queued", steps: admitOffline },

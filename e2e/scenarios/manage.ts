@@ -84,6 +84,7 @@ export const scenarios: Scenario[] = [
   },
   { name: "approve", ...openBooking("filter=cancellation_requested"), steps: pressButtons("Approve") },
   { name: "void", ...openBooking("query=javier"), steps: pressButtons(/· Cash/, "Void payment") },
+  { name: "booking-actions", ...openBooking("query=javier") },
   { name: "booking-cancelled", ...openBooking("filter=refund_due") },
 
   { name: "refunds", ...openEventTool(OPEN_EVENT, "/refunds") },

@@ -114,9 +114,9 @@ describe("importing again", () => {
   });
 
   test("adds no session when the same file is imported after a timeZone correction", async () => {
-    const { event, importRows, listSessions } = await createProgrammeFixture();
+    const { eventId, importRows, listSessions } = await createProgrammeFixture();
     await importRows([SON_WORKSHOP_ROW, PARTY_ROW]);
-    await requireData(staff.patch(`/events/${event.id}`, { timeZone: "Atlantic/Canary" }));
+    await requireData(staff.patch(`/events/${eventId}`, { timeZone: "Atlantic/Canary" }));
 
     await importRows([SON_WORKSHOP_ROW, PARTY_ROW]);
 

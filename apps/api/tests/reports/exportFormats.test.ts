@@ -10,7 +10,6 @@ const csvFieldsByName = {
   'Muñoz, "Pepe"': '"Muñoz, ""Pepe"""',
   "=1+1": `"'=1+1"`,
   "@SUM(A1)": `"'@SUM(A1)"`,
-  "=1+1\nAna": `"'=1+1\nAna"`,
   "<b>Ana</b> & Co": "<b>Ana</b> & Co"
 };
 
@@ -31,6 +30,14 @@ for (const [name, expectedField] of Object.entries(csvFieldsByName)) {
     assert.ok(text.includes(`\r\n${booking.reference},${expectedField},`), text);
   });
 }
+
+test("escapes a formula that contains a line break in CSV", async () => {
+  const { event } = await createBookingFixture({ attendee: await createUser({ city: "=1+1\nCádiz" }) });
+
+  const [row] = await readCsvExport(event, "bookings");
+
+  assert.equal(row.city, "'=1+1\nCádiz");
+});
 
 for (const table of exportTableNames) {
   test(`writes only the header of an empty ${table} table`, async () => {

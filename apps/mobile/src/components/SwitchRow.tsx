@@ -23,9 +23,9 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
       trailing={
         <Switch
           accessible
-          // The native switch ignores `aria-label`.
+          // The native switch ignores `aria-` props.
           accessibilityLabel={rowProps.title}
-          aria-disabled={isDisabled}
+          accessibilityState={{ checked: value, disabled: isDisabled }}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}
