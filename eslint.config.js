@@ -40,6 +40,12 @@ const tierPolicies = moduleTiers.slice(1).map((names, index) => ({
   }
 }));
 
+const largeIndexModules = ["date-fns", "date-fns/locale", "lucide-react-native"].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: "Import by path: the index loads the whole package."
+}));
+
 const mobileFiles = ["apps/mobile/**", "dev/mobile/**"];
 
 export default defineConfig(
@@ -70,7 +76,12 @@ export default defineConfig(
   },
   {
     files: ["apps/*/src/**", "apps/mobile/app/**", "apps/mobile/index.tsx", "packages/*/src/**"],
-    rules: { "no-restricted-imports": ["error", { patterns: ["@rueda/dev-*", "**/dev/**"] }] }
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { paths: largeIndexModules, patterns: ["@rueda/dev-*", "**/dev/**"] }
+      ]
+    }
   },
   {
     files: ["apps/api/src/modules/**"],

@@ -1,6 +1,5 @@
 // Hermes lacks the Intl features that i18next (plural rules) and @date-fns/tz (zone offsets) require.
 // Each polyfill depends on the ones before it.
-import "@formatjs/intl-getcanonicallocales/polyfill.js";
 import "@formatjs/intl-locale/polyfill.js";
 import "@formatjs/intl-pluralrules/polyfill.js";
 import "@formatjs/intl-pluralrules/locale-data/en.js";
