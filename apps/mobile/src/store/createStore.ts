@@ -10,6 +10,8 @@ import { persistedSlices, rootReducer, type RootState } from "./rootReducer";
 import { createSessionMiddleware } from "./sessionMiddleware";
 
 export const STORAGE_KEY_PREFIX = "rueda.";
+/** Replaces redux-remember's throttle, which stops saving for as long as the device clock is set back. */
+const PERSIST_DEBOUNCE_MS = 25;
 
 export function createStore(services: DeviceServices, apiUrl: string) {
   const persistedKeys = persistedSlices.map((slice) => slice.reducerPath);
@@ -30,6 +32,7 @@ export function createStore(services: DeviceServices, apiUrl: string) {
       getDefaultEnhancers().prepend(
         rememberEnhancer(chunkedStorage, persistedKeys, {
           prefix: STORAGE_KEY_PREFIX,
+          persistDebounce: PERSIST_DEBOUNCE_MS,
           migrate: migratePersistedState
         })
       )

@@ -1,8 +1,13 @@
+import { waitFor } from "@testing-library/react-native";
+import { subHours } from "date-fns/subHours";
+
 import { eventsApi } from "../../src/api/eventsApi";
+import { draftChanged } from "../../src/chat/draftsSlice";
 import { STORAGE_KEY_PREFIX } from "../../src/store/createStore";
 import { chunkedStorage } from "../../src/store/persistence/chunkedStorage";
 import { FORMAT_VERSION } from "../../src/store/persistence/migrations";
 import { network } from "../support/network";
+import { setDeviceTime } from "../support/setDeviceTime";
 import { fixtures } from "../support/testApi";
 import { openStore } from "../support/testStore";
 
@@ -75,4 +80,15 @@ test.each([
   consoleSpy.mockRestore();
 
   expect([auth.status, offlineCache]).toEqual(["signedOut", {}]);
+});
+
+test("saves a change after the device clock is set back", async () => {
+  const store = await openStore({ user: await fixtures.createUser() });
+  setDeviceTime(subHours(new Date(), 1).toISOString());
+
+  store.dispatch(draftChanged({ channel: "event:1", text: "Hola" }));
+
+  await waitFor(async () =>
+    expect(await chunkedStorage.getItem(`${STORAGE_KEY_PREFIX}chatDrafts`)).toContain("Hola")
+  );
 });
