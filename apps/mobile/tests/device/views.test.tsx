@@ -158,9 +158,10 @@ describe("date and time picker", () => {
         <IosDateTimePicker {...dateProps} onConfirm={onConfirm} />
       </SafeAreaProvider>
     );
+    const doneButton = await screen.findByRole("button", { name: "Done" });
 
     await fireEvent(getNativeView("DateTimePicker"), "valueChange", {}, new Date(2027, 3, 9, 23, 30));
-    await fireEvent.press(screen.getByRole("button", { name: "Done" }));
+    await fireEvent.press(doneButton);
 
     expect(onConfirm.mock.calls).toEqual([["2027-04-09"]]);
   });
