@@ -1,4 +1,5 @@
 import { isEventChannel } from "@rueda/shared/rules/chatChannels";
+import type { ChatSummary } from "@rueda/shared/schemas/chat";
 import { useIsFocused } from "expo-router";
 import { useCallback, useEffect } from "react";
 
@@ -15,11 +16,11 @@ const ADMIN_READ_INTERVAL_MS = 300;
 interface ReadState {
   /** The latest message on screen, or 0 while the user is scrolled up. */
   sequence: number;
-  unreadCount: number;
+  summary: Pick<ChatSummary, "unreadCount"> | undefined;
 }
 
 /** Marks the channel as read while its screen is focused and the app is in the foreground. */
-export function useReadReceipts(channel: string, { sequence, unreadCount }: ReadState): void {
+export function useReadReceipts(channel: string, { sequence, summary }: ReadState): void {
   const dispatch = useAppDispatch();
   const client = useRealtimeClient();
   const isConnected = useIsRealtimeConnected();
@@ -39,11 +40,12 @@ export function useReadReceipts(channel: string, { sequence, unreadCount }: Read
     if (isConnected && readSequence > 0) sendRead(readSequence);
   }, [isConnected, readSequence, sendRead]);
 
-  // `unreadCount` is a dependency because a refetch can return a count from before the server stored the read.
+  // A refetch can restore a count from before the server stored the read. The dependency is `summary`
+  // because its `unreadCount` can be cleared and restored between two renders.
   useEffect(() => {
     if (readSequence === 0) return;
     dispatch(
       updateChatSummary(channel, (summary) => Object.assign(summary, { readSequence, unreadCount: 0 }))
     );
-  }, [channel, dispatch, readSequence, unreadCount]);
+  }, [channel, dispatch, readSequence, summary]);
 }

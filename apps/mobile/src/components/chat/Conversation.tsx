@@ -56,7 +56,7 @@ export function Conversation({ channel, summary }: ConversationProps) {
         channel={channel}
         timeline={timeline}
         timeZone={eventQuery.currentData.timeZone}
-        unreadCount={summary?.unreadCount ?? 0}
+        summary={summary}
         unreadAfterSequence={initialSummary?.unreadCount ? initialSummary.readSequence : Infinity}
       />
       {summary?.isMuted ? (

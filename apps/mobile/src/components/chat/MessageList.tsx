@@ -1,3 +1,4 @@
+import type { ChatSummary } from "@rueda/shared/schemas/chat";
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
 import { useState } from "react";
 
@@ -25,18 +26,12 @@ interface MessageListProps {
   channel: string;
   timeline: Timeline;
   timeZone: string;
-  unreadCount: number;
+  summary: Pick<ChatSummary, "unreadCount"> | undefined;
   /** The "New messages" separator precedes the first incoming message after this sequence. */
   unreadAfterSequence: number;
 }
 
-export function MessageList({
-  channel,
-  timeline,
-  timeZone,
-  unreadCount,
-  unreadAfterSequence
-}: MessageListProps) {
+export function MessageList({ channel, timeline, timeZone, summary, unreadAfterSequence }: MessageListProps) {
   const { id: userId } = useCurrentUser();
   const messages = useVisibleMessages(channel, timeline.messages);
   const { listRef, ...scrolling } = useMessageScrolling(channel, messages, timeline.firstSequence);
@@ -45,7 +40,7 @@ export function MessageList({
   const [menuMessageId, setMenuMessageId] = useState<string>();
   const [photoMessageId, setPhotoMessageId] = useState<string>();
 
-  useReadReceipts(channel, { sequence: scrolling.isAtEnd ? getLastSequence(timeline) : 0, unreadCount });
+  useReadReceipts(channel, { sequence: scrolling.isAtEnd ? getLastSequence(timeline) : 0, summary });
 
   const findMessage = (id?: string) => (id ? messages.findLast((message) => message.id === id) : undefined);
   const menuMessage = findMessage(menuMessageId);
@@ -106,7 +101,9 @@ export function MessageList({
           keyboardShouldPersistTaps="handled"
         />
       )}
-      {!scrolling.isAtEnd && <ScrollToEndButton unreadCount={unreadCount} onPress={scrolling.scrollToEnd} />}
+      {!scrolling.isAtEnd && (
+        <ScrollToEndButton unreadCount={summary?.unreadCount ?? 0} onPress={scrolling.scrollToEnd} />
+      )}
       {menuMessage?.sequence === null && <OutboxMenu message={menuMessage} onClose={closeMenu} />}
       {menuMessage && menuMessage.sequence !== null && (
         <MessageMenu
