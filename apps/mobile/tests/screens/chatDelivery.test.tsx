@@ -5,12 +5,16 @@ import { selectTimeline } from "../../src/chat/timelinesSlice";
 import { createChatFixture, listStoredTexts, sendText } from "../support/chatSteps";
 import { fillField, pressButton, pressText } from "../support/interactions";
 import { network } from "../support/network";
+import { waitUntilIdle } from "../support/sessionSteps";
 import { fixtures } from "../support/testApi";
 
 describe("delivery", () => {
   test("stores one row and shows one bubble when the acknowledgement is lost", async () => {
     const { channel, renderChat } = await createChatFixture();
-    await renderChat();
+    const { store } = await renderChat();
+    // A history page that contains the message would acknowledge it before the resend.
+    network.interceptRoute(`GET /channels/${channel}/messages`, { status: 503 });
+    await waitUntilIdle(store);
     const sentIds = [];
     const { send } = WebSocket.prototype;
     const sendSpy = jest.spyOn(WebSocket.prototype, "send").mockImplementation(function (data) {

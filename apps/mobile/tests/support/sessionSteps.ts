@@ -23,10 +23,11 @@ export async function submitSignOut() {
   await screen.findByRole("button", { name: "Create an account" });
 }
 
-/** Resolves once the signed-in app's socket is authenticated and no query is running. */
+/** Resolves once the signed-in app's socket is authenticated and no query or mutation is running. */
 export async function waitUntilIdle(store) {
   await waitFor(() => {
     expect(network.isSocketReady()).toBe(true);
     expect(store.dispatch(baseApi.util.getRunningQueriesThunk())).toEqual([]);
+    expect(store.dispatch(baseApi.util.getRunningMutationsThunk())).toEqual([]);
   });
 }
