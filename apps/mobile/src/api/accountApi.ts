@@ -24,8 +24,11 @@ export const accountApi = baseApi.enhanceEndpoints({ addTagTypes: ["Profile"] })
     }),
     updateProfile: build.mutation<User, UpdateProfileRequest>({
       query: (body) => ({ url: "/me", method: "PATCH", body }),
-      onQueryStarted: storeUser,
-      // Refetching supersedes a `getProfile` response that was already in flight.
+      async onQueryStarted(changes, lifecycle) {
+        // The response to a pending `getProfile` request would restore the previous profile.
+        lifecycle.dispatch(accountApi.util.getRunningQueryThunk("getProfile", undefined))?.abort();
+        await storeUser(changes, lifecycle);
+      },
       invalidatesTags: ["Profile"]
     }),
     deleteAccount: build.mutation<null, { password: string }>({

@@ -20,6 +20,8 @@ function extractRehydrationInfo(action: UnknownAction): ApiState | undefined {
 export const baseApi = createApi({
   baseQuery,
   extractRehydrationInfo,
+  // By default, one slow request, such as an upload, delays every refetch until it settles.
+  invalidationBehavior: "immediately",
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
