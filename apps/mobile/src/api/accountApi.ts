@@ -30,11 +30,8 @@ export const accountApi = baseApi.enhanceEndpoints({ addTagTypes: ["Profile"] })
         await storeUser(changes, lifecycle);
       },
       invalidatesTags: ["Profile"]
-    }),
-    deleteAccount: build.mutation<null, { password: string }>({
-      query: (body) => ({ url: "/me", method: "DELETE", body })
     })
   })
 });
 
-export const { useGetProfileQuery, useUpdateProfileMutation, useDeleteAccountMutation } = accountApi;
+export const { useGetProfileQuery, useUpdateProfileMutation } = accountApi;

@@ -1,5 +1,6 @@
 import type { AuthResult } from "@rueda/shared/schemas/accounts";
 
+import { sendAuthorizedRequest } from "../api/baseQuery";
 import { sendRequest } from "../api/sendRequest";
 import { selectUser, userReceived } from "./accountSlice";
 import { selectRefreshToken, sessionLocked, signedOut, tokensReceived } from "./authSlice";
@@ -44,6 +45,15 @@ function revokeSession(): AppThunk<Promise<void>> {
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch) => {
     await dispatch(revokeSession());
+    dispatch(signedOut());
+  };
+}
+
+/** Not a mutation: the closed socket can cause a sign-out before the response, and that aborts mutations. */
+export function deleteAccount(body: { password: string }): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const { error } = await dispatch(sendAuthorizedRequest({ url: "/me", method: "DELETE", body }));
+    if (error) throw error;
     dispatch(signedOut());
   };
 }

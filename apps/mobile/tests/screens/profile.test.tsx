@@ -167,6 +167,16 @@ describe("account deletion", () => {
     expect(await screen.findByRole("button", { name: "Sign in" })).toBeOnTheScreen();
   });
 
+  test("confirms the deletion when the closed socket ends the session first", async () => {
+    await renderProfile();
+    network.delayResponse("DELETE /me", () => screen.findByText(/You were signed out/));
+
+    await submitDeletion(TEST_PASSWORD);
+
+    expect(await screen.findByText("Your account was deleted")).toBeOnTheScreen();
+    expect(screen.queryByText(/You were signed out/)).toBeNull();
+  });
+
   test("reports a wrong password", async () => {
     await renderProfile();
 

@@ -9,7 +9,8 @@ import { pipeline } from "node:stream";
 import { fixtures } from "./testApi";
 
 /** `drop-response` lets the API handle the request, then closes the connection. */
-type Interception = { status: number; body?: unknown } | "no-response" | "drop-response";
+type Interception =
+  { status: number; body?: unknown } | "no-response" | "drop-response" | (() => Promise<unknown>);
 
 const interceptions = new Map<string, Interception>();
 const netInfoListeners = new Set<(state: unknown) => void>();
@@ -27,14 +28,16 @@ function forwardRequest(request, response) {
 
   if (state.isOffline) return response.destroy();
   if (interception === "no-response") return;
+  if (typeof interception === "function") interceptions.delete(route);
   if (typeof interception === "object") {
     response.writeHead(interception.status, { "content-type": "application/json" });
     return response.end(JSON.stringify(interception.body ?? {}));
   }
 
   const upstream = sendHttpRequest(fixtures.anonymous.baseUrl + url, { method, headers, agent: false });
-  upstream.on("response", (upstreamResponse) => {
+  upstream.on("response", async (upstreamResponse) => {
     if (interception === "drop-response") return response.destroy();
+    await interception?.();
     upstreamResponse.pipe(response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers));
   });
   upstream.on("error", () => response.destroy());
@@ -88,6 +91,11 @@ export const network = {
   interceptRoute(route: string, interception: Interception) {
     interceptions.set(route, interception);
     return () => void interceptions.delete(route);
+  },
+
+  /** Withholds the API's next response to `route` from the app until `duringDelay` has resolved. */
+  delayResponse(route: string, duringDelay: () => Promise<unknown>) {
+    interceptions.set(route, duringDelay);
   }
 };
 

@@ -1,25 +1,22 @@
 import { deleteAccountRequestSchema } from "@rueda/shared/schemas/accounts";
 import { useTranslation } from "react-i18next";
 
-import { useDeleteAccountMutation } from "../../api/accountApi";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { PasswordField } from "../../components/forms/PasswordField";
 import { useZodForm } from "../../components/forms/useZodForm";
 import { Text } from "../../components/Text";
 import { useToast } from "../../components/toast/useToast";
-import { signedOut } from "../../store/authSlice";
 import { useAppDispatch } from "../../store/hooks";
+import { deleteAccount } from "../../store/sessionThunks";
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(["profile", "auth"]);
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
   const form = useZodForm(deleteAccountRequestSchema, { password: "" });
-  const [deleteAccount] = useDeleteAccountMutation();
 
   async function submitDeletion(values: { password: string }) {
-    await deleteAccount(values).unwrap();
-    dispatch(signedOut());
+    await dispatch(deleteAccount(values));
     showToast(t("deletion.done"));
   }
 
