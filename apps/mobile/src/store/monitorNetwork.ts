@@ -3,6 +3,8 @@ import { setupListeners } from "@reduxjs/toolkit/query/react";
 import { withTimeout } from "es-toolkit";
 import { AppState } from "react-native";
 
+import { isApiError } from "../api/ApiError";
+import { baseApi } from "../api/baseApi";
 import type { AppStore } from "./createStore";
 import { connectivityChanged, selectApiUrl, selectIsOffline } from "./networkSlice";
 
@@ -47,6 +49,16 @@ function subscribeToConnectivity(healthUrl: string, setOffline: (isOffline: bool
   };
 }
 
+/** Focus and reconnection skip a pending query, although its response can be stale or never arrive. */
+function refetchPendingQueries({ dispatch }: AppStore): void {
+  for (const query of dispatch(baseApi.util.getRunningQueriesThunk())) {
+    void query.then(({ error }) => {
+      // Any other error is an abort, such as the one that a sign-out causes.
+      if (!error || isApiError(error)) void query.refetch();
+    });
+  }
+}
+
 /** Tracks connectivity and triggers refetching on reconnect and focus. Returns the unsubscribe function. */
 export function monitorNetwork(store: AppStore): () => void {
   return setupListeners(store.dispatch, (dispatch, { onOnline, onOffline, onFocus, onFocusLost }) => {
@@ -55,14 +67,17 @@ export function monitorNetwork(store: AppStore): () => void {
       (isOffline) => {
         if (isOffline === selectIsOffline(store.getState())) return;
         dispatch(connectivityChanged({ isOffline }));
+        if (!isOffline) refetchPendingQueries(store);
         dispatch(isOffline ? onOffline() : onOnline());
       }
     );
 
     const appStateSubscription = AppState.addEventListener("change", (appState) => {
+      if (appState !== "active") return void dispatch(onFocusLost());
       // A reachability request can fail merely because the app was suspended.
-      if (appState === "active") void NetInfo.refresh();
-      dispatch(appState === "active" ? onFocus() : onFocusLost());
+      void NetInfo.refresh();
+      refetchPendingQueries(store);
+      dispatch(onFocus());
     });
 
     return () => {
