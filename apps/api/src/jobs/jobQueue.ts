@@ -22,6 +22,8 @@ const commonOptions = { deleteAfterSeconds: 3_600, expireInSeconds: 300 };
 const scheduledQueueOptions = { ...commonOptions, policy: "stately", retryLimit: 0 };
 const payloadQueueOptions = {
   ...commonOptions,
+  // In the shared table, a queue that was empty at the last ANALYZE is scanned whole for every batch.
+  partition: true,
   retryLimit: RETRY_LIMIT,
   retryDelay: RETRY_DELAY_SECONDS,
   retryBackoff: true
