@@ -39,6 +39,15 @@ for (const [status, paidCents] of Object.entries({ pending: 0, confirmed: 10_000
   });
 }
 
+test("keeps text that resembles a PostgreSQL array literal", async () => {
+  const { event, attendee } = await createBookingFixture();
+  const expected = { title: "NULL", body: "{\"Sala 1\", \\ 'Sala 2'}" };
+
+  await sendAnnouncement(event, expected);
+
+  assert.deepEqual(await listReceivedAnnouncements(attendee), [expected]);
+});
+
 test("pushes an announcement", async () => {
   const { event, attendee } = await createBookingFixture();
   const token = randomUUID();

@@ -6,6 +6,7 @@ import { ApiClient } from "@rueda/dev-api/client/ApiClient";
 import {
   cancelBooking,
   createBookingFixture,
+  createEventFixture,
   createUser,
   fakes,
   requireData,
@@ -85,6 +86,25 @@ test("states the unpaid amount in the recipient's language", async () => {
   await runRemindersAt("2027-02-12T10:00");
 
   assert.match((await listReminderBodies(fixture))[0], /40,00\s€ .* vence el 15 de febrero/);
+});
+
+test("states each attendee's own amount when several instalments share a due date", async () => {
+  const eventFixture = await createEventFixture();
+  const first = await createReminderFixture({ eventFixture, paidCents: 12_000 });
+  const second = await createReminderFixture({ eventFixture, paidCents: 17_000 });
+
+  await runRemindersAt("2027-02-12T10:00");
+
+  assert.deepEqual(await listReminderBodies(first), [DUE_BODY.replace("€100", "€80")]);
+  assert.deepEqual(await listReminderBodies(second), [DUE_BODY.replace("€100", "€30")]);
+});
+
+test("reminds of an overdue and an upcoming instalment in one run, oldest first", async () => {
+  const fixture = await createReminderFixture();
+
+  await runRemindersAt("2027-03-12T10:00");
+
+  assert.deepEqual(await listReminderBodies(fixture), [OVERDUE_BODY, DUE_BODY.replace("February", "March")]);
 });
 
 test("e-mails the reminder", async () => {

@@ -1,6 +1,6 @@
 export { deliverEmailJob } from "./application/deliverEmail.ts";
 export { deliverPushJob } from "./application/deliverPush.ts";
-export { notifyUsers, pushToUsers } from "./application/notifyUsers.ts";
+export { notifyUsers, pushToUsers, type NotificationRequest } from "./application/notifyUsers.ts";
 export {
   formatDayAndMonth,
   formatEuros,

@@ -1,41 +1,65 @@
-import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 import { getUnpaidCents } from "@rueda/shared/rules/instalments";
+import type { Event } from "@rueda/shared/schemas/events";
+import { chunk } from "es-toolkit";
 
 import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import type { JobDefinition } from "../../../jobs/jobQueue.ts";
 import { listAllEvents } from "../../events/index.ts";
-import { formatDayAndMonth, formatEuros } from "../../notifications/index.ts";
-import { getReminderKind, getReminderWindow, type ReminderKind } from "../domain/reminderKind.ts";
+import {
+  formatDayAndMonth,
+  formatEuros,
+  notifyUsers,
+  type NotificationRequest
+} from "../../notifications/index.ts";
+import { getReminderKind, getReminderWindow } from "../domain/reminderKind.ts";
 import { dueReminderTexts, overdueReminderTexts } from "../domain/reminderTexts.ts";
-import { listInstalments, updateInstalment } from "../infrastructure/bookingItemRepository.ts";
-import { lockBooking } from "../infrastructure/bookingRepository.ts";
-import { listReminderCandidates } from "../infrastructure/reminderRepository.ts";
-import { notifyBookingOwner } from "./notifyBookingOwner.ts";
+import {
+  claimReminders,
+  listReminderCandidates,
+  type ReminderBatch
+} from "../infrastructure/reminderRepository.ts";
 
-/** Rechecks under the booking's lock, so that concurrent runs send each reminder once. */
-function sendReminder(
+/** Bounds the time that a payment can wait for an instalment's row lock. */
+const REMINDER_BATCH_SIZE = 100;
+
+async function listReminderBatches(
+  { database, clock }: Dependencies,
+  event: Pick<Event, "id" | "timeZone">
+): Promise<ReminderBatch[]> {
+  const window = getReminderWindow(clock.now(), event.timeZone);
+  if (!window) return [];
+  const candidates = await listReminderCandidates(database, event.id, window.maxDueDate);
+
+  return [...Map.groupBy(candidates, (candidate) => candidate.dueDate)].flatMap(([dueDate, instalments]) => {
+    const kind = getReminderKind(dueDate, window.today);
+    const pendingBookingIds = instalments
+      .filter((instalment) => instalment.lastReminderKind !== kind)
+      .map((instalment) => instalment.bookingId);
+    return chunk(pendingBookingIds, REMINDER_BATCH_SIZE).map((bookingIds) => ({ bookingIds, dueDate, kind }));
+  });
+}
+
+function sendReminderBatch(
   dependencies: Dependencies,
-  { bookingId, index, kind }: { bookingId: string; index: number; kind: ReminderKind }
+  event: Pick<Event, "id" | "name">,
+  batch: ReminderBatch
 ): Promise<void> {
-  return runTransaction(dependencies.database, async (transaction) => {
-    const booking = await lockBooking(transaction, bookingId);
-    const instalment = (await listInstalments(transaction, [bookingId]))[index];
-    if (!isBookingActive(booking) || !instalment) return;
-    if (instalment.lastReminderKind === kind || getUnpaidCents(instalment) === 0) return;
+  const texts = batch.kind === "overdue" ? overdueReminderTexts : dueReminderTexts;
 
-    await updateInstalment(transaction, instalment, { lastReminderKind: kind });
-    const texts = kind === "overdue" ? overdueReminderTexts : dueReminderTexts;
-    await notifyBookingOwner(transaction, dependencies, {
-      booking,
-      kind: "reminder",
-      getText: (language, eventName) =>
+  return runTransaction(dependencies.database, async (transaction) => {
+    const reminders = await claimReminders(transaction, batch);
+    const requests = reminders.map((reminder): NotificationRequest => ({
+      userIds: [reminder.userId],
+      target: { kind: "reminder", eventId: event.id, bookingId: reminder.bookingId },
+      getText: (language) =>
         texts[language]({
-          eventName,
-          amount: formatEuros(getUnpaidCents(instalment), language),
-          date: formatDayAndMonth(instalment.dueDate, language)
+          eventName: event.name,
+          amount: formatEuros(getUnpaidCents(reminder), language),
+          date: formatDayAndMonth(batch.dueDate, language)
         })
-    });
+    }));
+    await notifyUsers(transaction, dependencies, ...requests);
   });
 }
 
@@ -43,14 +67,9 @@ export const sendRemindersJob: JobDefinition = {
   name: "send-reminders",
   cron: "*/15 * * * *",
   async run(dependencies) {
-    const { database, clock } = dependencies;
-    for (const event of await listAllEvents(database)) {
-      const window = getReminderWindow(clock.now(), event.timeZone);
-      if (!window) continue;
-      for (const candidate of await listReminderCandidates(database, event.id, window.maxDueDate)) {
-        const kind = getReminderKind(candidate.dueDate, window.today);
-        if (kind !== candidate.lastReminderKind) await sendReminder(dependencies, { ...candidate, kind });
-      }
+    for (const event of await listAllEvents(dependencies.database)) {
+      for (const batch of await listReminderBatches(dependencies, event))
+        await sendReminderBatch(dependencies, event, batch);
     }
   }
 };

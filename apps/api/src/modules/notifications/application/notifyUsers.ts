@@ -1,6 +1,6 @@
 import type { Language } from "@rueda/shared/schemas/fields";
 import { notificationKinds, type NotificationTarget } from "@rueda/shared/schemas/notifications";
-import { chunk } from "es-toolkit";
+import { chunk, keyBy, pick, uniq } from "es-toolkit";
 import { z } from "zod";
 
 import type { Transaction } from "../../../database/connection.ts";
@@ -24,22 +24,24 @@ export const inboxChangedSignal = defineSignal(
 export interface NotificationRequest {
   userIds: string[];
   target: NotificationTarget;
-  getText(language: Language): NotificationText;
+  getText: (language: Language) => NotificationText;
 }
 
-/** Groups the recipients by language. Deleted accounts are omitted. */
-async function buildBatches(transaction: Transaction, request: NotificationRequest) {
-  const usersByLanguage = Map.groupBy(
-    await listUsersByIds(transaction, request.userIds),
-    (user) => user.language
-  );
-  return [...usersByLanguage].flatMap(([language, users]) =>
-    chunk(users, RECIPIENT_BATCH_SIZE).map((batch) => ({
-      ...request.getText(language),
-      target: request.target,
-      userIds: batch.map((user) => user.id)
-    }))
-  );
+/** Groups each request's recipients by language. Deleted accounts are omitted. */
+async function buildBatches(transaction: Transaction, requests: NotificationRequest[]) {
+  const recipientIds = requests.flatMap((request) => request.userIds);
+  const usersById = keyBy(await listUsersByIds(transaction, recipientIds), (user) => user.id);
+
+  return requests.flatMap(({ userIds, target, getText }) => {
+    const recipients = uniq(userIds).flatMap((userId) => usersById[userId] ?? []);
+    return [...Map.groupBy(recipients, (user) => user.language)].flatMap(([language, users]) =>
+      chunk(users, RECIPIENT_BATCH_SIZE).map((batch) => ({
+        ...getText(language),
+        target,
+        userIds: batch.map((user) => user.id)
+      }))
+    );
+  });
 }
 
 /** Enqueues a push without an inbox item. */
@@ -48,26 +50,32 @@ export async function pushToUsers(
   { jobQueue }: Dependencies,
   request: NotificationRequest
 ): Promise<void> {
-  await enqueueJobs(transaction, jobQueue, deliverPushJob, await buildBatches(transaction, request));
+  await enqueueJobs(transaction, jobQueue, deliverPushJob, await buildBatches(transaction, [request]));
 }
 
 /** Stores the inbox items and enqueues their pushes. A reminder is also e-mailed. */
 export async function notifyUsers(
   transaction: Transaction,
   { jobQueue, clock }: Dependencies,
-  request: NotificationRequest
+  ...requests: NotificationRequest[]
 ): Promise<void> {
-  const createdAt = clock.now().toISOString();
-  const batches = await buildBatches(transaction, request);
+  const now = clock.now();
+  const batches = await buildBatches(transaction, requests);
+  const items = batches.flatMap(({ userIds, target, title, body }) =>
+    userIds.map((userId) => ({ ...target, userId, title, body }))
+  );
 
-  for (const { userIds, target, title, body } of batches) {
-    const items = userIds.map((userId) => ({ userId, title, body }));
-    await insertNotifications(
-      transaction,
-      items.map((item) => ({ ...item, ...target, createdAt }))
-    );
-    await publishSignal(transaction, inboxChangedSignal, { userIds, kind: target.kind });
-    if (target.kind === "reminder") await enqueueJobs(transaction, jobQueue, deliverEmailJob, items);
+  for (const [kind, itemsOfKind] of Map.groupBy(items, (item) => item.kind)) {
+    for (const itemBatch of chunk(itemsOfKind, RECIPIENT_BATCH_SIZE)) {
+      await insertNotifications(transaction, itemBatch, now);
+      const userIds = itemBatch.map((item) => item.userId);
+      await publishSignal(transaction, inboxChangedSignal, { userIds, kind });
+    }
   }
+
+  const emails = items
+    .filter((item) => item.kind === "reminder")
+    .map((item) => pick(item, ["userId", "title", "body"]));
+  await enqueueJobs(transaction, jobQueue, deliverEmailJob, emails);
   await enqueueJobs(transaction, jobQueue, deliverPushJob, batches);
 }

@@ -1,20 +1,35 @@
 import type { PageQuery } from "@rueda/shared/schemas/fields";
 import type { Notification } from "@rueda/shared/schemas/notifications";
-import { and, desc, eq, isNull } from "drizzle-orm";
+import { and, desc, eq, isNull, sql } from "drizzle-orm";
 
 import type { Executor } from "../../../database/connection.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
 import { notifications } from "./tables.ts";
 
+type NewNotification = Omit<typeof notifications.$inferInsert, "createdAt">;
+
 function isUnreadBy(userId: string) {
   return and(eq(notifications.userId, userId), isNull(notifications.readAt));
 }
 
+/** Binds one array per column, so that the statement is the same for any number of rows. */
 export async function insertNotifications(
   executor: Executor,
-  rows: (typeof notifications.$inferInsert)[]
+  rows: NewNotification[],
+  now: Date
 ): Promise<void> {
-  await executor.insert(notifications).values(rows);
+  const bindColumn = (key: keyof NewNotification) => sql.param(rows.map((row) => row[key]));
+  await executor.execute(sql`
+    insert into ${notifications} (created_at, user_id, kind, title, body, event_id, booking_id, announcement_id)
+    select ${now.toISOString()}, * from unnest(
+      ${bindColumn("userId")}::uuid[],
+      ${bindColumn("kind")}::text[],
+      ${bindColumn("title")}::text[],
+      ${bindColumn("body")}::text[],
+      ${bindColumn("eventId")}::uuid[],
+      ${bindColumn("bookingId")}::uuid[],
+      ${bindColumn("announcementId")}::uuid[]
+    )`);
 }
 
 export async function listNotifications(
