@@ -1,6 +1,6 @@
 import type { RoomGuest, RoomGuestQuery } from "@rueda/shared/schemas/roomAssignments";
-import { and, desc, eq, gt, isNotNull, isNull, ne, or, type SQL } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
+import { and, desc, eq, gt, isNotNull, isNull, ne, or, sql, type SQL } from "drizzle-orm";
+import { alias, type PgColumn } from "drizzle-orm/pg-core";
 
 import type { Executor } from "../../../database/connection.ts";
 import { matchesSearchQuery } from "../../../database/nameSearch.ts";
@@ -16,9 +16,16 @@ const hasNoRoommate = isNull(roomAssignments.roommateBookingId);
 const isCompleteRoom = or(eq(bookings.roomType, "single"), isNotNull(roomAssignments.roommateBookingId));
 const isNewestInRoom = or(hasNoRoommate, gt(bookings.serialNumber, roommateBookings.serialNumber));
 
+/** An anti-join. With `is null` on the left join, the planner can expect one row and read every booking. */
+function isUnassigned(column: PgColumn): SQL {
+  return sql`not exists (
+    select from ${roomAssignments} where ${roomAssignments.bookingId} = ${bookings.id} and ${column} is not null
+  )`;
+}
+
 const filterConditions = {
-  unmatched: and(eq(bookings.roomType, "shared_double"), hasNoRoommate),
-  unnumbered: and(isCompleteRoom, isNull(roomAssignments.roomNumber)),
+  unmatched: and(eq(bookings.roomType, "shared_double"), isUnassigned(roomAssignments.roommateBookingId)),
+  unnumbered: and(isCompleteRoom, isUnassigned(roomAssignments.roomNumber)),
   numbered: and(isCompleteRoom, isNotNull(roomAssignments.roomNumber))
 };
 
