@@ -23,6 +23,7 @@ const moduleTiers = [
     "waitlist"
   ],
   ["chat", "locations"],
+  ["bookingTransfers"],
   ["bookingWorkflows"],
   ["accountDeletion", "reports"]
 ];
@@ -39,6 +40,41 @@ const tierPolicies = moduleTiers.slice(1).map((names, index) => ({
     }
   }
 }));
+
+/** A directory of the app imports only those that follow it. */
+const appLayers = [
+  "navigation",
+  "screens",
+  "tasks",
+  "components",
+  "hooks",
+  "realtime",
+  "store",
+  "api",
+  "documents",
+  "device",
+  "i18n",
+  "theme"
+];
+
+/** Each screen is its own element, so that no screen imports another. */
+const appElements = appLayers.map((type) => ({
+  type,
+  pattern: type === "screens" ? "apps/mobile/src/screens/*" : `apps/mobile/src/${type}`
+}));
+
+const appLayerPolicies = [
+  ...appLayers.slice(0, -1).map((type, index) => ({
+    from: { element: { type } },
+    allow: { to: { element: { type: appLayers.slice(index + 1) } } }
+  })),
+  {
+    allow: {
+      to: { element: { type: "store", fileInternalPath: ["createStore.ts", "rootReducer.ts"] } },
+      dependency: { kind: "type" }
+    }
+  }
+];
 
 const largeIndexModules = ["date-fns", "date-fns/locale", "lucide-react-native"].map((name) => ({
   name,
@@ -91,5 +127,11 @@ export default defineConfig(
       "import/resolver": { typescript: true }
     },
     rules: { "boundaries/dependencies": ["error", { default: "disallow", policies: tierPolicies }] }
+  },
+  {
+    files: ["apps/mobile/src/**"],
+    plugins: { boundaries },
+    settings: { "boundaries/elements": appElements },
+    rules: { "boundaries/dependencies": ["error", { default: "disallow", policies: appLayerPolicies }] }
   }
 );

@@ -1,6 +1,7 @@
 import { buildApp } from "@rueda/api/app";
 import type { Settings } from "@rueda/api/config";
-import { closeDependencies, openDependencies, type Services } from "@rueda/api/dependencies";
+import type { Services } from "@rueda/api/dependencies";
+import { closeDependencies, openDependencies } from "@rueda/api/openDependencies";
 import { createLogger } from "@rueda/api/logger";
 
 import { createFakes, type Fakes } from "./createFakes.ts";

@@ -7,7 +7,7 @@ import { extractText, getDocumentProxy } from "unpdf";
 import { createFormatters } from "../../apps/mobile/src/i18n/createFormatters.ts";
 import englishText from "../../apps/mobile/src/i18n/locales/en/payments.json" with { type: "json" };
 import spanishText from "../../apps/mobile/src/i18n/locales/es/payments.json" with { type: "json" };
-import { buildReceiptHtml } from "../../apps/mobile/src/receipts/buildReceiptHtml.ts";
+import { buildReceiptHtml } from "../../apps/mobile/src/documents/buildReceiptHtml.ts";
 import { launchChromium } from "../support/launchChromium.ts";
 
 const receipt = {

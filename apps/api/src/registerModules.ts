@@ -5,6 +5,7 @@ import { registerAuthRoutes, registerUserRoutes } from "./modules/accounts/index
 import { registerAnnouncementRoutes } from "./modules/announcements/index.ts";
 import { registerAttendeeRoutes, registerBlockRoutes } from "./modules/attendees/index.ts";
 import { registerBookingRoutes } from "./modules/bookings/index.ts";
+import { registerTransferRoutes } from "./modules/bookingTransfers/index.ts";
 import {
   registerBookingChangeRoutes,
   registerBookingWorkflowRoutes
@@ -58,6 +59,7 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerChatFrames(app, dependencies);
   registerChatRoutes(app, dependencies);
   registerModerationRoutes(app, dependencies);
+  registerTransferRoutes(app, dependencies);
   registerBookingWorkflowRoutes(app, dependencies);
   registerBookingChangeRoutes(app, dependencies);
   registerAccountDeletionRoutes(app, dependencies);

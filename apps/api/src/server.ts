@@ -3,12 +3,12 @@ import closeWithGrace from "close-with-grace";
 import { buildApp } from "./app.ts";
 import { requireDatabaseConnection, runCommand } from "./commands/runCommand.ts";
 import { ConfigError, loadConfig } from "./config.ts";
-import { closeDependencies, openDependencies } from "./dependencies.ts";
 import { scheduleJobs, startWorkers } from "./jobs/workers.ts";
 import { createLogger } from "./logger.ts";
 import { createGorushPushSender, createSmtpMailer } from "./modules/notifications/index.ts";
 import { createHyperswitchGateway } from "./modules/payments/index.ts";
 import { LibreTranslateTranslator } from "./modules/translations/index.ts";
+import { closeDependencies, openDependencies } from "./openDependencies.ts";
 import { systemClock } from "./ports/clock.ts";
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;

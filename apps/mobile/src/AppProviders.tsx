@@ -4,9 +4,9 @@ import { Provider } from "react-redux";
 
 import type { DeviceServices } from "./device/DeviceServices";
 import { DeviceServicesProvider } from "./device/DeviceServicesProvider";
-import { selectAuthStatus } from "./store/authSlice";
+import { selectAuthStatus } from "./store/accounts/authSlice";
 import type { AppStore } from "./store/createStore";
-import { monitorNetwork } from "./store/monitorNetwork";
+import { monitorNetwork } from "./store/network/monitorNetwork";
 import { fontSources } from "./theme/fonts";
 
 interface AppProvidersProps {

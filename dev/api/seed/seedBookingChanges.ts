@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import type { Transfer } from "@rueda/shared/schemas/bookingChanges";
+import type { Transfer } from "@rueda/shared/schemas/bookingTransfers";
 import { subDays } from "date-fns";
 
 import { requireData } from "../client/ApiClient.ts";

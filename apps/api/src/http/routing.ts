@@ -17,15 +17,15 @@ export const publicAccess = { access: "public" } as const;
 export const unlimitedPublicAccess = { ...publicAccess, rateLimit: false } as const;
 export const staffAccess = { access: "staff" } as const;
 
-export function describeData<Schema extends z.ZodType>(schema: Schema) {
+export function buildResponseSchema<Schema extends z.ZodType>(schema: Schema) {
   return { 200: z.object({ data: schema }) };
 }
 
-export function describePage<Schema extends z.ZodType>(itemSchema: Schema) {
+export function buildPageResponseSchema<Schema extends z.ZodType>(itemSchema: Schema) {
   return { 200: z.object({ data: z.array(itemSchema), nextCursor: z.string().nullable() }) };
 }
 
-export const emptyResponse = describeData(z.null());
+export const emptyResponse = buildResponseSchema(z.null());
 
 /** Part of the `schema` of a route that calls `readUploadedFile`. */
 export const fileUploadSchema = { consumes: ["multipart/form-data"] };

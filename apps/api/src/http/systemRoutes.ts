@@ -3,13 +3,13 @@ import { sql } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Dependencies } from "../dependencies.ts";
-import { describeData, publicAccess, unlimitedPublicAccess, type App } from "./routing.ts";
+import { buildResponseSchema, publicAccess, unlimitedPublicAccess, type App } from "./routing.ts";
 
 /** Phones and load balancers poll these routes, so they are neither rate-limited nor logged. */
 const probeOptions = {
   config: unlimitedPublicAccess,
   logLevel: "error",
-  schema: { response: describeData(z.object({ status: z.string() })) }
+  schema: { response: buildResponseSchema(z.object({ status: z.string() })) }
 } as const;
 
 export function registerSystemRoutes(app: App, dependencies: Dependencies): void {
@@ -24,7 +24,7 @@ export function registerSystemRoutes(app: App, dependencies: Dependencies): void
 
   app.get(
     "/config",
-    { config: publicAccess, schema: { response: describeData(publicConfigSchema) } },
+    { config: publicAccess, schema: { response: buildResponseSchema(publicConfigSchema) } },
     async () => {
       const { organiserName, termsUrl, privacyUrl } = dependencies.settings;
       const features = {

@@ -15,10 +15,10 @@ export interface FrameContext {
 type FrameHandler<Frame> = (frame: Frame, context: FrameContext) => void | Promise<void>;
 
 /** Throws an `AppError` unless `user` may subscribe. */
-type ChannelAuthoriser = (user: User, parts: ChannelParts & { channel: string }) => Promise<unknown>;
+type ChannelAuthorizer = (user: User, parts: ChannelParts & { channel: string }) => Promise<unknown>;
 
 interface ChannelKind {
-  authorise: ChannelAuthoriser;
+  authorize: ChannelAuthorizer;
   /** Runs after a subscription is registered and before it is confirmed to the client. */
   onSubscribe?: (channel: string) => Promise<void>;
 }
@@ -43,13 +43,13 @@ export class Realtime {
     this.frameHandlers.set(type, (frame, context) => handler(schema.parse(frame), context));
   }
 
-  /** `authorise` runs on `subscribe` and again after each `publishAccessChange` for the subscriber. */
-  addChannelKind(kind: string, authorise: ChannelAuthoriser, onSubscribe?: ChannelKind["onSubscribe"]): void {
-    this.#channelKinds.set(kind, { authorise, onSubscribe });
+  /** `authorize` runs on `subscribe` and again after each `publishAccessChange` for the subscriber. */
+  addChannelKind(kind: string, authorize: ChannelAuthorizer, onSubscribe?: ChannelKind["onSubscribe"]): void {
+    this.#channelKinds.set(kind, { authorize, onSubscribe });
   }
 
   async requireChannelAccess(user: User, channel: string): Promise<void> {
-    await this.getChannelKind(channel).authorise(user, { ...parseChannel(channel), channel });
+    await this.getChannelKind(channel).authorize(user, { ...parseChannel(channel), channel });
   }
 
   getChannelKind(channel: string): ChannelKind {

@@ -28,7 +28,7 @@ export async function publishSignal<Payload>(
 
 export const accessChangedSignal = defineSignal("access_changed", z.object({ userId: z.string() }));
 
-/** Makes every process authenticate the user's sockets and authorise their subscriptions again. */
+/** Makes every process authenticate the user's sockets and authorize their subscriptions again. */
 export function publishAccessChange(executor: Executor, userId: string): Promise<void> {
   return publishSignal(executor, accessChangedSignal, { userId });
 }

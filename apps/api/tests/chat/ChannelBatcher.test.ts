@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { createLogger } from "../../src/logger.ts";
-import { ChannelBatcher } from "../../src/modules/chat/http/ChannelBatcher.ts";
+import { ChannelBatcher } from "../../src/modules/chat/realtime/ChannelBatcher.ts";
 
 const INTERVAL_MS = 1_000;
 

@@ -7,10 +7,10 @@ import { readMigrationFiles } from "drizzle-orm/migrator";
 import { range } from "es-toolkit";
 
 import { MIGRATIONS_DIRECTORY } from "../../src/database/migrateDatabase.ts";
-import { closeDependencies, openDependencies } from "../../src/dependencies.ts";
 import { jobDefinitions } from "../../src/jobs/jobDefinitions.ts";
 import { scheduleJobs } from "../../src/jobs/workers.ts";
 import { createLogger } from "../../src/logger.ts";
+import { closeDependencies, openDependencies } from "../../src/openDependencies.ts";
 import { createEmptyDatabase } from "../support/createEmptyDatabase.ts";
 import { requiredEnvironment, runEntryPoint, startServerProcess } from "../support/productionProcess.ts";
 

@@ -1,7 +1,7 @@
 import type { Announcement, AnnouncementRequest, RecipientCount } from "@rueda/shared/schemas/announcements";
 
-import { baseApi } from "./baseApi";
-import { cursorPagination, type Cursor, type Page } from "./pagination";
+import { baseApi } from "./client/baseApi";
+import { cursorPagination, type Cursor, type Page } from "./client/pagination";
 
 export const announcementsApi = baseApi
   .enhanceEndpoints({ addTagTypes: ["Announcement", "Booking"] })

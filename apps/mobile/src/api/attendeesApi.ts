@@ -8,8 +8,8 @@ import type {
   CreateConnectionRequest
 } from "@rueda/shared/schemas/attendees";
 
-import { baseApi } from "./baseApi";
-import { cursorPagination, type Cursor, type Page } from "./pagination";
+import { baseApi } from "./client/baseApi";
+import { cursorPagination, type Cursor, type Page } from "./client/pagination";
 
 export const attendeesApi = baseApi
   .enhanceEndpoints({ addTagTypes: ["Block", "Connection", "Profile"] })

@@ -6,7 +6,7 @@ import type {
   ResetPasswordRequest
 } from "@rueda/shared/schemas/accounts";
 
-import { baseApi } from "./baseApi";
+import { baseApi } from "./client/baseApi";
 
 /** Pass an `AuthResult` to the `startSession` thunk. */
 const authApi = baseApi.injectEndpoints({

@@ -1,7 +1,7 @@
 import type { CashAccount, CashHandover, CashHandoverRequest } from "@rueda/shared/schemas/cashLedger";
 
-import { baseApi } from "./baseApi";
-import { cursorPagination, type Cursor, type Page } from "./pagination";
+import { baseApi } from "./client/baseApi";
+import { cursorPagination, type Cursor, type Page } from "./client/pagination";
 
 export interface CashAccountKey {
   eventId: string;

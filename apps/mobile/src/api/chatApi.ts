@@ -6,9 +6,8 @@ import type {
   StaffChatSummary
 } from "@rueda/shared/schemas/chat";
 
-import { messageReceived } from "../chat/timelinesSlice";
-import { baseApi } from "./baseApi";
-import { cursorPagination, type Cursor, type Page } from "./pagination";
+import { baseApi } from "./client/baseApi";
+import { cursorPagination, type Cursor, type Page } from "./client/pagination";
 
 export interface MessagePageRequest {
   channel: string;
@@ -34,10 +33,6 @@ export const chatApi = baseApi
       }),
       deleteMessage: build.mutation<Message, string>({
         query: (messageId) => ({ url: `/messages/${messageId}`, method: "DELETE" }),
-        async onQueryStarted(_messageId, { dispatch, queryFulfilled }) {
-          const result = await queryFulfilled.catch(() => undefined);
-          if (result) dispatch(messageReceived(result.data));
-        },
         invalidatesTags: ["StaffChat"]
       }),
       listAdminChats: build.infiniteQuery<Page<AdminChatItem>, string, Cursor>({

@@ -1,3 +1,4 @@
+import { createAction } from "@reduxjs/toolkit";
 import { MAX_PAGE_SIZE } from "@rueda/shared/limits";
 import type {
   DoorActivity,
@@ -10,10 +11,21 @@ import type {
 } from "@rueda/shared/schemas/checkIn";
 import { noop } from "es-toolkit";
 
-import { doorAccessRefused, guestListDownloaded } from "../entry/guestListsSlice";
-import { guestsObserved } from "../entry/guestUpdatesSlice";
-import { baseApi } from "./baseApi";
-import { cursorPagination, type Cursor, type Page } from "./pagination";
+import { baseApi } from "./client/baseApi";
+import { cursorPagination, type Cursor, type Page } from "./client/pagination";
+
+export interface GuestList {
+  guests: Guest[];
+  /** The start of the download, in epoch milliseconds. */
+  observedAt: number;
+}
+
+export const guestListDownloaded = createAction<{ eventId: string; list: GuestList }>(
+  "checkIn/guestListDownloaded"
+);
+export const guestsObserved = createAction<GuestList & { eventId: string }>("checkIn/guestsObserved");
+/** The payload is the event id. */
+export const doorAccessRefused = createAction<string>("checkIn/doorAccessRefused");
 
 export const checkInApi = baseApi
   .enhanceEndpoints({ addTagTypes: ["Booking", "DoorActivity"] })

@@ -1,7 +1,7 @@
 import type { CrewAssignment, CrewMember } from "@rueda/shared/schemas/crew";
 import type { CrewDuty } from "@rueda/shared/schemas/events";
 
-import { baseApi } from "./baseApi";
+import { baseApi } from "./client/baseApi";
 
 interface CrewMemberKey {
   eventId: string;

@@ -11,7 +11,7 @@ import type {
   UpdateEventRequest
 } from "@rueda/shared/schemas/events";
 
-import { baseApi } from "./baseApi";
+import { baseApi } from "./client/baseApi";
 
 interface CollaboratorAssignment {
   eventId: string;

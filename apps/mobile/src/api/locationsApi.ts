@@ -1,6 +1,6 @@
 import type { Coordinates } from "@rueda/shared/schemas/coordinates";
 import type { GroupPosition, LocationShare, LocationShareRequest } from "@rueda/shared/schemas/locations";
-import { baseApi } from "./baseApi";
+import { baseApi } from "./client/baseApi";
 
 export const locationsApi = baseApi
   .enhanceEndpoints({ addTagTypes: ["LocationShares", "Connection", "Block"] })

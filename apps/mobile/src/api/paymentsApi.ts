@@ -1,6 +1,6 @@
 import type { CashPayment, Payment, PaymentRequest, Receipt } from "@rueda/shared/schemas/payments";
 
-import { baseApi } from "./baseApi";
+import { baseApi } from "./client/baseApi";
 
 export type BookingPaymentRequest = PaymentRequest & { bookingId: string };
 

@@ -1,8 +1,8 @@
 import type { ImportedSession, ProgrammeSession, SessionRequest } from "@rueda/shared/schemas/programme";
 
 import type { PickedFile } from "../device/types/files";
-import { baseApi } from "./baseApi";
-import { buildUploadRequest } from "./buildUploadRequest";
+import { baseApi } from "./client/baseApi";
+import { buildUploadRequest } from "./client/buildUploadRequest";
 
 interface ImportArguments {
   eventId: string;

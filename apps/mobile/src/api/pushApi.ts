@@ -1,6 +1,6 @@
 import type { DeviceServices } from "../device/DeviceServices";
 import type { PermissionStatus } from "../device/types/permission";
-import { baseApi } from "./baseApi";
+import { baseApi } from "./client/baseApi";
 
 const getNotifications = ({ extra }: { extra: unknown }) => (extra as DeviceServices).notifications;
 

@@ -6,8 +6,8 @@ import type {
 } from "@rueda/shared/schemas/bookings";
 import type { Payment, RefundRequest } from "@rueda/shared/schemas/payments";
 
-import { baseApi } from "./baseApi";
-import { cursorPagination, type Cursor, type Page } from "./pagination";
+import { baseApi } from "./client/baseApi";
+import { cursorPagination, type Cursor, type Page } from "./client/pagination";
 
 export type BookingFilters = Pick<BookingListQuery, "status" | "filter" | "roomOptionId">;
 type BookingSearch = BookingFilters & { eventId: string; query?: string };

@@ -5,7 +5,7 @@ import type {
   Translation
 } from "@rueda/shared/schemas/translations";
 
-import { baseApi } from "./baseApi";
+import { baseApi } from "./client/baseApi";
 import { configApi } from "./configApi";
 
 const translationsApi = baseApi.injectEndpoints({

@@ -1,7 +1,7 @@
 import type { Role, User } from "@rueda/shared/schemas/accounts";
 
-import { baseApi } from "./baseApi";
-import { cursorPagination, type Cursor, type Page } from "./pagination";
+import { baseApi } from "./client/baseApi";
+import { cursorPagination, type Cursor, type Page } from "./client/pagination";
 
 export const usersApi = baseApi
   .enhanceEndpoints({ addTagTypes: ["User", "Profile", "Event"] })

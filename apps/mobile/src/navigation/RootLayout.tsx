@@ -5,9 +5,9 @@ import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
-import { ToastProvider } from "../components/toast/ToastProvider";
-import { selectAuthStatus } from "../store/authSlice";
-import { useAppSelector } from "../store/hooks";
+import { ToastProvider } from "../components/ui/toast/ToastProvider";
+import { useAppSelector } from "../hooks/useAppStore";
+import { selectAuthStatus } from "../store/accounts/authSlice";
 import { darkColors, lightColors } from "../theme/tokens";
 import { useTheme } from "../theme/useTheme";
 

@@ -1,15 +1,15 @@
 import { Stack } from "expo-router";
 
-import { BackgroundTasks } from "../BackgroundTasks";
-import { BiometricOffer } from "../components/auth/BiometricOffer";
+import { BiometricPrompt } from "../components/accounts/BiometricPrompt";
 import { RealtimeProvider } from "../realtime/RealtimeProvider";
+import { BackgroundTasks } from "../tasks/BackgroundTasks";
 
 export function SignedInLayout() {
   return (
     <RealtimeProvider>
       <Stack screenOptions={{ headerShown: false }} />
       <BackgroundTasks />
-      <BiometricOffer />
+      <BiometricPrompt />
     </RealtimeProvider>
   );
 }

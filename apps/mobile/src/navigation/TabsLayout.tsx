@@ -8,7 +8,7 @@ import Ticket from "lucide-react-native/icons/ticket";
 import { useTranslation } from "react-i18next";
 
 import { useUnreadCount } from "../api/notificationsApi";
-import { useCurrentUser } from "../store/useCurrentUser";
+import { useCurrentUser } from "../hooks/accounts/useCurrentUser";
 import { createTabOptions } from "./createTabOptions";
 import { useTabBarOptions } from "./useTabBarOptions";
 

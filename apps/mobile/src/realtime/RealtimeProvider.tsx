@@ -1,15 +1,16 @@
 import { createContext, use, useEffect, useState, type ReactNode } from "react";
+import { useSelector, useStore } from "react-redux";
 
-import { useNetworkStatus } from "../api/useNetworkStatus";
-import { useAppStore } from "../store/hooks";
+import { selectIsOffline } from "../api/client/clientState";
+import type { AppStore } from "../store/createStore";
 import { RealtimeClient } from "./RealtimeClient";
 
 const RealtimeContext = createContext<RealtimeClient | null>(null);
 
 /** Keeps one socket open while it is mounted and the device is online. */
 export function RealtimeProvider({ children }: { children: ReactNode }) {
-  const store = useAppStore();
-  const { isOffline } = useNetworkStatus();
+  const store = useStore() as AppStore;
+  const isOffline = useSelector(selectIsOffline);
   const [client] = useState(() => new RealtimeClient());
 
   useEffect(() => (isOffline ? undefined : client.connect(store)), [client, isOffline, store]);

@@ -9,10 +9,9 @@ import { random } from "es-toolkit";
 import ReconnectingWebSocket from "partysocket/ws";
 import { AppState } from "react-native";
 
-import { refreshTokens } from "../api/refreshTokens";
-import { selectAccessToken, selectRefreshToken } from "../store/authSlice";
+import { selectAccessToken, selectRefreshToken, selectApiUrl } from "../api/client/clientState";
+import { refreshTokens } from "../api/client/refreshTokens";
 import type { AppStore } from "../store/createStore";
-import { selectApiUrl } from "../store/networkSlice";
 import { createHeartbeat } from "./createHeartbeat";
 
 export interface Connection {

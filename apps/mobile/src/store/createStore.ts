@@ -1,13 +1,13 @@
 import { configureStore, type ThunkAction, type UnknownAction } from "@reduxjs/toolkit";
 import { rememberEnhancer, rememberReducer } from "redux-remember";
 
-import { baseApi } from "../api/baseApi";
+import { baseApi } from "../api/client/baseApi";
 import type { DeviceServices } from "../device/DeviceServices";
+import { createSessionMiddleware } from "./accounts/sessionMiddleware";
 import { chunkedStorage } from "./persistence/chunkedStorage";
 import { migratePersistedState } from "./persistence/migrations";
 import { offlineCacheMiddleware } from "./persistence/offlineCacheMiddleware";
 import { persistedSlices, rootReducer, type RootState } from "./rootReducer";
-import { createSessionMiddleware } from "./sessionMiddleware";
 
 export const STORAGE_KEY_PREFIX = "rueda.";
 /** Replaces redux-remember's throttle, which stops saving for as long as the device clock is set back. */

@@ -1,22 +1,23 @@
 import { combineSlices, type UnknownAction } from "@reduxjs/toolkit";
 
-import { baseApi } from "../api/baseApi";
-import { autoTranslationSlice } from "../chat/autoTranslationSlice";
-import { draftsSlice } from "../chat/draftsSlice";
-import { outboxSlice } from "../chat/outboxSlice";
-import { snapshotsSlice } from "../chat/snapshotsSlice";
-import { timelinesSlice } from "../chat/timelinesSlice";
-import { guestListsSlice } from "../entry/guestListsSlice";
-import { guestUpdatesSlice } from "../entry/guestUpdatesSlice";
-import { scanQueueSlice } from "../entry/scanQueueSlice";
-import { busBroadcastSlice } from "../location/busBroadcastSlice";
-import { locationSharingSlice } from "../location/locationSharingSlice";
-import { accountSlice } from "./accountSlice";
-import { authSlice, signedOut } from "./authSlice";
-import { favouritesSlice } from "./favouritesSlice";
-import { networkSlice } from "./networkSlice";
+import { baseApi } from "../api/client/baseApi";
+import { signedOut } from "../api/client/clientState";
+import { accountSlice } from "./accounts/accountSlice";
+import { authSlice } from "./accounts/authSlice";
+import { busBroadcastSlice } from "./bus/busBroadcastSlice";
+import { autoTranslationSlice } from "./chat/autoTranslationSlice";
+import { draftsSlice } from "./chat/draftsSlice";
+import { outboxSlice } from "./chat/outboxSlice";
+import { snapshotsSlice } from "./chat/snapshotsSlice";
+import { timelinesSlice } from "./chat/timelinesSlice";
+import { guestListsSlice } from "./checkIn/guestListsSlice";
+import { guestUpdatesSlice } from "./checkIn/guestUpdatesSlice";
+import { scanQueueSlice } from "./checkIn/scanQueueSlice";
+import { locationSharingSlice } from "./locations/locationSharingSlice";
+import { networkSlice } from "./network/networkSlice";
 import { offlineCacheSlice } from "./persistence/offlineCacheSlice";
 import { persistenceSlice } from "./persistence/persistenceSlice";
+import { favouritesSlice } from "./programme/favouritesSlice";
 
 /** Saved to AsyncStorage and restored at launch. */
 export const persistedSlices = [

@@ -1,5 +1,5 @@
-import { emptyTimeline, mergeChanges, mergePage } from "../../src/chat/timeline";
 import { getRowLayout } from "../../src/components/chat/getRowLayout";
+import { emptyTimeline, mergeChanges, mergePage } from "../../src/store/chat/timeline";
 
 const SENT_AT = "2027-01-15T11:00:00.000Z";
 

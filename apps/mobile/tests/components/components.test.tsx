@@ -4,14 +4,14 @@ import { range } from "es-toolkit";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { z } from "zod";
 
-import { Button } from "../../src/components/Button";
 import { DateTimeField } from "../../src/components/forms/DateTimeField";
 import { FormSheet } from "../../src/components/forms/FormSheet";
 import { IntegerField } from "../../src/components/forms/IntegerField";
-import { useZodForm } from "../../src/components/forms/useZodForm";
 import { ConfirmSheet } from "../../src/components/sheets/ConfirmSheet";
 import { OptionSheet } from "../../src/components/sheets/OptionSheet";
+import { Button } from "../../src/components/ui/Button";
 import { DeviceServicesProvider } from "../../src/device/DeviceServicesProvider";
+import { useZodForm } from "../../src/hooks/forms/useZodForm";
 import { createFakeDeviceServices } from "../support/fakeDeviceServices";
 
 const timeoutError = { code: "TIMEOUT", message: "Request exceeded timeoutMs 15000" };

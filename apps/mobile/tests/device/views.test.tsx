@@ -3,10 +3,10 @@ import Mapbox from "@rnmapbox/maps";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Camera } from "expo-camera";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { AndroidDateTimePicker } from "../../src/device/native/AndroidDateTimePicker";
-import { createMapView } from "../../src/device/native/createMapView";
-import { IosDateTimePicker } from "../../src/device/native/IosDateTimePicker";
-import { MapboxMapView } from "../../src/device/native/MapboxMapView";
+import { AndroidDateTimePicker } from "../../src/components/native/AndroidDateTimePicker";
+import { createMapView } from "../../src/components/native/createMapView";
+import { IosDateTimePicker } from "../../src/components/native/IosDateTimePicker";
+import { MapboxMapView } from "../../src/components/native/MapboxMapView";
 import { scanner } from "../../src/device/native/scanner";
 import "../../src/i18n/i18n";
 

@@ -1,4 +1,4 @@
-import { getNotificationPath } from "../../src/notifications/getNotificationPath";
+import { getNotificationPath } from "../../src/hooks/notifications/getNotificationPath";
 
 test.each([
   [{ kind: "reminder", bookingId: "b" }, "/bookings/b"],

@@ -1,5 +1,5 @@
-import { buildCalendarFile } from "../../src/calendar/buildCalendarFile";
-import { buildEventEntry } from "../../src/calendar/calendarEntries";
+import { buildCalendarFile } from "../../src/documents/buildCalendarFile";
+import { buildEventEntry } from "../../src/documents/calendarEntries";
 
 const event = {
   id: "1",

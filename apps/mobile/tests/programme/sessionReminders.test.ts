@@ -1,6 +1,6 @@
 import { addHours } from "date-fns/addHours";
 
-import { buildSessionReminder, replaceSessionReminders } from "../../src/notifications/sessionReminders";
+import { buildSessionReminder, replaceSessionReminders } from "../../src/hooks/programme/sessionReminders";
 import { createFakeNotifications } from "../support/fakeDeviceServices/createFakeNotifications";
 
 const now = new Date("2027-04-03T08:00Z");

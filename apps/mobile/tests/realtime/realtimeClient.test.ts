@@ -3,7 +3,7 @@ import "../support/removeMessageEvent";
 import { waitFor } from "@testing-library/react-native";
 import { addHours } from "date-fns";
 
-import { refreshTokens } from "../../src/api/refreshTokens";
+import { refreshTokens } from "../../src/api/client/refreshTokens";
 import { createHeartbeat, PING_INTERVAL_MS, PONG_TIMEOUT_MS } from "../../src/realtime/createHeartbeat";
 import { RealtimeClient } from "../../src/realtime/RealtimeClient";
 import { network } from "../support/network";

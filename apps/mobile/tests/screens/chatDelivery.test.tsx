@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 
-import { selectTimeline } from "../../src/chat/timelinesSlice";
+import { selectTimeline } from "../../src/store/chat/timelinesSlice";
 import { createChatFixture, listStoredTexts, sendText } from "../support/chatSteps";
 import { fillField, pressButton, pressText } from "../support/interactions";
 import { network } from "../support/network";

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 
-import { selectTimeline } from "../../src/chat/timelinesSlice";
-import { loadHistoryFrom } from "../../src/chat/timelineThunks";
+import { selectTimeline } from "../../src/store/chat/timelinesSlice";
+import { loadHistoryFrom } from "../../src/store/chat/timelineThunks";
 import { createChatFixture, openChatClient } from "../support/chatSteps";
 import { fillField } from "../support/interactions";
 import { waitUntilIdle } from "../support/sessionSteps";

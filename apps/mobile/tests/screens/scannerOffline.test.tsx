@@ -5,7 +5,7 @@ import { hashQrToken } from "@rueda/shared/rules/entry";
 import { screen, waitFor } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 
-import { queuedScanUndone, scanQueueSlice, scansDequeued } from "../../src/entry/scanQueueSlice";
+import { queuedScanUndone, scanQueueSlice, scansDequeued } from "../../src/store/checkIn/scanQueueSlice";
 import {
   createDoorFixture,
   getCheckedInAt,

@@ -5,7 +5,7 @@ import { addHours } from "date-fns";
 import { range } from "es-toolkit";
 import { Image } from "expo-image";
 
-import { baseApi } from "../../src/api/baseApi";
+import { baseApi } from "../../src/api/client/baseApi";
 import { createFakeDeviceServices } from "../support/fakeDeviceServices";
 import { fillField, pressButton, pressLabel, pressText } from "../support/interactions";
 import { network } from "../support/network";

@@ -1,4 +1,4 @@
-import { selectIsOffline } from "../../src/store/networkSlice";
+import { selectIsOffline } from "../../src/api/client/clientState";
 import { network } from "../support/network";
 import { renderApp } from "../support/renderApp";
 

@@ -2,7 +2,7 @@ import { waitFor } from "@testing-library/react-native";
 import { subHours } from "date-fns/subHours";
 
 import { eventsApi } from "../../src/api/eventsApi";
-import { draftChanged } from "../../src/chat/draftsSlice";
+import { draftChanged } from "../../src/store/chat/draftsSlice";
 import { STORAGE_KEY_PREFIX } from "../../src/store/createStore";
 import { chunkedStorage } from "../../src/store/persistence/chunkedStorage";
 import { FORMAT_VERSION } from "../../src/store/persistence/migrations";

@@ -1,16 +1,16 @@
 import { act, waitFor } from "@testing-library/react-native";
 
-import { accountApi } from "../../src/api/accountApi";
+import { accountsApi } from "../../src/api/accountsApi";
 import { eventsApi } from "../../src/api/eventsApi";
-import { selectUser } from "../../src/store/accountSlice";
-import { signOut } from "../../src/store/sessionThunks";
+import { selectUser } from "../../src/store/accounts/accountSlice";
+import { signOut } from "../../src/store/accounts/sessionThunks";
 import { network } from "../support/network";
 import { renderApp, setAppState } from "../support/renderApp";
 import { waitUntilIdle } from "../support/sessionSteps";
 import { fixtures } from "../support/testApi";
 import { openStore } from "../support/testStore";
 
-const { getProfile, updateProfile } = accountApi.endpoints;
+const { getProfile, updateProfile } = accountsApi.endpoints;
 const { getEvent } = eventsApi.endpoints;
 
 test("refetches an invalidated query while an unrelated request is pending", async () => {

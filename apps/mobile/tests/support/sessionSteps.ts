@@ -1,7 +1,7 @@
 import { TEST_PASSWORD } from "@rueda/dev-api/testLogins";
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { baseApi } from "../../src/api/baseApi";
+import { baseApi } from "../../src/api/client/baseApi";
 import { fillField, pressButton, pressLabel } from "./interactions";
 import { network } from "./network";
 

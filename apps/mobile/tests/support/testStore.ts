@@ -1,13 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { cleanup, configure, waitFor } from "@testing-library/react-native";
 
-import { baseApi } from "../../src/api/baseApi";
+import { baseApi } from "../../src/api/client/baseApi";
 import { i18n } from "../../src/i18n/i18n";
-import { selectAuthStatus } from "../../src/store/authSlice";
+import { selectAuthStatus } from "../../src/store/accounts/authSlice";
+import { startSession } from "../../src/store/accounts/sessionThunks";
 import { createStore, STORAGE_KEY_PREFIX, type AppStore } from "../../src/store/createStore";
 import { chunkedStorage } from "../../src/store/persistence/chunkedStorage";
 import { persistedSlices } from "../../src/store/rootReducer";
-import { startSession } from "../../src/store/sessionThunks";
 import { createFakeDeviceServices, type FakeDeviceServices } from "./fakeDeviceServices";
 import { network, resetNetwork } from "./network";
 import type { fixtures } from "./testApi";

@@ -1,6 +1,6 @@
-import { IconButton } from "@rueda/mobile/src/components/IconButton";
-import { getCameraBounds } from "@rueda/mobile/src/components/map/getCameraBounds";
-import { MARKER_PIN_SIZE, MarkerPin } from "@rueda/mobile/src/components/map/MarkerPin";
+import { IconButton } from "@rueda/mobile/src/components/ui/IconButton";
+import { getCameraBounds } from "@rueda/mobile/src/components/venue/getCameraBounds";
+import { MARKER_PIN_SIZE, MarkerPin } from "@rueda/mobile/src/components/venue/MarkerPin";
 import type { MapViewProps } from "@rueda/mobile/src/device/types/map";
 import { spacing } from "@rueda/mobile/src/theme/tokens";
 import Minus from "lucide-react-native/icons/minus";

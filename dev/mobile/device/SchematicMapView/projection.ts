@@ -1,5 +1,5 @@
 import type { Coordinates } from "@rueda/shared/schemas/coordinates";
-import type { Bounds } from "@rueda/mobile/src/components/map/getCameraBounds";
+import type { Bounds } from "@rueda/mobile/src/components/venue/getCameraBounds";
 
 export interface Camera {
   centre: Coordinates;

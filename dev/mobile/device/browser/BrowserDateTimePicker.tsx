@@ -1,4 +1,4 @@
-import { Button } from "@rueda/mobile/src/components/Button";
+import { Button } from "@rueda/mobile/src/components/ui/Button";
 import { BottomSheet } from "@rueda/mobile/src/components/sheets/BottomSheet";
 import type { DateTimePickerProps } from "@rueda/mobile/src/device/types/dateTimePicker";
 import { radii, spacing } from "@rueda/mobile/src/theme/tokens";

@@ -19,7 +19,7 @@ export function isBookingConfirmed(booking: Pick<Booking, "status">): boolean {
 }
 
 /** The price of a bed and its extras, before any discount. */
-export function calculateTotalCents(
+export function calculateSubtotalCents(
   roomPriceCents: number,
   extras: Pick<BookingExtra, "priceCents" | "qty">[]
 ): number {
@@ -46,9 +46,9 @@ export function deriveBalance(
     return { status: "paid", outstandingCents: 0, refundDueCents: netPaidCents - booking.totalCents };
   }
   // A free pass stays valid when its holder adds an extra.
-  const isBedFree = booking.discountCents >= booking.roomPriceCents;
+  const isRoomFullyDiscounted = booking.discountCents >= booking.roomPriceCents;
   return {
-    status: netPaidCents > 0 || isBedFree ? "confirmed" : "pending",
+    status: netPaidCents > 0 || isRoomFullyDiscounted ? "confirmed" : "pending",
     outstandingCents: booking.totalCents - netPaidCents,
     refundDueCents: 0
   };

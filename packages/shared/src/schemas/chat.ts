@@ -17,7 +17,7 @@ const chatChannelSchema = channelSchema.regex(/^(event|admin):/, "must be an eve
 const counterSchema = z.int32().min(0);
 
 /** The start of the message that a reply refers to. */
-const quoteSchema = z.object({
+const quotedMessageSchema = z.object({
   sequence: z.int(),
   senderId: idSchema,
   senderName: z.string(),
@@ -25,10 +25,10 @@ const quoteSchema = z.object({
   photoUrl: z.string().nullable(),
   deletedAt: instantSchema.nullable()
 });
-export type Quote = z.infer<typeof quoteSchema>;
+export type QuotedMessage = z.infer<typeof quotedMessageSchema>;
 
 /** A deleted message keeps its `sequence` and loses its text, photo and quote. */
-export const messageSchema = quoteSchema.extend({
+export const messageSchema = quotedMessageSchema.extend({
   id: idSchema,
   channel: z.string(),
   /** The number of the message's latest change. A channel numbers its sends and deletions in one series. */
@@ -38,7 +38,7 @@ export const messageSchema = quoteSchema.extend({
   /** Width divided by height. */
   photoAspectRatio: z.number().nullable(),
   replyToId: idSchema.nullable(),
-  replyTo: quoteSchema.nullable(),
+  replyTo: quotedMessageSchema.nullable(),
   sentAt: instantSchema,
   /** In the event chat, only those among the members who have read furthest. */
   readBy: z.array(idSchema)
@@ -129,7 +129,7 @@ export type ChatSummary = z.infer<typeof chatSummarySchema>;
 export const adminChatItemSchema = z.object({
   attendee: publicProfileSchema,
   unreadCount: z.int(),
-  lastMessage: quoteSchema.extend({ sentAt: instantSchema })
+  lastMessage: quotedMessageSchema.extend({ sentAt: instantSchema })
 });
 export type AdminChatItem = z.infer<typeof adminChatItemSchema>;
 

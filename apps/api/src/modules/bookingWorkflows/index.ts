@@ -1,4 +1,3 @@
 export { expireBookingsJob } from "./application/expireBookings.ts";
 export { registerBookingWorkflowRoutes } from "./http/bookingWorkflowRoutes.ts";
 export { registerBookingChangeRoutes } from "./http/bookingChangeRoutes.ts";
-export { withdrawUserTransfers } from "./infrastructure/transferRepository.ts";

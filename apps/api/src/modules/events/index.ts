@@ -1,5 +1,5 @@
 export { requireCrewAccess } from "./application/eventDuties.ts";
-export { updateRoomOption } from "./application/editOffer.ts";
+export { updateRoomOption } from "./application/editInventory.ts";
 export { moveInventory, type InventoryItems } from "./application/moveInventory.ts";
 export { addEventStatus } from "./application/readEvents.ts";
 export { createRoomFullError, requireOpenEvent } from "./domain/availabilityErrors.ts";

@@ -13,7 +13,7 @@ const subscribe = { type: "subscribe" };
 const read = { type: "read", sequence: 1 };
 const typing = { type: "typing" };
 
-/** The authorisation matrix of the WebSocket. A key is the frame's type, then the kind of its channel. */
+/** The authorization matrix of the WebSocket. A key is the frame's type, then the kind of its channel. */
 export const frameCases = {
   auth: {
     allowed: signedInUsers,

@@ -11,7 +11,7 @@ import { programmeCases } from "./programmeCases.ts";
 import { roomCases } from "./roomCases.ts";
 
 /**
- * The authorisation matrix. A key is a route, followed in parentheses by the name of any further case.
+ * The authorization matrix. A key is a route, followed in parentheses by the name of any further case.
  * - `allowed`: the actors who get `expectedStatus` (200 by default). Every other actor must be refused.
  * - `buildRequest(scenario, client)`: a request that is valid for `client`, an allowed actor.
  * - `createScenario`: the records that the request needs, `createEventScenario` by default.

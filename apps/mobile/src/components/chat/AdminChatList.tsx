@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { useListAdminChatsInfiniteQuery } from "../../api/chatApi";
 import { useNow } from "../../hooks/useNow";
-import { QueryList } from "../QueryList";
+import { QueryList } from "../ui/query/QueryList";
 import { AdminChatRow } from "./AdminChatRow";
 
 /** The staff inbox. It stays current while an ancestor calls `useStaffChatSummary`. */

@@ -1,16 +1,16 @@
 import type { AdminChatItem } from "@rueda/shared/schemas/chat";
 import { useTranslation } from "react-i18next";
 
+import { useMessagePreview } from "../../hooks/chat/useMessagePreview";
 import { useFormatters } from "../../i18n/useFormatters";
 import { createStyles } from "../../theme/createStyles";
 import { sizes, spacing } from "../../theme/tokens";
-import { Avatar } from "../Avatar";
-import { CountBadge } from "../CountBadge";
-import { Row } from "../Row";
-import { Stack } from "../Stack";
-import { Text } from "../Text";
-import { Touchable } from "../Touchable";
-import { useMessagePreview } from "./useMessagePreview";
+import { Avatar } from "../ui/Avatar";
+import { CountBadge } from "../ui/CountBadge";
+import { Row } from "../ui/Row";
+import { Stack } from "../ui/Stack";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
 
 interface AdminChatRowProps {
   chat: AdminChatItem;

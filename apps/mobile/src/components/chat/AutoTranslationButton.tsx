@@ -4,17 +4,17 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useIsTranslationAvailable } from "../../api/translationsApi";
-import { autoTranslationSet, selectIsAutoTranslated } from "../../chat/autoTranslationSlice";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
+import { useSheet } from "../../hooks/sheets/useSheet";
+import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { autoTranslationSet, selectIsAutoTranslated } from "../../store/chat/autoTranslationSlice";
 import { createStyles } from "../../theme/createStyles";
 import { radii } from "../../theme/tokens";
-import { Icon } from "../Icon";
-import { IconButton } from "../IconButton";
-import { ListGroup } from "../ListGroup";
 import { BottomSheet } from "../sheets/BottomSheet";
-import { useSheet } from "../sheets/useSheet";
-import { SwitchRow } from "../SwitchRow";
-import { Text } from "../Text";
+import { Icon } from "../ui/Icon";
+import { IconButton } from "../ui/IconButton";
+import { ListGroup } from "../ui/ListGroup";
+import { SwitchRow } from "../ui/SwitchRow";
+import { Text } from "../ui/Text";
 
 export function AutoTranslationButton({ channel }: { channel: string }) {
   const { t } = useTranslation("chat");

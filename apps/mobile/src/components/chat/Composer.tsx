@@ -7,24 +7,24 @@ import SendHorizontal from "lucide-react-native/icons/send-horizontal";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 
-import { useNetworkStatus } from "../../api/useNetworkStatus";
-import { draftChanged, selectDraft } from "../../chat/draftsSlice";
-import { submitDraft } from "../../chat/submitDraft";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
+import { usePhotoAttachment } from "../../hooks/chat/usePhotoAttachment";
+import { useSheet } from "../../hooks/sheets/useSheet";
+import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useNetworkStatus } from "../../hooks/useNetworkStatus";
 import { useFormatters } from "../../i18n/useFormatters";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { useCurrentUser } from "../../store/useCurrentUser";
+import { draftChanged, selectDraft } from "../../store/chat/draftsSlice";
+import { submitDraft } from "../../store/chat/submitDraft";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
-import { IconButton } from "../IconButton";
-import { Row } from "../Row";
 import { ActionSheet } from "../sheets/ActionSheet";
-import { useSheet } from "../sheets/useSheet";
-import { Stack } from "../Stack";
-import { Text } from "../Text";
+import { IconButton } from "../ui/IconButton";
+import { Row } from "../ui/Row";
+import { Stack } from "../ui/Stack";
+import { Text } from "../ui/Text";
 import { ComposerInput } from "./ComposerInput";
 import { PhotoAttachment } from "./PhotoAttachment";
 import { QuoteBlock } from "./QuoteBlock";
-import { usePhotoAttachment } from "./usePhotoAttachment";
 
 export function Composer({ channel }: { channel: string }) {
   const { t } = useTranslation("chat");

@@ -2,10 +2,10 @@ import { useEffect, useRef, type ComponentRef } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
 
-import { draftChanged, type Draft } from "../../chat/draftsSlice";
-import { TYPING_INTERVAL_MS } from "../../chat/useTypingUsers";
+import { TYPING_INTERVAL_MS } from "../../hooks/chat/useTypingUsers";
+import { useAppDispatch } from "../../hooks/useAppStore";
 import { useRealtimeClient } from "../../realtime/RealtimeProvider";
-import { useAppDispatch } from "../../store/hooks";
+import { draftChanged, type Draft } from "../../store/chat/draftsSlice";
 import { createStyles } from "../../theme/createStyles";
 import { sizes, spacing, typography } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";

@@ -7,15 +7,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
-import { isApiError } from "../../api/ApiError";
+import { isApiError } from "../../api/client/ApiError";
 import { useGetEventQuery } from "../../api/eventsApi";
-import { useTimeline } from "../../chat/useTimeline";
+import { useTimeline } from "../../hooks/chat/useTimeline";
 import { createStyles } from "../../theme/createStyles";
-import { Banner } from "../Banner";
-import { EmptyState } from "../EmptyState";
-import { QueryFallback } from "../query/QueryFallback";
-import { RefetchErrorBanner } from "../query/RefetchErrorBanner";
-import { Stack } from "../Stack";
+import { Banner } from "../ui/Banner";
+import { EmptyState } from "../ui/EmptyState";
+import { QueryFallback } from "../ui/query/QueryFallback";
+import { RefetchErrorBanner } from "../ui/query/RefetchErrorBanner";
+import { Stack } from "../ui/Stack";
 import { Composer } from "./Composer";
 import { MessageList } from "./MessageList";
 

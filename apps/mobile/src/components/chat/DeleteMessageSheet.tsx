@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 
 import { useDeleteMessageMutation } from "../../api/chatApi";
 import { useSetMutedMutation } from "../../api/moderationApi";
-import { ListGroup } from "../ListGroup";
 import { ConfirmSheet } from "../sheets/ConfirmSheet";
-import { SwitchRow } from "../SwitchRow";
+import { ListGroup } from "../ui/ListGroup";
+import { SwitchRow } from "../ui/SwitchRow";
 
 interface DeleteMessageSheetProps {
   message: Message;

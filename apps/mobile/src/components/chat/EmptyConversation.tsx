@@ -4,9 +4,9 @@ import MessagesSquare from "lucide-react-native/icons/messages-square";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
-import { useCurrentUser } from "../../store/useCurrentUser";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
 import { createStyles } from "../../theme/createStyles";
-import { EmptyState } from "../EmptyState";
+import { EmptyState } from "../ui/EmptyState";
 
 function getAudience(channel: string, userId: string) {
   const { attendeeId } = parseChannel(channel);

@@ -2,8 +2,8 @@ import RotateCw from "lucide-react-native/icons/rotate-cw";
 
 import { createStyles } from "../../theme/createStyles";
 import { sizes, spacing } from "../../theme/tokens";
-import { IconLabel } from "../IconLabel";
-import { Touchable } from "../Touchable";
+import { IconLabel } from "../ui/IconLabel";
+import { Touchable } from "../ui/Touchable";
 
 /** Shown below a bubble whose delivery or translation failed. */
 export function FailureNotice({ message, onPress }: { message: string; onPress: () => unknown }) {

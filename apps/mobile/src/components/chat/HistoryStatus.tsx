@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
 import { useTheme } from "../../theme/useTheme";
-import { ErrorBanner } from "../ErrorBanner";
-import { Stack } from "../Stack";
+import { ErrorBanner } from "../ui/ErrorBanner";
+import { Stack } from "../ui/Stack";
 
 /** Shown above the earliest loaded message while earlier ones exist. */
 export function HistoryStatus({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {

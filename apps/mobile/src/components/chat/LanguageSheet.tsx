@@ -2,10 +2,10 @@ import { languages, type Language } from "@rueda/shared/schemas/fields";
 import { uniq } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
+import type { SheetProps } from "../../hooks/sheets/useSheet";
 import { languageNames } from "../../i18n/languageNames";
-import { useCurrentUser } from "../../store/useCurrentUser";
 import { OptionSheet } from "../sheets/OptionSheet";
-import type { SheetProps } from "../sheets/useSheet";
 
 interface LanguageSheetProps extends SheetProps {
   value: Language | null;

@@ -5,12 +5,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { translationQueryOptions, useTranslateMessageQuery } from "../../api/translationsApi";
-import { isSending, type ChatMessage } from "../../chat/outboxSlice";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
 import { useErrorMessage } from "../../i18n/useErrorMessage";
+import { isSending, type ChatMessage } from "../../store/chat/outboxSlice";
 import { createStyles } from "../../theme/createStyles";
 import { radii, spacing } from "../../theme/tokens";
-import { Touchable } from "../Touchable";
+import { Touchable } from "../ui/Touchable";
 import { FailureNotice } from "./FailureNotice";
 import { MessagePhoto, PHOTO_WIDTH } from "./MessagePhoto";
 import { MessageStatus, useStatusWidth } from "./MessageStatus";

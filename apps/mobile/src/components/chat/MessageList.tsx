@@ -2,23 +2,23 @@ import type { ChatSummary } from "@rueda/shared/schemas/chat";
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
 import { useState } from "react";
 
-import type { ChatMessage } from "../../chat/outboxSlice";
-import { getLastSequence, type Timeline } from "../../chat/timeline";
-import { useReadReceipts } from "../../chat/useReadReceipts";
-import { useVisibleMessages } from "../../chat/useVisibleMessages";
-import { useCurrentUser } from "../../store/useCurrentUser";
-import { Stack } from "../Stack";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
+import { END_THRESHOLD, useMessageScrolling } from "../../hooks/chat/useMessageScrolling";
+import { useReadReceipts } from "../../hooks/chat/useReadReceipts";
+import { useTranslationTargets } from "../../hooks/chat/useTranslationTargets";
+import { useVisibleMessages } from "../../hooks/chat/useVisibleMessages";
+import type { ChatMessage } from "../../store/chat/outboxSlice";
+import { getLastSequence, type Timeline } from "../../store/chat/timeline";
+import { Stack } from "../ui/Stack";
 import { EmptyConversation } from "./EmptyConversation";
 import { getRowLayout } from "./getRowLayout";
 import { HistoryStatus } from "./HistoryStatus";
 import { MessageMenu } from "./MessageMenu";
 import { MessageRow } from "./MessageRow";
 import { OutboxMenu } from "./OutboxMenu";
-import { ScrollToEndButton } from "./ScrollToEndButton";
 import { PhotoViewer } from "./PhotoViewer";
+import { ScrollToEndButton } from "./ScrollToEndButton";
 import { TypingIndicator } from "./TypingIndicator";
-import { END_THRESHOLD, useMessageScrolling } from "./useMessageScrolling";
-import { useTranslationTargets } from "./useTranslationTargets";
 
 const scrollAnchoring = { startRenderingFromBottom: true, autoscrollToBottomThreshold: END_THRESHOLD };
 

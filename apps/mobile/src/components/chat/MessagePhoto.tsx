@@ -1,7 +1,7 @@
 import { clamp } from "es-toolkit";
 import { Image } from "expo-image";
 
-import { usePhotoSource } from "../../api/usePhotoSource";
+import { usePhotoSource } from "../../hooks/photos/usePhotoSource";
 import { createStyles } from "../../theme/createStyles";
 import { radii } from "../../theme/tokens";
 

@@ -4,9 +4,9 @@ import { View } from "react-native";
 
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
-import { Avatar } from "../Avatar";
-import { Row } from "../Row";
-import { Stack } from "../Stack";
+import { Avatar } from "../ui/Avatar";
+import { Row } from "../ui/Row";
+import { Stack } from "../ui/Stack";
 import { MessageBubble, type MessageBubbleProps } from "./MessageBubble";
 import { DaySeparator, UnreadSeparator } from "./Separators";
 

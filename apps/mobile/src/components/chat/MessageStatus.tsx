@@ -4,12 +4,12 @@ import Clock from "lucide-react-native/icons/clock";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
-import { isSending, type ChatMessage } from "../../chat/outboxSlice";
 import { useFormatters } from "../../i18n/useFormatters";
+import { isSending, type ChatMessage } from "../../store/chat/outboxSlice";
 import { spacing } from "../../theme/tokens";
-import { Icon } from "../Icon";
-import { Row } from "../Row";
-import { Text } from "../Text";
+import { Icon } from "../ui/Icon";
+import { Row } from "../ui/Row";
+import { Text } from "../ui/Text";
 
 const TICK_SIZE = 16;
 const MAX_CHARACTER_WIDTH = 7.5;

@@ -2,12 +2,12 @@ import Ban from "lucide-react-native/icons/ban";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import type { ChatMessage } from "../../chat/outboxSlice";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
+import { useToast } from "../../hooks/useToast";
+import type { ChatMessage } from "../../store/chat/outboxSlice";
 import { createStyles } from "../../theme/createStyles";
-import { IconLabel } from "../IconLabel";
-import { Text } from "../Text";
-import { useToast } from "../toast/useToast";
+import { IconLabel } from "../ui/IconLabel";
+import { Text } from "../ui/Text";
 
 /** Captures a web address without its trailing punctuation, so `split` returns links at odd indexes. */
 const LINK_PATTERN = /(https?:\/\/\S*[^\s.,;:!?)"'»”])/i;

@@ -6,9 +6,9 @@ import { useTranslation } from "react-i18next";
 import { languageNames } from "../../i18n/languageNames";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
-import { IconLabel } from "../IconLabel";
-import { Stack } from "../Stack";
-import { Text } from "../Text";
+import { IconLabel } from "../ui/IconLabel";
+import { Stack } from "../ui/Stack";
+import { Text } from "../ui/Text";
 
 interface MessageTranslationProps {
   target: Language;

@@ -2,8 +2,8 @@ import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 
-import { messageDiscarded, messageRetried, type OutboxMessage } from "../../chat/outboxSlice";
-import { useAppDispatch } from "../../store/hooks";
+import { useAppDispatch } from "../../hooks/useAppStore";
+import { messageDiscarded, messageRetried, type OutboxMessage } from "../../store/chat/outboxSlice";
 import { ActionSheet } from "../sheets/ActionSheet";
 
 /** The actions of a message that the server has refused. */

@@ -4,17 +4,17 @@ import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
-import { isPermanentError } from "../../api/ApiError";
+import { isPermanentError } from "../../api/client/ApiError";
 import type { PickedFile } from "../../device/types/files";
+import type { PendingPhoto } from "../../hooks/chat/usePhotoAttachment";
 import { useErrorMessage } from "../../i18n/useErrorMessage";
 import { createStyles } from "../../theme/createStyles";
 import { radii, sizes, spacing } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
-import { IconButton } from "../IconButton";
-import { Row } from "../Row";
-import { Text } from "../Text";
+import { IconButton } from "../ui/IconButton";
+import { Row } from "../ui/Row";
+import { Text } from "../ui/Text";
 import { MessagePhoto } from "./MessagePhoto";
-import type { PendingPhoto } from "./usePhotoAttachment";
 
 const PREVIEW_SIZE = sizes.primaryButton;
 

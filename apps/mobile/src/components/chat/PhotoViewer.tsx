@@ -4,14 +4,14 @@ import { useTranslation } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import type { ChatMessage } from "../../chat/outboxSlice";
+import type { ChatMessage } from "../../store/chat/outboxSlice";
 import { createStyles } from "../../theme/createStyles";
 import { brandColors } from "../../theme/tokens";
-import { FullScreenModal } from "../FullScreenModal";
-import { IconButton } from "../IconButton";
-import { Row } from "../Row";
-import { Stack } from "../Stack";
-import { Text } from "../Text";
+import { FullScreenModal } from "../ui/FullScreenModal";
+import { IconButton } from "../ui/IconButton";
+import { Row } from "../ui/Row";
+import { Stack } from "../ui/Stack";
+import { Text } from "../ui/Text";
 import { ZoomablePhoto } from "./ZoomablePhoto";
 
 export function PhotoViewer({ message, onClose }: { message: ChatMessage; onClose: () => void }) {

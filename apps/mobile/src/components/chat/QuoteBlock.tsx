@@ -1,16 +1,16 @@
-import type { Quote } from "@rueda/shared/schemas/chat";
+import type { QuotedMessage } from "@rueda/shared/schemas/chat";
 
+import { useMessagePreview } from "../../hooks/chat/useMessagePreview";
 import { createStyles } from "../../theme/createStyles";
 import { radii, sizes, spacing } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
-import { Row } from "../Row";
-import { Stack } from "../Stack";
-import { Text } from "../Text";
+import { Row } from "../ui/Row";
+import { Stack } from "../ui/Stack";
+import { Text } from "../ui/Text";
 import { MessagePhoto } from "./MessagePhoto";
 import { getSenderColor, SenderName } from "./SenderName";
-import { useMessagePreview } from "./useMessagePreview";
 
-export function QuoteBlock({ quote }: { quote: Quote }) {
+export function QuoteBlock({ quote }: { quote: QuotedMessage }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const preview = useMessagePreview(quote);

@@ -3,12 +3,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useReportMessageMutation } from "../../api/moderationApi";
-import { Button } from "../Button";
-import { ErrorBanner } from "../ErrorBanner";
-import { OptionCard } from "../OptionCard";
+import { useToast } from "../../hooks/useToast";
 import { BottomSheet } from "../sheets/BottomSheet";
-import { Stack } from "../Stack";
-import { useToast } from "../toast/useToast";
+import { Button } from "../ui/Button";
+import { ErrorBanner } from "../ui/ErrorBanner";
+import { OptionCard } from "../ui/OptionCard";
+import { Stack } from "../ui/Stack";
 
 export function ReportSheet({ messageId, onClose }: { messageId: string; onClose: () => void }) {
   const { t } = useTranslation("chat");

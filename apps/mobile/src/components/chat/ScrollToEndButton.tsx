@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
-import { CountBadge } from "../CountBadge";
-import { IconButton } from "../IconButton";
-import { Stack } from "../Stack";
+import { CountBadge } from "../ui/CountBadge";
+import { IconButton } from "../ui/IconButton";
+import { Stack } from "../ui/Stack";
 
 export function ScrollToEndButton({ unreadCount, onPress }: { unreadCount: number; onPress: () => void }) {
   const { t } = useTranslation("chat");

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { pickBySeed } from "../../theme/pickBySeed";
-import { Text } from "../Text";
+import { Text } from "../ui/Text";
 
 /** The same colour as the initials in the sender's `Avatar`. */
 export function getSenderColor(name: string) {

@@ -6,9 +6,9 @@ import { useNow } from "../../hooks/useNow";
 import { useFormatters } from "../../i18n/useFormatters";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
-import { Badge } from "../Badge";
-import { Row } from "../Row";
-import { Text } from "../Text";
+import { Badge } from "../ui/Badge";
+import { Row } from "../ui/Row";
+import { Text } from "../ui/Text";
 
 export function DaySeparator({ date, timeZone }: { date: string; timeZone: string }) {
   const { t } = useTranslation("chat");

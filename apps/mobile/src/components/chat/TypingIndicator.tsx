@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import { useTypingUsers } from "../../chat/useTypingUsers";
+import { useTypingUsers } from "../../hooks/chat/useTypingUsers";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
-import { Stack } from "../Stack";
-import { Text } from "../Text";
+import { Stack } from "../ui/Stack";
+import { Text } from "../ui/Text";
 
 /** Keeps its height while nobody types, so that the messages do not move. */
 export function TypingIndicator({ channel }: { channel: string }) {

@@ -10,7 +10,7 @@ import {
 } from "react-native-gesture-handler";
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
-import { usePhotoSource } from "../../api/usePhotoSource";
+import { usePhotoSource } from "../../hooks/photos/usePhotoSource";
 import { createStyles } from "../../theme/createStyles";
 
 const MAX_SCALE = 5;

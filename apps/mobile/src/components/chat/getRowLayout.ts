@@ -2,7 +2,7 @@ import { getLocalDate } from "@rueda/shared/rules/eventTime";
 import { weakMapMemoize } from "@reduxjs/toolkit";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 
-import type { ChatMessage } from "../../chat/outboxSlice";
+import type { ChatMessage } from "../../store/chat/outboxSlice";
 
 const MAX_GROUP_GAP_MINUTES = 5;
 

@@ -1,11 +1,11 @@
 import { useController, type FieldValues } from "react-hook-form";
 
 import { sizes } from "../../theme/tokens";
-import { Row } from "../Row";
-import { SelectionMark } from "../SelectionMark";
-import { Stack } from "../Stack";
-import { Text } from "../Text";
-import { Touchable } from "../Touchable";
+import { Row } from "../ui/Row";
+import { SelectionMark } from "../ui/SelectionMark";
+import { Stack } from "../ui/Stack";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
 import { FieldError } from "./FieldError";
 import type { FieldProps } from "./FieldProps";
 

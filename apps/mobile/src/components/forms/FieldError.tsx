@@ -1,4 +1,4 @@
-import { Text } from "../Text";
+import { Text } from "../ui/Text";
 
 export function FieldError({ message }: { message: string | undefined }) {
   if (!message) return null;

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Row } from "../Row";
-import { Stack } from "../Stack";
-import { Text } from "../Text";
+import { Row } from "../ui/Row";
+import { Stack } from "../ui/Stack";
+import { Text } from "../ui/Text";
 import { FieldError } from "./FieldError";
 
 interface FieldLayoutProps {

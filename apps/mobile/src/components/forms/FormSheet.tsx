@@ -3,10 +3,10 @@ import { useState, type ReactNode } from "react";
 import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../Button";
-import { ErrorBanner } from "../ErrorBanner";
 import { BottomSheet } from "../sheets/BottomSheet";
 import { ConfirmPrompt } from "../sheets/ConfirmPrompt";
+import { Button } from "../ui/Button";
+import { ErrorBanner } from "../ui/ErrorBanner";
 import { DiscardPrompt } from "./DiscardPrompt";
 
 interface FormSheetProps<Values extends FieldValues, Output> {

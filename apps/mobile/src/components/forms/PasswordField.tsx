@@ -4,7 +4,7 @@ import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { IconButton } from "../IconButton";
+import { IconButton } from "../ui/IconButton";
 import { TextField, type TextFieldProps } from "./TextField";
 
 export function PasswordField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>) {

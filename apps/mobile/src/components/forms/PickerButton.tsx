@@ -3,11 +3,11 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { Icon } from "../Icon";
-import { InputFrame } from "../InputFrame";
-import { Row } from "../Row";
-import { Text } from "../Text";
-import { Touchable } from "../Touchable";
+import { Icon } from "../ui/Icon";
+import { InputFrame } from "../ui/InputFrame";
+import { Row } from "../ui/Row";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
 
 interface PickerButtonProps {
   label: string;

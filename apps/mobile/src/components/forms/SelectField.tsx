@@ -1,8 +1,8 @@
 import { useController, type FieldValues } from "react-hook-form";
 
-import type { Option } from "../Option";
+import { useSheet } from "../../hooks/sheets/useSheet";
 import { OptionSheet } from "../sheets/OptionSheet";
-import { useSheet } from "../sheets/useSheet";
+import type { Option } from "../ui/Option";
 import { FieldLayout } from "./FieldLayout";
 import type { FieldProps } from "./FieldProps";
 import { PickerButton } from "./PickerButton";

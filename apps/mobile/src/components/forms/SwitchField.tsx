@@ -1,6 +1,6 @@
 import { useController, type FieldValues } from "react-hook-form";
 
-import { SwitchRow } from "../SwitchRow";
+import { SwitchRow } from "../ui/SwitchRow";
 import type { FieldProps } from "./FieldProps";
 
 export function SwitchField<Values extends FieldValues, Output>({

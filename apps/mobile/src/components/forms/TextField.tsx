@@ -1,6 +1,6 @@
 import { useController, type FieldValues } from "react-hook-form";
 
-import { Input, type InputProps } from "../Input";
+import { Input, type InputProps } from "../ui/Input";
 import { FieldLayout } from "./FieldLayout";
 import type { FieldProps } from "./FieldProps";
 

@@ -1,6 +1,6 @@
 import { useFormatters } from "../../i18n/useFormatters";
-import { ChipRow } from "../ChipRow";
-import { SegmentedControl } from "../SegmentedControl";
+import { ChipRow } from "../ui/ChipRow";
+import { SegmentedControl } from "../ui/SegmentedControl";
 
 /** A longer event scrolls its days instead. */
 const MAX_SEGMENT_COUNT = 4;

@@ -9,12 +9,12 @@ import { useTranslation } from "react-i18next";
 
 import { useFormatters } from "../../i18n/useFormatters";
 import { createStyles } from "../../theme/createStyles";
-import { Badge } from "../Badge";
-import { Card } from "../Card";
-import { IconLabel } from "../IconLabel";
-import { Row } from "../Row";
-import { Stack } from "../Stack";
-import { Text } from "../Text";
+import { Badge } from "../ui/Badge";
+import { Card } from "../ui/Card";
+import { IconLabel } from "../ui/IconLabel";
+import { Row } from "../ui/Row";
+import { Stack } from "../ui/Stack";
+import { Text } from "../ui/Text";
 
 interface SessionCardProps {
   session: ProgrammeSession;

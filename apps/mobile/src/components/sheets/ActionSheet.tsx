@@ -1,10 +1,10 @@
 import { compact } from "es-toolkit";
 import type { LucideIcon } from "lucide-react-native";
 
-import { ListGroup } from "../ListGroup";
-import { ListRow } from "../ListRow";
+import type { SheetProps } from "../../hooks/sheets/useSheet";
+import { ListGroup } from "../ui/ListGroup";
+import { ListRow } from "../ui/ListRow";
 import { BottomSheet } from "./BottomSheet";
-import type { SheetProps } from "./useSheet";
 
 export interface SheetAction {
   label: string;

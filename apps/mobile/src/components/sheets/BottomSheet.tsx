@@ -3,11 +3,11 @@ import { Pressable } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import type { SheetProps } from "../../hooks/sheets/useSheet";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
-import { FullScreenModal } from "../FullScreenModal";
+import { FullScreenModal } from "../ui/FullScreenModal";
 import { SheetPanel, type SheetPanelProps } from "./SheetPanel";
-import type { SheetProps } from "./useSheet";
 
 /** Its children are mounted only while it is visible. */
 export function BottomSheet({

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../Button";
-import { ErrorBanner } from "../ErrorBanner";
-import { Row } from "../Row";
-import { Stack } from "../Stack";
-import { Text } from "../Text";
+import { Button } from "../ui/Button";
+import { ErrorBanner } from "../ui/ErrorBanner";
+import { Row } from "../ui/Row";
+import { Stack } from "../ui/Stack";
+import { Text } from "../ui/Text";
 
 interface ConfirmPromptProps {
   title: string;

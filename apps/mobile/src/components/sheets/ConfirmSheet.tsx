@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../Button";
-import { ErrorBanner } from "../ErrorBanner";
-import { Text } from "../Text";
-import { usePendingAction } from "../usePendingAction";
+import type { SheetProps } from "../../hooks/sheets/useSheet";
+import { usePendingAction } from "../../hooks/usePendingAction";
+import { Button } from "../ui/Button";
+import { ErrorBanner } from "../ui/ErrorBanner";
+import { Text } from "../ui/Text";
 import { BottomSheet } from "./BottomSheet";
-import type { SheetProps } from "./useSheet";
 
 interface ConfirmSheetProps extends SheetProps {
   title: string;

@@ -2,13 +2,13 @@ import { deburr } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { Option } from "../Option";
-import { OptionCard } from "../OptionCard";
-import { SearchField } from "../SearchField";
-import { Stack } from "../Stack";
-import { Text } from "../Text";
+import type { SheetProps } from "../../hooks/sheets/useSheet";
+import type { Option } from "../ui/Option";
+import { OptionCard } from "../ui/OptionCard";
+import { SearchField } from "../ui/SearchField";
+import { Stack } from "../ui/Stack";
+import { Text } from "../ui/Text";
 import { BottomSheet } from "./BottomSheet";
-import type { SheetProps } from "./useSheet";
 
 /** A longer list gets a search field and shows only this many matches. */
 const maxVisibleOptionCount = 30;

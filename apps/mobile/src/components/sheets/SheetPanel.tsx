@@ -5,13 +5,13 @@ import { ScrollView, View } from "react-native";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useSheetMotion } from "../../hooks/sheets/useSheetMotion";
 import { createStyles } from "../../theme/createStyles";
 import { radii, sizes, spacing } from "../../theme/tokens";
-import { IconButton } from "../IconButton";
-import { Row } from "../Row";
-import { Stack } from "../Stack";
-import { Text } from "../Text";
-import { useSheetMotion } from "./useSheetMotion";
+import { IconButton } from "../ui/IconButton";
+import { Row } from "../ui/Row";
+import { Stack } from "../ui/Stack";
+import { Text } from "../ui/Text";
 
 export interface SheetPanelProps {
   title: string;

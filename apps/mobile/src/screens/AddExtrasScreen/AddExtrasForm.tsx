@@ -1,4 +1,4 @@
-import { calculateTotalCents } from "@rueda/shared/rules/bookingBalance";
+import { calculateSubtotalCents } from "@rueda/shared/rules/bookingBalance";
 import type { Booking, ExtraSelection } from "@rueda/shared/schemas/bookings";
 import type { EventDetail } from "@rueda/shared/schemas/events";
 import { router } from "expo-router";
@@ -7,16 +7,16 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAddExtrasMutation } from "../../api/bookingChangesApi";
-import { useNetworkStatus } from "../../api/useNetworkStatus";
-import { useRequestId } from "../../api/useRequestId";
-import { ExtrasPicker } from "../../components/booking/ExtrasPicker";
-import { priceExtraSelections } from "../../components/booking/priceExtraSelections";
-import { Button } from "../../components/Button";
-import { DetailRow } from "../../components/DetailRow";
-import { EmptyState } from "../../components/EmptyState";
-import { ErrorBanner } from "../../components/ErrorBanner";
-import { Screen } from "../../components/Screen";
-import { useToast } from "../../components/toast/useToast";
+import { ExtrasPicker } from "../../components/bookings/ExtrasPicker";
+import { priceExtraSelections } from "../../components/bookings/priceExtraSelections";
+import { Button } from "../../components/ui/Button";
+import { DetailRow } from "../../components/ui/DetailRow";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { ErrorBanner } from "../../components/ui/ErrorBanner";
+import { Screen } from "../../components/ui/Screen";
+import { useNetworkStatus } from "../../hooks/useNetworkStatus";
+import { useRequestId } from "../../hooks/useRequestId";
+import { useToast } from "../../hooks/useToast";
 import { useFormatters } from "../../i18n/useFormatters";
 
 export function AddExtrasForm({ booking, event }: { booking: Booking; event: EventDetail }) {
@@ -27,7 +27,7 @@ export function AddExtrasForm({ booking, event }: { booking: Booking; event: Eve
   const [addExtras, { error }] = useAddExtrasMutation();
   const orderId = useRequestId();
   const [selections, setSelections] = useState<ExtraSelection[]>([]);
-  const addedCents = calculateTotalCents(0, priceExtraSelections(selections, event.extras));
+  const addedCents = calculateSubtotalCents(0, priceExtraSelections(selections, event.extras));
 
   async function submitOrder() {
     const result = await addExtras({ bookingId: booking.id, id: orderId, extras: selections });

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { useMyBookingQuery } from "../../api/useMyBookingQuery";
-import { BookingEventLoader } from "../../components/booking/BookingEventLoader";
+import { BookingEventLoader } from "../../components/bookings/BookingEventLoader";
+import { useMyBookingQuery } from "../../hooks/bookings/useMyBookingQuery";
 import { AddExtrasForm } from "./AddExtrasForm";
 
 export function AddExtrasScreen({ bookingId }: { bookingId: string }) {

@@ -1,7 +1,7 @@
 import type { AnnouncementText } from "@rueda/shared/schemas/announcements";
 
-import { Card } from "../../components/Card";
-import { Text } from "../../components/Text";
+import { Card } from "../../components/ui/Card";
+import { Text } from "../../components/ui/Text";
 
 export function AnnouncementCard({ title, body, caption }: AnnouncementText & { caption?: string }) {
   return (

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import { useGetAnnouncementsInfiniteQuery } from "../../api/announcementsApi";
 import { useGetEventQuery } from "../../api/eventsApi";
-import { Button } from "../../components/Button";
-import { QueryList } from "../../components/QueryList";
-import { Screen } from "../../components/Screen";
-import { useSheet } from "../../components/sheets/useSheet";
+import { Button } from "../../components/ui/Button";
+import { QueryList } from "../../components/ui/query/QueryList";
+import { Screen } from "../../components/ui/Screen";
+import { useSheet } from "../../hooks/sheets/useSheet";
 import { useFormatters } from "../../i18n/useFormatters";
 import { AnnouncementCard } from "./AnnouncementCard";
 import { ComposerSheet } from "./ComposerSheet";

@@ -3,14 +3,14 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGetRecipientCountQuery, useSendAnnouncementMutation } from "../../api/announcementsApi";
-import { useRequestId } from "../../api/useRequestId";
-import { Button } from "../../components/Button";
 import { DiscardPrompt } from "../../components/forms/DiscardPrompt";
 import { TextField } from "../../components/forms/TextField";
-import { useZodForm } from "../../components/forms/useZodForm";
 import { BottomSheet } from "../../components/sheets/BottomSheet";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
-import { useToast } from "../../components/toast/useToast";
+import { Button } from "../../components/ui/Button";
+import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useRequestId } from "../../hooks/useRequestId";
+import { useToast } from "../../hooks/useToast";
 import { AnnouncementCard } from "./AnnouncementCard";
 
 /** Two steps, because a push cannot be recalled: write the text, then confirm its preview. */

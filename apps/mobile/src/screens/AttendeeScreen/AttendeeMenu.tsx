@@ -5,11 +5,11 @@ import UserMinus from "lucide-react-native/icons/user-minus";
 import { useTranslation } from "react-i18next";
 
 import { useRemoveConnectionMutation } from "../../api/attendeesApi";
-import { IconButton } from "../../components/IconButton";
-import { BlockUserSheet } from "../../components/people/BlockUserSheet";
+import { BlockUserSheet } from "../../components/attendees/BlockUserSheet";
 import { ActionSheet } from "../../components/sheets/ActionSheet";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
-import { useSheet } from "../../components/sheets/useSheet";
+import { IconButton } from "../../components/ui/IconButton";
+import { useSheet } from "../../hooks/sheets/useSheet";
 
 interface AttendeeMenuProps {
   attendee: AttendeeProfile;

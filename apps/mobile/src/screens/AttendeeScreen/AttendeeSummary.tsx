@@ -4,13 +4,13 @@ import Lock from "lucide-react-native/icons/lock";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useTranslation } from "react-i18next";
 
-import { Avatar } from "../../components/Avatar";
-import { Badge } from "../../components/Badge";
-import { Card } from "../../components/Card";
-import { IconLabel } from "../../components/IconLabel";
-import type { Relationship } from "../../components/people/getRelationship";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
+import type { Relationship } from "../../components/attendees/getRelationship";
+import { Avatar } from "../../components/ui/Avatar";
+import { Badge } from "../../components/ui/Badge";
+import { Card } from "../../components/ui/Card";
+import { IconLabel } from "../../components/ui/IconLabel";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
 
 const badgeTones = {
   connected: "success",

@@ -5,11 +5,11 @@ import UserPlus from "lucide-react-native/icons/user-plus";
 import { useTranslation } from "react-i18next";
 
 import { useRemoveConnectionMutation, useRequestConnectionMutation } from "../../api/attendeesApi";
-import { useNetworkStatus } from "../../api/useNetworkStatus";
-import { Button } from "../../components/Button";
-import { AnswerButtons } from "../../components/people/AnswerButtons";
-import type { Relationship } from "../../components/people/getRelationship";
-import { useToast } from "../../components/toast/useToast";
+import { AnswerButtons } from "../../components/attendees/AnswerButtons";
+import type { Relationship } from "../../components/attendees/getRelationship";
+import { Button } from "../../components/ui/Button";
+import { useNetworkStatus } from "../../hooks/useNetworkStatus";
+import { useToast } from "../../hooks/useToast";
 
 interface ConnectionActionProps {
   eventId: string;

@@ -2,12 +2,12 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useTranslation } from "react-i18next";
 
 import { useListBlockedUsersQuery, useUnblockUserMutation } from "../../api/attendeesApi";
-import { Avatar } from "../../components/Avatar";
-import { Button } from "../../components/Button";
-import { ListRow } from "../../components/ListRow";
-import { QueryList } from "../../components/QueryList";
-import { Screen } from "../../components/Screen";
-import { useToast } from "../../components/toast/useToast";
+import { Avatar } from "../../components/ui/Avatar";
+import { Button } from "../../components/ui/Button";
+import { ListRow } from "../../components/ui/ListRow";
+import { QueryList } from "../../components/ui/query/QueryList";
+import { Screen } from "../../components/ui/Screen";
+import { useToast } from "../../hooks/useToast";
 
 export function BlockedUsersScreen() {
   const { t } = useTranslation("people");

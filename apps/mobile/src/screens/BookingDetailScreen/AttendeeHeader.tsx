@@ -8,16 +8,16 @@ import Phone from "lucide-react-native/icons/phone";
 import { useTranslation } from "react-i18next";
 
 import { useGetUserQuery } from "../../api/usersApi";
-import { Avatar } from "../../components/Avatar";
-import { ErrorBanner } from "../../components/ErrorBanner";
-import { IconButton } from "../../components/IconButton";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { Row } from "../../components/Row";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
-import { useToast } from "../../components/toast/useToast";
+import { Avatar } from "../../components/ui/Avatar";
+import { ErrorBanner } from "../../components/ui/ErrorBanner";
+import { IconButton } from "../../components/ui/IconButton";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { Row } from "../../components/ui/Row";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
+import { useToast } from "../../hooks/useToast";
 import { languageNames } from "../../i18n/languageNames";
 
 export function AttendeeHeader({ booking }: { booking: Booking }) {

@@ -2,14 +2,14 @@ import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import { useTranslation } from "react-i18next";
 
-import { BookingStatusBadge } from "../../components/booking/BookingStatusBadge";
-import { PaymentProgress } from "../../components/booking/PaymentProgress";
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { DetailRow } from "../../components/DetailRow";
-import { RefundSheet } from "../../components/payment/RefundSheet";
-import { Row } from "../../components/Row";
-import { useSheet } from "../../components/sheets/useSheet";
+import { BookingStatusBadge } from "../../components/bookings/BookingStatusBadge";
+import { PaymentProgress } from "../../components/bookings/PaymentProgress";
+import { RefundSheet } from "../../components/payments/RefundSheet";
+import { Button } from "../../components/ui/Button";
+import { Card } from "../../components/ui/Card";
+import { DetailRow } from "../../components/ui/DetailRow";
+import { Row } from "../../components/ui/Row";
+import { useSheet } from "../../hooks/sheets/useSheet";
 import { useFormatters } from "../../i18n/useFormatters";
 import { RecordCashButton } from "./RecordCashButton";
 

@@ -3,9 +3,9 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useCancelBookingMutation } from "../../api/staffBookingsApi";
-import { Button } from "../../components/Button";
-import { Row } from "../../components/Row";
-import { useSheet } from "../../components/sheets/useSheet";
+import { Button } from "../../components/ui/Button";
+import { Row } from "../../components/ui/Row";
+import { useSheet } from "../../hooks/sheets/useSheet";
 import { CancelBookingSheet } from "./CancelBookingSheet";
 
 export function BookingActions({ booking }: { booking: Booking }) {

@@ -7,13 +7,13 @@ import {
   useGetBookingPaymentsQuery,
   useGetBookingQuery
 } from "../../api/staffBookingsApi";
-import { BookingItems } from "../../components/booking/BookingItems";
-import { InstalmentTimeline } from "../../components/booking/InstalmentTimeline";
-import { RoomAssignmentCard } from "../../components/booking/RoomAssignmentCard";
-import { QueryView } from "../../components/QueryView";
-import { Screen } from "../../components/Screen";
-import { Section } from "../../components/Section";
-import { Stack } from "../../components/Stack";
+import { BookingItems } from "../../components/bookings/BookingItems";
+import { InstalmentTimeline } from "../../components/bookings/InstalmentTimeline";
+import { RoomAssignmentCard } from "../../components/roomAssignments/RoomAssignmentCard";
+import { QueryView } from "../../components/ui/query/QueryView";
+import { Screen } from "../../components/ui/Screen";
+import { Section } from "../../components/ui/Section";
+import { Stack } from "../../components/ui/Stack";
 import { AttendeeHeader } from "./AttendeeHeader";
 import { BalanceSummary } from "./BalanceSummary";
 import { BookingActions } from "./BookingActions";

@@ -2,9 +2,9 @@ import { getNetPaidCents } from "@rueda/shared/rules/bookingBalance";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import { useTranslation } from "react-i18next";
 
-import { DetailRow } from "../../components/DetailRow";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
-import type { SheetProps } from "../../components/sheets/useSheet";
+import { DetailRow } from "../../components/ui/DetailRow";
+import type { SheetProps } from "../../hooks/sheets/useSheet";
 import { useFormatters } from "../../i18n/useFormatters";
 
 interface CancelBookingSheetProps extends SheetProps {

@@ -3,14 +3,14 @@ import CalendarX from "lucide-react-native/icons/calendar-x";
 import { useTranslation } from "react-i18next";
 
 import { useApproveCancellationMutation, useRejectCancellationMutation } from "../../api/staffBookingsApi";
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { IconTile } from "../../components/IconTile";
-import { Row } from "../../components/Row";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
-import { useSheet } from "../../components/sheets/useSheet";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
+import { Button } from "../../components/ui/Button";
+import { Card } from "../../components/ui/Card";
+import { IconTile } from "../../components/ui/IconTile";
+import { Row } from "../../components/ui/Row";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
+import { useSheet } from "../../hooks/sheets/useSheet";
 import { useFormatters } from "../../i18n/useFormatters";
 import { CancelBookingSheet } from "./CancelBookingSheet";
 

@@ -2,8 +2,8 @@ import type { BookingAction, BookingHistoryEntry } from "@rueda/shared/schemas/b
 import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
 import { useFormatters } from "../../i18n/useFormatters";
 
 /** For these actions, `amountCents` is the new price of the changed part, not a payment. */

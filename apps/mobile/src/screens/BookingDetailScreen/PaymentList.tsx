@@ -1,8 +1,8 @@
 import type { Payment, Receipt } from "@rueda/shared/schemas/payments";
 import { useTranslation } from "react-i18next";
 
-import { ListGroup } from "../../components/ListGroup";
-import { Text } from "../../components/Text";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { Text } from "../../components/ui/Text";
 import { PaymentRow } from "./PaymentRow";
 
 interface PaymentListProps {

@@ -4,13 +4,13 @@ import Ban from "lucide-react-native/icons/ban";
 import Download from "lucide-react-native/icons/download";
 import { useTranslation } from "react-i18next";
 
-import { Badge } from "../../components/Badge";
-import { ListRow } from "../../components/ListRow";
-import { paymentMethodIcons } from "../../components/payment/paymentMethodIcons";
+import { paymentMethodIcons } from "../../components/payments/paymentMethodIcons";
 import { ActionSheet } from "../../components/sheets/ActionSheet";
-import { useSheet } from "../../components/sheets/useSheet";
+import { Badge } from "../../components/ui/Badge";
+import { ListRow } from "../../components/ui/ListRow";
+import { useShareReceipt } from "../../hooks/payments/useShareReceipt";
+import { useSheet } from "../../hooks/sheets/useSheet";
 import { useFormatters } from "../../i18n/useFormatters";
-import { useShareReceipt } from "../../receipts/useShareReceipt";
 import { VoidPaymentSheet } from "./VoidPaymentSheet";
 
 const stateTones = { pending: "accent", failed: "neutral", voided: "danger" } as const;

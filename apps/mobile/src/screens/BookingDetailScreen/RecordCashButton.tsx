@@ -3,10 +3,10 @@ import Banknote from "lucide-react-native/icons/banknote";
 import { useTranslation } from "react-i18next";
 
 import { useGetEventQuery } from "../../api/eventsApi";
-import { Button } from "../../components/Button";
-import { CashPaymentSheet } from "../../components/payment/CashPaymentSheet";
-import { useSheet } from "../../components/sheets/useSheet";
-import { useCurrentUser } from "../../store/useCurrentUser";
+import { CashPaymentSheet } from "../../components/payments/CashPaymentSheet";
+import { Button } from "../../components/ui/Button";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
+import { useSheet } from "../../hooks/sheets/useSheet";
 
 /** For staff who are also collaborators of the booking's event. They have no Cash tab. */
 export function RecordCashButton({ booking }: { booking: Booking }) {

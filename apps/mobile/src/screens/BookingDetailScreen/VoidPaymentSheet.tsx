@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { useVoidPaymentMutation } from "../../api/staffBookingsApi";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { TextField } from "../../components/forms/TextField";
-import { useZodForm } from "../../components/forms/useZodForm";
-import { Text } from "../../components/Text";
+import { Text } from "../../components/ui/Text";
+import { useZodForm } from "../../hooks/forms/useZodForm";
 import { useFormatters } from "../../i18n/useFormatters";
 
 export function VoidPaymentSheet({ payment, onClose }: { payment: Payment; onClose: () => void }) {

@@ -1,16 +1,16 @@
 import type { PaymentMethod } from "@rueda/shared/schemas/bookings";
 import { useTranslation } from "react-i18next";
 
-import { useNetworkStatus } from "../../api/useNetworkStatus";
-import { Button } from "../../components/Button";
-import { DetailRow } from "../../components/DetailRow";
-import { ErrorBanner } from "../../components/ErrorBanner";
-import { Text } from "../../components/Text";
+import { Button } from "../../components/ui/Button";
+import { DetailRow } from "../../components/ui/DetailRow";
+import { ErrorBanner } from "../../components/ui/ErrorBanner";
+import { Text } from "../../components/ui/Text";
+import { useNetworkStatus } from "../../hooks/useNetworkStatus";
 import { useFormatters } from "../../i18n/useFormatters";
-import type { Quote } from "./buildQuote";
+import type { PriceQuote } from "./buildPriceQuote";
 
 interface BookingFooterProps {
-  quote: Quote | null;
+  quote: PriceQuote | null;
   /** Undefined when the selected method is unavailable. */
   method: PaymentMethod | undefined;
   requestError: unknown;

@@ -4,17 +4,17 @@ import type { EventDetail } from "@rueda/shared/schemas/events";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { BookingItems } from "../../components/booking/BookingItems";
-import { Button } from "../../components/Button";
+import { BookingItems } from "../../components/bookings/BookingItems";
 import { useDiscardGuard } from "../../components/forms/useDiscardGuard";
-import { useZodForm } from "../../components/forms/useZodForm";
-import { PaySheet } from "../../components/payment/PaySheet";
-import { Screen } from "../../components/Screen";
-import { Section } from "../../components/Section";
+import { PaySheet } from "../../components/payments/PaySheet";
+import { Button } from "../../components/ui/Button";
+import { Screen } from "../../components/ui/Screen";
+import { Section } from "../../components/ui/Section";
+import { useZodForm } from "../../hooks/forms/useZodForm";
 import { useNow } from "../../hooks/useNow";
 import { BookingFooter } from "./BookingFooter";
 import { bookingFormSchema, type BookingFormValues } from "./bookingFormSchema";
-import { buildQuote } from "./buildQuote";
+import { buildPriceQuote } from "./buildPriceQuote";
 import { InstalmentPlanSection } from "./InstalmentPlanSection";
 import { ItemSections } from "./ItemSections";
 import { PaymentMethodSection } from "./PaymentMethodSection";
@@ -42,7 +42,7 @@ export function BookingForm({ event, methods, initialRoomOptionId = "" }: Bookin
     useBookingSubmission(disableGuard);
 
   const currentValues = useWatch({ control, compute: (values: BookingFormValues) => values });
-  const quote = buildQuote(event, currentValues, now);
+  const quote = buildPriceQuote(event, currentValues, now);
   const submitForm = handleSubmit((values) => quote && submitBooking(values, quote));
 
   return (

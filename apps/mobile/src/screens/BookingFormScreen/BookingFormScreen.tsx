@@ -2,9 +2,9 @@ import { paymentMethods } from "@rueda/shared/schemas/bookings";
 import { useTranslation } from "react-i18next";
 
 import { useGetConfigQuery } from "../../api/configApi";
-import { useBookableEventQuery } from "../../api/useBookableEventQuery";
-import { QueryFallback } from "../../components/query/QueryFallback";
-import { Screen } from "../../components/Screen";
+import { QueryFallback } from "../../components/ui/query/QueryFallback";
+import { Screen } from "../../components/ui/Screen";
+import { useBookableEventQuery } from "../../hooks/events/useBookableEventQuery";
 import { BookingForm } from "./BookingForm";
 
 interface BookingFormScreenProps {

@@ -3,9 +3,9 @@ import { range } from "es-toolkit";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { InstalmentTimeline } from "../../components/booking/InstalmentTimeline";
-import { ChipRow } from "../../components/ChipRow";
-import { Section } from "../../components/Section";
+import { InstalmentTimeline } from "../../components/bookings/InstalmentTimeline";
+import { ChipRow } from "../../components/ui/ChipRow";
+import { Section } from "../../components/ui/Section";
 import type { BookingFormValues } from "./bookingFormSchema";
 
 interface InstalmentPlanSectionProps {

@@ -2,10 +2,10 @@ import type { EventDetail } from "@rueda/shared/schemas/events";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { ExtrasPicker } from "../../components/booking/ExtrasPicker";
-import { RoomOptionPicker } from "../../components/booking/RoomOptionPicker";
+import { ExtrasPicker } from "../../components/bookings/ExtrasPicker";
+import { RoomOptionPicker } from "../../components/bookings/RoomOptionPicker";
 import { TextField } from "../../components/forms/TextField";
-import { Section } from "../../components/Section";
+import { Section } from "../../components/ui/Section";
 import type { BookingFormValues } from "./bookingFormSchema";
 
 interface ItemSectionsProps {

@@ -3,12 +3,12 @@ import type { PaymentMethod } from "@rueda/shared/schemas/bookings";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "../../components/Banner";
 import { SelectField } from "../../components/forms/SelectField";
-import { OptionCard } from "../../components/OptionCard";
-import { paymentMethodIcons } from "../../components/payment/paymentMethodIcons";
-import { Section } from "../../components/Section";
-import { Stack } from "../../components/Stack";
+import { paymentMethodIcons } from "../../components/payments/paymentMethodIcons";
+import { Banner } from "../../components/ui/Banner";
+import { OptionCard } from "../../components/ui/OptionCard";
+import { Section } from "../../components/ui/Section";
+import { Stack } from "../../components/ui/Stack";
 import type { BookingFormValues } from "./bookingFormSchema";
 
 interface PaymentMethodSectionProps {

@@ -1,11 +1,11 @@
 import { useRouter } from "expo-router";
 
 import { useCreateBookingMutation, useGetMyBookingsQuery } from "../../api/bookingsApi";
-import { useRequestId } from "../../api/useRequestId";
-import { getNextPaymentCents } from "../../components/booking/nextPayment";
-import { useCardPayment } from "../../components/payment/useCardPayment";
+import { getNextPaymentCents } from "../../components/bookings/nextPayment";
+import { useCardPayment } from "../../hooks/payments/useCardPayment";
+import { useRequestId } from "../../hooks/useRequestId";
 import type { BookingFormValues } from "./bookingFormSchema";
-import type { Quote } from "./buildQuote";
+import type { PriceQuote } from "./buildPriceQuote";
 
 /** Creates the booking, then starts the first card payment or opens My booking. */
 export function useBookingSubmission(onBeforeLeave: () => void) {
@@ -22,7 +22,7 @@ export function useBookingSubmission(onBeforeLeave: () => void) {
     router.replace(`/bookings/${bookingId}`);
   }
 
-  async function submitBooking(values: BookingFormValues, quote: Quote) {
+  async function submitBooking(values: BookingFormValues, quote: PriceQuote) {
     const { data: booking } = await createBooking({
       id: bookingId,
       roomOptionId: values.roomOptionId,

@@ -3,7 +3,7 @@ import type { RoomOption } from "@rueda/shared/schemas/events";
 import { useTranslation } from "react-i18next";
 
 import type { BookingFilters } from "../../api/staffBookingsApi";
-import { Row } from "../../components/Row";
+import { Row } from "../../components/ui/Row";
 import { useFormatters } from "../../i18n/useFormatters";
 import { FilterChip } from "./FilterChip";
 

@@ -3,12 +3,12 @@ import Ticket from "lucide-react-native/icons/ticket";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useSearchBookingsInfiniteQuery, type BookingFilters } from "../../api/staffBookingsApi";
-import { QueryList } from "../../components/QueryList";
-import { Screen } from "../../components/Screen";
-import { SearchField } from "../../components/SearchField";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useGetEventQuery } from "../../api/eventsApi";
+import { useSearchBookingsInfiniteQuery, type BookingFilters } from "../../api/staffBookingsApi";
+import { QueryList } from "../../components/ui/query/QueryList";
+import { Screen } from "../../components/ui/Screen";
+import { SearchField } from "../../components/ui/SearchField";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { BookingFilterChips } from "./BookingFilterChips";
 import { BookingRow } from "./BookingRow";
 

@@ -1,10 +1,10 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useTranslation } from "react-i18next";
 
-import { Chip } from "../../components/Chip";
-import type { SingleChoiceProps } from "../../components/Option";
 import { OptionSheet } from "../../components/sheets/OptionSheet";
-import { useSheet } from "../../components/sheets/useSheet";
+import { Chip } from "../../components/ui/Chip";
+import type { SingleChoiceProps } from "../../components/ui/Option";
+import { useSheet } from "../../hooks/sheets/useSheet";
 
 /** Shows `label` while `value` is undefined, and the selected option's label otherwise. */
 export function FilterChip<Value>({

@@ -1,21 +1,25 @@
 import type { BusRoute } from "@rueda/shared/schemas/bus";
 import RadioTower from "lucide-react-native/icons/radio-tower";
 import { useTranslation } from "react-i18next";
-import { isApiError } from "../../api/ApiError";
 import { useStartBroadcastMutation, useStopBroadcastMutation } from "../../api/busApi";
-import { useNetworkStatus } from "../../api/useNetworkStatus";
-import { ErrorBanner } from "../../components/ErrorBanner";
-import { ListGroup } from "../../components/ListGroup";
+import { isApiError } from "../../api/client/ApiError";
+import { LocationFailureBanner } from "../../components/locations/LocationFailureBanner";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
-import { SwitchRow } from "../../components/SwitchRow";
-import { usePendingAction } from "../../components/usePendingAction";
+import { ErrorBanner } from "../../components/ui/ErrorBanner";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { SwitchRow } from "../../components/ui/SwitchRow";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
+import { useLocationRequest } from "../../hooks/locations/useLocationRequest";
+import { usePositionAge } from "../../hooks/locations/usePositionAge";
+import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useNetworkStatus } from "../../hooks/useNetworkStatus";
+import { usePendingAction } from "../../hooks/usePendingAction";
 import { useErrorMessage } from "../../i18n/useErrorMessage";
-import { broadcastStarted, broadcastStopped, selectBroadcastRouteId } from "../../location/busBroadcastSlice";
-import { LocationFailureBanner } from "../../location/LocationFailureBanner";
-import { useLocationRequest } from "../../location/useLocationRequest";
-import { usePositionAge } from "../../location/usePositionAge";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
-import { useCurrentUser } from "../../store/useCurrentUser";
+import {
+  broadcastStarted,
+  broadcastStopped,
+  selectBroadcastRouteId
+} from "../../store/bus/busBroadcastSlice";
 
 export function BroadcastSwitch({ route: { id: routeId, position, broadcaster } }: { route: BusRoute }) {
   const { t } = useTranslation("bus");

@@ -7,7 +7,7 @@ import {
 } from "../../api/busApi";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { TextField } from "../../components/forms/TextField";
-import { useZodForm } from "../../components/forms/useZodForm";
+import { useZodForm } from "../../hooks/forms/useZodForm";
 
 interface RouteSheetProps {
   eventId: string;

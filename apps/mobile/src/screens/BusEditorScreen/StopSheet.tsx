@@ -13,11 +13,11 @@ import {
 import { DateTimeField } from "../../components/forms/DateTimeField";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { TextField } from "../../components/forms/TextField";
-import { useZodForm } from "../../components/forms/useZodForm";
-import { buildMarker } from "../../components/map/buildMarker";
-import { CoordinatesField } from "../../components/map/CoordinatesField";
-import { Row } from "../../components/Row";
-import { Stack } from "../../components/Stack";
+import { Row } from "../../components/ui/Row";
+import { Stack } from "../../components/ui/Stack";
+import { buildMarker } from "../../components/venue/buildMarker";
+import { CoordinatesField } from "../../components/venue/CoordinatesField";
+import { useZodForm } from "../../hooks/forms/useZodForm";
 
 const formSchema = busStopRequestSchema
   .pick({ name: true })

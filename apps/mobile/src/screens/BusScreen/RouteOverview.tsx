@@ -1,15 +1,15 @@
 import type { BusRoute } from "@rueda/shared/schemas/bus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Badge } from "../../components/Badge";
-import { BusTimeline } from "../../components/BusTimeline";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { buildMarker } from "../../components/map/buildMarker";
-import { MapListLayout } from "../../components/map/MapListLayout";
-import { getMarkerAppearance } from "../../components/map/markerAppearance";
-import { useMarkerSelection } from "../../components/map/useMarkerSelection";
-import { usePositionAge } from "../../location/usePositionAge";
+import { BusTimeline } from "../../components/bus/BusTimeline";
+import { Badge } from "../../components/ui/Badge";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { buildMarker } from "../../components/venue/buildMarker";
+import { MapListLayout } from "../../components/venue/MapListLayout";
+import { getMarkerAppearance } from "../../components/venue/markerAppearance";
+import { usePositionAge } from "../../hooks/locations/usePositionAge";
+import { useMarkerSelection } from "../../hooks/venue/useMarkerSelection";
 import { findNextStop } from "./timetable";
 
 interface RouteOverviewProps {

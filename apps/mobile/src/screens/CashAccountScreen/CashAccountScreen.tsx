@@ -9,13 +9,13 @@ import {
   type CashAccountKey
 } from "../../api/cashLedgerApi";
 import { useGetEventQuery } from "../../api/eventsApi";
-import { CashFigures } from "../../components/payment/CashFigures";
-import { QueryList } from "../../components/QueryList";
-import { QueryView } from "../../components/QueryView";
-import { Screen } from "../../components/Screen";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
-import { useCurrentUser } from "../../store/useCurrentUser";
+import { CashFigures } from "../../components/payments/CashFigures";
+import { QueryList } from "../../components/ui/query/QueryList";
+import { QueryView } from "../../components/ui/query/QueryView";
+import { Screen } from "../../components/ui/Screen";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
 import { HandoverRow } from "./HandoverRow";
 import { RecordHandoverButton } from "./RecordHandoverButton";
 import { VoidHandoverSheet } from "./VoidHandoverSheet";

@@ -4,9 +4,9 @@ import HandCoins from "lucide-react-native/icons/hand-coins";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useTranslation } from "react-i18next";
 
-import { Badge } from "../../components/Badge";
-import { IconButton } from "../../components/IconButton";
-import { ListRow } from "../../components/ListRow";
+import { Badge } from "../../components/ui/Badge";
+import { IconButton } from "../../components/ui/IconButton";
+import { ListRow } from "../../components/ui/ListRow";
 import { useFormatters } from "../../i18n/useFormatters";
 
 interface HandoverRowProps {

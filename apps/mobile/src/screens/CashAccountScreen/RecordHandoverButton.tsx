@@ -2,10 +2,10 @@ import type { CashAccount } from "@rueda/shared/schemas/cashLedger";
 import { useTranslation } from "react-i18next";
 
 import { useRecordCashHandoverMutation, type CashAccountKey } from "../../api/cashLedgerApi";
-import { Button } from "../../components/Button";
-import { AmountEntrySheet, type AmountEntry } from "../../components/payment/AmountEntrySheet";
-import { useSheet } from "../../components/sheets/useSheet";
-import { useToast } from "../../components/toast/useToast";
+import { AmountEntrySheet, type AmountEntry } from "../../components/payments/AmountEntrySheet";
+import { Button } from "../../components/ui/Button";
+import { useSheet } from "../../hooks/sheets/useSheet";
+import { useToast } from "../../hooks/useToast";
 
 export function RecordHandoverButton({
   accountKey,

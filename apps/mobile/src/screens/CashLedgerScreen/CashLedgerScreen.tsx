@@ -5,14 +5,14 @@ import { useTranslation } from "react-i18next";
 
 import { useGetCashAccountsQuery } from "../../api/cashLedgerApi";
 import { useGetEventQuery } from "../../api/eventsApi";
-import { Avatar } from "../../components/Avatar";
-import { EmptyState } from "../../components/EmptyState";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { CashFigures } from "../../components/payment/CashFigures";
-import { QueryView } from "../../components/QueryView";
-import { Screen } from "../../components/Screen";
-import { Section } from "../../components/Section";
+import { CashFigures } from "../../components/payments/CashFigures";
+import { Avatar } from "../../components/ui/Avatar";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { QueryView } from "../../components/ui/query/QueryView";
+import { Screen } from "../../components/ui/Screen";
+import { Section } from "../../components/ui/Section";
 import { useFormatters } from "../../i18n/useFormatters";
 
 export function CashLedgerScreen({ eventId }: { eventId: string }) {

@@ -6,11 +6,11 @@ import { useTranslation } from "react-i18next";
 
 import { useGetBookingBalancesInfiniteQuery } from "../../api/bookingsApi";
 import { useGetCashAccountQuery } from "../../api/cashLedgerApi";
-import { CashPaymentSheet } from "../../components/payment/CashPaymentSheet";
-import { QueryList } from "../../components/QueryList";
-import { SearchField } from "../../components/SearchField";
+import { CashPaymentSheet } from "../../components/payments/CashPaymentSheet";
+import { QueryList } from "../../components/ui/query/QueryList";
+import { SearchField } from "../../components/ui/SearchField";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
-import { useCurrentUser } from "../../store/useCurrentUser";
 import { BalanceRow } from "./BalanceRow";
 import { HeldCashRow } from "./HeldCashRow";
 

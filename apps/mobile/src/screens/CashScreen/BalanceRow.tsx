@@ -3,11 +3,11 @@ import { compact } from "es-toolkit";
 import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
 
-import { Avatar } from "../../components/Avatar";
-import { IconLabel } from "../../components/IconLabel";
-import { ListRow } from "../../components/ListRow";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
+import { Avatar } from "../../components/ui/Avatar";
+import { IconLabel } from "../../components/ui/IconLabel";
+import { ListRow } from "../../components/ui/ListRow";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
 import { useFormatters } from "../../i18n/useFormatters";
 
 export function BalanceRow({ booking, onPress }: { booking: BookingBalance; onPress: () => void }) {

@@ -3,10 +3,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGetEventsQuery } from "../../api/eventsApi";
-import { ChipRow } from "../../components/ChipRow";
-import { EmptyState } from "../../components/EmptyState";
-import { QueryView } from "../../components/QueryView";
-import { Screen } from "../../components/Screen";
+import { ChipRow } from "../../components/ui/ChipRow";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { QueryView } from "../../components/ui/query/QueryView";
+import { Screen } from "../../components/ui/Screen";
 import { BalanceList } from "./BalanceList";
 
 export function CashScreen() {

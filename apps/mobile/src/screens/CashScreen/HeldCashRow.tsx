@@ -3,8 +3,8 @@ import { router } from "expo-router";
 import Wallet from "lucide-react-native/icons/wallet";
 import { useTranslation } from "react-i18next";
 
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
 import { useFormatters } from "../../i18n/useFormatters";
 
 export function HeldCashRow({ eventId, account }: { eventId: string; account: CashAccount }) {

@@ -6,19 +6,19 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useChangeBookingMutation } from "../../api/bookingChangesApi";
-import { BookingItems } from "../../components/booking/BookingItems";
-import { ExtrasPicker } from "../../components/booking/ExtrasPicker";
-import { RoomOptionPicker } from "../../components/booking/RoomOptionPicker";
-import { Button } from "../../components/Button";
-import { DetailRow } from "../../components/DetailRow";
-import { ErrorBanner } from "../../components/ErrorBanner";
+import { BookingItems } from "../../components/bookings/BookingItems";
+import { ExtrasPicker } from "../../components/bookings/ExtrasPicker";
+import { RoomOptionPicker } from "../../components/bookings/RoomOptionPicker";
 import { MoneyField } from "../../components/forms/MoneyField";
 import { TextField } from "../../components/forms/TextField";
 import { useDiscardGuard } from "../../components/forms/useDiscardGuard";
-import { useZodForm } from "../../components/forms/useZodForm";
-import { Screen } from "../../components/Screen";
-import { Section } from "../../components/Section";
-import { useToast } from "../../components/toast/useToast";
+import { Button } from "../../components/ui/Button";
+import { DetailRow } from "../../components/ui/DetailRow";
+import { ErrorBanner } from "../../components/ui/ErrorBanner";
+import { Screen } from "../../components/ui/Screen";
+import { Section } from "../../components/ui/Section";
+import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useToast } from "../../hooks/useToast";
 import { useFormatters } from "../../i18n/useFormatters";
 import {
   createChangeFormSchema,

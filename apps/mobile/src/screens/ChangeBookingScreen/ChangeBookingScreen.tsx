@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useGetBookingQuery } from "../../api/staffBookingsApi";
-import { BookingEventLoader } from "../../components/booking/BookingEventLoader";
+import { BookingEventLoader } from "../../components/bookings/BookingEventLoader";
 import { ChangeBookingForm } from "./ChangeBookingForm";
 
 export function ChangeBookingScreen({ bookingId }: { bookingId: string }) {

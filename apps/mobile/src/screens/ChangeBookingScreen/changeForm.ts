@@ -1,4 +1,4 @@
-import { calculateTotalCents, deriveBalance } from "@rueda/shared/rules/bookingBalance";
+import { calculateSubtotalCents, deriveBalance } from "@rueda/shared/rules/bookingBalance";
 import { addSoldUnits, applySoldPrices } from "@rueda/shared/rules/bookingChanges";
 import { typedAmountSchema } from "@rueda/shared/rules/money";
 import { extraSelectionsSchema, type Booking } from "@rueda/shared/schemas/bookings";
@@ -6,7 +6,7 @@ import type { EventDetail } from "@rueda/shared/schemas/events";
 import { createTextSchema, idSchema } from "@rueda/shared/schemas/fields";
 import { z } from "zod";
 
-import { priceExtraSelections } from "../../components/booking/priceExtraSelections";
+import { priceExtraSelections } from "../../components/bookings/priceExtraSelections";
 
 const fieldsSchema = z.object({
   roomOptionId: idSchema,
@@ -58,7 +58,7 @@ export function previewChange(
   const roomOption = offer.roomOptions.find(({ id }) => id === values.roomOptionId);
   const roomPriceCents = roomOption?.priceCents ?? booking.roomPriceCents;
   const extras = applySoldPrices(booking.extras, priceExtraSelections(values.extras, offer.extras));
-  const subtotalCents = calculateTotalCents(roomPriceCents, extras);
+  const subtotalCents = calculateSubtotalCents(roomPriceCents, extras);
   const discountCents = Math.min(typedAmountSchema.safeParse(values.discountCents).data ?? 0, subtotalCents);
 
   const changedBooking = {

@@ -2,15 +2,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGetEventQuery } from "../../api/eventsApi";
-import { useEventChats } from "../../chat/useEventChats";
 import { AdminChatList } from "../../components/chat/AdminChatList";
 import { AutoTranslationButton } from "../../components/chat/AutoTranslationButton";
 import { Conversation } from "../../components/chat/Conversation";
-import { Row } from "../../components/Row";
-import { Screen } from "../../components/Screen";
-import { SegmentedControl } from "../../components/SegmentedControl";
-import { Stack } from "../../components/Stack";
-import { useCurrentUser } from "../../store/useCurrentUser";
+import { Row } from "../../components/ui/Row";
+import { Screen } from "../../components/ui/Screen";
+import { SegmentedControl } from "../../components/ui/SegmentedControl";
+import { Stack } from "../../components/ui/Stack";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
+import { useEventChats } from "../../hooks/chat/useEventChats";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { useListCrewMembersQuery } from "../../api/crewApi";
 import { useGetEventQuery } from "../../api/eventsApi";
-import { QueryView } from "../../components/QueryView";
-import { Screen } from "../../components/Screen";
-import { Text } from "../../components/Text";
+import { QueryView } from "../../components/ui/query/QueryView";
+import { Screen } from "../../components/ui/Screen";
+import { Text } from "../../components/ui/Text";
 import { DutySection } from "./DutySection";
 
 export function CrewScreen({ eventId }: { eventId: string }) {

@@ -6,15 +6,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAddCrewMemberMutation, useRemoveCrewMemberMutation } from "../../api/crewApi";
-import { Avatar } from "../../components/Avatar";
-import { IconButton } from "../../components/IconButton";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { Section } from "../../components/Section";
+import { UserPickerSheet } from "../../components/accounts/UserPickerSheet";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
-import { useSheet } from "../../components/sheets/useSheet";
-import { useToast } from "../../components/toast/useToast";
-import { UserPickerSheet } from "../../components/user/UserPickerSheet";
+import { Avatar } from "../../components/ui/Avatar";
+import { IconButton } from "../../components/ui/IconButton";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { Section } from "../../components/ui/Section";
+import { useSheet } from "../../hooks/sheets/useSheet";
+import { useToast } from "../../hooks/useToast";
 
 interface DutySectionProps {
   eventId: string;

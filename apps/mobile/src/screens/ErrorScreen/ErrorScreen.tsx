@@ -5,7 +5,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { SafeAreaView } from "react-native-safe-area-context";
 
-import { EmptyState } from "../../components/EmptyState";
+import { EmptyState } from "../../components/ui/EmptyState";
 import { createStyles } from "../../theme/createStyles";
 
 /** Replaces the root layout after a render error, so it cannot use `Screen` or that layout's providers. */

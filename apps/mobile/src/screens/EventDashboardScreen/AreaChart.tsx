@@ -2,9 +2,9 @@ import { useState } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Line, Polygon, Polyline } from "react-native-svg";
 
-import { Row } from "../../components/Row";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
+import { Row } from "../../components/ui/Row";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
 import { useFormatters } from "../../i18n/useFormatters";
 import { createStyles } from "../../theme/createStyles";
 import { typography } from "../../theme/tokens";

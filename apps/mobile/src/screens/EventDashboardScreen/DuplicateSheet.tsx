@@ -11,9 +11,9 @@ import { useDuplicateEventMutation } from "../../api/eventEditorApi";
 import { DateTimeField } from "../../components/forms/DateTimeField";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { TextField } from "../../components/forms/TextField";
-import { useZodForm } from "../../components/forms/useZodForm";
-import { Text } from "../../components/Text";
-import { useToast } from "../../components/toast/useToast";
+import { Text } from "../../components/ui/Text";
+import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useToast } from "../../hooks/useToast";
 
 /** 52 weeks, so that the suggested date falls on the same weekday. */
 const NEXT_EDITION_OFFSET_DAYS = 364;

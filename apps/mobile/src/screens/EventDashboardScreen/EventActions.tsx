@@ -4,10 +4,10 @@ import Copy from "lucide-react-native/icons/copy";
 import Eye from "lucide-react-native/icons/eye";
 import { useTranslation } from "react-i18next";
 
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { Section } from "../../components/Section";
-import { useSheet } from "../../components/sheets/useSheet";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { Section } from "../../components/ui/Section";
+import { useSheet } from "../../hooks/sheets/useSheet";
 import { DuplicateSheet } from "./DuplicateSheet";
 import { StatusChangeRow } from "./StatusChangeRow";
 

@@ -4,7 +4,7 @@ import ScanLine from "lucide-react-native/icons/scan-line";
 import Search from "lucide-react-native/icons/search";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../../components/Button";
+import { Button } from "../../components/ui/Button";
 
 export function MainActionButton({ event }: { event: Event }) {
   const { t } = useTranslation("manage");

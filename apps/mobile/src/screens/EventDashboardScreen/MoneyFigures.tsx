@@ -3,11 +3,11 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Card } from "../../components/Card";
-import { Icon } from "../../components/Icon";
-import { ProgressBar } from "../../components/ProgressBar";
-import { Row } from "../../components/Row";
-import { Text } from "../../components/Text";
+import { Card } from "../../components/ui/Card";
+import { Icon } from "../../components/ui/Icon";
+import { ProgressBar } from "../../components/ui/ProgressBar";
+import { Row } from "../../components/ui/Row";
+import { Text } from "../../components/ui/Text";
 import { useFormatters } from "../../i18n/useFormatters";
 import { createStyles } from "../../theme/createStyles";
 import { openBookingList } from "./openBookingList";

@@ -2,9 +2,9 @@ import type { Event } from "@rueda/shared/schemas/events";
 import type { Dashboard } from "@rueda/shared/schemas/reports";
 import { useTranslation } from "react-i18next";
 
-import { ListGroup } from "../../components/ListGroup";
-import { Section } from "../../components/Section";
-import { Stack } from "../../components/Stack";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { Section } from "../../components/ui/Section";
+import { Stack } from "../../components/ui/Stack";
 import { useFormatters } from "../../i18n/useFormatters";
 import { MoneyFigures } from "./MoneyFigures";
 import { openBookingList } from "./openBookingList";

@@ -1,12 +1,12 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
 
-import { Icon } from "../../components/Icon";
-import { ProgressBar } from "../../components/ProgressBar";
-import { Row } from "../../components/Row";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
-import { Touchable } from "../../components/Touchable";
+import { Icon } from "../../components/ui/Icon";
+import { ProgressBar } from "../../components/ui/ProgressBar";
+import { Row } from "../../components/ui/Row";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
+import { Touchable } from "../../components/ui/Touchable";
 import { useFormatters } from "../../i18n/useFormatters";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";

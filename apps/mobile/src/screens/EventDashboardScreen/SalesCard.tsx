@@ -4,11 +4,11 @@ import { sumBy } from "es-toolkit";
 import TrendingUp from "lucide-react-native/icons/trending-up";
 import { useTranslation } from "react-i18next";
 
-import { Badge } from "../../components/Badge";
-import { Card } from "../../components/Card";
-import { Row } from "../../components/Row";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
+import { Badge } from "../../components/ui/Badge";
+import { Card } from "../../components/ui/Card";
+import { Row } from "../../components/ui/Row";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
 import { useFormatters } from "../../i18n/useFormatters";
 import { accumulateSales } from "./accumulateSales";
 import { AreaChart } from "./AreaChart";

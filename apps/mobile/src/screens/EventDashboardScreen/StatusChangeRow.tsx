@@ -5,10 +5,10 @@ import LockOpen from "lucide-react-native/icons/lock-open";
 import { useTranslation } from "react-i18next";
 
 import { useUpdateEventMutation } from "../../api/eventEditorApi";
-import { ListRow } from "../../components/ListRow";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
-import { useSheet } from "../../components/sheets/useSheet";
-import { useToast } from "../../components/toast/useToast";
+import { ListRow } from "../../components/ui/ListRow";
+import { useSheet } from "../../hooks/sheets/useSheet";
+import { useToast } from "../../hooks/useToast";
 
 const statusIcons = { open: LockOpen, closed: Lock, draft: EyeOff };
 

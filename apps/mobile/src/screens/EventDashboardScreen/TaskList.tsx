@@ -7,9 +7,9 @@ import MessagesSquare from "lucide-react-native/icons/messages-square";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useTranslation } from "react-i18next";
 
-import { CountBadge } from "../../components/CountBadge";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
+import { CountBadge } from "../../components/ui/CountBadge";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
 import { useFormatters } from "../../i18n/useFormatters";
 import type { ToolCounts } from "./ToolMenu";
 

@@ -16,10 +16,10 @@ import Ticket from "lucide-react-native/icons/ticket";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useTranslation } from "react-i18next";
 
-import { CountBadge } from "../../components/CountBadge";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { Section } from "../../components/Section";
+import { CountBadge } from "../../components/ui/CountBadge";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { Section } from "../../components/ui/Section";
 
 /** A tool's `name` is its route segment and its translation key. */
 const toolGroups = [

@@ -2,10 +2,10 @@ import type { EventDetail } from "@rueda/shared/schemas/events";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { useActiveBooking } from "../../api/useActiveBooking";
-import { useNetworkStatus } from "../../api/useNetworkStatus";
-import { Button } from "../../components/Button";
-import { Text } from "../../components/Text";
+import { Button } from "../../components/ui/Button";
+import { Text } from "../../components/ui/Text";
+import { useActiveBooking } from "../../hooks/bookings/useActiveBooking";
+import { useNetworkStatus } from "../../hooks/useNetworkStatus";
 
 interface BookButtonProps {
   event: EventDetail;

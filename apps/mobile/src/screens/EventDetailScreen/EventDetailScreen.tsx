@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useBookableEventQuery } from "../../api/useBookableEventQuery";
-import { RoomOptionPicker } from "../../components/booking/RoomOptionPicker";
-import { getDisplayableData } from "../../components/query/QueryState";
-import { QueryView } from "../../components/QueryView";
-import { Screen } from "../../components/Screen";
-import { Section } from "../../components/Section";
-import { WhatsAppButton } from "../../components/WhatsAppButton";
+import { RoomOptionPicker } from "../../components/bookings/RoomOptionPicker";
+import { getDisplayableData } from "../../components/ui/query/QueryState";
+import { QueryView } from "../../components/ui/query/QueryView";
+import { Screen } from "../../components/ui/Screen";
+import { Section } from "../../components/ui/Section";
+import { WhatsAppButton } from "../../components/ui/WhatsAppButton";
+import { useBookableEventQuery } from "../../hooks/events/useBookableEventQuery";
 import { BookButton } from "./BookButton";
 import { EventOverview } from "./EventOverview";
 import { ExtrasSection } from "./ExtrasSection";

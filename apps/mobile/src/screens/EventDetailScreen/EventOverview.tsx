@@ -5,10 +5,10 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import Wallet from "lucide-react-native/icons/wallet";
 import { useTranslation } from "react-i18next";
 
-import { EventCover } from "../../components/event/EventCover";
-import { IconLabel } from "../../components/IconLabel";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
+import { EventCover } from "../../components/events/EventCover";
+import { IconLabel } from "../../components/ui/IconLabel";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
 import { useNow } from "../../hooks/useNow";
 import { useFormatters } from "../../i18n/useFormatters";
 

@@ -1,10 +1,10 @@
 import type { Extra } from "@rueda/shared/schemas/events";
 import { useTranslation } from "react-i18next";
 
-import { Badge } from "../../components/Badge";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { Section } from "../../components/Section";
+import { Badge } from "../../components/ui/Badge";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { Section } from "../../components/ui/Section";
 import { useFormatters } from "../../i18n/useFormatters";
 
 export function ExtrasSection({ extras }: { extras: Extra[] }) {

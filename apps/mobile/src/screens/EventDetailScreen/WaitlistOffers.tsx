@@ -1,18 +1,18 @@
-import { countFreePlaces } from "@rueda/shared/rules/availability";
+import { getRemainingCapacity } from "@rueda/shared/rules/availability";
 import type { EventDetail } from "@rueda/shared/schemas/events";
 import { WAITLIST_HOLD_HOURS } from "@rueda/shared/schemas/waitlist";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import { useTranslation } from "react-i18next";
 
-import { useActiveBooking } from "../../api/useActiveBooking";
-import { useWaitlistEntry } from "../../api/useBookableEventQuery";
 import { useJoinWaitlistMutation } from "../../api/waitlistApi";
-import { WaitlistEntryCard } from "../../components/booking/WaitlistEntryCard";
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
-import { useToast } from "../../components/toast/useToast";
+import { Button } from "../../components/ui/Button";
+import { Card } from "../../components/ui/Card";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
+import { WaitlistEntryCard } from "../../components/waitlist/WaitlistEntryCard";
+import { useActiveBooking } from "../../hooks/bookings/useActiveBooking";
+import { useWaitlistEntry } from "../../hooks/events/useBookableEventQuery";
+import { useToast } from "../../hooks/useToast";
 
 /** The user's waiting-list entry, or a way to join the list of each full option. */
 export function WaitlistOffers({ event }: { event: EventDetail }) {
@@ -26,7 +26,7 @@ export function WaitlistOffers({ event }: { event: EventDetail }) {
   if (entry) return <WaitlistEntryCard entry={entry} />;
 
   return event.roomOptions
-    .filter((option) => countFreePlaces(option) === 0)
+    .filter((option) => getRemainingCapacity(option) === 0)
     .map((option) => (
       <Card key={option.id}>
         <Stack gap="none">

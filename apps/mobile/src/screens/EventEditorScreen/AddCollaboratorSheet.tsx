@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 
 import { useAddCollaboratorMutation } from "../../api/eventEditorApi";
 import { useSetRoleMutation } from "../../api/usersApi";
-import { Banner } from "../../components/Banner";
+import { UserPickerSheet } from "../../components/accounts/UserPickerSheet";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
-import { UserPickerSheet } from "../../components/user/UserPickerSheet";
+import { Banner } from "../../components/ui/Banner";
 
 /** Two steps: choose an account, then confirm. An attendee is granted the collaborator role first. */
 export function AddCollaboratorSheet({ eventId, onClose }: { eventId: string; onClose: () => void }) {

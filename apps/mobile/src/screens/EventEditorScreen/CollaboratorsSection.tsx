@@ -6,13 +6,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRemoveCollaboratorMutation } from "../../api/eventEditorApi";
-import { Avatar } from "../../components/Avatar";
-import { IconButton } from "../../components/IconButton";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { Section } from "../../components/Section";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
-import { useSheet } from "../../components/sheets/useSheet";
+import { Avatar } from "../../components/ui/Avatar";
+import { IconButton } from "../../components/ui/IconButton";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { Section } from "../../components/ui/Section";
+import { useSheet } from "../../hooks/sheets/useSheet";
 import { AddCollaboratorSheet } from "./AddCollaboratorSheet";
 
 export function CollaboratorsSection({ event }: { event: EventDetail }) {

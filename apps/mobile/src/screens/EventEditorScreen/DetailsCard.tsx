@@ -3,10 +3,10 @@ import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { DetailRow } from "../../components/DetailRow";
-import { EventSummary } from "../../components/event/EventSummary";
+import { EventSummary } from "../../components/events/EventSummary";
+import { Button } from "../../components/ui/Button";
+import { Card } from "../../components/ui/Card";
+import { DetailRow } from "../../components/ui/DetailRow";
 import { useFormatters } from "../../i18n/useFormatters";
 
 export function DetailsCard({ event }: { event: Event }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { useGetEventQuery } from "../../api/eventsApi";
-import { QueryView } from "../../components/QueryView";
-import { Screen } from "../../components/Screen";
+import { QueryView } from "../../components/ui/query/QueryView";
+import { Screen } from "../../components/ui/Screen";
 import { CollaboratorsSection } from "./CollaboratorsSection";
 import { DetailsCard } from "./DetailsCard";
 import { ExtrasSection } from "./ExtrasSection";

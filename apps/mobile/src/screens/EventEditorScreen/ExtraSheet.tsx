@@ -7,18 +7,18 @@ import {
   useDeleteExtraMutation,
   useUpdateExtraMutation
 } from "../../api/eventEditorApi";
-import { useRequestId } from "../../api/useRequestId";
-import { Badge } from "../../components/Badge";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { IntegerField } from "../../components/forms/IntegerField";
 import { MoneyField } from "../../components/forms/MoneyField";
 import { TextField } from "../../components/forms/TextField";
-import { useChangedFields } from "../../components/forms/useChangedFields";
-import { useZodForm } from "../../components/forms/useZodForm";
-import { Row } from "../../components/Row";
-import { Stack } from "../../components/Stack";
+import { Badge } from "../../components/ui/Badge";
+import { Row } from "../../components/ui/Row";
+import { Stack } from "../../components/ui/Stack";
+import { useChangedFields } from "../../hooks/forms/useChangedFields";
+import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useRequestId } from "../../hooks/useRequestId";
 import { useFormatters } from "../../i18n/useFormatters";
-import { extraFormSchema, parseSizes } from "./offerFormSchemas";
+import { extraFormSchema, parseSizes } from "./inventoryFormSchemas";
 
 interface ExtraSheetProps {
   eventId: string;

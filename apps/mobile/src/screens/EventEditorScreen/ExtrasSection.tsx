@@ -4,9 +4,9 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { Section } from "../../components/Section";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { Section } from "../../components/ui/Section";
 import { useFormatters } from "../../i18n/useFormatters";
 import { ExtraSheet } from "./ExtraSheet";
 

@@ -4,12 +4,12 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useUpdateEventMutation } from "../../api/eventEditorApi";
-import { Button } from "../../components/Button";
-import { PublishChecklist } from "../../components/event/PublishChecklist";
+import { PublishChecklist } from "../../components/events/PublishChecklist";
 import { BottomSheet } from "../../components/sheets/BottomSheet";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
-import { useSheet } from "../../components/sheets/useSheet";
-import { useToast } from "../../components/toast/useToast";
+import { Button } from "../../components/ui/Button";
+import { useSheet } from "../../hooks/sheets/useSheet";
+import { useToast } from "../../hooks/useToast";
 
 export function PublishButton({ event }: { event: EventDetail }) {
   const { t } = useTranslation(["manage", "common"]);

@@ -11,15 +11,15 @@ import {
   useDeleteRoomOptionMutation,
   useUpdateRoomOptionMutation
 } from "../../api/eventEditorApi";
-import { useRequestId } from "../../api/useRequestId";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { IntegerField } from "../../components/forms/IntegerField";
 import { MoneyField } from "../../components/forms/MoneyField";
 import { SelectField } from "../../components/forms/SelectField";
-import { useChangedFields } from "../../components/forms/useChangedFields";
-import { useZodForm } from "../../components/forms/useZodForm";
+import { useChangedFields } from "../../hooks/forms/useChangedFields";
+import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useRequestId } from "../../hooks/useRequestId";
 import { useFormatters } from "../../i18n/useFormatters";
-import { roomOptionFormSchema } from "./offerFormSchemas";
+import { roomOptionFormSchema } from "./inventoryFormSchemas";
 
 interface RoomOptionSheetProps {
   event: EventDetail;

@@ -3,13 +3,13 @@ import Trash from "lucide-react-native/icons/trash";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { usePhotoUpload } from "../../api/usePhotoUpload";
-import { Button } from "../../components/Button";
-import { EventCover } from "../../components/event/EventCover";
-import { IconButton } from "../../components/IconButton";
-import { Row } from "../../components/Row";
-import { Stack } from "../../components/Stack";
-import { useToast } from "../../components/toast/useToast";
+import { EventCover } from "../../components/events/EventCover";
+import { Button } from "../../components/ui/Button";
+import { IconButton } from "../../components/ui/IconButton";
+import { Row } from "../../components/ui/Row";
+import { Stack } from "../../components/ui/Stack";
+import { usePhotoUpload } from "../../hooks/photos/usePhotoUpload";
+import { useToast } from "../../hooks/useToast";
 import type { EventFieldsProps } from "./EventFieldsProps";
 
 export function CoverPhotoField({ control }: EventFieldsProps) {

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { DateTimeField } from "../../components/forms/DateTimeField";
 import { SelectField } from "../../components/forms/SelectField";
-import { Section } from "../../components/Section";
-import { Stack } from "../../components/Stack";
+import { Section } from "../../components/ui/Section";
+import { Stack } from "../../components/ui/Stack";
 import type { EventFieldsProps } from "./EventFieldsProps";
 import { listTimeZoneOptions } from "./timeZones";
 

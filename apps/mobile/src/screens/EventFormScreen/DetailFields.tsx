@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import { phoneInputProps } from "../../components/auth/inputProps";
+import { phoneInputProps } from "../../components/accounts/inputProps";
 import { TextField } from "../../components/forms/TextField";
-import { Stack } from "../../components/Stack";
+import { Stack } from "../../components/ui/Stack";
 import { CoverPhotoField } from "./CoverPhotoField";
 import type { EventFieldsProps } from "./EventFieldsProps";
 

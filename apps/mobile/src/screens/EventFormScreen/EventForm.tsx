@@ -2,13 +2,13 @@ import { createEventRequestSchema, type CreateEventRequest, type Event } from "@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "../../components/Banner";
-import { Button } from "../../components/Button";
-import { ErrorBanner } from "../../components/ErrorBanner";
-import { useChangedFields } from "../../components/forms/useChangedFields";
 import { useDiscardGuard } from "../../components/forms/useDiscardGuard";
-import { useZodForm } from "../../components/forms/useZodForm";
-import { Screen } from "../../components/Screen";
+import { Banner } from "../../components/ui/Banner";
+import { Button } from "../../components/ui/Button";
+import { ErrorBanner } from "../../components/ui/ErrorBanner";
+import { Screen } from "../../components/ui/Screen";
+import { useChangedFields } from "../../hooks/forms/useChangedFields";
+import { useZodForm } from "../../hooks/forms/useZodForm";
 import { DateFields } from "./DateFields";
 import { DetailFields } from "./DetailFields";
 import { PaymentFields } from "./PaymentFields";

@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 
 import { useUpdateEventMutation } from "../../api/eventEditorApi";
 import { useGetEventQuery } from "../../api/eventsApi";
-import { QueryFallback } from "../../components/query/QueryFallback";
-import { Screen } from "../../components/Screen";
-import { useToast } from "../../components/toast/useToast";
+import { QueryFallback } from "../../components/ui/query/QueryFallback";
+import { Screen } from "../../components/ui/Screen";
+import { useToast } from "../../hooks/useToast";
 import { EventForm } from "./EventForm";
 
 /** Edits the details of an existing event. */

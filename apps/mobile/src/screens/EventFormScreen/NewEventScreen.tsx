@@ -3,8 +3,8 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useCreateEventMutation } from "../../api/eventEditorApi";
-import { useRequestId } from "../../api/useRequestId";
-import { useToast } from "../../components/toast/useToast";
+import { useRequestId } from "../../hooks/useRequestId";
+import { useToast } from "../../hooks/useToast";
 import { EventForm } from "./EventForm";
 import { getDefaultTimeZone } from "./timeZones";
 

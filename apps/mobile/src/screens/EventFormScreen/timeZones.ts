@@ -2,7 +2,7 @@ import rawTimeZones from "@vvo/tzdb/raw-time-zones.json";
 import { sortBy } from "es-toolkit";
 import { getCalendars } from "expo-localization";
 
-import type { Option } from "../../components/Option";
+import type { Option } from "../../components/ui/Option";
 
 const FALLBACK_TIME_ZONE = "Europe/Madrid";
 

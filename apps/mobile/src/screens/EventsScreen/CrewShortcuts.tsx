@@ -4,8 +4,8 @@ import Bus from "lucide-react-native/icons/bus";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import { useTranslation } from "react-i18next";
 
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
 import { useFormatters } from "../../i18n/useFormatters";
 
 const toolsByDuty = { door: { icon: ScanLine, route: "scanner" }, bus: { icon: Bus, route: "bus" } };

@@ -4,14 +4,14 @@ import Check from "lucide-react-native/icons/check";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useTranslation } from "react-i18next";
 
-import { Badge } from "../../components/Badge";
-import { Card } from "../../components/Card";
-import { AvailabilityBadge } from "../../components/event/AvailabilityBadge";
-import { EventCover } from "../../components/event/EventCover";
-import { IconLabel } from "../../components/IconLabel";
-import { Row } from "../../components/Row";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
+import { AvailabilityBadge } from "../../components/events/AvailabilityBadge";
+import { EventCover } from "../../components/events/EventCover";
+import { Badge } from "../../components/ui/Badge";
+import { Card } from "../../components/ui/Card";
+import { IconLabel } from "../../components/ui/IconLabel";
+import { Row } from "../../components/ui/Row";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
 import { useFormatters } from "../../i18n/useFormatters";
 
 export function EventCard({ event, isBooked }: { event: EventListItem; isBooked: boolean }) {

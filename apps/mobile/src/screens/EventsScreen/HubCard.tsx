@@ -6,11 +6,11 @@ import QrCode from "lucide-react-native/icons/qr-code";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import { useTranslation } from "react-i18next";
 
-import { Icon } from "../../components/Icon";
-import { IconButton } from "../../components/IconButton";
-import { Row } from "../../components/Row";
-import { Text } from "../../components/Text";
-import { Touchable } from "../../components/Touchable";
+import { Icon } from "../../components/ui/Icon";
+import { IconButton } from "../../components/ui/IconButton";
+import { Row } from "../../components/ui/Row";
+import { Text } from "../../components/ui/Text";
+import { Touchable } from "../../components/ui/Touchable";
 import { useFormatters } from "../../i18n/useFormatters";
 import { createStyles } from "../../theme/createStyles";
 import { radii, spacing } from "../../theme/tokens";

@@ -10,13 +10,13 @@ import Ticket from "lucide-react-native/icons/ticket";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
-import { downloadFile } from "../../api/downloadFile";
-import { Icon } from "../../components/Icon";
-import { ListRow } from "../../components/ListRow";
-import { useToast } from "../../components/toast/useToast";
-import { usePendingAction } from "../../components/usePendingAction";
+import { downloadFile } from "../../api/client/downloadFile";
+import { Icon } from "../../components/ui/Icon";
+import { ListRow } from "../../components/ui/ListRow";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
-import { useAppDispatch } from "../../store/hooks";
+import { useAppDispatch } from "../../hooks/useAppStore";
+import { usePendingAction } from "../../hooks/usePendingAction";
+import { useToast } from "../../hooks/useToast";
 import { useTheme } from "../../theme/useTheme";
 
 const tableIcons = {

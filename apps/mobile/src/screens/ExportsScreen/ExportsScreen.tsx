@@ -3,12 +3,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGetEventQuery } from "../../api/eventsApi";
-import { ListGroup } from "../../components/ListGroup";
-import { QueryView } from "../../components/QueryView";
-import { Screen } from "../../components/Screen";
-import { SegmentedControl } from "../../components/SegmentedControl";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { QueryView } from "../../components/ui/query/QueryView";
+import { Screen } from "../../components/ui/Screen";
+import { SegmentedControl } from "../../components/ui/SegmentedControl";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
 import { ExportRow } from "./ExportRow";
 
 export function ExportsScreen({ eventId }: { eventId: string }) {

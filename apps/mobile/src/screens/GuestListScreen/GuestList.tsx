@@ -5,11 +5,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { ScanResult } from "../../components/entry/ScanResult";
-import { QueryList } from "../../components/QueryList";
-import { SearchField } from "../../components/SearchField";
-import { useGuestListQuery } from "../../entry/useGuestListQuery";
-import { useScanSubmission } from "../../entry/useScanSubmission";
+import { ScanResult } from "../../components/checkIn/ScanResult";
+import { QueryList } from "../../components/ui/query/QueryList";
+import { SearchField } from "../../components/ui/SearchField";
+import { useGuestListQuery } from "../../hooks/checkIn/useGuestListQuery";
+import { useScanSubmission } from "../../hooks/checkIn/useScanSubmission";
 import { GuestRow } from "./GuestRow";
 import { GuestSheet } from "./GuestSheet";
 import { useGuestSearch } from "./useGuestSearch";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { DoorScreen } from "../../components/entry/DoorScreen";
+import { DoorScreen } from "../../components/checkIn/DoorScreen";
 import { GuestList } from "./GuestList";
 
 export function GuestListScreen({ eventId }: { eventId: string }) {

@@ -3,9 +3,9 @@ import type { Guest } from "@rueda/shared/schemas/checkIn";
 import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";
 
-import { Badge } from "../../components/Badge";
-import { BookingStatusBadge } from "../../components/booking/BookingStatusBadge";
-import { ListRow } from "../../components/ListRow";
+import { BookingStatusBadge } from "../../components/bookings/BookingStatusBadge";
+import { Badge } from "../../components/ui/Badge";
+import { ListRow } from "../../components/ui/ListRow";
 import { useFormatters } from "../../i18n/useFormatters";
 
 interface GuestRowProps {

@@ -2,10 +2,10 @@ import { getInvalidReason, type ScanCredential } from "@rueda/shared/rules/entry
 import type { Guest } from "@rueda/shared/schemas/checkIn";
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "../../components/Banner";
-import { GuestDetails } from "../../components/entry/GuestDetails";
-import { useUndoConfirmation } from "../../components/entry/useUndoConfirmation";
+import { GuestDetails } from "../../components/checkIn/GuestDetails";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
+import { Banner } from "../../components/ui/Banner";
+import { useUndoConfirmation } from "../../hooks/checkIn/useUndoConfirmation";
 
 interface GuestSheetProps {
   eventId: string;

@@ -2,19 +2,20 @@ import { isBookingActive, isBookingConfirmed } from "@rueda/shared/rules/booking
 import { isHubOpen } from "@rueda/shared/rules/eventTime";
 import { useRouter } from "expo-router";
 import QrCode from "lucide-react-native/icons/qr-code";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGetMyBookingsQuery } from "../../api/bookingsApi";
 import { useGetEventQuery } from "../../api/eventsApi";
-import { IconButton } from "../../components/IconButton";
-import { QueryView } from "../../components/QueryView";
-import { Screen } from "../../components/Screen";
+import { IconButton } from "../../components/ui/IconButton";
+import { QueryView } from "../../components/ui/query/QueryView";
+import { Screen } from "../../components/ui/Screen";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
 import { useNow } from "../../hooks/useNow";
-import { useCurrentUser } from "../../store/useCurrentUser";
-import { HubTabs } from "./HubTabs";
 import { HubUnavailable } from "./HubUnavailable";
 
-export function HubScreen({ eventId }: { eventId: string }) {
+/** Renders `children`, the tab navigator, for a user who has access to the hub. */
+export function HubScreen({ eventId, children }: { eventId: string; children: ReactNode }) {
   const { t } = useTranslation("booking");
   const router = useRouter();
   const now = useNow();
@@ -48,7 +49,7 @@ export function HubScreen({ eventId }: { eventId: string }) {
 
   return (
     <Screen variant="navigator" title={title} actions={qrButton} isScrollable={false}>
-      <HubTabs eventId={eventId} />
+      {children}
     </Screen>
   );
 }

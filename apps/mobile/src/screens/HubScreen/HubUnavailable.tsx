@@ -7,7 +7,7 @@ import PartyPopper from "lucide-react-native/icons/party-popper";
 import Ticket from "lucide-react-native/icons/ticket";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "../../components/EmptyState";
+import { EmptyState } from "../../components/ui/EmptyState";
 import { useFormatters } from "../../i18n/useFormatters";
 
 interface HubUnavailableProps {

@@ -9,13 +9,13 @@ import {
   useIsTranslationAvailable,
   useTranslateAnnouncementQuery
 } from "../../api/translationsApi";
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
 import { LanguageSheet } from "../../components/chat/LanguageSheet";
-import { ErrorBanner } from "../../components/ErrorBanner";
-import { IconLabel } from "../../components/IconLabel";
-import { useSheet } from "../../components/sheets/useSheet";
-import { Text } from "../../components/Text";
+import { Button } from "../../components/ui/Button";
+import { Card } from "../../components/ui/Card";
+import { ErrorBanner } from "../../components/ui/ErrorBanner";
+import { IconLabel } from "../../components/ui/IconLabel";
+import { Text } from "../../components/ui/Text";
+import { useSheet } from "../../hooks/sheets/useSheet";
 import { languageNames } from "../../i18n/languageNames";
 
 export function AnnouncementTranslation({ announcementId }: { announcementId: string }) {

@@ -10,16 +10,16 @@ import {
   useMarkNotificationsReadMutation,
   useUnreadCount
 } from "../../api/notificationsApi";
-import { IconButton } from "../../components/IconButton";
-import { QueryList } from "../../components/QueryList";
-import { Screen } from "../../components/Screen";
 import { BottomSheet } from "../../components/sheets/BottomSheet";
-import { Text } from "../../components/Text";
-import { useToast } from "../../components/toast/useToast";
+import { IconButton } from "../../components/ui/IconButton";
+import { QueryList } from "../../components/ui/query/QueryList";
+import { Screen } from "../../components/ui/Screen";
+import { Text } from "../../components/ui/Text";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
+import { getNotificationPath, INBOX_PATH } from "../../hooks/notifications/getNotificationPath";
 import { useNow } from "../../hooks/useNow";
+import { useToast } from "../../hooks/useToast";
 import { useFormatters } from "../../i18n/useFormatters";
-import { getNotificationPath, INBOX_PATH } from "../../notifications/getNotificationPath";
-import { useCurrentUser } from "../../store/useCurrentUser";
 import { AnnouncementTranslation } from "./AnnouncementTranslation";
 import { NotificationCard } from "./NotificationCard";
 

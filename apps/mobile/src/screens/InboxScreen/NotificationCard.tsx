@@ -8,12 +8,12 @@ import TicketX from "lucide-react-native/icons/ticket-x";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useTranslation } from "react-i18next";
 
-import { Badge } from "../../components/Badge";
-import { Card } from "../../components/Card";
-import { IconTile } from "../../components/IconTile";
-import { Row } from "../../components/Row";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
+import { Badge } from "../../components/ui/Badge";
+import { Card } from "../../components/ui/Card";
+import { IconTile } from "../../components/ui/IconTile";
+import { Row } from "../../components/ui/Row";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
 import { useFormatters } from "../../i18n/useFormatters";
 import type { Tone } from "../../theme/tokens";
 

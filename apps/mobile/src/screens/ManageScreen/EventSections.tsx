@@ -3,10 +3,10 @@ import { orderBy } from "es-toolkit";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { EventCover } from "../../components/event/EventCover";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { Section } from "../../components/Section";
+import { EventCover } from "../../components/events/EventCover";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { Section } from "../../components/ui/Section";
 import { useFormatters } from "../../i18n/useFormatters";
 
 const sectionOrder: EventStatus[] = ["running", "open", "closed", "draft", "finished"];

@@ -5,12 +5,12 @@ import UserCog from "lucide-react-native/icons/user-cog";
 import { useTranslation } from "react-i18next";
 
 import { useGetEventsQuery } from "../../api/eventsApi";
-import { Button } from "../../components/Button";
-import { EmptyState } from "../../components/EmptyState";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { QueryView } from "../../components/QueryView";
-import { Screen } from "../../components/Screen";
+import { Button } from "../../components/ui/Button";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { QueryView } from "../../components/ui/query/QueryView";
+import { Screen } from "../../components/ui/Screen";
 import { EventSections } from "./EventSections";
 
 export function ManageScreen() {

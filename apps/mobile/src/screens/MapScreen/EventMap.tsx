@@ -1,11 +1,11 @@
 import type { VenuePoint } from "@rueda/shared/schemas/venue";
 import MapPinned from "lucide-react-native/icons/map-pinned";
 import { useTranslation } from "react-i18next";
-import { EmptyState } from "../../components/EmptyState";
-import { buildMarker } from "../../components/map/buildMarker";
-import { MapListLayout } from "../../components/map/MapListLayout";
-import { useMarkerSelection } from "../../components/map/useMarkerSelection";
-import { RefetchErrorBanner } from "../../components/query/RefetchErrorBanner";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { RefetchErrorBanner } from "../../components/ui/query/RefetchErrorBanner";
+import { buildMarker } from "../../components/venue/buildMarker";
+import { MapListLayout } from "../../components/venue/MapListLayout";
+import { useMarkerSelection } from "../../hooks/venue/useMarkerSelection";
 import { LocationSharingCard } from "./LocationSharingCard";
 import { MarkerSection } from "./MarkerSection";
 import { useLiveMarkers } from "./useLiveMarkers";

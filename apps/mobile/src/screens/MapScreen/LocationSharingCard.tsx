@@ -1,20 +1,20 @@
 import { useTranslation } from "react-i18next";
 import { useGetEventQuery } from "../../api/eventsApi";
 import { useSetLocationShareMutation } from "../../api/locationsApi";
-import { useNetworkStatus } from "../../api/useNetworkStatus";
-import { ErrorBanner } from "../../components/ErrorBanner";
-import { ListGroup } from "../../components/ListGroup";
-import { SwitchRow } from "../../components/SwitchRow";
-import { usePendingAction } from "../../components/usePendingAction";
+import { LocationFailureBanner } from "../../components/locations/LocationFailureBanner";
+import { ErrorBanner } from "../../components/ui/ErrorBanner";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { SwitchRow } from "../../components/ui/SwitchRow";
+import { useLocationRequest } from "../../hooks/locations/useLocationRequest";
+import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
+import { useNetworkStatus } from "../../hooks/useNetworkStatus";
+import { usePendingAction } from "../../hooks/usePendingAction";
 import { useFormatters } from "../../i18n/useFormatters";
-import { LocationFailureBanner } from "../../location/LocationFailureBanner";
 import {
   selectPendingStopEventIds,
   selectSharingEventIds,
   sharingStopRequested
-} from "../../location/locationSharingSlice";
-import { useLocationRequest } from "../../location/useLocationRequest";
-import { useAppDispatch, useAppSelector } from "../../store/hooks";
+} from "../../store/locations/locationSharingSlice";
 
 export function LocationSharingCard({ eventId }: { eventId: string }) {
   const { t } = useTranslation("map");

@@ -1,6 +1,6 @@
 import { useListVenuePointsQuery } from "../../api/venueApi";
-import { QueryView } from "../../components/QueryView";
-import { Screen } from "../../components/Screen";
+import { QueryView } from "../../components/ui/query/QueryView";
+import { Screen } from "../../components/ui/Screen";
 import { EventMap } from "./EventMap";
 
 export function MapScreen({ eventId }: { eventId: string }) {

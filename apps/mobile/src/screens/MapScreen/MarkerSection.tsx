@@ -1,14 +1,14 @@
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { useTranslation } from "react-i18next";
-import { Avatar } from "../../components/Avatar";
-import { Icon } from "../../components/Icon";
-import { IconTile } from "../../components/IconTile";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { getMarkerAppearance } from "../../components/map/markerAppearance";
-import type { MarkerSelection } from "../../components/map/useMarkerSelection";
-import { Section } from "../../components/Section";
+import { Avatar } from "../../components/ui/Avatar";
+import { Icon } from "../../components/ui/Icon";
+import { IconTile } from "../../components/ui/IconTile";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { Section } from "../../components/ui/Section";
+import { getMarkerAppearance } from "../../components/venue/markerAppearance";
 import type { MapMarker } from "../../device/types/map";
+import type { MarkerSelection } from "../../hooks/venue/useMarkerSelection";
 
 export interface ListedMarker extends MapMarker {
   ageText?: string;

@@ -3,12 +3,12 @@ import type { GroupPosition } from "@rueda/shared/schemas/locations";
 import { useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useListGroupPositionsQuery, useListLocationSharesQuery } from "../../api/locationsApi";
-import { useLiveBusRoutes } from "../../api/useLiveBusRoutes";
-import { buildMarker } from "../../components/map/buildMarker";
-import { selectSharingEventIds } from "../../location/locationSharingSlice";
-import { usePositionAge } from "../../location/usePositionAge";
-import { useAppSelector } from "../../store/hooks";
-import { useCurrentUser } from "../../store/useCurrentUser";
+import { buildMarker } from "../../components/venue/buildMarker";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
+import { useLiveBusRoutes } from "../../hooks/bus/useLiveBusRoutes";
+import { usePositionAge } from "../../hooks/locations/usePositionAge";
+import { useAppSelector } from "../../hooks/useAppStore";
+import { selectSharingEventIds } from "../../store/locations/locationSharingSlice";
 import type { ListedMarker } from "./MarkerSection";
 
 const GROUP_POLLING_INTERVAL_MS = 30_000;

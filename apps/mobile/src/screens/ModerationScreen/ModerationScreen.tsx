@@ -2,9 +2,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGetEventQuery } from "../../api/eventsApi";
-import { useStaffChatSummary } from "../../chat/useStaffChatSummary";
-import { Screen } from "../../components/Screen";
-import { SegmentedControl } from "../../components/SegmentedControl";
+import { Screen } from "../../components/ui/Screen";
+import { SegmentedControl } from "../../components/ui/SegmentedControl";
+import { useStaffChatSummary } from "../../hooks/chat/useStaffChatSummary";
 import { MutedUserList } from "./MutedUserList";
 import { ReportList } from "./ReportList";
 

@@ -4,11 +4,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useListMutedUsersInfiniteQuery } from "../../api/moderationApi";
-import { useSetMuted } from "../../chat/useSetMuted";
-import { Avatar } from "../../components/Avatar";
-import { Button } from "../../components/Button";
-import { ListRow } from "../../components/ListRow";
-import { QueryList } from "../../components/QueryList";
+import { Avatar } from "../../components/ui/Avatar";
+import { Button } from "../../components/ui/Button";
+import { ListRow } from "../../components/ui/ListRow";
+import { QueryList } from "../../components/ui/query/QueryList";
+import { useSetMuted } from "../../hooks/chat/useSetMuted";
 
 export function MutedUserList({ eventId, header }: { eventId: string; header: ReactNode }) {
   const { t } = useTranslation("chat");

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { useListReportedMessagesInfiniteQuery } from "../../api/moderationApi";
 import { DeleteMessageSheet } from "../../components/chat/DeleteMessageSheet";
 import { PhotoViewer } from "../../components/chat/PhotoViewer";
-import { QueryList } from "../../components/QueryList";
+import { QueryList } from "../../components/ui/query/QueryList";
 import { ReportCard } from "./ReportCard";
 
 export function ReportList({ eventId, header }: { eventId: string; header: ReactNode }) {

@@ -6,9 +6,9 @@ import {
   useTranslateMessageQuery
 } from "../../api/translationsApi";
 import { MessageTranslation } from "../../components/chat/MessageTranslation";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
-import { useCurrentUser } from "../../store/useCurrentUser";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
 
 /** The text and, when it is in another language than the reviewer's, its translation. */
 export function ReportedText({ messageId, text }: { messageId: string; text: string }) {

@@ -3,10 +3,10 @@ import Banknote from "lucide-react-native/icons/banknote";
 import { useTranslation } from "react-i18next";
 
 import { useGetConfigQuery } from "../../api/configApi";
-import { PaymentProgress } from "../../components/booking/PaymentProgress";
-import { Card } from "../../components/Card";
-import { Divider } from "../../components/Divider";
-import { IconLabel } from "../../components/IconLabel";
+import { PaymentProgress } from "../../components/bookings/PaymentProgress";
+import { Card } from "../../components/ui/Card";
+import { Divider } from "../../components/ui/Divider";
+import { IconLabel } from "../../components/ui/IconLabel";
 import { PayForm } from "./PayForm";
 
 interface BalanceCardProps {

@@ -5,10 +5,10 @@ import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import Shirt from "lucide-react-native/icons/shirt";
 import { useTranslation } from "react-i18next";
 
-import { useGetMyTransfersQuery } from "../../api/bookingChangesApi";
-import { TransferCard } from "../../components/booking/TransferCard";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
+import { useGetMyTransfersQuery } from "../../api/bookingTransfersApi";
+import { TransferCard } from "../../components/bookingTransfers/TransferCard";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
 
 export function BookingChangeLinks({ booking }: { booking: Booking }) {
   const { t } = useTranslation("changes");

@@ -10,10 +10,10 @@ import MessagesSquare from "lucide-react-native/icons/messages-square";
 import QrCode from "lucide-react-native/icons/qr-code";
 import { useTranslation } from "react-i18next";
 
-import { Card } from "../../components/Card";
-import { Icon } from "../../components/Icon";
-import { Row } from "../../components/Row";
-import { Text } from "../../components/Text";
+import { Card } from "../../components/ui/Card";
+import { Icon } from "../../components/ui/Icon";
+import { Row } from "../../components/ui/Row";
+import { Text } from "../../components/ui/Text";
 import { useNow } from "../../hooks/useNow";
 import { createStyles } from "../../theme/createStyles";
 import { sizes } from "../../theme/tokens";

@@ -3,8 +3,8 @@ import Timer from "lucide-react-native/icons/timer";
 import { useTranslation } from "react-i18next";
 
 import { useWithdrawCancellationMutation } from "../../api/bookingsApi";
-import { Banner } from "../../components/Banner";
-import { useToast } from "../../components/toast/useToast";
+import { Banner } from "../../components/ui/Banner";
+import { useToast } from "../../hooks/useToast";
 import { useFormatters } from "../../i18n/useFormatters";
 
 /** The payment deadline and the open cancellation request of an active booking. */

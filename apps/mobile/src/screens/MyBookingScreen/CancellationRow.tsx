@@ -3,12 +3,12 @@ import type { Booking } from "@rueda/shared/schemas/bookings";
 import { useTranslation } from "react-i18next";
 
 import { useRequestCancellationMutation } from "../../api/bookingsApi";
-import { useNetworkStatus } from "../../api/useNetworkStatus";
-import { Button } from "../../components/Button";
-import { ListRow } from "../../components/ListRow";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
-import { useSheet } from "../../components/sheets/useSheet";
-import { useToast } from "../../components/toast/useToast";
+import { Button } from "../../components/ui/Button";
+import { ListRow } from "../../components/ui/ListRow";
+import { useSheet } from "../../hooks/sheets/useSheet";
+import { useNetworkStatus } from "../../hooks/useNetworkStatus";
+import { useToast } from "../../hooks/useToast";
 
 export function CancellationRow({ booking }: { booking: Booking }) {
   const { t } = useTranslation("booking");

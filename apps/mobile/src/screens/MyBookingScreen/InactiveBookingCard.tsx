@@ -2,11 +2,11 @@ import type { Booking } from "@rueda/shared/schemas/bookings";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { BookingStatusBadge } from "../../components/booking/BookingStatusBadge";
-import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
-import { DetailRow } from "../../components/DetailRow";
-import { Text } from "../../components/Text";
+import { BookingStatusBadge } from "../../components/bookings/BookingStatusBadge";
+import { Button } from "../../components/ui/Button";
+import { Card } from "../../components/ui/Card";
+import { DetailRow } from "../../components/ui/DetailRow";
+import { Text } from "../../components/ui/Text";
 import { useFormatters } from "../../i18n/useFormatters";
 
 export function InactiveBookingCard({ booking }: { booking: Booking }) {

@@ -2,21 +2,21 @@ import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 import { useTranslation } from "react-i18next";
 
 import { useGetReceiptsQuery } from "../../api/paymentsApi";
-import { useMyBookingQuery } from "../../api/useMyBookingQuery";
-import { CalendarButton } from "../../calendar/CalendarButton";
-import { BookingItems } from "../../components/booking/BookingItems";
-import { InstalmentTimeline } from "../../components/booking/InstalmentTimeline";
-import { RoomAssignmentCard } from "../../components/booking/RoomAssignmentCard";
-import { EventSummary } from "../../components/event/EventSummary";
-import { PaySheet } from "../../components/payment/PaySheet";
-import { ReceiptsSection } from "../../components/payment/ReceiptsSection";
-import { useCardPayment } from "../../components/payment/useCardPayment";
-import { QueryView } from "../../components/QueryView";
-import { Screen } from "../../components/Screen";
-import { Section } from "../../components/Section";
-import { Stack } from "../../components/Stack";
-import { WhatsAppButton } from "../../components/WhatsAppButton";
-import { NotificationOffer } from "../../notifications/NotificationOffer";
+import { BookingItems } from "../../components/bookings/BookingItems";
+import { InstalmentTimeline } from "../../components/bookings/InstalmentTimeline";
+import { EventSummary } from "../../components/events/EventSummary";
+import { NotificationPrompt } from "../../components/notifications/NotificationPrompt";
+import { PaySheet } from "../../components/payments/PaySheet";
+import { ReceiptsSection } from "../../components/payments/ReceiptsSection";
+import { CalendarButton } from "../../components/programme/CalendarButton";
+import { RoomAssignmentCard } from "../../components/roomAssignments/RoomAssignmentCard";
+import { QueryView } from "../../components/ui/query/QueryView";
+import { Screen } from "../../components/ui/Screen";
+import { Section } from "../../components/ui/Section";
+import { Stack } from "../../components/ui/Stack";
+import { WhatsAppButton } from "../../components/ui/WhatsAppButton";
+import { useMyBookingQuery } from "../../hooks/bookings/useMyBookingQuery";
+import { useCardPayment } from "../../hooks/payments/useCardPayment";
 import { BalanceCard } from "./BalanceCard";
 import { BookingChangeLinks } from "./BookingChangeLinks";
 import { BookingLinks } from "./BookingLinks";
@@ -59,7 +59,7 @@ export function MyBookingScreen({ bookingId }: { bookingId: string }) {
               )}
               <RoomAssignmentCard bookingId={booking.id} />
               <BookingLinks booking={booking} />
-              {isBookingActive(booking) && <NotificationOffer />}
+              {isBookingActive(booking) && <NotificationPrompt />}
             </Stack>
             {isBookingActive(booking) && (
               <Section title={t("instalments.title")}>

@@ -4,14 +4,14 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { useNetworkStatus } from "../../api/useNetworkStatus";
-import { getNextPaymentCents } from "../../components/booking/nextPayment";
-import { Button } from "../../components/Button";
-import { ChipRow } from "../../components/ChipRow";
+import { getNextPaymentCents } from "../../components/bookings/nextPayment";
 import { MoneyField } from "../../components/forms/MoneyField";
-import { useZodForm } from "../../components/forms/useZodForm";
-import { createAmountFormSchema } from "../../components/payment/createAmountFormSchema";
-import { Stack } from "../../components/Stack";
+import { createAmountFormSchema } from "../../components/payments/createAmountFormSchema";
+import { Button } from "../../components/ui/Button";
+import { ChipRow } from "../../components/ui/ChipRow";
+import { Stack } from "../../components/ui/Stack";
+import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useNetworkStatus } from "../../hooks/useNetworkStatus";
 import { useFormatters } from "../../i18n/useFormatters";
 
 interface PayFormProps {

@@ -2,10 +2,10 @@ import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import { useRouter } from "expo-router";
 
-import { BookingStatusBadge } from "../../components/booking/BookingStatusBadge";
-import { PaymentProgress } from "../../components/booking/PaymentProgress";
-import { Card } from "../../components/Card";
-import { EventSummary } from "../../components/event/EventSummary";
+import { BookingStatusBadge } from "../../components/bookings/BookingStatusBadge";
+import { PaymentProgress } from "../../components/bookings/PaymentProgress";
+import { EventSummary } from "../../components/events/EventSummary";
+import { Card } from "../../components/ui/Card";
 
 export function BookingCard({ booking }: { booking: Booking }) {
   const router = useRouter();

@@ -2,11 +2,11 @@ import { useRouter } from "expo-router";
 import Ticket from "lucide-react-native/icons/ticket";
 import { useTranslation } from "react-i18next";
 
-import { useGetMyTransfersQuery } from "../../api/bookingChangesApi";
 import { useGetMyBookingsQuery } from "../../api/bookingsApi";
+import { useGetMyTransfersQuery } from "../../api/bookingTransfersApi";
 import { useGetMyWaitlistEntriesQuery } from "../../api/waitlistApi";
-import { QueryList } from "../../components/QueryList";
-import { Screen } from "../../components/Screen";
+import { QueryList } from "../../components/ui/query/QueryList";
+import { Screen } from "../../components/ui/Screen";
 import { BookingCard } from "./BookingCard";
 import { TransfersAndWaitlists } from "./TransfersAndWaitlists";
 

@@ -1,14 +1,14 @@
-import type { Transfer } from "@rueda/shared/schemas/bookingChanges";
+import type { Transfer } from "@rueda/shared/schemas/bookingTransfers";
 import type { OwnWaitlistEntry } from "@rueda/shared/schemas/waitlist";
 import { router } from "expo-router";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import { useTranslation } from "react-i18next";
 
-import { TransferCard } from "../../components/booking/TransferCard";
-import { WaitlistEntryCard } from "../../components/booking/WaitlistEntryCard";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { useCurrentUser } from "../../store/useCurrentUser";
+import { TransferCard } from "../../components/bookingTransfers/TransferCard";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { WaitlistEntryCard } from "../../components/waitlist/WaitlistEntryCard";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
 
 interface TransfersAndWaitlistsProps {
   transfers: Transfer[];

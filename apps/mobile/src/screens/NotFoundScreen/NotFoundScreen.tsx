@@ -2,8 +2,8 @@ import { useRouter } from "expo-router";
 import Compass from "lucide-react-native/icons/compass";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "../../components/EmptyState";
-import { Screen } from "../../components/Screen";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { Screen } from "../../components/ui/Screen";
 
 export function NotFoundScreen() {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useListAttendeesInfiniteQuery } from "../../api/attendeesApi";
-import { QueryList } from "../../components/QueryList";
-import { SearchField } from "../../components/SearchField";
+import { QueryList } from "../../components/ui/query/QueryList";
+import { SearchField } from "../../components/ui/SearchField";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { AttendeeRow } from "./AttendeeRow";
 import { ListingPrompt } from "./ListingPrompt";

@@ -5,11 +5,11 @@ import { useRouter } from "expo-router";
 import UserCheck from "lucide-react-native/icons/user-check";
 import { useTranslation } from "react-i18next";
 
-import { Avatar } from "../../components/Avatar";
-import { Icon } from "../../components/Icon";
-import { ListRow } from "../../components/ListRow";
-import { getRelationship } from "../../components/people/getRelationship";
-import { useCurrentUser } from "../../store/useCurrentUser";
+import { getRelationship } from "../../components/attendees/getRelationship";
+import { Avatar } from "../../components/ui/Avatar";
+import { Icon } from "../../components/ui/Icon";
+import { ListRow } from "../../components/ui/ListRow";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
 
 interface AttendeeRowProps {
   eventId: string;

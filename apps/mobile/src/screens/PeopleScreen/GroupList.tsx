@@ -3,8 +3,8 @@ import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { QueryState } from "../../components/query/QueryState";
-import { QueryList } from "../../components/QueryList";
+import { QueryList } from "../../components/ui/query/QueryList";
+import type { QueryState } from "../../components/ui/query/QueryState";
 import { AttendeeRow } from "./AttendeeRow";
 
 interface GroupListProps {

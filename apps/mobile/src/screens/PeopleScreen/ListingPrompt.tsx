@@ -1,11 +1,11 @@
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { useTranslation } from "react-i18next";
 
-import { useUpdateProfileMutation } from "../../api/accountApi";
-import { useActiveBooking } from "../../api/useActiveBooking";
-import { Banner } from "../../components/Banner";
-import { useToast } from "../../components/toast/useToast";
-import { useCurrentUser } from "../../store/useCurrentUser";
+import { useUpdateProfileMutation } from "../../api/accountsApi";
+import { Banner } from "../../components/ui/Banner";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
+import { useActiveBooking } from "../../hooks/bookings/useActiveBooking";
+import { useToast } from "../../hooks/useToast";
 
 export function ListingPrompt({ eventId }: { eventId: string }) {
   const { t } = useTranslation("people");

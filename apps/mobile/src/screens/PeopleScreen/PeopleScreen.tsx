@@ -3,10 +3,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useListConnectionsQuery } from "../../api/attendeesApi";
-import { replaceQueryData } from "../../components/query/replaceQueryData";
-import { Screen } from "../../components/Screen";
-import { SegmentedControl } from "../../components/SegmentedControl";
-import { useCurrentUser } from "../../store/useCurrentUser";
+import { replaceQueryData } from "../../components/ui/query/replaceQueryData";
+import { Screen } from "../../components/ui/Screen";
+import { SegmentedControl } from "../../components/ui/SegmentedControl";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
 import { AttendeeList } from "./AttendeeList";
 import { GroupList } from "./GroupList";
 import { RequestCard } from "./RequestCard";

@@ -1,10 +1,10 @@
 import type { ConnectionListItem } from "@rueda/shared/schemas/attendees";
 import { useTranslation } from "react-i18next";
 
-import { Card } from "../../components/Card";
-import { AnswerButtons } from "../../components/people/AnswerButtons";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
+import { AnswerButtons } from "../../components/attendees/AnswerButtons";
+import { Card } from "../../components/ui/Card";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 import { AttendeeRow } from "./AttendeeRow";

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { FormSheet } from "../../components/forms/FormSheet";
 import { PasswordField } from "../../components/forms/PasswordField";
-import { useZodForm } from "../../components/forms/useZodForm";
-import { Text } from "../../components/Text";
-import { useToast } from "../../components/toast/useToast";
-import { useAppDispatch } from "../../store/hooks";
-import { deleteAccount } from "../../store/sessionThunks";
+import { Text } from "../../components/ui/Text";
+import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useAppDispatch } from "../../hooks/useAppStore";
+import { useToast } from "../../hooks/useToast";
+import { deleteAccount } from "../../store/accounts/sessionThunks";
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(["profile", "auth"]);

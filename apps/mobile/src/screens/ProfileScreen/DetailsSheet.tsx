@@ -2,12 +2,12 @@ import { formatPhoneNumber } from "@rueda/shared/rules/phoneNumber";
 import { updateProfileRequestSchema } from "@rueda/shared/schemas/accounts";
 import { useTranslation } from "react-i18next";
 
-import { useUpdateProfileMutation } from "../../api/accountApi";
-import { nameInputProps, phoneInputProps } from "../../components/auth/inputProps";
+import { useUpdateProfileMutation } from "../../api/accountsApi";
+import { nameInputProps, phoneInputProps } from "../../components/accounts/inputProps";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { TextField } from "../../components/forms/TextField";
-import { useZodForm } from "../../components/forms/useZodForm";
-import { useCurrentUser } from "../../store/useCurrentUser";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
+import { useZodForm } from "../../hooks/forms/useZodForm";
 
 const detailsSchema = updateProfileRequestSchema.pick({ name: true, phone: true, city: true });
 

@@ -2,7 +2,7 @@ import Bell from "lucide-react-native/icons/bell";
 import { useTranslation } from "react-i18next";
 
 import { useGetPushPermissionQuery, useRequestPushPermissionMutation } from "../../api/pushApi";
-import { ListRow } from "../../components/ListRow";
+import { ListRow } from "../../components/ui/ListRow";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
 
 /** The system prompts only once. After that, the permission can change only in Settings. */

@@ -3,7 +3,7 @@ import { sortBy } from "es-toolkit";
 
 import { useGetMyBookingsQuery } from "../../api/bookingsApi";
 import { useGetEventsQuery } from "../../api/eventsApi";
-import { WhatsAppButton } from "../../components/WhatsAppButton";
+import { WhatsAppButton } from "../../components/ui/WhatsAppButton";
 
 /** Each event has its own number. Prefers the user's next event, then one on sale, then a past booking's. */
 export function OrganiserContact() {

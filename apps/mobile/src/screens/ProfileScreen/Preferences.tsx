@@ -7,17 +7,17 @@ import ScanFace from "lucide-react-native/icons/scan-face";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 
-import { useUpdateProfileMutation } from "../../api/accountApi";
-import { useBiometricSetting } from "../../components/auth/useBiometricSetting";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { Section } from "../../components/Section";
+import { useUpdateProfileMutation } from "../../api/accountsApi";
 import { OptionSheet } from "../../components/sheets/OptionSheet";
-import { useSheet } from "../../components/sheets/useSheet";
-import { SwitchRow } from "../../components/SwitchRow";
-import { useToast } from "../../components/toast/useToast";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { Section } from "../../components/ui/Section";
+import { SwitchRow } from "../../components/ui/SwitchRow";
+import { useBiometricSetting } from "../../hooks/accounts/useBiometricSetting";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
+import { useSheet } from "../../hooks/sheets/useSheet";
+import { useToast } from "../../hooks/useToast";
 import { languageNames } from "../../i18n/languageNames";
-import { useCurrentUser } from "../../store/useCurrentUser";
 import { NotificationsRow } from "./NotificationsRow";
 
 const languageOptions = languages.map((value) => ({ value, label: languageNames[value] }));

@@ -4,17 +4,17 @@ import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
-import { useUpdateProfileMutation } from "../../api/accountApi";
-import { usePhotoUpload } from "../../api/usePhotoUpload";
-import { Avatar } from "../../components/Avatar";
-import { Icon } from "../../components/Icon";
+import { useUpdateProfileMutation } from "../../api/accountsApi";
 import { ActionSheet } from "../../components/sheets/ActionSheet";
-import { useSheet } from "../../components/sheets/useSheet";
-import { Stack } from "../../components/Stack";
-import { useToast } from "../../components/toast/useToast";
-import { Touchable } from "../../components/Touchable";
+import { Avatar } from "../../components/ui/Avatar";
+import { Icon } from "../../components/ui/Icon";
+import { Stack } from "../../components/ui/Stack";
+import { Touchable } from "../../components/ui/Touchable";
 import type { PhotoSource } from "../../device/types/files";
-import { useCurrentUser } from "../../store/useCurrentUser";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
+import { usePhotoUpload } from "../../hooks/photos/usePhotoUpload";
+import { useSheet } from "../../hooks/sheets/useSheet";
+import { useToast } from "../../hooks/useToast";
 import { createStyles } from "../../theme/createStyles";
 import { brandColors, radii } from "../../theme/tokens";
 

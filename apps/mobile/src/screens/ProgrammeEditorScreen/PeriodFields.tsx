@@ -5,8 +5,8 @@ import { useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { DateTimeField } from "../../components/forms/DateTimeField";
-import { Row } from "../../components/Row";
-import { Stack } from "../../components/Stack";
+import { Row } from "../../components/ui/Row";
+import { Stack } from "../../components/ui/Stack";
 import { useFormatters } from "../../i18n/useFormatters";
 import type { SessionFormValues } from "./sessionForm";
 

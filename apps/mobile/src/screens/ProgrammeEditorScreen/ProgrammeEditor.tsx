@@ -8,17 +8,17 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { EventProgramme } from "../../api/useEventProgrammeQuery";
-import { Button } from "../../components/Button";
-import { Icon } from "../../components/Icon";
-import { IconButton } from "../../components/IconButton";
 import { DayPicker } from "../../components/programme/DayPicker";
 import { SessionCard } from "../../components/programme/SessionCard";
-import { useProgrammeDays } from "../../components/programme/useProgrammeDays";
-import type { QueryState } from "../../components/query/QueryState";
-import { replaceQueryData } from "../../components/query/replaceQueryData";
-import { QueryList } from "../../components/QueryList";
-import { Screen } from "../../components/Screen";
+import { Button } from "../../components/ui/Button";
+import { Icon } from "../../components/ui/Icon";
+import { IconButton } from "../../components/ui/IconButton";
+import { QueryList } from "../../components/ui/query/QueryList";
+import type { QueryState } from "../../components/ui/query/QueryState";
+import { replaceQueryData } from "../../components/ui/query/replaceQueryData";
+import { Screen } from "../../components/ui/Screen";
+import type { EventProgramme } from "../../hooks/programme/useEventProgrammeQuery";
+import { useProgrammeDays } from "../../hooks/programme/useProgrammeDays";
 import { useNow } from "../../hooks/useNow";
 import { SessionSheet } from "./SessionSheet";
 

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import { useEventProgrammeQuery } from "../../api/useEventProgrammeQuery";
-import { QueryFallback } from "../../components/query/QueryFallback";
-import { Screen } from "../../components/Screen";
+import { QueryFallback } from "../../components/ui/query/QueryFallback";
+import { Screen } from "../../components/ui/Screen";
+import { useEventProgrammeQuery } from "../../hooks/programme/useEventProgrammeQuery";
 import { ProgrammeEditor } from "./ProgrammeEditor";
 
 export function ProgrammeEditorScreen({ eventId }: { eventId: string }) {

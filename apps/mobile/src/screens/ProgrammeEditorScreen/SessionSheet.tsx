@@ -6,10 +6,10 @@ import {
   useDeleteProgrammeSessionMutation,
   useUpdateProgrammeSessionMutation
 } from "../../api/programmeApi";
-import type { EventProgramme } from "../../api/useEventProgrammeQuery";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { TextField } from "../../components/forms/TextField";
-import { useZodForm } from "../../components/forms/useZodForm";
+import { useZodForm } from "../../hooks/forms/useZodForm";
+import type { EventProgramme } from "../../hooks/programme/useEventProgrammeQuery";
 import { PeriodFields } from "./PeriodFields";
 import { createSessionFormSchema, getEmptyFormValues, getSessionFormValues } from "./sessionForm";
 import { SuggestingField } from "./SuggestingField";

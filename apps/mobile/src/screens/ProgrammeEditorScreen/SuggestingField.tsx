@@ -4,9 +4,9 @@ import { compact, uniq } from "es-toolkit";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { ChipRow } from "../../components/ChipRow";
 import { TextField } from "../../components/forms/TextField";
-import { Stack } from "../../components/Stack";
+import { ChipRow } from "../../components/ui/ChipRow";
+import { Stack } from "../../components/ui/Stack";
 import type { SessionFormValues } from "./sessionForm";
 
 const MAX_SUGGESTION_COUNT = 12;

@@ -6,13 +6,13 @@ import {
 import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 
-import { isApiError, isPermanentError } from "../../api/ApiError";
-import { Banner } from "../../components/Banner";
-import { ErrorBanner } from "../../components/ErrorBanner";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
+import { isApiError, isPermanentError } from "../../api/client/ApiError";
+import { Banner } from "../../components/ui/Banner";
+import { ErrorBanner } from "../../components/ui/ErrorBanner";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
 
 function IssueRow({ issue }: { issue: ImportIssue }) {
   const { t } = useTranslation("programme");

@@ -5,14 +5,14 @@ import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useTranslation } from "react-i18next";
 
-import { downloadFile } from "../../api/downloadFile";
-import { Button } from "../../components/Button";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { Section } from "../../components/Section";
-import { useToast } from "../../components/toast/useToast";
+import { downloadFile } from "../../api/client/downloadFile";
+import { Button } from "../../components/ui/Button";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { Section } from "../../components/ui/Section";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
-import { useAppDispatch } from "../../store/hooks";
+import { useAppDispatch } from "../../hooks/useAppStore";
+import { useToast } from "../../hooks/useToast";
 
 const topics = [
   { name: "columns", icon: FileSpreadsheet },

@@ -6,12 +6,12 @@ import { countBy, groupBy, sortBy } from "es-toolkit";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Badge } from "../../components/Badge";
-import { Banner } from "../../components/Banner";
 import { SessionCard } from "../../components/programme/SessionCard";
-import { Row } from "../../components/Row";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
+import { Badge } from "../../components/ui/Badge";
+import { Banner } from "../../components/ui/Banner";
+import { Row } from "../../components/ui/Row";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
 import { useFormatters } from "../../i18n/useFormatters";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";

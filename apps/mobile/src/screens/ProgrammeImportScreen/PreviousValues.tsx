@@ -2,7 +2,7 @@ import type { ProgrammeSession } from "@rueda/shared/schemas/programme";
 import { compact, difference } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 
-import { Text } from "../../components/Text";
+import { Text } from "../../components/ui/Text";
 import { useFormatters } from "../../i18n/useFormatters";
 
 interface PreviousValuesProps {

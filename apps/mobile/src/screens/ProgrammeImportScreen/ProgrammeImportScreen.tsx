@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
 import { useGetEventQuery } from "../../api/eventsApi";
-import { useNetworkStatus } from "../../api/useNetworkStatus";
-import { Button } from "../../components/Button";
-import { LoadingState } from "../../components/LoadingState";
-import { QueryView } from "../../components/QueryView";
-import { Screen } from "../../components/Screen";
+import { Button } from "../../components/ui/Button";
+import { LoadingState } from "../../components/ui/LoadingState";
+import { QueryView } from "../../components/ui/query/QueryView";
+import { Screen } from "../../components/ui/Screen";
+import { useNetworkStatus } from "../../hooks/useNetworkStatus";
 import { ImportErrors } from "./ImportErrors";
 import { ImportGuide } from "./ImportGuide";
 import { ImportPreview } from "./ImportPreview";

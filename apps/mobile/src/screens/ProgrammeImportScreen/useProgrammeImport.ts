@@ -3,8 +3,8 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useImportProgrammeMutation, usePreviewProgrammeImportMutation } from "../../api/programmeApi";
-import { useToast } from "../../components/toast/useToast";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
+import { useToast } from "../../hooks/useToast";
 
 /** Android's document providers report a CSV file under any of the last five. */
 const IMPORT_MIME_TYPES = [

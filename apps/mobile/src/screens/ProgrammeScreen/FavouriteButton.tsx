@@ -3,10 +3,10 @@ import Star from "lucide-react-native/icons/star";
 import { useTranslation } from "react-i18next";
 
 import { useRequestPushPermissionMutation } from "../../api/pushApi";
-import { Touchable } from "../../components/Touchable";
+import { Touchable } from "../../components/ui/Touchable";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
-import { favouriteToggled } from "../../store/favouritesSlice";
-import { useAppDispatch } from "../../store/hooks";
+import { useAppDispatch } from "../../hooks/useAppStore";
+import { favouriteToggled } from "../../store/programme/favouritesSlice";
 import { createStyles } from "../../theme/createStyles";
 import { sizes, spacing } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";

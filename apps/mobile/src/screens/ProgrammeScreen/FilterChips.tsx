@@ -3,8 +3,8 @@ import { compact, uniqBy } from "es-toolkit";
 import Star from "lucide-react-native/icons/star";
 import { useTranslation } from "react-i18next";
 
-import { ChipRow } from "../../components/ChipRow";
-import type { Option } from "../../components/Option";
+import { ChipRow } from "../../components/ui/ChipRow";
+import type { Option } from "../../components/ui/Option";
 import { getLevelFilter, type SessionFilter } from "./sessionFilter";
 
 interface FilterChipsProps {

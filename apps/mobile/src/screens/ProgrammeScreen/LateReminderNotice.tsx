@@ -6,7 +6,7 @@ import {
   useGetPushPermissionQuery,
   useRequestExactAlarmPermissionMutation
 } from "../../api/pushApi";
-import { Banner } from "../../components/Banner";
+import { Banner } from "../../components/ui/Banner";
 
 export function LateReminderNotice() {
   const { t } = useTranslation("programme");

@@ -2,9 +2,9 @@ import { getProgrammeDay, isSessionRunning, listNextSessions } from "@rueda/shar
 import type { ProgrammeSession } from "@rueda/shared/schemas/programme";
 import { useTranslation } from "react-i18next";
 
-import { Row } from "../../components/Row";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
+import { Row } from "../../components/ui/Row";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
 import { useFormatters } from "../../i18n/useFormatters";
 import { createStyles } from "../../theme/createStyles";
 import { radii } from "../../theme/tokens";

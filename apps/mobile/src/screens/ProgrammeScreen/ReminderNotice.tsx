@@ -3,10 +3,10 @@ import BellOff from "lucide-react-native/icons/bell-off";
 import { useTranslation } from "react-i18next";
 
 import { useGetPushPermissionQuery } from "../../api/pushApi";
-import { Banner } from "../../components/Banner";
-import { IconLabel } from "../../components/IconLabel";
+import { Banner } from "../../components/ui/Banner";
+import { IconLabel } from "../../components/ui/IconLabel";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
-import { REMINDER_LEAD_MINUTES } from "../../notifications/sessionReminders";
+import { REMINDER_LEAD_MINUTES } from "../../hooks/programme/sessionReminders";
 
 export function ReminderNotice() {
   const { t } = useTranslation("programme");

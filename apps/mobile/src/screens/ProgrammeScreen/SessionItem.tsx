@@ -3,9 +3,9 @@ import type { ProgrammeSession } from "@rueda/shared/schemas/programme";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 
-import { Badge } from "../../components/Badge";
-import { IconLabel } from "../../components/IconLabel";
 import { SessionCard } from "../../components/programme/SessionCard";
+import { Badge } from "../../components/ui/Badge";
+import { IconLabel } from "../../components/ui/IconLabel";
 import { FavouriteButton } from "./FavouriteButton";
 
 export interface SessionItemProps {
@@ -18,7 +18,7 @@ export interface SessionItemProps {
 export function SessionItem({ session, favourites, timeZone, now }: SessionItemProps) {
   const { t } = useTranslation("programme");
   const isFavourite = favourites.includes(session);
-  const clashes = isFavourite ? listOverlappingSessions(session, favourites) : [];
+  const overlappingSessions = isFavourite ? listOverlappingSessions(session, favourites) : [];
 
   return (
     <SessionCard
@@ -28,7 +28,7 @@ export function SessionItem({ session, favourites, timeZone, now }: SessionItemP
       badge={isSessionRunning(session, now) && <Badge label={t("running")} tone="success" />}
       trailing={<FavouriteButton session={session} isFavourite={isFavourite} />}
     >
-      {clashes.map(({ id, title }) => (
+      {overlappingSessions.map(({ id, title }) => (
         <IconLabel
           key={id}
           icon={TriangleAlert}

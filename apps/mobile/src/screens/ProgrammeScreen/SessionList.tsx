@@ -5,11 +5,11 @@ import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../../components/Button";
-import type { EmptyStateProps } from "../../components/EmptyState";
-import type { QueryState } from "../../components/query/QueryState";
-import { replaceQueryData } from "../../components/query/replaceQueryData";
-import { QueryList } from "../../components/QueryList";
+import { Button } from "../../components/ui/Button";
+import type { EmptyStateProps } from "../../components/ui/EmptyState";
+import { QueryList } from "../../components/ui/query/QueryList";
+import type { QueryState } from "../../components/ui/query/QueryState";
+import { replaceQueryData } from "../../components/ui/query/replaceQueryData";
 import { SessionItem, type SessionItemProps } from "./SessionItem";
 
 /** Fewer ended sessions do not push the current ones off the screen. */

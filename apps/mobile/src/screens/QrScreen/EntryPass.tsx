@@ -3,10 +3,10 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
-import { Badge } from "../../components/Badge";
-import { Card } from "../../components/Card";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
+import { Badge } from "../../components/ui/Badge";
+import { Card } from "../../components/ui/Card";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
 import { useFormatters } from "../../i18n/useFormatters";
 import { createStyles } from "../../theme/createStyles";
 import { brandColors, spacing } from "../../theme/tokens";

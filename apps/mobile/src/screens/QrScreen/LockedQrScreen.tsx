@@ -1,8 +1,8 @@
 import { Redirect } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { Screen } from "../../components/Screen";
-import { useCachedEntryBookings } from "../../entry/useCachedEntryBookings";
+import { Screen } from "../../components/ui/Screen";
+import { useCachedEntryBookings } from "../../hooks/checkIn/useCachedEntryBookings";
 import { EntryPass } from "./EntryPass";
 
 /** The QR screen of a locked session, which has no token to fetch with. */

@@ -2,10 +2,10 @@ import { isBookingConfirmed } from "@rueda/shared/rules/bookingBalance";
 import QrCodeIcon from "lucide-react-native/icons/qr-code";
 import { useTranslation } from "react-i18next";
 
-import { useMyBookingQuery } from "../../api/useMyBookingQuery";
-import { EmptyState } from "../../components/EmptyState";
-import { QueryFallback } from "../../components/query/QueryFallback";
-import { Screen } from "../../components/Screen";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { QueryFallback } from "../../components/ui/query/QueryFallback";
+import { Screen } from "../../components/ui/Screen";
+import { useMyBookingQuery } from "../../hooks/bookings/useMyBookingQuery";
 import { EntryPass } from "./EntryPass";
 
 /** Omits `QueryView`'s refetch banner, which would move the code while it is being scanned. */

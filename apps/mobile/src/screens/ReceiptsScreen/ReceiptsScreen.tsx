@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { useGetReceiptsQuery } from "../../api/paymentsApi";
-import { ReceiptsSection } from "../../components/payment/ReceiptsSection";
-import { Screen } from "../../components/Screen";
+import { ReceiptsSection } from "../../components/payments/ReceiptsSection";
+import { Screen } from "../../components/ui/Screen";
 
 /** The receipts of a booking that the user has transferred to someone else. */
 export function ReceiptsScreen({ bookingId }: { bookingId: string }) {

@@ -3,12 +3,12 @@ import type { BookingListItem } from "@rueda/shared/schemas/bookings";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { Avatar } from "../../components/Avatar";
-import { Button } from "../../components/Button";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { Row } from "../../components/Row";
-import { Text } from "../../components/Text";
+import { Avatar } from "../../components/ui/Avatar";
+import { Button } from "../../components/ui/Button";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { Row } from "../../components/ui/Row";
+import { Text } from "../../components/ui/Text";
 import { useFormatters } from "../../i18n/useFormatters";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";

@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 
 import { useGetEventQuery } from "../../api/eventsApi";
 import { useSearchBookingsInfiniteQuery } from "../../api/staffBookingsApi";
-import { RefundSheet } from "../../components/payment/RefundSheet";
-import { QueryList } from "../../components/QueryList";
-import { Screen } from "../../components/Screen";
+import { RefundSheet } from "../../components/payments/RefundSheet";
+import { QueryList } from "../../components/ui/query/QueryList";
+import { Screen } from "../../components/ui/Screen";
 import { RefundCard } from "./RefundCard";
 
 export function RefundListScreen({ eventId }: { eventId: string }) {

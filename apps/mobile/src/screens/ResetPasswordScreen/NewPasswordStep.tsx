@@ -4,16 +4,16 @@ import Mail from "lucide-react-native/icons/mail";
 import { useTranslation } from "react-i18next";
 
 import { useRequestResetCodeMutation, useResetPasswordMutation } from "../../api/authApi";
-import { useSessionForm } from "../../components/auth/useSessionForm";
-import { Banner } from "../../components/Banner";
-import { Button } from "../../components/Button";
-import { ErrorBanner } from "../../components/ErrorBanner";
 import { PasswordField } from "../../components/forms/PasswordField";
 import { TextField } from "../../components/forms/TextField";
-import { useZodForm } from "../../components/forms/useZodForm";
-import { Screen } from "../../components/Screen";
-import { Stack } from "../../components/Stack";
-import { useToast } from "../../components/toast/useToast";
+import { Banner } from "../../components/ui/Banner";
+import { Button } from "../../components/ui/Button";
+import { ErrorBanner } from "../../components/ui/ErrorBanner";
+import { Screen } from "../../components/ui/Screen";
+import { Stack } from "../../components/ui/Stack";
+import { useSessionForm } from "../../hooks/accounts/useSessionForm";
+import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useToast } from "../../hooks/useToast";
 
 interface NewPasswordStepProps {
   email: string;

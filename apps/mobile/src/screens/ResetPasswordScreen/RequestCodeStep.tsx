@@ -2,14 +2,14 @@ import { resetCodeRequestSchema } from "@rueda/shared/schemas/accounts";
 import { useTranslation } from "react-i18next";
 
 import { useRequestResetCodeMutation } from "../../api/authApi";
-import { emailInputProps } from "../../components/auth/inputProps";
-import { Button } from "../../components/Button";
-import { ErrorBanner } from "../../components/ErrorBanner";
+import { emailInputProps } from "../../components/accounts/inputProps";
 import { TextField } from "../../components/forms/TextField";
-import { useZodForm } from "../../components/forms/useZodForm";
-import { Screen } from "../../components/Screen";
-import { Text } from "../../components/Text";
-import { usePendingAction } from "../../components/usePendingAction";
+import { Button } from "../../components/ui/Button";
+import { ErrorBanner } from "../../components/ui/ErrorBanner";
+import { Screen } from "../../components/ui/Screen";
+import { Text } from "../../components/ui/Text";
+import { useZodForm } from "../../hooks/forms/useZodForm";
+import { usePendingAction } from "../../hooks/usePendingAction";
 
 interface RequestCodeStepProps {
   initialEmail: string;

@@ -4,12 +4,12 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useTranslation } from "react-i18next";
 
-import { Avatar } from "../../components/Avatar";
-import { Badge } from "../../components/Badge";
-import { roomTypeIcons } from "../../components/booking/RoomOptionPicker";
-import { IconButton } from "../../components/IconButton";
-import { ListRow } from "../../components/ListRow";
-import { Row } from "../../components/Row";
+import { roomTypeIcons } from "../../components/bookings/RoomOptionPicker";
+import { Avatar } from "../../components/ui/Avatar";
+import { Badge } from "../../components/ui/Badge";
+import { IconButton } from "../../components/ui/IconButton";
+import { ListRow } from "../../components/ui/ListRow";
+import { Row } from "../../components/ui/Row";
 import { useGuestLabels } from "./useGuestLabels";
 
 interface RoomGuestRowProps {

@@ -2,12 +2,12 @@ import { roomNumberRequestSchema, type RoomGuest } from "@rueda/shared/schemas/r
 import Unlink from "lucide-react-native/icons/unlink";
 import { useTranslation } from "react-i18next";
 
-import { useRemoveFromRoomMutation, useSetRoomNumberMutation } from "../../api/roomsApi";
-import { Button } from "../../components/Button";
-import { ErrorBanner } from "../../components/ErrorBanner";
+import { useRemoveFromRoomMutation, useSetRoomNumberMutation } from "../../api/roomAssignmentsApi";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { TextField } from "../../components/forms/TextField";
-import { useZodForm } from "../../components/forms/useZodForm";
+import { Button } from "../../components/ui/Button";
+import { ErrorBanner } from "../../components/ui/ErrorBanner";
+import { useZodForm } from "../../hooks/forms/useZodForm";
 import { useGuestLabels } from "./useGuestLabels";
 
 export function RoomNumberSheet({ guest, onClose }: { guest: RoomGuest; onClose: () => void }) {

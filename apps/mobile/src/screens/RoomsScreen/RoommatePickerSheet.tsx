@@ -2,16 +2,16 @@ import type { RoomGuest } from "@rueda/shared/schemas/roomAssignments";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { flattenPages } from "../../api/pagination";
-import { usePairRoommatesMutation, useSearchRoomGuestsInfiniteQuery } from "../../api/roomsApi";
-import { Avatar } from "../../components/Avatar";
-import { ErrorBanner } from "../../components/ErrorBanner";
-import { ListRow } from "../../components/ListRow";
-import { QueryView } from "../../components/QueryView";
-import { SearchField } from "../../components/SearchField";
+import { flattenPages } from "../../api/client/pagination";
+import { usePairRoommatesMutation, useSearchRoomGuestsInfiniteQuery } from "../../api/roomAssignmentsApi";
 import { BottomSheet } from "../../components/sheets/BottomSheet";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
+import { Avatar } from "../../components/ui/Avatar";
+import { ErrorBanner } from "../../components/ui/ErrorBanner";
+import { ListRow } from "../../components/ui/ListRow";
+import { QueryView } from "../../components/ui/query/QueryView";
+import { SearchField } from "../../components/ui/SearchField";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useGuestLabels } from "./useGuestLabels";
 

@@ -1,13 +1,13 @@
 import type { RoomSuggestion } from "@rueda/shared/schemas/roomAssignments";
 import { useTranslation } from "react-i18next";
 
-import { usePairRoommatesMutation } from "../../api/roomsApi";
-import { Button } from "../../components/Button";
-import { CountBadge } from "../../components/CountBadge";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { Section } from "../../components/Section";
-import { useToast } from "../../components/toast/useToast";
+import { usePairRoommatesMutation } from "../../api/roomAssignmentsApi";
+import { Button } from "../../components/ui/Button";
+import { CountBadge } from "../../components/ui/CountBadge";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { Section } from "../../components/ui/Section";
+import { useToast } from "../../hooks/useToast";
 import { useGuestLabels } from "./useGuestLabels";
 
 /** The next suggestions move up as these are confirmed. */

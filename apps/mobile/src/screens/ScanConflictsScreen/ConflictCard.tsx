@@ -3,14 +3,14 @@ import { useRouter } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
 
-import { Badge } from "../../components/Badge";
-import { Card } from "../../components/Card";
-import { DetailRow } from "../../components/DetailRow";
-import { Icon } from "../../components/Icon";
-import { Row } from "../../components/Row";
-import { Text } from "../../components/Text";
+import { Badge } from "../../components/ui/Badge";
+import { Card } from "../../components/ui/Card";
+import { DetailRow } from "../../components/ui/DetailRow";
+import { Icon } from "../../components/ui/Icon";
+import { Row } from "../../components/ui/Row";
+import { Text } from "../../components/ui/Text";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
 import { useFormatters } from "../../i18n/useFormatters";
-import { useCurrentUser } from "../../store/useCurrentUser";
 
 export function ConflictCard({ conflict, timeZone }: { conflict: ScanConflict; timeZone: string }) {
   const { t } = useTranslation("entry");

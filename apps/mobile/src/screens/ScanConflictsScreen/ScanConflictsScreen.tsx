@@ -2,9 +2,9 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useTranslation } from "react-i18next";
 
 import { useListScanConflictsInfiniteQuery } from "../../api/checkInApi";
-import { DoorScreen } from "../../components/entry/DoorScreen";
-import { QueryList } from "../../components/QueryList";
-import { Text } from "../../components/Text";
+import { DoorScreen } from "../../components/checkIn/DoorScreen";
+import { QueryList } from "../../components/ui/query/QueryList";
+import { Text } from "../../components/ui/Text";
 import { ConflictCard } from "./ConflictCard";
 
 export function ScanConflictsScreen({ eventId }: { eventId: string }) {

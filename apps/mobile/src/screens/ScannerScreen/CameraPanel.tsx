@@ -5,9 +5,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
-import { EmptyState } from "../../components/EmptyState";
-import { IconButton } from "../../components/IconButton";
-import { LoadingState } from "../../components/LoadingState";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { IconButton } from "../../components/ui/IconButton";
+import { LoadingState } from "../../components/ui/LoadingState";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
 import { createStyles } from "../../theme/createStyles";
 import { brandColors, spacing } from "../../theme/tokens";

@@ -5,17 +5,17 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 
 import { useGetDoorActivityQuery } from "../../api/checkInApi";
-import { Banner } from "../../components/Banner";
-import { Button } from "../../components/Button";
-import { ProgressBar } from "../../components/ProgressBar";
-import type { QueryState } from "../../components/query/QueryState";
-import { Row } from "../../components/Row";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
-import { selectGuestList } from "../../entry/entrySelectors";
+import { Banner } from "../../components/ui/Banner";
+import { Button } from "../../components/ui/Button";
+import { ProgressBar } from "../../components/ui/ProgressBar";
+import type { QueryState } from "../../components/ui/query/QueryState";
+import { Row } from "../../components/ui/Row";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
+import { useAppSelector } from "../../hooks/useAppStore";
 import { useNow } from "../../hooks/useNow";
 import { useFormatters } from "../../i18n/useFormatters";
-import { useAppSelector } from "../../store/hooks";
+import { selectGuestList } from "../../store/checkIn/checkInSelectors";
 
 const ACTIVITY_INTERVAL_MS = 15_000;
 

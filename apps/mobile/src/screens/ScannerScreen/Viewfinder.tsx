@@ -1,8 +1,8 @@
 import Scan from "lucide-react-native/icons/scan";
 import { StyleSheet, View } from "react-native";
 
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
 import { createStyles } from "../../theme/createStyles";
 import { brandColors, darkColors, radii, spacing } from "../../theme/tokens";
 

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 
-import { useToast } from "../../components/toast/useToast";
-import { useScanSubmission } from "../../entry/useScanSubmission";
+import { useScanSubmission } from "../../hooks/checkIn/useScanSubmission";
+import { useToast } from "../../hooks/useToast";
 
 /** A code has left the camera's view once it has not been reported for this long. */
 const OUT_OF_VIEW_MS = 1_500;

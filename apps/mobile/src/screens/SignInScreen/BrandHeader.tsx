@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
 import { createStyles } from "../../theme/createStyles";
 import { brandColors, darkColors, radii } from "../../theme/tokens";
 

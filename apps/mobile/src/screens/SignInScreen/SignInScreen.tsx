@@ -3,19 +3,19 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useSignInMutation } from "../../api/authApi";
-import { ForgotPasswordButton } from "../../components/auth/ForgotPasswordButton";
-import { createNextKeyProps, emailInputProps } from "../../components/auth/inputProps";
-import { useSessionForm } from "../../components/auth/useSessionForm";
-import { Banner } from "../../components/Banner";
-import { Button } from "../../components/Button";
-import { ErrorBanner } from "../../components/ErrorBanner";
+import { ForgotPasswordButton } from "../../components/accounts/ForgotPasswordButton";
+import { createNextKeyProps, emailInputProps } from "../../components/accounts/inputProps";
 import { PasswordField } from "../../components/forms/PasswordField";
 import { TextField } from "../../components/forms/TextField";
-import { useZodForm } from "../../components/forms/useZodForm";
-import { Screen } from "../../components/Screen";
-import { Stack } from "../../components/Stack";
-import { selectIsSessionExpired } from "../../store/authSlice";
-import { useAppSelector } from "../../store/hooks";
+import { Banner } from "../../components/ui/Banner";
+import { Button } from "../../components/ui/Button";
+import { ErrorBanner } from "../../components/ui/ErrorBanner";
+import { Screen } from "../../components/ui/Screen";
+import { Stack } from "../../components/ui/Stack";
+import { useSessionForm } from "../../hooks/accounts/useSessionForm";
+import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useAppSelector } from "../../hooks/useAppStore";
+import { selectIsSessionExpired } from "../../store/accounts/authSlice";
 import { BrandHeader } from "./BrandHeader";
 
 export function SignInScreen() {

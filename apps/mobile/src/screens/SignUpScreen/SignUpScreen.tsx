@@ -9,18 +9,18 @@ import {
   emailInputProps,
   nameInputProps,
   phoneInputProps
-} from "../../components/auth/inputProps";
-import { LegalLinks } from "../../components/auth/LegalLinks";
-import { useSessionForm } from "../../components/auth/useSessionForm";
-import { Button } from "../../components/Button";
-import { ErrorBanner } from "../../components/ErrorBanner";
+} from "../../components/accounts/inputProps";
+import { LegalLinks } from "../../components/accounts/LegalLinks";
 import { CheckboxField } from "../../components/forms/CheckboxField";
 import { PasswordField } from "../../components/forms/PasswordField";
 import { TextField } from "../../components/forms/TextField";
 import { useDiscardGuard } from "../../components/forms/useDiscardGuard";
-import { useZodForm } from "../../components/forms/useZodForm";
-import { Screen } from "../../components/Screen";
-import { Stack } from "../../components/Stack";
+import { Button } from "../../components/ui/Button";
+import { ErrorBanner } from "../../components/ui/ErrorBanner";
+import { Screen } from "../../components/ui/Screen";
+import { Stack } from "../../components/ui/Stack";
+import { useSessionForm } from "../../hooks/accounts/useSessionForm";
+import { useZodForm } from "../../hooks/forms/useZodForm";
 
 export function SignUpScreen() {
   const { t, i18n } = useTranslation("auth");

@@ -4,15 +4,15 @@ import MessagesSquare from "lucide-react-native/icons/messages-square";
 import { useTranslation } from "react-i18next";
 
 import { useGetEventQuery } from "../../api/eventsApi";
-import { useEventChats } from "../../chat/useEventChats";
-import { useStaffChatSummary } from "../../chat/useStaffChatSummary";
 import { AdminChatList } from "../../components/chat/AdminChatList";
-import { CountBadge } from "../../components/CountBadge";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { Screen } from "../../components/Screen";
-import { Stack } from "../../components/Stack";
-import { Text } from "../../components/Text";
+import { CountBadge } from "../../components/ui/CountBadge";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { Screen } from "../../components/ui/Screen";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
+import { useEventChats } from "../../hooks/chat/useEventChats";
+import { useStaffChatSummary } from "../../hooks/chat/useStaffChatSummary";
 
 export function StaffChatsScreen({ eventId }: { eventId: string }) {
   const { t } = useTranslation(["chat", "booking"]);

@@ -5,12 +5,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useGetAdminChatQuery } from "../../api/chatApi";
-import { BookingStatusBadge } from "../../components/booking/BookingStatusBadge";
+import { BookingStatusBadge } from "../../components/bookings/BookingStatusBadge";
 import { AutoTranslationButton } from "../../components/chat/AutoTranslationButton";
 import { Conversation } from "../../components/chat/Conversation";
-import { Icon } from "../../components/Icon";
-import { ListRow } from "../../components/ListRow";
-import { Screen } from "../../components/Screen";
+import { Icon } from "../../components/ui/Icon";
+import { ListRow } from "../../components/ui/ListRow";
+import { Screen } from "../../components/ui/Screen";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 

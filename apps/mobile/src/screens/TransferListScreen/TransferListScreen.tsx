@@ -1,11 +1,11 @@
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import { useTranslation } from "react-i18next";
 
-import { useGetEventTransfersInfiniteQuery } from "../../api/bookingChangesApi";
+import { useGetEventTransfersInfiniteQuery } from "../../api/bookingTransfersApi";
 import { useGetEventQuery } from "../../api/eventsApi";
-import { TransferCard } from "../../components/booking/TransferCard";
-import { QueryList } from "../../components/QueryList";
-import { Screen } from "../../components/Screen";
+import { TransferCard } from "../../components/bookingTransfers/TransferCard";
+import { QueryList } from "../../components/ui/query/QueryList";
+import { Screen } from "../../components/ui/Screen";
 
 export function TransferListScreen({ eventId }: { eventId: string }) {
   const { t } = useTranslation(["changes", "manage"]);

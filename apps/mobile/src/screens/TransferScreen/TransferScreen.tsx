@@ -1,23 +1,23 @@
-import { offerTransferRequestSchema } from "@rueda/shared/schemas/bookingChanges";
+import { offerTransferRequestSchema } from "@rueda/shared/schemas/bookingTransfers";
 import { router } from "expo-router";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import HandCoins from "lucide-react-native/icons/hand-coins";
 import UserCheck from "lucide-react-native/icons/user-check";
 import { useTranslation } from "react-i18next";
 
-import { useOfferTransferMutation } from "../../api/bookingChangesApi";
-import { useMyBookingQuery } from "../../api/useMyBookingQuery";
-import { useRequestId } from "../../api/useRequestId";
-import { Button } from "../../components/Button";
-import { ErrorBanner } from "../../components/ErrorBanner";
+import { useOfferTransferMutation } from "../../api/bookingTransfersApi";
 import { TextField } from "../../components/forms/TextField";
 import { useDiscardGuard } from "../../components/forms/useDiscardGuard";
-import { useZodForm } from "../../components/forms/useZodForm";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { Screen } from "../../components/Screen";
-import { Section } from "../../components/Section";
-import { useToast } from "../../components/toast/useToast";
+import { Button } from "../../components/ui/Button";
+import { ErrorBanner } from "../../components/ui/ErrorBanner";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { Screen } from "../../components/ui/Screen";
+import { Section } from "../../components/ui/Section";
+import { useMyBookingQuery } from "../../hooks/bookings/useMyBookingQuery";
+import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useRequestId } from "../../hooks/useRequestId";
+import { useToast } from "../../hooks/useToast";
 
 export function TransferScreen({ bookingId }: { bookingId: string }) {
   const { t } = useTranslation("changes");

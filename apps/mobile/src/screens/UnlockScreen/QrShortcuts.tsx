@@ -2,9 +2,9 @@ import { useRouter } from "expo-router";
 import QrCode from "lucide-react-native/icons/qr-code";
 import { useTranslation } from "react-i18next";
 
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { useCachedEntryBookings } from "../../entry/useCachedEntryBookings";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { useCachedEntryBookings } from "../../hooks/checkIn/useCachedEntryBookings";
 
 /** Not limited to `isOffline`, which stays false for a while on Wi-Fi that has no uplink. */
 export function QrShortcuts() {

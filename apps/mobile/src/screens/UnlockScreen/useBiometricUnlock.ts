@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { usePendingAction } from "../../components/usePendingAction";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
-import { useAppDispatch } from "../../store/hooks";
-import { unlockSession } from "../../store/sessionThunks";
+import { useAppDispatch } from "../../hooks/useAppStore";
+import { usePendingAction } from "../../hooks/usePendingAction";
+import { unlockSession } from "../../store/accounts/sessionThunks";
 
 const MAX_FAILURE_COUNT = 3;
 

@@ -4,12 +4,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useSetRoleMutation } from "../../api/usersApi";
-import { Banner } from "../../components/Banner";
-import { OptionCard } from "../../components/OptionCard";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
-import { Stack } from "../../components/Stack";
-import { useToast } from "../../components/toast/useToast";
-import { useCurrentUser } from "../../store/useCurrentUser";
+import { Banner } from "../../components/ui/Banner";
+import { OptionCard } from "../../components/ui/OptionCard";
+import { Stack } from "../../components/ui/Stack";
+import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
+import { useToast } from "../../hooks/useToast";
 
 export function RoleSheet({ user, onClose }: { user: User; onClose: () => void }) {
   const { t } = useTranslation(["manage", "common"]);

@@ -4,12 +4,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useSearchUsersInfiniteQuery } from "../../api/usersApi";
-import { ChipRow } from "../../components/ChipRow";
-import type { Option } from "../../components/Option";
-import { QueryList } from "../../components/QueryList";
-import { Screen } from "../../components/Screen";
-import { SearchField } from "../../components/SearchField";
-import { UserRow } from "../../components/user/UserRow";
+import { UserRow } from "../../components/accounts/UserRow";
+import { ChipRow } from "../../components/ui/ChipRow";
+import type { Option } from "../../components/ui/Option";
+import { QueryList } from "../../components/ui/query/QueryList";
+import { Screen } from "../../components/ui/Screen";
+import { SearchField } from "../../components/ui/SearchField";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { RoleSheet } from "./RoleSheet";
 

@@ -4,15 +4,15 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useListVenuePointsQuery } from "../../api/venueApi";
-import { Button } from "../../components/Button";
-import { EmptyState } from "../../components/EmptyState";
-import { ListGroup } from "../../components/ListGroup";
-import { ListRow } from "../../components/ListRow";
-import { buildMarker } from "../../components/map/buildMarker";
-import { MapListLayout } from "../../components/map/MapListLayout";
-import { getMarkerAppearance } from "../../components/map/markerAppearance";
-import { QueryView } from "../../components/QueryView";
-import { Screen } from "../../components/Screen";
+import { Button } from "../../components/ui/Button";
+import { EmptyState } from "../../components/ui/EmptyState";
+import { ListGroup } from "../../components/ui/ListGroup";
+import { ListRow } from "../../components/ui/ListRow";
+import { QueryView } from "../../components/ui/query/QueryView";
+import { Screen } from "../../components/ui/Screen";
+import { buildMarker } from "../../components/venue/buildMarker";
+import { MapListLayout } from "../../components/venue/MapListLayout";
+import { getMarkerAppearance } from "../../components/venue/markerAppearance";
 import { VenuePointSheet } from "./VenuePointSheet";
 
 export function VenueEditorScreen({ eventId }: { eventId: string }) {

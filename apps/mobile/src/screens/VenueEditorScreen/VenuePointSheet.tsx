@@ -10,10 +10,10 @@ import {
 } from "../../api/venueApi";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { TextField } from "../../components/forms/TextField";
-import { useZodForm } from "../../components/forms/useZodForm";
-import { CoordinatesField } from "../../components/map/CoordinatesField";
-import { SegmentedControl } from "../../components/SegmentedControl";
+import { SegmentedControl } from "../../components/ui/SegmentedControl";
+import { CoordinatesField } from "../../components/venue/CoordinatesField";
 import type { MapMarker } from "../../device/types/map";
+import { useZodForm } from "../../hooks/forms/useZodForm";
 
 const formSchema = venuePointRequestSchema
   .pick({ kind: true, name: true })

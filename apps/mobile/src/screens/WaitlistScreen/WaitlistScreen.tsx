@@ -6,13 +6,13 @@ import { useTranslation } from "react-i18next";
 
 import { useGetEventQuery } from "../../api/eventsApi";
 import { useGetEventWaitlistInfiniteQuery, useLeaveWaitlistMutation } from "../../api/waitlistApi";
-import { Avatar } from "../../components/Avatar";
-import { IconButton } from "../../components/IconButton";
-import { ListRow } from "../../components/ListRow";
-import { QueryList } from "../../components/QueryList";
-import { Screen } from "../../components/Screen";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
-import { Text } from "../../components/Text";
+import { Avatar } from "../../components/ui/Avatar";
+import { IconButton } from "../../components/ui/IconButton";
+import { ListRow } from "../../components/ui/ListRow";
+import { QueryList } from "../../components/ui/query/QueryList";
+import { Screen } from "../../components/ui/Screen";
+import { Text } from "../../components/ui/Text";
 import { useFormatters } from "../../i18n/useFormatters";
 
 export function WaitlistScreen({ eventId }: { eventId: string }) {

@@ -1,9 +1,9 @@
 import { isFulfilled, isRejectedWithValue, type Middleware, type MiddlewareAPI } from "@reduxjs/toolkit";
 import { QueryStatus } from "@reduxjs/toolkit/query/react";
 
-import { isPermanentError } from "../../api/ApiError";
-import { baseApi } from "../../api/baseApi";
-import type { EndpointOptions } from "../../api/baseQuery";
+import { isPermanentError } from "../../api/client/ApiError";
+import { baseApi } from "../../api/client/baseApi";
+import type { EndpointOptions } from "../../api/client/baseQuery";
 import type { RootState } from "../rootReducer";
 import { offlineEntryRemoved, offlineEntryStored, type OfflineEntry } from "./offlineCacheSlice";
 

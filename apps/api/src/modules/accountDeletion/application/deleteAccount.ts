@@ -7,7 +7,7 @@ import { eraseAccount, verifyCredentials } from "../../accounts/index.ts";
 import { deleteUserBlocks, deleteUserConnections } from "../../attendees/index.ts";
 import { clearRoommateNames } from "../../bookings/index.ts";
 import { endBroadcasts } from "../../bus/index.ts";
-import { withdrawUserTransfers } from "../../bookingWorkflows/index.ts";
+import { withdrawUserTransfers } from "../../bookingTransfers/index.ts";
 import { deleteUserChatData } from "../../chat/index.ts";
 import { deleteUserDuties } from "../../events/index.ts";
 import { deleteUserLocationShares } from "../../locations/index.ts";

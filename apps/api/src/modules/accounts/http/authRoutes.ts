@@ -8,13 +8,13 @@ import {
 } from "@rueda/shared/schemas/accounts";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, emptyResponse, publicAccess, type App } from "../../../http/routing.ts";
+import { buildResponseSchema, emptyResponse, publicAccess, type App } from "../../../http/routing.ts";
 import { refreshAuthSession, signIn, signOut } from "../application/authSessions.ts";
 import { registerAttendee } from "../application/createAccount.ts";
 import { requestResetCode } from "../application/requestResetCode.ts";
 import { resetPassword } from "../application/resetPassword.ts";
 
-const authResponse = describeData(authResultSchema);
+const authResponse = buildResponseSchema(authResultSchema);
 
 export function registerAuthRoutes(app: App, dependencies: Dependencies): void {
   app.post(

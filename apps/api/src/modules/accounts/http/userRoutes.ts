@@ -9,13 +9,19 @@ import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
 import { createNotFoundError } from "../../../appError.ts";
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, describePage, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
+import {
+  buildResponseSchema,
+  buildPageResponseSchema,
+  emptyResponse,
+  staffAccess,
+  type App
+} from "../../../http/routing.ts";
 import { registerPushToken } from "../application/registerPushToken.ts";
 import { setRole } from "../application/setRole.ts";
 import { updateProfile } from "../application/updateProfile.ts";
 import { findUser, searchUsers } from "../infrastructure/userRepository.ts";
 
-const userResponse = describeData(userSchema);
+const userResponse = buildResponseSchema(userSchema);
 
 export function registerUserRoutes(app: App, dependencies: Dependencies): void {
   app.get("/me", { schema: { response: userResponse } }, async ({ user }) => ({ data: user }));
@@ -37,7 +43,10 @@ export function registerUserRoutes(app: App, dependencies: Dependencies): void {
 
   app.get(
     "/users",
-    { config: staffAccess, schema: { querystring: userListQuerySchema, response: describePage(userSchema) } },
+    {
+      config: staffAccess,
+      schema: { querystring: userListQuerySchema, response: buildPageResponseSchema(userSchema) }
+    },
     ({ query }) => searchUsers(dependencies.database, query)
   );
 

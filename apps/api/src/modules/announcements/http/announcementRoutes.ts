@@ -7,7 +7,12 @@ import { idParamsSchema, pageQuerySchema } from "@rueda/shared/schemas/fields";
 import { announcementTranslationSchema, translationTargetSchema } from "@rueda/shared/schemas/translations";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, describePage, staffAccess, type App } from "../../../http/routing.ts";
+import {
+  buildResponseSchema,
+  buildPageResponseSchema,
+  staffAccess,
+  type App
+} from "../../../http/routing.ts";
 import { TranslationCache } from "../../translations/index.ts";
 import { sendAnnouncement } from "../application/sendAnnouncement.ts";
 import { translateAnnouncement } from "../application/translateAnnouncement.ts";
@@ -24,7 +29,7 @@ export function registerAnnouncementRoutes(app: App, dependencies: Dependencies)
       schema: {
         params: idParamsSchema,
         body: announcementRequestSchema,
-        response: describeData(announcementSchema)
+        response: buildResponseSchema(announcementSchema)
       }
     },
     async ({ user, params, body }) => ({
@@ -39,7 +44,7 @@ export function registerAnnouncementRoutes(app: App, dependencies: Dependencies)
       schema: {
         params: idParamsSchema,
         querystring: pageQuerySchema,
-        response: describePage(announcementSchema)
+        response: buildPageResponseSchema(announcementSchema)
       }
     },
     ({ params, query }) => listAnnouncements(database, params.id, query)
@@ -47,7 +52,10 @@ export function registerAnnouncementRoutes(app: App, dependencies: Dependencies)
 
   app.get(
     "/events/:id/announcements/recipient-count",
-    { config: staffAccess, schema: { params: idParamsSchema, response: describeData(recipientCountSchema) } },
+    {
+      config: staffAccess,
+      schema: { params: idParamsSchema, response: buildResponseSchema(recipientCountSchema) }
+    },
     async ({ params }) => ({ data: { recipientCount: (await listRecipientIds(database, params.id)).length } })
   );
 
@@ -57,7 +65,7 @@ export function registerAnnouncementRoutes(app: App, dependencies: Dependencies)
       schema: {
         params: idParamsSchema,
         body: translationTargetSchema,
-        response: describeData(announcementTranslationSchema)
+        response: buildResponseSchema(announcementTranslationSchema)
       }
     },
     async ({ user, params, body }) => ({

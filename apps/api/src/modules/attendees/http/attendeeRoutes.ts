@@ -10,12 +10,17 @@ import { eventUserParamsSchema } from "@rueda/shared/schemas/events";
 import { idParamsSchema, searchQuerySchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, describePage, emptyResponse, type App } from "../../../http/routing.ts";
+import {
+  buildResponseSchema,
+  buildPageResponseSchema,
+  emptyResponse,
+  type App
+} from "../../../http/routing.ts";
 import { answerConnection, removeConnection } from "../application/changeConnection.ts";
 import { getAttendee, listAttendees, listConnections } from "../application/readAttendees.ts";
 import { requestConnection } from "../application/requestConnection.ts";
 
-const connectionRouteSchema = { params: idParamsSchema, response: describeData(connectionSchema) };
+const connectionRouteSchema = { params: idParamsSchema, response: buildResponseSchema(connectionSchema) };
 
 export function registerAttendeeRoutes(app: App, dependencies: Dependencies): void {
   app.get(
@@ -24,7 +29,7 @@ export function registerAttendeeRoutes(app: App, dependencies: Dependencies): vo
       schema: {
         params: idParamsSchema,
         querystring: searchQuerySchema,
-        response: describePage(publicProfileSchema)
+        response: buildPageResponseSchema(publicProfileSchema)
       }
     },
     ({ user, params, query }) => listAttendees(dependencies, { ...query, user, eventId: params.id })
@@ -32,7 +37,7 @@ export function registerAttendeeRoutes(app: App, dependencies: Dependencies): vo
 
   app.get(
     "/events/:id/attendees/:userId",
-    { schema: { params: eventUserParamsSchema, response: describeData(attendeeProfileSchema) } },
+    { schema: { params: eventUserParamsSchema, response: buildResponseSchema(attendeeProfileSchema) } },
     async ({ user, params }) => ({
       data: await getAttendee(dependencies, { user, eventId: params.id, userId: params.userId })
     })
@@ -40,7 +45,7 @@ export function registerAttendeeRoutes(app: App, dependencies: Dependencies): vo
 
   app.get(
     "/events/:id/connections",
-    { schema: { params: idParamsSchema, response: describeData(connectionListItemSchema.array()) } },
+    { schema: { params: idParamsSchema, response: buildResponseSchema(connectionListItemSchema.array()) } },
     async ({ user, params }) => ({ data: await listConnections(dependencies, { user, eventId: params.id }) })
   );
 

@@ -2,7 +2,7 @@ import { blockedUserSchema } from "@rueda/shared/schemas/attendees";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, emptyResponse, type App } from "../../../http/routing.ts";
+import { buildResponseSchema, emptyResponse, type App } from "../../../http/routing.ts";
 import { blockUser } from "../application/blockUser.ts";
 import { deleteBlock, listBlockedUsers } from "../infrastructure/blockRepository.ts";
 
@@ -13,7 +13,7 @@ export function registerBlockRoutes(app: App, dependencies: Dependencies): void 
 
   app.get(
     "/me/blocks",
-    { schema: { response: describeData(blockedUserSchema.array()) } },
+    { schema: { response: buildResponseSchema(blockedUserSchema.array()) } },
     async ({ user }) => ({
       data: await listBlockedUsers(database, user.id)
     })

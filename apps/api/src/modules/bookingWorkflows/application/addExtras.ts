@@ -14,7 +14,7 @@ import {
 import { listExtras, priceExtras, requireEvent, requireOpenEvent } from "../../events/index.ts";
 import { insertOrFindExtraOrder } from "../infrastructure/extraOrderRepository.ts";
 import { applyBookingChange } from "./applyBookingChange.ts";
-import { modifyBooking } from "./modifyBooking.ts";
+import { runWithBookingLock } from "./runWithBookingLock.ts";
 
 export function addExtras(
   dependencies: Dependencies,
@@ -22,7 +22,7 @@ export function addExtras(
 ): Promise<Booking> {
   const order = { id: request.id, requestHash: hashRequest({ ...request, bookingId, userId: user.id }) };
 
-  return modifyBooking(dependencies, bookingId, async (transaction, booking, now) => {
+  return runWithBookingLock(dependencies, bookingId, async (transaction, booking, now) => {
     requireOwner(booking, user);
     const earlierOrder = await insertOrFindExtraOrder(transaction, order);
     if (earlierOrder) return requireSameRequest(earlierOrder, order);

@@ -1,4 +1,4 @@
-import { calculateTotalCents } from "@rueda/shared/rules/bookingBalance";
+import { calculateSubtotalCents } from "@rueda/shared/rules/bookingBalance";
 import { rescheduleInstalments } from "@rueda/shared/rules/bookingChanges";
 import { getLocalDate } from "@rueda/shared/rules/eventTime";
 import type { BookingAction, BookingExtra } from "@rueda/shared/schemas/bookings";
@@ -31,7 +31,7 @@ export interface BookingChange {
 
 function priceChange(booking: BookingRow, soldExtras: BookingExtra[], change: BookingChange) {
   const roomPriceCents = change.roomOption?.priceCents ?? booking.roomPriceCents;
-  const subtotalCents = calculateTotalCents(roomPriceCents, change.extras ?? soldExtras);
+  const subtotalCents = calculateSubtotalCents(roomPriceCents, change.extras ?? soldExtras);
   const discountCents = change.discountCents ?? Math.min(booking.discountCents, subtotalCents);
   if (discountCents > subtotalCents) {
     throw new AppError(
@@ -63,7 +63,7 @@ export async function applyBookingChange(
     await releaseRoomAssignment(transaction, booking, actorId, now);
   }
   if (extras) {
-    await recordChange("extras_changed", calculateTotalCents(0, extras));
+    await recordChange("extras_changed", calculateSubtotalCents(0, extras));
     await replaceBookingExtras(transaction, booking.id, extras);
   }
   if (discountCents !== undefined) await recordChange("discount_changed", discountCents);

@@ -14,7 +14,7 @@ import {
 } from "../../bookings/index.ts";
 import { cancellationRejectedTexts } from "../domain/closureTexts.ts";
 import { closeBooking } from "./closeBooking.ts";
-import { modifyBooking } from "./modifyBooking.ts";
+import { runWithBookingLock } from "./runWithBookingLock.ts";
 
 function requireCancellationRequest(booking: BookingRow): void {
   if (!booking.cancellationRequestedAt) {
@@ -34,7 +34,7 @@ async function saveRequestState(
 }
 
 export function requestCancellation(dependencies: Dependencies, input: BookingInput): Promise<Booking> {
-  return modifyBooking(dependencies, input.bookingId, async (transaction, booking, now) => {
+  return runWithBookingLock(dependencies, input.bookingId, async (transaction, booking, now) => {
     requireOwner(booking, input.user);
     requireActiveStatus(booking);
     if (!booking.cancellationRequestedAt)
@@ -43,7 +43,7 @@ export function requestCancellation(dependencies: Dependencies, input: BookingIn
 }
 
 export function withdrawCancellation(dependencies: Dependencies, input: BookingInput): Promise<Booking> {
-  return modifyBooking(dependencies, input.bookingId, async (transaction, booking, now) => {
+  return runWithBookingLock(dependencies, input.bookingId, async (transaction, booking, now) => {
     requireOwner(booking, input.user);
     requireActiveStatus(booking);
     if (booking.cancellationRequestedAt)
@@ -52,7 +52,7 @@ export function withdrawCancellation(dependencies: Dependencies, input: BookingI
 }
 
 export function rejectCancellation(dependencies: Dependencies, input: BookingInput): Promise<Booking> {
-  return modifyBooking(dependencies, input.bookingId, async (transaction, booking, now) => {
+  return runWithBookingLock(dependencies, input.bookingId, async (transaction, booking, now) => {
     requireCancellationRequest(booking);
     await saveRequestState(transaction, input, "cancellation_rejected", now);
     await notifyBookingOwner(transaction, dependencies, {
@@ -65,7 +65,7 @@ export function rejectCancellation(dependencies: Dependencies, input: BookingInp
 
 /** Approving a booking that is already cancelled changes nothing. */
 export function approveCancellation(dependencies: Dependencies, input: BookingInput): Promise<Booking> {
-  return modifyBooking(dependencies, input.bookingId, async (transaction, booking) => {
+  return runWithBookingLock(dependencies, input.bookingId, async (transaction, booking) => {
     if (booking.status === "cancelled") return;
     requireCancellationRequest(booking);
     await closeBooking(transaction, dependencies, { booking, status: "cancelled", actorId: input.user.id });
@@ -74,7 +74,7 @@ export function approveCancellation(dependencies: Dependencies, input: BookingIn
 
 /** For an attendee who cannot or does not request it. Cancelling again changes nothing. */
 export function cancelBooking(dependencies: Dependencies, input: BookingInput): Promise<Booking> {
-  return modifyBooking(dependencies, input.bookingId, async (transaction, booking) => {
+  return runWithBookingLock(dependencies, input.bookingId, async (transaction, booking) => {
     if (booking.status === "cancelled") return;
     requireActiveStatus(booking);
     await closeBooking(transaction, dependencies, { booking, status: "cancelled", actorId: input.user.id });

@@ -17,7 +17,7 @@ import { resolvePendingPayment } from "../../payments/index.ts";
 import { bookingChangedTexts } from "../domain/changeTexts.ts";
 import { priceChangedExtras } from "../domain/priceChangedExtras.ts";
 import { applyBookingChange } from "./applyBookingChange.ts";
-import { modifyBooking } from "./modifyBooking.ts";
+import { runWithBookingLock } from "./runWithBookingLock.ts";
 
 async function findNewRoomOption(
   transaction: Transaction,
@@ -58,7 +58,7 @@ export async function changeBooking(
   // An open checkout could otherwise collect more than the new total.
   await resolvePendingPayment(dependencies, bookingId);
 
-  return modifyBooking(dependencies, bookingId, async (transaction, booking) => {
+  return runWithBookingLock(dependencies, bookingId, async (transaction, booking) => {
     requireActiveStatus(booking);
     const roomOption = await findNewRoomOption(transaction, booking, request);
     const extras = await findNewExtras(transaction, booking, request);

@@ -7,12 +7,12 @@ import {
   recordBookingHistory,
   type BookingRow
 } from "../../bookings/index.ts";
+import { withdrawBookingTransfer } from "../../bookingTransfers/index.ts";
 import { moveInventory } from "../../events/index.ts";
 import { deleteLocationShare } from "../../locations/index.ts";
 import { releaseRoomAssignment } from "../../roomAssignments/index.ts";
 import { offerFreeBeds } from "../../waitlist/index.ts";
 import { bookingCancelledTexts, bookingExpiredTexts } from "../domain/closureTexts.ts";
-import { withdrawBookingTransfer } from "../infrastructure/transferRepository.ts";
 
 const textsByStatus = { cancelled: bookingCancelledTexts, expired: bookingExpiredTexts };
 

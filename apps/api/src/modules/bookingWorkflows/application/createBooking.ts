@@ -8,7 +8,7 @@ import { hashRequest, requireSameRequest } from "../../../idempotency.ts";
 import { findBooking, loadBookingView } from "../../bookings/index.ts";
 import { moveInventory } from "../../events/index.ts";
 import { removeWaitlistEntry } from "../../waitlist/index.ts";
-import { requireOffer } from "../infrastructure/requireOffer.ts";
+import { requireBookingContext } from "../infrastructure/requireBookingContext.ts";
 import { insertQuotedBooking, type CreateBookingInput } from "./insertQuotedBooking.ts";
 import { quoteBooking } from "./quoteBooking.ts";
 
@@ -23,7 +23,7 @@ async function createNewBooking(
 ): Promise<Booking | undefined> {
   const { database, clock } = dependencies;
   const now = clock.now();
-  const offer = await requireOffer(database, input.user.id, input.request);
+  const offer = await requireBookingContext(database, input.user.id, input.request);
   if (offer.isIdTaken) return undefined;
 
   const quote = await quoteBooking(dependencies, offer, input.request, now);

@@ -1,5 +1,5 @@
-import { countFreePlaces } from "@rueda/shared/rules/availability";
-import { calculateTotalCents } from "@rueda/shared/rules/bookingBalance";
+import { getRemainingCapacity } from "@rueda/shared/rules/availability";
+import { calculateSubtotalCents } from "@rueda/shared/rules/bookingBalance";
 import { buildInstalmentSchedule, getMaxInstalmentCount } from "@rueda/shared/rules/instalments";
 import type { PublicProfile } from "@rueda/shared/schemas/accounts";
 import type { CreateBookingRequest } from "@rueda/shared/schemas/bookings";
@@ -7,7 +7,7 @@ import type { CreateBookingRequest } from "@rueda/shared/schemas/bookings";
 import { AppError } from "../../../appError.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { createRoomFullError, findCollaborator, priceExtras, requireOpenEvent } from "../../events/index.ts";
-import type { Offer } from "../infrastructure/requireOffer.ts";
+import type { BookingContext } from "../infrastructure/requireBookingContext.ts";
 
 /** Checks that `method` is available. Returns the collaborator of a cash booking. */
 async function requirePaymentMethod(
@@ -29,7 +29,7 @@ async function requirePaymentMethod(
 /** Validates and prices a booking request. `moveInventory` checks availability again, under its locks. */
 export async function quoteBooking(
   dependencies: Dependencies,
-  { roomOption, event, eventExtras, waitlistEntry }: Offer,
+  { roomOption, event, eventExtras, waitlistEntry }: BookingContext,
   request: CreateBookingRequest,
   now: Date
 ) {
@@ -38,7 +38,7 @@ export async function quoteBooking(
   requireOpenEvent(event, now);
 
   const hasHeldBed = waitlistEntry?.roomOptionId === roomOption.id && waitlistEntry.heldUntil !== null;
-  if (countFreePlaces(roomOption) === 0 && !hasHeldBed) throw createRoomFullError(roomOption.id);
+  if (getRemainingCapacity(roomOption) === 0 && !hasHeldBed) throw createRoomFullError(roomOption.id);
 
   const maxInstalmentCount = getMaxInstalmentCount(event, now);
   if (instalmentCount > maxInstalmentCount) {
@@ -51,7 +51,7 @@ export async function quoteBooking(
 
   const collaborator = await requirePaymentMethod(dependencies, event.id, request);
   const extras = priceExtras(eventExtras, request.extras);
-  const totalCents = calculateTotalCents(roomOption.priceCents, extras);
+  const totalCents = calculateSubtotalCents(roomOption.priceCents, extras);
   const schedule = buildInstalmentSchedule({ totalCents, instalmentCount, method, terms: event, now });
   return { event, roomOption, collaborator, extras, totalCents, schedule };
 }

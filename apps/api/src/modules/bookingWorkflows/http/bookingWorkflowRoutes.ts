@@ -2,7 +2,7 @@ import { bookingSchema, createBookingRequestSchema } from "@rueda/shared/schemas
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, staffAccess, type App } from "../../../http/routing.ts";
+import { buildResponseSchema, staffAccess, type App } from "../../../http/routing.ts";
 import {
   approveCancellation,
   cancelBooking,
@@ -12,7 +12,7 @@ import {
 } from "../application/cancellation.ts";
 import { createBooking } from "../application/createBooking.ts";
 
-const response = describeData(bookingSchema);
+const response = buildResponseSchema(bookingSchema);
 const ownerOptions = { schema: { params: idParamsSchema, response } };
 const staffOptions = { ...ownerOptions, config: staffAccess };
 

@@ -8,7 +8,12 @@ import {
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, describePage, staffAccess, type App } from "../../../http/routing.ts";
+import {
+  buildResponseSchema,
+  buildPageResponseSchema,
+  staffAccess,
+  type App
+} from "../../../http/routing.ts";
 import { getBooking, listEventBookings } from "../application/readBookings.ts";
 import { listUserBookingViews } from "../infrastructure/bookingViews.ts";
 import { listBookingHistory } from "../infrastructure/historyRepository.ts";
@@ -18,13 +23,13 @@ export function registerBookingRoutes(app: App, dependencies: Dependencies): voi
 
   app.get(
     "/me/bookings",
-    { schema: { response: describeData(bookingSchema.array()) } },
+    { schema: { response: buildResponseSchema(bookingSchema.array()) } },
     async ({ user }) => ({ data: await listUserBookingViews(database, user.id, clock.now()) })
   );
 
   app.get(
     "/bookings/:id",
-    { schema: { params: idParamsSchema, response: describeData(bookingSchema) } },
+    { schema: { params: idParamsSchema, response: buildResponseSchema(bookingSchema) } },
     async ({ user, params }) => ({ data: await getBooking(dependencies, { user, bookingId: params.id }) })
   );
 
@@ -32,7 +37,7 @@ export function registerBookingRoutes(app: App, dependencies: Dependencies): voi
     "/bookings/:id/history",
     {
       config: staffAccess,
-      schema: { params: idParamsSchema, response: describeData(bookingHistoryEntrySchema.array()) }
+      schema: { params: idParamsSchema, response: buildResponseSchema(bookingHistoryEntrySchema.array()) }
     },
     async ({ params }) => ({ data: await listBookingHistory(database, params.id) })
   );
@@ -43,7 +48,7 @@ export function registerBookingRoutes(app: App, dependencies: Dependencies): voi
       schema: {
         params: idParamsSchema,
         querystring: bookingListQuerySchema,
-        response: describePage(bookingListItemSchema.or(bookingBalanceSchema))
+        response: buildPageResponseSchema(bookingListItemSchema.or(bookingBalanceSchema))
       }
     },
     ({ user, params, query }) => listEventBookings(dependencies, { ...query, user, eventId: params.id })

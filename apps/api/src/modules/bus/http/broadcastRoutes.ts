@@ -3,12 +3,12 @@ import { coordinatesSchema, positionSchema } from "@rueda/shared/schemas/coordin
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, emptyResponse, type App } from "../../../http/routing.ts";
+import { buildResponseSchema, emptyResponse, type App } from "../../../http/routing.ts";
 import { busPositionSignal, startBroadcast, updateBusPosition } from "../application/broadcast.ts";
 import { requireBusAccess } from "../application/readRoutes.ts";
 import { endBroadcasts } from "../infrastructure/routeRepository.ts";
 
-const positionRouteSchema = { params: idParamsSchema, response: describeData(positionSchema) };
+const positionRouteSchema = { params: idParamsSchema, response: buildResponseSchema(positionSchema) };
 
 function registerBusChannel({ realtime }: App, { database }: Dependencies): void {
   realtime.addChannelKind("bus", (user, { eventId }) => requireBusAccess(database, user, eventId));

@@ -7,7 +7,7 @@ import {
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
+import { buildResponseSchema, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
 import { createRoute, createStop, deleteRoute, deleteStop, updateStop } from "../application/editRoutes.ts";
 import { listRoutes } from "../application/readRoutes.ts";
 import { updateRoute } from "../infrastructure/routeRepository.ts";
@@ -15,20 +15,20 @@ import { updateRoute } from "../infrastructure/routeRepository.ts";
 const routeRequest = { params: idParamsSchema, body: busRouteRequestSchema };
 const stopOptions = {
   config: staffAccess,
-  schema: { params: idParamsSchema, body: busStopRequestSchema, response: describeData(busStopSchema) }
+  schema: { params: idParamsSchema, body: busStopRequestSchema, response: buildResponseSchema(busStopSchema) }
 };
 const deletionOptions = { config: staffAccess, schema: { params: idParamsSchema, response: emptyResponse } };
 
 export function registerBusRoutes(app: App, dependencies: Dependencies): void {
   app.get(
     "/events/:id/bus-routes",
-    { schema: { params: idParamsSchema, response: describeData(busRouteSchema.array()) } },
+    { schema: { params: idParamsSchema, response: buildResponseSchema(busRouteSchema.array()) } },
     async ({ user, params }) => ({ data: await listRoutes(dependencies, { user, eventId: params.id }) })
   );
 
   app.post(
     "/events/:id/bus-routes",
-    { config: staffAccess, schema: { ...routeRequest, response: describeData(busRouteSchema) } },
+    { config: staffAccess, schema: { ...routeRequest, response: buildResponseSchema(busRouteSchema) } },
     async ({ params, body }) => ({ data: await createRoute(dependencies, { ...body, eventId: params.id }) })
   );
 

@@ -1,6 +1,6 @@
 import { isEventChannel } from "@rueda/shared/rules/chatChannels";
 import type { User } from "@rueda/shared/schemas/accounts";
-import type { Message, MessageFrame, Quote } from "@rueda/shared/schemas/chat";
+import type { Message, MessageFrame, QuotedMessage } from "@rueda/shared/schemas/chat";
 import { parseChannel } from "@rueda/shared/schemas/realtime";
 import { subSeconds } from "date-fns/subSeconds";
 
@@ -10,7 +10,7 @@ import { isUniqueViolation } from "../../../database/rows.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireSameRequest } from "../../../idempotency.ts";
 import { requireOwnPhoto } from "../../photos/index.ts";
-import { buildQuote } from "../domain/buildQuote.ts";
+import { buildQuotedMessage } from "../domain/buildQuotedMessage.ts";
 import type { UnnumberedMessage } from "../infrastructure/appendMessage.ts";
 import { getSendState } from "../infrastructure/messageRepository.ts";
 import { findMessage } from "../infrastructure/messageViews.ts";
@@ -34,10 +34,14 @@ function getContent({ text, photoUrl, replyToId }: MessageFrame) {
   return { text: text || null, photoUrl: photoUrl ?? null, replyToId: replyToId ?? null };
 }
 
-async function requireQuote(executor: Executor, channel: string, replyToId: string): Promise<Quote> {
+async function requireQuotedMessage(
+  executor: Executor,
+  channel: string,
+  replyToId: string
+): Promise<QuotedMessage> {
   const original = await findMessage(executor, replyToId);
   if (original?.channel !== channel) throw createNotFoundError("replyToId", replyToId);
-  return buildQuote(original);
+  return buildQuotedMessage(original);
 }
 
 async function buildMessage(
@@ -55,7 +59,7 @@ async function buildMessage(
     isFromStaff: user.role === "staff",
     ...getContent(frame),
     photoAspectRatio: photo && photo.width / photo.height,
-    replyTo: frame.replyToId ? await requireQuote(executor, frame.channel, frame.replyToId) : null,
+    replyTo: frame.replyToId ? await requireQuotedMessage(executor, frame.channel, frame.replyToId) : null,
     sentAt: now.toISOString(),
     deletedAt: null,
     readBy: []

@@ -12,7 +12,12 @@ import { idParamsSchema, pageQuerySchema } from "@rueda/shared/schemas/fields";
 import { translateRequestSchema, translationSchema } from "@rueda/shared/schemas/translations";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, describePage, staffAccess, type App } from "../../../http/routing.ts";
+import {
+  buildResponseSchema,
+  buildPageResponseSchema,
+  staffAccess,
+  type App
+} from "../../../http/routing.ts";
 import { TranslationCache } from "../../translations/index.ts";
 import { deleteMessage } from "../application/deleteMessages.ts";
 import { listMessages } from "../application/listMessages.ts";
@@ -27,7 +32,7 @@ export function registerChatRoutes(app: App, dependencies: Dependencies): void {
 
   app.get(
     "/events/:id/chats",
-    { schema: { params: idParamsSchema, response: describeData(chatSummarySchema.array()) } },
+    { schema: { params: idParamsSchema, response: buildResponseSchema(chatSummarySchema.array()) } },
     async ({ user, params }) => ({
       data: await listChatSummaries(dependencies, { user, eventId: params.id })
     })
@@ -39,7 +44,7 @@ export function registerChatRoutes(app: App, dependencies: Dependencies): void {
       schema: {
         params: channelParamsSchema,
         querystring: messageListQuerySchema,
-        response: describePage(messageSchema)
+        response: buildPageResponseSchema(messageSchema)
       }
     },
     ({ user, params, query }) => listMessages(dependencies, { user, channel: params.channel, query })
@@ -47,13 +52,13 @@ export function registerChatRoutes(app: App, dependencies: Dependencies): void {
 
   app.delete(
     "/messages/:id",
-    { schema: { params: idParamsSchema, response: describeData(messageSchema) } },
+    { schema: { params: idParamsSchema, response: buildResponseSchema(messageSchema) } },
     async ({ user, params }) => ({ data: await deleteMessage(dependencies, { user, messageId: params.id }) })
   );
 
   app.post(
     "/translate",
-    { schema: { body: translateRequestSchema, response: describeData(translationSchema) } },
+    { schema: { body: translateRequestSchema, response: buildResponseSchema(translationSchema) } },
     async ({ user, body }) => ({
       data: await translateMessage(dependencies, translationCache, { user, ...body })
     })
@@ -66,7 +71,7 @@ export function registerChatRoutes(app: App, dependencies: Dependencies): void {
       schema: {
         params: idParamsSchema,
         querystring: pageQuerySchema,
-        response: describePage(adminChatItemSchema)
+        response: buildPageResponseSchema(adminChatItemSchema)
       }
     },
     ({ params, query }) => listAdminChats(database, params.id, query)
@@ -76,7 +81,7 @@ export function registerChatRoutes(app: App, dependencies: Dependencies): void {
     "/events/:id/admin-chats/:userId",
     {
       config: staffAccess,
-      schema: { params: eventUserParamsSchema, response: describeData(adminChatSchema) }
+      schema: { params: eventUserParamsSchema, response: buildResponseSchema(adminChatSchema) }
     },
     async ({ params }) => ({
       data: await getAdminChat(dependencies, { eventId: params.id, attendeeId: params.userId })
@@ -87,7 +92,7 @@ export function registerChatRoutes(app: App, dependencies: Dependencies): void {
     "/events/:id/staff-chat-summary",
     {
       config: staffAccess,
-      schema: { params: idParamsSchema, response: describeData(staffChatSummarySchema) }
+      schema: { params: idParamsSchema, response: buildResponseSchema(staffChatSummarySchema) }
     },
     async ({ params }) => ({
       data: {

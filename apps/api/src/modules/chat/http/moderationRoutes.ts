@@ -4,7 +4,7 @@ import { idParamsSchema, pageQuerySchema } from "@rueda/shared/schemas/fields";
 import { reportedMessageSchema, reportRequestSchema } from "@rueda/shared/schemas/moderation";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describePage, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
+import { buildPageResponseSchema, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
 import { dismissReports, listReportedMessages, reportMessage } from "../application/reportMessages.ts";
 import { setMuted } from "../application/setMuted.ts";
 import { listMutedUsers } from "../infrastructure/muteRepository.ts";
@@ -35,7 +35,7 @@ export function registerModerationRoutes(app: App, dependencies: Dependencies): 
       schema: {
         params: idParamsSchema,
         querystring: pageQuerySchema,
-        response: describePage(reportedMessageSchema)
+        response: buildPageResponseSchema(reportedMessageSchema)
       }
     },
     ({ params, query }) => listReportedMessages(dependencies, { eventId: params.id, query })
@@ -48,7 +48,7 @@ export function registerModerationRoutes(app: App, dependencies: Dependencies): 
       schema: {
         params: idParamsSchema,
         querystring: pageQuerySchema,
-        response: describePage(publicProfileSchema)
+        response: buildPageResponseSchema(publicProfileSchema)
       }
     },
     ({ params, query }) => listMutedUsers(dependencies.database, params.id, query)

@@ -6,7 +6,7 @@ import { alias } from "drizzle-orm/pg-core";
 import type { Executor, Transaction } from "../../../database/connection.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
 import { publicProfileColumns, users } from "../../accounts/index.ts";
-import { buildQuote } from "../domain/buildQuote.ts";
+import { buildQuotedMessage } from "../domain/buildQuotedMessage.ts";
 import { countUnreadMessages } from "./readCursorRepository.ts";
 import { adminChats, messages, UNREAD_RANK_OFFSET } from "./tables.ts";
 
@@ -74,7 +74,7 @@ export async function listAdminChats(
 
   const items = rows.map(({ message, senderName, ...row }) => ({
     ...row,
-    lastMessage: { ...buildQuote({ ...message, senderName }), sentAt: message.sentAt }
+    lastMessage: { ...buildQuotedMessage({ ...message, senderName }), sentAt: message.sentAt }
   }));
   return buildPage(items, pageQuery, (item) => item.inboxRank);
 }

@@ -4,7 +4,7 @@ import { alias } from "drizzle-orm/pg-core";
 
 import type { Executor } from "../../../database/connection.ts";
 import { users } from "../../accounts/index.ts";
-import { buildQuote } from "../domain/buildQuote.ts";
+import { buildQuotedMessage } from "../domain/buildQuotedMessage.ts";
 import { messages } from "./tables.ts";
 
 const originals = alias(messages, "originals");
@@ -37,7 +37,7 @@ async function selectMessages(
     senderName: sender.name,
     senderPhotoUrl: sender.photoUrl,
     isFromStaff: sender.role === "staff",
-    replyTo: original && buildQuote({ ...original, senderName: originalSenderName ?? "" }),
+    replyTo: original && buildQuotedMessage({ ...original, senderName: originalSenderName ?? "" }),
     readBy: []
   }));
 }

@@ -11,7 +11,7 @@ import type { ScanRow } from "../infrastructure/tables.ts";
 /** More scans than all doors together record between two polls of a scanner. */
 const ACTIVITY_SCAN_COUNT = 50;
 
-export async function describeDoorActivity(
+export async function loadDoorActivity(
   executor: Executor,
   eventId: string,
   scans: ScanRow[]
@@ -24,11 +24,7 @@ export async function describeDoorActivity(
 
 /** Lets a scanner follow the other doors without downloading the guest list again. */
 export async function getDoorActivity({ database }: Dependencies, eventId: string): Promise<DoorActivity> {
-  return describeDoorActivity(
-    database,
-    eventId,
-    await listLatestScans(database, eventId, ACTIVITY_SCAN_COUNT)
-  );
+  return loadDoorActivity(database, eventId, await listLatestScans(database, eventId, ACTIVITY_SCAN_COUNT));
 }
 
 export async function listScanConflicts(

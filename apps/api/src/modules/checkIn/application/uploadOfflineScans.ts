@@ -15,7 +15,7 @@ import {
 } from "../infrastructure/scanRepository.ts";
 import type { ScanRow } from "../infrastructure/tables.ts";
 import type { DoorInput } from "./doorInput.ts";
-import { describeDoorActivity } from "./readDoorActivity.ts";
+import { loadDoorActivity } from "./readDoorActivity.ts";
 
 /** The earliest admission of the locked booking is its check-in, and each later one is a duplicate. */
 async function reconcileAdmissions(transaction: Transaction, bookingId: string): Promise<void> {
@@ -76,5 +76,5 @@ export async function uploadOfflineScans(
       )
     );
   }
-  return describeDoorActivity(database, eventId, storedScans);
+  return loadDoorActivity(database, eventId, storedScans);
 }

@@ -12,7 +12,7 @@ import {
 import { idParamsSchema, pageQuerySchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, describePage, type App } from "../../../http/routing.ts";
+import { buildResponseSchema, buildPageResponseSchema, type App } from "../../../http/routing.ts";
 import { requireCrewAccess } from "../../events/index.ts";
 import type { DoorInput } from "../application/doorInput.ts";
 import { getDoorActivity, listScanConflicts } from "../application/readDoorActivity.ts";
@@ -22,8 +22,8 @@ import { uploadOfflineScans } from "../application/uploadOfflineScans.ts";
 import { listGuests } from "../infrastructure/guestRepository.ts";
 
 const params = idParamsSchema;
-const outcomeResponse = describeData(scanOutcomeSchema);
-const activityResponse = describeData(doorActivitySchema);
+const outcomeResponse = buildResponseSchema(scanOutcomeSchema);
+const activityResponse = buildResponseSchema(doorActivitySchema);
 
 export function registerCheckInRoutes(app: App, dependencies: Dependencies): void {
   const { database } = dependencies;
@@ -53,7 +53,7 @@ export function registerCheckInRoutes(app: App, dependencies: Dependencies): voi
 
   app.delete(
     "/events/:id/check-ins/:bookingId",
-    { schema: { params: checkInParamsSchema, response: describeData(guestSchema) } },
+    { schema: { params: checkInParamsSchema, response: buildResponseSchema(guestSchema) } },
     async (request) => {
       const door = await requireDoorAccess(request);
       return { data: await undoCheckIn(dependencies, { ...door, bookingId: request.params.bookingId }) };
@@ -71,7 +71,7 @@ export function registerCheckInRoutes(app: App, dependencies: Dependencies): voi
 
   app.get(
     "/events/:id/guests",
-    { schema: { params, querystring: pageQuerySchema, response: describePage(guestSchema) } },
+    { schema: { params, querystring: pageQuerySchema, response: buildPageResponseSchema(guestSchema) } },
     async (request) => {
       const { eventId } = await requireDoorAccess(request);
       return listGuests(database, eventId, request.query);
@@ -89,7 +89,9 @@ export function registerCheckInRoutes(app: App, dependencies: Dependencies): voi
 
   app.get(
     "/events/:id/scan-conflicts",
-    { schema: { params, querystring: pageQuerySchema, response: describePage(scanConflictSchema) } },
+    {
+      schema: { params, querystring: pageQuerySchema, response: buildPageResponseSchema(scanConflictSchema) }
+    },
     async (request) => {
       const { eventId } = await requireDoorAccess(request);
       return listScanConflicts(dependencies, { ...request.query, eventId });

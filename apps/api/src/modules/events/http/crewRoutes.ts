@@ -2,7 +2,7 @@ import { crewAssignmentSchema, crewMemberParamsSchema, crewMemberSchema } from "
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
+import { buildResponseSchema, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
 import { listCrewAssignments, removeCrewMember } from "../application/crew.ts";
 import { assignDuty } from "../application/eventDuties.ts";
 import { listCrewMembers } from "../infrastructure/crewRepository.ts";
@@ -15,7 +15,7 @@ const memberOptions = {
 export function registerCrewRoutes(app: App, dependencies: Dependencies): void {
   app.get(
     "/me/crew-assignments",
-    { schema: { response: describeData(crewAssignmentSchema.array()) } },
+    { schema: { response: buildResponseSchema(crewAssignmentSchema.array()) } },
     async ({ user }) => ({ data: await listCrewAssignments(dependencies, user.id) })
   );
 
@@ -23,7 +23,7 @@ export function registerCrewRoutes(app: App, dependencies: Dependencies): void {
     "/events/:id/crew",
     {
       config: staffAccess,
-      schema: { params: idParamsSchema, response: describeData(crewMemberSchema.array()) }
+      schema: { params: idParamsSchema, response: buildResponseSchema(crewMemberSchema.array()) }
     },
     async ({ params }) => ({ data: await listCrewMembers(dependencies.database, params.id) })
   );

@@ -10,7 +10,7 @@ import {
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
+import { buildResponseSchema, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
 import { createEvent } from "../application/createEvent.ts";
 import { duplicateEvent } from "../application/duplicateEvent.ts";
 import { assignDuty } from "../application/eventDuties.ts";
@@ -18,12 +18,17 @@ import { getEvent, listEvents } from "../application/readEvents.ts";
 import { updateEvent } from "../application/updateEvent.ts";
 import { deleteDuty } from "../infrastructure/dutyRepository.ts";
 
-const eventResponse = describeData(eventDetailSchema);
+const eventResponse = buildResponseSchema(eventDetailSchema);
 
 export function registerEventRoutes(app: App, dependencies: Dependencies): void {
   app.get(
     "/events",
-    { schema: { querystring: eventListQuerySchema, response: describeData(eventListItemSchema.array()) } },
+    {
+      schema: {
+        querystring: eventListQuerySchema,
+        response: buildResponseSchema(eventListItemSchema.array())
+      }
+    },
     async ({ user, query }) => ({ data: await listEvents(dependencies, { ...query, user }) })
   );
 

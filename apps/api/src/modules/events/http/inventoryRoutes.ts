@@ -8,17 +8,17 @@ import {
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
+import { buildResponseSchema, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
 import {
   createExtra,
   createRoomOption,
   deleteExtra,
   deleteRoomOption,
   updateExtra
-} from "../application/editOffer.ts";
+} from "../application/editInventory.ts";
 
-const roomOptionRouteSchema = { params: idParamsSchema, response: describeData(roomOptionSchema) };
-const extraRouteSchema = { params: idParamsSchema, response: describeData(extraSchema) };
+const roomOptionRouteSchema = { params: idParamsSchema, response: buildResponseSchema(roomOptionSchema) };
+const extraRouteSchema = { params: idParamsSchema, response: buildResponseSchema(extraSchema) };
 const deletionOptions = { config: staffAccess, schema: { params: idParamsSchema, response: emptyResponse } };
 
 export function registerInventoryRoutes(app: App, dependencies: Dependencies): void {

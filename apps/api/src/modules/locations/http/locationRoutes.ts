@@ -7,7 +7,7 @@ import {
 } from "@rueda/shared/schemas/locations";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, type App } from "../../../http/routing.ts";
+import { buildResponseSchema, type App } from "../../../http/routing.ts";
 import { listGroupPositions } from "../application/listGroupPositions.ts";
 import {
   disableSharing,
@@ -16,12 +16,12 @@ import {
   updateSharedPosition
 } from "../application/shareLocation.ts";
 
-const shareRouteSchema = { params: idParamsSchema, response: describeData(locationShareSchema) };
+const shareRouteSchema = { params: idParamsSchema, response: buildResponseSchema(locationShareSchema) };
 
 export function registerLocationRoutes(app: App, dependencies: Dependencies): void {
   app.get(
     "/me/location-shares",
-    { schema: { response: describeData(locationShareSchema.array()) } },
+    { schema: { response: buildResponseSchema(locationShareSchema.array()) } },
     async ({ user }) => ({ data: await listEnabledShares(dependencies, user.id) })
   );
 
@@ -48,7 +48,7 @@ export function registerLocationRoutes(app: App, dependencies: Dependencies): vo
 
   app.get(
     "/events/:id/locations",
-    { schema: { params: idParamsSchema, response: describeData(groupPositionSchema.array()) } },
+    { schema: { params: idParamsSchema, response: buildResponseSchema(groupPositionSchema.array()) } },
     async ({ user, params }) => ({
       data: await listGroupPositions(dependencies, { eventId: params.id, viewerId: user.id })
     })

@@ -6,7 +6,12 @@ import {
 } from "@rueda/shared/schemas/notifications";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, describePage, emptyResponse, type App } from "../../../http/routing.ts";
+import {
+  buildResponseSchema,
+  buildPageResponseSchema,
+  emptyResponse,
+  type App
+} from "../../../http/routing.ts";
 import { inboxChangedSignal } from "../application/notifyUsers.ts";
 import {
   countUnreadNotifications,
@@ -17,13 +22,13 @@ import {
 export function registerNotificationRoutes(app: App, { database, clock }: Dependencies): void {
   app.get(
     "/me/notifications",
-    { schema: { querystring: pageQuerySchema, response: describePage(notificationSchema) } },
+    { schema: { querystring: pageQuerySchema, response: buildPageResponseSchema(notificationSchema) } },
     ({ user, query }) => listNotifications(database, user.id, query)
   );
 
   app.get(
     "/me/notifications/unread-count",
-    { schema: { response: describeData(unreadCountSchema) } },
+    { schema: { response: buildResponseSchema(unreadCountSchema) } },
     async ({ user }) => ({ data: { unreadCount: await countUnreadNotifications(database, user.id) } })
   );
 

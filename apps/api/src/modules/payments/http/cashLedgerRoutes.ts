@@ -7,7 +7,12 @@ import { eventUserParamsSchema } from "@rueda/shared/schemas/events";
 import { idParamsSchema, pageQuerySchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, describePage, staffAccess, type App } from "../../../http/routing.ts";
+import {
+  buildResponseSchema,
+  buildPageResponseSchema,
+  staffAccess,
+  type App
+} from "../../../http/routing.ts";
 import { getCashAccount, getCashHandovers, getCashLedger } from "../application/readCashLedger.ts";
 import { recordCashHandover } from "../application/recordCashHandover.ts";
 import { voidCashHandover } from "../application/voidCashHandover.ts";
@@ -17,14 +22,14 @@ export function registerCashLedgerRoutes(app: App, dependencies: Dependencies): 
     "/events/:id/cash-accounts",
     {
       config: staffAccess,
-      schema: { params: idParamsSchema, response: describeData(cashAccountSchema.array()) }
+      schema: { params: idParamsSchema, response: buildResponseSchema(cashAccountSchema.array()) }
     },
     async ({ params }) => ({ data: await getCashLedger(dependencies, params.id) })
   );
 
   app.get(
     "/events/:id/cash-accounts/:userId",
-    { schema: { params: eventUserParamsSchema, response: describeData(cashAccountSchema) } },
+    { schema: { params: eventUserParamsSchema, response: buildResponseSchema(cashAccountSchema) } },
     async ({ user, params }) => ({
       data: await getCashAccount(dependencies, { user, eventId: params.id, collaboratorId: params.userId })
     })
@@ -36,7 +41,7 @@ export function registerCashLedgerRoutes(app: App, dependencies: Dependencies): 
       schema: {
         params: eventUserParamsSchema,
         querystring: pageQuerySchema,
-        response: describePage(cashHandoverSchema)
+        response: buildPageResponseSchema(cashHandoverSchema)
       }
     },
     ({ user, params, query }) =>
@@ -50,7 +55,7 @@ export function registerCashLedgerRoutes(app: App, dependencies: Dependencies): 
       schema: {
         params: eventUserParamsSchema,
         body: cashHandoverRequestSchema,
-        response: describeData(cashHandoverSchema)
+        response: buildResponseSchema(cashHandoverSchema)
       }
     },
     async ({ user, params, body }) => ({
@@ -65,7 +70,10 @@ export function registerCashLedgerRoutes(app: App, dependencies: Dependencies): 
 
   app.post(
     "/cash-handovers/:id/void",
-    { config: staffAccess, schema: { params: idParamsSchema, response: describeData(cashHandoverSchema) } },
+    {
+      config: staffAccess,
+      schema: { params: idParamsSchema, response: buildResponseSchema(cashHandoverSchema) }
+    },
     async ({ user, params }) => ({
       data: await voidCashHandover(dependencies, { user, handoverId: params.id })
     })

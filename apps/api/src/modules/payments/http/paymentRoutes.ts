@@ -10,7 +10,7 @@ import {
 } from "@rueda/shared/schemas/payments";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, staffAccess, type App } from "../../../http/routing.ts";
+import { buildResponseSchema, staffAccess, type App } from "../../../http/routing.ts";
 import { confirmCardPayment } from "../application/confirmCardPayment.ts";
 import { createCardPayment } from "../application/createCardPayment.ts";
 import { getBookingPayments, getBookingReceipts } from "../application/readPayments.ts";
@@ -18,12 +18,12 @@ import { recordCashPayment } from "../application/recordCashPayment.ts";
 import { recordRefund } from "../application/recordRefund.ts";
 import { voidPayment } from "../application/voidPayment.ts";
 
-const paymentRouteSchema = { params: idParamsSchema, response: describeData(paymentSchema) };
+const paymentRouteSchema = { params: idParamsSchema, response: buildResponseSchema(paymentSchema) };
 
 export function registerPaymentRoutes(app: App, dependencies: Dependencies): void {
   app.get(
     "/bookings/:id/payments",
-    { schema: { params: idParamsSchema, response: describeData(paymentSchema.array()) } },
+    { schema: { params: idParamsSchema, response: buildResponseSchema(paymentSchema.array()) } },
     async ({ user, params }) => ({
       data: await getBookingPayments(dependencies, { user, bookingId: params.id })
     })
@@ -31,7 +31,7 @@ export function registerPaymentRoutes(app: App, dependencies: Dependencies): voi
 
   app.get(
     "/bookings/:id/receipts",
-    { schema: { params: idParamsSchema, response: describeData(receiptSchema.array()) } },
+    { schema: { params: idParamsSchema, response: buildResponseSchema(receiptSchema.array()) } },
     async ({ user, params }) => ({
       data: await getBookingReceipts(dependencies, { user, bookingId: params.id })
     })
@@ -55,7 +55,7 @@ export function registerPaymentRoutes(app: App, dependencies: Dependencies): voi
       schema: {
         params: idParamsSchema,
         body: paymentRequestSchema,
-        response: describeData(cashPaymentSchema)
+        response: buildResponseSchema(cashPaymentSchema)
       }
     },
     async ({ user, params, body }) => ({
@@ -75,7 +75,11 @@ export function registerPaymentRoutes(app: App, dependencies: Dependencies): voi
     "/bookings/:id/refunds",
     {
       config: staffAccess,
-      schema: { params: idParamsSchema, body: refundRequestSchema, response: describeData(bookingSchema) }
+      schema: {
+        params: idParamsSchema,
+        body: refundRequestSchema,
+        response: buildResponseSchema(bookingSchema)
+      }
     },
     async ({ user, params, body }) => ({
       data: await recordRefund(dependencies, { ...body, user, bookingId: params.id })

@@ -7,23 +7,28 @@ import { createNotFoundError } from "../../../appError.ts";
 import type { Executor } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { readUploadedFile } from "../../../http/readUploadedFile.ts";
-import { describeData, fileUploadSchema, unlimitedPublicAccess, type App } from "../../../http/routing.ts";
+import {
+  buildResponseSchema,
+  fileUploadSchema,
+  unlimitedPublicAccess,
+  type App
+} from "../../../http/routing.ts";
 import { uploadPhoto } from "../application/uploadPhoto.ts";
 import { findPhotoContent } from "../infrastructure/photoRepository.ts";
 
 /** Decides whether `user` may see another user's private photo. */
-type PhotoAuthoriser = (executor: Executor, user: User, photoId: string) => Promise<boolean>;
+type PhotoAuthorizer = (executor: Executor, user: User, photoId: string) => Promise<boolean>;
 
 export function registerPhotoRoutes(
   app: App,
   dependencies: Dependencies,
-  canViewPhoto: PhotoAuthoriser
+  canViewPhoto: PhotoAuthorizer
 ): void {
   app.post(
     "/photos",
     {
       config: { rateLimit: { max: dependencies.settings.photoUploadsPerHour, timeWindow: "1 hour" } },
-      schema: { ...fileUploadSchema, response: describeData(uploadedPhotoSchema) }
+      schema: { ...fileUploadSchema, response: buildResponseSchema(uploadedPhotoSchema) }
     },
     async (request) => {
       const { content } = await readUploadedFile(request, MAX_PHOTO_BYTES);

@@ -11,7 +11,7 @@ import {
 import type { Dependencies } from "../../../dependencies.ts";
 import { readUploadedFile } from "../../../http/readUploadedFile.ts";
 import {
-  describeData,
+  buildResponseSchema,
   emptyResponse,
   fileUploadSchema,
   staffAccess,
@@ -26,14 +26,14 @@ const sessionRouteOptions = {
   schema: {
     params: idParamsSchema,
     body: sessionRequestSchema,
-    response: describeData(programmeSessionSchema)
+    response: buildResponseSchema(programmeSessionSchema)
   }
 };
 
 export function registerProgrammeRoutes(app: App, dependencies: Dependencies): void {
   app.get(
     "/events/:id/programme",
-    { schema: { params: idParamsSchema, response: describeData(programmeSessionSchema.array()) } },
+    { schema: { params: idParamsSchema, response: buildResponseSchema(programmeSessionSchema.array()) } },
     async ({ user, params }) => ({ data: await getProgramme(dependencies, { user, eventId: params.id }) })
   );
 
@@ -62,7 +62,7 @@ export function registerProgrammeRoutes(app: App, dependencies: Dependencies): v
         ...fileUploadSchema,
         params: idParamsSchema,
         querystring: importQuerySchema,
-        response: describeData(importedSessionSchema.array())
+        response: buildResponseSchema(importedSessionSchema.array())
       }
     },
     async (request) => {

@@ -9,7 +9,13 @@ import {
 } from "@rueda/shared/schemas/roomAssignments";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, describePage, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
+import {
+  buildResponseSchema,
+  buildPageResponseSchema,
+  emptyResponse,
+  staffAccess,
+  type App
+} from "../../../http/routing.ts";
 import { pairRoommates, removeFromRoom, setRoomNumber } from "../application/assignRooms.ts";
 import { getRoomAssignment, listRoomSuggestions } from "../application/readAssignments.ts";
 import { searchRoomGuests } from "../infrastructure/roomGuestViews.ts";
@@ -19,7 +25,7 @@ const commandSchema = { params: idParamsSchema, response: emptyResponse };
 export function registerRoomAssignmentRoutes(app: App, dependencies: Dependencies): void {
   app.get(
     "/bookings/:id/room-assignment",
-    { schema: { params: idParamsSchema, response: describeData(roomAssignmentSchema) } },
+    { schema: { params: idParamsSchema, response: buildResponseSchema(roomAssignmentSchema) } },
     async ({ user, params }) => ({
       data: await getRoomAssignment(dependencies, { user, bookingId: params.id })
     })
@@ -32,7 +38,7 @@ export function registerRoomAssignmentRoutes(app: App, dependencies: Dependencie
       schema: {
         params: idParamsSchema,
         querystring: roomGuestQuerySchema,
-        response: describePage(roomGuestSchema)
+        response: buildPageResponseSchema(roomGuestSchema)
       }
     },
     ({ params, query }) => searchRoomGuests(dependencies.database, params.id, query)
@@ -42,7 +48,7 @@ export function registerRoomAssignmentRoutes(app: App, dependencies: Dependencie
     "/events/:id/room-suggestions",
     {
       config: staffAccess,
-      schema: { params: idParamsSchema, response: describeData(roomSuggestionSchema.array()) }
+      schema: { params: idParamsSchema, response: buildResponseSchema(roomSuggestionSchema.array()) }
     },
     async ({ params }) => ({ data: await listRoomSuggestions(dependencies, params.id) })
   );

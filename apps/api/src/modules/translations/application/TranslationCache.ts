@@ -14,7 +14,7 @@ interface TranslationInput extends TranslationKey {
   fallbackSource: Language;
 }
 
-/** Translates each text once per language. The caller authorises the request. */
+/** Translates each text once per language. The caller authorizes the request. */
 export class TranslationCache {
   readonly #dependencies: Dependencies;
   readonly #pendingTranslations = new Map<string, Promise<Translation>>();

@@ -2,19 +2,23 @@ import { idParamsSchema } from "@rueda/shared/schemas/fields";
 import { venuePointRequestSchema, venuePointSchema } from "@rueda/shared/schemas/venue";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
+import { buildResponseSchema, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
 import { createVenuePoint, listVenuePoints } from "../application/venuePoints.ts";
 import { deleteVenuePoint, updateVenuePoint } from "../infrastructure/venuePointRepository.ts";
 
 const writeOptions = {
   config: staffAccess,
-  schema: { params: idParamsSchema, body: venuePointRequestSchema, response: describeData(venuePointSchema) }
+  schema: {
+    params: idParamsSchema,
+    body: venuePointRequestSchema,
+    response: buildResponseSchema(venuePointSchema)
+  }
 };
 
 export function registerVenueRoutes(app: App, dependencies: Dependencies): void {
   app.get(
     "/events/:id/venue-points",
-    { schema: { params: idParamsSchema, response: describeData(venuePointSchema.array()) } },
+    { schema: { params: idParamsSchema, response: buildResponseSchema(venuePointSchema.array()) } },
     async ({ user, params }) => ({ data: await listVenuePoints(dependencies, { user, eventId: params.id }) })
   );
 

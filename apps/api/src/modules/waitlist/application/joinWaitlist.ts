@@ -1,4 +1,4 @@
-import { countFreePlaces } from "@rueda/shared/rules/availability";
+import { getRemainingCapacity } from "@rueda/shared/rules/availability";
 import type { User } from "@rueda/shared/schemas/accounts";
 import type { OwnWaitlistEntry } from "@rueda/shared/schemas/waitlist";
 
@@ -19,7 +19,7 @@ export async function joinWaitlist(
   await runTransaction(database, async (transaction) => {
     const { roomOption, event } = await lockRoomOption(transaction, roomOptionId);
     requireOpenEvent(event, now);
-    if (countFreePlaces(roomOption) > 0)
+    if (getRemainingCapacity(roomOption) > 0)
       throw new AppError("ROOM_NOT_FULL", `room option ${roomOptionId} has a free place`);
     if (await findActiveBooking(transaction, event.id, user.id)) {
       throw new AppError(

@@ -1,4 +1,4 @@
-import { countFreePlaces } from "@rueda/shared/rules/availability";
+import { getRemainingCapacity } from "@rueda/shared/rules/availability";
 import { getEventStatus } from "@rueda/shared/rules/eventTime";
 import { WAITLIST_HOLD_HOURS } from "@rueda/shared/schemas/waitlist";
 import { addHours } from "date-fns/addHours";
@@ -23,7 +23,7 @@ export async function offerFreeBeds(
   const entries = await holdFirstEntries(
     transaction,
     roomOptionId,
-    countFreePlaces(roomOption),
+    getRemainingCapacity(roomOption),
     addHours(now, WAITLIST_HOLD_HOURS)
   );
   if (entries.length === 0) return;

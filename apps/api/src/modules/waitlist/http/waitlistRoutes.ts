@@ -2,7 +2,13 @@ import { idParamsSchema, pageQuerySchema } from "@rueda/shared/schemas/fields";
 import { ownWaitlistEntrySchema, waitlistEntrySchema } from "@rueda/shared/schemas/waitlist";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { describeData, describePage, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
+import {
+  buildResponseSchema,
+  buildPageResponseSchema,
+  emptyResponse,
+  staffAccess,
+  type App
+} from "../../../http/routing.ts";
 import { joinWaitlist } from "../application/joinWaitlist.ts";
 import { leaveWaitlist } from "../application/removeWaitlistEntry.ts";
 import { listEventEntries, listOwnEntries } from "../infrastructure/waitlistViews.ts";
@@ -10,7 +16,7 @@ import { listEventEntries, listOwnEntries } from "../infrastructure/waitlistView
 export function registerWaitlistRoutes(app: App, dependencies: Dependencies): void {
   app.get(
     "/me/waitlist-entries",
-    { schema: { response: describeData(ownWaitlistEntrySchema.array()) } },
+    { schema: { response: buildResponseSchema(ownWaitlistEntrySchema.array()) } },
     async ({ user }) => ({ data: await listOwnEntries(dependencies.database, user.id) })
   );
 
@@ -21,7 +27,7 @@ export function registerWaitlistRoutes(app: App, dependencies: Dependencies): vo
       schema: {
         params: idParamsSchema,
         querystring: pageQuerySchema,
-        response: describePage(waitlistEntrySchema)
+        response: buildPageResponseSchema(waitlistEntrySchema)
       }
     },
     ({ params, query }) => listEventEntries(dependencies.database, params.id, query)
@@ -29,7 +35,7 @@ export function registerWaitlistRoutes(app: App, dependencies: Dependencies): vo
 
   app.post(
     "/room-options/:id/waitlist-entries",
-    { schema: { params: idParamsSchema, response: describeData(ownWaitlistEntrySchema) } },
+    { schema: { params: idParamsSchema, response: buildResponseSchema(ownWaitlistEntrySchema) } },
     async ({ user, params }) => ({
       data: await joinWaitlist(dependencies, { user, roomOptionId: params.id })
     })

@@ -1,4 +1,4 @@
-import { useHubEventId } from "../../../../../src/screens/HubScreen/useHubEventId";
+import { useHubEventId } from "../../../../../src/navigation/useHubEventId";
 import { BusScreen } from "../../../../../src/screens/BusScreen/BusScreen";
 
 export default function HubBusRoute() {

@@ -1,5 +1,5 @@
+import { useHubEventId } from "../../../../../src/navigation/useHubEventId";
 import { ChatScreen } from "../../../../../src/screens/ChatScreen/ChatScreen";
-import { useHubEventId } from "../../../../../src/screens/HubScreen/useHubEventId";
 
 export default function HubChatRoute() {
   return <ChatScreen eventId={useHubEventId()} variant="embedded" />;

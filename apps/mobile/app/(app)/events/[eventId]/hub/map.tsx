@@ -1,4 +1,4 @@
-import { useHubEventId } from "../../../../../src/screens/HubScreen/useHubEventId";
+import { useHubEventId } from "../../../../../src/navigation/useHubEventId";
 import { MapScreen } from "../../../../../src/screens/MapScreen/MapScreen";
 
 export default function HubMapRoute() {

@@ -1,4 +1,4 @@
-import { useHubEventId } from "../../../../../src/screens/HubScreen/useHubEventId";
+import { useHubEventId } from "../../../../../src/navigation/useHubEventId";
 import { PeopleScreen } from "../../../../../src/screens/PeopleScreen/PeopleScreen";
 
 export default function HubPeopleRoute() {

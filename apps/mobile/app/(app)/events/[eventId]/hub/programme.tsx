@@ -1,4 +1,4 @@
-import { useHubEventId } from "../../../../../src/screens/HubScreen/useHubEventId";
+import { useHubEventId } from "../../../../../src/navigation/useHubEventId";
 import { ProgrammeScreen } from "../../../../../src/screens/ProgrammeScreen/ProgrammeScreen";
 
 export default function HubProgrammeRoute() {

@@ -1,0 +1,2 @@
+export { registerTransferRoutes } from "./http/transferRoutes.ts";
+export { withdrawBookingTransfer, withdrawUserTransfers } from "./infrastructure/transferRepository.ts";

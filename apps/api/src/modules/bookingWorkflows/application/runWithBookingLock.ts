@@ -1,0 +1,18 @@
+import type { Booking } from "@rueda/shared/schemas/bookings";
+
+import { runTransaction, type Transaction } from "../../../database/connection.ts";
+import type { Dependencies } from "../../../dependencies.ts";
+import { loadBookingView, lockBooking, type BookingRow } from "../../bookings/index.ts";
+
+/** Runs `modify` in a transaction that holds the booking's lock, and returns the resulting booking. */
+export async function runWithBookingLock(
+  { database, clock }: Dependencies,
+  bookingId: string,
+  modify: (transaction: Transaction, booking: BookingRow, now: Date) => Promise<void>
+): Promise<Booking> {
+  const now = clock.now();
+  await runTransaction(database, async (transaction) =>
+    modify(transaction, await lockBooking(transaction, bookingId), now)
+  );
+  return loadBookingView(database, bookingId, now);
+}

@@ -1,0 +1,19 @@
+import { createAction } from "@reduxjs/toolkit";
+import type { AuthResult } from "@rueda/shared/schemas/accounts";
+import { REMEMBER_REHYDRATED } from "redux-remember";
+
+import type { RootState } from "../../store/rootReducer";
+
+// The actions and selectors that the client needs. The slices in `store/` hold their state.
+
+export type AuthTokens = Omit<AuthResult, "user">;
+
+export const tokensReceived = createAction<AuthTokens>("auth/tokensReceived");
+export const signedOut = createAction<{ isSessionExpired: true } | undefined>("auth/signedOut");
+export const stateRehydrated = createAction<{ offlineCache: object }>(REMEMBER_REHYDRATED);
+
+export const selectUserId = (state: RootState): string | undefined => state.account.user?.id;
+export const selectAccessToken = (state: RootState): string | undefined => state.auth.tokens?.accessToken;
+export const selectRefreshToken = (state: RootState): string | undefined => state.auth.tokens?.refreshToken;
+export const selectApiUrl = (state: RootState): string => state.network.apiUrl;
+export const selectIsOffline = (state: RootState): boolean => state.network.isOffline;

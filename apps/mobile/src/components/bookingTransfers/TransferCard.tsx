@@ -1,0 +1,58 @@
+import type { Transfer } from "@rueda/shared/schemas/bookingTransfers";
+import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
+import { useTranslation } from "react-i18next";
+
+import { useFormatters } from "../../i18n/useFormatters";
+import { Card } from "../ui/Card";
+import { DetailRow } from "../ui/DetailRow";
+import { IconTile } from "../ui/IconTile";
+import { Row } from "../ui/Row";
+import { Stack } from "../ui/Stack";
+import { Text } from "../ui/Text";
+import { TransferActionButton } from "./TransferActionButton";
+
+interface TransferCardProps {
+  /** In state `offered` or `accepted`. */
+  transfer: Transfer;
+  viewer: "sender" | "recipient" | "staff";
+}
+
+const nextStates = {
+  sender: { offered: ["withdrawn"], accepted: ["withdrawn"] },
+  recipient: { offered: ["declined", "accepted"], accepted: ["declined"] },
+  staff: { offered: ["rejected"], accepted: ["rejected", "approved"] }
+} as const;
+
+export function TransferCard({ transfer, viewer }: TransferCardProps) {
+  const { t } = useTranslation(["changes", "events"]);
+  const { formatMoney } = useFormatters();
+  const openState = transfer.state === "offered" ? "offered" : "accepted";
+  const isIncomingOffer = viewer === "recipient" && openState === "offered";
+
+  return (
+    <Card>
+      <Row>
+        <IconTile icon={ArrowRightLeft} tone={isIncomingOffer ? "accent" : "info"} />
+        <Stack gap="none" flex>
+          <Text variant="bodyStrong">
+            {isIncomingOffer ? t("transfer.incoming") : t(`transfer.states.${openState}`)}
+          </Text>
+          <Text
+            variant="caption"
+            color="textMuted"
+          >{`${transfer.eventName} · ${t(`events:roomTypes.${transfer.roomType}`)}`}</Text>
+        </Stack>
+      </Row>
+      {viewer !== "sender" && <DetailRow label={t("transfer.from")} value={transfer.fromName} />}
+      {viewer !== "recipient" && (
+        <DetailRow label={t("transfer.to")} value={transfer.toName ?? transfer.toEmail} />
+      )}
+      <DetailRow label={t("leftToPay")} value={formatMoney(transfer.outstandingCents)} />
+      <Row gap="sm">
+        {nextStates[viewer][openState].map((state) => (
+          <TransferActionButton key={`${transfer.id}:${state}`} transfer={transfer} state={state} />
+        ))}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import { getNetPaidCents } from "@rueda/shared/rules/bookingBalance";
+import { getUnpaidCents } from "@rueda/shared/rules/instalments";
+import type { Booking } from "@rueda/shared/schemas/bookings";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { useTranslation } from "react-i18next";
+
+import { useFormatters } from "../../i18n/useFormatters";
+import { IconLabel } from "../ui/IconLabel";
+import { ProgressBar } from "../ui/ProgressBar";
+import { Row } from "../ui/Row";
+import { Stack } from "../ui/Stack";
+import { Text } from "../ui/Text";
+import { BookingStatusBadge } from "./BookingStatusBadge";
+import { findNextInstalment } from "./nextPayment";
+
+/** An active booking's status, paid share and next due amount. */
+export function PaymentProgress({ booking, isCompact }: { booking: Booking; isCompact?: boolean }) {
+  const { t } = useTranslation("booking");
+  const { formatDate, formatPrice } = useFormatters();
+
+  const paidCents = getNetPaidCents(booking);
+  const label = t("progress.paid", { paid: formatPrice(paidCents), total: formatPrice(booking.totalCents) });
+  const nextInstalment = findNextInstalment(booking);
+  const isOverdue = nextInstalment?.state === "overdue";
+
+  return (
+    <Stack>
+      <Row gap="sm" justify="space-between" wrap>
+        <Text variant={isCompact ? "bodyStrong" : "heading"} isTabular>
+          {label}
+        </Text>
+        <BookingStatusBadge status={booking.status} />
+      </Row>
+      <ProgressBar
+        label={label}
+        value={paidCents}
+        max={booking.totalCents}
+        color={booking.status === "paid" ? "success" : "accent"}
+      />
+      {nextInstalment && (
+        <IconLabel
+          icon={isOverdue ? CircleAlert : CalendarClock}
+          color={isOverdue ? "danger" : "textMuted"}
+          variant={isCompact ? "caption" : "body"}
+          label={t(isOverdue ? "progress.overdue" : "progress.nextDue", {
+            amount: formatPrice(getUnpaidCents(nextInstalment)),
+            date: formatDate(nextInstalment.dueDate)
+          })}
+        />
+      )}
+    </Stack>
+  );
+}

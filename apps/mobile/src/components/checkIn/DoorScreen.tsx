@@ -1,0 +1,24 @@
+import type { Event } from "@rueda/shared/schemas/events";
+import type { ReactNode } from "react";
+
+import { useGetEventQuery } from "../../api/eventsApi";
+import { QueryFallback } from "../ui/query/QueryFallback";
+import { Screen } from "../ui/Screen";
+
+interface DoorScreenProps {
+  eventId: string;
+  title: string;
+  children: (event: Event) => ReactNode;
+}
+
+/** A non-scrolling screen that is bound to one event, which it reads from the cache when offline. */
+export function DoorScreen({ eventId, title, children }: DoorScreenProps) {
+  const eventQuery = useGetEventQuery(eventId);
+  const event = eventQuery.currentData;
+
+  return (
+    <Screen title={title} subtitle={event?.name} isScrollable={false}>
+      {event ? children(event) : <QueryFallback query={eventQuery} />}
+    </Screen>
+  );
+}

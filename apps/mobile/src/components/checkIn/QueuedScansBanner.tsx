@@ -1,0 +1,18 @@
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import { useTranslation } from "react-i18next";
+
+import { useScanUpload } from "../../hooks/checkIn/useScanUpload";
+import { Banner } from "../ui/Banner";
+
+export function QueuedScansBanner() {
+  const { t } = useTranslation("entry");
+  const { queuedCount, error } = useScanUpload();
+  if (queuedCount === 0) return null;
+
+  const summary = t("queue.waiting", { count: queuedCount });
+  return error?.code === "FORBIDDEN" ? (
+    <Banner tone="danger" title={summary} message={t("queue.refused")} />
+  ) : (
+    <Banner icon={CloudUpload} message={summary} />
+  );
+}

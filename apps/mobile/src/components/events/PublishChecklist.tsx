@@ -1,0 +1,50 @@
+import { getLocalDate } from "@rueda/shared/rules/eventTime";
+import { listMissingRequirements } from "@rueda/shared/rules/publication";
+import type { EventDetail } from "@rueda/shared/schemas/events";
+import Check from "lucide-react-native/icons/check";
+import CircleDashed from "lucide-react-native/icons/circle-dashed";
+import { useTranslation } from "react-i18next";
+
+import { useGetConfigQuery } from "../../api/configApi";
+import { useNow } from "../../hooks/useNow";
+import { Badge } from "../ui/Badge";
+import { Banner } from "../ui/Banner";
+import { ListGroup } from "../ui/ListGroup";
+import { ListRow } from "../ui/ListRow";
+import { Stack } from "../ui/Stack";
+
+export function PublishChecklist({ event }: { event: EventDetail }) {
+  const { t } = useTranslation("manage");
+  const { data: config } = useGetConfigQuery();
+  const missingRequirements = listMissingRequirements(event);
+  const lacksPaymentMethod = config?.features.cardPayments === false && event.collaborators.length === 0;
+  const hasStarted = event.startDate <= getLocalDate(useNow(), event.timeZone);
+
+  return (
+    <Stack>
+      <ListGroup>
+        {(["description", "roomOption"] as const).map((requirement) => {
+          const isMissing = missingRequirements.includes(requirement);
+          return (
+            <ListRow
+              key={requirement}
+              icon={isMissing ? CircleDashed : Check}
+              tone={isMissing ? "neutral" : "success"}
+              title={t(`publish.requirements.${requirement}`)}
+              subtitle={isMissing ? t(`publish.requirementHints.${requirement}`) : undefined}
+              trailing={isMissing && <Badge label={t("publish.missing")} tone="danger" />}
+            />
+          );
+        })}
+      </ListGroup>
+      {lacksPaymentMethod && (
+        <Banner
+          tone="accent"
+          title={t("publish.noPaymentMethod")}
+          message={t("publish.noPaymentMethodHint")}
+        />
+      )}
+      {hasStarted && <Banner tone="accent" message={t("publish.alreadyStarted")} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from "react-i18next";
+
+import { useFormatters } from "../../i18n/useFormatters";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { DetailRow } from "../ui/DetailRow";
+import { ErrorBanner } from "../ui/ErrorBanner";
+import { Stack } from "../ui/Stack";
+import { Text } from "../ui/Text";
+
+interface CashReviewProps {
+  amountCents: number;
+  outstandingCents: number;
+  error: unknown;
+  onConfirm: () => unknown;
+  onEdit: () => void;
+}
+
+export function CashReview({ amountCents, outstandingCents, error, onConfirm, onEdit }: CashReviewProps) {
+  const { t } = useTranslation("payments");
+  const { formatMoney } = useFormatters();
+
+  return (
+    <>
+      <Card>
+        <DetailRow label={t("cash.amount")} value={formatMoney(amountCents)} isStrong />
+        <DetailRow label={t("receipt.remaining")} value={formatMoney(outstandingCents - amountCents)} />
+      </Card>
+      <Text color="textMuted">{t("cash.finalHint")}</Text>
+      <ErrorBanner error={error} />
+      <Stack gap="sm">
+        <Button label={t("cash.confirm", { amount: formatMoney(amountCents) })} onPress={onConfirm} />
+        <Button label={t("cash.changeAmount")} variant="secondary" onPress={onEdit} />
+      </Stack>
+    </>
+  );
+}

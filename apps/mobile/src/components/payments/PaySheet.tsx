@@ -1,0 +1,55 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { useTranslation } from "react-i18next";
+
+import type { CardPayment } from "../../hooks/payments/useCardPayment";
+import { useErrorMessage } from "../../i18n/useErrorMessage";
+import { BottomSheet } from "../sheets/BottomSheet";
+import { Button } from "../ui/Button";
+import { EmptyState } from "../ui/EmptyState";
+import { LoadingState } from "../ui/LoadingState";
+import { PaymentResult } from "./PaymentResult";
+
+interface PaySheetProps {
+  cardPayment: CardPayment;
+  onClose?: () => void;
+}
+
+/** Visible from `cardPayment.startPayment` until the user closes it. */
+export function PaySheet({ cardPayment, onClose }: PaySheetProps) {
+  const { t } = useTranslation(["payments", "common"]);
+  const getErrorMessage = useErrorMessage();
+  const { state } = cardPayment;
+
+  function closeSheet() {
+    cardPayment.resetPayment();
+    onClose?.();
+  }
+
+  return (
+    <BottomSheet
+      title={t("sheet.title")}
+      isVisible={state.step !== "idle"}
+      isDismissible={state.step !== "processing"}
+      onClose={closeSheet}
+    >
+      {state.step === "processing" && <LoadingState message={t("sheet.processing")} />}
+      {state.step === "result" && (
+        <PaymentResult payment={state.payment} cardPayment={cardPayment} onDone={closeSheet} />
+      )}
+      {state.step === "error" && (
+        <>
+          <EmptyState
+            icon={CircleAlert}
+            tone="danger"
+            title={t("sheet.notStarted")}
+            message={getErrorMessage(state.error)}
+          />
+          <Button
+            label={t("common:actions.retry")}
+            onPress={() => cardPayment.retryRequest(state.retryRequest)}
+          />
+        </>
+      )}
+    </BottomSheet>
+  );
+}

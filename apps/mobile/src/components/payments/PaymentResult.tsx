@@ -1,0 +1,67 @@
+import type { Payment } from "@rueda/shared/schemas/payments";
+import Check from "lucide-react-native/icons/check";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import X from "lucide-react-native/icons/x";
+import { useTranslation } from "react-i18next";
+
+import type { CardPayment } from "../../hooks/payments/useCardPayment";
+import { useFormatters } from "../../i18n/useFormatters";
+import { Button } from "../ui/Button";
+import { EmptyState } from "../ui/EmptyState";
+import { Stack } from "../ui/Stack";
+
+interface PaymentResultProps {
+  payment: Payment;
+  cardPayment: CardPayment;
+  onDone: () => void;
+}
+
+export function PaymentResult({ payment, cardPayment, onDone }: PaymentResultProps) {
+  const { t } = useTranslation(["payments", "common"]);
+  const amount = useFormatters().formatMoney(payment.amountCents);
+
+  if (payment.state === "succeeded") {
+    return (
+      <Stack gap="sm">
+        <EmptyState
+          icon={Check}
+          tone="success"
+          title={t("sheet.succeeded", { amount })}
+          message={t("sheet.succeededHint", { receiptNo: payment.receiptNo })}
+        />
+        <Button label={t("common:actions.done")} onPress={onDone} />
+      </Stack>
+    );
+  }
+
+  if (payment.state === "pending") {
+    return (
+      <Stack gap="sm">
+        <EmptyState
+          icon={Hourglass}
+          tone="info"
+          title={t("sheet.checking")}
+          message={t("sheet.checkingHint")}
+        />
+        <Button label={t("sheet.checkAgain")} onPress={() => cardPayment.checkPayment(payment)} />
+        {payment.checkoutUrl !== null && (
+          <Button
+            label={t("sheet.resume")}
+            variant="secondary"
+            onPress={() => cardPayment.resumePayment(payment)}
+          />
+        )}
+      </Stack>
+    );
+  }
+
+  return (
+    <Stack gap="sm">
+      <EmptyState icon={X} tone="danger" title={t("sheet.failed")} message={t("sheet.failedHint")} />
+      <Button
+        label={t("common:actions.retry")}
+        onPress={() => cardPayment.startPayment(payment.bookingId, payment.amountCents)}
+      />
+    </Stack>
+  );
+}

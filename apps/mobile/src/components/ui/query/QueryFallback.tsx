@@ -1,0 +1,27 @@
+import CloudAlert from "lucide-react-native/icons/cloud-alert";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useTranslation } from "react-i18next";
+
+import { useNetworkStatus } from "../../../hooks/useNetworkStatus";
+import { useErrorMessage } from "../../../i18n/useErrorMessage";
+import { EmptyState } from "../EmptyState";
+import { LoadingState } from "../LoadingState";
+import type { QueryState } from "./QueryState";
+
+/** The loading, offline or error state of a query that has no data. */
+export function QueryFallback({ query }: { query: QueryState<unknown> }) {
+  const { t } = useTranslation();
+  const { isOffline } = useNetworkStatus();
+  const getErrorMessage = useErrorMessage();
+  if (query.isFetching || !query.error) return <LoadingState />;
+
+  return (
+    <EmptyState
+      icon={isOffline ? WifiOff : CloudAlert}
+      tone="neutral"
+      title={t("loadFailed")}
+      message={isOffline ? t("offlineHint") : getErrorMessage(query.error)}
+      action={{ label: t("actions.retry"), onPress: query.refetch }}
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import { isHubOpen } from "@rueda/shared/rules/eventTime";
+import type { Event } from "@rueda/shared/schemas/events";
+
+import { useGetEventsQuery } from "../../api/eventsApi";
+import { useCurrentUser } from "../accounts/useCurrentUser";
+
+/** Every published event whose hub is open. Empty unless the user is staff. */
+export function useStaffHubEvents(now: Date): Event[] {
+  const { role } = useCurrentUser();
+  const { currentData: events = [] } = useGetEventsQuery({ scope: "all" }, { skip: role !== "staff" });
+  return events.filter((event) => event.status !== "draft" && isHubOpen(event, now));
+}

@@ -1,0 +1,10 @@
+import type { ProgrammeSession } from "@rueda/shared/schemas/programme";
+
+import { selectFavouriteIdsByEventId } from "../../store/programme/favouritesSlice";
+import { useAppSelector } from "../useAppStore";
+
+/** The favourites among `sessions`. */
+export function useFavouriteSessions(sessions: ProgrammeSession[]): ProgrammeSession[] {
+  const favouriteIdsByEventId = useAppSelector(selectFavouriteIdsByEventId);
+  return sessions.filter(({ id, eventId }) => favouriteIdsByEventId[eventId]?.includes(id));
+}

@@ -1,0 +1,39 @@
+import { randomUUID } from "expo-crypto";
+import { createMapView } from "./components/native/createMapView";
+import { DateTimePicker } from "./components/native/DateTimePicker";
+import type { DeviceServices } from "./device/DeviceServices";
+import { biometrics } from "./device/native/biometrics";
+import { brightness } from "./device/native/brightness";
+import { checkoutBrowser } from "./device/native/checkoutBrowser";
+import { documentPicker } from "./device/native/documentPicker";
+import { fileSharing } from "./device/native/fileSharing";
+import { haptics } from "./device/native/haptics";
+import { keepAwake } from "./device/native/keepAwake";
+import { links } from "./device/native/links";
+import { location } from "./device/native/location";
+import { notifications } from "./device/native/notifications";
+import { pdfPrinter } from "./device/native/pdfPrinter";
+import { photoPicker } from "./device/native/photoPicker";
+import { scanner } from "./device/native/scanner";
+import { tokenStorage } from "./device/native/tokenStorage";
+
+/** Only the production entry point imports this module: Mapbox throws on import without its native code. */
+export const nativeServices: DeviceServices = {
+  tokenStorage,
+  biometrics,
+  checkoutBrowser,
+  pdfPrinter,
+  fileSharing,
+  documentPicker,
+  photoPicker,
+  notifications,
+  location,
+  brightness,
+  scanner,
+  haptics,
+  keepAwake,
+  links,
+  DateTimePicker,
+  MapView: createMapView(process.env.EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN),
+  generateUuid: randomUUID
+};

@@ -1,0 +1,33 @@
+import { useGetProfileQuery } from "../api/accountsApi";
+import { useGetConfigQuery } from "../api/configApi";
+import { useChatFrames } from "../hooks/chat/useChatFrames";
+import { useOutboxDelivery } from "../hooks/chat/useOutboxDelivery";
+import { useInboxUpdates } from "../hooks/notifications/useInboxUpdates";
+import { useNotificationTaps } from "../hooks/notifications/useNotificationTaps";
+import { usePushRegistration } from "../hooks/notifications/usePushRegistration";
+import { useSessionReminders } from "../hooks/programme/useSessionReminders";
+import { BusBroadcastTask } from "./BusBroadcastTask";
+import { LocationSharingTask } from "./LocationSharingTask";
+import { OfflinePrefetch } from "./OfflinePrefetch";
+import { ScanUploadTask } from "./ScanUploadTask";
+
+/** Runs the hooks that must stay active on every screen while a user is signed in. */
+export function BackgroundTasks() {
+  useGetConfigQuery();
+  useGetProfileQuery();
+  useChatFrames();
+  useOutboxDelivery();
+  useInboxUpdates();
+  useNotificationTaps();
+  usePushRegistration();
+  useSessionReminders();
+
+  return (
+    <>
+      <BusBroadcastTask />
+      <LocationSharingTask />
+      <OfflinePrefetch />
+      <ScanUploadTask />
+    </>
+  );
+}
