@@ -26,7 +26,10 @@ function createProject(platform, { transform }) {
     displayName: platform,
     testMatch: ["<rootDir>/tests/**/*.test.ts?(x)"],
     resolver: "react-native-reanimated/jest/resolver",
-    setupFiles: ["<rootDir>/tests/support/mockNativeModules.ts"],
+    setupFiles: [
+      "<rootDir>/tests/support/mockNativeModules.ts",
+      "<rootDir>/tests/support/reduceRenderOverhead.ts"
+    ],
     transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: [
       `/node_modules/(?!${transformedPackages.join("|")})`,
