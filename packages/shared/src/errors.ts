@@ -13,6 +13,15 @@ export const errorStatuses = {
   RATE_LIMITED: 429,
   FEATURE_UNAVAILABLE: 409,
   INTERNAL_ERROR: 500,
+  SERVER_BUSY: 503,
+
+  // Preconditions
+  /** `totalCents`, `expectedTotalCents` */
+  PRICE_CHANGED: 409,
+  /** `outstandingCents`, `expectedOutstandingCents` */
+  BALANCE_CHANGED: 409,
+  /** `version` */
+  VERSION_CONFLICT: 409,
 
   // Accounts
   EMAIL_TAKEN: 409,
