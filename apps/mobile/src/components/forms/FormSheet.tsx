@@ -3,11 +3,12 @@ import { useState, type ReactNode } from "react";
 import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import type { DisplayValues } from "../../hooks/forms/useVersionedForm";
 import { BottomSheet } from "../sheets/BottomSheet";
 import { ConfirmPrompt } from "../sheets/ConfirmPrompt";
 import { Button } from "../ui/Button";
-import { ErrorBanner } from "../ui/ErrorBanner";
 import { DiscardPrompt } from "./DiscardPrompt";
+import { FormErrorBanner } from "./FormErrorBanner";
 
 interface FormSheetProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
@@ -18,6 +19,8 @@ interface FormSheetProps<Values extends FieldValues, Output> {
   isDestructive?: boolean;
   /** The sheet closes when the result resolves. When it rejects, the sheet keeps the input and shows the error. */
   onSubmit: (values: Output) => unknown;
+  /** From `useVersionedForm`. Listed below the error. */
+  concurrentChanges?: DisplayValues;
   /** Adds a delete button with a confirmation. The sheet closes when `onDelete` resolves. */
   deletion?: { label: string; title: string; message: string; onDelete: () => Promise<unknown> };
   onClose: () => void;
@@ -32,6 +35,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   submitLabel,
   isDestructive,
   onSubmit,
+  concurrentChanges,
   deletion,
   onClose,
   children
@@ -66,7 +70,7 @@ export function FormSheet<Values extends FieldValues, Output>({
     }
     return (
       <>
-        <ErrorBanner error={error} />
+        <FormErrorBanner error={error} concurrentChanges={concurrentChanges} />
         <Button
           label={submitLabel ?? t("actions.save")}
           variant={isDestructive ? "danger" : "primary"}
