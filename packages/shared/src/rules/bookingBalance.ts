@@ -26,17 +26,16 @@ export function calculateSubtotalCents(
   return roomPriceCents + sumBy(extras, (extra) => extra.priceCents * extra.qty);
 }
 
-/** The money that the organiser holds for the booking. */
-export function getNetPaidCents(booking: Pick<Booking, "paidCents" | "refundedCents">): number {
-  return booking.paidCents - booking.refundedCents;
+type PaidAmounts = Pick<Booking, "paidCents" | "refundedCents" | "retainedCents">;
+
+/** The money that counts towards the booking's total. */
+export function getNetPaidCents(booking: PaidAmounts): number {
+  return booking.paidCents - booking.refundedCents - booking.retainedCents;
 }
 
 /** A cancelled or expired booking keeps its status, and all of its money is due for refund. */
 export function deriveBalance(
-  booking: Pick<
-    Booking,
-    "status" | "roomPriceCents" | "discountCents" | "totalCents" | "paidCents" | "refundedCents"
-  >
+  booking: PaidAmounts & Pick<Booking, "status" | "roomPriceCents" | "discountCents" | "totalCents">
 ): Pick<Booking, "status" | "outstandingCents" | "refundDueCents"> {
   const netPaidCents = getNetPaidCents(booking);
   if (!isBookingActive(booking)) {

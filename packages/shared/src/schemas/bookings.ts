@@ -55,8 +55,14 @@ export const bookingSchema = z.object({
   paidCents: z.int(),
   /** The sum of refunds that staff have recorded. */
   refundedCents: z.int(),
+  /** The sum that the organiser keeps instead of refunding it, such as a cancellation fee. */
+  retainedCents: z.int(),
   outstandingCents: z.int(),
   refundDueCents: z.int(),
+  /** The card payment whose outcome is not known yet. */
+  pendingPaymentId: idSchema.nullable(),
+  /** 0 when `pendingPaymentId` is null. */
+  pendingPaymentCents: z.int(),
   instalments: z.array(instalmentSchema),
   method: paymentMethodSchema,
   collaboratorId: idSchema.nullable(),
@@ -129,6 +135,7 @@ export const bookingListItemSchema = bookingBalanceSchema.extend({
   totalCents: z.int(),
   paidCents: z.int(),
   refundedCents: z.int(),
+  retainedCents: z.int(),
   refundDueCents: z.int(),
   isOverdue: z.boolean(),
   checkedInAt: instantSchema.nullable(),

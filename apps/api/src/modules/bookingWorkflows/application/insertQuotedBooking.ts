@@ -31,7 +31,8 @@ function buildBookingRow(
     discountCents: 0,
     totalCents,
     paidCents: 0,
-    refundedCents: 0
+    refundedCents: 0,
+    retainedCents: 0
   };
   const balance = deriveBalance({ ...amounts, status: "pending" });
   const isPending = balance.status === "pending";
@@ -48,6 +49,8 @@ function buildBookingRow(
     method: request.method,
     collaboratorId: collaborator?.id ?? null,
     qrToken: generateQrToken(),
+    pendingPaymentId: null,
+    pendingPaymentCents: 0,
     checkedInAt: null,
     cancellationRequestedAt: null,
     nextDueDate: isPending ? (schedule[0]?.dueDate ?? null) : null,

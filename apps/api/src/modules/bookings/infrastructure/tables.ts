@@ -31,6 +31,10 @@ export const bookings = pgTable(
     totalCents: integer().notNull(),
     paidCents: integer().notNull().default(0),
     refundedCents: integer().notNull().default(0),
+    retainedCents: integer().notNull().default(0),
+    /** Mirrors the booking's `pending` payment, whose table belongs to a higher tier. */
+    pendingPaymentId: uuid(),
+    pendingPaymentCents: integer().notNull().default(0),
     method: text({ enum: paymentMethods }).notNull(),
     collaboratorId: uuid().references(() => users.id),
     qrToken: text().notNull().unique(),
