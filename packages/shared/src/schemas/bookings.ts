@@ -25,6 +25,15 @@ export const instalmentSchema = z.object({
 export type Instalment = z.infer<typeof instalmentSchema>;
 export type InstalmentState = Instalment["state"];
 
+/** Every amount that was ever scheduled for a booking. `rules/instalmentPlan.ts` derives the instalments. */
+export const instalmentPlanSchema = z.object({
+  /** In the order of their addition. Parts with the same `index` form one instalment. */
+  parts: z.array(instalmentSchema.pick({ index: true, amountCents: true, dueDate: true })),
+  /** The date on which the total last changed. */
+  changedDate: dateSchema
+});
+export type InstalmentPlan = z.infer<typeof instalmentPlanSchema>;
+
 export const bookingExtraSchema = z.object({
   extraId: idSchema,
   name: z.string(),

@@ -1,9 +1,24 @@
-import { bookingActions, bookingStatuses, paymentMethods } from "@rueda/shared/schemas/bookings";
+import {
+  bookingActions,
+  bookingStatuses,
+  paymentMethods,
+  type InstalmentPlan
+} from "@rueda/shared/schemas/bookings";
 import { roomTypes } from "@rueda/shared/schemas/events";
 import { sql } from "drizzle-orm";
-import { date, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import {
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid
+} from "drizzle-orm/pg-core";
 
-import { identity, instant } from "../../../database/columns.ts";
+import { identity, instant, version } from "../../../database/columns.ts";
 import { users } from "../../accounts/index.ts";
 import { events, extras, roomOptions } from "../../events/index.ts";
 import { reminderKinds } from "../domain/reminderKind.ts";
@@ -28,6 +43,8 @@ export const bookings = pgTable(
     roomPriceCents: integer().notNull(),
     roommateName: text(),
     discountCents: integer().notNull().default(0),
+    grantedRoomDiscountCents: integer().notNull().default(0),
+    grantedExtrasDiscountCents: integer().notNull().default(0),
     totalCents: integer().notNull(),
     paidCents: integer().notNull().default(0),
     refundedCents: integer().notNull().default(0),
@@ -40,6 +57,11 @@ export const bookings = pgTable(
     qrToken: text().notNull().unique(),
     checkedInAt: instant(),
     cancellationRequestedAt: instant(),
+    /** Null until the total first changes. */
+    instalmentPlan: jsonb().$type<InstalmentPlan>(),
+    /** Identifies the client's network while the booking counts towards the limit of unpaid bookings. */
+    addressHash: text(),
+    version: version(),
     createdAt: instant().notNull(),
 
     // Derived by `recalculateBooking`, and stored so that lists can filter on an index.
@@ -62,6 +84,9 @@ export const bookings = pgTable(
     index()
       .on(table.expiresAt)
       .where(sql`${table.expiresAt} is not null`),
+    index()
+      .on(table.addressHash)
+      .where(sql`${table.addressHash} is not null`),
     index("bookings_cancellation_requested")
       .on(table.eventId, table.serialNumber)
       .where(sql`${table.cancellationRequestedAt} is not null`),
