@@ -14,6 +14,7 @@ import { location } from "./device/native/location";
 import { notifications } from "./device/native/notifications";
 import { pdfPrinter } from "./device/native/pdfPrinter";
 import { photoPicker } from "./device/native/photoPicker";
+import { photoStorage } from "./device/native/photoStorage";
 import { scanner } from "./device/native/scanner";
 import { tokenStorage } from "./device/native/tokenStorage";
 
@@ -26,6 +27,7 @@ export const nativeServices: DeviceServices = {
   fileSharing,
   documentPicker,
   photoPicker,
+  photoStorage,
   notifications,
   location,
   brightness,

@@ -11,6 +11,7 @@ import { links } from "@rueda/mobile/src/device/native/links";
 import { location } from "@rueda/mobile/src/device/native/location";
 import { pdfPrinter } from "@rueda/mobile/src/device/native/pdfPrinter";
 import { photoPicker } from "@rueda/mobile/src/device/native/photoPicker";
+import { photoStorage } from "@rueda/mobile/src/device/native/photoStorage";
 import { scanner } from "@rueda/mobile/src/device/native/scanner";
 import { tokenStorage } from "@rueda/mobile/src/device/native/tokenStorage";
 import { randomUUID } from "expo-crypto";
@@ -34,6 +35,7 @@ export const expoGoServices: DeviceServices = {
   location,
   pdfPrinter,
   photoPicker,
+  photoStorage,
   scanner,
   tokenStorage
 };

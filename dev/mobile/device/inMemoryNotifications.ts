@@ -10,6 +10,7 @@ export const inMemoryNotifications: Notifications = {
   ...createSimulatedPermission("undetermined"),
   exactAlarms: createSimulatedPermission("granted"),
   configureDisplay: async () => {},
+  suppressMatching: () => () => {},
   getPushToken: async () => ({ token, platform: "android" }),
   scheduleNotification: async ({ id }) => void scheduledIds.add(id),
   cancelNotification: async (id) => void scheduledIds.delete(id),

@@ -1,7 +1,7 @@
 import type { ComponentType } from "react";
 import type { Biometrics, TokenStorage } from "./types/authentication";
 import type { DateTimePickerProps } from "./types/dateTimePicker";
-import type { DocumentPicker, FileSharing, PdfPrinter, PhotoPicker } from "./types/files";
+import type { DocumentPicker, FileSharing, PdfPrinter, PhotoPicker, PhotoStorage } from "./types/files";
 import type { LocationService } from "./types/location";
 import type { MapViewProps } from "./types/map";
 import type { Notifications } from "./types/notifications";
@@ -17,6 +17,7 @@ export interface DeviceServices {
   fileSharing: FileSharing;
   documentPicker: DocumentPicker;
   photoPicker: PhotoPicker;
+  photoStorage: PhotoStorage;
   notifications: Notifications;
   location: LocationService;
   brightness: Brightness;

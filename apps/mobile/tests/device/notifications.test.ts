@@ -25,6 +25,11 @@ function buildResponse(data) {
   return { notification: { request: { content: { data } } } };
 }
 
+function getForegroundBehavior(data) {
+  const [handler] = ExpoNotifications.setNotificationHandler.mock.lastCall;
+  return handler.handleNotification(buildResponse(data).notification);
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
   ExpoNotifications.addNotificationResponseReceivedListener.mockReturnValue(subscription);
@@ -52,8 +57,35 @@ test.each([
 test("shows a banner while the app is in the foreground", async () => {
   await notifications.configureDisplay("Reminders");
 
-  const [handler] = ExpoNotifications.setNotificationHandler.mock.lastCall;
-  expect(await handler.handleNotification()).toMatchObject({ shouldShowBanner: true });
+  expect(await getForegroundBehavior({})).toMatchObject({ shouldShowBanner: true });
+});
+
+describe("suppressMatching", () => {
+  let endSuppression;
+
+  beforeEach(async () => {
+    await notifications.configureDisplay("Reminders");
+    endSuppression = notifications.suppressMatching(({ kind }) => kind === "chat_message");
+  });
+  afterEach(() => endSuppression());
+
+  test("gives a matching notification no banner, list entry or sound", async () => {
+    expect(await getForegroundBehavior({ kind: "chat_message" })).toMatchObject({
+      shouldShowBanner: false,
+      shouldShowList: false,
+      shouldPlaySound: false
+    });
+  });
+
+  test("displays a notification that does not match", async () => {
+    expect(await getForegroundBehavior({ kind: "announcement" })).toMatchObject({ shouldShowBanner: true });
+  });
+
+  test("displays a matching notification after the suppression ends", async () => {
+    endSuppression();
+
+    expect(await getForegroundBehavior({ kind: "chat_message" })).toMatchObject({ shouldShowBanner: true });
+  });
 });
 
 test("creates the Android channel under channelName", async () => {

@@ -3,9 +3,12 @@ import type {
   DocumentPicker,
   FileSharing,
   PdfPrinter,
-  PhotoPicker
+  PhotoPicker,
+  PhotoStorage
 } from "@rueda/mobile/src/device/types/files";
 import { getDocumentAsync } from "expo-document-picker";
+
+const PHOTO_CACHE_NAME = "photos";
 
 /** Downloads the file. */
 export const fileSharing: FileSharing = {
@@ -43,5 +46,26 @@ export const photoPicker: PhotoPicker = {
     const uri = await convertToJpeg(original.uri);
     const response = await fetch(uri);
     return { status: "picked", photo: { name: "photo.jpg", uri, blob: await response.blob() } };
+  }
+};
+
+/** Uses the Cache API, whose keys are URL paths. */
+export const photoStorage: PhotoStorage = {
+  async savePhoto({ blob }) {
+    const key = `/${crypto.randomUUID()}.jpg`;
+    const cache = await caches.open(PHOTO_CACHE_NAME);
+    await cache.put(key, new Response(blob));
+    return key;
+  },
+  async loadPhoto(key) {
+    const blob = await (await caches.match(key))?.blob();
+    return blob ? { name: "photo.jpg", uri: URL.createObjectURL(blob), blob } : null;
+  },
+  async deletePhoto(key) {
+    const cache = await caches.open(PHOTO_CACHE_NAME);
+    await cache.delete(key);
+  },
+  async deleteAllPhotos() {
+    await caches.delete(PHOTO_CACHE_NAME);
   }
 };

@@ -1,7 +1,7 @@
 import type { DeviceServices } from "@rueda/mobile/src/device/DeviceServices";
 import { createSimulatedPermission } from "../createSimulatedPermission";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
-import { documentPicker, fileSharing, pdfPrinter, photoPicker } from "./browserFiles";
+import { documentPicker, fileSharing, pdfPrinter, photoPicker, photoStorage } from "./browserFiles";
 import { KeyboardScannerView } from "./KeyboardScannerView";
 
 /** Inside the venue of the seeded event that is running. */
@@ -32,5 +32,6 @@ export const browserStandIns = {
   documentPicker,
   fileSharing,
   pdfPrinter,
-  photoPicker
+  photoPicker,
+  photoStorage
 } satisfies Partial<DeviceServices>;

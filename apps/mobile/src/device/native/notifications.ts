@@ -1,6 +1,6 @@
 import * as ExpoNotifications from "expo-notifications";
 import { Platform } from "react-native";
-import type { Notifications } from "../types/notifications";
+import type { NotificationPredicate, Notifications } from "../types/notifications";
 import type { PermissionStatus } from "../types/permission";
 import { createPermissionControl } from "./createPermissionControl";
 
@@ -8,11 +8,23 @@ import { createPermissionControl } from "./createPermissionControl";
 const ANDROID_CHANNEL_ID = "default";
 const ANDROID_13_API_LEVEL = 33;
 
+const suppressionPredicates = new Set<NotificationPredicate>();
+
 /** Android 13 and later report `denied` before the first prompt. */
 async function getNotificationPermission(): Promise<{ status: PermissionStatus }> {
   const { status, canAskAgain } = await ExpoNotifications.getPermissionsAsync();
   const canPrompt = Platform.OS === "android" && Platform.Version >= ANDROID_13_API_LEVEL && canAskAgain;
   return { status: status === "denied" && canPrompt ? "undetermined" : status };
+}
+
+async function handleNotification({ request }: ExpoNotifications.Notification) {
+  const isDisplayed = ![...suppressionPredicates].some((predicate) => predicate(request.content.data ?? {}));
+  return {
+    shouldShowBanner: isDisplayed,
+    shouldShowList: isDisplayed,
+    shouldPlaySound: isDisplayed,
+    shouldSetBadge: false
+  };
 }
 
 export const notifications: Notifications = {
@@ -24,18 +36,16 @@ export const notifications: Notifications = {
   ),
 
   async configureDisplay(channelName) {
-    ExpoNotifications.setNotificationHandler({
-      handleNotification: async () => ({
-        shouldShowBanner: true,
-        shouldShowList: true,
-        shouldPlaySound: true,
-        shouldSetBadge: false
-      })
-    });
+    ExpoNotifications.setNotificationHandler({ handleNotification });
     await ExpoNotifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
       name: channelName,
       importance: ExpoNotifications.AndroidImportance.HIGH
     });
+  },
+
+  suppressMatching(predicate) {
+    suppressionPredicates.add(predicate);
+    return () => void suppressionPredicates.delete(predicate);
   },
 
   async getPushToken() {

@@ -24,6 +24,17 @@ export interface PhotoPicker {
   pickPhoto(source: PhotoSource): Promise<PhotoPickResult>;
 }
 
+/** Keeps picked photos across restarts. Persist the key, not a URI: iOS moves the app's files at each update. */
+export interface PhotoStorage {
+  /** Resolves with the key of the stored copy. */
+  savePhoto(photo: PickedFile): Promise<string>;
+  /** Resolves with null when no photo is stored under `key`. */
+  loadPhoto(key: string): Promise<PickedFile | null>;
+  /** Does nothing when no photo is stored under `key`. */
+  deletePhoto(key: string): Promise<void>;
+  deleteAllPhotos(): Promise<void>;
+}
+
 export interface SharedFile {
   /** Includes the extension. */
   fileName: string;

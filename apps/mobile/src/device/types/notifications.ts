@@ -8,6 +8,8 @@ export interface PushToken {
 /** The payload of a push or local notification. Validate it before use. */
 export type NotificationData = Record<string, unknown>;
 
+export type NotificationPredicate = (data: NotificationData) => boolean;
+
 export interface LocalNotification {
   /** Scheduling an existing `id` replaces that notification. */
   id: string;
@@ -25,6 +27,11 @@ export interface Notifications extends PermissionControl {
    * before `requestPermission`. `channelName` appears in the system settings.
    */
   configureDisplay(channelName: string): Promise<void>;
+  /**
+   * While the app is in the foreground, a notification that matches `predicate` has no banner, sound or list
+   * entry. Returns the function that ends the suppression.
+   */
+  suppressMatching(predicate: NotificationPredicate): () => void;
   /** The APNs or FCM token. Rejects when the device cannot register. */
   getPushToken(): Promise<PushToken>;
   /** iOS keeps only the 64 earliest scheduled notifications. */

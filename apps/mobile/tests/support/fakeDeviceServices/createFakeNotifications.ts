@@ -2,7 +2,12 @@ import { jest } from "@jest/globals";
 import { act } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { Platform } from "react-native";
-import type { LocalNotification, NotificationData, PushToken } from "../../../src/device/types/notifications";
+import type {
+  LocalNotification,
+  NotificationData,
+  NotificationPredicate,
+  PushToken
+} from "../../../src/device/types/notifications";
 import { createFakePermission } from "./createFakePermission";
 
 type TapListener = (data: NotificationData) => void;
@@ -11,6 +16,7 @@ export function createFakeNotifications() {
   const pushToken: PushToken = { token: randomUUID(), platform: Platform.OS === "ios" ? "ios" : "android" };
   const scheduledById = new Map<string, LocalNotification>();
   const tapListeners = new Set<TapListener>();
+  const suppressionPredicates = new Set<NotificationPredicate>();
   let launchTap: NotificationData | null = null;
 
   return {
@@ -19,6 +25,12 @@ export function createFakeNotifications() {
     pushToken,
     scheduledById,
     configureDisplay: jest.fn(async () => {}),
+    suppressMatching(predicate: NotificationPredicate) {
+      suppressionPredicates.add(predicate);
+      return () => void suppressionPredicates.delete(predicate);
+    },
+    /** True when a push with `data` would not be displayed in the foreground. */
+    isSuppressed: (data: NotificationData) => [...suppressionPredicates].some((predicate) => predicate(data)),
     getPushToken: jest.fn(async () => pushToken),
     async scheduleNotification(notification: LocalNotification) {
       scheduledById.set(notification.id, notification);

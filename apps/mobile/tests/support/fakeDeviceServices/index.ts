@@ -16,6 +16,7 @@ export type FakeDeviceServices = ReturnType<typeof createFakeDeviceServices>;
  */
 export function createFakeDeviceServices() {
   const storedItems = new Map<string, string>();
+  const storedPhotos = new Map<string, PickedFile>();
   const keepAwakeTags = new Set<string>();
 
   const services = {
@@ -38,6 +39,16 @@ export function createFakeDeviceServices() {
     },
     documentPicker: { pickDocument: jest.fn<DocumentPicker["pickDocument"]>(async () => null) },
     photoPicker: { pickPhoto: jest.fn<PhotoPicker["pickPhoto"]>(async () => ({ status: "cancelled" })) },
+    photoStorage: {
+      savePhoto: jest.fn(async (photo: PickedFile) => {
+        const key = `${randomUUID()}.jpg`;
+        storedPhotos.set(key, photo);
+        return key;
+      }),
+      loadPhoto: jest.fn(async (key: string) => storedPhotos.get(key) ?? null),
+      deletePhoto: jest.fn(async (key: string) => void storedPhotos.delete(key)),
+      deleteAllPhotos: jest.fn(async () => storedPhotos.clear())
+    },
     notifications: createFakeNotifications(),
     location: {
       ...createFakePermission(),
@@ -59,7 +70,7 @@ export function createFakeDeviceServices() {
     generateUuid: (): string => randomUUID()
   } satisfies DeviceServices;
 
-  return { ...services, ...viewControls, storedItems, keepAwakeTags };
+  return { ...services, ...viewControls, storedItems, storedPhotos, keepAwakeTags };
 }
 
 export function createPickedFile(name: string, mimeType: string, content: SharedFile["content"]): PickedFile {
