@@ -1,7 +1,7 @@
 import type { Position } from "@rueda/shared/schemas/coordinates";
 import { doublePrecision, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
-import { instant } from "../../../database/columns.ts";
+import { instant, version } from "../../../database/columns.ts";
 import { users } from "../../accounts/index.ts";
 import { events } from "../../events/index.ts";
 
@@ -13,6 +13,7 @@ export const busRoutes = pgTable(
       .notNull()
       .references(() => events.id),
     name: text().notNull(),
+    version: version(),
     // Only the latest position is stored.
     position: jsonb().$type<Position>(),
     broadcasterId: uuid().references(() => users.id)
@@ -34,7 +35,8 @@ export const busStops = pgTable(
     name: text().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
-    time: instant().notNull()
+    time: instant().notNull(),
+    version: version()
   },
   (table) => [index().on(table.eventId, table.time), index().on(table.routeId)]
 );

@@ -1,7 +1,8 @@
 import { sql } from "drizzle-orm";
-import { check, index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { check, index, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
-import { instant } from "../../../database/columns.ts";
+import { instant, version } from "../../../database/columns.ts";
+import { users } from "../../accounts/index.ts";
 import { events } from "../../events/index.ts";
 
 export const programmeSessions = pgTable(
@@ -16,10 +17,24 @@ export const programmeSessions = pgTable(
     end: instant().notNull(),
     room: text().notNull(),
     teacher: text(),
-    level: text()
+    level: text(),
+    version: version()
   },
   (table) => [
     index().on(table.eventId, table.start),
     check("end_after_start", sql`${table.end} > ${table.start}`)
   ]
+);
+
+export const favouriteSessions = pgTable(
+  "favourite_sessions",
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    sessionId: uuid()
+      .notNull()
+      .references(() => programmeSessions.id, { onDelete: "cascade" })
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.sessionId] }), index().on(table.sessionId)]
 );
