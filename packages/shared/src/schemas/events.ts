@@ -39,7 +39,9 @@ export const roomOptionSchema = z.object({
   priceCents: z.int(),
   capacity: z.int(),
   /** Reserved beds: active bookings plus waiting-list holds. */
-  booked: z.int()
+  booked: z.int(),
+  /** Counts edits, not sales. */
+  version: z.int()
 });
 export type RoomOption = z.infer<typeof roomOptionSchema>;
 
@@ -50,7 +52,9 @@ export const extraSchema = z.object({
   priceCents: z.int(),
   sizes: z.array(z.string()),
   /** The remaining quantity, across all sizes. */
-  stock: z.int()
+  stock: z.int(),
+  /** Counts edits, not sales. */
+  version: z.int()
 });
 export type Extra = z.infer<typeof extraSchema>;
 
@@ -74,7 +78,10 @@ export const eventSchema = z.object({
   /** The end of the last programme session. */
   programmeEndsAt: instantSchema.nullable(),
   /** The time of the last bus stop. */
-  busEndsAt: instantSchema.nullable()
+  busEndsAt: instantSchema.nullable(),
+  /** The organiser's message to the dancers. Null unless the event is cancelled. */
+  cancellationNote: z.string().nullable(),
+  version: z.int()
 });
 export type Event = z.infer<typeof eventSchema>;
 

@@ -29,7 +29,7 @@ export function duplicateEvent(
     if (!dates.success) throw convertZodError(dates.error);
 
     const copy = await insertEvent(transaction, {
-      ...omit(source, ["programmeEndsAt", "busEndsAt", "publicationStatus"]),
+      ...omit(source, ["programmeEndsAt", "busEndsAt", "publicationStatus", "cancellationNote", "version"]),
       ...dates.data,
       id: randomUUID(),
       name

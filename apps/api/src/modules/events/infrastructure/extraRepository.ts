@@ -14,7 +14,8 @@ function selectExtras(executor: Executor) {
       priceCents: extras.priceCents,
       sizes: extras.sizes,
       stock: extraInventory.stock,
-      sold: extraInventory.sold
+      sold: extraInventory.sold,
+      version: extras.version
     })
     .from(extras)
     .innerJoin(extraInventory, eq(extraInventory.extraId, extras.id));
@@ -42,7 +43,7 @@ export async function lockExtra(transaction: Transaction, extraId: string): Prom
 /** Returns undefined when `id` is taken. */
 export async function insertExtra(
   transaction: Transaction,
-  { id, eventId, name, priceCents, sizes, stock }: Extra
+  { id, eventId, name, priceCents, sizes, stock }: Omit<Extra, "version">
 ): Promise<Extra | undefined> {
   const [extra] = await transaction
     .insert(extras)
@@ -56,9 +57,9 @@ export async function insertExtra(
 
 export async function saveExtra(
   transaction: Transaction,
-  { id, name, priceCents, sizes, stock }: Extra
+  { id, name, priceCents, sizes, stock, version }: Extra
 ): Promise<void> {
-  await transaction.update(extras).set({ name, priceCents, sizes }).where(eq(extras.id, id));
+  await transaction.update(extras).set({ name, priceCents, sizes, version }).where(eq(extras.id, id));
   await transaction.update(extraInventory).set({ stock }).where(eq(extraInventory.extraId, id));
 }
 

@@ -11,7 +11,8 @@ export const roomOptionColumns = {
   type: roomOptions.type,
   priceCents: roomOptions.priceCents,
   capacity: roomInventory.capacity,
-  booked: roomInventory.booked
+  booked: roomInventory.booked,
+  version: roomOptions.version
 };
 
 const isInventoryOfOption = eq(roomInventory.roomOptionId, roomOptions.id);
@@ -54,7 +55,7 @@ export async function lockRoomOption(transaction: Transaction, roomOptionId: str
 /** Returns undefined when `id` is taken. */
 export async function insertRoomOption(
   transaction: Transaction,
-  { id, eventId, type, priceCents, capacity }: Omit<RoomOption, "booked">
+  { id, eventId, type, priceCents, capacity }: Omit<RoomOption, "booked" | "version">
 ): Promise<RoomOption | undefined> {
   const [option] = await transaction
     .insert(roomOptions)
@@ -68,9 +69,9 @@ export async function insertRoomOption(
 
 export async function saveRoomOption(
   transaction: Transaction,
-  { id, type, priceCents, capacity }: RoomOption
+  { id, type, priceCents, capacity, version }: RoomOption
 ): Promise<void> {
-  await transaction.update(roomOptions).set({ type, priceCents }).where(eq(roomOptions.id, id));
+  await transaction.update(roomOptions).set({ type, priceCents, version }).where(eq(roomOptions.id, id));
   await transaction.update(roomInventory).set({ capacity }).where(eq(roomInventory.roomOptionId, id));
 }
 

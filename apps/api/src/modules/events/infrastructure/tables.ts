@@ -6,9 +6,9 @@ import {
   roomTypes
 } from "@rueda/shared/schemas/events";
 import { sql } from "drizzle-orm";
-import { check, date, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, check, date, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
-import { identity, instant } from "../../../database/columns.ts";
+import { identity, instant, version } from "../../../database/columns.ts";
 import { users } from "../../accounts/index.ts";
 
 export const events = pgTable("events", {
@@ -27,7 +27,9 @@ export const events = pgTable("events", {
   cashHoldDays: integer().notNull().default(DEFAULT_CASH_HOLD_DAYS),
   whatsappNumber: text().notNull(),
   programmeEndsAt: instant(),
-  busEndsAt: instant()
+  busEndsAt: instant(),
+  cancellationNote: text(),
+  version: version()
 });
 export type EventRow = typeof events.$inferSelect;
 
@@ -38,9 +40,10 @@ export const roomOptions = pgTable(
     serialNumber: identity(),
     eventId: uuid()
       .notNull()
-      .references(() => events.id),
+      .references(() => events.id, { onDelete: "cascade" }),
     type: text({ enum: roomTypes }).notNull(),
-    priceCents: integer().notNull()
+    priceCents: integer().notNull(),
+    version: version()
   },
   (table) => [index().on(table.eventId)]
 );
@@ -52,10 +55,11 @@ export const extras = pgTable(
     serialNumber: identity(),
     eventId: uuid()
       .notNull()
-      .references(() => events.id),
+      .references(() => events.id, { onDelete: "cascade" }),
     name: text().notNull(),
     priceCents: integer().notNull(),
-    sizes: text().array().notNull()
+    sizes: text().array().notNull(),
+    version: version()
   },
   (table) => [index().on(table.eventId)]
 );
@@ -70,7 +74,9 @@ export const roomInventory = pgTable(
       .primaryKey()
       .references(() => roomOptions.id, { onDelete: "cascade" }),
     capacity: integer().notNull(),
-    booked: integer().notNull().default(0)
+    booked: integer().notNull().default(0),
+    /** Copied from the event, so that a booking that races the cancellation fails under this row's lock. */
+    isCancelled: boolean().notNull().default(false)
   },
   (table) => [check("booked_within_capacity", sql`${table.booked} between 0 and ${table.capacity}`)]
 );
@@ -93,7 +99,7 @@ export const eventDuties = pgTable(
   {
     eventId: uuid()
       .notNull()
-      .references(() => events.id),
+      .references(() => events.id, { onDelete: "cascade" }),
     userId: uuid()
       .notNull()
       .references(() => users.id),

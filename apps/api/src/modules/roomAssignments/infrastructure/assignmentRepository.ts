@@ -14,7 +14,7 @@ export async function lockAssignment(
     .select()
     .from(roomAssignments)
     .where(eq(roomAssignments.bookingId, id));
-  return assignment ?? { bookingId: id, eventId, roommateBookingId: null, roomNumber: null };
+  return assignment ?? { bookingId: id, eventId, roommateBookingId: null, roomNumber: null, version: 0 };
 }
 
 /** Saves the assignment and the matching row of its roommate. */

@@ -1,5 +1,6 @@
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
+import { version } from "../../../database/columns.ts";
 import { bookings } from "../../bookings/index.ts";
 import { events } from "../../events/index.ts";
 
@@ -16,7 +17,8 @@ export const roomAssignments = pgTable(
     roommateBookingId: uuid()
       .unique()
       .references(() => bookings.id),
-    roomNumber: text()
+    roomNumber: text(),
+    version: version()
   },
   (table) => [index().on(table.eventId, table.roomNumber)]
 );
