@@ -8,6 +8,9 @@ export const PAYMENT_RETURN_URL = "rueda://payment-return";
 
 export const paymentStates = ["pending", "succeeded", "failed", "voided"] as const;
 
+/** Money that was due for refund is either returned outside the app or retained by the organiser. */
+export const refundEntryKinds = ["refund", "retained"] as const;
+
 export const paymentSchema = z.object({
   id: idSchema,
   bookingId: idSchema,

@@ -43,3 +43,11 @@ export const scans = pgTable(
   ]
 );
 export type ScanRow = typeof scans.$inferSelect;
+
+/** Who held each QR code that has been replaced. An offline phone can still admit such a code. */
+export const replacedCodes = pgTable("replaced_codes", {
+  tokenHash: text().primaryKey(),
+  holderId: uuid()
+    .notNull()
+    .references(() => users.id)
+});

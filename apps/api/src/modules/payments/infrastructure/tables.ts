@@ -1,5 +1,5 @@
 import { paymentMethods } from "@rueda/shared/schemas/bookings";
-import { paymentStates } from "@rueda/shared/schemas/payments";
+import { paymentStates, refundEntryKinds } from "@rueda/shared/schemas/payments";
 import { sql } from "drizzle-orm";
 import { boolean, check, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
@@ -28,6 +28,10 @@ export const payments = pgTable(
     checkoutUrl: text(),
     /** The ids of the card requests that arrived while this payment was pending. */
     retryIds: uuid().array().notNull().default([]),
+    /** True when staff, not the gateway, declared a card payment succeeded. */
+    isSettledManually: boolean().notNull().default(false),
+    /** Until then, reconciliation asks the gateway whether this `failed` payment has succeeded late. */
+    recheckUntil: instant(),
     voidNote: text(),
     voidedAt: instant(),
     createdAt: instant().notNull()
@@ -39,7 +43,10 @@ export const payments = pgTable(
       .where(sql`${table.state} = 'pending'`),
     index().on(table.bookingId),
     index().on(table.payerId),
-    index().on(table.collectedBy)
+    index().on(table.collectedBy),
+    index()
+      .on(table.recheckUntil)
+      .where(sql`${table.recheckUntil} is not null`)
   ]
 );
 export type PaymentRow = typeof payments.$inferSelect;
@@ -68,7 +75,7 @@ export const receiptCounter = pgTable("receipt_counter", {
   lastNumber: integer().notNull()
 });
 
-/** Refunds that staff have made outside the app. */
+/** Refunds made outside the app, and amounts retained instead. A wrong entry is voided, never deleted. */
 export const refunds = pgTable(
   "refunds",
   {
@@ -76,15 +83,20 @@ export const refunds = pgTable(
     bookingId: uuid()
       .notNull()
       .references(() => bookings.id),
+    kind: text({ enum: refundEntryKinds }).notNull().default("refund"),
+    /** The booking's owner when the entry was recorded. Null in rows of release 1. */
+    holderId: uuid().references(() => users.id),
     amountCents: integer().notNull(),
     recordedBy: uuid()
       .notNull()
       .references(() => users.id),
     note: text(),
-    createdAt: instant().notNull()
+    createdAt: instant().notNull(),
+    voidedAt: instant()
   },
   (table) => [index().on(table.bookingId)]
 );
+export type RefundRow = typeof refunds.$inferSelect;
 
 /** Cash that a collaborator has passed on to staff. A wrong entry is voided, never deleted. */
 export const cashHandovers = pgTable(
