@@ -11,7 +11,7 @@ export const announcements = pgTable(
     serialNumber: identity(),
     eventId: uuid()
       .notNull()
-      .references(() => events.id),
+      .references(() => events.id, { onDelete: "cascade" }),
     senderId: uuid()
       .notNull()
       .references(() => users.id),

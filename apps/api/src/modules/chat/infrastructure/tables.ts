@@ -117,6 +117,18 @@ export const messageReports = pgTable(
   ]
 );
 
+/** The content of a reported message that its sender has deleted. Only staff can read it. */
+export const reportCopies = pgTable("report_copies", {
+  messageId: uuid()
+    .primaryKey()
+    .references(() => messages.id),
+  senderName: text().notNull(),
+  text: text(),
+  photoUrl: text(),
+  photoAspectRatio: doublePrecision(),
+  expiresAt: instant().notNull()
+});
+
 export const chatMutes = pgTable(
   "chat_mutes",
   { eventId: eventReference(), userId: userReference(), serialNumber: identity() },

@@ -1,5 +1,5 @@
 import { languages } from "@rueda/shared/schemas/fields";
-import { pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
 export const translations = pgTable(
   "translations",
@@ -9,9 +9,11 @@ export const translations = pgTable(
     field: text({ enum: ["text", "title", "body"] }).notNull(),
     target: text({ enum: languages }).notNull(),
     source: text({ enum: languages }).notNull(),
+    /** True when the translator detected `source`. */
+    isDetected: boolean().notNull().default(false),
     text: text().notNull()
   },
-  (table) => [primaryKey({ columns: [table.recordId, table.field, table.target] })]
+  (table) => [primaryKey({ columns: [table.recordId, table.field, table.target, table.source] })]
 );
 
 export type TranslationKey = Pick<typeof translations.$inferSelect, "recordId" | "field" | "target">;
