@@ -1,11 +1,11 @@
-import type { VenuePointRequest } from "@rueda/shared/schemas/venue";
+import type { CreateVenuePointRequest } from "@rueda/shared/schemas/venue";
 
 import { requireData } from "../client/ApiClient.ts";
 import type { SeedContext } from "./seedContext.ts";
 
 export const hotelEntrance = { name: "Hotel entrance", lat: 38.53795, lng: -0.1135 };
 
-const points: VenuePointRequest[] = [
+const points: CreateVenuePointRequest[] = [
   { kind: "class", name: "Salón Habana", lat: 38.5378, lng: -0.1122 },
   { kind: "class", name: "Sala Caribe", lat: 38.5375, lng: -0.1109 },
   { kind: "key", name: "Reception", lat: 38.53725, lng: -0.1137 },

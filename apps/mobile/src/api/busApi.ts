@@ -1,9 +1,11 @@
 import type {
   BusRoute,
-  BusRouteRequest,
   BusStop,
-  BusStopRequest,
-  StartBroadcastRequest
+  CreateBusRouteRequest,
+  CreateBusStopRequest,
+  StartBroadcastRequest,
+  UpdateBusRouteRequest,
+  UpdateBusStopRequest
 } from "@rueda/shared/schemas/bus";
 import type { Coordinates, Position } from "@rueda/shared/schemas/coordinates";
 import { baseApi } from "./client/baseApi";
@@ -15,11 +17,11 @@ export const busApi = baseApi.enhanceEndpoints({ addTagTypes: ["BusRoutes"] }).i
       providesTags: ["BusRoutes"],
       extraOptions: { isCachedOffline: true }
     }),
-    createBusRoute: build.mutation<BusRoute, { eventId: string; body: BusRouteRequest }>({
+    createBusRoute: build.mutation<BusRoute, { eventId: string; body: CreateBusRouteRequest }>({
       query: ({ eventId, body }) => ({ url: `/events/${eventId}/bus-routes`, method: "POST", body }),
       invalidatesTags: ["BusRoutes"]
     }),
-    renameBusRoute: build.mutation<null, { routeId: string; body: BusRouteRequest }>({
+    renameBusRoute: build.mutation<null, { routeId: string; body: UpdateBusRouteRequest }>({
       query: ({ routeId, body }) => ({ url: `/bus-routes/${routeId}`, method: "PATCH", body }),
       invalidatesTags: ["BusRoutes"]
     }),
@@ -27,11 +29,11 @@ export const busApi = baseApi.enhanceEndpoints({ addTagTypes: ["BusRoutes"] }).i
       query: (routeId) => ({ url: `/bus-routes/${routeId}`, method: "DELETE" }),
       invalidatesTags: ["BusRoutes"]
     }),
-    createBusStop: build.mutation<BusStop, { routeId: string; body: BusStopRequest }>({
+    createBusStop: build.mutation<BusStop, { routeId: string; body: CreateBusStopRequest }>({
       query: ({ routeId, body }) => ({ url: `/bus-routes/${routeId}/stops`, method: "POST", body }),
       invalidatesTags: ["BusRoutes"]
     }),
-    updateBusStop: build.mutation<BusStop, { stopId: string; body: BusStopRequest }>({
+    updateBusStop: build.mutation<BusStop, { stopId: string; body: UpdateBusStopRequest }>({
       query: ({ stopId, body }) => ({ url: `/bus-stops/${stopId}`, method: "PUT", body }),
       invalidatesTags: ["BusRoutes"]
     }),

@@ -1,4 +1,9 @@
-import type { ImportedSession, ProgrammeSession, SessionRequest } from "@rueda/shared/schemas/programme";
+import type {
+  CreateSessionRequest,
+  ImportedSession,
+  ProgrammeSession,
+  UpdateSessionRequest
+} from "@rueda/shared/schemas/programme";
 
 import type { PickedFile } from "../device/types/files";
 import { baseApi } from "./client/baseApi";
@@ -16,11 +21,16 @@ export const programmeApi = baseApi.enhanceEndpoints({ addTagTypes: ["Programme"
       providesTags: ["Programme"],
       extraOptions: { isCachedOffline: true }
     }),
-    createProgrammeSession: build.mutation<ProgrammeSession, { eventId: string; body: SessionRequest }>({
-      query: ({ eventId, body }) => ({ url: `/events/${eventId}/programme`, method: "POST", body }),
-      invalidatesTags: ["Programme"]
-    }),
-    updateProgrammeSession: build.mutation<ProgrammeSession, { sessionId: string; body: SessionRequest }>({
+    createProgrammeSession: build.mutation<ProgrammeSession, { eventId: string; body: CreateSessionRequest }>(
+      {
+        query: ({ eventId, body }) => ({ url: `/events/${eventId}/programme`, method: "POST", body }),
+        invalidatesTags: ["Programme"]
+      }
+    ),
+    updateProgrammeSession: build.mutation<
+      ProgrammeSession,
+      { sessionId: string; body: UpdateSessionRequest }
+    >({
       query: ({ sessionId, body }) => ({ url: `/programme-sessions/${sessionId}`, method: "PUT", body }),
       invalidatesTags: ["Programme"]
     }),

@@ -1,4 +1,8 @@
-import type { VenuePoint, VenuePointRequest } from "@rueda/shared/schemas/venue";
+import type {
+  CreateVenuePointRequest,
+  UpdateVenuePointRequest,
+  VenuePoint
+} from "@rueda/shared/schemas/venue";
 import { baseApi } from "./client/baseApi";
 
 export const venueApi = baseApi.enhanceEndpoints({ addTagTypes: ["VenuePoints"] }).injectEndpoints({
@@ -8,11 +12,11 @@ export const venueApi = baseApi.enhanceEndpoints({ addTagTypes: ["VenuePoints"] 
       providesTags: ["VenuePoints"],
       extraOptions: { isCachedOffline: true }
     }),
-    createVenuePoint: build.mutation<VenuePoint, { eventId: string; body: VenuePointRequest }>({
+    createVenuePoint: build.mutation<VenuePoint, { eventId: string; body: CreateVenuePointRequest }>({
       query: ({ eventId, body }) => ({ url: `/events/${eventId}/venue-points`, method: "POST", body }),
       invalidatesTags: ["VenuePoints"]
     }),
-    updateVenuePoint: build.mutation<VenuePoint, { pointId: string; body: VenuePointRequest }>({
+    updateVenuePoint: build.mutation<VenuePoint, { pointId: string; body: UpdateVenuePointRequest }>({
       query: ({ pointId, body }) => ({ url: `/venue-points/${pointId}`, method: "PUT", body }),
       invalidatesTags: ["VenuePoints"]
     }),

@@ -71,6 +71,19 @@ export function addMonthsToDate(date: string, monthCount: number): string {
   return formatISO(addMonths(parseISO(date), monthCount), { representation: "date" });
 }
 
+/** A change of an event's dates by `dayCount` days, of its time zone, or of both. */
+export interface ScheduleMove {
+  dayCount: number;
+  fromTimeZone: string;
+  toTimeZone: string;
+}
+
+/** Keeps the local time, so 10:00 stays 10:00 in another season and in another time zone. */
+export function moveInstant(instant: string, { dayCount, fromTimeZone, toTimeZone }: ScheduleMove): string {
+  const date = addDaysToDate(getLocalDate(new Date(instant), fromTimeZone), dayCount);
+  return getInstant(date, getLocalTime(new Date(instant), fromTimeZone), toTimeZone).toISOString();
+}
+
 export function getEventStatus(
   event: EventPeriod & Pick<Event, "publicationStatus">,
   now: Date
@@ -90,9 +103,9 @@ export function getHubOpeningDate(event: Pick<Event, "startDate">): string {
   return addDaysToDate(event.startDate, -HUB_LEAD_DAYS);
 }
 
-type HubPeriod = EventPeriod & Pick<Event, "programmeEndsAt" | "busEndsAt">;
+export type HubPeriod = EventPeriod & Pick<Event, "programmeEndsAt" | "busEndsAt">;
 
-/** The hub closes once the event, its last programme session and its last bus stop have all passed. */
+/** The hub closes once the event, its programme and its bus service have all ended. */
 export function hasHubClosed(event: HubPeriod, now: Date): boolean {
   return now >= max([getEventEnd(event), event.programmeEndsAt ?? 0, event.busEndsAt ?? 0]);
 }

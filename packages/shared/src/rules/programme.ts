@@ -1,7 +1,16 @@
+import { addMilliseconds } from "date-fns/addMilliseconds";
+import { differenceInMilliseconds } from "date-fns/differenceInMilliseconds";
 import { deburr, minBy } from "es-toolkit";
 
 import type { ProgrammeSession } from "../schemas/programme.ts";
-import { addDaysToDate, getInstant, getLocalDate, getLocalTime } from "./eventTime.ts";
+import {
+  addDaysToDate,
+  getInstant,
+  getLocalDate,
+  getLocalTime,
+  moveInstant,
+  type ScheduleMove
+} from "./eventTime.ts";
 
 const PROGRAMME_DAY_START = "06:00";
 
@@ -43,6 +52,15 @@ export function getLocalPeriod({ start, end }: SessionPeriod, timeZone: string):
     startTime: getLocalTime(new Date(start), timeZone),
     endTime: getLocalTime(new Date(end), timeZone)
   };
+}
+
+export function moveSessionPeriod(period: SessionPeriod, move: ScheduleMove): SessionPeriod {
+  const start = moveInstant(period.start, move);
+  const end = moveInstant(period.end, move);
+  if (end > start) return { start, end };
+  // A daylight saving transition can reverse the two local times. The duration is kept instead.
+  const durationMs = differenceInMilliseconds(period.end, period.start);
+  return { start, end: addMilliseconds(start, durationMs).toISOString() };
 }
 
 export function hasSessionEnded(session: SessionPeriod, now: Date): boolean {

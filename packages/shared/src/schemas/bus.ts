@@ -1,25 +1,41 @@
 import { z } from "zod";
 import { coordinatesSchema, positionSchema, type Position } from "./coordinates.ts";
 import { createTextSchema, idSchema, instantSchema } from "./fields.ts";
+import { expectedVersionField } from "./preconditions.ts";
+import { utcInstantSchema } from "./utcInstant.ts";
 
 const nameSchema = createTextSchema(100).min(1);
 
-export const busStopRequestSchema = coordinatesSchema.extend({ name: nameSchema, time: instantSchema });
-export type BusStopRequest = z.infer<typeof busStopRequestSchema>;
+export const busStopFieldsSchema = coordinatesSchema.extend({ name: nameSchema, time: utcInstantSchema });
 
-export const busStopSchema = busStopRequestSchema.extend({
+export const createBusStopRequestSchema = busStopFieldsSchema.extend({ id: idSchema.optional() });
+export type CreateBusStopRequest = z.infer<typeof createBusStopRequestSchema>;
+
+export const updateBusStopRequestSchema = busStopFieldsSchema.extend(expectedVersionField);
+export type UpdateBusStopRequest = z.infer<typeof updateBusStopRequestSchema>;
+
+export const busStopSchema = busStopFieldsSchema.extend({
   id: idSchema,
   eventId: idSchema,
-  routeId: idSchema
+  routeId: idSchema,
+  time: instantSchema,
+  version: z.int()
 });
 export type BusStop = z.infer<typeof busStopSchema>;
 
-export const busRouteRequestSchema = z.object({ name: nameSchema });
-export type BusRouteRequest = z.infer<typeof busRouteRequestSchema>;
+export const busRouteFieldsSchema = z.object({ name: nameSchema });
 
-export const busRouteSchema = busRouteRequestSchema.extend({
+export const createBusRouteRequestSchema = busRouteFieldsSchema.extend({ id: idSchema.optional() });
+export type CreateBusRouteRequest = z.infer<typeof createBusRouteRequestSchema>;
+
+export const updateBusRouteRequestSchema = busRouteFieldsSchema.extend(expectedVersionField);
+export type UpdateBusRouteRequest = z.infer<typeof updateBusRouteRequestSchema>;
+
+export const busRouteSchema = busRouteFieldsSchema.extend({
   id: idSchema,
   eventId: idSchema,
+  /** Covers the route's own fields, not its stops or its position. */
+  version: z.int(),
   /** Ordered by `time`. */
   stops: z.array(busStopSchema),
   position: positionSchema.nullable(),

@@ -1,6 +1,8 @@
 import { z } from "zod";
 
 import { createFieldIssue, createTextSchema, idSchema, instantSchema } from "./fields.ts";
+import { expectedVersionField } from "./preconditions.ts";
+import { utcInstantSchema } from "./utcInstant.ts";
 
 export const programmeSessionSchema = z.object({
   id: idSchema,
@@ -10,7 +12,8 @@ export const programmeSessionSchema = z.object({
   end: instantSchema,
   room: z.string(),
   teacher: z.string().nullable(),
-  level: z.string().nullable()
+  level: z.string().nullable(),
+  version: z.int()
 });
 export type ProgrammeSession = z.infer<typeof programmeSessionSchema>;
 
@@ -27,14 +30,19 @@ export const sessionTextsSchema = z.object({
   level: createOptionalTextSchema(50)
 });
 
-/** The body of `POST /events/:id/programme` and `PUT /programme-sessions/:id`. */
-export const sessionRequestSchema = sessionTextsSchema
-  .extend({ start: instantSchema, end: instantSchema })
+export const sessionFieldsSchema = sessionTextsSchema
+  .extend({ start: utcInstantSchema, end: utcInstantSchema })
   .refine(({ start, end }) => Date.parse(end) > Date.parse(start), {
     path: ["end"],
     ...createFieldIssue("END_NOT_AFTER_START", "must be after start")
   });
-export type SessionRequest = z.infer<typeof sessionRequestSchema>;
+export type SessionFields = z.infer<typeof sessionFieldsSchema>;
+
+export const createSessionRequestSchema = sessionFieldsSchema.safeExtend({ id: idSchema.optional() });
+export type CreateSessionRequest = z.infer<typeof createSessionRequestSchema>;
+
+export const updateSessionRequestSchema = sessionFieldsSchema.safeExtend(expectedVersionField);
+export type UpdateSessionRequest = z.infer<typeof updateSessionRequestSchema>;
 
 export const importQuerySchema = z.object({ dryRun: z.stringbool().default(false) });
 

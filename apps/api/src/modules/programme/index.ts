@@ -1,1 +1,3 @@
+export { moveProgrammeSessions } from "./application/moveProgrammeSessions.ts";
 export { registerProgrammeRoutes } from "./http/programmeRoutes.ts";
+export { countProgrammeSessions } from "./infrastructure/sessionRepository.ts";

@@ -1,4 +1,4 @@
-import { busRouteRequestSchema, type BusRoute, type BusRouteRequest } from "@rueda/shared/schemas/bus";
+import { busRouteFieldsSchema, type BusRoute, type CreateBusRouteRequest } from "@rueda/shared/schemas/bus";
 import { useTranslation } from "react-i18next";
 import {
   useCreateBusRouteMutation,
@@ -21,9 +21,9 @@ export function RouteSheet({ eventId, route, onClose }: RouteSheetProps) {
   const [createRoute] = useCreateBusRouteMutation();
   const [renameRoute] = useRenameBusRouteMutation();
   const [deleteRoute] = useDeleteBusRouteMutation();
-  const form = useZodForm(busRouteRequestSchema, { name: route?.name ?? "" });
+  const form = useZodForm(busRouteFieldsSchema, { name: route?.name ?? "" });
 
-  function saveRoute(body: BusRouteRequest) {
+  function saveRoute(body: CreateBusRouteRequest) {
     return route
       ? renameRoute({ routeId: route.id, body }).unwrap()
       : createRoute({ eventId, body }).unwrap();

@@ -1,5 +1,5 @@
 import { getInstant, getLocalDate, getLocalTime } from "@rueda/shared/rules/eventTime";
-import { busStopRequestSchema, type BusRoute, type BusStop } from "@rueda/shared/schemas/bus";
+import { busStopFieldsSchema, type BusRoute, type BusStop } from "@rueda/shared/schemas/bus";
 import { coordinatesSchema } from "@rueda/shared/schemas/coordinates";
 import type { Event } from "@rueda/shared/schemas/events";
 import { dateSchema } from "@rueda/shared/schemas/fields";
@@ -19,7 +19,7 @@ import { buildMarker } from "../../components/venue/buildMarker";
 import { CoordinatesField } from "../../components/venue/CoordinatesField";
 import { useZodForm } from "../../hooks/forms/useZodForm";
 
-const formSchema = busStopRequestSchema
+const formSchema = busStopFieldsSchema
   .pick({ name: true })
   .extend({ date: dateSchema, time: z.iso.time(), coordinates: coordinatesSchema });
 

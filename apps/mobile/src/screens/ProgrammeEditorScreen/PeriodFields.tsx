@@ -1,6 +1,6 @@
 import { getInstant } from "@rueda/shared/rules/eventTime";
 import { getProgrammeDay } from "@rueda/shared/rules/programme";
-import type { SessionRequest } from "@rueda/shared/schemas/programme";
+import type { SessionFields } from "@rueda/shared/schemas/programme";
 import { useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -11,7 +11,7 @@ import { useFormatters } from "../../i18n/useFormatters";
 import type { SessionFormValues } from "./sessionForm";
 
 interface PeriodFieldsProps {
-  control: Control<SessionFormValues, unknown, SessionRequest>;
+  control: Control<SessionFormValues, unknown, SessionFields>;
   timeZone: string;
 }
 

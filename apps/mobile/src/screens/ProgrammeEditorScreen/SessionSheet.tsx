@@ -1,4 +1,4 @@
-import type { ProgrammeSession, SessionRequest } from "@rueda/shared/schemas/programme";
+import type { ProgrammeSession, SessionFields } from "@rueda/shared/schemas/programme";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -39,7 +39,7 @@ export function SessionSheet({
     session ? getSessionFormValues(session, event.timeZone) : getEmptyFormValues(defaultDate)
   );
 
-  async function saveSession(body: SessionRequest) {
+  async function saveSession(body: SessionFields) {
     const request = session
       ? updateSession({ sessionId: session.id, body })
       : createSession({ eventId: event.id, body });

@@ -1,5 +1,5 @@
 import { matchesName } from "@rueda/shared/rules/nameSearch";
-import type { ProgrammeSession, SessionRequest } from "@rueda/shared/schemas/programme";
+import type { ProgrammeSession, SessionFields } from "@rueda/shared/schemas/programme";
 import { compact, uniq } from "es-toolkit";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -12,7 +12,7 @@ import type { SessionFormValues } from "./sessionForm";
 const MAX_SUGGESTION_COUNT = 12;
 
 interface SuggestingFieldProps {
-  control: Control<SessionFormValues, unknown, SessionRequest>;
+  control: Control<SessionFormValues, unknown, SessionFields>;
   name: "room" | "teacher" | "level";
   sessions: ProgrammeSession[];
   isOptional?: boolean;

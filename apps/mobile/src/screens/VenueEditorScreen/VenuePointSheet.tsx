@@ -1,5 +1,5 @@
 import { coordinatesSchema } from "@rueda/shared/schemas/coordinates";
-import { venuePointKinds, venuePointRequestSchema, type VenuePoint } from "@rueda/shared/schemas/venue";
+import { venuePointKinds, venuePointFieldsSchema, type VenuePoint } from "@rueda/shared/schemas/venue";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
@@ -15,7 +15,7 @@ import { CoordinatesField } from "../../components/venue/CoordinatesField";
 import type { MapMarker } from "../../device/types/map";
 import { useZodForm } from "../../hooks/forms/useZodForm";
 
-const formSchema = venuePointRequestSchema
+const formSchema = venuePointFieldsSchema
   .pick({ kind: true, name: true })
   .extend({ coordinates: coordinatesSchema });
 

@@ -8,9 +8,11 @@ import { runTransaction, type Transaction } from "../../../database/connection.t
 import type { Dependencies } from "../../../dependencies.ts";
 import { defineSignal, publishSignal } from "../../../realtime/signals.ts";
 import { findUser } from "../../accounts/index.ts";
-import { requireCrewAccess } from "../../events/index.ts";
-import { lockRoute, updateRoute } from "../infrastructure/routeRepository.ts";
+import { lockEvent, requireCrewAccess, requireEvent } from "../../events/index.ts";
+import { isHubAboutToClose } from "../domain/busEnd.ts";
+import { lockRoute, updateRouteRow } from "../infrastructure/routeRepository.ts";
 import type { BusRouteRow } from "../infrastructure/tables.ts";
+import { updateBusEnd } from "./changeBusSchedule.ts";
 
 export const busPositionSignal = defineSignal(
   "bus_position",
@@ -22,19 +24,37 @@ interface BroadcastInput extends Coordinates {
   routeId: string;
 }
 
+/** Keeps the hub open while a late bus broadcasts. */
+async function extendHubPeriod({ database, clock }: Dependencies, eventId: string): Promise<void> {
+  if (!isHubAboutToClose(await requireEvent(database, eventId), clock.now())) return;
+  await runTransaction(database, async (transaction) => {
+    await lockEvent(transaction, eventId);
+    await updateBusEnd(transaction, eventId);
+  });
+}
+
+/** Stores and signals the position once `authorizeBroadcast`, which runs under the route's lock, passes. */
 async function publishPosition(
-  transaction: Transaction,
-  eventId: string,
+  dependencies: Dependencies,
   { user, routeId, lat, lng }: BroadcastInput,
-  now: Date
+  authorizeBroadcast: (route: BusRouteRow, transaction: Transaction) => Promise<void> | void
 ): Promise<Position> {
-  const position = { lat, lng, at: now.toISOString() };
-  await updateRoute(transaction, routeId, { position, broadcasterId: user.id });
-  await publishSignal(transaction, busPositionSignal, { ...position, eventId, routeId });
+  const { eventId, position } = await runTransaction(dependencies.database, async (transaction) => {
+    const route = await lockRoute(transaction, routeId);
+    await requireCrewAccess(transaction, user, route.eventId, "bus");
+    await authorizeBroadcast(route, transaction);
+
+    const position = { lat, lng, at: dependencies.clock.now().toISOString() };
+    await updateRouteRow(transaction, routeId, { position, broadcasterId: user.id });
+    await publishSignal(transaction, busPositionSignal, { ...position, eventId: route.eventId, routeId });
+    return { eventId: route.eventId, position };
+  });
+  // A separate transaction, because the lock order is event, then route.
+  await extendHubPeriod(dependencies, eventId);
   return position;
 }
 
-/** A broadcaster whose position is stale has lost power or signal, and no longer holds the route. */
+/** A broadcaster whose position is stale has lost power or signal, and can be replaced without `takeOver`. */
 async function findActiveBroadcaster(
   transaction: Transaction,
   { broadcasterId, position }: BusRouteRow,
@@ -45,44 +65,25 @@ async function findActiveBroadcaster(
 }
 
 export function startBroadcast(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   input: BroadcastInput & { takeOver?: boolean }
 ): Promise<Position> {
   const { user, routeId, takeOver } = input;
 
-  return runTransaction(database, async (transaction) => {
-    const route = await lockRoute(transaction, routeId);
-    await requireCrewAccess(transaction, user, route.eventId, "bus");
-
-    const broadcaster = await findActiveBroadcaster(transaction, route, clock.now());
-    if (broadcaster && broadcaster.id !== user.id && !takeOver) {
-      throw new AppError(
-        "BUS_ROUTE_HAS_BROADCASTER",
-        `bus route ${routeId} has broadcaster ${broadcaster.id}`,
-        { name: broadcaster.name }
-      );
-    }
-
-    return publishPosition(transaction, route.eventId, input, clock.now());
+  return publishPosition(dependencies, input, async (route, transaction) => {
+    const broadcaster = await findActiveBroadcaster(transaction, route, dependencies.clock.now());
+    if (!broadcaster || broadcaster.id === user.id || takeOver) return;
+    const message = `bus route ${routeId} has broadcaster ${broadcaster.id}`;
+    throw new AppError("BUS_ROUTE_HAS_BROADCASTER", message, { name: broadcaster.name });
   });
 }
 
-export function updateBusPosition(
-  { database, clock }: Dependencies,
-  input: BroadcastInput
-): Promise<Position> {
+export function updateBusPosition(dependencies: Dependencies, input: BroadcastInput): Promise<Position> {
   const { user, routeId } = input;
 
-  return runTransaction(database, async (transaction) => {
-    const { eventId, broadcasterId } = await lockRoute(transaction, routeId);
-    await requireCrewAccess(transaction, user, eventId, "bus");
-    if (broadcasterId !== user.id) {
-      throw new AppError(
-        "NOT_BUS_BROADCASTER",
-        `user ${user.id} is not the broadcaster of bus route ${routeId}`
-      );
-    }
-
-    return publishPosition(transaction, eventId, input, clock.now());
+  return publishPosition(dependencies, input, ({ broadcasterId }) => {
+    if (broadcasterId === user.id) return;
+    const message = `user ${user.id} is not the broadcaster of bus route ${routeId}`;
+    throw new AppError("NOT_BUS_BROADCASTER", message);
   });
 }

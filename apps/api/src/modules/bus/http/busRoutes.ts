@@ -1,22 +1,20 @@
 import {
-  busRouteRequestSchema,
   busRouteSchema,
-  busStopRequestSchema,
-  busStopSchema
+  busStopSchema,
+  createBusRouteRequestSchema,
+  createBusStopRequestSchema,
+  updateBusRouteRequestSchema,
+  updateBusStopRequestSchema
 } from "@rueda/shared/schemas/bus";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { buildResponseSchema, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
-import { createRoute, createStop, deleteRoute, deleteStop, updateStop } from "../application/editRoutes.ts";
+import { createRoute, deleteRoute, updateRoute } from "../application/editRoutes.ts";
+import { createStop, deleteStop, updateStop } from "../application/editStops.ts";
 import { listRoutes } from "../application/readRoutes.ts";
-import { updateRoute } from "../infrastructure/routeRepository.ts";
 
-const routeRequest = { params: idParamsSchema, body: busRouteRequestSchema };
-const stopOptions = {
-  config: staffAccess,
-  schema: { params: idParamsSchema, body: busStopRequestSchema, response: buildResponseSchema(busStopSchema) }
-};
+const stopEditSchema = { params: idParamsSchema, response: buildResponseSchema(busStopSchema) };
 const deletionOptions = { config: staffAccess, schema: { params: idParamsSchema, response: emptyResponse } };
 
 export function registerBusRoutes(app: App, dependencies: Dependencies): void {
@@ -28,15 +26,25 @@ export function registerBusRoutes(app: App, dependencies: Dependencies): void {
 
   app.post(
     "/events/:id/bus-routes",
-    { config: staffAccess, schema: { ...routeRequest, response: buildResponseSchema(busRouteSchema) } },
+    {
+      config: staffAccess,
+      schema: {
+        params: idParamsSchema,
+        body: createBusRouteRequestSchema,
+        response: buildResponseSchema(busRouteSchema)
+      }
+    },
     async ({ params, body }) => ({ data: await createRoute(dependencies, { ...body, eventId: params.id }) })
   );
 
   app.patch(
     "/bus-routes/:id",
-    { config: staffAccess, schema: { ...routeRequest, response: emptyResponse } },
+    {
+      config: staffAccess,
+      schema: { params: idParamsSchema, body: updateBusRouteRequestSchema, response: emptyResponse }
+    },
     async ({ params, body }) => {
-      await updateRoute(dependencies.database, params.id, body);
+      await updateRoute(dependencies, { ...body, routeId: params.id });
       return { data: null };
     }
   );
@@ -46,13 +54,21 @@ export function registerBusRoutes(app: App, dependencies: Dependencies): void {
     return { data: null };
   });
 
-  app.post("/bus-routes/:id/stops", stopOptions, async ({ params, body }) => ({
-    data: await createStop(dependencies, { ...body, routeId: params.id })
-  }));
+  app.post(
+    "/bus-routes/:id/stops",
+    { config: staffAccess, schema: { ...stopEditSchema, body: createBusStopRequestSchema } },
+    async ({ params, body }) => ({
+      data: await createStop(dependencies, { ...body, routeId: params.id })
+    })
+  );
 
-  app.put("/bus-stops/:id", stopOptions, async ({ params, body }) => ({
-    data: await updateStop(dependencies, { ...body, stopId: params.id })
-  }));
+  app.put(
+    "/bus-stops/:id",
+    { config: staffAccess, schema: { ...stopEditSchema, body: updateBusStopRequestSchema } },
+    async ({ params, body }) => ({
+      data: await updateStop(dependencies, { ...body, stopId: params.id })
+    })
+  );
 
   app.delete("/bus-stops/:id", deletionOptions, async ({ params }) => {
     await deleteStop(dependencies, params.id);

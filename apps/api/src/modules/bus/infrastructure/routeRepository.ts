@@ -2,7 +2,6 @@ import { and, eq, getTableColumns } from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
 import type { Executor, Transaction } from "../../../database/connection.ts";
-import { getSingleRow } from "../../../database/rows.ts";
 import { users } from "../../accounts/index.ts";
 import { busRoutes, type BusRouteRow } from "./tables.ts";
 
@@ -25,20 +24,27 @@ export async function lockRoute(transaction: Transaction, routeId: string): Prom
   return route;
 }
 
-export async function insertRoute(
-  executor: Executor,
-  route: Pick<BusRouteRow, "eventId" | "name">
-): Promise<BusRouteRow> {
-  return getSingleRow(await executor.insert(busRoutes).values(route).returning());
+export async function requireRoute(executor: Executor, routeId: string): Promise<BusRouteRow> {
+  const [route] = await executor.select().from(busRoutes).where(eq(busRoutes.id, routeId));
+  if (!route) throw createNotFoundError("bus route", routeId);
+  return route;
 }
 
-export async function updateRoute(
+/** Returns the stored route when `id` exists. */
+export async function insertRoute(
+  executor: Executor,
+  values: Pick<BusRouteRow, "id" | "eventId" | "name">
+): Promise<BusRouteRow> {
+  const [route] = await executor.insert(busRoutes).values(values).onConflictDoNothing().returning();
+  return route ?? requireRoute(executor, values.id);
+}
+
+export async function updateRouteRow(
   executor: Executor,
   routeId: string,
   changes: Partial<BusRouteRow>
 ): Promise<void> {
-  const { rowCount } = await executor.update(busRoutes).set(changes).where(eq(busRoutes.id, routeId));
-  if (rowCount === 0) throw createNotFoundError("bus route", routeId);
+  await executor.update(busRoutes).set(changes).where(eq(busRoutes.id, routeId));
 }
 
 export async function deleteRouteRow(executor: Executor, routeId: string): Promise<void> {

@@ -1,9 +1,8 @@
-import type { BusStop, BusStopRequest } from "@rueda/shared/schemas/bus";
+import type { BusStop } from "@rueda/shared/schemas/bus";
 import { eq } from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
 import type { Executor } from "../../../database/connection.ts";
-import { getSingleRow } from "../../../database/rows.ts";
 import { busStops } from "./tables.ts";
 
 export function selectStops(executor: Executor, eventId: string): Promise<BusStop[]> {
@@ -14,23 +13,24 @@ export function selectStops(executor: Executor, eventId: string): Promise<BusSto
     .orderBy(busStops.time, busStops.name);
 }
 
+export async function countBusStops(executor: Executor, eventId: string): Promise<number> {
+  return executor.$count(busStops, eq(busStops.eventId, eventId));
+}
+
 export async function requireStop(executor: Executor, stopId: string): Promise<BusStop> {
   const [stop] = await executor.select().from(busStops).where(eq(busStops.id, stopId));
   if (!stop) throw createNotFoundError("bus stop", stopId);
   return stop;
 }
 
-export async function insertStop(executor: Executor, stop: Omit<BusStop, "id">): Promise<BusStop> {
-  return getSingleRow(await executor.insert(busStops).values(stop).returning());
+/** Returns the stored stop when `id` exists. */
+export async function insertStop(executor: Executor, values: Omit<BusStop, "version">): Promise<BusStop> {
+  const [stop] = await executor.insert(busStops).values(values).onConflictDoNothing().returning();
+  return stop ?? requireStop(executor, values.id);
 }
 
-export async function updateStopRow(
-  executor: Executor,
-  stopId: string,
-  fields: BusStopRequest
-): Promise<BusStop> {
-  await executor.update(busStops).set(fields).where(eq(busStops.id, stopId));
-  return requireStop(executor, stopId);
+export async function updateStopRow(executor: Executor, { id, ...values }: BusStop): Promise<void> {
+  await executor.update(busStops).set(values).where(eq(busStops.id, id));
 }
 
 export async function deleteStopRow(executor: Executor, stopId: string): Promise<void> {

@@ -11,7 +11,7 @@ export const busRoutes = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     eventId: uuid()
       .notNull()
-      .references(() => events.id),
+      .references(() => events.id, { onDelete: "cascade" }),
     name: text().notNull(),
     version: version(),
     // Only the latest position is stored.
@@ -28,7 +28,7 @@ export const busStops = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     eventId: uuid()
       .notNull()
-      .references(() => events.id),
+      .references(() => events.id, { onDelete: "cascade" }),
     routeId: uuid()
       .notNull()
       .references(() => busRoutes.id, { onDelete: "cascade" }),

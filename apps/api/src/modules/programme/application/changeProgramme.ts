@@ -1,18 +1,21 @@
 import { runTransaction, type Database, type Transaction } from "../../../database/connection.ts";
-import { lockEvent, setEventScheduleEnd } from "../../events/index.ts";
+import { lockEvent, setEventScheduleEnd, type EventRow } from "../../events/index.ts";
 import { getLastSessionEnd } from "../infrastructure/sessionRepository.ts";
 
-/** Runs `work` under the event's lock, then reports the programme's new end to the event. */
+export async function updateProgrammeEnd(transaction: Transaction, eventId: string): Promise<void> {
+  const programmeEndsAt = await getLastSessionEnd(transaction, eventId);
+  await setEventScheduleEnd(transaction, eventId, { programmeEndsAt });
+}
+
+/** Runs `applyChange` under the event's lock, then updates the event's `programmeEndsAt`. */
 export function changeProgramme<Result>(
   database: Database,
   eventId: string,
-  work: (transaction: Transaction) => Promise<Result>
+  applyChange: (transaction: Transaction, event: EventRow) => Promise<Result>
 ): Promise<Result> {
   return runTransaction(database, async (transaction) => {
-    await lockEvent(transaction, eventId);
-    const result = await work(transaction);
-    const programmeEndsAt = await getLastSessionEnd(transaction, eventId);
-    await setEventScheduleEnd(transaction, eventId, { programmeEndsAt });
+    const result = await applyChange(transaction, await lockEvent(transaction, eventId));
+    await updateProgrammeEnd(transaction, eventId);
     return result;
   });
 }

@@ -1,14 +1,20 @@
 import { randomUUID } from "node:crypto";
 
-import type { ProgrammeSession, SessionRequest } from "@rueda/shared/schemas/programme";
+import type {
+  CreateSessionRequest,
+  ProgrammeSession,
+  UpdateSessionRequest
+} from "@rueda/shared/schemas/programme";
 
 import { AppError } from "../../../appError.ts";
+import { applyVersionedEdit } from "../../../applyVersionedEdit.ts";
 import type { Transaction } from "../../../database/connection.ts";
-import { getSingleRow } from "../../../database/rows.ts";
 import type { Dependencies } from "../../../dependencies.ts";
+import { requireSameRequest } from "../../../idempotency.ts";
 import { getSessionKey } from "../domain/sessionKeys.ts";
 import {
-  deleteSessionRow,
+  deleteSessionRows,
+  findSession,
   listSessions,
   requireSession,
   upsertSessions
@@ -24,31 +30,34 @@ async function saveSession(transaction: Transaction, session: ProgrammeSession):
   if (duplicate) {
     throw new AppError("SESSION_DUPLICATE", `session ${duplicate.id} has the same title, start and room`);
   }
-  return getSingleRow(await upsertSessions(transaction, [session]));
+  await upsertSessions(transaction, [session]);
+  return session;
 }
 
 export function createSession(
   { database }: Dependencies,
-  request: SessionRequest & { eventId: string }
+  { id = randomUUID(), ...fields }: CreateSessionRequest & { eventId: string }
 ): Promise<ProgrammeSession> {
-  return changeProgramme(database, request.eventId, (transaction) =>
-    saveSession(transaction, { ...request, id: randomUUID() })
-  );
+  return changeProgramme(database, fields.eventId, async (transaction) => {
+    const stored = await findSession(transaction, id);
+    if (!stored) return saveSession(transaction, { ...fields, id, version: 1 });
+    requireSameRequest(stored, fields);
+    return stored;
+  });
 }
 
 export async function updateSession(
   { database }: Dependencies,
-  request: SessionRequest & { id: string }
+  { sessionId, expectedVersion, ...fields }: UpdateSessionRequest & { sessionId: string }
 ): Promise<ProgrammeSession> {
-  const { eventId } = await requireSession(database, request.id);
+  const { eventId } = await requireSession(database, sessionId);
   return changeProgramme(database, eventId, async (transaction) => {
-    // Read again under the lock, so that a concurrent deletion is not undone.
-    const stored = await requireSession(transaction, request.id);
-    return saveSession(transaction, { ...stored, ...request });
+    const stored = await requireSession(transaction, sessionId);
+    return saveSession(transaction, applyVersionedEdit(stored, fields, expectedVersion));
   });
 }
 
 export async function deleteSession({ database }: Dependencies, sessionId: string): Promise<void> {
   const { eventId } = await requireSession(database, sessionId);
-  await changeProgramme(database, eventId, (transaction) => deleteSessionRow(transaction, sessionId));
+  await changeProgramme(database, eventId, (transaction) => deleteSessionRows(transaction, [sessionId]));
 }

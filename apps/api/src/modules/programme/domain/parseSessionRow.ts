@@ -3,11 +3,11 @@ import { buildSessionPeriod } from "@rueda/shared/rules/programme";
 import type { Event } from "@rueda/shared/schemas/events";
 import {
   requiredImportColumns,
-  sessionRequestSchema,
+  sessionFieldsSchema,
   sessionTextsSchema,
   type ImportColumn,
   type ImportIssue,
-  type SessionRequest
+  type SessionFields
 } from "@rueda/shared/schemas/programme";
 
 import { parseDateText } from "./parseDateText.ts";
@@ -41,7 +41,7 @@ function removeDatePrefix(text: string, dates: string[]): string {
 export function parseSessionRow(
   values: RowValues,
   event: ImportEvent
-): { session?: SessionRequest; issues: RowIssue[] } {
+): { session?: SessionFields; issues: RowIssue[] } {
   const missingColumns = requiredImportColumns.filter((column) => !values[column]);
   const issues: RowIssue[] = missingColumns.map((column) => ({ code: "VALUE_MISSING", column }));
   issues.push(...listTextIssues(values));
@@ -68,6 +68,6 @@ export function parseSessionRow(
   if (issues.length > 0 || !date || !startTime || !endTime) return { issues };
 
   const period = buildSessionPeriod({ date, startTime, endTime }, event.timeZone);
-  const session = sessionRequestSchema.safeParse({ ...values, ...period }).data;
+  const session = sessionFieldsSchema.safeParse({ ...values, ...period }).data;
   return { session, issues: session ? [] : [{ code: "END_NOT_AFTER_START", column: "end", value: endTime }] };
 }

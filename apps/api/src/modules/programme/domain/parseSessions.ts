@@ -1,4 +1,4 @@
-import type { ImportIssue, SessionRequest } from "@rueda/shared/schemas/programme";
+import type { ImportIssue, SessionFields } from "@rueda/shared/schemas/programme";
 import { isEqual } from "es-toolkit";
 
 import { AppError } from "../../../appError.ts";
@@ -14,9 +14,9 @@ function describeIssue({ row, column, code, value }: ImportIssue): string {
 }
 
 /** Returns one session per distinct row, or throws with the issues of all rows. */
-export function parseSessions(sheets: Sheet[], event: ImportEvent): SessionRequest[] {
+export function parseSessions(sheets: Sheet[], event: ImportEvent): SessionFields[] {
   const issues: ImportIssue[] = [];
-  const entriesByKey = new Map<string, { session: SessionRequest; row: number }>();
+  const entriesByKey = new Map<string, { session: SessionFields; row: number }>();
 
   for (const { location, values } of listDataRows(sheets)) {
     if (!values) {

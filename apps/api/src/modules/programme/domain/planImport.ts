@@ -1,18 +1,19 @@
 import { randomUUID } from "node:crypto";
 
 import type { Event } from "@rueda/shared/schemas/events";
-import type { ImportedSession, ProgrammeSession, SessionRequest } from "@rueda/shared/schemas/programme";
+import type { ImportedSession, ProgrammeSession, SessionFields } from "@rueda/shared/schemas/programme";
 import { difference, isEqual } from "es-toolkit";
 
+import { applyVersionedEdit } from "../../../applyVersionedEdit.ts";
 import { getSessionKey, getTitleAndDayKey } from "./sessionKeys.ts";
 
-type Matches = Map<SessionRequest, ProgrammeSession>;
+type Matches = Map<SessionFields, ProgrammeSession>;
 
 /** Pairs a row with a stored session when each is the only one with its key. */
 function matchByKey(
-  rows: SessionRequest[],
+  rows: SessionFields[],
   storedSessions: ProgrammeSession[],
-  getKey: (session: SessionRequest) => string
+  getKey: (session: SessionFields) => string
 ): Matches {
   const storedByKey = Map.groupBy(storedSessions, getKey);
   const matches: Matches = new Map();
@@ -24,7 +25,7 @@ function matchByKey(
 }
 
 function matchStoredSessions(
-  rows: SessionRequest[],
+  rows: SessionFields[],
   storedSessions: ProgrammeSession[],
   timeZone: string
 ): Matches {
@@ -42,15 +43,15 @@ function matchStoredSessions(
 
 /** A row that matches a stored session takes its `id`, which keeps the attendees' favourites. */
 export function planImport(
-  rows: SessionRequest[],
+  rows: SessionFields[],
   storedSessions: ProgrammeSession[],
   event: Pick<Event, "id" | "timeZone">
 ): ImportedSession[] {
   const matches = matchStoredSessions(rows, storedSessions, event.timeZone);
   return rows.map((row) => {
     const previous = matches.get(row);
-    const session = { ...row, id: previous?.id ?? randomUUID(), eventId: event.id };
-    if (!previous) return { ...session, change: "added" };
+    if (!previous) return { ...row, id: randomUUID(), eventId: event.id, version: 1, change: "added" };
+    const session = applyVersionedEdit(previous, row);
     return isEqual(session, previous)
       ? { ...session, change: "unchanged" }
       : { ...session, change: "updated", previous };

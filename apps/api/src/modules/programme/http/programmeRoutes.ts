@@ -2,10 +2,11 @@ import { MAX_IMPORT_BYTES } from "@rueda/shared/limits";
 import { XLSX_MIME_TYPE } from "@rueda/shared/mimeTypes";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 import {
+  createSessionRequestSchema,
   importedSessionSchema,
   importQuerySchema,
   programmeSessionSchema,
-  sessionRequestSchema
+  updateSessionRequestSchema
 } from "@rueda/shared/schemas/programme";
 
 import type { Dependencies } from "../../../dependencies.ts";
@@ -21,14 +22,7 @@ import { createSession, deleteSession, updateSession } from "../application/edit
 import { importProgramme } from "../application/importProgramme.ts";
 import { getImportTemplate, getProgramme } from "../application/readProgramme.ts";
 
-const sessionRouteOptions = {
-  config: staffAccess,
-  schema: {
-    params: idParamsSchema,
-    body: sessionRequestSchema,
-    response: buildResponseSchema(programmeSessionSchema)
-  }
-};
+const sessionRouteSchema = { params: idParamsSchema, response: buildResponseSchema(programmeSessionSchema) };
 
 export function registerProgrammeRoutes(app: App, dependencies: Dependencies): void {
   app.get(
@@ -37,13 +31,21 @@ export function registerProgrammeRoutes(app: App, dependencies: Dependencies): v
     async ({ user, params }) => ({ data: await getProgramme(dependencies, { user, eventId: params.id }) })
   );
 
-  app.post("/events/:id/programme", sessionRouteOptions, async ({ params, body }) => ({
-    data: await createSession(dependencies, { ...body, eventId: params.id })
-  }));
+  app.post(
+    "/events/:id/programme",
+    { config: staffAccess, schema: { ...sessionRouteSchema, body: createSessionRequestSchema } },
+    async ({ params, body }) => ({
+      data: await createSession(dependencies, { ...body, eventId: params.id })
+    })
+  );
 
-  app.put("/programme-sessions/:id", sessionRouteOptions, async ({ params, body }) => ({
-    data: await updateSession(dependencies, { ...body, id: params.id })
-  }));
+  app.put(
+    "/programme-sessions/:id",
+    { config: staffAccess, schema: { ...sessionRouteSchema, body: updateSessionRequestSchema } },
+    async ({ params, body }) => ({
+      data: await updateSession(dependencies, { ...body, sessionId: params.id })
+    })
+  );
 
   app.delete(
     "/programme-sessions/:id",

@@ -11,7 +11,7 @@ export const programmeSessions = pgTable(
     id: uuid().primaryKey(),
     eventId: uuid()
       .notNull()
-      .references(() => events.id),
+      .references(() => events.id, { onDelete: "cascade" }),
     title: text().notNull(),
     start: instant().notNull(),
     end: instant().notNull(),

@@ -1,6 +1,6 @@
 import { buildSessionPeriod, getLocalPeriod } from "@rueda/shared/rules/programme";
 import type { Language } from "@rueda/shared/schemas/fields";
-import type { SessionRequest } from "@rueda/shared/schemas/programme";
+import type { SessionFields } from "@rueda/shared/schemas/programme";
 import writeXlsxFile, { type Row } from "write-excel-file/node";
 
 import type { ImportEvent } from "../domain/parseSessionRow.ts";
@@ -19,7 +19,7 @@ const spanishTexts = {
   example: { title: "Taller de ejemplo", room: "Sala principal", teacher: null, level: "Iniciación" }
 };
 
-function buildRow(session: SessionRequest, timeZone: string): Row {
+function buildRow(session: SessionFields, timeZone: string): Row {
   const { date, startTime, endTime } = getLocalPeriod(session, timeZone);
   const dateCell = { value: new Date(date), format: "dd/mm/yyyy", align: "left" } as const;
   return [session.title, dateCell, startTime, endTime, session.room, session.teacher, session.level];
@@ -27,7 +27,7 @@ function buildRow(session: SessionRequest, timeZone: string): Row {
 
 /** An XLSX file in the import format, with `sessions` or else one example row. */
 export function writeTemplate(
-  sessions: SessionRequest[],
+  sessions: SessionFields[],
   event: ImportEvent,
   language: Language
 ): Promise<Buffer> {

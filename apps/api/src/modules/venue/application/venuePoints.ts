@@ -1,10 +1,24 @@
-import type { User } from "@rueda/shared/schemas/accounts";
-import type { VenuePoint } from "@rueda/shared/schemas/venue";
+import { randomUUID } from "node:crypto";
 
+import type { User } from "@rueda/shared/schemas/accounts";
+import type {
+  CreateVenuePointRequest,
+  UpdateVenuePointRequest,
+  VenuePoint
+} from "@rueda/shared/schemas/venue";
+
+import { applyVersionedEdit } from "../../../applyVersionedEdit.ts";
+import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
+import { requireSameRequest } from "../../../idempotency.ts";
 import { requireParticipant } from "../../bookings/index.ts";
-import { requireEvent } from "../../events/index.ts";
-import { insertVenuePoint, selectVenuePoints } from "../infrastructure/venuePointRepository.ts";
+import { lockEvent, requireEvent } from "../../events/index.ts";
+import {
+  insertVenuePoint,
+  lockVenuePoint,
+  selectVenuePoints,
+  updateVenuePointRow
+} from "../infrastructure/venuePointRepository.ts";
 
 export async function listVenuePoints(
   { database }: Dependencies,
@@ -15,10 +29,25 @@ export async function listVenuePoints(
   return selectVenuePoints(database, eventId);
 }
 
-export async function createVenuePoint(
+export function createVenuePoint(
   { database }: Dependencies,
-  point: Omit<VenuePoint, "id">
+  { id = randomUUID(), ...fields }: CreateVenuePointRequest & { eventId: string }
 ): Promise<VenuePoint> {
-  await requireEvent(database, point.eventId);
-  return insertVenuePoint(database, point);
+  return runTransaction(database, async (transaction) => {
+    await lockEvent(transaction, fields.eventId);
+    const point = await insertVenuePoint(transaction, { ...fields, id });
+    requireSameRequest(point, fields);
+    return point;
+  });
+}
+
+export function updateVenuePoint(
+  { database }: Dependencies,
+  { pointId, expectedVersion, ...fields }: UpdateVenuePointRequest & { pointId: string }
+): Promise<VenuePoint> {
+  return runTransaction(database, async (transaction) => {
+    const point = applyVersionedEdit(await lockVenuePoint(transaction, pointId), fields, expectedVersion);
+    await updateVenuePointRow(transaction, point);
+    return point;
+  });
 }

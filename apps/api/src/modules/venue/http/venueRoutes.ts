@@ -1,19 +1,16 @@
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
-import { venuePointRequestSchema, venuePointSchema } from "@rueda/shared/schemas/venue";
+import {
+  createVenuePointRequestSchema,
+  updateVenuePointRequestSchema,
+  venuePointSchema
+} from "@rueda/shared/schemas/venue";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { buildResponseSchema, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
-import { createVenuePoint, listVenuePoints } from "../application/venuePoints.ts";
-import { deleteVenuePoint, updateVenuePoint } from "../infrastructure/venuePointRepository.ts";
+import { createVenuePoint, listVenuePoints, updateVenuePoint } from "../application/venuePoints.ts";
+import { deleteVenuePoint } from "../infrastructure/venuePointRepository.ts";
 
-const writeOptions = {
-  config: staffAccess,
-  schema: {
-    params: idParamsSchema,
-    body: venuePointRequestSchema,
-    response: buildResponseSchema(venuePointSchema)
-  }
-};
+const pointEditSchema = { params: idParamsSchema, response: buildResponseSchema(venuePointSchema) };
 
 export function registerVenueRoutes(app: App, dependencies: Dependencies): void {
   app.get(
@@ -22,13 +19,21 @@ export function registerVenueRoutes(app: App, dependencies: Dependencies): void 
     async ({ user, params }) => ({ data: await listVenuePoints(dependencies, { user, eventId: params.id }) })
   );
 
-  app.post("/events/:id/venue-points", writeOptions, async ({ params, body }) => ({
-    data: await createVenuePoint(dependencies, { ...body, eventId: params.id })
-  }));
+  app.post(
+    "/events/:id/venue-points",
+    { config: staffAccess, schema: { ...pointEditSchema, body: createVenuePointRequestSchema } },
+    async ({ params, body }) => ({
+      data: await createVenuePoint(dependencies, { ...body, eventId: params.id })
+    })
+  );
 
-  app.put("/venue-points/:id", writeOptions, async ({ params, body }) => ({
-    data: await updateVenuePoint(dependencies.database, params.id, body)
-  }));
+  app.put(
+    "/venue-points/:id",
+    { config: staffAccess, schema: { ...pointEditSchema, body: updateVenuePointRequestSchema } },
+    async ({ params, body }) => ({
+      data: await updateVenuePoint(dependencies, { ...body, pointId: params.id })
+    })
+  );
 
   app.delete(
     "/venue-points/:id",

@@ -10,7 +10,7 @@ export const venuePoints = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     eventId: uuid()
       .notNull()
-      .references(() => events.id),
+      .references(() => events.id, { onDelete: "cascade" }),
     kind: text({ enum: venuePointKinds }).notNull(),
     name: text().notNull(),
     lat: doublePrecision().notNull(),

@@ -1,9 +1,8 @@
-import type { VenuePoint, VenuePointRequest } from "@rueda/shared/schemas/venue";
+import type { VenuePoint } from "@rueda/shared/schemas/venue";
 import { eq } from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
-import type { Executor } from "../../../database/connection.ts";
-import { getSingleRow } from "../../../database/rows.ts";
+import type { Executor, Transaction } from "../../../database/connection.ts";
 import { venuePoints } from "./tables.ts";
 
 /** Ordered by kind (classes, key points, then bus stops) and name. */
@@ -15,25 +14,27 @@ export function selectVenuePoints(executor: Executor, eventId: string): Promise<
     .orderBy(eq(venuePoints.kind, "bus_stop"), venuePoints.kind, venuePoints.name);
 }
 
-export async function insertVenuePoint(
-  executor: Executor,
-  point: Omit<VenuePoint, "id">
-): Promise<VenuePoint> {
-  return getSingleRow(await executor.insert(venuePoints).values(point).returning());
-}
-
-export async function updateVenuePoint(
-  executor: Executor,
-  pointId: string,
-  fields: VenuePointRequest
-): Promise<VenuePoint> {
-  const [point] = await executor
-    .update(venuePoints)
-    .set(fields)
+export async function lockVenuePoint(transaction: Transaction, pointId: string): Promise<VenuePoint> {
+  const [point] = await transaction
+    .select()
+    .from(venuePoints)
     .where(eq(venuePoints.id, pointId))
-    .returning();
+    .for("no key update");
   if (!point) throw createNotFoundError("venue point", pointId);
   return point;
+}
+
+/** Returns the stored point when `id` exists. */
+export async function insertVenuePoint(
+  transaction: Transaction,
+  values: Omit<VenuePoint, "version">
+): Promise<VenuePoint> {
+  const [point] = await transaction.insert(venuePoints).values(values).onConflictDoNothing().returning();
+  return point ?? lockVenuePoint(transaction, values.id);
+}
+
+export async function updateVenuePointRow(executor: Executor, { id, ...values }: VenuePoint): Promise<void> {
+  await executor.update(venuePoints).set(values).where(eq(venuePoints.id, id));
 }
 
 export async function deleteVenuePoint(executor: Executor, pointId: string): Promise<void> {
