@@ -1,14 +1,16 @@
 import { addMinutes } from "date-fns/addMinutes";
 import { minutesInDay } from "date-fns/constants";
+import { min } from "date-fns/min";
+import { subMilliseconds } from "date-fns/subMilliseconds";
 import { clamp, range } from "es-toolkit";
 
 import type { Instalment, InstalmentState, PaymentMethod } from "../schemas/bookings.ts";
 import type { Event } from "../schemas/events.ts";
-import { addMonthsToDate, getLocalDate } from "./eventTime.ts";
+import { addDaysToDate, addMonthsToDate, getInstant, getLocalDate } from "./eventTime.ts";
 
 export type PaymentTerms = Pick<
   Event,
-  "timeZone" | "maxInstalments" | "lastDueDate" | "cardHoldMinutes" | "cashHoldDays"
+  "timeZone" | "startDate" | "maxInstalments" | "lastDueDate" | "cardHoldMinutes" | "cashHoldDays"
 >;
 export type ScheduledInstalment = Pick<Instalment, "index" | "amountCents" | "dueDate">;
 
@@ -34,9 +36,29 @@ export function getMaxInstalmentCount(terms: PaymentTerms, now: Date): number {
   return instalmentCount;
 }
 
-/** The instant at which a booking that is unpaid from `now` on expires. */
+export function getEarlierDate(firstDate: string, secondDate: string): string {
+  return firstDate < secondDate ? firstDate : secondDate;
+}
+
+export function getLaterDate(firstDate: string, secondDate: string): string {
+  return firstDate > secondDate ? firstDate : secondDate;
+}
+
+/** The latest date on which money can fall due: `lastDueDate`, or once that has passed, the first day. */
+export function getMaxDueDate(terms: Pick<Event, "lastDueDate" | "startDate">, today: string): string {
+  return today <= terms.lastDueDate ? terms.lastDueDate : getLaterDate(terms.startDate, today);
+}
+
+/** The last instant of `dueDate` in `timeZone`. */
+export function getDueDateEnd(dueDate: string, timeZone: string): Date {
+  return subMilliseconds(getInstant(addDaysToDate(dueDate, 1), "00:00", timeZone), 1);
+}
+
+/** When a booking that is unpaid from `now` on expires: after its hold, or as the event's first day ends. */
 export function getHoldExpiry(terms: PaymentTerms, method: PaymentMethod, now: Date): Date {
-  return addMinutes(now, method === "card" ? terms.cardHoldMinutes : terms.cashHoldDays * minutesInDay);
+  const holdMinutes = method === "card" ? terms.cardHoldMinutes : terms.cashHoldDays * minutesInDay;
+  const maxDate = getLaterDate(terms.startDate, getLocalDate(now, terms.timeZone));
+  return min([addMinutes(now, holdMinutes), getDueDateEnd(maxDate, terms.timeZone)]);
 }
 
 /** Splits `totalCents` into equal parts. The remainder goes on the first. */

@@ -1,3 +1,5 @@
+export { saveCancellationRequest } from "./application/cancellation.ts";
+export { closeBooking } from "./application/closeBooking.ts";
 export { expireBookingsJob } from "./application/expireBookings.ts";
 export { registerBookingWorkflowRoutes } from "./http/bookingWorkflowRoutes.ts";
 export { registerBookingChangeRoutes } from "./http/bookingChangeRoutes.ts";

@@ -9,6 +9,7 @@ export {
 } from "./application/bookingAccess.ts";
 export { notifyBookingOwner } from "./application/notifyBookingOwner.ts";
 export { recalculateBooking } from "./application/recalculateBooking.ts";
+export { countBookingsToRefit, refitDueDates } from "./application/refitDueDates.ts";
 export { sendRemindersJob } from "./application/sendReminders.ts";
 export { formatBookingReference, generateQrToken } from "./domain/bookingIdentifiers.ts";
 export { registerBookingRoutes } from "./http/bookingRoutes.ts";
@@ -25,6 +26,7 @@ export {
   isActiveBooking,
   isConfirmedBooking,
   listBookingIdsPastDeadline,
+  lockActiveBookings,
   lockBooking,
   setCheckedInAt,
   updateBooking

@@ -22,23 +22,36 @@ function requireCancellationRequest(booking: BookingRow): void {
   }
 }
 
-async function saveRequestState(
+async function clearCancellationRequest(
   transaction: Transaction,
   { user, bookingId }: BookingInput,
   action: BookingAction,
   now: Date
 ): Promise<void> {
-  const cancellationRequestedAt = action === "cancellation_requested" ? now.toISOString() : null;
-  await updateBooking(transaction, bookingId, { cancellationRequestedAt });
+  await updateBooking(transaction, bookingId, { cancellationRequestedAt: null });
   await recordBookingHistory(transaction, { bookingId, action, actorId: user.id }, now);
+}
+
+/** Requests the cancellation of a locked, active booking in its attendee's name, unless one is requested. */
+export async function saveCancellationRequest(
+  transaction: Transaction,
+  booking: BookingRow,
+  now: Date
+): Promise<void> {
+  if (booking.cancellationRequestedAt) return;
+  await updateBooking(transaction, booking.id, { cancellationRequestedAt: now.toISOString() });
+  await recordBookingHistory(
+    transaction,
+    { bookingId: booking.id, action: "cancellation_requested", actorId: booking.userId },
+    now
+  );
 }
 
 export function requestCancellation(dependencies: Dependencies, input: BookingInput): Promise<Booking> {
   return runWithBookingLock(dependencies, input.bookingId, async (transaction, booking, now) => {
     requireOwner(booking, input.user);
     requireActiveStatus(booking);
-    if (!booking.cancellationRequestedAt)
-      await saveRequestState(transaction, input, "cancellation_requested", now);
+    await saveCancellationRequest(transaction, booking, now);
   });
 }
 
@@ -47,14 +60,14 @@ export function withdrawCancellation(dependencies: Dependencies, input: BookingI
     requireOwner(booking, input.user);
     requireActiveStatus(booking);
     if (booking.cancellationRequestedAt)
-      await saveRequestState(transaction, input, "cancellation_withdrawn", now);
+      await clearCancellationRequest(transaction, input, "cancellation_withdrawn", now);
   });
 }
 
 export function rejectCancellation(dependencies: Dependencies, input: BookingInput): Promise<Booking> {
   return runWithBookingLock(dependencies, input.bookingId, async (transaction, booking, now) => {
     requireCancellationRequest(booking);
-    await saveRequestState(transaction, input, "cancellation_rejected", now);
+    await clearCancellationRequest(transaction, input, "cancellation_rejected", now);
     await notifyBookingOwner(transaction, dependencies, {
       booking,
       kind: "cancellation_rejected",

@@ -10,6 +10,7 @@ import {
 import { withdrawBookingTransfer } from "../../bookingTransfers/index.ts";
 import { moveInventory } from "../../events/index.ts";
 import { deleteLocationShare } from "../../locations/index.ts";
+import type { NotificationTemplates } from "../../notifications/index.ts";
 import { releaseRoomAssignment } from "../../roomAssignments/index.ts";
 import { offerFreeBeds } from "../../waitlist/index.ts";
 import { bookingCancelledTexts, bookingExpiredTexts } from "../domain/closureTexts.ts";
@@ -21,22 +22,26 @@ interface Closure {
   booking: BookingRow;
   status: keyof typeof textsByStatus;
   actorId: string | null;
+  /** Stored in the booking's history. */
+  note?: string;
+  /** Replaces the notification that `status` would send. Each text receives the event's name. */
+  texts?: NotificationTemplates<string>;
 }
 
 /** Ends a booking: releases what it holds and notifies its attendee. */
 export async function closeBooking(
   transaction: Transaction,
   dependencies: Dependencies,
-  { booking, status, actorId }: Closure
+  { booking, status, actorId, note, texts = textsByStatus[status] }: Closure
 ): Promise<void> {
   const now = dependencies.clock.now();
   await recalculateBooking(transaction, booking, { status, cancellationRequestedAt: null }, now);
   await deleteLocationShare(transaction, booking);
-  await recordBookingHistory(transaction, { bookingId: booking.id, action: status, actorId }, now);
+  await recordBookingHistory(transaction, { bookingId: booking.id, action: status, actorId, note }, now);
   await notifyBookingOwner(transaction, dependencies, {
     booking,
     kind: `booking_${status}`,
-    getText: (language, eventName) => textsByStatus[status][language](eventName)
+    getText: (language, eventName) => texts[language](eventName)
   });
 
   await withdrawBookingTransfer(transaction, booking.id);

@@ -36,6 +36,26 @@ export async function lockBooking(transaction: Transaction, bookingId: string): 
   return booking;
 }
 
+/** Locks the active bookings that have every given value, in id order, which prevents deadlocks. */
+export function lockActiveBookings(
+  transaction: Transaction,
+  { eventId, userId, collaboratorId }: { eventId?: string; userId?: string; collaboratorId?: string }
+): Promise<BookingRow[]> {
+  return transaction
+    .select()
+    .from(bookings)
+    .where(
+      and(
+        isActiveBooking,
+        eventId ? eq(bookings.eventId, eventId) : undefined,
+        userId ? eq(bookings.userId, userId) : undefined,
+        collaboratorId ? eq(bookings.collaboratorId, collaboratorId) : undefined
+      )
+    )
+    .orderBy(bookings.id)
+    .for("no key update");
+}
+
 const selectActiveBooking = prepareQuery("select_active_booking", (executor) =>
   executor
     .select()

@@ -1,0 +1,58 @@
+import { and, countDistinct, eq, gt, inArray, sql } from "drizzle-orm";
+
+import type { Executor, Transaction } from "../../../database/connection.ts";
+import { getSingleRow } from "../../../database/rows.ts";
+import { isActiveBooking } from "./bookingRepository.ts";
+import { bookings, instalments } from "./tables.ts";
+
+/** The number of active bookings that have an unpaid instalment due after `date`. */
+export async function countBookingsDueAfter(
+  executor: Executor,
+  eventId: string,
+  date: string
+): Promise<number> {
+  const rows = await executor
+    .select({ bookingCount: countDistinct(bookings.id) })
+    .from(bookings)
+    .innerJoin(instalments, eq(instalments.bookingId, bookings.id))
+    .where(
+      and(
+        eq(bookings.eventId, eventId),
+        isActiveBooking,
+        gt(instalments.dueDate, date),
+        gt(instalments.amountCents, instalments.paidCents)
+      )
+    );
+  return getSingleRow(rows).bookingCount;
+}
+
+/**
+ * Moves every later due date of the locked bookings to `maxDueDate`. That includes instalments that
+ * were paid early, since a voided payment makes them unpaid again.
+ */
+export async function capDueDates(
+  transaction: Transaction,
+  bookingIds: string[],
+  maxDueDate: string
+): Promise<void> {
+  await transaction
+    .update(instalments)
+    .set({ dueDate: maxDueDate, lastReminderKind: null })
+    .where(and(inArray(instalments.bookingId, bookingIds), gt(instalments.dueDate, maxDueDate)));
+  await transaction
+    .update(bookings)
+    .set({ nextDueDate: maxDueDate, version: sql`${bookings.version} + 1` })
+    .where(and(inArray(bookings.id, bookingIds), gt(bookings.nextDueDate, maxDueDate)));
+}
+
+export async function capExpiries(
+  transaction: Transaction,
+  bookingIds: string[],
+  maxExpiry: Date
+): Promise<void> {
+  const expiresAt = maxExpiry.toISOString();
+  await transaction
+    .update(bookings)
+    .set({ expiresAt })
+    .where(and(inArray(bookings.id, bookingIds), gt(bookings.expiresAt, expiresAt)));
+}
