@@ -17,5 +17,7 @@ export {
   findUser,
   findUserByEmail,
   listUsersByIds,
-  publicProfileColumns
+  lockActiveUser,
+  publicProfileColumns,
+  requireActiveUser
 } from "./infrastructure/userRepository.ts";

@@ -1,7 +1,7 @@
 import { pushPlatforms, roles } from "@rueda/shared/schemas/accounts";
 import { languages } from "@rueda/shared/schemas/fields";
 import { sql } from "drizzle-orm";
-import { boolean, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 import { identity, instant, tsvector } from "../../../database/columns.ts";
 
@@ -10,7 +10,7 @@ export const users = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     serialNumber: identity().unique(),
-    email: text().notNull().unique(),
+    email: text().notNull(),
     passwordHash: text().notNull(),
     name: text().notNull(),
     searchVector: tsvector().notNull(),
@@ -22,10 +22,20 @@ export const users = pgTable(
     listed: boolean().notNull().default(false),
     biometricEnabled: boolean().notNull().default(false),
     termsAcceptedAt: instant().notNull(),
-    /** A deleted account keeps its row, without personal data, because financial records reference it. */
+    /**
+     * A deleted account keeps its row, because financial records reference it. `name` and `phone` remain
+     * until its bookings are settled; the other personal data is erased at once.
+     */
     deletedAt: instant()
   },
   (table) => [
+    // Updating a column of a full unique index locks the row against foreign key checks, which deadlocks.
+    uniqueIndex("users_one_account_per_email")
+      .on(table.email)
+      .where(sql`${table.deletedAt} is null`),
+    index()
+      .on(table.deletedAt)
+      .where(sql`${table.deletedAt} is not null`),
     index().using("gin", table.searchVector).with({ fastupdate: false }),
     index()
       .on(table.role)

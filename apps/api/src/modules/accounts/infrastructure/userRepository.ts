@@ -1,8 +1,9 @@
 import type { User, UserListQuery } from "@rueda/shared/schemas/accounts";
 import { and, desc, eq, isNull, or, sql } from "drizzle-orm";
 
+import { AppError } from "../../../appError.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
-import { buildSearchVector, matchesSearchQuery } from "../../../database/nameSearch.ts";
+import { buildSearchVector, matchesPersonQuery } from "../../../database/nameSearch.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
 import { users } from "./tables.ts";
 
@@ -69,11 +70,35 @@ export async function findUser(executor: Executor, userId: string): Promise<User
   return user;
 }
 
+const selectUserForShare = prepareQuery("select_user_for_share", (executor) =>
+  executor
+    .select(userColumns)
+    .from(users)
+    .where(and(eq(users.id, sql.placeholder("userId")), isNotDeleted))
+    .for("share")
+);
+
+/**
+ * Delays the user's deletion until the transaction ends, so that the deletion sees its rows. Call it before
+ * any other lock. Returns undefined when the user does not exist or is deleted.
+ */
+export async function lockActiveUser(transaction: Transaction, userId: string): Promise<User | undefined> {
+  const [user] = await selectUserForShare(transaction).execute({ userId });
+  return user;
+}
+
+/** `lockActiveUser` for the requesting user. */
+export async function requireActiveUser(transaction: Transaction, userId: string): Promise<void> {
+  if (!(await lockActiveUser(transaction, userId))) {
+    throw new AppError("UNAUTHENTICATED", `user ${userId} is deleted`);
+  }
+}
+
 export async function findCredentials(executor: Executor, email: string) {
   const [credentials] = await executor
     .select({ user: userColumns, passwordHash: users.passwordHash })
     .from(users)
-    .where(eq(users.email, email));
+    .where(and(eq(users.email, email), isNotDeleted));
   return credentials;
 }
 
@@ -98,7 +123,10 @@ export async function searchUsers(executor: Executor, listQuery: UserListQuery):
         isBeforeCursor(users.serialNumber, listQuery),
         role && eq(users.role, role),
         query
-          ? or(matchesSearchQuery(users.searchVector, query), eq(users.email, query.toLowerCase()))
+          ? or(
+              matchesPersonQuery({ searchVector: users.searchVector, phone: users.phone }, query),
+              eq(users.email, query.toLowerCase())
+            )
           : undefined
       )
     )

@@ -35,7 +35,12 @@ export const connections = pgTable(
 /** A block applies to every event. */
 export const blocks = pgTable(
   "blocks",
-  { blockerId: userReference(), blockedId: userReference() },
+  {
+    blockerId: userReference(),
+    blockedId: userReference(),
+    /** The name that the blocker sent. It labels a user whose profile the blocker may not see. */
+    knownName: text().notNull().default("")
+  },
   (table) => [primaryKey({ columns: [table.blockerId, table.blockedId] }), index().on(table.blockedId)]
 );
-export type Block = typeof blocks.$inferSelect;
+export type Block = typeof blocks.$inferInsert;
