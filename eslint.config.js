@@ -25,7 +25,7 @@ const moduleTiers = [
   ["chat", "locations"],
   ["bookingTransfers"],
   ["bookingWorkflows"],
-  ["accountDeletion", "reports"]
+  ["accountDeletion", "eventWorkflows", "reports"]
 ];
 
 const tierPolicies = moduleTiers.slice(1).map((names, index) => ({

@@ -2,7 +2,7 @@ import type {
   CreateEventRequest,
   EventDetail,
   ExtraRequest,
-  PublicationStatus,
+  EditableStatus,
   RoomOptionRequest
 } from "@rueda/shared/schemas/events";
 
@@ -10,7 +10,7 @@ import { requireData } from "./ApiClient.ts";
 import type { UserClient } from "./UserClient.ts";
 
 export interface EventDefinition extends CreateEventRequest {
-  status?: PublicationStatus;
+  status?: EditableStatus;
   roomOptions: RoomOptionRequest[];
   extras: ExtraRequest[];
   collaboratorIds: string[];

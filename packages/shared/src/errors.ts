@@ -41,6 +41,11 @@ export const errorStatuses = {
   /** `missing`: `PublicationRequirement[]` */
   EVENT_INCOMPLETE: 409,
   EVENT_HAS_BOOKINGS: 409,
+  EVENT_HAS_UNSETTLED_MONEY: 409,
+  EVENT_CANCELLED: 409,
+  EVENT_NOT_CANCELLABLE: 409,
+  EVENT_NOT_DELETABLE: 409,
+  LAST_BOOKABLE_OPTION: 409,
   /** `capacity`, `booked` */
   CAPACITY_BELOW_BOOKED: 409,
   ITEM_ALREADY_SOLD: 409,
@@ -75,6 +80,8 @@ export const errorStatuses = {
   ALREADY_PAIRED: 409,
   /** `roomNumber` */
   ROOM_NUMBER_TAKEN: 409,
+  /** `roomNumber`, `roommateRoomNumber` */
+  ROOM_CHOICE_REQUIRED: 409,
 
   // Programme
   SESSION_DUPLICATE: 409,

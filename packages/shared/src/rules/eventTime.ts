@@ -89,6 +89,7 @@ export function getEventStatus(
   now: Date
 ): EventStatus {
   if (event.publicationStatus === "draft") return "draft";
+  if (event.publicationStatus === "cancelled") return "cancelled";
   const today = getLocalDate(now, event.timeZone);
   if (today > event.endDate) return "finished";
   return today >= event.startDate ? "running" : event.publicationStatus;

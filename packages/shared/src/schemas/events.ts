@@ -15,9 +15,10 @@ import {
   priceCentsSchema
 } from "./fields.ts";
 
-export const publicationStatuses = ["draft", "open", "closed"] as const;
+const editableStatuses = ["draft", "open", "closed"] as const;
+export const publicationStatuses = [...editableStatuses, "cancelled"] as const;
 export const eventStatuses = [...publicationStatuses, "running", "finished"] as const;
-export type PublicationStatus = (typeof publicationStatuses)[number];
+export type EditableStatus = (typeof editableStatuses)[number];
 export type EventStatus = (typeof eventStatuses)[number];
 
 export const roomTypes = ["single", "shared_double", "pass"] as const;
@@ -151,7 +152,7 @@ export const createEventRequestSchema = eventFieldsSchema
 export type CreateEventRequest = z.infer<typeof createEventRequestSchema>;
 
 export const updateEventRequestSchema = eventFieldsSchema
-  .extend({ status: z.enum(publicationStatuses) })
+  .extend({ status: z.enum(editableStatuses) })
   .partial();
 export type UpdateEventRequest = z.infer<typeof updateEventRequestSchema>;
 

@@ -14,6 +14,10 @@ export const notificationKinds = [
   "transfer_offered",
   "transfer_updated",
   "waitlist_offer",
+  "waitlist_ended",
+  "room_changed",
+  "event_moved",
+  "event_cancelled",
   "connection_request",
   "chat_message"
 ] as const;

@@ -8,6 +8,7 @@ const statusTones: Record<EventStatus, Tone> = {
   draft: "neutral",
   open: "success",
   closed: "info",
+  cancelled: "danger",
   running: "accent",
   finished: "neutral"
 };

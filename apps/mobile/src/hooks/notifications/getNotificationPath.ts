@@ -24,6 +24,7 @@ export function getNotificationPath(
     case "connection_request":
       return `/events/${eventId}/hub/people`;
     case "waitlist_offer":
+    case "waitlist_ended":
       return `/events/${eventId}`;
     case "transfer_offered":
     case "transfer_updated":

@@ -1,4 +1,4 @@
-import type { PublicationStatus } from "@rueda/shared/schemas/events";
+import type { EditableStatus } from "@rueda/shared/schemas/events";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Lock from "lucide-react-native/icons/lock";
 import LockOpen from "lucide-react-native/icons/lock-open";
@@ -17,7 +17,7 @@ export function StatusChangeRow({
   targetStatus
 }: {
   eventId: string;
-  targetStatus: PublicationStatus;
+  targetStatus: EditableStatus;
 }) {
   const { t } = useTranslation(["manage", "common"]);
   const { showToast } = useToast();

@@ -26,6 +26,8 @@ const appearancesByKind: Partial<Record<NotificationKind, { icon: LucideIcon; to
   payment_voided: { icon: Banknote, tone: "danger" },
   booking_cancelled: { icon: TicketX, tone: "danger" },
   booking_expired: { icon: TicketX, tone: "danger" },
+  event_moved: { icon: CalendarClock, tone: "accent" },
+  event_cancelled: { icon: TicketX, tone: "danger" },
   waitlist_offer: { icon: Ticket, tone: "success" },
   connection_request: { icon: UserPlus, tone: "info" }
 };

@@ -9,7 +9,7 @@ import { ListRow } from "../../components/ui/ListRow";
 import { Section } from "../../components/ui/Section";
 import { useFormatters } from "../../i18n/useFormatters";
 
-const sectionOrder: EventStatus[] = ["running", "open", "closed", "draft", "finished"];
+const sectionOrder: EventStatus[] = ["running", "open", "closed", "draft", "cancelled", "finished"];
 
 export function EventSections({ events }: { events: EventListItem[] }) {
   const { t } = useTranslation(["manage", "events"]);
