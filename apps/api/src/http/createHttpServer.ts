@@ -6,6 +6,7 @@ import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fas
 
 import type { Dependencies } from "../dependencies.ts";
 import { RequestLogController } from "../logger.ts";
+import { clientSocketStorage } from "../workQueue.ts";
 import { handleClientError, handleError, handleUnknownRoute } from "./errorHandlers.ts";
 import type { App } from "./routing.ts";
 
@@ -52,6 +53,12 @@ export async function createHttpServer({ logger, settings }: Dependencies): Prom
   app.setNotFoundHandler(handleUnknownRoute);
   acceptEmptyJsonBody(app);
   disableKeepAliveOnClose(app);
+  // Responses hold personal data. A route whose response may be cached replaces the header.
+  app.addHook("onRequest", (_request, reply, done) => {
+    reply.header("cache-control", "no-store");
+    done();
+  });
+  app.addHook("preHandler", (request, _reply, done) => clientSocketStorage.run(request.socket, done));
 
   await app.register(multipart);
   await app.register(helmet, {

@@ -6,6 +6,8 @@ import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from
 
 import { AppError, createNotFoundError, createValidationError } from "../appError.ts";
 
+const BUSY_RETRY_AFTER_SECONDS = 3;
+
 function convertToAppError(error: FastifyError): AppError {
   if (error instanceof AppError) return error;
   if (error.validation) {
@@ -28,6 +30,7 @@ function convertToAppError(error: FastifyError): AppError {
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { code, message, details } = convertToAppError(error);
   if (code === "INTERNAL_ERROR") request.log.error({ err: error }, "request failed");
+  if (code === "SERVER_BUSY") reply.header("retry-after", BUSY_RETRY_AFTER_SECONDS);
   reply.status(errorStatuses[code]).send({ error: { code, message, details } });
 }
 

@@ -1,0 +1,37 @@
+import { AsyncLocalStorage } from "node:async_hooks";
+import type { Socket } from "node:net";
+
+import pLimit from "p-limit";
+
+import { AppError } from "./appError.ts";
+
+/** The socket of the HTTP request that is being handled. A job has none. */
+export const clientSocketStorage = new AsyncLocalStorage<Socket>();
+
+interface WorkQueueOptions {
+  name: string;
+  concurrency: number;
+  maxWaitingCount: number;
+}
+
+/**
+ * Returns a function that runs at most `concurrency` tasks at a time. It rejects with `SERVER_BUSY` when
+ * the queue is full, and skips a task whose client has disconnected. The app repeats a request that got
+ * `SERVER_BUSY`, so store nothing before calling it.
+ */
+export function createWorkQueue({ name, concurrency, maxWaitingCount }: WorkQueueOptions) {
+  const limit = pLimit(concurrency);
+
+  return async function runTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    if (limit.pendingCount >= maxWaitingCount) {
+      throw new AppError("SERVER_BUSY", `the ${name} queue has reached maxWaitingCount ${maxWaitingCount}`);
+    }
+    const clientSocket = clientSocketStorage.getStore();
+    return limit(() => {
+      if (clientSocket?.destroyed) {
+        throw new AppError("SERVER_BUSY", `the client disconnected while in the ${name} queue`);
+      }
+      return task();
+    });
+  };
+}
