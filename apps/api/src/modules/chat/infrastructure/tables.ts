@@ -82,7 +82,7 @@ export const adminChats = pgTable(
     eventId: eventReference(),
     attendeeId: uuid().notNull(),
     lastMessageId: uuid().notNull(),
-    /** The sequence of the attendee's latest message. */
+    /** The sequence of the attendee's latest message that is not deleted. */
     attendeeSequence: integer().notNull(),
     staffReadSequence: integer().notNull().default(0),
     /** Renewed by every message. */
@@ -122,7 +122,6 @@ export const reportCopies = pgTable("report_copies", {
   messageId: uuid()
     .primaryKey()
     .references(() => messages.id),
-  senderName: text().notNull(),
   text: text(),
   photoUrl: text(),
   photoAspectRatio: doublePrecision(),

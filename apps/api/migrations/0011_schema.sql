@@ -1,0 +1,1 @@
+ALTER TABLE "report_copies" DROP COLUMN "sender_name";
