@@ -25,7 +25,7 @@ const moduleTiers = [
   ["chat", "locations"],
   ["bookingTransfers"],
   ["bookingWorkflows"],
-  ["accountDeletion", "eventWorkflows", "reports"]
+  ["accountDeletion", "eventWorkflows", "photoCleanup", "reports"]
 ];
 
 const tierPolicies = moduleTiers.slice(1).map((names, index) => ({

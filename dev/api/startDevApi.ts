@@ -21,6 +21,7 @@ export const devSettings: Settings = {
   trustedProxies: [],
   accountRequestsPerMinute: RATE_LIMIT,
   addressRequestsPerMinute: RATE_LIMIT,
+  photoQuotaMegabytes: 200,
   photoUploadsPerHour: RATE_LIMIT
 };
 

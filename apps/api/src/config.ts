@@ -17,6 +17,7 @@ export interface Settings {
   trustedProxies: string[];
   accountRequestsPerMinute: number;
   addressRequestsPerMinute: number;
+  photoQuotaMegabytes: number;
   photoUploadsPerHour: number;
 }
 
@@ -62,6 +63,7 @@ export function loadConfig(environment: Environment = process.env) {
     trustedProxies: server.TRUSTED_PROXIES,
     accountRequestsPerMinute: server.ACCOUNT_REQUESTS_PER_MINUTE,
     addressRequestsPerMinute: server.ADDRESS_REQUESTS_PER_MINUTE,
+    photoQuotaMegabytes: server.PHOTO_QUOTA_MEGABYTES,
     photoUploadsPerHour: server.PHOTO_UPLOADS_PER_HOUR
   };
 

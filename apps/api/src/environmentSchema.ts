@@ -45,9 +45,10 @@ export const serverVariablesSchema = databaseVariablesSchema.extend({
   TERMS_URL: webUrlSchema,
   PRIVACY_URL: webUrlSchema,
   LOG_LEVEL: z.enum(["error", "warn", "info", "debug"]).default("info"),
-  TRUSTED_PROXIES: addressListSchema.default([]),
+  TRUSTED_PROXIES: addressListSchema.default(["127.0.0.0/8", "::1"]),
   ACCOUNT_REQUESTS_PER_MINUTE: limitSchema.default(600),
   ADDRESS_REQUESTS_PER_MINUTE: limitSchema.default(6_000),
+  PHOTO_QUOTA_MEGABYTES: limitSchema.default(200),
   PHOTO_UPLOADS_PER_HOUR: limitSchema.default(60)
 });
 

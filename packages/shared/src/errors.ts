@@ -35,6 +35,10 @@ export const errorStatuses = {
   PHOTO_INVALID: 400,
   /** `limitMegapixels` */
   PHOTO_RESOLUTION_TOO_HIGH: 400,
+  /** `limitPixels` */
+  PHOTO_EDGE_TOO_LONG: 400,
+  /** `limitMegabytes` */
+  PHOTO_QUOTA_EXCEEDED: 409,
   PHOTO_NOT_OWNED: 400,
 
   // Events

@@ -3,7 +3,6 @@ export const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_JSON_BODY_BYTES = 256 * 1024;
 export const MAX_FRAME_BYTES = 32 * 1024;
 export const MAX_PHOTO_BYTES = 10 * BYTES_PER_MEGABYTE;
-export const MAX_PHOTO_MEGAPIXELS = 64;
 export const MAX_IMPORT_BYTES = 2 * BYTES_PER_MEGABYTE;
 export const MAX_IMPORT_ROWS = 5_000;
 export const MAX_MESSAGE_CODE_POINTS = 2_000;

@@ -4,11 +4,13 @@ import { expireBookingsJob } from "../modules/bookingWorkflows/index.ts";
 import { eraseExpiredLocationsJob } from "../modules/locations/index.ts";
 import { deliverEmailJob, deliverPushJob } from "../modules/notifications/index.ts";
 import { reconcilePaymentsJob } from "../modules/payments/index.ts";
+import { deleteUnusedPhotosJob } from "../modules/photoCleanup/index.ts";
 import { expireWaitlistHoldsJob } from "../modules/waitlist/index.ts";
 import type { JobDefinition } from "./jobQueue.ts";
 
 export const jobDefinitions: JobDefinition[] = [
   deleteExpiredCredentialsJob,
+  deleteUnusedPhotosJob,
   deliverEmailJob,
   deliverPushJob,
   eraseExpiredLocationsJob,

@@ -1,4 +1,4 @@
-const PHOTO_URL_PREFIX = "/photos/";
+export const PHOTO_URL_PREFIX = "/photos/";
 
 export function getPhotoUrl(photoId: string): string {
   return PHOTO_URL_PREFIX + photoId;

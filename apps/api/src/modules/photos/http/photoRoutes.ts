@@ -14,7 +14,12 @@ import {
   type App
 } from "../../../http/routing.ts";
 import { uploadPhoto } from "../application/uploadPhoto.ts";
-import { findPhotoContent } from "../infrastructure/photoRepository.ts";
+import { createPhotoStream } from "../infrastructure/createPhotoStream.ts";
+import { findPhoto } from "../infrastructure/photoRepository.ts";
+import { UploadBudget } from "./UploadBudget.ts";
+
+/** Closes a download whose client has stopped reading. */
+const DOWNLOAD_IDLE_TIMEOUT_MS = 60_000;
 
 /** Decides whether `user` may see another user's private photo. */
 type PhotoAuthorizer = (executor: Executor, user: User, photoId: string) => Promise<boolean>;
@@ -24,6 +29,8 @@ export function registerPhotoRoutes(
   dependencies: Dependencies,
   canViewPhoto: PhotoAuthorizer
 ): void {
+  const uploadBudget = new UploadBudget();
+
   app.post(
     "/photos",
     {
@@ -31,8 +38,12 @@ export function registerPhotoRoutes(
       schema: { ...fileUploadSchema, response: buildResponseSchema(uploadedPhotoSchema) }
     },
     async (request) => {
-      const { content } = await readUploadedFile(request, MAX_PHOTO_BYTES);
-      return { data: await uploadPhoto(dependencies, { ownerId: request.user.id, content }) };
+      const userId = request.user.id;
+      const byteCount = Math.min(Number(request.headers["content-length"] ?? Infinity), MAX_PHOTO_BYTES);
+      return uploadBudget.runUpload({ userId, byteCount }, async () => {
+        const { content } = await readUploadedFile(request, MAX_PHOTO_BYTES);
+        return { data: await uploadPhoto(dependencies, { ownerId: userId, content }) };
+      });
     }
   );
 
@@ -43,16 +54,20 @@ export function registerPhotoRoutes(
     async (request, reply) => {
       const { database } = dependencies;
       const photoId = request.params.id;
-      const photo = await findPhotoContent(database, photoId, request.query.size);
+      const photo = await findPhoto(database, photoId);
       if (!photo || photo.usage === "private") {
         const user = await app.authenticateRequest(request);
         const isAllowed = photo?.ownerId === user.id || (await canViewPhoto(database, user, photoId));
         if (!photo || !isAllowed) throw createNotFoundError("photo", photoId);
       }
+      const { size } = request.query;
+      const byteCount = photo.byteCounts[size];
+      reply.raw.setTimeout(DOWNLOAD_IDLE_TIMEOUT_MS);
       return reply
         .type("image/jpeg")
+        .header("content-length", byteCount)
         .header("cache-control", "private, max-age=86400, immutable")
-        .send(photo.content);
+        .send(createPhotoStream(database, { id: photoId, size, byteCount }));
     }
   );
 }

@@ -1,8 +1,8 @@
-import { MAX_PHOTO_MEGAPIXELS } from "@rueda/shared/limits";
 import pLimit from "p-limit";
 import sharp from "sharp";
 
 import { AppError } from "../../../appError.ts";
+import { requireSupportedResolution } from "../domain/resolutionLimits.ts";
 
 const FULL_SIZE_PIXELS = 1_600;
 const THUMBNAIL_SIZE_PIXELS = 480;
@@ -10,6 +10,8 @@ const ACCEPTED_FORMATS = ["jpeg", "png", "webp", "gif", "heif"];
 
 // sharp shares libuv's four threads with password hashing and DNS.
 const limitEncoding = pLimit(1);
+// No image is processed twice, so the operation cache would only retain decoded pixels.
+sharp.cache(false);
 
 function throwInvalidPhoto(): never {
   throw new AppError("PHOTO_INVALID", "file is not a decodable JPEG, PNG, WebP, GIF or AVIF image");
@@ -26,19 +28,11 @@ function resizeToJpeg(content: Buffer, sizePixels: number) {
 
 /** Decodes, rotates and resizes an upload. The output has no metadata. */
 export async function encodePhoto(content: Buffer) {
-  const { format, width, height } = await Promise.try(() =>
-    sharp(content, { limitInputPixels: false }).metadata()
-  ).catch(throwInvalidPhoto);
-  if (!ACCEPTED_FORMATS.includes(format)) throwInvalidPhoto();
-  if (width * height > MAX_PHOTO_MEGAPIXELS * 1_000_000) {
-    throw new AppError(
-      "PHOTO_RESOLUTION_TOO_HIGH",
-      `file of ${width}x${height} pixels exceeds the limit of ${MAX_PHOTO_MEGAPIXELS} megapixels`,
-      {
-        limitMegapixels: MAX_PHOTO_MEGAPIXELS
-      }
-    );
-  }
+  const header = await Promise.try(() => sharp(content, { limitInputPixels: false }).metadata()).catch(
+    throwInvalidPhoto
+  );
+  if (!ACCEPTED_FORMATS.includes(header.format)) throwInvalidPhoto();
+  requireSupportedResolution(header);
 
   return limitEncoding(async () => {
     const full = await resizeToJpeg(content, FULL_SIZE_PIXELS).catch(throwInvalidPhoto);

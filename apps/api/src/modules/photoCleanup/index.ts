@@ -1,0 +1,1 @@
+export { deleteUnusedPhotosJob } from "./application/deleteUnusedPhotos.ts";
