@@ -6,14 +6,10 @@ import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 
 function serializeError(error: unknown): object {
   // A DrizzleQueryError quotes its bound parameters in its message and its stack.
   if (error instanceof DrizzleQueryError) return { ...serializeError(error.cause), query: error.query };
-  if (!(error instanceof Error)) return { type: typeof error };
-  return {
-    type: error.name,
-    code: "code" in error ? error.code : undefined,
-    message: error.message,
-    stack: error.stack,
-    cause: error.cause === undefined ? undefined : serializeError(error.cause)
-  };
+  if (typeof error !== "object" || error === null) return { type: typeof error, message: String(error) };
+  // pg-boss emits plain objects that have an error's fields.
+  const { name, code, message, stack, cause } = error as Partial<NodeJS.ErrnoException>;
+  return { type: name, code, message, stack, cause: cause === undefined ? undefined : serializeError(cause) };
 }
 
 /** Logs the route pattern, because the URL can hold search text. */

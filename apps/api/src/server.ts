@@ -1,5 +1,3 @@
-import closeWithGrace from "close-with-grace";
-
 import { buildApp } from "./app.ts";
 import { requireDatabaseConnection, runCommand } from "./commands/runCommand.ts";
 import { ConfigError, loadConfig } from "./config.ts";
@@ -8,10 +6,9 @@ import { createLogger } from "./logger.ts";
 import { createGorushPushSender, createSmtpMailer } from "./modules/notifications/index.ts";
 import { createHyperswitchGateway } from "./modules/payments/index.ts";
 import { LibreTranslateTranslator } from "./modules/translations/index.ts";
-import { closeDependencies, openDependencies } from "./openDependencies.ts";
+import { openDependencies } from "./openDependencies.ts";
 import { systemClock } from "./ports/clock.ts";
-
-const SHUTDOWN_TIMEOUT_MS = 25_000;
+import { registerShutdown } from "./registerShutdown.ts";
 
 await runCommand(async () => {
   const config = loadConfig();
@@ -26,17 +23,12 @@ await runCommand(async () => {
     clock: systemClock,
     mailer: config.smtp ? createSmtpMailer(config.smtp) : null,
     paymentGateway: config.hyperswitch ? createHyperswitchGateway(config.hyperswitch) : null,
-    pushSender: config.gorush ? createGorushPushSender(config.gorush) : null,
+    pushSender: config.gorush ? createGorushPushSender({ ...config.gorush, logger }) : null,
     translator: config.libreTranslate ? new LibreTranslateTranslator(config.libreTranslate) : null
   });
   const app = await buildApp(dependencies);
 
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ signal, err }) => {
-    if (err) logger.fatal({ err }, "shutting down after an uncaught error");
-    else logger.info({ signal }, "shutting down");
-    await app.close();
-    await closeDependencies(dependencies);
-  });
+  registerShutdown(app, dependencies);
 
   await startWorkers(dependencies);
   await scheduleJobs(dependencies);

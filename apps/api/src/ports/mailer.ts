@@ -7,3 +7,6 @@ export interface Email {
 export interface Mailer {
   sendEmail(email: Email): Promise<void>;
 }
+
+/** The server refused the e-mail in a way that a retry cannot change. */
+export class EmailRefusedError extends Error {}

@@ -7,16 +7,18 @@ export interface Push extends PushTokenRequest {
   title: string;
   body: string;
   data: NotificationTarget;
+  /** The platform discards the push when it cannot deliver it within this time. */
+  timeToLiveSeconds: number;
 }
 
 export interface PushResult {
-  /** Tokens whose delivery failed and can be retried. */
+  /** Tokens that certainly received nothing, and for which a retry can succeed. */
   failedTokens: string[];
   /** Tokens that the platform no longer accepts. */
   invalidTokens: string[];
 }
 
 export interface PushSender {
-  /** Sends at most `MAX_PUSH_BATCH_SIZE` pushes. Rejects when none was accepted. */
+  /** Sends at most `MAX_PUSH_BATCH_SIZE` pushes. Rejects only when it is certain that none was accepted. */
   sendPushes(pushes: Push[]): Promise<PushResult>;
 }

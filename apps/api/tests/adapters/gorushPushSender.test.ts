@@ -2,19 +2,23 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
+import { createLogger } from "../../src/logger.ts";
 import { createGorushPushSender } from "../../src/modules/notifications/infrastructure/gorushPushSender.ts";
 import { startGorushSimulator } from "./support/startGorushSimulator.ts";
 
 const data = { kind: "announcement", eventId: randomUUID() };
 
 function buildPush(token, platform = "ios") {
-  return { token, platform, title: "Autobús", body: "Sale a las 10:00", data };
+  return { token, platform, title: "Autobús", body: "Sale a las 10:00", data, timeToLiveSeconds: 600 };
 }
 
 async function createSender(testContext, { timeoutMs, ...simulatorOptions } = {}) {
   const { url, notifications } = await startGorushSimulator(testContext, simulatorOptions);
+  const logLines = [];
+  const logger = createLogger("warn", { write: (line) => logLines.push(JSON.parse(line)) });
   return {
-    sender: createGorushPushSender({ url, iosBundleId: "app.rueda.mobile", timeoutMs }),
+    sender: createGorushPushSender({ url, iosBundleId: "app.rueda.mobile", logger, timeoutMs }),
+    logLines,
     notifications
   };
 }
@@ -45,7 +49,13 @@ test("sends an Android push without a topic", async (testContext) => {
   assert.equal(notifications[0].topic, undefined);
 });
 
-for (const error of ["Unregistered", "BadDeviceToken", "NotRegistered", "Requested entity was not found."]) {
+for (const error of [
+  "Unregistered",
+  "BadDeviceToken",
+  "ExpiredToken",
+  "NotRegistered",
+  "Requested entity was not found."
+]) {
   test(`reports the token as invalid after the error "${error}"`, async (testContext) => {
     const { sender } = await createSender(testContext, { errorsByToken: { stale: error } });
 
@@ -86,11 +96,41 @@ test("rejects an error status", async (testContext) => {
   await assert.rejects(sender.sendPushes([buildPush("iphone")]), /status 502/);
 });
 
-test("rejects after timeoutMs without a response", async (testContext) => {
+test("reports no token for a retry after timeoutMs, because gorush may still deliver", async (testContext) => {
   const { sender } = await createSender(testContext, {
     timeoutMs: 50,
     interceptRequest: (_request, reply) => reply.hijack()
   });
 
-  await assert.rejects(sender.sendPushes([buildPush("iphone")]), { name: "TimeoutError" });
+  const result = await sender.sendPushes([buildPush("iphone")]);
+
+  assert.deepEqual(result, { failedTokens: [], invalidTokens: [] });
+});
+
+for (const error of ["PayloadTooLarge", "DeviceTokenNotForTopic", "BadTopic", "SenderId mismatch"]) {
+  test(`neither retries nor deletes the token after the error "${error}"`, async (testContext) => {
+    const { sender } = await createSender(testContext, { errorsByToken: { iphone: error } });
+
+    const result = await sender.sendPushes([buildPush("iphone")]);
+
+    assert.deepEqual(result, { failedTokens: [], invalidTokens: [] });
+  });
+}
+
+test("logs the reason of each failure", async (testContext) => {
+  const errorsByToken = { first: "BadTopic", second: "BadTopic" };
+  const { sender, logLines } = await createSender(testContext, { errorsByToken });
+
+  await sender.sendPushes([buildPush("first"), buildPush("second")]);
+
+  assert.deepEqual(logLines[0].reasons, { BadTopic: 2 });
+});
+
+test("passes timeToLiveSeconds to both platforms", async (testContext) => {
+  const { sender, notifications } = await createSender(testContext);
+  testContext.mock.method(Date, "now", () => 1_800_000_000_000);
+
+  await sender.sendPushes([buildPush("iphone"), buildPush("pixel", "android")]);
+
+  assert.partialDeepStrictEqual(notifications, [{ expiration: 1_800_000_600 }, { android: { ttl: "600s" } }]);
 });

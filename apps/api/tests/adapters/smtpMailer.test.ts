@@ -4,6 +4,7 @@ import { test } from "node:test";
 import { noop } from "es-toolkit";
 
 import { createSmtpMailer } from "../../src/modules/notifications/infrastructure/smtpMailer.ts";
+import { EmailRefusedError } from "../../src/ports/mailer.ts";
 import { startSmtpServer } from "./support/startSmtpServer.ts";
 
 const from = "Rueda <hola@rueda.test>";
@@ -50,12 +51,22 @@ test("sends no credentials to a server without TLS", async (testContext) => {
   assert.deepEqual(logins, []);
 });
 
-test("rejects when the server refuses the recipient", async (testContext) => {
+async function sendToRefusingServer(testContext, responseCode, message) {
   const { host } = await startSmtpServer(testContext, {
-    onRcptTo: (_address, _session, callback) => callback(new Error("unknown mailbox"))
+    onRcptTo: (_address, _session, callback) => callback(Object.assign(new Error(message), { responseCode }))
   });
+  return createSmtpMailer({ url: `smtp://${host}`, from }).sendEmail(email);
+}
 
-  await assert.rejects(createSmtpMailer({ url: `smtp://${host}`, from }).sendEmail(email), /unknown mailbox/);
+test("rejects with EmailRefusedError when the server refuses the recipient", async (testContext) => {
+  await assert.rejects(
+    sendToRefusingServer(testContext, 550, "unknown mailbox"),
+    (error) => error instanceof EmailRefusedError && /unknown mailbox/.test(error.cause.message)
+  );
+});
+
+test("rejects with a retryable error when the server defers the recipient", async (testContext) => {
+  await assert.rejects(sendToRefusingServer(testContext, 451, "try later"), { responseCode: 451 });
 });
 
 test("rejects after timeoutMs without a greeting", async (testContext) => {

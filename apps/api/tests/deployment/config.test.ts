@@ -10,7 +10,8 @@ import { adapterVariableSchemas, serverVariablesSchema } from "../../src/environ
 import { requiredEnvironment } from "../support/productionProcess.ts";
 
 const environment = { ...requiredEnvironment, DATABASE_URL: "postgres://rueda@database.test/rueda" };
-const exampleEnvironment = parseEnv(readFileSync(new URL("../../.env.example", import.meta.url), "utf8"));
+const exampleText = readFileSync(new URL("../../.env.example", import.meta.url), "utf8");
+const exampleEnvironment = parseEnv(exampleText);
 const variableNames = [serverVariablesSchema, ...Object.values(adapterVariableSchemas)].flatMap(({ shape }) =>
   Object.keys(shape)
 );
@@ -75,6 +76,14 @@ test("splits TRUSTED_PROXIES at commas", () => {
   const { settings } = loadConfig({ ...environment, TRUSTED_PROXIES: "::1, 172.16.0.0/12" });
 
   assert.deepEqual(settings.trustedProxies, ["::1", "172.16.0.0/12"]);
+});
+
+test("trusts a proxy on loopback by default", () => {
+  assert.deepEqual(loadConfig(environment).settings.trustedProxies, ["127.0.0.0/8", "::1"]);
+});
+
+test(".env.example quotes every value, so that a # does not cut it", () => {
+  assert.equal(exampleText.match(/^\w+=(?!".*"$).*/gm), null);
 });
 
 test(".env.example lists every variable", () => {

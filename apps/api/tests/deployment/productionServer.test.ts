@@ -119,6 +119,25 @@ test("completes a request in progress before it exits on SIGTERM", async (testCo
   assert.equal((await pendingExit).exitCode, 0);
 });
 
+for (const signal of ["SIGINT", "SIGTERM"]) {
+  test(`completes a request in progress when ${signal} arrives twice`, async (testContext) => {
+    const hyperswitch = await startHyperswitch(testContext);
+    const { server, attendee, booking } = await startServerWithBooking(testContext, hyperswitch.environment);
+    const gatewayResponse = Promise.withResolvers();
+    hyperswitch.interceptRequest = () => gatewayResponse.promise;
+    const pendingPayment = attendee.createCardPayment(booking.id, { amountCents: 5_000 });
+    await waitUntil(() => hyperswitch.requests.some(({ url }) => url === "/payments"));
+
+    server.stopProcess(signal);
+    await waitUntil(() => server.output.stdout.includes("shutting down"));
+    const pendingExit = server.stopProcess(signal);
+    gatewayResponse.resolve();
+
+    assert.equal((await pendingPayment).status, 200);
+    assert.equal((await pendingExit).exitCode, 0);
+  });
+}
+
 test("sends a close frame to each socket before it exits on SIGTERM", async (testContext) => {
   const abnormalCloseCode = 1006;
   const { server, attendee } = await startServerWithBooking(testContext);

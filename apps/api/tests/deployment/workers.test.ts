@@ -7,6 +7,7 @@ import { enqueueJobs } from "../../src/jobs/jobQueue.ts";
 import { startWorkers } from "../../src/jobs/workers.ts";
 import { createLogger } from "../../src/logger.ts";
 import { deliverEmailJob } from "../../src/modules/notifications/index.ts";
+import { EmailRefusedError } from "../../src/ports/mailer.ts";
 import { api, database, fakes, staff, waitUntil } from "../support/harness.ts";
 
 test("workers deliver each e-mail of a backlog once", async () => {
@@ -34,4 +35,24 @@ test("workers schedule a retry for only the failed job of a batch", async (conte
     return rows.length === payloads.length && rows.map(({ state }) => state);
   });
   assert.deepEqual(states, ["completed", "retry"]);
+});
+
+test("completes an e-mail job that the server refuses permanently", async (context) => {
+  context.mock.method(fakes.mailer, "sendEmail", () => Promise.reject(new EmailRefusedError()));
+  const dependencies = { ...api.dependencies, logger: createLogger("silent") };
+
+  await assert.doesNotReject(
+    deliverEmailJob.run(dependencies, { userId: staff.id, title: "Hola", body: "Hola" })
+  );
+});
+
+test("logs the message of a job queue error that is a plain object", () => {
+  const logLines = [];
+  const logger = createLogger("warn", { write: (line) => logLines.push(JSON.parse(line)) });
+
+  logger.warn({
+    err: { message: "Connection terminated (Queue: deliver-push)", client: { password: "secret" } }
+  });
+
+  assert.deepEqual(logLines[0].err, { message: "Connection terminated (Queue: deliver-push)" });
 });

@@ -5,13 +5,15 @@ import { test } from "node:test";
 import { UserClient } from "@rueda/dev-api/client/UserClient";
 
 import {
+  advanceClock,
   api,
   createBookingFixture,
   createUser,
   fakes,
   requireData,
   runJob,
-  SocketClient
+  SocketClient,
+  staff
 } from "../support/harness.ts";
 
 const { pushSender } = fakes;
@@ -66,6 +68,24 @@ test("retries a push after the sender rejects", async (context) => {
   await runJob("deliver-push");
 
   assert.equal(listPushes(token).length, 1);
+});
+
+test("drops an announcement's push that the sender could not take for an hour", async () => {
+  const { event, token } = await createNoticeFixture();
+  await requireData(
+    staff.post(`/events/${event.id}/announcements`, { title: "Bus", body: "It leaves in 10 minutes." })
+  );
+  pushSender.failingTokens.add(token);
+  await runJob("deliver-push");
+
+  advanceClock({ hours: 1 });
+  pushSender.failingTokens.delete(token);
+  await runJob("deliver-push");
+
+  assert.deepEqual(
+    listPushes(token).map((push) => push.data.kind),
+    ["cash_received"]
+  );
 });
 
 test("retries only the device whose push failed", async () => {

@@ -49,3 +49,6 @@ export const unreadCountSchema = z.object({ unreadCount: z.int() });
 
 /** The body of `POST /me/notifications/read`. Without `id`, every item is marked. */
 export const markReadRequestSchema = z.object({ id: idSchema.optional() });
+
+/** The one Android notification channel. The app creates it, and each push names it. */
+export const ANDROID_CHANNEL_ID = "default";

@@ -9,6 +9,7 @@ import { enqueueJobs } from "../../../jobs/jobQueue.ts";
 import { defineSignal, publishSignal } from "../../../realtime/signals.ts";
 import { listUsersByIds } from "../../accounts/index.ts";
 import type { NotificationText } from "../domain/notificationText.ts";
+import { getPushDeadline } from "../domain/pushDeadline.ts";
 import { insertNotifications } from "../infrastructure/notificationRepository.ts";
 import { deliverEmailJob } from "./deliverEmail.ts";
 import { deliverPushJob } from "./deliverPush.ts";
@@ -28,7 +29,7 @@ export interface NotificationRequest {
 }
 
 /** Groups each request's recipients by language. Deleted accounts are omitted. */
-async function buildBatches(transaction: Transaction, requests: NotificationRequest[]) {
+async function buildBatches(transaction: Transaction, requests: NotificationRequest[], now: Date) {
   const recipientIds = requests.flatMap((request) => request.userIds);
   const usersById = keyBy(await listUsersByIds(transaction, recipientIds), (user) => user.id);
 
@@ -38,6 +39,7 @@ async function buildBatches(transaction: Transaction, requests: NotificationRequ
       chunk(users, RECIPIENT_BATCH_SIZE).map((batch) => ({
         ...getText(language),
         target,
+        deadline: getPushDeadline(target.kind, now),
         userIds: batch.map((user) => user.id)
       }))
     );
@@ -47,10 +49,11 @@ async function buildBatches(transaction: Transaction, requests: NotificationRequ
 /** Enqueues a push without an inbox item. */
 export async function pushToUsers(
   transaction: Transaction,
-  { jobQueue }: Dependencies,
+  { jobQueue, clock }: Dependencies,
   request: NotificationRequest
 ): Promise<void> {
-  await enqueueJobs(transaction, jobQueue, deliverPushJob, await buildBatches(transaction, [request]));
+  const batches = await buildBatches(transaction, [request], clock.now());
+  await enqueueJobs(transaction, jobQueue, deliverPushJob, batches);
 }
 
 /** Stores the inbox items and enqueues their pushes. A reminder is also e-mailed. */
@@ -60,7 +63,7 @@ export async function notifyUsers(
   ...requests: NotificationRequest[]
 ): Promise<void> {
   const now = clock.now();
-  const batches = await buildBatches(transaction, requests);
+  const batches = await buildBatches(transaction, requests, now);
   const items = batches.flatMap(({ userIds, target, title, body }) =>
     userIds.map((userId) => ({ ...target, userId, title, body }))
   );

@@ -1,6 +1,6 @@
 import { createTransport } from "nodemailer";
 
-import type { Mailer } from "../../../ports/mailer.ts";
+import { EmailRefusedError, type Mailer } from "../../../ports/mailer.ts";
 
 export interface SmtpOptions {
   url: string;
@@ -9,6 +9,14 @@ export interface SmtpOptions {
 }
 
 const DEFAULT_TIMEOUT_MS = 10_000;
+
+/** In SMTP, a 5xx reply is permanent and a 4xx reply is temporary. */
+function throwDeliveryError(error: Error & { responseCode?: number }): never {
+  const { responseCode = 0 } = error;
+  throw responseCode >= 500
+    ? new EmailRefusedError(`SMTP responseCode ${responseCode}`, { cause: error })
+    : error;
+}
 
 export function createSmtpMailer({ url, from, timeoutMs = DEFAULT_TIMEOUT_MS }: SmtpOptions): Mailer {
   const transport = createTransport({
@@ -23,7 +31,7 @@ export function createSmtpMailer({ url, from, timeoutMs = DEFAULT_TIMEOUT_MS }: 
 
   return {
     async sendEmail({ to, subject, text }) {
-      await transport.sendMail({ from, to, subject, text });
+      await transport.sendMail({ from, to, subject, text }).catch(throwDeliveryError);
     }
   };
 }
