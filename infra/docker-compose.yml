@@ -2,6 +2,10 @@
 #   docker compose --env-file apps/api/.env --file infra/docker-compose.yml up --build --detach
 name: rueda
 
+x-logging: &logging
+  driver: json-file
+  options: { max-size: 20m, max-file: "5" }
+
 services:
   api:
     build:
@@ -12,6 +16,8 @@ services:
       DATABASE_URL: postgres://rueda:${POSTGRES_PASSWORD}@database:5432/rueda
       HOST: 0.0.0.0
       PORT: "3000"
+      # The host's proxy connects through the gateway of the network below.
+      TRUSTED_PROXIES: 172.28.213.1${TRUSTED_PROXIES:+,${TRUSTED_PROXIES}}
     # Loopback only: a reverse proxy on the host terminates TLS.
     ports:
       - "127.0.0.1:${PORT:-3000}:3000"
@@ -19,6 +25,7 @@ services:
       database:
         condition: service_healthy
     init: true
+    logging: *logging
     cap_drop: [ALL]
     restart: unless-stopped
     # Longer than the server's shutdown timeout of 25 seconds.
@@ -26,6 +33,9 @@ services:
 
   database:
     image: postgres:17
+    # Parallel queries and VACUUM can exceed the default of 64 MB.
+    shm_size: 256mb
+    logging: *logging
     environment:
       POSTGRES_USER: rueda
       POSTGRES_DB: rueda
@@ -37,6 +47,12 @@ services:
       interval: 5s
       retries: 12
     restart: unless-stopped
+
+networks:
+  default:
+    ipam:
+      config:
+        - { subnet: 172.28.213.0/24, gateway: 172.28.213.1 }
 
 volumes:
   database:

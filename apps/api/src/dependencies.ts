@@ -3,6 +3,7 @@ import type { Logger } from "pino";
 
 import type { Settings } from "./config.ts";
 import type { Database } from "./database/connection.ts";
+import type { DatabaseTimeouts } from "./database/timeouts.ts";
 import type { Clock } from "./ports/clock.ts";
 import type { Mailer } from "./ports/mailer.ts";
 import type { PaymentGateway } from "./ports/paymentGateway.ts";
@@ -12,6 +13,7 @@ import type { Translator } from "./ports/translator.ts";
 /** What an entry point supplies. An adapter is null where the operator has not configured it. */
 export interface Services {
   databaseUrl: string;
+  databaseTimeouts?: DatabaseTimeouts;
   settings: Settings;
   logger: Logger;
   clock: Clock;

@@ -7,8 +7,8 @@ import { openJobQueue } from "./jobs/jobQueue.ts";
 /** Applies pending migrations, then opens the connection pool and the job queue. */
 export async function openDependencies(services: Services): Promise<Dependencies> {
   await migrateDatabase(services.databaseUrl);
-  const database = openDatabase(services.databaseUrl, services.logger);
-  const jobQueue = await openJobQueue(services.databaseUrl, services.logger, jobDefinitions);
+  const database = openDatabase(services.databaseUrl, services.logger, services.databaseTimeouts);
+  const jobQueue = await openJobQueue(services, jobDefinitions);
   return { ...services, database, jobQueue };
 }
 

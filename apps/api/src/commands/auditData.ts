@@ -1,6 +1,7 @@
 import { auditDatabase } from "../audit/auditDatabase.ts";
 import { loadDatabaseUrl } from "../config.ts";
 import { openDatabase } from "../database/connection.ts";
+import { defaultDatabaseTimeouts } from "../database/timeouts.ts";
 import { createLogger } from "../logger.ts";
 import { requireDatabaseConnection, runCommand } from "./runCommand.ts";
 
@@ -10,7 +11,9 @@ const VIOLATION_EXIT_CODE = 2;
 await runCommand(async () => {
   const databaseUrl = loadDatabaseUrl();
   await requireDatabaseConnection(databaseUrl);
-  const database = openDatabase(databaseUrl, createLogger("warn"));
+  // The audit reads whole tables. A timeout of 0 is disabled.
+  const timeouts = { ...defaultDatabaseTimeouts, statementMs: 0, queryMs: 0 };
+  const database = openDatabase(databaseUrl, createLogger("warn"), timeouts);
   const violations = await auditDatabase(database);
   await database.$client.end();
 

@@ -2,6 +2,8 @@ import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import pg from "pg";
 import type { Logger } from "pino";
 
+import { buildPoolConfig, closeSilentConnections, defaultDatabaseTimeouts } from "./timeouts.ts";
+
 /** A larger pool only lengthens the queue on contended inventory rows. */
 const POOL_SIZE = 10;
 
@@ -11,13 +13,18 @@ export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 /** The pool or an open transaction. */
 export type Executor = NodePgDatabase;
 
-export function openDatabase(databaseUrl: string, logger: Logger): Database {
+export function openDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  timeouts = defaultDatabaseTimeouts
+): Database {
   const pool = new pg.Pool({
-    connectionString: databaseUrl,
+    ...buildPoolConfig(databaseUrl, timeouts),
     max: POOL_SIZE,
     // The default of 4 assumes a spinning disk, and makes a name search scan every booking.
     onConnect: (client) => client.query("set random_page_cost = 1.1")
   });
+  closeSilentConnections(pool, timeouts);
   const logConnectionError = (error: Error) => logger.warn({ err: error }, "database connection lost");
   // An unhandled "error" event ends the process. The pool emits it for idle clients only.
   pool.on("error", logConnectionError);

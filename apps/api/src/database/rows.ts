@@ -3,6 +3,8 @@ import pg from "pg";
 
 const FOREIGN_KEY_VIOLATION = "23503";
 const UNIQUE_VIOLATION = "23505";
+const LOCK_NOT_AVAILABLE = "55P03";
+const QUERY_CANCELED = "57014";
 
 /** The row of a statement that always returns one. */
 export function getSingleRow<Row>(rows: Row[]): Row {
@@ -23,4 +25,10 @@ export function isForeignKeyViolation(error: unknown): boolean {
 
 export function isUniqueViolation(error: unknown): boolean {
   return getSqlState(error) === UNIQUE_VIOLATION;
+}
+
+/** True when PostgreSQL cancelled the statement at its lock timeout or its statement timeout. */
+export function isDatabaseTimeout(error: unknown): boolean {
+  const sqlState = getSqlState(error);
+  return sqlState === LOCK_NOT_AVAILABLE || sqlState === QUERY_CANCELED;
 }

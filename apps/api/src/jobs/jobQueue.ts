@@ -1,9 +1,9 @@
 import { sql } from "drizzle-orm";
 import { fromDrizzle, PgBoss } from "pg-boss";
-import type { Logger } from "pino";
 
 import type { Executor } from "../database/connection.ts";
-import type { Dependencies } from "../dependencies.ts";
+import { buildPoolConfig, defaultDatabaseTimeouts } from "../database/timeouts.ts";
+import type { Dependencies, Services } from "../dependencies.ts";
 
 export type JobQueue = PgBoss;
 
@@ -14,7 +14,7 @@ export interface JobDefinition<Payload extends object = object> {
   run(dependencies: Dependencies, payload: Payload): Promise<void>;
 }
 
-export const RETRY_LIMIT = 8;
+const RETRY_LIMIT = 8;
 export const RETRY_DELAY_SECONDS = 30;
 
 // Payloads hold personal text, so finished jobs are deleted soon.
@@ -30,11 +30,15 @@ const payloadQueueOptions = {
 };
 
 export async function openJobQueue(
-  databaseUrl: string,
-  logger: Logger,
+  { databaseUrl, logger, databaseTimeouts = defaultDatabaseTimeouts }: Services,
   jobs: JobDefinition[]
 ): Promise<JobQueue> {
-  const jobQueue = new PgBoss({ connectionString: databaseUrl, max: 2, maintenanceIntervalSeconds: 3_600 });
+  const poolConfig = {
+    ...buildPoolConfig(databaseUrl, databaseTimeouts),
+    query_timeout: databaseTimeouts.queryMs,
+    max: 2
+  };
+  const jobQueue = new PgBoss({ ...poolConfig, maintenanceIntervalSeconds: 3_600 });
   jobQueue.on("error", (error) => logger.warn({ err: error }, "job queue error"));
   await jobQueue.start();
   for (const job of jobs) {
