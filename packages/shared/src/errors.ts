@@ -10,6 +10,7 @@ export const errorStatuses = {
   FORBIDDEN: 403,
   NOT_FOUND: 404,
   IDEMPOTENCY_CONFLICT: 409,
+  /** From a password or code throttle: `reason`, `retryAfterMinutes`, `retryAfterHours` */
   RATE_LIMITED: 429,
   FEATURE_UNAVAILABLE: 409,
   INTERNAL_ERROR: 500,
@@ -30,6 +31,9 @@ export const errorStatuses = {
   RESET_CODE_INVALID: 400,
   LAST_STAFF_ACCOUNT: 409,
   MAIL_UNAVAILABLE: 503,
+
+  // People
+  CONNECTION_ALREADY_ANSWERED: 409,
 
   // Photos
   PHOTO_INVALID: 400,

@@ -24,6 +24,8 @@ export const guestSchema = z.object({
   reference: z.string(),
   /** Empty after the account is deleted. */
   name: z.string(),
+  /** Only in the list that staff download, for their search. */
+  phone: z.string().optional(),
   status: bookingStatusSchema,
   roomType: roomTypeSchema,
   extras: z.array(bookingExtraSchema.pick({ name: true, size: true, qty: true })),

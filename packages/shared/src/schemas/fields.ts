@@ -25,13 +25,20 @@ export function createTextSchema(maxLength: number) {
   return storableStringSchema.trim().max(maxLength);
 }
 
-/** A required name on one line, without the zero-width characters that pasted text can carry. */
+/** Control characters, and the Hangul and Braille characters that are drawn as a space. */
+const BLANK_CHARACTERS = /[\s\p{Cc}\u115F\u1160\u2800\u3164\uFFA0]+/gu;
+/** Excludes the joiners and variation selectors, which emoji and some scripts need. */
+const ZERO_WIDTH_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u206F]/g;
+const VISIBLE_CHARACTER = /[\p{L}\p{N}\p{P}\p{S}]/u;
+
+function removeInvisibleCharacters(text: string): string {
+  const cleanedText = text.replace(ZERO_WIDTH_CHARACTERS, "").replace(BLANK_CHARACTERS, " ");
+  return VISIBLE_CHARACTER.test(cleanedText) ? cleanedText : "";
+}
+
+/** A required name on one line, without the invisible characters that pasted text can carry. */
 export function createNameSchema(maxLength: number) {
-  return storableStringSchema
-    .overwrite((text) => text.replace(/[\u200B\u200E\u200F\u2060]/g, "").replace(/\s+/g, " "))
-    .trim()
-    .min(1)
-    .max(maxLength);
+  return storableStringSchema.overwrite(removeInvisibleCharacters).trim().min(1).max(maxLength);
 }
 
 const isSupportedYear = (isoText: string) => isoText.startsWith("20");

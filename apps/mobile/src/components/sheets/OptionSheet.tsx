@@ -1,4 +1,4 @@
-import { deburr } from "es-toolkit";
+import { matchesName } from "@rueda/shared/rules/nameSearch";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -20,8 +20,6 @@ interface OptionSheetProps<Value> extends SheetProps {
   onChange: (value: NoInfer<Value>) => void;
 }
 
-const normalizeText = (text: string) => deburr(text).toLowerCase().trim();
-
 export function OptionSheet<Value>({
   isVisible,
   onClose,
@@ -35,9 +33,7 @@ export function OptionSheet<Value>({
   if (!isVisible) return null;
 
   const matches = options
-    .filter(({ label, description = "" }) =>
-      normalizeText(`${label} ${description}`).includes(normalizeText(query))
-    )
+    .filter(({ label, description = "" }) => matchesName(`${label} ${description}`, query))
     .slice(0, maxVisibleOptionCount);
 
   function closeSheet() {

@@ -25,7 +25,9 @@ export const selectGuests = createSelector(
 
     const guests = new Map(list.guests.map((guest) => [guest.bookingId, guest]));
     for (const update of Object.values(updates)) {
-      if (update?.eventId === eventId) guests.set(update.guest.bookingId, update.guest);
+      if (update?.eventId !== eventId) continue;
+      // An update has no `phone`.
+      guests.set(update.guest.bookingId, { ...guests.get(update.guest.bookingId), ...update.guest });
     }
     for (const { bookingId, scannedAt, isUndone } of queuedScans) {
       const guest = guests.get(bookingId);

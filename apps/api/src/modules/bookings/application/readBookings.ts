@@ -36,7 +36,7 @@ export async function listEventBookings(
 
   const event = await requireEvent(database, eventId);
   const today = getLocalDate(clock.now(), event.timeZone);
-  if (user.role === "staff") return searchBookings(database, { ...search, today });
+  if (user.role === "staff") return searchBookings(database, { ...search, today, canSearchPhone: true });
 
   const page = await searchBookings(database, { eventId, query, cursor, limit, today, filter: "active" });
   return { ...page, data: bookingBalanceSchema.array().parse(page.data) };

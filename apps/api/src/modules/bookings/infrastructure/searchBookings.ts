@@ -2,10 +2,10 @@ import type { BookingFilter, BookingListItem, BookingListQuery } from "@rueda/sh
 import { and, desc, eq, getTableColumns, gt, isNotNull, lt, type SQL } from "drizzle-orm";
 
 import type { Executor } from "../../../database/connection.ts";
-import { matchesSearchQuery } from "../../../database/nameSearch.ts";
+import { matchesPersonQuery } from "../../../database/nameSearch.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
 import { users } from "../../accounts/index.ts";
-import { formatBookingReference, parseBookingReference } from "../domain/bookingIdentifiers.ts";
+import { formatBookingReference } from "../domain/bookingIdentifiers.ts";
 import { isActiveBooking } from "./bookingRepository.ts";
 import { bookings } from "./tables.ts";
 
@@ -22,17 +22,15 @@ export function getBookingFilterConditions(today: string): Record<BookingFilter,
   };
 }
 
-function matchesNameOrReference(query: string): SQL {
-  const serialNumber = parseBookingReference(query);
-  return serialNumber === null
-    ? matchesSearchQuery(users.searchVector, query)
-    : eq(bookings.serialNumber, serialNumber);
+function matchesQuery(query: string, canSearchPhone: boolean): SQL {
+  const columns = { searchVector: users.searchVector, serialNumber: bookings.serialNumber };
+  return matchesPersonQuery(canSearchPhone ? { ...columns, phone: users.phone } : columns, query);
 }
 
 /** Newest first. */
 export async function searchBookings(
   executor: Executor,
-  search: BookingListQuery & { eventId: string; today: string }
+  search: BookingListQuery & { eventId: string; today: string; canSearchPhone?: boolean }
 ): Promise<Page<BookingListItem>> {
   const { eventId, today, query, status, filter, roomOptionId, limit } = search;
   const rows = await executor
@@ -46,7 +44,7 @@ export async function searchBookings(
         status && eq(bookings.status, status),
         filter && getBookingFilterConditions(today)[filter],
         roomOptionId ? eq(bookings.roomOptionId, roomOptionId) : undefined,
-        query ? matchesNameOrReference(query) : undefined
+        query ? matchesQuery(query, search.canSearchPhone ?? false) : undefined
       )
     )
     .orderBy(desc(bookings.serialNumber))

@@ -74,7 +74,10 @@ export function registerCheckInRoutes(app: App, dependencies: Dependencies): voi
     { schema: { params, querystring: pageQuerySchema, response: buildPageResponseSchema(guestSchema) } },
     async (request) => {
       const { eventId } = await requireDoorAccess(request);
-      return listGuests(database, eventId, request.query);
+      return listGuests(database, eventId, {
+        ...request.query,
+        includesPhone: request.user.role === "staff"
+      });
     }
   );
 

@@ -30,6 +30,7 @@ function selectGuests(executor: Executor) {
       serialNumber: bookings.serialNumber,
       qrToken: bookings.qrToken,
       name: users.name,
+      phone: users.phone,
       status: bookings.status,
       roomType: bookings.roomType,
       extras: extrasJson,
@@ -40,7 +41,12 @@ function selectGuests(executor: Executor) {
     .innerJoin(users, eq(users.id, bookings.userId));
 }
 
-function buildGuest({ qrToken, ...row }: Awaited<ReturnType<typeof selectGuests>>[number]): GuestRecord {
+/** Omits `phone`, which door crew may not see. */
+function buildGuest({
+  qrToken,
+  phone,
+  ...row
+}: Awaited<ReturnType<typeof selectGuests>>[number]): GuestRecord {
   return { ...row, tokenHash: hashQrToken(qrToken), reference: formatBookingReference(row.serialNumber) };
 }
 
@@ -60,12 +66,20 @@ export const lockGuestByQrToken = prepareGuestLock(bookings.qrToken);
 export const lockGuestByBookingId = prepareGuestLock(bookings.id);
 
 /** Includes every status, so that an offline phone can give the reason for a refusal. */
-export async function listGuests(executor: Executor, eventId: string, page: PageQuery): Promise<Page<Guest>> {
+export async function listGuests(
+  executor: Executor,
+  eventId: string,
+  page: PageQuery & { includesPhone: boolean }
+): Promise<Page<Guest>> {
   const rows = await selectGuests(executor)
     .where(and(eq(bookings.eventId, eventId), isBeforeCursor(bookings.serialNumber, page)))
     .orderBy(desc(bookings.serialNumber))
     .limit(page.limit + 1);
-  return buildPage(rows.map(buildGuest), page, (guest) => guest.serialNumber);
+  const guests = rows.map((row) => ({
+    ...buildGuest(row),
+    phone: page.includesPhone ? row.phone : undefined
+  }));
+  return buildPage(guests, page, (guest) => guest.serialNumber);
 }
 
 export async function listScannedGuests(
