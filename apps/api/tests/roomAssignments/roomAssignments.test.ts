@@ -1,45 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import {
-  cancelBooking,
-  createBookingFixture,
-  createEventFixture,
-  createUser,
-  requireData,
-  staff
-} from "../support/harness.ts";
-
-/** One shared-double booking per entry of `requestsByName`, which maps a name to the roommate it typed. */
-async function createGuests(requestsByName = { "Ana García": null, "Bea Soler": null, "Carla Ruiz": null }) {
-  const eventFixture = await createEventFixture({
-    roomOptions: [{ type: "shared_double", priceCents: 20_000, capacity: 10 }]
-  });
-  const guests = [];
-  for (const [name, roommateName] of Object.entries(requestsByName)) {
-    guests.push(
-      await createBookingFixture({ eventFixture, attendee: await createUser({ name }), roommateName })
-    );
-  }
-  return guests;
-}
+import { cancelBooking, requireData, staff } from "../support/harness.ts";
+import { createGuests, getAssignment, pairGuests, setRoomNumber } from "./roomFixtures.ts";
 
 async function listSuggestedNames(requestsByName) {
   const [{ event }] = await createGuests(requestsByName);
   const suggestions = await requireData(staff.get(`/events/${event.id}/room-suggestions`));
   return suggestions.map(({ first, second }) => [first.name, second.name]);
-}
-
-function pairGuests(first, second) {
-  return staff.put(`/bookings/${first.booking.id}/roommate`, { roommateBookingId: second.booking.id });
-}
-
-function setRoomNumber({ booking }, roomNumber) {
-  return staff.put(`/bookings/${booking.id}/room-number`, { roomNumber });
-}
-
-function getAssignment({ attendee, booking }) {
-  return requireData(attendee.get(`/bookings/${booking.id}/room-assignment`));
 }
 
 async function listGuestNames({ event }, filter) {
@@ -74,7 +42,7 @@ test("shows the roommate and the room number that was set on the other booking",
 
   await setRoomNumber(ana, " 12b ");
 
-  assert.deepEqual(await getAssignment(bea), { roomNumber: "12B", roommateName: "Ana García" });
+  assert.deepEqual(await getAssignment(bea), { roomNumber: "12B", roommateName: "Ana García", version: 2 });
 });
 
 test("lists a pair once", async () => {
@@ -122,6 +90,6 @@ test("leaves the room to the roommate of a removed guest", async () => {
 
   await staff.delete(`/bookings/${ana.booking.id}/room-assignment`);
 
-  assert.deepEqual(await getAssignment(ana), { roomNumber: null, roommateName: null });
-  assert.deepEqual(await getAssignment(bea), { roomNumber: "101", roommateName: null });
+  assert.deepEqual(await getAssignment(ana), { roomNumber: null, roommateName: null, version: 3 });
+  assert.deepEqual(await getAssignment(bea), { roomNumber: "101", roommateName: null, version: 3 });
 });

@@ -1,7 +1,10 @@
 import type {
+  PairRoommatesRequest,
   RoomAssignment,
   RoomGuest,
   RoomGuestQuery,
+  RoomNumberRequest,
+  RoomRemovalQuery,
   RoomSuggestion
 } from "@rueda/shared/schemas/roomAssignments";
 
@@ -17,6 +20,12 @@ export const roomAssignmentsApi = baseApi.enhanceEndpoints({ addTagTypes: ["Book
       providesTags: ["Booking"],
       extraOptions: { isCachedOffline: true }
     }),
+    // For staff. It is not cached offline, where hundreds of guests would evict other entries.
+    getGuestAssignment: build.query<RoomAssignment, string>({
+      query: (bookingId) => `/bookings/${bookingId}/room-assignment`,
+      providesTags: ["Booking"],
+      keepUnusedDataFor: 0
+    }),
     searchRoomGuests: build.infiniteQuery<Page<RoomGuest>, RoomGuestSearch, Cursor>({
       infiniteQueryOptions: cursorPagination,
       query: ({ queryArg: { eventId, ...search }, pageParam }) => ({
@@ -29,16 +38,20 @@ export const roomAssignmentsApi = baseApi.enhanceEndpoints({ addTagTypes: ["Book
       query: (eventId) => `/events/${eventId}/room-suggestions`,
       providesTags: ["Booking"]
     }),
-    pairRoommates: build.mutation<null, { bookingId: string; roommateBookingId: string }>({
+    pairRoommates: build.mutation<null, PairRoommatesRequest & { bookingId: string }>({
       query: ({ bookingId, ...body }) => ({ url: `/bookings/${bookingId}/roommate`, method: "PUT", body }),
       invalidatesTags: ["Booking"]
     }),
-    setRoomNumber: build.mutation<null, { bookingId: string; roomNumber: string | null }>({
+    setRoomNumber: build.mutation<null, RoomNumberRequest & { bookingId: string }>({
       query: ({ bookingId, ...body }) => ({ url: `/bookings/${bookingId}/room-number`, method: "PUT", body }),
       invalidatesTags: ["Booking"]
     }),
-    removeFromRoom: build.mutation<null, string>({
-      query: (bookingId) => ({ url: `/bookings/${bookingId}/room-assignment`, method: "DELETE" }),
+    removeFromRoom: build.mutation<null, RoomRemovalQuery & { bookingId: string }>({
+      query: ({ bookingId, ...params }) => ({
+        url: `/bookings/${bookingId}/room-assignment`,
+        method: "DELETE",
+        params
+      }),
       invalidatesTags: ["Booking"]
     })
   })
@@ -46,6 +59,7 @@ export const roomAssignmentsApi = baseApi.enhanceEndpoints({ addTagTypes: ["Book
 
 export const {
   useGetRoomAssignmentQuery,
+  useGetGuestAssignmentQuery,
   useSearchRoomGuestsInfiniteQuery,
   useGetRoomSuggestionsQuery,
   usePairRoommatesMutation,

@@ -1,3 +1,3 @@
-export { releaseRoomAssignment } from "./application/assignRooms.ts";
+export { releaseRoomAssignment } from "./application/changeAssignment.ts";
 export { registerRoomAssignmentRoutes } from "./http/roomAssignmentRoutes.ts";
 export { listRoomGuests } from "./infrastructure/roomGuestViews.ts";

@@ -1,5 +1,4 @@
 import type { RoomGuest } from "@rueda/shared/schemas/roomAssignments";
-import { compact } from "es-toolkit";
 import KeyRound from "lucide-react-native/icons/key-round";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useTranslation } from "react-i18next";
@@ -28,7 +27,7 @@ export function RoomGuestRow({ guest, onPair, onEditNumber }: RoomGuestRowProps)
       <ListRow
         leading={<Avatar name={guest.name} />}
         title={formatOccupants(guest)}
-        subtitle={compact([roomNumber && t("room", { roomNumber }), formatMatchingHint(guest)]).join(" · ")}
+        subtitle={formatMatchingHint(guest)}
         trailing={
           <Row gap="xs">
             <IconButton

@@ -1,32 +1,62 @@
-import { roomNumberRequestSchema, type RoomGuest } from "@rueda/shared/schemas/roomAssignments";
+import {
+  roomNumberRequestSchema,
+  type RoomGuest,
+  type RoomNumberRequest
+} from "@rueda/shared/schemas/roomAssignments";
 import Unlink from "lucide-react-native/icons/unlink";
 import { useTranslation } from "react-i18next";
 
-import { useRemoveFromRoomMutation, useSetRoomNumberMutation } from "../../api/roomAssignmentsApi";
+import {
+  useGetGuestAssignmentQuery,
+  useRemoveFromRoomMutation,
+  useSetRoomNumberMutation
+} from "../../api/roomAssignmentsApi";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { TextField } from "../../components/forms/TextField";
 import { Button } from "../../components/ui/Button";
 import { ErrorBanner } from "../../components/ui/ErrorBanner";
-import { useZodForm } from "../../hooks/forms/useZodForm";
+import { Stack } from "../../components/ui/Stack";
+import { Text } from "../../components/ui/Text";
+import { useVersionedForm } from "../../hooks/forms/useVersionedForm";
+import { useToast } from "../../hooks/useToast";
 import { useGuestLabels } from "./useGuestLabels";
 
 export function RoomNumberSheet({ guest, onClose }: { guest: RoomGuest; onClose: () => void }) {
-  const { t } = useTranslation("rooms");
+  const { t } = useTranslation(["rooms", "common"]);
+  const { showToast } = useToast();
   const { formatOccupants } = useGuestLabels();
-  const form = useZodForm(roomNumberRequestSchema, { roomNumber: guest.roomNumber ?? "" });
   const [setRoomNumber] = useSetRoomNumberMutation();
-  const [removeFromRoom, { error }] = useRemoveFromRoomMutation();
+  const [removeFromRoom, { error: removalError }] = useRemoveFromRoomMutation();
+
+  // A concurrent change can take `guest` out of the filtered list, so the sheet has its own query.
+  const { bookingId, name } = guest;
+  const { roomNumber, roommateName, version } = useGetGuestAssignmentQuery(bookingId).currentData ?? guest;
+  const { form, saveChanges, concurrentChanges } = useVersionedForm(
+    roomNumberRequestSchema,
+    { roomNumber: roomNumber ?? "" },
+    { version, displayValues: { [t("roomNumber")]: roomNumber ?? "", [t("roommate")]: roommateName ?? "" } }
+  );
+
+  async function saveRoomNumber(values: RoomNumberRequest) {
+    await saveChanges(values, ({ expectedVersion }) =>
+      setRoomNumber({ ...values, bookingId, expectedVersion }).unwrap()
+    );
+    showToast(t("common:saved"));
+  }
 
   async function splitPair() {
-    const result = await removeFromRoom(guest.bookingId);
-    if (!result.error) onClose();
+    const result = await removeFromRoom({ bookingId, expectedVersion: version });
+    if (result.error) return;
+    showToast(t("common:saved"));
+    onClose();
   }
 
   return (
     <FormSheet
       form={form}
-      title={formatOccupants(guest)}
-      onSubmit={(values) => setRoomNumber({ ...values, bookingId: guest.bookingId }).unwrap()}
+      title={formatOccupants({ name, roommateName })}
+      concurrentChanges={concurrentChanges}
+      onSubmit={saveRoomNumber}
       onClose={onClose}
     >
       <TextField
@@ -37,10 +67,17 @@ export function RoomNumberSheet({ guest, onClose }: { guest: RoomGuest; onClose:
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      {guest.roommateBookingId !== null && (
-        <Button label={t("splitPair")} variant="secondary" icon={Unlink} isCompact onPress={splitPair} />
+      {roommateName !== null && (
+        <Stack gap="sm">
+          <Button label={t("splitPair")} variant="secondary" icon={Unlink} isCompact onPress={splitPair} />
+          {roomNumber !== null && (
+            <Text variant="caption" color="textMuted">
+              {t("splitHint", { name: roommateName, roomNumber })}
+            </Text>
+          )}
+        </Stack>
       )}
-      <ErrorBanner error={error} />
+      <ErrorBanner error={removalError} />
     </FormSheet>
   );
 }

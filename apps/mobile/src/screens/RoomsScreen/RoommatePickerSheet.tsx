@@ -3,9 +3,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { flattenPages } from "../../api/client/pagination";
-import { usePairRoommatesMutation, useSearchRoomGuestsInfiniteQuery } from "../../api/roomAssignmentsApi";
+import { useSearchRoomGuestsInfiniteQuery } from "../../api/roomAssignmentsApi";
 import { BottomSheet } from "../../components/sheets/BottomSheet";
 import { Avatar } from "../../components/ui/Avatar";
+import { Button } from "../../components/ui/Button";
 import { ErrorBanner } from "../../components/ui/ErrorBanner";
 import { ListRow } from "../../components/ui/ListRow";
 import { QueryView } from "../../components/ui/query/QueryView";
@@ -14,28 +15,23 @@ import { Stack } from "../../components/ui/Stack";
 import { Text } from "../../components/ui/Text";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useGuestLabels } from "./useGuestLabels";
+import { usePairGuests, type RoomChoice } from "./usePairGuests";
 
 interface RoommatePickerSheetProps {
   eventId: string;
   guest: RoomGuest;
+  onRoomChoice: (roomChoice: RoomChoice) => void;
   onClose: () => void;
 }
 
-export function RoommatePickerSheet({ eventId, guest, onClose }: RoommatePickerSheetProps) {
+export function RoommatePickerSheet({ eventId, guest, onRoomChoice, onClose }: RoommatePickerSheetProps) {
   const { t } = useTranslation("rooms");
   const { formatOccupants, formatMatchingHint } = useGuestLabels();
   const [searchText, setSearchText] = useState("");
   const query = useDebouncedValue(searchText.trim());
   const guestsQuery = useSearchRoomGuestsInfiniteQuery({ eventId, filter: "unmatched", query });
-  const [pairRoommates, { error, isLoading }] = usePairRoommatesMutation();
-
-  async function pairWith(candidate: RoomGuest) {
-    const result = await pairRoommates({
-      bookingId: guest.bookingId,
-      roommateBookingId: candidate.bookingId
-    });
-    if (!result.error) onClose();
-  }
+  const { pairGuests, isPairing } = usePairGuests(onRoomChoice);
+  const [error, setError] = useState<unknown>();
 
   function renderCandidates(candidates: RoomGuest[]) {
     if (candidates.length === 0) return <Text color="textMuted">{t("noCandidates")}</Text>;
@@ -45,8 +41,8 @@ export function RoommatePickerSheet({ eventId, guest, onClose }: RoommatePickerS
         leading={<Avatar name={candidate.name} />}
         title={formatOccupants(candidate)}
         subtitle={formatMatchingHint(candidate)}
-        isDisabled={isLoading}
-        onPress={() => pairWith(candidate)}
+        isDisabled={isPairing}
+        onPress={() => pairGuests(guest, candidate).then(onClose, setError)}
       />
     ));
   }
@@ -56,10 +52,11 @@ export function RoommatePickerSheet({ eventId, guest, onClose }: RoommatePickerS
       isVisible
       title={t("roommateFor", { name: guest.name })}
       subtitle={formatMatchingHint(guest)}
+      footer={error !== undefined && <ErrorBanner error={error} />}
+      isDismissible={!isPairing}
       onClose={onClose}
     >
       <SearchField value={searchText} onChangeText={setSearchText} placeholder={t("search")} />
-      <ErrorBanner error={error} />
       <Stack gap="none">
         <QueryView query={guestsQuery}>
           {(data) =>
@@ -67,6 +64,9 @@ export function RoommatePickerSheet({ eventId, guest, onClose }: RoommatePickerS
           }
         </QueryView>
       </Stack>
+      {guestsQuery.hasNextPage && (
+        <Button label={t("showMore")} variant="secondary" onPress={() => guestsQuery.fetchNextPage()} />
+      )}
     </BottomSheet>
   );
 }

@@ -12,10 +12,12 @@ import { SearchField } from "../../components/ui/SearchField";
 import { Stack } from "../../components/ui/Stack";
 import { Text } from "../../components/ui/Text";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { RoomChoiceSheet } from "./RoomChoiceSheet";
 import { RoomGuestRow } from "./RoomGuestRow";
 import { RoommatePickerSheet } from "./RoommatePickerSheet";
 import { RoomNumberSheet } from "./RoomNumberSheet";
 import { SuggestedPairs } from "./SuggestedPairs";
+import type { RoomChoice } from "./usePairGuests";
 
 const filters = ["unmatched", "unnumbered", "numbered"] as const;
 
@@ -26,22 +28,26 @@ export function RoomsScreen({ eventId }: { eventId: string }) {
   const [searchText, setSearchText] = useState("");
   const [guestToPair, setGuestToPair] = useState<RoomGuest>();
   const [guestToNumber, setGuestToNumber] = useState<RoomGuest>();
+  const [roomChoice, setRoomChoice] = useState<RoomChoice>();
   const query = useDebouncedValue(searchText.trim());
-  const guestsQuery = useSearchRoomGuestsInfiniteQuery({ eventId, filter, query });
+  // A search covers every guest, whichever filter was selected.
+  const guestsQuery = useSearchRoomGuestsInfiniteQuery(query ? { eventId, query } : { eventId, filter });
   const { currentData: suggestions = [], refetch: refetchSuggestions } = useGetRoomSuggestionsQuery(eventId);
   const refetch = () => Promise.all([guestsQuery.refetch(), refetchSuggestions()]);
 
   const header = (
     <>
       <SearchField value={searchText} onChangeText={setSearchText} placeholder={t("search")} />
-      <ChipRow
-        options={filters.map((value) => ({ value, label: t(`filters.${value}`) }))}
-        value={filter}
-        onChange={setFilter}
-      />
+      {query === "" && (
+        <ChipRow
+          options={filters.map((value) => ({ value, label: t(`filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      )}
       {filter === "unmatched" && query === "" && suggestions.length > 0 && (
         <Stack gap="xl">
-          <SuggestedPairs suggestions={suggestions} />
+          <SuggestedPairs suggestions={suggestions} onRoomChoice={setRoomChoice} />
           <Text variant="heading" role="heading">
             {t("withoutRoommate")}
           </Text>
@@ -70,9 +76,11 @@ export function RoomsScreen({ eventId }: { eventId: string }) {
         <RoommatePickerSheet
           eventId={eventId}
           guest={guestToPair}
+          onRoomChoice={setRoomChoice}
           onClose={() => setGuestToPair(undefined)}
         />
       )}
+      {roomChoice && <RoomChoiceSheet {...roomChoice} onClose={() => setRoomChoice(undefined)} />}
       {guestToNumber && <RoomNumberSheet guest={guestToNumber} onClose={() => setGuestToNumber(undefined)} />}
     </Screen>
   );

@@ -1,7 +1,6 @@
 import type { RoomSuggestion } from "@rueda/shared/schemas/roomAssignments";
 import { useTranslation } from "react-i18next";
 
-import { usePairRoommatesMutation } from "../../api/roomAssignmentsApi";
 import { Button } from "../../components/ui/Button";
 import { CountBadge } from "../../components/ui/CountBadge";
 import { ListGroup } from "../../components/ui/ListGroup";
@@ -9,20 +8,23 @@ import { ListRow } from "../../components/ui/ListRow";
 import { Section } from "../../components/ui/Section";
 import { useToast } from "../../hooks/useToast";
 import { useGuestLabels } from "./useGuestLabels";
+import { usePairGuests, type RoomChoice } from "./usePairGuests";
 
 /** The next suggestions move up as these are confirmed. */
 const VISIBLE_SUGGESTION_COUNT = 5;
 
-export function SuggestedPairs({ suggestions }: { suggestions: RoomSuggestion[] }) {
+interface SuggestedPairsProps {
+  suggestions: RoomSuggestion[];
+  onRoomChoice: (roomChoice: RoomChoice) => void;
+}
+
+export function SuggestedPairs({ suggestions, onRoomChoice }: SuggestedPairsProps) {
   const { t } = useTranslation(["rooms", "common"]);
   const { formatOccupants } = useGuestLabels();
   const { showError } = useToast();
-  const [pairRoommates] = usePairRoommatesMutation();
+  const { pairGuests } = usePairGuests(onRoomChoice);
 
-  const confirmPair = ({ first, second }: RoomSuggestion) =>
-    pairRoommates({ bookingId: first.bookingId, roommateBookingId: second.bookingId })
-      .unwrap()
-      .catch(showError);
+  const confirmPair = ({ first, second }: RoomSuggestion) => pairGuests(first, second).catch(showError);
 
   return (
     <Section

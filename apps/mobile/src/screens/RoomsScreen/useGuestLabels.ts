@@ -14,8 +14,9 @@ export function useGuestLabels() {
         : t("pair", { first, second: roommateName || t("manage:deletedAccount") });
     },
     /** What helps staff to choose a roommate. */
-    formatMatchingHint({ city, requestedRoommateName }: RoomGuest): string {
+    formatMatchingHint({ roomNumber, city, requestedRoommateName }: RoomGuest): string {
       return compact([
+        roomNumber && t("room", { roomNumber }),
         city,
         requestedRoommateName ? t("requested", { name: requestedRoommateName }) : t("noRequest")
       ]).join(" · ");

@@ -40,7 +40,7 @@ export async function moveBookingOwnership(
   { booking, recipientId, actorId }: { booking: BookingRow; recipientId: string; actorId: string }
 ): Promise<void> {
   await requireTransferable(transaction, booking, recipientId);
-  await releaseRoomAssignment(transaction, booking, actorId, dependencies.clock.now());
+  await releaseRoomAssignment(transaction, dependencies, booking, actorId);
   try {
     await updateBooking(transaction, booking.id, {
       userId: recipientId,

@@ -60,7 +60,7 @@ export async function applyBookingChange(
     recordBookingHistory(transaction, { bookingId: booking.id, action, actorId, amountCents, note }, now);
   if (roomOption) {
     await recordChange("room_changed", roomOption.priceCents);
-    await releaseRoomAssignment(transaction, booking, actorId, now);
+    await releaseRoomAssignment(transaction, dependencies, booking, actorId);
   }
   if (extras) {
     await recordChange("extras_changed", calculateSubtotalCents(0, extras));

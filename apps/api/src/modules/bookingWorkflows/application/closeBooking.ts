@@ -45,7 +45,7 @@ export async function closeBooking(
   });
 
   await withdrawBookingTransfer(transaction, booking.id);
-  await releaseRoomAssignment(transaction, booking, actorId, now);
+  await releaseRoomAssignment(transaction, dependencies, booking, actorId);
 
   const extras = await listBookingExtras(transaction, [booking.id]);
   await moveInventory(transaction, { release: { roomOptionId: booking.roomOptionId, extras } });

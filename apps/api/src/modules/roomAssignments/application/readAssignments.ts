@@ -10,7 +10,7 @@ export async function getRoomAssignment(
   { user, bookingId }: BookingInput
 ): Promise<RoomAssignment> {
   requireOwnerOrStaff(await requireBooking(database, bookingId), user);
-  return (await findRoomGuest(database, bookingId)) ?? { roomNumber: null, roommateName: null };
+  return (await findRoomGuest(database, bookingId)) ?? { roomNumber: null, roommateName: null, version: 0 };
 }
 
 export async function listRoomSuggestions(

@@ -5,6 +5,7 @@ import {
   roomGuestQuerySchema,
   roomGuestSchema,
   roomNumberRequestSchema,
+  roomRemovalQuerySchema,
   roomSuggestionSchema
 } from "@rueda/shared/schemas/roomAssignments";
 
@@ -73,9 +74,9 @@ export function registerRoomAssignmentRoutes(app: App, dependencies: Dependencie
 
   app.delete(
     "/bookings/:id/room-assignment",
-    { config: staffAccess, schema: commandSchema },
-    async ({ user, params }) => {
-      await removeFromRoom(dependencies, { user, bookingId: params.id });
+    { config: staffAccess, schema: { ...commandSchema, querystring: roomRemovalQuerySchema } },
+    async ({ user, params, query }) => {
+      await removeFromRoom(dependencies, { ...query, user, bookingId: params.id });
       return { data: null };
     }
   );

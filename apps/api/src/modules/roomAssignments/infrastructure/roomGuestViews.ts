@@ -1,9 +1,22 @@
 import type { RoomGuest, RoomGuestQuery } from "@rueda/shared/schemas/roomAssignments";
-import { and, desc, eq, gt, isNotNull, isNull, ne, or, sql, type SQL } from "drizzle-orm";
-import { alias, type PgColumn } from "drizzle-orm/pg-core";
+import {
+  and,
+  desc,
+  eq,
+  gt,
+  inArray,
+  isNotNull,
+  isNull,
+  ne,
+  notInArray,
+  or,
+  sql,
+  type SQL
+} from "drizzle-orm";
+import { alias, unionAll, type PgColumn } from "drizzle-orm/pg-core";
 
 import type { Executor } from "../../../database/connection.ts";
-import { matchesSearchQuery } from "../../../database/nameSearch.ts";
+import { matchesPersonQuery } from "../../../database/nameSearch.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
 import { users } from "../../accounts/index.ts";
 import { bookings, formatBookingReference, isActiveBooking } from "../../bookings/index.ts";
@@ -29,6 +42,36 @@ const filterConditions = {
   numbered: and(isCompleteRoom, isNotNull(roomAssignments.roomNumber))
 };
 
+/** Selects a pair once: by the guest who matches `query`, or by the newer booking when both do. */
+function buildSearchCondition(executor: Executor, eventId: string, query: string): SQL | undefined {
+  const personColumns = {
+    searchVector: users.searchVector,
+    serialNumber: bookings.serialNumber,
+    phone: users.phone
+  };
+  // Each branch of a union can use its own index, which an `or` across two tables cannot.
+  const matchingIds = unionAll(
+    executor
+      .select({ id: bookings.id })
+      .from(bookings)
+      .innerJoin(users, eq(users.id, bookings.userId))
+      .where(and(eq(bookings.eventId, eventId), matchesPersonQuery(personColumns, query))),
+    executor
+      .select({ id: roomAssignments.bookingId })
+      .from(roomAssignments)
+      .where(
+        and(
+          eq(roomAssignments.eventId, eventId),
+          sql`starts_with(${roomAssignments.roomNumber}, ${query.toUpperCase()})`
+        )
+      )
+  );
+  return and(
+    inArray(bookings.id, matchingIds),
+    or(isNewestInRoom, notInArray(roomAssignments.roommateBookingId, matchingIds))
+  );
+}
+
 function selectGuests(executor: Executor, ...conditions: (SQL | undefined)[]) {
   return executor
     .select({
@@ -41,7 +84,8 @@ function selectGuests(executor: Executor, ...conditions: (SQL | undefined)[]) {
       requestedRoommateName: bookings.roommateName,
       roomNumber: roomAssignments.roomNumber,
       roommateBookingId: roomAssignments.roommateBookingId,
-      roommateName: roommates.name
+      roommateName: roommates.name,
+      version: sql<number>`coalesce(${roomAssignments.version}, 0)`
     })
     .from(bookings)
     .innerJoin(users, eq(users.id, bookings.userId))
@@ -85,7 +129,7 @@ export async function searchRoomGuests(
     eq(bookings.eventId, eventId),
     isBeforeCursor(bookings.serialNumber, search),
     filter && filterConditions[filter],
-    query ? matchesSearchQuery(users.searchVector, query) : isNewestInRoom
+    query ? buildSearchCondition(executor, eventId, query) : isNewestInRoom
   ).limit(limit + 1);
   return buildPage(rows.map(addReference), search, (row) => row.serialNumber);
 }

@@ -4,7 +4,10 @@ import { version } from "../../../database/columns.ts";
 import { bookings } from "../../bookings/index.ts";
 import { events } from "../../events/index.ts";
 
-/** The two rows of a pair reference each other and have the same `roomNumber`. */
+/**
+ * The two rows of a pair reference each other and have the same `roomNumber`. A row is cleared, never
+ * deleted, so that its `version` cannot repeat.
+ */
 export const roomAssignments = pgTable(
   "room_assignments",
   {
