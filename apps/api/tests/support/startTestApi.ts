@@ -5,15 +5,20 @@ import { startDevApi } from "@rueda/dev-api/startDevApi";
 import type { Services } from "../../src/dependencies.ts";
 import { createTestDatabase } from "./testDatabase.ts";
 
-/** Serves the API on a new database that holds one staff account. `close` drops the database. */
-export async function startTestApi(serviceOverrides: Partial<Services> = {}) {
-  const databaseUrl = await createTestDatabase();
+/** `close` drops the database. */
+export async function startApiOnDatabase(databaseUrl: string, serviceOverrides: Partial<Services> = {}) {
   const api = await startDevApi({ databaseUrl, serviceOverrides });
-  await createStaffAccount(api.dependencies);
 
   async function close() {
     await api.close();
     await dropDatabase(databaseUrl);
   }
   return { ...api, databaseUrl, close };
+}
+
+/** Serves the API on a new database that holds one staff account. */
+export async function startTestApi(serviceOverrides: Partial<Services> = {}) {
+  const api = await startApiOnDatabase(await createTestDatabase(), serviceOverrides);
+  await createStaffAccount(api.dependencies);
+  return api;
 }

@@ -1,12 +1,13 @@
 // Serves a test API to another process: prints its URL, and stops when stdin closes.
-// Each argument names an adapter to leave unconfigured, such as `paymentGateway`.
+// With --version1, its database starts as that of a version 1 installation.
 import { once } from "node:events";
 
-import { startTestApi } from "./startTestApi.ts";
+import { startApiOnDatabase, startTestApi } from "./startTestApi.ts";
+import { createVersion1Database } from "./testDatabase.ts";
 
-const api = await startTestApi(
-  Object.fromEntries(process.argv.slice(2).map((adapterName) => [adapterName, null]))
-);
+const api = process.argv.includes("--version1")
+  ? await startApiOnDatabase(await createVersion1Database())
+  : await startTestApi();
 console.log(api.url);
 
 await once(process.stdin.resume(), "end");

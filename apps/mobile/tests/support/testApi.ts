@@ -8,11 +8,16 @@ const SERVER_SCRIPT = require.resolve("@rueda/api/tests/support/testServerProces
 /** The API tests' fixture builders, bound to this file's API before the first test. */
 export const fixtures = {} as Awaited<ReturnType<typeof createFixtures>>;
 
+/** A test file can add to these while it loads. */
+export const serverArguments: string[] = [];
+
 let serverProcess;
 let serverExit;
 
 beforeAll(async () => {
-  serverProcess = spawn(process.execPath, [SERVER_SCRIPT], { stdio: ["pipe", "pipe", "inherit"] });
+  serverProcess = spawn(process.execPath, [SERVER_SCRIPT, ...serverArguments], {
+    stdio: ["pipe", "pipe", "inherit"]
+  });
   serverExit = once(serverProcess, "exit");
   const outputLines = createInterface(serverProcess.stdout)[Symbol.asyncIterator]();
   const { value: apiUrl } = await outputLines.next();
