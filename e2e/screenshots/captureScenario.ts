@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { setTimeout } from "node:timers/promises";
 
@@ -11,6 +12,8 @@ import type { Role, Scenario } from "./Scenario.ts";
 
 const IDLE_INTERVAL_MS = 400;
 const STEP_TIMEOUT_MS = 15_000;
+
+const systemBarsStyle = await readFile(join(import.meta.dirname, "systemBars.css"), "utf8");
 
 export const colorSchemes = ["light", "dark"] as const;
 
@@ -71,7 +74,7 @@ export async function captureScenario(app: BrowserApp, scenario: Scenario, optio
   page.on("pageerror", (error) => console.error(`${name}: uncaught ${error.stack}`));
   const waitUntilIdle = trackRequests(page);
   const saveScreenshot = (suffix: string) =>
-    page.screenshot({ path: join(outputDirectory, `${name}-${suffix}.png`) });
+    page.screenshot({ path: join(outputDirectory, `${name}-${suffix}.png`), style: systemBarsStyle });
 
   try {
     await page.goto(typeof path === "string" ? path : await path(client));

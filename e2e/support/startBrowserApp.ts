@@ -12,7 +12,9 @@ import sirv from "sirv";
 import { exportApp } from "./exportApp.ts";
 import { launchChromium } from "./launchChromium.ts";
 
+/** The size and the safe-area insets of an iPhone 14, in points. */
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const PHONE_INSETS = { top: 47, bottom: 34 };
 
 /** Serves the web export of dev/mobile and a seeded dev API, on a temporary database and ephemeral ports. */
 export async function startBrowserApp() {
@@ -40,7 +42,10 @@ export async function startBrowserApp() {
       ...options
     });
     await context.addInitScript(`globalThis.ruedaApiUrl = ${JSON.stringify(api.url)}`);
-    return context.newPage();
+    const page = await context.newPage();
+    const session = await context.newCDPSession(page);
+    await session.send("Emulation.setSafeAreaInsetsOverride", { insets: PHONE_INSETS });
+    return page;
   }
 
   const openResources = resources.move();

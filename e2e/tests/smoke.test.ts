@@ -4,7 +4,7 @@ import { after, test } from "node:test";
 import { TEST_PASSWORD, testLogins } from "@rueda/dev-api/testLogins";
 
 import { fillField, pressButton, signIn, waitUntilPersisted } from "../support/pageSteps.ts";
-import { startBrowserApp } from "../support/startBrowserApp.ts";
+import { PHONE_INSETS, PHONE_VIEWPORT, startBrowserApp } from "../support/startBrowserApp.ts";
 
 const app = await startBrowserApp();
 after(app.close);
@@ -46,4 +46,18 @@ test("a reload shows the cached bookings when the API is unreachable", async () 
 
   await page.getByText("You're offline").filter({ visible: true }).waitFor();
   assert.equal(await page.getByText("Cádiz Salsa Weekend").filter({ visible: true }).count(), 1);
+});
+
+test("the header and the tab bar stay inside the phone's safe area", async () => {
+  const page = await app.openPage();
+  await signIn(page, testLogins.attendee);
+
+  const heading = await page.getByRole("heading").first().boundingBox();
+  const tab = await page.getByRole("tab", { name: "Profile" }).boundingBox();
+
+  assert.ok(heading.y >= PHONE_INSETS.top, `The heading starts at y ${heading.y}`);
+  assert.ok(
+    tab.y + tab.height <= PHONE_VIEWPORT.height - PHONE_INSETS.bottom,
+    `The tab starts at y ${tab.y}`
+  );
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from "expo-crypto";
+import { Fragment } from "react";
 import { createMapView } from "./components/native/createMapView";
 import { DateTimePicker } from "./components/native/DateTimePicker";
 import type { DeviceServices } from "./device/DeviceServices";
@@ -37,5 +38,7 @@ export const nativeServices: DeviceServices = {
   links,
   DateTimePicker,
   MapView: createMapView(process.env.EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN),
+  // The router already provides the phone's insets.
+  SafeAreaProvider: Fragment,
   generateUuid: randomUUID
 };

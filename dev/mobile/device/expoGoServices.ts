@@ -15,6 +15,7 @@ import { photoStorage } from "@rueda/mobile/src/device/native/photoStorage";
 import { scanner } from "@rueda/mobile/src/device/native/scanner";
 import { tokenStorage } from "@rueda/mobile/src/device/native/tokenStorage";
 import { randomUUID } from "expo-crypto";
+import { Fragment } from "react";
 import { inMemoryNotifications } from "./inMemoryNotifications";
 import { SchematicMapView } from "./SchematicMapView/SchematicMapView";
 
@@ -36,6 +37,7 @@ export const expoGoServices: DeviceServices = {
   pdfPrinter,
   photoPicker,
   photoStorage,
+  SafeAreaProvider: Fragment,
   scanner,
   tokenStorage
 };

@@ -1,4 +1,4 @@
-import type { ComponentType } from "react";
+import type { ComponentType, PropsWithChildren } from "react";
 import type { Biometrics, TokenStorage } from "./types/authentication";
 import type { DateTimePickerProps } from "./types/dateTimePicker";
 import type { DocumentPicker, FileSharing, PdfPrinter, PhotoPicker, PhotoStorage } from "./types/files";
@@ -27,6 +27,8 @@ export interface DeviceServices {
   links: Links;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   MapView: ComponentType<MapViewProps>;
+  /** Provides the safe-area insets to every screen. */
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
   /** Returns a random version 4 UUID, for idempotent request ids. */
   generateUuid: () => string;
 }

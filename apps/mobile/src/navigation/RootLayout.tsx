@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { ToastProvider } from "../components/ui/toast/ToastProvider";
+import { useDeviceServices } from "../device/DeviceServicesProvider";
 import { useAppSelector } from "../hooks/useAppStore";
 import { selectAuthStatus } from "../store/accounts/authSlice";
 import { darkColors, lightColors } from "../theme/tokens";
@@ -48,19 +49,22 @@ function RootStack() {
 
 export function RootLayout() {
   const { isDark } = useTheme();
+  const { SafeAreaProvider } = useDeviceServices();
 
   useEffect(() => SplashScreen.hide(), []);
 
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
-        <ThemeProvider value={isDark ? darkNavigationTheme : lightNavigationTheme}>
-          <ToastProvider>
-            <StatusBar style="auto" />
-            <RootStack />
-          </ToastProvider>
-        </ThemeProvider>
-      </KeyboardProvider>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ThemeProvider value={isDark ? darkNavigationTheme : lightNavigationTheme}>
+            <ToastProvider>
+              <StatusBar style="auto" />
+              <RootStack />
+            </ToastProvider>
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

@@ -1,4 +1,5 @@
 import type { DeviceServices } from "@rueda/mobile/src/device/DeviceServices";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 import { createSimulatedPermission } from "../createSimulatedPermission";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { documentPicker, fileSharing, pdfPrinter, photoPicker, photoStorage } from "./browserFiles";
@@ -28,6 +29,8 @@ export const browserStandIns = {
     openUrl: async (url) => void window.open(url, "_blank", "noopener"),
     openSettings: async () => window.alert("On a phone, this opens the system settings.")
   },
+  // In a browser, the router reports insets of zero. This provider reads `env(safe-area-inset-*)`.
+  SafeAreaProvider,
   DateTimePicker: BrowserDateTimePicker,
   documentPicker,
   fileSharing,

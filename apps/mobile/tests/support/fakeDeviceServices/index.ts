@@ -1,5 +1,6 @@
 import { jest } from "@jest/globals";
 import { randomUUID } from "node:crypto";
+import { Fragment } from "react";
 import type { DeviceServices } from "../../../src/device/DeviceServices";
 import type { Biometrics } from "../../../src/device/types/authentication";
 import type { DocumentPicker, PhotoPicker, PickedFile, SharedFile } from "../../../src/device/types/files";
@@ -67,6 +68,7 @@ export function createFakeDeviceServices() {
     },
     DateTimePicker: FakeDateTimePicker,
     MapView: FakeMapView,
+    SafeAreaProvider: Fragment,
     generateUuid: (): string => randomUUID()
   } satisfies DeviceServices;
 
