@@ -10,3 +10,4 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest")
 );
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));

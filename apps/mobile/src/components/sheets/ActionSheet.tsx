@@ -1,6 +1,7 @@
 import { compact } from "es-toolkit";
 import type { LucideIcon } from "lucide-react-native";
 
+import { runAfterModalDismissal } from "../../hooks/sheets/runAfterModalDismissal";
 import type { SheetProps } from "../../hooks/sheets/useSheet";
 import { ListGroup } from "../ui/ListGroup";
 import { ListRow } from "../ui/ListRow";
@@ -23,8 +24,7 @@ interface ActionSheetProps extends SheetProps {
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
   function selectAction(action: SheetAction) {
     sheetProps.onClose();
-    // On iOS, a picker that is presented before this modal unmounts is dismissed with it.
-    requestAnimationFrame(() => action.onPress());
+    runAfterModalDismissal(action.onPress);
   }
 
   return (

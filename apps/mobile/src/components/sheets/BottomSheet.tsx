@@ -38,5 +38,5 @@ export function BottomSheet({
 
 const useStyles = createStyles(({ colors }) => ({
   overlay: { flex: 1, overflow: "hidden", backgroundColor: colors.overlay },
-  backdrop: { flexGrow: 1, outlineStyle: "solid", outlineWidth: 0 }
+  backdrop: { flexGrow: 1 }
 }));

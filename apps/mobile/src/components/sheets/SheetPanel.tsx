@@ -2,6 +2,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -24,36 +25,45 @@ export interface SheetPanelProps {
   children?: ReactNode;
 }
 
-export function SheetPanel({ title, subtitle, onClose, isDismissible, footer, children }: SheetPanelProps) {
+export function SheetPanel({
+  title,
+  subtitle,
+  onClose,
+  isDismissible = true,
+  footer,
+  children
+}: SheetPanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { panelStyle, dragHandlers } = useSheetMotion(isDismissible ? onClose : undefined);
+  const { panelStyle, dragGesture } = useSheetMotion(isDismissible, onClose);
 
   return (
     <Animated.View style={[styles.panel, { paddingBottom: insets.bottom }, panelStyle]}>
-      <View {...dragHandlers}>
-        <View style={styles.handle} />
-        <Row style={styles.header}>
-          <Stack gap="none" flex>
-            <Text variant="heading" role="heading">
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="caption" color="textMuted">
-                {subtitle}
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false}>
+          <View style={styles.handle} />
+          <Row style={styles.header}>
+            <Stack gap="none" flex>
+              <Text variant="heading" role="heading">
+                {title}
               </Text>
-            ) : null}
-          </Stack>
-          <IconButton
-            icon={X}
-            color="textMuted"
-            label={t("actions.close")}
-            isDisabled={!isDismissible}
-            onPress={onClose}
-          />
-        </Row>
-      </View>
+              {subtitle ? (
+                <Text variant="caption" color="textMuted">
+                  {subtitle}
+                </Text>
+              ) : null}
+            </Stack>
+            <IconButton
+              icon={X}
+              color="textMuted"
+              label={t("actions.close")}
+              isDisabled={!isDismissible}
+              onPress={onClose}
+            />
+          </Row>
+        </View>
+      </GestureDetector>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}

@@ -1,39 +1,41 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { Mutex } from "es-toolkit";
+import { useState, type ReactNode } from "react";
 import { Modal } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 
-/** iOS ignores a modal that is presented while the previous one is still being dismissed. */
-const DISMISSAL_DURATION_MS = 100;
-
-let lastDismissalMs = -Infinity;
+import { PresenterLockContext, useModalQueue } from "../../hooks/sheets/useModalQueue";
+import { useModalWindowFocus, WindowFocusContext } from "../../hooks/sheets/useModalWindowFocus";
 
 interface FullScreenModalProps {
   onRequestClose: () => void;
   children: ReactNode;
 }
 
-/** Open while mounted. Never unmount one together with a nested one: iOS then dismisses only the inner. */
+/**
+ * Open while mounted. It waits until any other open modal closes, unless it is among that modal's children.
+ * Never unmount one together with a nested one: iOS then dismisses only the inner.
+ */
 export function FullScreenModal({ onRequestClose, children }: FullScreenModalProps) {
-  const [isPresented, setIsPresented] = useState(false);
+  const canPresent = useModalQueue();
+  const [nestedLock] = useState(() => new Mutex());
+  const { hasWindowFocus, onShow } = useModalWindowFocus();
 
-  useEffect(() => {
-    const delayMs = Math.max(0, lastDismissalMs + DISMISSAL_DURATION_MS - performance.now());
-    const timer = setTimeout(() => setIsPresented(true), delayMs);
-    return () => {
-      clearTimeout(timer);
-      lastDismissalMs = performance.now();
-    };
-  }, []);
-
-  if (!isPresented) return null;
+  if (!canPresent) return null;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="none"
+      onShow={onShow}
       onRequestClose={() => onRequestClose()}
     >
-      {children}
+      <PresenterLockContext value={nestedLock}>
+        <WindowFocusContext value={hasWindowFocus}>
+          {/* On Android, a modal is outside the app's own gesture root. */}
+          <GestureHandlerRootView>{children}</GestureHandlerRootView>
+        </WindowFocusContext>
+      </PresenterLockContext>
     </Modal>
   );
 }

@@ -1,7 +1,17 @@
 import type { LucideIcon } from "lucide-react-native";
-import { useState, type ComponentPropsWithRef, type ReactNode } from "react";
+import {
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ComponentPropsWithRef,
+  type ComponentRef,
+  type ReactNode
+} from "react";
 import { TextInput } from "react-native";
 
+import { WindowFocusContext } from "../../hooks/sheets/useModalWindowFocus";
 import { createStyles } from "../../theme/createStyles";
 import { sizes, spacing, typography } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
@@ -16,14 +26,32 @@ export interface InputProps extends Omit<ComponentPropsWithRef<typeof TextInput>
 }
 
 /** An unlabelled text input. Forms use `TextField`. */
-export function Input({ icon, trailing, hasError, isLarge, onFocus, onBlur, ...props }: InputProps) {
+export function Input({
+  ref,
+  icon,
+  trailing,
+  hasError,
+  isLarge,
+  autoFocus,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const hasWindowFocus = use(WindowFocusContext);
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+
+  useImperativeHandle(ref, () => input.current!, []);
+  useEffect(() => {
+    if (autoFocus && hasWindowFocus) input.current?.focus();
+  }, [autoFocus, hasWindowFocus]);
 
   return (
     <InputFrame icon={icon} trailing={trailing} isFocused={isFocused} hasError={hasError}>
       <TextInput
+        ref={input}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.accentText}
         onFocus={(event) => {
@@ -48,10 +76,7 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: sizes.touchTarget,
     padding: spacing.md,
     fontSize: typography.body.fontSize,
-    color: colors.text,
-    // InputFrame draws the focus indicator.
-    outlineStyle: "solid",
-    outlineWidth: 0
+    color: colors.text
   },
   multiline: { minHeight: 120, textAlignVertical: "top" }
 }));
