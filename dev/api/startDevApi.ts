@@ -20,6 +20,7 @@ export const devSettings: Settings = {
   privacyUrl: "https://rueda.test/privacy",
   trustedProxies: [],
   accountRequestsPerMinute: RATE_LIMIT,
+  maxUnpaidBookingsPerAddress: 50,
   addressRequestsPerMinute: RATE_LIMIT,
   photoQuotaMegabytes: 200,
   photoUploadsPerHour: RATE_LIMIT

@@ -16,6 +16,8 @@ export interface Settings {
   /** The peers whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string[];
   accountRequestsPerMinute: number;
+  /** Of pending bookings for one event that are not paid by card. */
+  maxUnpaidBookingsPerAddress: number;
   addressRequestsPerMinute: number;
   photoQuotaMegabytes: number;
   photoUploadsPerHour: number;
@@ -62,6 +64,7 @@ export function loadConfig(environment: Environment = process.env) {
     privacyUrl: server.PRIVACY_URL,
     trustedProxies: server.TRUSTED_PROXIES,
     accountRequestsPerMinute: server.ACCOUNT_REQUESTS_PER_MINUTE,
+    maxUnpaidBookingsPerAddress: server.MAX_UNPAID_BOOKINGS_PER_ADDRESS,
     addressRequestsPerMinute: server.ADDRESS_REQUESTS_PER_MINUTE,
     photoQuotaMegabytes: server.PHOTO_QUOTA_MEGABYTES,
     photoUploadsPerHour: server.PHOTO_UPLOADS_PER_HOUR

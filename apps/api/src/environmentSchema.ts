@@ -47,6 +47,7 @@ export const serverVariablesSchema = databaseVariablesSchema.extend({
   LOG_LEVEL: z.enum(["error", "warn", "info", "debug"]).default("info"),
   TRUSTED_PROXIES: addressListSchema.default(["127.0.0.0/8", "::1"]),
   ACCOUNT_REQUESTS_PER_MINUTE: limitSchema.default(600),
+  MAX_UNPAID_BOOKINGS_PER_ADDRESS: limitSchema.default(50),
   ADDRESS_REQUESTS_PER_MINUTE: limitSchema.default(6_000),
   PHOTO_QUOTA_MEGABYTES: limitSchema.default(200),
   PHOTO_UPLOADS_PER_HOUR: limitSchema.default(60)

@@ -73,6 +73,10 @@ export const errorStatuses = {
   BOOKING_INACTIVE: 409,
   BOOKING_REQUIRED: 403,
   CANCELLATION_NOT_REQUESTED: 409,
+  TOO_MANY_UNPAID_BOOKINGS: 429,
+  INSTALMENT_ALREADY_PAID: 409,
+  /** `minDate`, `maxDate` */
+  DUE_DATE_OUT_OF_RANGE: 400,
 
   // Booking changes, transfers, waiting list and rooms
   /** `subtotalCents` */

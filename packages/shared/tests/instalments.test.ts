@@ -4,18 +4,19 @@ import { test } from "node:test";
 import { sum, sumBy } from "es-toolkit";
 import * as fc from "fast-check";
 
-import { rescheduleInstalments } from "../src/rules/bookingChanges.ts";
 import { addDaysToDate, getLocalDate } from "../src/rules/eventTime.ts";
 import {
   allocatePayment,
   buildInstalmentSchedule,
   getInstalmentState,
-  getMaxInstalmentCount
+  getMaxInstalmentCount,
+  getPaymentDeadline
 } from "../src/rules/instalments.ts";
 
 const terms = {
   timeZone: "Europe/Madrid",
   maxInstalments: 6,
+  startDate: "2027-07-07",
   lastDueDate: "2027-06-30",
   cardHoldMinutes: 60,
   cashHoldDays: 7
@@ -49,7 +50,13 @@ const scheduleInputs = fc
   })
   .map(({ timeZone, remainingDays, cashHoldDays, requestedCount, ...input }) => {
     const lastDueDate = addDaysToDate(getLocalDate(input.now, timeZone), remainingDays);
-    const eventTerms = { ...terms, timeZone, cashHoldDays, lastDueDate };
+    const eventTerms = {
+      ...terms,
+      timeZone,
+      cashHoldDays,
+      lastDueDate,
+      startDate: addDaysToDate(lastDueDate, 7)
+    };
     return {
       ...input,
       terms: eventTerms,
@@ -89,19 +96,6 @@ test("allocates exactly the money paid, up to the total", async () => {
   );
 });
 
-test("reschedules to a schedule that sums to the new total", async () => {
-  await fc.assert(
-    fc.property(scheduleInputs, fc.nat(2_000_000), fc.nat(2_000_000), (input, paidCents, newTotalCents) => {
-      const allocated = allocatePayment(buildInstalmentSchedule(input), paidCents);
-      assert.equal(
-        sum(listAmounts(rescheduleInstalments(allocated, newTotalCents, "2028-01-01"))),
-        newTotalCents
-      );
-    }),
-    propertyOptions
-  );
-});
-
 test("takes today from the event's time zone", () => {
   assert.equal(getFirstDueDate({ now: new Date("2027-01-15T23:30:00Z") }), "2027-01-16");
 });
@@ -110,7 +104,31 @@ test("allows only one instalment, due today, after lastDueDate", () => {
   const now = new Date("2027-07-02T10:00:00Z");
 
   assert.equal(getMaxInstalmentCount(terms, now), 1);
-  assert.equal(getFirstDueDate({ now, instalmentCount: 1, method: "cash" }), "2027-07-02");
+  assert.equal(getFirstDueDate({ now, instalmentCount: 1 }), "2027-07-02");
+});
+
+test("gives a cash booking one deadline: it expires on its first due date", async () => {
+  await fc.assert(
+    fc.property(scheduleInputs, (anyInput) => {
+      const input = { ...anyInput, method: "cash" };
+      assert.equal(
+        getLocalDate(getPaymentDeadline(input), input.terms.timeZone),
+        buildInstalmentSchedule(input)[0].dueDate
+      );
+    }),
+    propertyOptions
+  );
+});
+
+test("ends a cash hold with the event's first day once lastDueDate has passed", () => {
+  const input = {
+    ...defaultInput,
+    method: "cash",
+    instalmentCount: 1,
+    now: new Date("2027-07-05T10:00:00Z")
+  };
+
+  assert.equal(getPaymentDeadline(input).toISOString(), "2027-07-07T21:59:59.999Z");
 });
 
 test("makes a cash booking's first instalment due on its expiry date", () => {
@@ -136,18 +154,3 @@ for (const [paidCents, today, expectedState] of statesByCase) {
     );
   });
 }
-
-test("takes a reduction off the last instalments", () => {
-  const instalments = allocatePayment(buildInstalmentSchedule(defaultInput), 0);
-
-  assert.deepEqual(listAmounts(rescheduleInstalments(instalments, 15_000, "2027-01-15")), [10_000, 5_000]);
-});
-
-test("adds no increase to an overdue instalment", () => {
-  const instalments = allocatePayment(buildInstalmentSchedule(defaultInput), 10_000);
-
-  assert.deepEqual(
-    listAmounts(rescheduleInstalments(instalments, 32_000, "2027-02-20")),
-    [10_000, 10_000, 12_000]
-  );
-});

@@ -1,8 +1,6 @@
-import { sumBy } from "es-toolkit";
-
 import type { ErrorBody } from "../errors.ts";
 import { MIN_PAYMENT_CENTS } from "../limits.ts";
-import type { Booking, BookingExtra, BookingStatus } from "../schemas/bookings.ts";
+import type { Booking, BookingStatus } from "../schemas/bookings.ts";
 
 /** The statuses that hold a bed. */
 export const activeStatuses: BookingStatus[] = ["pending", "confirmed", "paid"];
@@ -16,14 +14,6 @@ export function isBookingActive(booking: Pick<Booking, "status">): boolean {
 
 export function isBookingConfirmed(booking: Pick<Booking, "status">): boolean {
   return confirmedStatuses.includes(booking.status);
-}
-
-/** The price of a bed and its extras, before any discount. */
-export function calculateSubtotalCents(
-  roomPriceCents: number,
-  extras: Pick<BookingExtra, "priceCents" | "qty">[]
-): number {
-  return roomPriceCents + sumBy(extras, (extra) => extra.priceCents * extra.qty);
 }
 
 type PaidAmounts = Pick<Booking, "paidCents" | "refundedCents" | "retainedCents">;

@@ -1,50 +1,67 @@
 import { compact, groupBy, sumBy, union } from "es-toolkit";
 
-import type { BookingExtra, Instalment } from "../schemas/bookings.ts";
-import type { Extra } from "../schemas/events.ts";
-import { allocatePayment, getUnpaidCents, splitAmount, type ScheduledInstalment } from "./instalments.ts";
+import type { Booking, BookingExtra } from "../schemas/bookings.ts";
+import type { Event, Extra } from "../schemas/events.ts";
+import { getNetPaidCents } from "./bookingBalance.ts";
+import { calculateBookingPrice, splitDiscount, type GrantedDiscount } from "./bookingPrice.ts";
+import { deriveInstalments, extendPlan, removeLapsedParts } from "./instalmentPlan.ts";
+import { getLaterDate, type ScheduledInstalment } from "./instalments.ts";
 
-type CurrentInstalment = Pick<Instalment, "amountCents" | "paidCents" | "dueDate">;
+type ScheduledBooking = {
+  event: Pick<Event, "lastDueDate" | "startDate" | "endDate">;
+  instalments: ScheduledInstalment[];
+};
 
-function reduceSchedule(instalments: CurrentInstalment[], totalCents: number) {
-  return allocatePayment(instalments, totalCents).map(({ dueDate, paidCents }) => ({
-    dueDate,
-    amountCents: paidCents
-  }));
+type ChangeableBooking = ScheduledBooking &
+  GrantedDiscount &
+  Pick<
+    Booking,
+    | "roomPriceCents"
+    | "extras"
+    | "totalCents"
+    | "paidCents"
+    | "refundedCents"
+    | "retainedCents"
+    | "instalmentPlan"
+  >;
+
+/** An omitted field stays as it is. */
+interface PriceChange {
+  roomPriceCents?: number;
+  extras?: BookingExtra[];
+  discountCents?: number;
+  changedBy: "staff" | "attendee";
 }
 
-function increaseSchedule(instalments: CurrentInstalment[], increaseCents: number, today: string) {
-  const upcoming = instalments.filter(
-    (instalment) => getUnpaidCents(instalment) > 0 && instalment.dueDate >= today
-  );
-  if (upcoming.length === 0) {
-    const dueDate = instalments.findLast((instalment) => instalment.dueDate > today)?.dueDate ?? today;
-    return [...instalments, { dueDate, amountCents: increaseCents }];
-  }
-  const shares = splitAmount(increaseCents, upcoming.length);
-  return instalments.map((instalment) => ({
-    dueDate: instalment.dueDate,
-    amountCents: instalment.amountCents + (shares[upcoming.indexOf(instalment)] ?? 0)
-  }));
+/** The price, plan and instalments of `booking` after `change`. The server stores them; the app previews them. */
+export function calculateBookingChange(booking: ChangeableBooking, change: PriceChange, today: string) {
+  const { roomPriceCents = booking.roomPriceCents, extras = booking.extras, discountCents } = change;
+  const grantedDiscount =
+    discountCents === undefined ? booking : splitDiscount(discountCents, roomPriceCents);
+  const price = calculateBookingPrice({ ...grantedDiscount, roomPriceCents, extras });
+
+  // Only a correction, by staff on the same day and before any money has moved, restores past due dates.
+  const plan = booking.instalmentPlan;
+  const netPaidCents = getNetPaidCents(booking);
+  const isCorrection =
+    change.changedBy === "staff" && plan?.changedDate === today && plan.netPaidCents === netPaidCents;
+  const storedParts = plan?.parts ?? booking.instalments;
+  const usableParts = isCorrection
+    ? storedParts
+    : removeLapsedParts(storedParts, Math.max(booking.totalCents, netPaidCents), today);
+
+  const { totalCents } = price;
+  const parts = extendPlan(usableParts, { totalCents, netPaidCents, terms: booking.event, today });
+  return {
+    price,
+    instalmentPlan: { parts, changedDate: today, netPaidCents },
+    instalments: deriveInstalments(parts, totalCents)
+  };
 }
 
-/**
- * Fits a schedule to a new total. A reduction comes off the last instalments. An increase is spread
- * over the unpaid instalments that are not overdue, or becomes a new last instalment.
- */
-export function rescheduleInstalments(
-  instalments: CurrentInstalment[],
-  totalCents: number,
-  today: string
-): ScheduledInstalment[] {
-  const increaseCents = totalCents - sumBy(instalments, (instalment) => instalment.amountCents);
-  const schedule =
-    increaseCents > 0
-      ? increaseSchedule(instalments, increaseCents, today)
-      : reduceSchedule(instalments, totalCents);
-  return schedule
-    .filter((instalment) => instalment.amountCents > 0)
-    .map(({ amountCents, dueDate }, index) => ({ index, amountCents, dueDate }));
+/** The dates to which staff can move the instalment at `index`. */
+export function getDueDateRange({ event, instalments }: ScheduledBooking, index: number, today: string) {
+  return { minDate: getLaterDate(instalments[index - 1]?.dueDate ?? today, today), maxDate: event.endDate };
 }
 
 function splitIntoUnits(lines: BookingExtra[]): BookingExtra[] {

@@ -1,12 +1,11 @@
 import { addMinutes } from "date-fns/addMinutes";
 import { minutesInDay } from "date-fns/constants";
-import { min } from "date-fns/min";
 import { subMilliseconds } from "date-fns/subMilliseconds";
 import { clamp, range } from "es-toolkit";
 
 import type { Instalment, InstalmentState, PaymentMethod } from "../schemas/bookings.ts";
 import type { Event } from "../schemas/events.ts";
-import { addDaysToDate, addMonthsToDate, getInstant, getLocalDate } from "./eventTime.ts";
+import { addDaysToDate, addMonthsToDate, countDaysBetween, getInstant, getLocalDate } from "./eventTime.ts";
 
 export type PaymentTerms = Pick<
   Event,
@@ -54,11 +53,15 @@ export function getDueDateEnd(dueDate: string, timeZone: string): Date {
   return subMilliseconds(getInstant(addDaysToDate(dueDate, 1), "00:00", timeZone), 1);
 }
 
+function limitToDate(instant: Date, maxDate: string, timeZone: string): Date {
+  return getLocalDate(instant, timeZone) > maxDate ? getDueDateEnd(maxDate, timeZone) : instant;
+}
+
 /** When a booking that is unpaid from `now` on expires: after its hold, or as the event's first day ends. */
 export function getHoldExpiry(terms: PaymentTerms, method: PaymentMethod, now: Date): Date {
   const holdMinutes = method === "card" ? terms.cardHoldMinutes : terms.cashHoldDays * minutesInDay;
   const maxDate = getLaterDate(terms.startDate, getLocalDate(now, terms.timeZone));
-  return min([addMinutes(now, holdMinutes), getDueDateEnd(maxDate, terms.timeZone)]);
+  return limitToDate(addMinutes(now, holdMinutes), maxDate, terms.timeZone);
 }
 
 /** Splits `totalCents` into equal parts. The remainder goes on the first. */
@@ -67,11 +70,18 @@ export function splitAmount(totalCents: number, partCount: number): number[] {
   return range(partCount).map((index) => (index === 0 ? partCents + (totalCents % partCount) : partCents));
 }
 
-function getFirstDueDate({ instalmentCount, method, terms, now }: ScheduleInput, today: string): string {
-  if (method === "card" || today > terms.lastDueDate) return today;
-  const upperBounds = [getLocalDate(getHoldExpiry(terms, method, now), terms.timeZone), terms.lastDueDate];
-  if (instalmentCount > 1) upperBounds.push(addMonthsToDate(today, 1));
-  return upperBounds.reduce((earliest, date) => (date < earliest ? date : earliest));
+/** When a new booking expires unpaid. In cash, that is also when its first instalment is due. */
+export function getPaymentDeadline({ instalmentCount, method, terms, now }: ScheduleInput): Date {
+  const holdExpiry = getHoldExpiry(terms, method, now);
+  if (method === "card") return holdExpiry;
+
+  const today = getLocalDate(now, terms.timeZone);
+  const maxDueDate = instalmentCount > 1 ? addMonthsToDate(today, 1) : getMaxDueDate(terms, today);
+  return limitToDate(holdExpiry, maxDueDate, terms.timeZone);
+}
+
+function getFirstDueDate(input: ScheduleInput, today: string): string {
+  return input.method === "card" ? today : getLocalDate(getPaymentDeadline(input), input.terms.timeZone);
 }
 
 export function buildInstalmentSchedule(input: ScheduleInput): ScheduledInstalment[] {
@@ -108,4 +118,9 @@ export function getInstalmentState(
   if (getUnpaidCents(instalment) === 0) return "paid";
   if (today > instalment.dueDate) return "overdue";
   return instalment.paidCents > 0 ? "partial" : "due";
+}
+
+/** The days since `nextDueDate`, the oldest unpaid due date. 0 when nothing is overdue. */
+export function countOverdueDays(nextDueDate: string | null, today: string): number {
+  return nextDueDate !== null && nextDueDate < today ? countDaysBetween(nextDueDate, today) : 0;
 }

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { MAX_EXTRA_LINES, MAX_EXTRA_QUANTITY, MAX_INSTALMENT_COUNT } from "../limits.ts";
 import { eventSchema, roomTypeSchema } from "./events.ts";
 import { createTextSchema, dateSchema, idSchema, instantSchema, searchQuerySchema } from "./fields.ts";
+import { expectedTotalField } from "./preconditions.ts";
 
 export const bookingStatuses = ["pending", "confirmed", "paid", "cancelled", "expired"] as const;
 export const bookingStatusSchema = z.enum(bookingStatuses);
@@ -26,11 +27,12 @@ export type Instalment = z.infer<typeof instalmentSchema>;
 export type InstalmentState = Instalment["state"];
 
 /** Every amount that was ever scheduled for a booking. `rules/instalmentPlan.ts` derives the instalments. */
-export const instalmentPlanSchema = z.object({
+const instalmentPlanSchema = z.object({
   /** In the order of their addition. Parts with the same `index` form one instalment. */
   parts: z.array(instalmentSchema.pick({ index: true, amountCents: true, dueDate: true })),
-  /** The date on which the total last changed. */
-  changedDate: dateSchema
+  /** The date of the last change, and the money that the booking then held. */
+  changedDate: dateSchema,
+  netPaidCents: z.int()
 });
 export type InstalmentPlan = z.infer<typeof instalmentPlanSchema>;
 
@@ -43,6 +45,13 @@ export const bookingExtraSchema = z.object({
   priceCents: z.int()
 });
 export type BookingExtra = z.infer<typeof bookingExtraSchema>;
+
+const overdueFields = {
+  /** The unpaid part of all overdue instalments. */
+  overdueCents: z.int(),
+  /** The days since the oldest of them was due. */
+  overdueDays: z.int()
+};
 
 /** The response of `GET /bookings/:id`, and each item of `GET /me/bookings`. */
 export const bookingSchema = z.object({
@@ -58,7 +67,10 @@ export const bookingSchema = z.object({
   roomPriceCents: z.int(),
   roommateName: z.string().nullable(),
   extras: z.array(bookingExtraSchema),
+  /** The part of the granted discount that applies to the current items. */
   discountCents: z.int(),
+  grantedRoomDiscountCents: z.int(),
+  grantedExtrasDiscountCents: z.int(),
   totalCents: z.int(),
   /** The sum of succeeded payments. */
   paidCents: z.int(),
@@ -73,16 +85,25 @@ export const bookingSchema = z.object({
   /** 0 when `pendingPaymentId` is null. */
   pendingPaymentCents: z.int(),
   instalments: z.array(instalmentSchema),
+  /** Null until the booking is first changed. */
+  instalmentPlan: instalmentPlanSchema.nullable(),
+  ...overdueFields,
   method: paymentMethodSchema,
   collaboratorId: idSchema.nullable(),
   collaboratorName: z.string().nullable(),
+  /** Null unless the booking is active and `collaboratorId` still collects cash for the event. */
+  collaboratorContact: z
+    .object({ name: z.string(), city: z.string().nullable(), phone: z.string() })
+    .nullable(),
   status: bookingStatusSchema,
   qrToken: z.string(),
   checkedInAt: instantSchema.nullable(),
   /** The payment deadline of a `pending` booking. */
   expiresAt: instantSchema.nullable(),
   cancellationRequestedAt: instantSchema.nullable(),
-  createdAt: instantSchema
+  createdAt: instantSchema,
+  /** Incremented when the items, discount, due dates or holder change. */
+  version: z.int()
 });
 export type Booking = z.infer<typeof bookingSchema>;
 
@@ -103,7 +124,8 @@ export const createBookingRequestSchema = z.object({
   instalmentCount: z.int().min(1).max(MAX_INSTALMENT_COUNT),
   method: paymentMethodSchema,
   /** Required when `method` is `cash`. */
-  collaboratorId: idSchema.nullish()
+  collaboratorId: idSchema.nullish(),
+  ...expectedTotalField
 });
 export type CreateBookingRequest = z.infer<typeof createBookingRequestSchema>;
 
@@ -147,6 +169,9 @@ export const bookingListItemSchema = bookingBalanceSchema.extend({
   retainedCents: z.int(),
   refundDueCents: z.int(),
   isOverdue: z.boolean(),
+  ...overdueFields,
+  method: paymentMethodSchema,
+  createdAt: instantSchema,
   checkedInAt: instantSchema.nullable(),
   cancellationRequestedAt: instantSchema.nullable()
 });

@@ -25,14 +25,15 @@ export {
   findBooking,
   isActiveBooking,
   isConfirmedBooking,
-  listBookingIdsPastDeadline,
+  listBookingsPastDeadline,
   lockActiveBookings,
   lockBooking,
   setCheckedInAt,
   updateBooking
 } from "./infrastructure/bookingRepository.ts";
+export { lockAndCountAddressBookings } from "./infrastructure/addressRepository.ts";
 export { buildBookingView, loadBookingView } from "./infrastructure/bookingViews.ts";
 export { recordBookingHistory } from "./infrastructure/historyRepository.ts";
 export { insertBooking, type NewBookingRow } from "./infrastructure/insertBooking.ts";
-export { getBookingFilterConditions } from "./infrastructure/searchBookings.ts";
+export { buildOverdueCentsColumn, getBookingFilterConditions } from "./infrastructure/searchBookings.ts";
 export { bookingExtras, bookings, instalments, type BookingRow } from "./infrastructure/tables.ts";

@@ -8,6 +8,7 @@ export { registerCrewRoutes } from "./http/crewRoutes.ts";
 export { registerEventRoutes } from "./http/eventRoutes.ts";
 export { registerInventoryRoutes } from "./http/inventoryRoutes.ts";
 export {
+  deleteDuty,
   deleteUserDuties,
   findCollaborator,
   hasDuty,
@@ -28,6 +29,7 @@ export {
   roomOptionColumns
 } from "./infrastructure/roomOptionRepository.ts";
 export {
+  eventDuties,
   events,
   extraInventory,
   extras,

@@ -1,6 +1,10 @@
 export { expireWaitlistHoldsJob } from "./application/expireWaitlistHolds.ts";
 export { offerFreeBeds } from "./application/offerFreeBeds.ts";
-export { removeUserWaitlistEntries, removeWaitlistEntry } from "./application/removeWaitlistEntry.ts";
+export {
+  deleteWaitlistEntry,
+  removeUserWaitlistEntries,
+  removeWaitlistEntry
+} from "./application/removeWaitlistEntry.ts";
 export { registerWaitlistRoutes } from "./http/waitlistRoutes.ts";
 export { waitlistEntries } from "./infrastructure/tables.ts";
 export { findUserWaitlistRow } from "./infrastructure/waitlistRepository.ts";

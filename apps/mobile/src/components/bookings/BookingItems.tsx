@@ -1,6 +1,7 @@
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import { useTranslation } from "react-i18next";
 
+import { useExtraFormatter } from "../../hooks/bookings/useExtraFormatter";
 import { useFormatters } from "../../i18n/useFormatters";
 import { Card } from "../ui/Card";
 import { DetailRow } from "../ui/DetailRow";
@@ -13,6 +14,7 @@ type PricedItems = Pick<Booking, "roomType" | "roomPriceCents" | "extras" | "tot
 export function BookingItems({ booking }: { booking: PricedItems }) {
   const { t } = useTranslation(["booking", "events"]);
   const { formatMoney } = useFormatters();
+  const formatExtra = useExtraFormatter();
 
   return (
     <Card>
@@ -21,11 +23,11 @@ export function BookingItems({ booking }: { booking: PricedItems }) {
         value={formatMoney(booking.roomPriceCents)}
       />
       {booking.roommateName ? <DetailRow label={t("items.roommate")} value={booking.roommateName} /> : null}
-      {booking.extras.map(({ extraId, name, size, qty, priceCents }) => (
+      {booking.extras.map((extra) => (
         <DetailRow
-          key={`${extraId}:${size}:${priceCents}`}
-          label={`${qty} × ${size ? t("events:extraWithSize", { name, size }) : name}`}
-          value={formatMoney(priceCents * qty)}
+          key={`${extra.extraId}:${extra.size}:${extra.priceCents}`}
+          label={formatExtra(extra)}
+          value={formatMoney(extra.priceCents * extra.qty)}
         />
       ))}
       {booking.discountCents ? (

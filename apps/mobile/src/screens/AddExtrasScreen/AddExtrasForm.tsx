@@ -1,4 +1,4 @@
-import { calculateSubtotalCents } from "@rueda/shared/rules/bookingBalance";
+import { calculateBookingPrice } from "@rueda/shared/rules/bookingPrice";
 import type { Booking, ExtraSelection } from "@rueda/shared/schemas/bookings";
 import type { EventDetail } from "@rueda/shared/schemas/events";
 import { router } from "expo-router";
@@ -27,10 +27,17 @@ export function AddExtrasForm({ booking, event }: { booking: Booking; event: Eve
   const [addExtras, { error }] = useAddExtrasMutation();
   const orderId = useRequestId();
   const [selections, setSelections] = useState<ExtraSelection[]>([]);
-  const addedCents = calculateSubtotalCents(0, priceExtraSelections(selections, event.extras));
+  const addedExtras = priceExtraSelections(selections, event.extras);
+  const { totalCents } = calculateBookingPrice({ ...booking, extras: [...booking.extras, ...addedExtras] });
+  const addedCents = totalCents - booking.totalCents;
 
   async function submitOrder() {
-    const result = await addExtras({ bookingId: booking.id, id: orderId, extras: selections });
+    const result = await addExtras({
+      bookingId: booking.id,
+      id: orderId,
+      extras: selections,
+      expectedTotalCents: totalCents
+    });
     if (result.error) return;
     showToast(t("extras.added"));
     router.dismissTo(`/bookings/${booking.id}`);

@@ -1,5 +1,5 @@
 import { getRemainingCapacity } from "@rueda/shared/rules/availability";
-import { calculateSubtotalCents } from "@rueda/shared/rules/bookingBalance";
+import { calculateBookingPrice } from "@rueda/shared/rules/bookingPrice";
 import { buildInstalmentSchedule, getMaxInstalmentCount } from "@rueda/shared/rules/instalments";
 import type { EventDetail } from "@rueda/shared/schemas/events";
 
@@ -14,16 +14,15 @@ export function buildPriceQuote(event: EventDetail, values: BookingFormValues, n
   if (!roomOption || getRemainingCapacity(roomOption) === 0) return null;
 
   const extras = priceExtraSelections(values.extras, event.extras);
-  const totalCents = calculateSubtotalCents(roomOption.priceCents, extras);
+  const price = calculateBookingPrice({ roomPriceCents: roomOption.priceCents, extras });
   const instalmentCount = Math.min(values.instalmentCount, getMaxInstalmentCount(event, now));
 
   return {
+    ...price,
     roomType: roomOption.type,
-    roomPriceCents: roomOption.priceCents,
     extras,
-    totalCents,
     instalments: buildInstalmentSchedule({
-      totalCents,
+      totalCents: price.totalCents,
       instalmentCount,
       method: values.method,
       terms: event,

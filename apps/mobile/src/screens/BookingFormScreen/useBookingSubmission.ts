@@ -30,7 +30,8 @@ export function useBookingSubmission(onBeforeLeave: () => void) {
       extras: quote.extras.map(({ extraId, size, qty }) => ({ extraId, size, qty })),
       instalmentCount: quote.instalments.length,
       method: values.method,
-      collaboratorId: values.method === "cash" ? values.collaboratorId : null
+      collaboratorId: values.method === "cash" ? values.collaboratorId : null,
+      expectedTotalCents: quote.totalCents
     });
     if (!booking) return;
 

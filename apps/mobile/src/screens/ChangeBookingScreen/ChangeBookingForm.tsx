@@ -1,6 +1,6 @@
+import { getLocalDate } from "@rueda/shared/rules/eventTime";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import type { EventDetail } from "@rueda/shared/schemas/events";
-import { isEqual } from "es-toolkit";
 import { router } from "expo-router";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -8,54 +8,61 @@ import { useTranslation } from "react-i18next";
 import { useChangeBookingMutation } from "../../api/bookingChangesApi";
 import { BookingItems } from "../../components/bookings/BookingItems";
 import { ExtrasPicker } from "../../components/bookings/ExtrasPicker";
+import { InstalmentTimeline } from "../../components/bookings/InstalmentTimeline";
 import { RoomOptionPicker } from "../../components/bookings/RoomOptionPicker";
+import { FormErrorBanner } from "../../components/forms/FormErrorBanner";
 import { MoneyField } from "../../components/forms/MoneyField";
 import { TextField } from "../../components/forms/TextField";
 import { useDiscardGuard } from "../../components/forms/useDiscardGuard";
 import { Button } from "../../components/ui/Button";
 import { DetailRow } from "../../components/ui/DetailRow";
-import { ErrorBanner } from "../../components/ui/ErrorBanner";
 import { Screen } from "../../components/ui/Screen";
 import { Section } from "../../components/ui/Section";
-import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useVersionedForm } from "../../hooks/forms/useVersionedForm";
+import { useNow } from "../../hooks/useNow";
 import { useToast } from "../../hooks/useToast";
 import { useFormatters } from "../../i18n/useFormatters";
 import {
   createChangeFormSchema,
   getDefaultValues,
-  getOfferForBooking,
+  listAvailableItems,
   previewChange,
   type ChangeFormValues
 } from "./changeForm";
+import { useBookingDisplayValues } from "./useBookingDisplayValues";
 
 export function ChangeBookingForm({ booking, event }: { booking: Booking; event: EventDetail }) {
   const { t } = useTranslation(["changes", "events", "booking", "common"]);
   const { formatMoney, formatAmountInput } = useFormatters();
   const { showToast } = useToast();
   const [changeBooking, { error }] = useChangeBookingMutation();
+  const displayValues = useBookingDisplayValues(booking);
+  const now = useNow();
 
   const discountText = booking.discountCents > 0 ? formatAmountInput(booking.discountCents) : "";
-  const { control, formState, handleSubmit, setValue } = useZodForm(
+  const { form, saveChanges, concurrentChanges } = useVersionedForm(
     createChangeFormSchema(booking),
-    getDefaultValues(booking, discountText)
+    getDefaultValues(booking, discountText),
+    { version: booking.version, displayValues }
   );
-  const { isDirty, dirtyFields } = formState;
+  const { control, formState, handleSubmit, setValue } = form;
+  const { isDirty } = formState;
   const { discardSheet, disableGuard } = useDiscardGuard(isDirty);
 
   const values = useWatch({ control, compute: (currentValues: ChangeFormValues) => currentValues });
-  const offer = getOfferForBooking(event, booking);
-  const preview = previewChange(booking, offer, values);
+  const items = listAvailableItems(event, booking);
+  const preview = previewChange(booking, items, values, getLocalDate(now, event.timeZone));
 
-  // Only edited fields are sent, so that extras which the attendee added meanwhile are kept.
-  const submitForm = handleSubmit(async ({ roomOptionId, extras, discountCents, note }) => {
-    const result = await changeBooking({
-      bookingId: booking.id,
-      roomOptionId: dirtyFields.roomOptionId ? roomOptionId : undefined,
-      extras: isEqual(values.extras, formState.defaultValues?.extras) ? undefined : extras,
-      discountCents: dirtyFields.discountCents ? discountCents : undefined,
-      note: note || undefined
-    });
-    if (result.error) return;
+  const submitForm = handleSubmit(async (output) => {
+    const request = { ...output, bookingId: booking.id, note: output.note || undefined };
+    try {
+      await saveChanges(output, ({ expectedVersion }) =>
+        changeBooking({ ...request, expectedVersion, expectedTotalCents: preview.totalCents }).unwrap()
+      );
+    } catch {
+      // The footer shows the mutation's error.
+      return;
+    }
     showToast(t("common:saved"));
     disableGuard();
     router.dismissTo(`/manage/bookings/${booking.id}`);
@@ -63,7 +70,7 @@ export function ChangeBookingForm({ booking, event }: { booking: Booking; event:
 
   const footer = (
     <>
-      <ErrorBanner error={error} />
+      <FormErrorBanner error={error} concurrentChanges={concurrentChanges} />
       <DetailRow
         label={t(preview.refundDueCents > 0 ? "change.toRefund" : "leftToPay")}
         value={formatMoney(preview.refundDueCents || preview.outstandingCents)}
@@ -77,15 +84,15 @@ export function ChangeBookingForm({ booking, event }: { booking: Booking; event:
     <Screen title={t("change.title")} subtitle={booking.attendeeName} footer={footer}>
       <Section title={t("events:accommodation")}>
         <RoomOptionPicker
-          roomOptions={offer.roomOptions}
+          roomOptions={items.roomOptions}
           selectedId={values.roomOptionId}
           onChange={(id) => setValue("roomOptionId", id, { shouldDirty: true })}
         />
       </Section>
-      {offer.extras.length > 0 && (
+      {items.extras.length > 0 && (
         <Section title={t("events:extras")}>
           <ExtrasPicker
-            extras={offer.extras}
+            extras={items.extras}
             selections={values.extras}
             onChange={(extras) => setValue("extras", extras, { shouldDirty: true })}
           />
@@ -101,6 +108,11 @@ export function ChangeBookingForm({ booking, event }: { booking: Booking; event:
         <TextField control={control} name="note" label={t("change.note")} hint={t("change.noteHint")} />
         <BookingItems booking={preview} />
       </Section>
+      {preview.instalments.length > 0 && (
+        <Section title={t("change.instalmentsTitle")}>
+          <InstalmentTimeline instalments={preview.instalments} />
+        </Section>
+      )}
       {discardSheet}
     </Screen>
   );

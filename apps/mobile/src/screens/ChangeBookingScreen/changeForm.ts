@@ -1,5 +1,6 @@
-import { calculateSubtotalCents, deriveBalance } from "@rueda/shared/rules/bookingBalance";
-import { addSoldUnits, applySoldPrices } from "@rueda/shared/rules/bookingChanges";
+import { deriveBalance, getNetPaidCents } from "@rueda/shared/rules/bookingBalance";
+import { addSoldUnits, applySoldPrices, calculateBookingChange } from "@rueda/shared/rules/bookingChanges";
+import { allocatePayment, getInstalmentState } from "@rueda/shared/rules/instalments";
 import { typedAmountSchema } from "@rueda/shared/rules/money";
 import { extraSelectionsSchema, type Booking } from "@rueda/shared/schemas/bookings";
 import type { EventDetail } from "@rueda/shared/schemas/events";
@@ -38,8 +39,8 @@ export function getDefaultValues(booking: Booking, discountText: string): Change
   return { roomOptionId: booking.roomOptionId, extras, discountCents: discountText, note: "" };
 }
 
-/** The event's offer, with the booking's own bed and extras still available to it. */
-export function getOfferForBooking(event: EventDetail, booking: Booking) {
+/** The event's items, with the booking's own bed and extras still available to it. */
+export function listAvailableItems(event: EventDetail, booking: Booking) {
   return {
     roomOptions: event.roomOptions.map((option) =>
       option.id === booking.roomOptionId
@@ -50,24 +51,30 @@ export function getOfferForBooking(event: EventDetail, booking: Booking) {
   };
 }
 
+/** The booking as the server would store it for `values`. `today` is the date in the event's time zone. */
 export function previewChange(
   booking: Booking,
-  offer: Pick<EventDetail, "roomOptions" | "extras">,
-  values: ChangeFormValues
-): Booking {
-  const roomOption = offer.roomOptions.find(({ id }) => id === values.roomOptionId);
-  const roomPriceCents = roomOption?.priceCents ?? booking.roomPriceCents;
-  const extras = applySoldPrices(booking.extras, priceExtraSelections(values.extras, offer.extras));
-  const subtotalCents = calculateSubtotalCents(roomPriceCents, extras);
-  const discountCents = Math.min(typedAmountSchema.safeParse(values.discountCents).data ?? 0, subtotalCents);
+  items: Pick<EventDetail, "roomOptions" | "extras">,
+  values: ChangeFormValues,
+  today: string
+) {
+  const roomOption = items.roomOptions.find(({ id }) => id === values.roomOptionId);
+  const extras = applySoldPrices(booking.extras, priceExtraSelections(values.extras, items.extras));
+  const typedDiscountCents = fieldsSchema.shape.discountCents.safeParse(values.discountCents).data;
+  const discountCents = typedDiscountCents === booking.discountCents ? undefined : typedDiscountCents;
+  const { price, instalments } = calculateBookingChange(
+    booking,
+    { roomPriceCents: roomOption?.priceCents, extras, discountCents, changedBy: "staff" },
+    today
+  );
 
-  const changedBooking = {
-    ...booking,
-    roomType: roomOption?.type ?? booking.roomType,
-    roomPriceCents,
-    extras,
-    discountCents,
-    totalCents: subtotalCents - discountCents
+  const changedBooking = { ...booking, ...price, roomType: roomOption?.type ?? booking.roomType, extras };
+  return {
+    ...changedBooking,
+    ...deriveBalance(changedBooking),
+    instalments: allocatePayment(instalments, getNetPaidCents(booking)).map((instalment) => ({
+      ...instalment,
+      state: getInstalmentState(instalment, today)
+    }))
   };
-  return { ...changedBooking, ...deriveBalance(changedBooking) };
 }

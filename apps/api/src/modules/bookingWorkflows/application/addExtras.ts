@@ -18,7 +18,7 @@ import { runWithBookingLock } from "./runWithBookingLock.ts";
 
 export function addExtras(
   dependencies: Dependencies,
-  { user, bookingId, ...request }: BookingInput & AddExtrasRequest
+  { user, bookingId, expectedTotalCents, ...request }: BookingInput & AddExtrasRequest
 ): Promise<Booking> {
   const order = { id: request.id, requestHash: hashRequest({ ...request, bookingId, userId: user.id }) };
 
@@ -38,6 +38,11 @@ export function addExtras(
     const { error } = addExtrasRequestSchema.safeParse({ ...request, extras });
     if (error) throw convertZodError(error);
 
-    await applyBookingChange(transaction, dependencies, booking, { extras, actorId: user.id });
+    await applyBookingChange(transaction, dependencies, booking, {
+      extras,
+      changedBy: "attendee",
+      actorId: user.id,
+      expectedTotalCents
+    });
   });
 }

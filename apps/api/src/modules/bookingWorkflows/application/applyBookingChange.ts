@@ -1,5 +1,5 @@
-import { calculateSubtotalCents } from "@rueda/shared/rules/bookingBalance";
-import { rescheduleInstalments } from "@rueda/shared/rules/bookingChanges";
+import { calculateBookingChange } from "@rueda/shared/rules/bookingChanges";
+import { calculateExtrasCents, calculateSubtotalCents } from "@rueda/shared/rules/bookingPrice";
 import { getLocalDate } from "@rueda/shared/rules/eventTime";
 import type { BookingAction, BookingExtra } from "@rueda/shared/schemas/bookings";
 import type { RoomOption } from "@rueda/shared/schemas/events";
@@ -7,6 +7,7 @@ import type { RoomOption } from "@rueda/shared/schemas/events";
 import { AppError } from "../../../appError.ts";
 import type { Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
+import { requireExpectedTotal } from "../../../preconditions.ts";
 import {
   listBookingExtras,
   listInstalments,
@@ -21,18 +22,17 @@ import { releaseRoomAssignment } from "../../roomAssignments/index.ts";
 import { offerFreeBeds } from "../../waitlist/index.ts";
 
 /** An omitted field stays as it is. */
-export interface BookingChange {
+interface BookingChange {
   roomOption?: RoomOption;
   extras?: BookingExtra[];
   discountCents?: number;
+  changedBy: "staff" | "attendee";
   actorId: string;
   note?: string;
+  expectedTotalCents?: number;
 }
 
-function priceChange(booking: BookingRow, soldExtras: BookingExtra[], change: BookingChange) {
-  const roomPriceCents = change.roomOption?.priceCents ?? booking.roomPriceCents;
-  const subtotalCents = calculateSubtotalCents(roomPriceCents, change.extras ?? soldExtras);
-  const discountCents = change.discountCents ?? Math.min(booking.discountCents, subtotalCents);
+function requireDiscountWithinSubtotal(discountCents: number, subtotalCents: number): void {
   if (discountCents > subtotalCents) {
     throw new AppError(
       "DISCOUNT_ABOVE_TOTAL",
@@ -40,7 +40,6 @@ function priceChange(booking: BookingRow, soldExtras: BookingExtra[], change: Bo
       { subtotalCents }
     );
   }
-  return { roomPriceCents, discountCents, totalCents: subtotalCents - discountCents };
 }
 
 /** Changes a locked, active booking: its items, total, schedule, history and inventory. */
@@ -51,9 +50,21 @@ export async function applyBookingChange(
   change: BookingChange
 ): Promise<BookingRow> {
   const now = dependencies.clock.now();
-  const { roomOption, extras, discountCents, actorId, note } = change;
+  const { roomOption, extras, discountCents, changedBy, actorId, note } = change;
   const soldExtras = await listBookingExtras(transaction, [booking.id]);
-  const prices = priceChange(booking, soldExtras, change);
+  const event = await requireEvent(transaction, booking.eventId);
+  const storedInstalments = await listInstalments(transaction, [booking.id]);
+
+  const { price, instalmentPlan, instalments } = calculateBookingChange(
+    { ...booking, event, extras: soldExtras, instalments: storedInstalments },
+    { roomPriceCents: roomOption?.priceCents, extras, discountCents, changedBy },
+    getLocalDate(now, event.timeZone)
+  );
+  requireDiscountWithinSubtotal(
+    discountCents ?? 0,
+    calculateSubtotalCents(price.roomPriceCents, extras ?? soldExtras)
+  );
+  requireExpectedTotal(price.totalCents, change.expectedTotalCents);
 
   // Each entry's amount is the new price of the part that changed.
   const recordChange = (action: BookingAction, amountCents: number) =>
@@ -63,25 +74,24 @@ export async function applyBookingChange(
     await releaseRoomAssignment(transaction, dependencies, booking, actorId);
   }
   if (extras) {
-    await recordChange("extras_changed", calculateSubtotalCents(0, extras));
+    await recordChange("extras_changed", calculateExtrasCents(extras));
     await replaceBookingExtras(transaction, booking.id, extras);
   }
   if (discountCents !== undefined) await recordChange("discount_changed", discountCents);
 
-  const { timeZone } = await requireEvent(transaction, booking.eventId);
-  const instalments = await listInstalments(transaction, [booking.id]);
-  await replaceInstalments(
-    transaction,
-    booking.id,
-    rescheduleInstalments(instalments, prices.totalCents, getLocalDate(now, timeZone))
-  );
+  await replaceInstalments(transaction, booking.id, instalments);
 
   const roomChanges = roomOption && {
     roomOptionId: roomOption.id,
     roomType: roomOption.type,
     roommateName: roomOption.type === "shared_double" ? booking.roommateName : null
   };
-  const changedBooking = await recalculateBooking(transaction, booking, { ...prices, ...roomChanges }, now);
+  const changedBooking = await recalculateBooking(
+    transaction,
+    booking,
+    { ...price, ...roomChanges, instalmentPlan, version: booking.version + 1 },
+    now
+  );
 
   await moveInventory(transaction, {
     reserve: { roomOptionId: changedBooking.roomOptionId, extras: extras ?? soldExtras },

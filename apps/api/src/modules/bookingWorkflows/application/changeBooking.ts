@@ -4,10 +4,12 @@ import type { Booking } from "@rueda/shared/schemas/bookings";
 import { createNotFoundError, createValidationError } from "../../../appError.ts";
 import type { Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
+import { requireExpectedVersion } from "../../../preconditions.ts";
 import {
   listBookingExtras,
   notifyBookingOwner,
   requireActiveStatus,
+  requireBooking,
   type BookingInput,
   type BookingRow
 } from "../../bookings/index.ts";
@@ -53,10 +55,11 @@ function findNewDiscount(booking: BookingRow, { discountCents, note }: ChangeBoo
 /** A request that differs in nothing from the booking changes nothing, so a repeat is safe. */
 export async function changeBooking(
   dependencies: Dependencies,
-  { user, bookingId, ...request }: BookingInput & ChangeBookingRequest
+  { user, bookingId, expectedVersion, ...request }: BookingInput & ChangeBookingRequest
 ): Promise<Booking> {
-  // An open checkout could otherwise collect more than the new total.
-  await resolvePendingPayment(dependencies, bookingId);
+  // An open checkout could collect more than the new total. A request that will conflict leaves it open.
+  const { version } = await requireBooking(dependencies.database, bookingId);
+  if (version === (expectedVersion ?? version)) await resolvePendingPayment(dependencies, bookingId);
 
   return runWithBookingLock(dependencies, bookingId, async (transaction, booking) => {
     requireActiveStatus(booking);
@@ -64,13 +67,16 @@ export async function changeBooking(
     const extras = await findNewExtras(transaction, booking, request);
     const discountCents = findNewDiscount(booking, request);
     if (!roomOption && !extras && discountCents === undefined) return;
+    requireExpectedVersion(booking.version, expectedVersion);
 
     const { totalCents } = await applyBookingChange(transaction, dependencies, booking, {
       roomOption,
       extras,
       discountCents,
+      changedBy: "staff",
       actorId: user.id,
-      note: request.note
+      note: request.note,
+      expectedTotalCents: request.expectedTotalCents
     });
     await notifyBookingOwner(transaction, dependencies, {
       booking,

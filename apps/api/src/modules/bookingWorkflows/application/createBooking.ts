@@ -1,55 +1,75 @@
-import type { Booking } from "@rueda/shared/schemas/bookings";
+import type { User } from "@rueda/shared/schemas/accounts";
+import type { Booking, CreateBookingRequest } from "@rueda/shared/schemas/bookings";
 import pLimit from "p-limit";
 
-import { AppError } from "../../../appError.ts";
-import { runTransaction } from "../../../database/connection.ts";
+import { runTransaction, type Executor } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { hashRequest, requireSameRequest } from "../../../idempotency.ts";
-import { findBooking, loadBookingView } from "../../bookings/index.ts";
+import { requireExpectedTotal } from "../../../preconditions.ts";
+import { requireActiveUser } from "../../accounts/index.ts";
+import { loadBookingView, requireBooking } from "../../bookings/index.ts";
 import { moveInventory } from "../../events/index.ts";
-import { removeWaitlistEntry } from "../../waitlist/index.ts";
+import { deleteWaitlistEntry, offerFreeBeds } from "../../waitlist/index.ts";
 import { requireBookingContext } from "../infrastructure/requireBookingContext.ts";
-import { insertQuotedBooking, type CreateBookingInput } from "./insertQuotedBooking.ts";
+import { insertQuotedBooking, type BookingOrder } from "./insertQuotedBooking.ts";
 import { quoteBooking } from "./quoteBooking.ts";
+import { hashClientAddress, requireUnpaidBookingAllowance } from "./unpaidBookingLimit.ts";
+
+interface CreateBookingInput extends CreateBookingRequest {
+  user: User;
+  /** An IPv4 address or an IPv6 prefix. */
+  clientAddress: string;
+}
 
 // Buyers wait here instead of in the connection pool. Each then sees current availability, so that a
 // sold-out item is refused without a transaction, and other routes still get a connection.
 const limitBookings = pLimit(6);
 
-/** Returns undefined when `id` is taken or the user already has an active booking for the event. */
-async function createNewBooking(
-  dependencies: Dependencies,
-  input: CreateBookingInput
-): Promise<Booking | undefined> {
-  const { database, clock } = dependencies;
-  const now = clock.now();
-  const offer = await requireBookingContext(database, input.user.id, input.request);
-  if (offer.isIdTaken) return undefined;
+async function loadRepeatedBooking(
+  executor: Executor,
+  { user, request }: BookingOrder,
+  now: Date
+): Promise<Booking> {
+  const storedBooking = await requireBooking(executor, request.id);
+  requireSameRequest(storedBooking, { userId: user.id, requestHash: hashRequest(request) });
+  return loadBookingView(executor, request.id, now);
+}
 
-  const quote = await quoteBooking(dependencies, offer, input.request, now);
-  const reserve = { roomOptionId: quote.roomOption.id, extras: quote.extras };
+async function processBookingRequest(
+  dependencies: Dependencies,
+  { user, clientAddress, expectedTotalCents, ...request }: CreateBookingInput
+): Promise<Booking> {
+  const { database, clock, settings } = dependencies;
+  const now = clock.now();
+  const order = { user, request };
+
+  const context = await requireBookingContext(database, user.id, request);
+  const { event, waitlistEntry } = context;
+  if (context.isIdTaken) return loadRepeatedBooking(database, order, now);
+
+  const quote = await quoteBooking(dependencies, context, request, now);
+  requireExpectedTotal(quote.price.totalCents, expectedTotalCents);
+
+  const isLimited =
+    user.role === "attendee" && request.method !== "card" && quote.balance.status === "pending";
+  const addressHash = isLimited ? hashClientAddress(settings, event.id, clientAddress) : null;
+
   return runTransaction(database, async (transaction) => {
-    const booking = await insertQuotedBooking(transaction, input, quote, now);
-    if (!booking) return undefined;
-    if (offer.waitlistEntry)
-      await removeWaitlistEntry(transaction, dependencies, offer.waitlistEntry, reserve);
-    else await moveInventory(transaction, { reserve });
+    await requireActiveUser(transaction, user.id);
+    const booking = await insertQuotedBooking(transaction, { ...order, addressHash }, quote, now);
+    if (!booking) return loadRepeatedBooking(transaction, order, now);
+    if (addressHash) await requireUnpaidBookingAllowance(transaction, settings, addressHash);
+
+    const reserve = { roomOptionId: request.roomOptionId, extras: quote.extras };
+    const release = waitlistEntry
+      ? await deleteWaitlistEntry(transaction, waitlistEntry, reserve.roomOptionId)
+      : {};
+    await moveInventory(transaction, { reserve, release });
+    if (waitlistEntry) await offerFreeBeds(transaction, dependencies, waitlistEntry.roomOptionId);
     return booking;
   });
 }
 
-async function requireRepeatedBooking(
-  { database, clock }: Dependencies,
-  { user, request }: CreateBookingInput
-): Promise<Booking> {
-  const storedBooking = await findBooking(database, request.id);
-  if (!storedBooking)
-    throw new AppError("ALREADY_BOOKED", `user ${user.id} already has an active booking for the event`);
-  requireSameRequest(storedBooking, { userId: user.id, requestHash: hashRequest(request) });
-  return loadBookingView(database, storedBooking.id, clock.now());
-}
-
-export async function createBooking(dependencies: Dependencies, input: CreateBookingInput): Promise<Booking> {
-  const booking = await limitBookings(() => createNewBooking(dependencies, input));
-  return booking ?? requireRepeatedBooking(dependencies, input);
+export function createBooking(dependencies: Dependencies, input: CreateBookingInput): Promise<Booking> {
+  return limitBookings(() => processBookingRequest(dependencies, input));
 }

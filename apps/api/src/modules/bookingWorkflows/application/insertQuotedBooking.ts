@@ -1,9 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import { deriveBalance } from "@rueda/shared/rules/bookingBalance";
-import { getHoldExpiry } from "@rueda/shared/rules/instalments";
 import type { User } from "@rueda/shared/schemas/accounts";
 import type { Booking, CreateBookingRequest } from "@rueda/shared/schemas/bookings";
+import { pick } from "es-toolkit";
 
 import type { Transaction } from "../../../database/connection.ts";
 import { hashRequest } from "../../../idempotency.ts";
@@ -15,29 +14,21 @@ import {
 } from "../../bookings/index.ts";
 import type { BookingQuote } from "./quoteBooking.ts";
 
-export interface CreateBookingInput {
+export interface BookingOrder {
   user: User;
-  request: CreateBookingRequest;
+  /** Without its precondition, which a repeat of the request may send with another value. */
+  request: Omit<CreateBookingRequest, "expectedTotalCents">;
+  addressHash?: string | null;
 }
 
 function buildBookingRow(
-  { user, request }: CreateBookingInput,
-  quote: BookingQuote,
+  { user, request, addressHash = null }: BookingOrder,
+  { event, roomOption, collaborator, price, balance, schedule, deadline }: BookingQuote,
   now: Date
 ): NewBookingRow {
-  const { event, roomOption, collaborator, totalCents, schedule } = quote;
-  const amounts = {
-    roomPriceCents: roomOption.priceCents,
-    discountCents: 0,
-    totalCents,
-    paidCents: 0,
-    refundedCents: 0,
-    retainedCents: 0
-  };
-  const balance = deriveBalance({ ...amounts, status: "pending" });
   const isPending = balance.status === "pending";
   return {
-    ...amounts,
+    ...price,
     ...balance,
     id: request.id,
     requestHash: hashRequest(request),
@@ -51,27 +42,25 @@ function buildBookingRow(
     qrToken: generateQrToken(),
     pendingPaymentId: null,
     pendingPaymentCents: 0,
-    grantedRoomDiscountCents: 0,
-    grantedExtrasDiscountCents: 0,
     instalmentPlan: null,
-    addressHash: null,
+    addressHash,
     version: 1,
     checkedInAt: null,
     cancellationRequestedAt: null,
     nextDueDate: isPending ? (schedule[0]?.dueDate ?? null) : null,
-    expiresAt: isPending ? getHoldExpiry(event, request.method, now).toISOString() : null,
+    expiresAt: isPending ? deadline.toISOString() : null,
     createdAt: now.toISOString()
   };
 }
 
-/** Returns undefined when `insertBooking` does. The caller reserves the inventory. */
+/** Returns undefined when `id` is taken. The caller reserves the inventory. */
 export async function insertQuotedBooking(
   transaction: Transaction,
-  input: CreateBookingInput,
+  order: BookingOrder,
   quote: BookingQuote,
   now: Date
 ): Promise<Booking | undefined> {
-  const { user, request } = input;
+  const { user, request } = order;
   const { event, collaborator, extras, schedule } = quote;
   const instalments = schedule.map((instalment) => ({
     ...instalment,
@@ -80,7 +69,7 @@ export async function insertQuotedBooking(
     paidCents: 0,
     lastReminderKind: null
   }));
-  const booking = await insertBooking(transaction, buildBookingRow(input, quote, now), {
+  const booking = await insertBooking(transaction, buildBookingRow(order, quote, now), {
     instalments,
     extras
   });
@@ -93,7 +82,8 @@ export async function insertQuotedBooking(
       event,
       extras,
       attendeeName: user.name,
-      collaboratorName: collaborator?.name ?? null
+      collaboratorName: collaborator?.name ?? null,
+      collaboratorContact: collaborator && pick(collaborator, ["name", "city", "phone"])
     },
     now
   );

@@ -1,11 +1,17 @@
 import { getRemainingCapacity } from "@rueda/shared/rules/availability";
-import { calculateSubtotalCents } from "@rueda/shared/rules/bookingBalance";
-import { buildInstalmentSchedule, getMaxInstalmentCount } from "@rueda/shared/rules/instalments";
-import type { PublicProfile } from "@rueda/shared/schemas/accounts";
+import { deriveBalance } from "@rueda/shared/rules/bookingBalance";
+import { calculateBookingPrice } from "@rueda/shared/rules/bookingPrice";
+import {
+  buildInstalmentSchedule,
+  getMaxInstalmentCount,
+  getPaymentDeadline
+} from "@rueda/shared/rules/instalments";
+import type { User } from "@rueda/shared/schemas/accounts";
 import type { CreateBookingRequest } from "@rueda/shared/schemas/bookings";
 
 import { AppError } from "../../../appError.ts";
 import type { Dependencies } from "../../../dependencies.ts";
+import { findUser } from "../../accounts/index.ts";
 import { createRoomFullError, findCollaborator, priceExtras, requireOpenEvent } from "../../events/index.ts";
 import type { BookingContext } from "../infrastructure/requireBookingContext.ts";
 
@@ -14,12 +20,13 @@ async function requirePaymentMethod(
   { database, paymentGateway }: Dependencies,
   eventId: string,
   { method, collaboratorId }: CreateBookingRequest
-): Promise<PublicProfile | null> {
+): Promise<User | null> {
   if (method === "card") {
     if (!paymentGateway) throw new AppError("FEATURE_UNAVAILABLE", "no payment gateway is configured");
     return null;
   }
-  const collaborator = collaboratorId && (await findCollaborator(database, eventId, collaboratorId));
+  const profile = collaboratorId && (await findCollaborator(database, eventId, collaboratorId));
+  const collaborator = profile && (await findUser(database, profile.id));
   if (!collaborator) {
     throw new AppError("COLLABORATOR_REQUIRED", `collaboratorId must be a collaborator of event ${eventId}`);
   }
@@ -35,10 +42,10 @@ export async function quoteBooking(
 ) {
   const { instalmentCount, method } = request;
 
-  requireOpenEvent(event, now);
-
-  const hasHeldBed = waitlistEntry?.roomOptionId === roomOption.id && waitlistEntry.heldUntil !== null;
-  if (getRemainingCapacity(roomOption) === 0 && !hasHeldBed) throw createRoomFullError(roomOption.id);
+  // A held bed is bookable until the time that its hold states, even when sales have closed since.
+  const heldUntil = waitlistEntry?.roomOptionId === roomOption.id ? waitlistEntry.heldUntil : null;
+  if (heldUntil === null || new Date(heldUntil) <= now) requireOpenEvent(event, now);
+  if (heldUntil === null && getRemainingCapacity(roomOption) === 0) throw createRoomFullError(roomOption.id);
 
   const maxInstalmentCount = getMaxInstalmentCount(event, now);
   if (instalmentCount > maxInstalmentCount) {
@@ -51,9 +58,19 @@ export async function quoteBooking(
 
   const collaborator = await requirePaymentMethod(dependencies, event.id, request);
   const extras = priceExtras(eventExtras, request.extras);
-  const totalCents = calculateSubtotalCents(roomOption.priceCents, extras);
-  const schedule = buildInstalmentSchedule({ totalCents, instalmentCount, method, terms: event, now });
-  return { event, roomOption, collaborator, extras, totalCents, schedule };
+  const price = calculateBookingPrice({ roomPriceCents: roomOption.priceCents, extras });
+  const paidAmounts = { paidCents: 0, refundedCents: 0, retainedCents: 0 };
+  const scheduleInput = { totalCents: price.totalCents, instalmentCount, method, terms: event, now };
+  return {
+    event,
+    roomOption,
+    collaborator,
+    extras,
+    price,
+    balance: { ...paidAmounts, ...deriveBalance({ ...price, ...paidAmounts, status: "pending" }) },
+    schedule: buildInstalmentSchedule(scheduleInput),
+    deadline: getPaymentDeadline(scheduleInput)
+  };
 }
 
 export type BookingQuote = Awaited<ReturnType<typeof quoteBooking>>;

@@ -1,3 +1,4 @@
+import { normalizeIP } from "@fastify/rate-limit";
 import { bookingSchema, createBookingRequestSchema } from "@rueda/shared/schemas/bookings";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
@@ -12,6 +13,9 @@ import {
 } from "../application/cancellation.ts";
 import { createBooking } from "../application/createBooking.ts";
 
+/** The prefix that providers commonly give one subscriber, who can use any address in it. */
+const IPV6_PREFIX_LENGTH = 56;
+
 const response = buildResponseSchema(bookingSchema);
 const ownerOptions = { schema: { params: idParamsSchema, response } };
 const staffOptions = { ...ownerOptions, config: staffAccess };
@@ -20,7 +24,13 @@ export function registerBookingWorkflowRoutes(app: App, dependencies: Dependenci
   app.post(
     "/bookings",
     { schema: { body: createBookingRequestSchema, response } },
-    async ({ user, body }) => ({ data: await createBooking(dependencies, { user, request: body }) })
+    async ({ user, body, ip }) => ({
+      data: await createBooking(dependencies, {
+        ...body,
+        user,
+        clientAddress: normalizeIP(ip, IPV6_PREFIX_LENGTH)
+      })
+    })
   );
 
   app.post("/bookings/:id/cancellation-request", ownerOptions, async ({ user, params }) => ({

@@ -4,7 +4,13 @@ import {
   isBookingActive,
   isBookingConfirmed
 } from "@rueda/shared/rules/bookingBalance";
-import { allocatePayment, getHoldExpiry, getUnpaidCents } from "@rueda/shared/rules/instalments";
+import { getLocalDate } from "@rueda/shared/rules/eventTime";
+import {
+  allocatePayment,
+  getDueDateEnd,
+  getHoldExpiry,
+  getUnpaidCents
+} from "@rueda/shared/rules/instalments";
 
 import type { Transaction } from "../../../database/connection.ts";
 import { publishAccessChange } from "../../../realtime/signals.ts";
@@ -25,12 +31,20 @@ async function allocateInstalments(transaction: Transaction, booking: BookingRow
   return allocated.find((instalment) => getUnpaidCents(instalment) > 0)?.dueDate ?? null;
 }
 
-/** A booking that returns to `pending` gets the cash hold: its attendee believed it was paid. */
+/**
+ * A booking that returns to `pending` is held until its next due date. When that has come, it gets the
+ * cash hold instead, because its attendee believed that it was paid.
+ */
 async function getPendingDeadline(transaction: Transaction, booking: BookingRow, now: Date): Promise<string> {
-  return (
-    booking.expiresAt ??
-    getHoldExpiry(await requireEvent(transaction, booking.eventId), "cash", now).toISOString()
-  );
+  if (booking.expiresAt) return booking.expiresAt;
+
+  const event = await requireEvent(transaction, booking.eventId);
+  const { nextDueDate } = booking;
+  const deadline =
+    nextDueDate && nextDueDate > getLocalDate(now, event.timeZone)
+      ? getDueDateEnd(nextDueDate, event.timeZone)
+      : getHoldExpiry(event, "cash", now);
+  return deadline.toISOString();
 }
 
 /** Applies `changes` to a locked booking and derives its status, balance, allocation and deadline. */
@@ -47,10 +61,12 @@ export async function recalculateBooking(
   const hasLostAccess = balance.status !== lockedBooking.status && !isBookingConfirmed(balance);
   if (hasLostAccess) await publishAccessChange(transaction, booking.userId);
 
+  const isPending = balance.status === "pending";
   return updateBooking(transaction, booking.id, {
     ...changes,
     ...balance,
     nextDueDate: isBookingActive(balance) ? nextDueDate : null,
-    expiresAt: balance.status === "pending" ? await getPendingDeadline(transaction, booking, now) : null
+    addressHash: isPending ? booking.addressHash : null,
+    expiresAt: isPending ? await getPendingDeadline(transaction, { ...booking, nextDueDate }, now) : null
   });
 }

@@ -1,10 +1,11 @@
 import { getUnpaidCents } from "@rueda/shared/rules/instalments";
 import type { Event } from "@rueda/shared/schemas/events";
-import { chunk } from "es-toolkit";
+import { chunk, sumBy, uniqBy } from "es-toolkit";
 
 import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import type { JobDefinition } from "../../../jobs/jobQueue.ts";
+import { processEachRow } from "../../../jobs/processEachRow.ts";
 import { listAllEvents } from "../../events/index.ts";
 import {
   formatDayAndMonth,
@@ -19,6 +20,8 @@ import {
   listReminderCandidates,
   type ReminderBatch
 } from "../infrastructure/reminderRepository.ts";
+
+const JOB_NAME = "send-reminders";
 
 /** Bounds the time that a payment can wait for an instalment's row lock. */
 const REMINDER_BATCH_SIZE = 100;
@@ -49,13 +52,20 @@ function sendReminderBatch(
 
   return runTransaction(dependencies.database, async (transaction) => {
     const reminders = await claimReminders(transaction, batch);
-    const requests = reminders.map((reminder): NotificationRequest => ({
-      userIds: [reminder.userId],
-      target: { kind: "reminder", eventId: event.id, bookingId: reminder.bookingId },
+    // A booking's instalments that are due on the same day share one reminder.
+    const sumUnpaidCents = (bookingId: string) =>
+      sumBy(
+        reminders.filter((reminder) => reminder.bookingId === bookingId),
+        getUnpaidCents
+      );
+    const recipients = uniqBy(reminders, (reminder) => reminder.bookingId);
+    const requests = recipients.map(({ userId, bookingId }): NotificationRequest => ({
+      userIds: [userId],
+      target: { kind: "reminder", eventId: event.id, bookingId },
       getText: (language) =>
         texts[language]({
           eventName: event.name,
-          amount: formatEuros(getUnpaidCents(reminder), language),
+          amount: formatEuros(sumUnpaidCents(bookingId), language),
           date: formatDayAndMonth(batch.dueDate, language)
         })
     }));
@@ -63,13 +73,30 @@ function sendReminderBatch(
   });
 }
 
+/** A batch that fails is repeated one booking at a time, so that only the failing booking is left out. */
+async function sendEventReminders(
+  dependencies: Dependencies,
+  event: Pick<Event, "id" | "name" | "timeZone">
+): Promise<void> {
+  for (const batch of await listReminderBatches(dependencies, event)) {
+    try {
+      await sendReminderBatch(dependencies, event, batch);
+    } catch {
+      const rows = batch.bookingIds.map((id) => ({ id }));
+      await processEachRow(dependencies.logger, JOB_NAME, rows, ({ id }) =>
+        sendReminderBatch(dependencies, event, { ...batch, bookingIds: [id] })
+      );
+    }
+  }
+}
+
 export const sendRemindersJob: JobDefinition = {
-  name: "send-reminders",
+  name: JOB_NAME,
   cron: "*/15 * * * *",
   async run(dependencies) {
-    for (const event of await listAllEvents(dependencies.database)) {
-      for (const batch of await listReminderBatches(dependencies, event))
-        await sendReminderBatch(dependencies, event, batch);
-    }
+    const events = await listAllEvents(dependencies.database);
+    await processEachRow(dependencies.logger, JOB_NAME, events, (event) =>
+      sendEventReminders(dependencies, event)
+    );
   }
 };

@@ -8,8 +8,8 @@ export const dueReminderTexts: ReminderTemplates = {
     body: `${amount} for ${eventName} is due on ${date}.`
   }),
   es: ({ amount, date, eventName }) => ({
-    title: "Tu cuota vence pronto",
-    body: `Tu cuota de ${amount} para ${eventName} vence el ${date}.`
+    title: "Tu plazo vence pronto",
+    body: `Tu plazo de ${amount} para ${eventName} vence el ${date}.`
   }),
   fr: ({ amount, date, eventName }) => ({
     title: "Échéance à venir",
@@ -35,8 +35,8 @@ export const overdueReminderTexts: ReminderTemplates = {
     body: `${amount} for ${eventName} was due on ${date}.`
   }),
   es: ({ amount, date, eventName }) => ({
-    title: "Cuota vencida",
-    body: `Tu cuota de ${amount} para ${eventName} venció el ${date}.`
+    title: "Plazo vencido",
+    body: `Tu plazo de ${amount} para ${eventName} venció el ${date}.`
   }),
   fr: ({ amount, date, eventName }) => ({
     title: "Échéance dépassée",

@@ -104,12 +104,13 @@ export async function setCheckedInAt(
   await updateCheckedInAt(transaction).execute({ bookingId, checkedInAt });
 }
 
-export async function listBookingIdsPastDeadline(executor: Executor, now: Date): Promise<string[]> {
-  const rows = await executor
+/** Ordered by deadline, oldest first. */
+export function listBookingsPastDeadline(executor: Executor, now: Date): Promise<{ id: string }[]> {
+  return executor
     .select({ id: bookings.id })
     .from(bookings)
-    .where(lte(bookings.expiresAt, now.toISOString()));
-  return rows.map((row) => row.id);
+    .where(lte(bookings.expiresAt, now.toISOString()))
+    .orderBy(bookings.expiresAt);
 }
 
 export async function clearRoommateNames(executor: Executor, userId: string): Promise<void> {

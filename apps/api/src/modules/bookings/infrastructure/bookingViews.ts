@@ -1,15 +1,18 @@
+import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 import { getLocalDate } from "@rueda/shared/rules/eventTime";
-import { getInstalmentState } from "@rueda/shared/rules/instalments";
+import { countOverdueDays, getInstalmentState, getUnpaidCents } from "@rueda/shared/rules/instalments";
 import type { Booking, BookingExtra } from "@rueda/shared/schemas/bookings";
-import { desc, eq, type SQL } from "drizzle-orm";
+import { and, desc, eq, ne, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
+import { sumBy } from "es-toolkit";
 
 import { createNotFoundError } from "../../../appError.ts";
 import type { Executor } from "../../../database/connection.ts";
 import { users } from "../../accounts/index.ts";
-import { addEventStatus, events, type EventRow } from "../../events/index.ts";
+import { addEventStatus, eventDuties, events, type EventRow } from "../../events/index.ts";
 import { formatBookingReference } from "../domain/bookingIdentifiers.ts";
 import { listBookingExtras, listInstalments } from "./bookingItemRepository.ts";
+import { isActiveBooking } from "./bookingRepository.ts";
 import { bookings, type BookingRow, type InstalmentRow } from "./tables.ts";
 
 interface BookingParts {
@@ -17,6 +20,7 @@ interface BookingParts {
   event: EventRow;
   attendeeName: string;
   collaboratorName: string | null;
+  collaboratorContact: Booking["collaboratorContact"];
   extras: BookingExtra[];
   instalments: InstalmentRow[];
 }
@@ -26,11 +30,14 @@ export function buildBookingView(
   now: Date
 ): Booking {
   const today = getLocalDate(now, event.timeZone);
+  const pastInstalments = instalments.filter((instalment) => instalment.dueDate < today);
   return {
     ...booking,
     ...parts,
     reference: formatBookingReference(booking.serialNumber),
     event: addEventStatus(event, now),
+    overdueCents: isBookingActive(booking) ? sumBy(pastInstalments, getUnpaidCents) : 0,
+    overdueDays: countOverdueDays(booking.nextDueDate, today),
     instalments: instalments.map((instalment) => ({
       ...instalment,
       state: getInstalmentState(instalment, today)
@@ -39,6 +46,7 @@ export function buildBookingView(
 }
 
 const collaborators = alias(users, "collaborators");
+const contacts = alias(users, "contacts");
 
 async function listBookingViews(executor: Executor, condition: SQL, now: Date): Promise<Booking[]> {
   const rows = await executor
@@ -46,12 +54,25 @@ async function listBookingViews(executor: Executor, condition: SQL, now: Date): 
       booking: bookings,
       event: events,
       attendeeName: users.name,
-      collaboratorName: collaborators.name
+      collaboratorName: collaborators.name,
+      collaboratorContact: { name: contacts.name, city: contacts.city, phone: contacts.phone }
     })
     .from(bookings)
     .innerJoin(events, eq(events.id, bookings.eventId))
     .innerJoin(users, eq(users.id, bookings.userId))
     .leftJoin(collaborators, eq(collaborators.id, bookings.collaboratorId))
+    .leftJoin(
+      eventDuties,
+      and(
+        eq(eventDuties.eventId, bookings.eventId),
+        eq(eventDuties.userId, bookings.collaboratorId),
+        eq(eventDuties.duty, "cash")
+      )
+    )
+    .leftJoin(
+      contacts,
+      and(eq(contacts.id, eventDuties.userId), ne(contacts.role, "attendee"), isActiveBooking)
+    )
     .where(condition)
     .orderBy(desc(bookings.serialNumber));
 

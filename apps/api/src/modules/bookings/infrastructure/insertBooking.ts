@@ -1,54 +1,82 @@
 import type { BookingExtra } from "@rueda/shared/schemas/bookings";
-import { getTableColumns, sql } from "drizzle-orm";
-import { mapValues, omit } from "es-toolkit";
+import { getTableColumns, sql, type SQL } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
+import type { PgTable } from "drizzle-orm/pg-core";
+import { mapValues } from "es-toolkit";
 
+import { AppError } from "../../../appError.ts";
 import { prepareQuery, type Transaction } from "../../../database/connection.ts";
-import { bookings, type BookingRow, type InstalmentRow } from "./tables.ts";
+import { findBooking } from "./bookingRepository.ts";
+import {
+  bookingExtras,
+  bookingHistory,
+  bookings,
+  instalments,
+  type BookingRow,
+  type InstalmentRow
+} from "./tables.ts";
 
 export type NewBookingRow = Omit<BookingRow, "serialNumber">;
 
-const insertBookingRows = prepareQuery("insert_booking_rows", (executor) => {
-  const columns = omit(getTableColumns(bookings), ["serialNumber"]);
-  const booking = executor.$with("booking").as(
+/** Every column is required, so a new one is a type error until it is given a value. */
+interface NewRows {
+  bookings: NewBookingRow[];
+  instalments: InstalmentRow[];
+  extras: (typeof bookingExtras.$inferSelect)[];
+  history: Omit<typeof bookingHistory.$inferSelect, "id">[];
+}
+
+/** Inserts the rows in the JSON parameter `parameterName`. The columns and their types come from `table`. */
+function buildJsonInsert(table: PgTable, parameterName: keyof NewRows): SQL {
+  const columns = Object.entries(getTableColumns(table)).filter(([, column]) => !column.generatedIdentity);
+  const names = columns.map(([key]) => `"${toSnakeCase(key)}"`).join(", ");
+  const definitions = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join(", ");
+  return sql`
+    insert into ${table} (${sql.raw(names)})
+    select item.* from json_to_recordset(${sql.placeholder(parameterName)}) as item (${sql.raw(definitions)})`;
+}
+
+// After a conflict `booking` has no row, so the cross joins insert nothing either.
+const insertRows = prepareQuery("insert_booking_rows", (executor) => {
+  const booking = executor
+    .$with("booking", { serialNumber: sql`serial_number`.mapWith(Number).as("serial_number") })
+    .as(sql`${buildJsonInsert(bookings, "bookings")} on conflict do nothing returning serial_number`);
+  const buildChildInsert = (table: PgTable, parameterName: keyof NewRows) =>
     executor
-      .insert(bookings)
-      .values(mapValues(columns, (_column, name) => sql.placeholder(name)))
-      .onConflictDoNothing()
-      .returning()
-  );
-  const instalmentRows = executor.$with("instalment_rows", {}).as(sql`
-    insert into instalments (booking_id, id, index, amount_cents, due_date)
-    select booking.id, item.*
-    from booking, json_to_recordset(${sql.placeholder("instalmentsJson")})
-      as item (id uuid, index integer, "amountCents" integer, "dueDate" date)`);
-  const extraRows = executor.$with("extra_rows", {}).as(sql`
-    insert into booking_extras (booking_id, index, extra_id, name, size, qty, price_cents)
-    select booking.id, item.*
-    from booking, json_to_recordset(${sql.placeholder("extrasJson")})
-      as item (index integer, "extraId" uuid, name text, size text, qty integer, "priceCents" integer)`);
-  const historyRow = executor.$with("history_row", {}).as(sql`
-    insert into booking_history (booking_id, action, actor_id, amount_cents, created_at)
-    select id, 'created', user_id, total_cents, created_at from booking`);
+      .$with(`inserted_${parameterName}`, {})
+      .as(sql`${buildJsonInsert(table, parameterName)} cross join booking`);
 
   return executor
-    .with(booking, instalmentRows, extraRows, historyRow)
-    .select({ serialNumber: booking.serialNumber })
+    .with(
+      booking,
+      buildChildInsert(instalments, "instalments"),
+      buildChildInsert(bookingExtras, "extras"),
+      buildChildInsert(bookingHistory, "history")
+    )
+    .select()
     .from(booking);
 });
 
-/**
- * Stores a booking with its instalments, extras and first history entry, in one round trip.
- * Returns undefined when `id` is taken or the user already has an active booking for the event.
- */
+/** Stores a booking with its instalments, extras and first history entry. Returns undefined when `id` is taken. */
 export async function insertBooking(
   transaction: Transaction,
   booking: NewBookingRow,
-  { instalments, extras }: { instalments: InstalmentRow[]; extras: BookingExtra[] }
+  items: { instalments: InstalmentRow[]; extras: BookingExtra[] }
 ): Promise<BookingRow | undefined> {
-  const [row] = await insertBookingRows(transaction).execute({
-    ...booking,
-    instalmentsJson: JSON.stringify(instalments),
-    extrasJson: JSON.stringify(extras.map((extra, index) => ({ ...extra, index })))
-  });
-  return row && { ...booking, ...row };
+  const { id: bookingId, userId, eventId, totalCents, createdAt } = booking;
+  const rows: NewRows = {
+    bookings: [booking],
+    instalments: items.instalments,
+    extras: items.extras.map((extra, index) => ({ ...extra, bookingId, index })),
+    history: [
+      { bookingId, action: "created", actorId: userId, amountCents: totalCents, note: null, createdAt }
+    ]
+  };
+  const [insertedRow] = await insertRows(transaction).execute(
+    mapValues(rows, (tableRows) => JSON.stringify(tableRows))
+  );
+  if (insertedRow) return { ...booking, ...insertedRow };
+
+  if (await findBooking(transaction, bookingId)) return undefined;
+  throw new AppError("ALREADY_BOOKED", `user ${userId} already has an active booking for event ${eventId}`);
 }

@@ -1,5 +1,6 @@
+import { countOverdueDays } from "@rueda/shared/rules/instalments";
 import type { BookingFilter, BookingListItem, BookingListQuery } from "@rueda/shared/schemas/bookings";
-import { and, desc, eq, getTableColumns, gt, isNotNull, lt, type SQL } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, gt, isNotNull, lt, sql, type SQL } from "drizzle-orm";
 
 import type { Executor } from "../../../database/connection.ts";
 import { matchesPersonQuery } from "../../../database/nameSearch.ts";
@@ -7,7 +8,7 @@ import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.t
 import { users } from "../../accounts/index.ts";
 import { formatBookingReference } from "../domain/bookingIdentifiers.ts";
 import { isActiveBooking } from "./bookingRepository.ts";
-import { bookings } from "./tables.ts";
+import { bookings, instalments } from "./tables.ts";
 
 /** `today` is the date in the event's time zone. */
 export function getBookingFilterConditions(today: string): Record<BookingFilter, SQL> {
@@ -27,6 +28,14 @@ function matchesQuery(query: string, canSearchPhone: boolean): SQL {
   return matchesPersonQuery(canSearchPhone ? { ...columns, phone: users.phone } : columns, query);
 }
 
+/** A column for a query on `bookings`: the unpaid part of its instalments that were due before `today`. */
+export function buildOverdueCentsColumn(today: string): SQL<number> {
+  const unpaidCents = sql`
+    select sum(${instalments.amountCents} - ${instalments.paidCents}) from ${instalments}
+    where ${instalments.bookingId} = ${bookings.id} and ${instalments.dueDate} < ${today}`;
+  return sql`case when ${bookings.nextDueDate} < ${today} then (${unpaidCents}) else 0 end`.mapWith(Number);
+}
+
 /** Newest first. */
 export async function searchBookings(
   executor: Executor,
@@ -34,7 +43,12 @@ export async function searchBookings(
 ): Promise<Page<BookingListItem>> {
   const { eventId, today, query, status, filter, roomOptionId, limit } = search;
   const rows = await executor
-    .select({ ...getTableColumns(bookings), name: users.name, city: users.city })
+    .select({
+      ...getTableColumns(bookings),
+      name: users.name,
+      city: users.city,
+      overdueCents: buildOverdueCentsColumn(today)
+    })
     .from(bookings)
     .innerJoin(users, eq(users.id, bookings.userId))
     .where(
@@ -53,7 +67,8 @@ export async function searchBookings(
   const items = rows.map((row) => ({
     ...row,
     reference: formatBookingReference(row.serialNumber),
-    isOverdue: row.nextDueDate !== null && row.nextDueDate < today
+    isOverdue: row.overdueCents > 0,
+    overdueDays: countOverdueDays(row.nextDueDate, today)
   }));
   return buildPage(items, search, (item) => item.serialNumber);
 }

@@ -13,19 +13,30 @@ import {
 } from "../infrastructure/waitlistRepository.ts";
 import { offerFreeBeds } from "./offerFreeBeds.ts";
 
-/** Deletes the entry. Its held bed goes to `reserve` if that is for the same option, or else passes on. */
-export async function removeWaitlistEntry(
+/**
+ * Deletes the entry and returns the bed that it held, if any, for the caller to release. A caller that
+ * moves another option's counter too passes `otherRoomOptionId`, so that both are locked in id order.
+ */
+export async function deleteWaitlistEntry(
   transaction: Transaction,
-  dependencies: Dependencies,
   { id, roomOptionId }: Pick<WaitlistRow, "id" | "roomOptionId">,
-  reserve: InventoryItems = {}
-): Promise<void> {
-  for (const lockedId of compact([roomOptionId, reserve.roomOptionId]).sort()) {
+  otherRoomOptionId?: string
+): Promise<InventoryItems> {
+  for (const lockedId of compact([roomOptionId, otherRoomOptionId]).sort()) {
     await lockRoomOption(transaction, lockedId);
   }
   const entry = await deleteWaitlistRow(transaction, id);
-  await moveInventory(transaction, { reserve, release: entry?.heldUntil ? { roomOptionId } : {} });
-  await offerFreeBeds(transaction, dependencies, roomOptionId);
+  return entry?.heldUntil ? { roomOptionId } : {};
+}
+
+/** Deletes the entry and offers its held bed to the next in line. */
+export async function removeWaitlistEntry(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  entry: Pick<WaitlistRow, "id" | "roomOptionId">
+): Promise<void> {
+  await moveInventory(transaction, { release: await deleteWaitlistEntry(transaction, entry) });
+  await offerFreeBeds(transaction, dependencies, entry.roomOptionId);
 }
 
 export async function removeUserWaitlistEntries(

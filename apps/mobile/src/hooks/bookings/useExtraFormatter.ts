@@ -1,0 +1,9 @@
+import type { BookingExtra } from "@rueda/shared/schemas/bookings";
+import { useTranslation } from "react-i18next";
+
+/** Returns a function that formats a line of extras with its quantity and size. */
+export function useExtraFormatter() {
+  const { t } = useTranslation("events");
+  return ({ name, size, qty }: BookingExtra) =>
+    `${qty} × ${size ? t("extraWithSize", { name, size }) : name}`;
+}

@@ -1,0 +1,22 @@
+import type { Booking } from "@rueda/shared/schemas/bookings";
+import { useTranslation } from "react-i18next";
+
+import { useExtraFormatter } from "../../hooks/bookings/useExtraFormatter";
+import type { DisplayValues } from "../../hooks/forms/useVersionedForm";
+import { useFormatters } from "../../i18n/useFormatters";
+
+/** The values that the form lists when someone else has changed them. */
+export function useBookingDisplayValues(booking: Booking): DisplayValues {
+  const { t } = useTranslation(["booking", "events", "changes"]);
+  const { formatDate, formatMoney } = useFormatters();
+  const formatExtra = useExtraFormatter();
+
+  return {
+    [t("changes:change.holder")]: booking.attendeeName,
+    [t("events:accommodation")]: t(`events:roomTypes.${booking.roomType}`),
+    [t("events:extras")]: booking.extras.map(formatExtra).join("; "),
+    [t("items.discount")]: formatMoney(booking.discountCents),
+    [t("items.total")]: formatMoney(booking.totalCents),
+    [t("changes:change.dueDates")]: booking.instalments.map(({ dueDate }) => formatDate(dueDate)).join("; ")
+  };
+}
