@@ -79,6 +79,7 @@ export function loadConfig(environment: Environment = process.env) {
     hyperswitch: hyperswitch && {
       url: hyperswitch.HYPERSWITCH_URL,
       apiKey: hyperswitch.HYPERSWITCH_API_KEY,
+      profileId: hyperswitch.HYPERSWITCH_PROFILE_ID,
       webhookSecret: hyperswitch.HYPERSWITCH_WEBHOOK_SECRET
     },
     gorush: gorush && { url: gorush.GORUSH_URL, iosBundleId: gorush.GORUSH_IOS_BUNDLE_ID },

@@ -58,6 +58,7 @@ export const adapterVariableSchemas = {
   hyperswitch: z.object({
     HYPERSWITCH_URL: baseUrlSchema,
     HYPERSWITCH_API_KEY: secretSchema,
+    HYPERSWITCH_PROFILE_ID: z.string().optional(),
     HYPERSWITCH_WEBHOOK_SECRET: secretSchema
   }),
   gorush: z.object({ GORUSH_URL: baseUrlSchema, GORUSH_IOS_BUNDLE_ID: z.string() }),

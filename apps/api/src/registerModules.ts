@@ -24,7 +24,8 @@ import { registerNotificationRoutes } from "./modules/notifications/index.ts";
 import {
   registerCashLedgerRoutes,
   registerGatewayRoutes,
-  registerPaymentRoutes
+  registerPaymentRoutes,
+  registerRefundRoutes
 } from "./modules/payments/index.ts";
 import { registerPhotoRoutes } from "./modules/photos/index.ts";
 import { registerProgrammeRoutes } from "./modules/programme/index.ts";
@@ -43,6 +44,7 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerNotificationRoutes(app, dependencies);
   registerBookingRoutes(app, dependencies);
   registerPaymentRoutes(app, dependencies);
+  registerRefundRoutes(app, dependencies);
   registerGatewayRoutes(app, dependencies);
   registerCashLedgerRoutes(app, dependencies);
   registerAnnouncementRoutes(app, dependencies);

@@ -9,13 +9,28 @@ import type {
   WebhookResult
 } from "@rueda/api/ports/paymentGateway";
 
-export const checkoutOutcomes = ["succeed", "fail", "timeout"] as const;
+export const checkoutOutcomes = [
+  "succeed",
+  "fail",
+  "timeout",
+  "abandon-authentication",
+  "stay-processing"
+] as const;
 export type CheckoutOutcome = (typeof checkoutOutcomes)[number];
 
 export interface FakeCheckout extends CheckoutRequest {
   status: CheckoutStatus;
   shouldTimeOut: boolean;
+  awaitsAuthentication: boolean;
 }
+
+const statusesByOutcome: Record<CheckoutOutcome, CheckoutStatus> = {
+  succeed: "succeeded",
+  fail: "failed",
+  timeout: "succeeded",
+  "abandon-authentication": "processing",
+  "stay-processing": "processing"
+};
 
 const SIGNATURE_HEADER = "x-fake-signature";
 
@@ -26,7 +41,12 @@ export class FakePaymentGateway implements PaymentGateway {
   async createCheckout(request: CheckoutRequest): Promise<Checkout> {
     const { paymentId, returnUrl } = request;
     if (!this.checkouts.has(paymentId)) {
-      this.checkouts.set(paymentId, { ...request, status: "unused", shouldTimeOut: false });
+      this.checkouts.set(paymentId, {
+        ...request,
+        status: "unused",
+        shouldTimeOut: false,
+        awaitsAuthentication: false
+      });
     }
     return {
       providerRef: `fake_${paymentId}`,
@@ -49,6 +69,12 @@ export class FakePaymentGateway implements PaymentGateway {
     return checkout?.status ?? "missing";
   }
 
+  async cancelAuthentication(paymentId: string): Promise<CheckoutStatus> {
+    const checkout = this.checkouts.get(paymentId);
+    if (checkout?.status === "processing" && checkout.awaitsAuthentication) checkout.status = "failed";
+    return checkout?.status ?? "missing";
+  }
+
   parseWebhook(rawBody: Buffer, headers: IncomingHttpHeaders): WebhookResult {
     if (headers[SIGNATURE_HEADER] !== this.#signPayload(rawBody)) return { type: "invalid_signature" };
     return { type: "payment", ...JSON.parse(rawBody.toString()) };
@@ -58,7 +84,8 @@ export class FakePaymentGateway implements PaymentGateway {
   submitCard(paymentId: string, outcome: CheckoutOutcome): boolean {
     const checkout = this.checkouts.get(paymentId);
     if (checkout?.status !== "unused") return false;
-    checkout.status = outcome === "fail" ? "failed" : "succeeded";
+    checkout.status = statusesByOutcome[outcome];
+    checkout.awaitsAuthentication = outcome === "abandon-authentication";
     checkout.shouldTimeOut = outcome === "timeout";
     return true;
   }

@@ -7,6 +7,8 @@ const OUTCOME_FORM = `<form method="post">
   <button name="outcome" value="succeed" class="primary">Pay</button>
   <button name="outcome" value="fail">Decline the card</button>
   <button name="outcome" value="timeout">Charge, then time out</button>
+  <button name="outcome" value="abandon-authentication">Close the 3-D Secure page</button>
+  <button name="outcome" value="stay-processing">Never finish processing</button>
 </form>`;
 
 export function renderCheckoutPage(checkout: FakeCheckout): string {

@@ -85,7 +85,10 @@ export const errorStatuses = {
   RECIPIENT_ALREADY_BOOKED: 409,
   BOOKING_CHECKED_IN: 409,
   TRANSFER_IN_PROGRESS: 409,
+  /** `state` */
   TRANSFER_STATE_INVALID: 409,
+  /** `refundDueCents` */
+  TRANSFER_REFUND_DUE: 409,
   ROOM_NOT_FULL: 409,
   ALREADY_WAITING: 409,
   ROOM_ASSIGNMENT_INVALID: 409,
@@ -115,6 +118,13 @@ export const errorStatuses = {
   PAYMENT_IN_PROGRESS: 409,
   GATEWAY_UNAVAILABLE: 503,
   PAYMENT_NOT_VOIDABLE: 409,
+  PAYMENT_ALREADY_SUCCEEDED: 409,
+  PAYMENT_ALREADY_FAILED: 409,
+  REFUND_ENTRY_NOT_VOIDABLE: 409,
+  /** `refundDueCents`, `expectedRefundDueCents` */
+  REFUND_DUE_CHANGED: 409,
+  /** `heldCents`, `expectedHeldCents` */
+  CASH_HELD_CHANGED: 409,
   /** `heldCents` */
   AMOUNT_ABOVE_CASH_HELD: 400,
   /** `refundDueCents` */

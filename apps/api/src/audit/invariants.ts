@@ -2,7 +2,7 @@ import { activeStatuses } from "@rueda/shared/rules/bookingBalance";
 import { sql, type SQL } from "drizzle-orm";
 
 const isActive = sql`bookings.status in ${activeStatuses}`;
-const netPaidCents = sql`(bookings.paid_cents - bookings.refunded_cents)`;
+const netPaidCents = sql`(bookings.paid_cents - bookings.refunded_cents - bookings.retained_cents)`;
 
 /**
  * Each query returns one row per record: its id, its stored value and the value derived from the source
@@ -34,8 +34,22 @@ export const invariants = {
     from bookings`,
 
   "bookings.refunded_cents": sql`
-    select id, refunded_cents, (select coalesce(sum(amount_cents), 0) from refunds where booking_id = bookings.id)
-    from bookings`,
+    select id, refunded_cents, (
+      select coalesce(sum(amount_cents), 0) from refunds
+      where booking_id = bookings.id and kind = 'refund' and voided_at is null
+    ) from bookings`,
+
+  "bookings.retained_cents": sql`
+    select id, retained_cents, (
+      select coalesce(sum(amount_cents), 0) from refunds
+      where booking_id = bookings.id and kind = 'retained' and voided_at is null
+    ) from bookings`,
+
+  "bookings.pending_payment_id": sql`
+    select bookings.id, concat(pending_payment_id, ' ', pending_payment_cents),
+      concat(payments.id, ' ', coalesce(amount_cents, 0))
+    from bookings left join payments
+      on booking_id = bookings.id and state = 'pending' and checkout_url is not null`,
 
   "bookings.outstanding_cents": sql`
     select id, outstanding_cents, case when ${isActive} then greatest(total_cents - ${netPaidCents}, 0) else 0 end

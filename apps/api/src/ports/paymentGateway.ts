@@ -33,5 +33,10 @@ export interface PaymentGateway {
   getCheckoutStatus(paymentId: string): Promise<CheckoutStatus>;
   /** Cancels the checkout if it is still `unused`, and returns the resulting status. */
   cancelCheckout(paymentId: string): Promise<CheckoutStatus>;
+  /**
+   * Cancels the checkout if it awaits 3-D Secure, and returns the resulting status. The bank may not learn
+   * of the cancellation, so the payment can still succeed afterwards.
+   */
+  cancelAuthentication(paymentId: string): Promise<CheckoutStatus>;
   parseWebhook(rawBody: Buffer, headers: IncomingHttpHeaders): WebhookResult;
 }

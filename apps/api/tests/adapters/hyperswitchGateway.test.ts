@@ -62,6 +62,36 @@ test("does not cancel a payment that awaits 3-D Secure", async () => {
   assert.equal(await gateway.cancelCheckout(paymentId), "processing");
 });
 
+test("cancelAuthentication cancels a payment that awaits 3-D Secure", async () => {
+  hyperswitch.setStatus(paymentId, "requires_customer_action");
+
+  assert.equal(await gateway.cancelAuthentication(paymentId), "failed");
+});
+
+test("cancelAuthentication leaves an authorized payment processing", async () => {
+  hyperswitch.setStatus(paymentId, "requires_capture");
+
+  assert.equal(await gateway.cancelAuthentication(paymentId), "processing");
+});
+
+test("sends profileId for a merchant with two profiles", async () => {
+  hyperswitch.profileIds.push("pro_salsa");
+  gateway = createHyperswitchGateway({ ...hyperswitch.options, profileId: "pro_salsa" });
+
+  const { providerRef } = await gateway.createCheckout(buildCheckoutRequest());
+
+  assert.equal(hyperswitch.payments.get(providerRef).profile_id, "pro_salsa");
+});
+
+test("rejects with Hyperswitch's error message", async () => {
+  hyperswitch.profileIds.push("pro_salsa");
+
+  await assert.rejects(
+    gateway.createCheckout(buildCheckoutRequest()),
+    /IR_04: Missing required param: profile_id/
+  );
+});
+
 test("reports a success that happens between the status query and the cancellation", async () => {
   hyperswitch.interceptRequest = ({ method }) => {
     if (method === "POST") hyperswitch.setStatus(paymentId, "succeeded");

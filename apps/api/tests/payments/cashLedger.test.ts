@@ -159,3 +159,27 @@ for (const [resource, pathSuffix] of Object.entries({ account: "", handovers: "/
     assert.equal(response.error.code, "FORBIDDEN");
   });
 }
+
+test("lists the account's payments newest first, voided ones included", async () => {
+  const { collaborator, accountPath, voidLastPayment } = await createLedgerFixture();
+  await voidLastPayment();
+
+  const payments = await requireData(collaborator.get(`${accountPath}/payments`));
+
+  assert.deepEqual(
+    payments.map(({ payerName, amountCents, voidNote }) => [payerName, amountCents, voidNote]),
+    [
+      ["Ana García", 5_000, "Typo"],
+      ["Ana García", 25_000, null]
+    ]
+  );
+});
+
+test("pages the account's payments", async () => {
+  const { accountPath } = await createLedgerFixture();
+  const { nextCursor } = await staff.get(`${accountPath}/payments?limit=1`);
+
+  const lastPage = await staff.get(`${accountPath}/payments?limit=1&cursor=${nextCursor}`);
+
+  assert.partialDeepStrictEqual(lastPage, { data: [{ amountCents: 25_000 }], nextCursor: null });
+});

@@ -1,4 +1,10 @@
-import type { CashAccount, CashHandover, CashHandoverRequest } from "@rueda/shared/schemas/cashLedger";
+import type {
+  CashAccount,
+  CashAccountPayment,
+  CashHandover,
+  CashHandoverRequest,
+  VoidHandoverRequest
+} from "@rueda/shared/schemas/cashLedger";
 
 import { baseApi } from "./client/baseApi";
 import { cursorPagination, type Cursor, type Page } from "./client/pagination";
@@ -25,6 +31,14 @@ export const cashLedgerApi = baseApi
         query: getAccountUrl,
         providesTags: ["CashHandover", "Booking"]
       }),
+      getCashAccountPayments: build.infiniteQuery<Page<CashAccountPayment>, CashAccountKey, Cursor>({
+        infiniteQueryOptions: cursorPagination,
+        query: ({ queryArg, pageParam }) => ({
+          url: `${getAccountUrl(queryArg)}/payments`,
+          params: { cursor: pageParam }
+        }),
+        providesTags: ["Booking"]
+      }),
       getCashHandovers: build.infiniteQuery<Page<CashHandover>, CashAccountKey, Cursor>({
         infiniteQueryOptions: cursorPagination,
         query: ({ queryArg, pageParam }) => ({
@@ -41,8 +55,12 @@ export const cashLedgerApi = baseApi
         }),
         invalidatesTags: ["CashHandover"]
       }),
-      voidCashHandover: build.mutation<CashHandover, string>({
-        query: (handoverId) => ({ url: `/cash-handovers/${handoverId}/void`, method: "POST" }),
+      voidCashHandover: build.mutation<CashHandover, VoidHandoverRequest & { handoverId: string }>({
+        query: ({ handoverId, ...body }) => ({
+          url: `/cash-handovers/${handoverId}/void`,
+          method: "POST",
+          body
+        }),
         invalidatesTags: ["CashHandover"]
       })
     })
@@ -51,6 +69,7 @@ export const cashLedgerApi = baseApi
 export const {
   useGetCashAccountsQuery,
   useGetCashAccountQuery,
+  useGetCashAccountPaymentsInfiniteQuery,
   useGetCashHandoversInfiniteQuery,
   useRecordCashHandoverMutation,
   useVoidCashHandoverMutation

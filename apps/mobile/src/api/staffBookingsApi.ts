@@ -4,7 +4,6 @@ import type {
   BookingListItem,
   BookingListQuery
 } from "@rueda/shared/schemas/bookings";
-import type { Payment, RefundRequest } from "@rueda/shared/schemas/payments";
 
 import { baseApi } from "./client/baseApi";
 import { cursorPagination, type Cursor, type Page } from "./client/pagination";
@@ -28,10 +27,6 @@ export const staffBookingsApi = baseApi
         query: (bookingId) => `/bookings/${bookingId}`,
         providesTags: ["Booking"]
       }),
-      getBookingPayments: build.query<Payment[], string>({
-        query: (bookingId) => `/bookings/${bookingId}/payments`,
-        providesTags: ["Booking"]
-      }),
       getBookingHistory: build.query<BookingHistoryEntry[], string>({
         query: (bookingId) => `/bookings/${bookingId}/history`,
         providesTags: ["Booking"]
@@ -47,14 +42,6 @@ export const staffBookingsApi = baseApi
       rejectCancellation: build.mutation<Booking, string>({
         query: (bookingId) => ({ url: `/bookings/${bookingId}/cancellation-rejection`, method: "POST" }),
         invalidatesTags: ["Booking"]
-      }),
-      voidPayment: build.mutation<Payment, { paymentId: string; note: string }>({
-        query: ({ paymentId, ...body }) => ({ url: `/payments/${paymentId}/void`, method: "POST", body }),
-        invalidatesTags: ["Booking"]
-      }),
-      recordRefund: build.mutation<Booking, RefundRequest & { bookingId: string }>({
-        query: ({ bookingId, ...body }) => ({ url: `/bookings/${bookingId}/refunds`, method: "POST", body }),
-        invalidatesTags: ["Booking"]
       })
     })
   });
@@ -62,11 +49,8 @@ export const staffBookingsApi = baseApi
 export const {
   useSearchBookingsInfiniteQuery,
   useGetBookingQuery,
-  useGetBookingPaymentsQuery,
   useGetBookingHistoryQuery,
   useApproveCancellationMutation,
   useCancelBookingMutation,
-  useRejectCancellationMutation,
-  useVoidPaymentMutation,
-  useRecordRefundMutation
+  useRejectCancellationMutation
 } = staffBookingsApi;

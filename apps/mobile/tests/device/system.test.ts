@@ -20,7 +20,11 @@ import { tokenStorage } from "../../src/device/native/tokenStorage";
 jest.mock("expo-brightness");
 jest.mock("expo-haptics");
 jest.mock("expo-keep-awake");
-jest.mock("expo-linking", () => ({ openURL: jest.fn(), openSettings: jest.fn() }));
+jest.mock("expo-linking", () => ({
+  openURL: jest.fn(),
+  openSettings: jest.fn(),
+  clearInitialURL: jest.fn()
+}));
 jest.mock("expo-local-authentication", () => ({
   authenticateAsync: jest.fn(),
   hasHardwareAsync: jest.fn(),

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { loginRequestSchema } from "./accounts.ts";
 import { roomTypeSchema } from "./events.ts";
 import { idSchema, instantSchema } from "./fields.ts";
+import { expectedOutstandingField } from "./preconditions.ts";
 
 export const transferStates = [
   "offered",
@@ -24,6 +25,8 @@ export const transferSchema = z.object({
   roomType: roomTypeSchema,
   /** What the recipient takes over. */
   outstandingCents: z.int(),
+  /** Owed to the sender. Staff can approve only when it is 0. */
+  refundDueCents: z.int(),
   fromUserId: idSchema,
   fromName: z.string(),
   toUserId: idSchema,
@@ -38,5 +41,8 @@ export const offerTransferRequestSchema = loginRequestSchema.pick({ email: true 
 export type OfferTransferRequest = z.infer<typeof offerTransferRequestSchema>;
 
 /** The recipient accepts or declines, the sender withdraws, and staff approve or reject. */
-export const updateTransferRequestSchema = z.object({ state: transferStateSchema.exclude(["offered"]) });
+export const updateTransferRequestSchema = z.object({
+  state: transferStateSchema.exclude(["offered"]),
+  ...expectedOutstandingField
+});
 export type UpdateTransferRequest = z.infer<typeof updateTransferRequestSchema>;

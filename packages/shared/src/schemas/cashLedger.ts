@@ -1,8 +1,8 @@
 import { z } from "zod";
 
 import { publicProfileSchema } from "./accounts.ts";
-import { idSchema, instantSchema, noteSchema } from "./fields.ts";
-import { paymentRequestSchema } from "./payments.ts";
+import { idSchema, instantSchema } from "./fields.ts";
+import { amountEntryRequestSchema, receiptSchema } from "./payments.ts";
 
 /** One collaborator's cash for one event. */
 export const cashAccountSchema = z.object({
@@ -16,6 +16,13 @@ export const cashAccountSchema = z.object({
 });
 export type CashAccount = z.infer<typeof cashAccountSchema>;
 
+/** A payment that the account's collaborator recorded, with the values of its receipt. */
+export const cashAccountPaymentSchema = receiptSchema.extend({
+  bookingId: idSchema,
+  voidNote: z.string().nullable()
+});
+export type CashAccountPayment = z.infer<typeof cashAccountPaymentSchema>;
+
 export const cashHandoverSchema = z.object({
   id: idSchema,
   amountCents: z.int(),
@@ -27,5 +34,10 @@ export const cashHandoverSchema = z.object({
 });
 export type CashHandover = z.infer<typeof cashHandoverSchema>;
 
-export const cashHandoverRequestSchema = paymentRequestSchema.extend({ note: noteSchema.optional() });
+const expectedHeldField = { expectedHeldCents: z.int().optional() };
+
+export const voidHandoverRequestSchema = z.object(expectedHeldField);
+export type VoidHandoverRequest = z.infer<typeof voidHandoverRequestSchema>;
+
+export const cashHandoverRequestSchema = amountEntryRequestSchema.extend(expectedHeldField);
 export type CashHandoverRequest = z.infer<typeof cashHandoverRequestSchema>;

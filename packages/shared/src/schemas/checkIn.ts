@@ -82,6 +82,9 @@ export const scanConflictSchema = z.object({
   reason: z.enum(["duplicate", ...invalidReasons]),
   scannedAt: instantSchema,
   scannerName: z.string(),
+  /** True when the booking has another QR code by now. */
+  isCodeReplaced: z.boolean(),
+  /** `name` is the holder of the scanned code, and empty when that is unknown. */
   guest: guestSchema.nullable()
 });
 export type ScanConflict = z.infer<typeof scanConflictSchema>;

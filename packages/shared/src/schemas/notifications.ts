@@ -7,6 +7,8 @@ export const notificationKinds = [
   "announcement",
   "cash_received",
   "payment_voided",
+  "card_payment_resolved",
+  "refund_updated",
   "booking_cancelled",
   "cancellation_rejected",
   "booking_expired",

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { roomOptionSchema } from "./events.ts";
-import { dateSchema } from "./fields.ts";
+import { dateSchema, idSchema } from "./fields.ts";
 
 /** The active bookings that were created on `date`, in the event's time zone. */
 export const dailySalesSchema = z.object({ date: dateSchema, bookingCount: z.int(), totalCents: z.int() });
@@ -15,6 +15,8 @@ export type RoomSales = z.infer<typeof roomSalesSchema>;
 export const dashboardSchema = z.object({
   /** Succeeded payments minus recorded refunds. */
   collectedCents: z.int(),
+  /** The part of `collectedCents` that the organiser keeps instead of refunding it. */
+  retainedCents: z.int(),
   outstandingCents: z.int(),
   /** The part of `outstandingCents` whose due date has passed. */
   overdueCents: z.int(),
@@ -23,6 +25,8 @@ export const dashboardSchema = z.object({
   checkedInCount: z.int(),
   cancellationRequestCount: z.int(),
   refundDueCount: z.int(),
+  /** The bookings with a card payment that reconciliation cannot resolve, oldest payment first. */
+  unresolvedPaymentBookingIds: z.array(idSchema),
   roomSales: z.array(roomSalesSchema),
   /** Oldest first. A day without sales is omitted. */
   dailySales: z.array(dailySalesSchema),

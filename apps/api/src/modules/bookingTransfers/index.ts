@@ -1,2 +1,3 @@
+export { withdrawBookingTransfer } from "./application/withdrawTransfers.ts";
 export { registerTransferRoutes } from "./http/transferRoutes.ts";
-export { withdrawBookingTransfer, withdrawUserTransfers } from "./infrastructure/transferRepository.ts";
+export { withdrawUserTransfers } from "./infrastructure/transferRepository.ts";

@@ -34,6 +34,7 @@ export {
 export { lockAndCountAddressBookings } from "./infrastructure/addressRepository.ts";
 export { buildBookingView, loadBookingView } from "./infrastructure/bookingViews.ts";
 export { recordBookingHistory } from "./infrastructure/historyRepository.ts";
+export { clearHolderNameChanges, recordHolderNameChange } from "./infrastructure/holderNameRepository.ts";
 export { insertBooking, type NewBookingRow } from "./infrastructure/insertBooking.ts";
 export { buildOverdueCentsColumn, getBookingFilterConditions } from "./infrastructure/searchBookings.ts";
 export { bookingExtras, bookings, instalments, type BookingRow } from "./infrastructure/tables.ts";

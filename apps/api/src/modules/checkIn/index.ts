@@ -1,1 +1,2 @@
 export { registerCheckInRoutes } from "./http/checkInRoutes.ts";
+export { recordReplacedCode } from "./infrastructure/replacedCodeRepository.ts";

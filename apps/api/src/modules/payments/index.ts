@@ -1,9 +1,12 @@
-export { CHECKOUT_TTL_MINUTES, reconcilePaymentsJob } from "./application/reconcilePayments.ts";
+export { requireNoPendingPayment } from "./application/openPayment.ts";
+export { sumHeldCash } from "./application/readCashLedger.ts";
+export { reconcilePaymentsJob } from "./application/reconcilePayments.ts";
 export { resolvePendingPayment } from "./application/syncCardPayment.ts";
 export { formatReceiptNo } from "./domain/formatReceiptNo.ts";
 export { registerCashLedgerRoutes } from "./http/cashLedgerRoutes.ts";
 export { registerGatewayRoutes } from "./http/gatewayRoutes.ts";
 export { registerPaymentRoutes } from "./http/paymentRoutes.ts";
+export { registerRefundRoutes } from "./http/refundRoutes.ts";
 export { createHyperswitchGateway } from "./infrastructure/hyperswitchGateway.ts";
-export { findPendingPayment } from "./infrastructure/paymentRepository.ts";
+export { findPendingPayment, listUnresolvedPaymentBookingIds } from "./infrastructure/paymentRepository.ts";
 export { payments, receipts, refunds } from "./infrastructure/tables.ts";

@@ -13,8 +13,8 @@ const createPaymentSchema = z.looseObject({
 });
 const nonCancellableStatuses = ["succeeded", "failed", "cancelled", "processing"];
 
-function sendError(reply, status, code) {
-  return reply.status(status).send({ error: { type: "invalid_request", code, message: code } });
+function sendError(reply, status, code, message = code) {
+  return reply.status(status).send({ error: { type: "invalid_request", code, message } });
 }
 
 /** A loopback server for the part of the Hyperswitch Payments API that the adapter uses. */
@@ -22,6 +22,7 @@ export class HyperswitchSimulator {
   apiKey = randomBytes(32).toString("hex");
   webhookSecret = randomBytes(32).toString("hex");
   url = "";
+  profileIds = ["pro_default"];
   payments = new Map();
   requests = [];
   /** Runs before each handler, and can answer in its place. */
@@ -76,6 +77,9 @@ export class HyperswitchSimulator {
 
     this.#server.post("/payments", async ({ body }, reply) => {
       if (!createPaymentSchema.safeParse(body).success) return sendError(reply, 400, "IR_06");
+      if (this.profileIds.length > 1 && !this.profileIds.includes(body.profile_id)) {
+        return sendError(reply, 400, "IR_04", "Missing required param: profile_id");
+      }
       if (this.payments.has(body.payment_id)) return sendError(reply, 400, "HE_01");
       const link = `${this.url}/payment_link/merchant/${body.payment_id}`;
       this.payments.set(body.payment_id, {

@@ -16,6 +16,17 @@ function createCashPayment({ assignedCollaborator, booking }) {
   return requireData(assignedCollaborator.createCashPayment(booking.id, buildPaymentBody()));
 }
 
+function createRefundDue({ owner, booking }) {
+  return cancelBooking({ attendee: owner, booking });
+}
+
+async function createRefundEntry(scenario) {
+  const entry = buildPaymentBody();
+  await createRefundDue(scenario);
+  await requireData(scenario.staff.post(`/bookings/${scenario.booking.id}/refunds`, entry));
+  return entry;
+}
+
 const cashAccountReaders = ["assignedCollaborator", "staff"];
 const targetCashAccount = targetEventUser("assignedCollaborator");
 
@@ -52,16 +63,33 @@ export const paymentCases = {
     allowed: staffOnly,
     buildRequest: targetRecord(createCashPayment, () => ({ note: "Wrong booking" }))
   },
-  "POST /bookings/:id/refunds": {
+  "POST /payments/:id/resolution": {
     allowed: staffOnly,
     buildRequest: targetRecord(
-      ({ owner, booking }) => cancelBooking({ attendee: owner, booking }),
-      buildPaymentBody
+      ({ owner, booking }) => owner.payByCard(booking.id, 1_000, "stay-processing"),
+      () => ({ state: "failed", note: "Not at the provider" })
     )
+  },
+  "POST /bookings/:id/refunds": {
+    allowed: staffOnly,
+    buildRequest: targetRecord(createRefundDue, buildPaymentBody)
+  },
+  "POST /bookings/:id/retained-amounts": {
+    allowed: staffOnly,
+    buildRequest: targetRecord(createRefundDue, () => ({ ...buildPaymentBody(), note: "Cancellation fee" }))
+  },
+  "GET /bookings/:id/refund-entries": { allowed: staffOnly, buildRequest: targetBooking() },
+  "POST /refund-entries/:id/void": {
+    allowed: staffOnly,
+    buildRequest: targetRecord(createRefundEntry, () => ({ note: "Wrong booking" }))
   },
 
   "GET /events/:id/cash-accounts": { allowed: staffOnly, buildRequest: targetEvent() },
   "GET /events/:id/cash-accounts/:userId": { allowed: cashAccountReaders, buildRequest: targetCashAccount },
+  "GET /events/:id/cash-accounts/:userId/payments": {
+    allowed: cashAccountReaders,
+    buildRequest: targetCashAccount
+  },
   "GET /events/:id/cash-accounts/:userId/handovers": {
     allowed: cashAccountReaders,
     buildRequest: targetCashAccount

@@ -1,10 +1,24 @@
 import type { Transfer, UpdateTransferRequest } from "@rueda/shared/schemas/bookingTransfers";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { z } from "zod";
 
 import { useUpdateTransferMutation } from "../../api/bookingTransfersApi";
 import { useSheet } from "../../hooks/sheets/useSheet";
+import { useToast } from "../../hooks/useToast";
 import { ConfirmSheet } from "../sheets/ConfirmSheet";
 import { Button } from "../ui/Button";
+
+const stateConflictSchema = z.object({
+  code: z.literal("TRANSFER_STATE_INVALID"),
+  details: z.object({ state: z.enum(["approved", "declined", "withdrawn", "rejected"]) })
+});
+
+/** Selects the text that names the state in which another user has left the transfer. */
+function refineError(error: unknown): unknown {
+  const conflict = stateConflictSchema.safeParse(error).data;
+  return conflict ? { code: `${conflict.code}_${conflict.details.state}` } : error;
+}
 
 interface TransferActionButtonProps {
   transfer: Transfer;
@@ -15,17 +29,32 @@ interface TransferActionButtonProps {
 export function TransferActionButton({ transfer, state }: TransferActionButtonProps) {
   const { t } = useTranslation(["changes", "common"]);
   const { openSheet, sheetProps } = useSheet();
+  const { showToast, showError } = useToast();
   const [updateTransfer] = useUpdateTransferMutation();
+  const [expectedOutstandingCents, setExpectedOutstandingCents] = useState<number>();
   const isDestructive = state !== "accepted" && state !== "approved";
+
+  function requestConfirmation() {
+    setExpectedOutstandingCents(transfer.outstandingCents);
+    openSheet();
+  }
+
+  // The outcome is a toast, because the refetch removes the card of a closed transfer, and this sheet with it.
+  async function submitState() {
+    const { error } = await updateTransfer({ transferId: transfer.id, state, expectedOutstandingCents });
+    if (error) showError(refineError(error));
+    else showToast(t(`transfer.outcomes.${isDestructive ? "ended" : state}`));
+  }
 
   return (
     <>
       <Button
         label={t(`transfer.actions.${state}`)}
         variant={isDestructive ? "secondary" : "primary"}
+        isDisabled={state === "approved" && transfer.refundDueCents > 0}
         isCompact
         flex
-        onPress={openSheet}
+        onPress={requestConfirmation}
       />
       <ConfirmSheet
         title={t(`transfer.questions.${state}`)}
@@ -33,7 +62,7 @@ export function TransferActionButton({ transfer, state }: TransferActionButtonPr
         confirmLabel={t("common:actions.confirm")}
         cancelLabel={t("common:actions.notNow")}
         isDestructive={isDestructive}
-        onConfirm={() => updateTransfer({ transferId: transfer.id, state }).unwrap()}
+        onConfirm={submitState}
         {...sheetProps}
       />
     </>

@@ -1,8 +1,10 @@
 import type { Transfer } from "@rueda/shared/schemas/bookingTransfers";
+import { router } from "expo-router";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import { useTranslation } from "react-i18next";
 
 import { useFormatters } from "../../i18n/useFormatters";
+import { Banner } from "../ui/Banner";
 import { Card } from "../ui/Card";
 import { DetailRow } from "../ui/DetailRow";
 import { IconTile } from "../ui/IconTile";
@@ -48,6 +50,16 @@ export function TransferCard({ transfer, viewer }: TransferCardProps) {
         <DetailRow label={t("transfer.to")} value={transfer.toName ?? transfer.toEmail} />
       )}
       <DetailRow label={t("leftToPay")} value={formatMoney(transfer.outstandingCents)} />
+      {viewer === "staff" && transfer.refundDueCents > 0 && (
+        <Banner
+          tone="accent"
+          message={t("errors.TRANSFER_REFUND_DUE", { refundDueCents: formatMoney(transfer.refundDueCents) })}
+          action={{
+            label: t("transfer.openBooking"),
+            onPress: () => router.push(`/manage/bookings/${transfer.bookingId}`)
+          }}
+        />
+      )}
       <Row gap="sm">
         {nextStates[viewer][openState].map((state) => (
           <TransferActionButton key={`${transfer.id}:${state}`} transfer={transfer} state={state} />

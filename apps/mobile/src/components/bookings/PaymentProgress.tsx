@@ -3,9 +3,11 @@ import { getUnpaidCents } from "@rueda/shared/rules/instalments";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Hourglass from "lucide-react-native/icons/hourglass";
 import { useTranslation } from "react-i18next";
 
 import { useFormatters } from "../../i18n/useFormatters";
+import { RefundLines } from "../payments/RefundLines";
 import { IconLabel } from "../ui/IconLabel";
 import { ProgressBar } from "../ui/ProgressBar";
 import { Row } from "../ui/Row";
@@ -16,10 +18,10 @@ import { findNextInstalment } from "./nextPayment";
 
 /** An active booking's status, paid share and next due amount. */
 export function PaymentProgress({ booking, isCompact }: { booking: Booking; isCompact?: boolean }) {
-  const { t } = useTranslation("booking");
+  const { t } = useTranslation(["booking", "payments"]);
   const { formatDate, formatPrice } = useFormatters();
 
-  const paidCents = getNetPaidCents(booking);
+  const paidCents = Math.min(getNetPaidCents(booking), booking.totalCents);
   const label = t("progress.paid", { paid: formatPrice(paidCents), total: formatPrice(booking.totalCents) });
   const nextInstalment = findNextInstalment(booking);
   const isOverdue = nextInstalment?.state === "overdue";
@@ -47,6 +49,15 @@ export function PaymentProgress({ booking, isCompact }: { booking: Booking; isCo
             amount: formatPrice(getUnpaidCents(nextInstalment)),
             date: formatDate(nextInstalment.dueDate)
           })}
+        />
+      )}
+      <RefundLines booking={booking} />
+      {isCompact && booking.pendingPaymentCents > 0 && (
+        <IconLabel
+          icon={Hourglass}
+          color="info"
+          variant="caption"
+          label={t("payments:pending.title", { amount: formatPrice(booking.pendingPaymentCents) })}
         />
       )}
     </Stack>

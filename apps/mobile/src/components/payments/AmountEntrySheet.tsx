@@ -18,6 +18,8 @@ const entryFormSchema = z.object({
     .pipe(noteSchema.optional())
 });
 
+const explainedEntryFormSchema = entryFormSchema.extend({ note: noteSchema });
+
 export type AmountEntry = z.infer<typeof entryFormSchema> & { id: string };
 
 interface AmountEntrySheetProps {
@@ -27,27 +29,35 @@ interface AmountEntrySheetProps {
   amountHint: string;
   submitLabel: string;
   defaultAmountCents: number;
+  /** Makes the note a required reason, which the attendee is told. */
+  requiresReason?: boolean;
   onSubmit: (entry: AmountEntry) => Promise<void>;
   onClose: () => void;
 }
 
-/** Records money that changed hands outside the app: an amount with an optional note. */
+/** Records money that was moved outside the app: an amount with a note. */
 export function AmountEntrySheet({
   amountLabel,
   amountHint,
   defaultAmountCents,
+  requiresReason,
   onSubmit,
   ...sheetProps
 }: AmountEntrySheetProps) {
   const { t } = useTranslation("manage");
   const { formatAmountInput } = useFormatters();
-  const form = useZodForm(entryFormSchema, { amountCents: formatAmountInput(defaultAmountCents), note: "" });
+  const schema = requiresReason ? explainedEntryFormSchema : entryFormSchema;
+  const form = useZodForm(schema, { amountCents: formatAmountInput(defaultAmountCents), note: "" });
   const id = useRequestId();
 
   return (
     <FormSheet form={form} onSubmit={(values) => onSubmit({ ...values, id })} {...sheetProps}>
       <MoneyField control={form.control} name="amountCents" label={amountLabel} hint={amountHint} isLarge />
-      <TextField control={form.control} name="note" label={t("note")} isOptional />
+      {requiresReason ? (
+        <TextField control={form.control} name="note" label={t("void.reason")} hint={t("void.reasonHint")} />
+      ) : (
+        <TextField control={form.control} name="note" label={t("note")} isOptional />
+      )}
     </FormSheet>
   );
 }

@@ -1,10 +1,11 @@
 import type { BookingBalance } from "@rueda/shared/schemas/bookings";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRecordCashPaymentMutation } from "../../api/paymentsApi";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
 import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useExpectedAmounts } from "../../hooks/payments/useExpectedAmounts";
 import { useNetworkStatus } from "../../hooks/useNetworkStatus";
 import { useRequestId } from "../../hooks/useRequestId";
 import { useFormatters } from "../../i18n/useFormatters";
@@ -16,9 +17,6 @@ import { DetailRow } from "../ui/DetailRow";
 import { CashReceipt } from "./CashReceipt";
 import { CashReview } from "./CashReview";
 import { createAmountFormSchema } from "./createAmountFormSchema";
-
-/** Android shows no keyboard for a field that is focused before its modal has the window focus. */
-const FOCUS_DELAY_MS = 350;
 
 interface CashPaymentSheetProps {
   eventName: string;
@@ -32,22 +30,31 @@ export function CashPaymentSheet({ eventName, booking, onClose }: CashPaymentShe
   const { formatMoney } = useFormatters();
   const { isOffline } = useNetworkStatus();
   const { haptics } = useDeviceServices();
-  const { control, handleSubmit, setFocus } = useZodForm(createAmountFormSchema(booking.outstandingCents), {
+  const { expectedAmounts, handleConflict } = useExpectedAmounts({
+    outstandingCents: booking.outstandingCents
+  });
+  const { outstandingCents } = expectedAmounts;
+  const { control, handleSubmit } = useZodForm(createAmountFormSchema(outstandingCents), {
     amountCents: ""
   });
   const [recordCashPayment, { data: payment, error, isLoading }] = useRecordCashPaymentMutation();
   const [reviewedCents, setReviewedCents] = useState<number>();
   const paymentId = useRequestId();
 
-  useEffect(() => {
-    if (reviewedCents !== undefined) return;
-    const timer = setTimeout(() => setFocus("amountCents"), FOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [reviewedCents, setFocus]);
-
   async function recordPayment(amountCents: number) {
-    const result = await recordCashPayment({ id: paymentId, bookingId: booking.id, amountCents });
-    haptics.playFeedback(result.error ? "error" : "success");
+    try {
+      await recordCashPayment({
+        id: paymentId,
+        bookingId: booking.id,
+        amountCents,
+        expectedOutstandingCents: outstandingCents
+      })
+        .unwrap()
+        .catch(handleConflict);
+      haptics.playFeedback("success");
+    } catch {
+      haptics.playFeedback("error");
+    }
   }
 
   function renderStep() {
@@ -56,7 +63,7 @@ export function CashPaymentSheet({ eventName, booking, onClose }: CashPaymentShe
       return (
         <CashReview
           amountCents={reviewedCents}
-          outstandingCents={booking.outstandingCents}
+          outstandingCents={outstandingCents}
           error={error}
           onConfirm={() => recordPayment(reviewedCents)}
           onEdit={() => setReviewedCents(undefined)}
@@ -65,8 +72,8 @@ export function CashPaymentSheet({ eventName, booking, onClose }: CashPaymentShe
     }
     return (
       <>
-        <DetailRow label={t("cash.outstanding")} value={formatMoney(booking.outstandingCents)} />
-        <MoneyField control={control} name="amountCents" label={t("cash.amount")} isLarge />
+        <DetailRow label={t("cash.outstanding")} value={formatMoney(outstandingCents)} />
+        <MoneyField control={control} name="amountCents" label={t("cash.amount")} isLarge autoFocus />
         {isOffline && <Banner tone="neutral" message={t("common:offline")} />}
         <Button
           label={t("common:actions.continue")}

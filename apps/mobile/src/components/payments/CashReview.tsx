@@ -19,17 +19,25 @@ interface CashReviewProps {
 export function CashReview({ amountCents, outstandingCents, error, onConfirm, onEdit }: CashReviewProps) {
   const { t } = useTranslation("payments");
   const { formatMoney } = useFormatters();
+  // The balance can fall below the amount after it was entered.
+  const isPayable = amountCents <= outstandingCents;
 
   return (
     <>
       <Card>
         <DetailRow label={t("cash.amount")} value={formatMoney(amountCents)} isStrong />
-        <DetailRow label={t("receipt.remaining")} value={formatMoney(outstandingCents - amountCents)} />
+        {isPayable && (
+          <DetailRow label={t("receipt.remaining")} value={formatMoney(outstandingCents - amountCents)} />
+        )}
       </Card>
       <Text color="textMuted">{t("cash.finalHint")}</Text>
       <ErrorBanner error={error} />
       <Stack gap="sm">
-        <Button label={t("cash.confirm", { amount: formatMoney(amountCents) })} onPress={onConfirm} />
+        <Button
+          label={t("cash.confirm", { amount: formatMoney(amountCents) })}
+          isDisabled={!isPayable}
+          onPress={onConfirm}
+        />
         <Button label={t("cash.changeAmount")} variant="secondary" onPress={onEdit} />
       </Stack>
     </>

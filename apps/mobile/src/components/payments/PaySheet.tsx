@@ -1,6 +1,7 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useTranslation } from "react-i18next";
 
+import { isPermanentError } from "../../api/client/ApiError";
 import type { CardPayment } from "../../hooks/payments/useCardPayment";
 import { useErrorMessage } from "../../i18n/useErrorMessage";
 import { BottomSheet } from "../sheets/BottomSheet";
@@ -14,7 +15,7 @@ interface PaySheetProps {
   onClose?: () => void;
 }
 
-/** Visible from `cardPayment.startPayment` until the user closes it. */
+/** Visible from `startPayment` or `showPayment` until the user closes it. */
 export function PaySheet({ cardPayment, onClose }: PaySheetProps) {
   const { t } = useTranslation(["payments", "common"]);
   const getErrorMessage = useErrorMessage();
@@ -34,20 +35,21 @@ export function PaySheet({ cardPayment, onClose }: PaySheetProps) {
     >
       {state.step === "processing" && <LoadingState message={t("sheet.processing")} />}
       {state.step === "result" && (
-        <PaymentResult payment={state.payment} cardPayment={cardPayment} onDone={closeSheet} />
+        <PaymentResult confirmedPayment={state.payment} cardPayment={cardPayment} onDone={closeSheet} />
       )}
       {state.step === "error" && (
         <>
           <EmptyState
             icon={CircleAlert}
             tone="danger"
-            title={t("sheet.notStarted")}
+            title={t(`sheet.${state.reason}`)}
             message={getErrorMessage(state.error)}
           />
-          <Button
-            label={t("common:actions.retry")}
-            onPress={() => cardPayment.retryRequest(state.retryRequest)}
-          />
+          {isPermanentError(state.error) ? (
+            <Button label={t("sheet.reviewBooking")} onPress={closeSheet} />
+          ) : (
+            <Button label={t("common:actions.retry")} onPress={state.retry} />
+          )}
         </>
       )}
     </BottomSheet>

@@ -4,6 +4,7 @@ import Hourglass from "lucide-react-native/icons/hourglass";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 
+import { useGetBookingPaymentsQuery } from "../../api/paymentsApi";
 import type { CardPayment } from "../../hooks/payments/useCardPayment";
 import { useFormatters } from "../../i18n/useFormatters";
 import { Button } from "../ui/Button";
@@ -11,13 +12,18 @@ import { EmptyState } from "../ui/EmptyState";
 import { Stack } from "../ui/Stack";
 
 interface PaymentResultProps {
-  payment: Payment;
+  /** While it is `pending`, the result follows the server. */
+  confirmedPayment: Payment;
   cardPayment: CardPayment;
   onDone: () => void;
 }
 
-export function PaymentResult({ payment, cardPayment, onDone }: PaymentResultProps) {
+export function PaymentResult({ confirmedPayment, cardPayment, onDone }: PaymentResultProps) {
   const { t } = useTranslation(["payments", "common"]);
+  const { currentData: payments } = useGetBookingPaymentsQuery(confirmedPayment.bookingId, {
+    skip: confirmedPayment.state !== "pending"
+  });
+  const payment = payments?.find(({ id }) => id === confirmedPayment.id) ?? confirmedPayment;
   const amount = useFormatters().formatMoney(payment.amountCents);
 
   if (payment.state === "succeeded") {
@@ -43,7 +49,7 @@ export function PaymentResult({ payment, cardPayment, onDone }: PaymentResultPro
           title={t("sheet.checking")}
           message={t("sheet.checkingHint")}
         />
-        <Button label={t("sheet.checkAgain")} onPress={() => cardPayment.checkPayment(payment)} />
+        <Button label={t("sheet.checkAgain")} onPress={() => cardPayment.checkPayment(payment.id)} />
         {payment.checkoutUrl !== null && (
           <Button
             label={t("sheet.resume")}
@@ -58,10 +64,7 @@ export function PaymentResult({ payment, cardPayment, onDone }: PaymentResultPro
   return (
     <Stack gap="sm">
       <EmptyState icon={X} tone="danger" title={t("sheet.failed")} message={t("sheet.failedHint")} />
-      <Button
-        label={t("common:actions.retry")}
-        onPress={() => cardPayment.startPayment(payment.bookingId, payment.amountCents)}
-      />
+      <Button label={t("common:actions.retry")} onPress={() => cardPayment.repeatPayment(payment)} />
     </Stack>
   );
 }

@@ -1,6 +1,8 @@
 export interface CheckoutBrowser {
   /** Resolves when the user returns to the app, whether or not they paid. Only the server knows the outcome. */
   openCheckout(checkoutUrl: string): Promise<void>;
+  /** Returns, once, the return URL of a checkout that an earlier process of the app opened. */
+  takeLaunchReturnUrl(): string | null;
 }
 
 export interface Brightness {

@@ -1,3 +1,4 @@
+import type { Booking } from "@rueda/shared/schemas/bookings";
 import type { Payment } from "@rueda/shared/schemas/payments";
 import { useState } from "react";
 
@@ -8,11 +9,14 @@ import {
 } from "../../api/paymentsApi";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
 
-export type CardPaymentState =
+/** The booking as the user saw it. */
+type DisplayedBooking = Pick<Booking, "id" | "outstandingCents">;
+
+type CardPaymentState =
   | { step: "idle" }
   | { step: "processing" }
-  /** The checkout could not be opened, so nothing was charged. */
-  | { step: "error"; error: unknown; retryRequest: BookingPaymentRequest }
+  /** `notStarted`: no checkout was opened. `notChecked`: the outcome of an earlier one could not be read. */
+  | { step: "error"; reason: "notStarted" | "notChecked"; error: unknown; retry: () => Promise<unknown> }
   /** The server's latest answer. The outcome of a `pending` payment is unknown. */
   | { step: "result"; payment: Payment };
 
@@ -24,60 +28,77 @@ export function useCardPayment() {
   const [createCardPayment] = useCreateCardPaymentMutation();
   const [confirmPayment] = useConfirmPaymentMutation();
   const [state, setState] = useState<CardPaymentState>({ step: "idle" });
-  const [isOutcomeUnknown, setIsOutcomeUnknown] = useState(false);
+  // The sheet covers the booking, so a retry from it expects the balance that was last visible.
+  const [expectedOutstandingCents, setExpectedOutstandingCents] = useState(0);
 
-  function showResult(payment: Payment) {
+  function showResult(payment: Payment): Payment {
     setState({ step: "result", payment });
-    setIsOutcomeUnknown(payment.state === "pending");
     if (payment.state !== "pending")
       haptics.playFeedback(payment.state === "succeeded" ? "success" : "error");
+    return payment;
   }
 
   /** A failed confirmation request says nothing about the charge, so the payment stays `pending`. */
-  async function fetchOutcome(payment: Payment) {
+  async function fetchOutcome(payment: Payment): Promise<Payment> {
     return (await confirmPayment(payment.id)).data ?? payment;
   }
 
-  async function runCheckout(payment: Payment) {
-    if (!payment.checkoutUrl) return showResult(payment);
+  /** Resolves to undefined when no checkout was opened. A retry calls `getPayment` again. */
+  async function runCheckout(getPayment: () => Promise<Payment>): Promise<Payment | undefined> {
+    setState({ step: "processing" });
     try {
+      const payment = await getPayment();
+      if (!payment.checkoutUrl) return showResult(payment);
       await checkoutBrowser.openCheckout(payment.checkoutUrl);
+      return showResult(await fetchOutcome(payment));
     } catch (error) {
-      const { id, bookingId, amountCents } = payment;
-      return setState({ step: "error", error, retryRequest: { id, bookingId, amountCents } });
+      setState({ step: "error", reason: "notStarted", error, retry: () => runCheckout(getPayment) });
+      return undefined;
     }
-    showResult(await fetchOutcome(payment));
   }
 
-  async function sendRequest(request: BookingPaymentRequest) {
-    setState({ step: "processing" });
-    const { data: payment, error } = await createCardPayment(request);
-    if (payment) return runCheckout(payment);
+  function startPayment(booking: DisplayedBooking, amountCents: number) {
+    // The server may have stored a request whose response was lost, so each retry has this `id`.
+    const request: BookingPaymentRequest = {
+      id: generateUuid(),
+      bookingId: booking.id,
+      amountCents,
+      expectedOutstandingCents: booking.outstandingCents
+    };
+    setExpectedOutstandingCents(booking.outstandingCents);
+    return runCheckout(() => createCardPayment(request).unwrap());
+  }
 
-    // The server may have stored the request, so a retry keeps its id.
-    setState({ step: "error", error, retryRequest: request });
+  /** Starts another attempt after `payment` has failed. */
+  function repeatPayment({ bookingId, amountCents }: Payment) {
+    return startPayment({ id: bookingId, outstandingCents: expectedOutstandingCents }, amountCents);
   }
 
   /** Reopens the same checkout if it is still unused. One checkout cannot be charged twice. */
-  async function resumePayment(payment: Payment) {
-    setState({ step: "processing" });
-    await runCheckout(await fetchOutcome(payment));
+  function resumePayment(payment: Payment) {
+    return runCheckout(() => fetchOutcome(payment));
   }
 
-  async function checkPayment(payment: Payment) {
+  async function checkPayment(paymentId: string): Promise<void> {
     setState({ step: "processing" });
-    showResult(await fetchOutcome(payment));
+    const { data: payment, error } = await confirmPayment(paymentId);
+    if (payment) showResult(payment);
+    else setState({ step: "error", reason: "notChecked", error, retry: () => checkPayment(paymentId) });
+  }
+
+  /** Shows the outcome of a payment that was started on another screen or before a restart. */
+  function showPayment(booking: DisplayedBooking, paymentId: string) {
+    setExpectedOutstandingCents(booking.outstandingCents);
+    return checkPayment(paymentId);
   }
 
   return {
     state,
-    /** Stays true after the sheet closes on a `pending` payment. */
-    isOutcomeUnknown,
-    startPayment: (bookingId: string, amountCents: number) =>
-      sendRequest({ id: generateUuid(), bookingId, amountCents }),
-    retryRequest: sendRequest,
+    startPayment,
+    repeatPayment,
     resumePayment,
     checkPayment,
+    showPayment,
     resetPayment: () => setState({ step: "idle" })
   };
 }

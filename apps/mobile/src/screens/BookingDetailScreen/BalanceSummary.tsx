@@ -1,23 +1,26 @@
 import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 import type { Booking } from "@rueda/shared/schemas/bookings";
+import type { RefundEntryKind } from "@rueda/shared/schemas/payments";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { BookingStatusBadge } from "../../components/bookings/BookingStatusBadge";
 import { PaymentProgress } from "../../components/bookings/PaymentProgress";
+import { RefundButtons } from "../../components/payments/RefundButtons";
+import { RefundLines } from "../../components/payments/RefundLines";
 import { RefundSheet } from "../../components/payments/RefundSheet";
-import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
 import { DetailRow } from "../../components/ui/DetailRow";
 import { Row } from "../../components/ui/Row";
-import { useSheet } from "../../hooks/sheets/useSheet";
 import { useFormatters } from "../../i18n/useFormatters";
+import { PendingPaymentBanner } from "./PendingPaymentBanner";
 import { RecordCashButton } from "./RecordCashButton";
 
 export function BalanceSummary({ booking }: { booking: Booking }) {
   const { t } = useTranslation("manage");
   const { formatDayTime, formatMoney } = useFormatters();
-  const refundSheet = useSheet();
-  const { collaboratorName, expiresAt, checkedInAt, refundedCents, refundDueCents } = booking;
+  const [refundKind, setRefundKind] = useState<RefundEntryKind>();
+  const { collaboratorName, expiresAt, checkedInAt, refundDueCents } = booking;
   const { timeZone } = booking.event;
 
   return (
@@ -30,6 +33,7 @@ export function BalanceSummary({ booking }: { booking: Booking }) {
             <BookingStatusBadge status={booking.status} />
           </Row>
           <DetailRow label={t("bookingDetail.paid")} value={formatMoney(booking.paidCents)} />
+          <RefundLines booking={booking} />
         </>
       )}
       {collaboratorName ? <DetailRow label={t("bookingDetail.cashTo")} value={collaboratorName} /> : null}
@@ -39,18 +43,16 @@ export function BalanceSummary({ booking }: { booking: Booking }) {
       {checkedInAt !== null && (
         <DetailRow label={t("filters.checked_in")} value={formatDayTime(checkedInAt, timeZone)} />
       )}
-      {refundedCents > 0 && (
-        <DetailRow label={t("bookingDetail.refunded")} value={formatMoney(refundedCents)} />
-      )}
-      {refundDueCents > 0 && (
-        <>
-          <DetailRow label={t("filters.refund_due")} value={formatMoney(refundDueCents)} isStrong />
-          <Button label={t("refunds.mark")} isCompact onPress={refundSheet.openSheet} />
-        </>
-      )}
+      {refundDueCents > 0 && <RefundButtons onSelect={setRefundKind} />}
+      <PendingPaymentBanner booking={booking} />
       <RecordCashButton booking={booking} />
-      {refundSheet.sheetProps.isVisible && (
-        <RefundSheet booking={booking} attendeeName={booking.attendeeName} onClose={refundSheet.closeSheet} />
+      {refundKind && (
+        <RefundSheet
+          kind={refundKind}
+          booking={booking}
+          attendeeName={booking.attendeeName}
+          onClose={() => setRefundKind(undefined)}
+        />
       )}
     </Card>
   );

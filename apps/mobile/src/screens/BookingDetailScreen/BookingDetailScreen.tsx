@@ -1,14 +1,12 @@
 import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 import { useTranslation } from "react-i18next";
 
-import { useGetReceiptsQuery } from "../../api/paymentsApi";
-import {
-  useGetBookingHistoryQuery,
-  useGetBookingPaymentsQuery,
-  useGetBookingQuery
-} from "../../api/staffBookingsApi";
+import { useGetBookingPaymentsQuery, useGetReceiptsQuery } from "../../api/paymentsApi";
+import { useGetRefundEntriesQuery } from "../../api/refundsApi";
+import { useGetBookingHistoryQuery, useGetBookingQuery } from "../../api/staffBookingsApi";
 import { BookingItems } from "../../components/bookings/BookingItems";
 import { InstalmentTimeline } from "../../components/bookings/InstalmentTimeline";
+import { RefundEntrySection } from "../../components/payments/RefundEntrySection";
 import { RoomAssignmentCard } from "../../components/roomAssignments/RoomAssignmentCard";
 import { QueryView } from "../../components/ui/query/QueryView";
 import { Screen } from "../../components/ui/Screen";
@@ -26,8 +24,9 @@ export function BookingDetailScreen({ bookingId }: { bookingId: string }) {
   const bookingQuery = useGetBookingQuery(bookingId);
   const paymentsQuery = useGetBookingPaymentsQuery(bookingId);
   const receiptsQuery = useGetReceiptsQuery(bookingId);
+  const refundEntriesQuery = useGetRefundEntriesQuery(bookingId);
   const historyQuery = useGetBookingHistoryQuery(bookingId);
-  const queries = [bookingQuery, paymentsQuery, receiptsQuery, historyQuery];
+  const queries = [bookingQuery, paymentsQuery, receiptsQuery, refundEntriesQuery, historyQuery];
 
   return (
     <Screen
@@ -59,11 +58,12 @@ export function BookingDetailScreen({ bookingId }: { bookingId: string }) {
                   <PaymentList
                     payments={payments}
                     receipts={receiptsQuery.currentData ?? []}
-                    timeZone={booking.event.timeZone}
+                    booking={booking}
                   />
                 )}
               </QueryView>
             </Section>
+            <RefundEntrySection booking={booking} entries={refundEntriesQuery.currentData ?? []} />
             <Section title={t("history.title")}>
               <QueryView query={historyQuery}>
                 {(entries) => <HistoryList entries={entries} timeZone={booking.event.timeZone} />}

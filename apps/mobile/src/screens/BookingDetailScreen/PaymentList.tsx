@@ -1,3 +1,4 @@
+import type { Booking } from "@rueda/shared/schemas/bookings";
 import type { Payment, Receipt } from "@rueda/shared/schemas/payments";
 import { useTranslation } from "react-i18next";
 
@@ -8,10 +9,10 @@ import { PaymentRow } from "./PaymentRow";
 interface PaymentListProps {
   payments: Payment[];
   receipts: Receipt[];
-  timeZone: string;
+  booking: Booking;
 }
 
-export function PaymentList({ payments, receipts, timeZone }: PaymentListProps) {
+export function PaymentList({ payments, receipts, booking }: PaymentListProps) {
   const { t } = useTranslation("manage");
   if (payments.length === 0) return <Text color="textMuted">{t("payments.empty")}</Text>;
 
@@ -22,7 +23,7 @@ export function PaymentList({ payments, receipts, timeZone }: PaymentListProps) 
           key={payment.id}
           payment={payment}
           receipt={receipts.find((receipt) => receipt.paymentId === payment.id)}
-          timeZone={timeZone}
+          booking={booking}
         />
       ))}
     </ListGroup>

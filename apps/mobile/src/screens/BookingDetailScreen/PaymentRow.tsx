@@ -1,17 +1,20 @@
+import { isPaymentVoidable } from "@rueda/shared/rules/payments";
+import type { Booking } from "@rueda/shared/schemas/bookings";
 import type { Payment, Receipt } from "@rueda/shared/schemas/payments";
 import { compact } from "es-toolkit";
 import Ban from "lucide-react-native/icons/ban";
 import Download from "lucide-react-native/icons/download";
 import { useTranslation } from "react-i18next";
 
+import { useVoidPaymentMutation } from "../../api/paymentsApi";
 import { paymentMethodIcons } from "../../components/payments/paymentMethodIcons";
+import { VoidSheet } from "../../components/payments/VoidSheet";
 import { ActionSheet } from "../../components/sheets/ActionSheet";
 import { Badge } from "../../components/ui/Badge";
 import { ListRow } from "../../components/ui/ListRow";
 import { useShareReceipt } from "../../hooks/payments/useShareReceipt";
 import { useSheet } from "../../hooks/sheets/useSheet";
 import { useFormatters } from "../../i18n/useFormatters";
-import { VoidPaymentSheet } from "./VoidPaymentSheet";
 
 const stateTones = { pending: "accent", failed: "neutral", voided: "danger" } as const;
 
@@ -19,21 +22,22 @@ interface PaymentRowProps {
   payment: Payment;
   /** Undefined for a payment that never succeeded. */
   receipt: Receipt | undefined;
-  timeZone: string;
+  booking: Booking;
 }
 
-export function PaymentRow({ payment, receipt, timeZone }: PaymentRowProps) {
+export function PaymentRow({ payment, receipt, booking }: PaymentRowProps) {
   const { t } = useTranslation(["manage", "payments"]);
   const { formatDateTime, formatMoney } = useFormatters();
   const shareReceipt = useShareReceipt();
   const actionSheet = useSheet();
   const voidSheet = useSheet();
+  const [voidPayment] = useVoidPaymentMutation();
 
   const { method, state } = payment;
   const title = `${formatMoney(payment.amountCents)} · ${t(`payments:methods.${method}`)}`;
   const subtitleLines = [
     compact([payment.receiptNo, receipt?.collectorName]).join(" · "),
-    formatDateTime(payment.createdAt, timeZone)
+    formatDateTime(payment.createdAt, booking.event.timeZone)
   ];
 
   return (
@@ -53,19 +57,25 @@ export function PaymentRow({ payment, receipt, timeZone }: PaymentRowProps) {
           title={title}
           actions={[
             { icon: Download, label: t("payments:cash.shareReceipt"), onPress: () => shareReceipt(receipt) },
-            method === "cash" &&
-              state === "succeeded" && {
-                icon: Ban,
-                label: t("void.open"),
-                isDestructive: true,
-                onPress: voidSheet.openSheet
-              }
+            isPaymentVoidable(payment) && {
+              icon: Ban,
+              label: t("void.open"),
+              isDestructive: true,
+              onPress: voidSheet.openSheet
+            }
           ]}
           {...actionSheet.sheetProps}
         />
       )}
       {voidSheet.sheetProps.isVisible && (
-        <VoidPaymentSheet payment={payment} onClose={voidSheet.closeSheet} />
+        <VoidSheet
+          booking={booking}
+          title={t("void.title")}
+          message={t("void.message", { receiptNo: payment.receiptNo })}
+          amountCents={payment.amountCents}
+          onVoid={(request) => voidPayment({ ...request, paymentId: payment.id }).unwrap()}
+          onClose={voidSheet.closeSheet}
+        />
       )}
     </>
   );

@@ -1,24 +1,21 @@
-import type { CashHandover } from "@rueda/shared/schemas/cashLedger";
-import HandCoins from "lucide-react-native/icons/hand-coins";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  useGetCashAccountQuery,
-  useGetCashHandoversInfiniteQuery,
-  type CashAccountKey
-} from "../../api/cashLedgerApi";
+import { useGetCashAccountQuery, type CashAccountKey } from "../../api/cashLedgerApi";
 import { useGetEventQuery } from "../../api/eventsApi";
 import { CashFigures } from "../../components/payments/CashFigures";
-import { QueryList } from "../../components/ui/query/QueryList";
+import { Button } from "../../components/ui/Button";
 import { QueryView } from "../../components/ui/query/QueryView";
 import { Screen } from "../../components/ui/Screen";
+import { SegmentedControl } from "../../components/ui/SegmentedControl";
 import { Stack } from "../../components/ui/Stack";
-import { Text } from "../../components/ui/Text";
 import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
-import { HandoverRow } from "./HandoverRow";
-import { RecordHandoverButton } from "./RecordHandoverButton";
-import { VoidHandoverSheet } from "./VoidHandoverSheet";
+import { useSheet } from "../../hooks/sheets/useSheet";
+import { CollectedPaymentList } from "./CollectedPaymentList";
+import { HandoverList } from "./HandoverList";
+import { RecordHandoverSheet } from "./RecordHandoverSheet";
+
+const listNames = ["payments", "handovers"] as const;
 
 /** Staff and the collaborator see this same screen. Only staff get its actions. */
 export function CashAccountScreen(accountKey: CashAccountKey) {
@@ -26,46 +23,47 @@ export function CashAccountScreen(accountKey: CashAccountKey) {
   const isStaff = useCurrentUser().role === "staff";
   const { currentData: event } = useGetEventQuery(accountKey.eventId);
   const accountQuery = useGetCashAccountQuery(accountKey);
-  const handoversQuery = useGetCashHandoversInfiniteQuery(accountKey);
-  const [handoverToVoid, setHandoverToVoid] = useState<CashHandover>();
+  const [listName, setListName] = useState<(typeof listNames)[number]>(isStaff ? "handovers" : "payments");
+  const { openSheet, closeSheet, sheetProps } = useSheet();
 
   const account = accountQuery.currentData;
-  const refetch = () => Promise.all([accountQuery.refetch(), handoversQuery.refetch()]);
+  const List = listName === "payments" ? CollectedPaymentList : HandoverList;
 
   return (
     <Screen
       title={account?.collaborator.name || t("manage:tools.cash-ledger")}
       subtitle={event?.name}
       isScrollable={false}
-      footer={isStaff && account && <RecordHandoverButton accountKey={accountKey} account={account} />}
+      footer={
+        isStaff &&
+        account && (
+          <Button label={t("handovers.record")} isDisabled={account.heldCents <= 0} onPress={openSheet} />
+        )
+      }
     >
       <QueryView query={accountQuery}>
         {(figures) => (
-          <QueryList
-            query={{ ...handoversQuery, refetch }}
+          <List
+            accountKey={accountKey}
+            heldCents={figures.heldCents}
+            timeZone={event?.timeZone}
+            isStaff={isStaff}
+            refetchAccount={accountQuery.refetch}
             header={
-              <Stack gap="xl">
+              <Stack gap="lg">
                 <CashFigures {...figures} />
-                <Text variant="heading" role="heading">
-                  {t("handovers.title")}
-                </Text>
+                <SegmentedControl
+                  options={listNames.map((value) => ({ value, label: t(`${value}.title`) }))}
+                  value={listName}
+                  onChange={setListName}
+                />
               </Stack>
             }
-            separator="divider"
-            getKey={(handover) => handover.id}
-            renderItem={(handover) => (
-              <HandoverRow
-                handover={handover}
-                timeZone={event?.timeZone}
-                onVoid={isStaff ? () => setHandoverToVoid(handover) : undefined}
-              />
-            )}
-            empty={{ icon: HandCoins, title: t("handovers.empty"), message: t("handovers.emptyHint") }}
           />
         )}
       </QueryView>
-      {handoverToVoid && (
-        <VoidHandoverSheet handover={handoverToVoid} onClose={() => setHandoverToVoid(undefined)} />
+      {account && sheetProps.isVisible && (
+        <RecordHandoverSheet accountKey={accountKey} account={account} onClose={closeSheet} />
       )}
     </Screen>
   );

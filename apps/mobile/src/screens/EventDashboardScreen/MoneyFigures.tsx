@@ -1,12 +1,15 @@
 import type { Dashboard } from "@rueda/shared/schemas/reports";
+import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Banner } from "../../components/ui/Banner";
 import { Card } from "../../components/ui/Card";
 import { Icon } from "../../components/ui/Icon";
 import { ProgressBar } from "../../components/ui/ProgressBar";
 import { Row } from "../../components/ui/Row";
+import { Stack } from "../../components/ui/Stack";
 import { Text } from "../../components/ui/Text";
 import { useFormatters } from "../../i18n/useFormatters";
 import { createStyles } from "../../theme/createStyles";
@@ -40,40 +43,58 @@ function FigureCard({ eventId, filter, children }: FigureCardProps) {
 }
 
 export function MoneyFigures({ eventId, dashboard }: { eventId: string; dashboard: Dashboard }) {
-  const { t } = useTranslation("manage");
+  const { t } = useTranslation(["manage", "payments"]);
   const { formatPrice } = useFormatters();
-  const { collectedCents, outstandingCents, overdueCents } = dashboard;
+  const { collectedCents, retainedCents, outstandingCents, overdueCents, unresolvedPaymentBookingIds } =
+    dashboard;
   const expectedCents = collectedCents + outstandingCents;
 
   return (
-    <Row align="stretch" wrap>
-      <FigureCard eventId={eventId} filter="collected">
-        <Row gap="sm" align="baseline" wrap>
-          <Text variant="title" isTabular>
-            {formatPrice(collectedCents)}
+    <Stack>
+      <Row align="stretch" wrap>
+        <FigureCard eventId={eventId} filter="collected">
+          <Row gap="sm" align="baseline" wrap>
+            <Text variant="title" isTabular>
+              {formatPrice(collectedCents)}
+            </Text>
+            <Text color="textMuted" isTabular>
+              {t("bookingList.ofTotal", { total: formatPrice(expectedCents) })}
+            </Text>
+          </Row>
+          <ProgressBar
+            label={t("dashboard.collected")}
+            value={collectedCents}
+            max={expectedCents}
+            color="success"
+          />
+          {retainedCents > 0 && (
+            <Text variant="caption" color="textMuted">
+              {t("payments:retention.included", { amount: formatPrice(retainedCents) })}
+            </Text>
+          )}
+        </FigureCard>
+        <FigureCard eventId={eventId} filter="outstanding">
+          <Text variant="heading" isTabular>
+            {formatPrice(outstandingCents)}
           </Text>
-          <Text color="textMuted" isTabular>
-            {t("bookingList.ofTotal", { total: formatPrice(expectedCents) })}
+        </FigureCard>
+        <FigureCard eventId={eventId} filter="overdue">
+          <Text variant="heading" color={overdueCents > 0 ? "danger" : "text"} isTabular>
+            {formatPrice(overdueCents)}
           </Text>
-        </Row>
-        <ProgressBar
-          label={t("dashboard.collected")}
-          value={collectedCents}
-          max={expectedCents}
-          color="success"
+        </FigureCard>
+      </Row>
+      {unresolvedPaymentBookingIds.length > 0 && (
+        <Banner
+          tone="accent"
+          message={t("payments:resolution.unresolved", { paymentCount: unresolvedPaymentBookingIds.length })}
+          action={{
+            label: t("payments:resolution.review"),
+            onPress: () => router.push(`/manage/bookings/${unresolvedPaymentBookingIds[0]}`)
+          }}
         />
-      </FigureCard>
-      <FigureCard eventId={eventId} filter="outstanding">
-        <Text variant="heading" isTabular>
-          {formatPrice(outstandingCents)}
-        </Text>
-      </FigureCard>
-      <FigureCard eventId={eventId} filter="overdue">
-        <Text variant="heading" color={overdueCents > 0 ? "danger" : "text"} isTabular>
-          {formatPrice(overdueCents)}
-        </Text>
-      </FigureCard>
-    </Row>
+      )}
+    </Stack>
   );
 }
 

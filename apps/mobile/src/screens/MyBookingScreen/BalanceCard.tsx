@@ -7,11 +7,11 @@ import { PaymentProgress } from "../../components/bookings/PaymentProgress";
 import { Card } from "../../components/ui/Card";
 import { Divider } from "../../components/ui/Divider";
 import { IconLabel } from "../../components/ui/IconLabel";
-import { PayForm } from "./PayForm";
+import { PayForm, type PayFormProps } from "./PayForm";
 
 interface BalanceCardProps {
   booking: Booking;
-  onPay: (amountCents: number) => unknown;
+  onPay: PayFormProps["onPay"];
 }
 
 export function BalanceCard({ booking, onPay }: BalanceCardProps) {
@@ -28,8 +28,7 @@ export function BalanceCard({ booking, onPay }: BalanceCardProps) {
       {hasBalance && acceptsCards && (
         <>
           <Divider />
-          {/* The key resets the suggested amount whenever the balance changes. */}
-          <PayForm key={booking.outstandingCents} booking={booking} onPay={onPay} />
+          <PayForm booking={booking} onPay={onPay} />
         </>
       )}
     </Card>

@@ -3,6 +3,7 @@ import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { BookingStatusBadge } from "../../components/bookings/BookingStatusBadge";
+import { RefundLines } from "../../components/payments/RefundLines";
 import { Button } from "../../components/ui/Button";
 import { Card } from "../../components/ui/Card";
 import { DetailRow } from "../../components/ui/DetailRow";
@@ -21,9 +22,7 @@ export function InactiveBookingCard({ booking }: { booking: Booking }) {
       {booking.paidCents > 0 && (
         <DetailRow label={t("inactive.paid")} value={formatMoney(booking.paidCents)} />
       )}
-      {booking.refundedCents > 0 && (
-        <DetailRow label={t("inactive.refunded")} value={formatMoney(booking.refundedCents)} />
-      )}
+      <RefundLines booking={booking} />
       {booking.refundDueCents > 0 && (
         <Text variant="caption" color="textMuted">
           {t("inactive.refundHint")}

@@ -6,6 +6,7 @@ import { BookingItems } from "../../components/bookings/BookingItems";
 import { InstalmentTimeline } from "../../components/bookings/InstalmentTimeline";
 import { EventSummary } from "../../components/events/EventSummary";
 import { NotificationPrompt } from "../../components/notifications/NotificationPrompt";
+import { CardPaymentNotice } from "../../components/payments/CardPaymentNotice";
 import { PaySheet } from "../../components/payments/PaySheet";
 import { ReceiptsSection } from "../../components/payments/ReceiptsSection";
 import { CalendarButton } from "../../components/programme/CalendarButton";
@@ -23,17 +24,17 @@ import { BookingLinks } from "./BookingLinks";
 import { BookingNotices } from "./BookingNotices";
 import { CancellationRow } from "./CancellationRow";
 import { InactiveBookingCard } from "./InactiveBookingCard";
-import { useBalancePolling } from "./useBalancePolling";
 
-export function MyBookingScreen({ bookingId }: { bookingId: string }) {
+interface MyBookingScreenProps {
+  bookingId: string;
+  returnedPaymentId?: string;
+}
+
+export function MyBookingScreen({ bookingId, returnedPaymentId }: MyBookingScreenProps) {
   const { t } = useTranslation("booking");
   const bookingQuery = useMyBookingQuery(bookingId);
   const receiptsQuery = useGetReceiptsQuery(bookingId);
   const cardPayment = useCardPayment();
-
-  const awaitsFirstCardPayment =
-    bookingQuery.data?.status === "pending" && bookingQuery.data.method === "card";
-  useBalancePolling(bookingId, awaitsFirstCardPayment || cardPayment.isOutcomeUnknown);
 
   return (
     <Screen
@@ -46,12 +47,17 @@ export function MyBookingScreen({ bookingId }: { bookingId: string }) {
           <>
             <Stack gap="lg">
               <EventSummary event={booking.event} />
+              <CardPaymentNotice
+                booking={booking}
+                cardPayment={cardPayment}
+                returnedPaymentId={returnedPaymentId}
+              />
               {isBookingActive(booking) ? (
                 <>
                   <BookingNotices booking={booking} />
                   <BalanceCard
                     booking={booking}
-                    onPay={(amountCents) => cardPayment.startPayment(booking.id, amountCents)}
+                    onPay={(amountCents) => cardPayment.startPayment(booking, amountCents)}
                   />
                 </>
               ) : (

@@ -1,5 +1,7 @@
 import type { Booking } from "@rueda/shared/schemas/bookings";
+import type { Payment } from "@rueda/shared/schemas/payments";
 import CreditCard from "lucide-react-native/icons/credit-card";
+import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
@@ -14,9 +16,9 @@ import { useZodForm } from "../../hooks/forms/useZodForm";
 import { useNetworkStatus } from "../../hooks/useNetworkStatus";
 import { useFormatters } from "../../i18n/useFormatters";
 
-interface PayFormProps {
+export interface PayFormProps {
   booking: Booking;
-  onPay: (amountCents: number) => unknown;
+  onPay: (amountCents: number) => Promise<Payment | undefined>;
 }
 
 export function PayForm({ booking, onPay }: PayFormProps) {
@@ -26,14 +28,24 @@ export function PayForm({ booking, onPay }: PayFormProps) {
 
   const nextAmount = formatAmountInput(getNextPaymentCents(booking));
   const fullAmount = formatAmountInput(booking.outstandingCents);
-  const { control, handleSubmit, setValue } = useZodForm(createAmountFormSchema(booking.outstandingCents), {
-    amountCents: nextAmount
-  });
+  const { control, handleSubmit, setValue, reset, formState } = useZodForm(
+    createAmountFormSchema(booking.outstandingCents),
+    {
+      amountCents: nextAmount
+    }
+  );
   const typedAmount = useWatch({ control, name: "amountCents" });
 
-  const submitForm = handleSubmit(({ amountCents }) => {
+  // The suggested amount follows the balance. A typed amount stays until it is submitted to a checkout.
+  const { isDirty } = formState;
+  useEffect(() => {
+    if (!isDirty) reset({ amountCents: nextAmount });
+  }, [isDirty, nextAmount, reset]);
+
+  const submitForm = handleSubmit(async ({ amountCents }) => {
     Keyboard.dismiss();
-    return onPay(amountCents);
+    const payment = await onPay(amountCents);
+    if (payment && payment.state !== "failed") reset();
   });
 
   return (
@@ -46,10 +58,16 @@ export function PayForm({ booking, onPay }: PayFormProps) {
             { value: fullAmount, label: t("pay.fullBalance") }
           ]}
           value={typedAmount}
-          onChange={(amount) => setValue("amountCents", amount, { shouldValidate: true })}
+          onChange={(amount) => setValue("amountCents", amount, { shouldValidate: true, shouldDirty: true })}
         />
       )}
-      <Button label={t("pay.submit")} icon={CreditCard} isDisabled={isOffline} onPress={submitForm} />
+      <Button
+        label={t(booking.method === "card" ? "pay.submit" : "pay.submitByCard")}
+        variant={booking.pendingPaymentId ? "secondary" : "primary"}
+        icon={CreditCard}
+        isDisabled={isOffline}
+        onPress={submitForm}
+      />
     </Stack>
   );
 }

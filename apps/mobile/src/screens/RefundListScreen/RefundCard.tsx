@@ -1,19 +1,25 @@
 import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 import type { BookingListItem } from "@rueda/shared/schemas/bookings";
+import type { RefundEntryKind } from "@rueda/shared/schemas/payments";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { RefundButtons } from "../../components/payments/RefundButtons";
 import { Avatar } from "../../components/ui/Avatar";
-import { Button } from "../../components/ui/Button";
 import { ListGroup } from "../../components/ui/ListGroup";
 import { ListRow } from "../../components/ui/ListRow";
-import { Row } from "../../components/ui/Row";
+import { Stack } from "../../components/ui/Stack";
 import { Text } from "../../components/ui/Text";
 import { useFormatters } from "../../i18n/useFormatters";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 
-export function RefundCard({ booking, onMark }: { booking: BookingListItem; onMark: () => void }) {
+interface RefundCardProps {
+  booking: BookingListItem;
+  onSelect: (kind: RefundEntryKind) => void;
+}
+
+export function RefundCard({ booking, onSelect }: RefundCardProps) {
   const { t } = useTranslation(["manage", "booking"]);
   const { formatMoney } = useFormatters();
   const styles = useStyles();
@@ -27,14 +33,14 @@ export function RefundCard({ booking, onMark }: { booking: BookingListItem; onMa
         subtitle={`${booking.reference} · ${reason}`}
         onPress={() => router.push(`/manage/bookings/${booking.id}`)}
       />
-      <Row justify="space-between" wrap style={styles.amountRow}>
+      <Stack gap="sm" style={styles.refund}>
         <Text variant="heading" isTabular>
           {formatMoney(booking.refundDueCents)}
         </Text>
-        <Button label={t("refunds.mark")} variant="secondary" isCompact onPress={onMark} />
-      </Row>
+        <RefundButtons onSelect={onSelect} />
+      </Stack>
     </ListGroup>
   );
 }
 
-const useStyles = createStyles(() => ({ amountRow: { paddingVertical: spacing.md } }));
+const useStyles = createStyles(() => ({ refund: { paddingVertical: spacing.md } }));

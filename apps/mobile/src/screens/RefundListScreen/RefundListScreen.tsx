@@ -1,4 +1,5 @@
 import type { BookingListItem } from "@rueda/shared/schemas/bookings";
+import type { RefundEntryKind } from "@rueda/shared/schemas/payments";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,14 +15,16 @@ export function RefundListScreen({ eventId }: { eventId: string }) {
   const { t } = useTranslation("manage");
   const { currentData: event } = useGetEventQuery(eventId);
   const refundsQuery = useSearchBookingsInfiniteQuery({ eventId, filter: "refund_due" });
-  const [selectedBooking, setSelectedBooking] = useState<BookingListItem>();
+  const [selection, setSelection] = useState<{ booking: BookingListItem; kind: RefundEntryKind }>();
 
   return (
     <Screen title={t("tools.refunds")} subtitle={event?.name} isScrollable={false}>
       <QueryList
         query={refundsQuery}
         getKey={(booking) => booking.id}
-        renderItem={(booking) => <RefundCard booking={booking} onMark={() => setSelectedBooking(booking)} />}
+        renderItem={(booking) => (
+          <RefundCard booking={booking} onSelect={(kind) => setSelection({ booking, kind })} />
+        )}
         empty={{
           icon: CircleCheck,
           tone: "success",
@@ -29,11 +32,11 @@ export function RefundListScreen({ eventId }: { eventId: string }) {
           message: t("refunds.emptyHint")
         }}
       />
-      {selectedBooking && (
+      {selection && (
         <RefundSheet
-          booking={selectedBooking}
-          attendeeName={selectedBooking.name}
-          onClose={() => setSelectedBooking(undefined)}
+          {...selection}
+          attendeeName={selection.booking.name}
+          onClose={() => setSelection(undefined)}
         />
       )}
     </Screen>

@@ -18,13 +18,15 @@ export function ConflictCard({ conflict, timeZone }: { conflict: ScanConflict; t
   const { role } = useCurrentUser();
   const router = useRouter();
 
-  const { guest, reason, scannedAt, scannerName } = conflict;
+  const { guest, reason, scannedAt, scannerName, isCodeReplaced } = conflict;
+  const label =
+    isCodeReplaced && reason === "unknown_code" ? t("conflicts.replacedCode") : t(`reasons.${reason}`);
   const openBooking =
     guest && role === "staff" ? () => router.navigate(`/manage/bookings/${guest.bookingId}`) : undefined;
 
   return (
     <Card gap="sm" onPress={openBooking}>
-      <Badge tone={reason === "duplicate" ? "accent" : "danger"} label={t(`reasons.${reason}`)} />
+      <Badge tone={reason === "duplicate" ? "accent" : "danger"} label={label} />
       {guest && (
         <Row>
           <Text variant="heading" flex>
@@ -33,7 +35,10 @@ export function ConflictCard({ conflict, timeZone }: { conflict: ScanConflict; t
           {openBooking && <Icon icon={ChevronRight} color="textMuted" />}
         </Row>
       )}
-      {guest?.checkedInAt && reason === "duplicate" ? (
+      {guest && isCodeReplaced && (
+        <Text color="textMuted">{t("conflicts.replacedCodeHint", { reference: guest.reference })}</Text>
+      )}
+      {guest?.checkedInAt && reason === "duplicate" && !isCodeReplaced ? (
         <DetailRow label={t("conflicts.firstScan")} value={formatDayTime(guest.checkedInAt, timeZone)} />
       ) : null}
       <DetailRow label={t("conflicts.thisScan")} value={formatDayTime(scannedAt, timeZone)} />

@@ -31,7 +31,8 @@ export function createFakeDeviceServices() {
       authenticate: jest.fn<Biometrics["authenticate"]>(async () => "success")
     },
     checkoutBrowser: {
-      openCheckout: jest.fn<DeviceServices["checkoutBrowser"]["openCheckout"]>(async () => {})
+      openCheckout: jest.fn<DeviceServices["checkoutBrowser"]["openCheckout"]>(async () => {}),
+      takeLaunchReturnUrl: jest.fn<DeviceServices["checkoutBrowser"]["takeLaunchReturnUrl"]>(() => null)
     },
     pdfPrinter: { sharePdf: jest.fn<DeviceServices["pdfPrinter"]["sharePdf"]>(async () => {}) },
     fileSharing: {

@@ -10,7 +10,9 @@ import {
   updateBooking,
   type BookingRow
 } from "../../bookings/index.ts";
+import { recordReplacedCode } from "../../checkIn/index.ts";
 import { deleteLocationShare } from "../../locations/index.ts";
+import { requireNoPendingPayment } from "../../payments/index.ts";
 import { releaseRoomAssignment } from "../../roomAssignments/index.ts";
 import { findUserWaitlistRow, removeWaitlistEntry } from "../../waitlist/index.ts";
 
@@ -33,6 +35,19 @@ export async function requireTransferable(
     throw createRecipientBookedError(recipientId);
 }
 
+/** Money that is owed to the sender, or still being charged to them, must not pass to the recipient. */
+async function requireSettledBalance(
+  transaction: Transaction,
+  { id, refundDueCents }: BookingRow
+): Promise<void> {
+  if (refundDueCents > 0) {
+    throw new AppError("TRANSFER_REFUND_DUE", `booking ${id} has refundDueCents ${refundDueCents}`, {
+      refundDueCents
+    });
+  }
+  await requireNoPendingPayment(transaction, id);
+}
+
 /** Gives a locked booking to `recipientId`, with a new QR token and without the previous holder's room. */
 export async function moveBookingOwnership(
   transaction: Transaction,
@@ -40,13 +55,16 @@ export async function moveBookingOwnership(
   { booking, recipientId, actorId }: { booking: BookingRow; recipientId: string; actorId: string }
 ): Promise<void> {
   await requireTransferable(transaction, booking, recipientId);
+  await requireSettledBalance(transaction, booking);
+  await recordReplacedCode(transaction, booking);
   await releaseRoomAssignment(transaction, dependencies, booking, actorId);
   try {
     await updateBooking(transaction, booking.id, {
       userId: recipientId,
       qrToken: generateQrToken(),
       roommateName: null,
-      cancellationRequestedAt: null
+      cancellationRequestedAt: null,
+      version: booking.version + 1
     });
   } catch (error) {
     throw isUniqueViolation(error) ? createRecipientBookedError(recipientId) : error;

@@ -4,7 +4,7 @@ import { AppError } from "../../../appError.ts";
 import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireSameRequest } from "../../../idempotency.ts";
-import { findUserByEmail } from "../../accounts/index.ts";
+import { findUserByEmail, lockActiveUser, requireActiveUser } from "../../accounts/index.ts";
 import { lockBooking, recordBookingHistory, requireOwner, type BookingInput } from "../../bookings/index.ts";
 import { notifyUsers } from "../../notifications/index.ts";
 import { transferOfferedTexts } from "../domain/transferTexts.ts";
@@ -17,6 +17,10 @@ export function offerTransfer(
 ): Promise<Transfer> {
   const now = dependencies.clock.now();
   return runTransaction(dependencies.database, async (transaction) => {
+    const account = await findUserByEmail(transaction, email);
+    // Users are locked before the booking, as in account deletion.
+    await requireActiveUser(transaction, user.id);
+    const recipient = account && (await lockActiveUser(transaction, account.id));
     const booking = await lockBooking(transaction, bookingId);
     requireOwner(booking, user);
     const earlierTransfer = await findTransfer(transaction, id);
@@ -25,19 +29,17 @@ export function offerTransfer(
       return earlierTransfer;
     }
 
-    const recipient = await findUserByEmail(transaction, email);
     if (!recipient) throw new AppError("RECIPIENT_NOT_FOUND", `email ${email} has no account`);
     await requireTransferable(transaction, booking, recipient.id);
 
-    if (
-      !(await insertTransfer(transaction, {
-        id,
-        bookingId,
-        fromUserId: user.id,
-        toUserId: recipient.id,
-        createdAt: now.toISOString()
-      }))
-    ) {
+    const isInserted = await insertTransfer(transaction, {
+      id,
+      bookingId,
+      fromUserId: user.id,
+      toUserId: recipient.id,
+      createdAt: now.toISOString()
+    });
+    if (!isInserted) {
       throw new AppError("TRANSFER_IN_PROGRESS", `booking ${bookingId} already has an open transfer`);
     }
     await recordBookingHistory(transaction, { bookingId, action: "transfer_offered", actorId: user.id }, now);

@@ -4,6 +4,8 @@ import type { Transfer, UpdateTransferRequest } from "@rueda/shared/schemas/book
 import { AppError, createNotFoundError } from "../../../appError.ts";
 import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
+import { requireExpectedOutstanding } from "../../../preconditions.ts";
+import { lockActiveUser } from "../../accounts/index.ts";
 import { lockBooking, recordBookingHistory } from "../../bookings/index.ts";
 import { notifyUsers } from "../../notifications/index.ts";
 import { resolvePendingPayment } from "../../payments/index.ts";
@@ -23,7 +25,12 @@ const outcomesByState = {
 
 export async function updateTransfer(
   dependencies: Dependencies,
-  { user, transferId, state }: UpdateTransferRequest & { user: User; transferId: string }
+  {
+    user,
+    transferId,
+    state,
+    expectedOutstandingCents
+  }: UpdateTransferRequest & { user: User; transferId: string }
 ): Promise<Transfer> {
   const { database, clock } = dependencies;
   const snapshot = await requireTransfer(database, transferId);
@@ -34,6 +41,8 @@ export async function updateTransfer(
     await resolvePendingPayment(dependencies, bookingId);
 
   return runTransaction(database, async (transaction) => {
+    // Waits for a concurrent deletion of the recipient, which withdraws the transfer.
+    await lockActiveUser(transaction, toUserId);
     const booking = await lockBooking(transaction, bookingId);
     const transfer = await requireTransfer(transaction, transferId);
     if (transfer.state === state) return transfer;
@@ -42,10 +51,14 @@ export async function updateTransfer(
     if (lacksAcceptance || !(await updateOpenTransfer(transaction, transferId, state))) {
       throw new AppError(
         "TRANSFER_STATE_INVALID",
-        `transfer ${transferId} cannot go from ${transfer.state} to ${state}`
+        `transfer ${transferId} cannot go from ${transfer.state} to ${state}`,
+        { state: transfer.state }
       );
     }
-    if (state === "accepted") await requireTransferable(transaction, booking, toUserId);
+    if (state === "accepted") {
+      await requireTransferable(transaction, booking, toUserId);
+      requireExpectedOutstanding(booking.outstandingCents, expectedOutstandingCents);
+    }
     if (state === "approved")
       await moveBookingOwnership(transaction, dependencies, {
         booking,

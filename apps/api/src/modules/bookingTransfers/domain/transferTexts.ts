@@ -109,3 +109,30 @@ export const transferEndedTexts: NotificationTemplates<Transfer> = {
     body: `A reserva para ${eventName} não muda de titular.`
   })
 };
+
+export const transferUnavailableTexts: NotificationTemplates<Transfer> = {
+  en: ({ eventName }) => ({
+    title: "Transfer called off",
+    body: `The booking offered to you for ${eventName} is no longer available.`
+  }),
+  es: ({ eventName }) => ({
+    title: "Traspaso anulado",
+    body: `La reserva que te ofrecieron para ${eventName} ya no está disponible.`
+  }),
+  fr: ({ eventName }) => ({
+    title: "Transfert annulé",
+    body: `La réservation qu'on t'a proposée pour ${eventName} n'est plus disponible.`
+  }),
+  de: ({ eventName }) => ({
+    title: "Übertragung abgesagt",
+    body: `Die dir angebotene Buchung für ${eventName} ist nicht mehr verfügbar.`
+  }),
+  it: ({ eventName }) => ({
+    title: "Trasferimento annullato",
+    body: `La prenotazione che ti è stata offerta per ${eventName} non è più disponibile.`
+  }),
+  pt: ({ eventName }) => ({
+    title: "Transferência cancelada",
+    body: `A reserva que te ofereceram para ${eventName} já não está disponível.`
+  })
+};

@@ -28,6 +28,7 @@ function selectTransfers(executor: Executor, condition: SQL | undefined) {
       eventName: events.name,
       roomType: bookings.roomType,
       outstandingCents: bookings.outstandingCents,
+      refundDueCents: bookings.refundDueCents,
       fromName: senders.name,
       toEmail: recipients.email,
       toName: sql<
@@ -54,10 +55,13 @@ export async function requireTransfer(executor: Executor, transferId: string): P
   return transfer;
 }
 
-/** The user's open transfers, and the bookings that the user has given away, which still hold their receipts. */
+/** The user's open transfers, and the approved ones that the user sent, whose receipts the user keeps. */
 export function listUserTransfers(executor: Executor, userId: string): Promise<Transfer[]> {
-  const wasGivenAway = and(eq(bookingTransfers.fromUserId, userId), eq(bookingTransfers.state, "approved"));
-  return selectTransfers(executor, or(and(isOpen, involvesUser(userId)), wasGivenAway));
+  const isSentAndApproved = and(
+    eq(bookingTransfers.fromUserId, userId),
+    eq(bookingTransfers.state, "approved")
+  );
+  return selectTransfers(executor, or(and(isOpen, involvesUser(userId)), isSentAndApproved));
 }
 
 export async function listOpenEventTransfers(
@@ -94,11 +98,12 @@ export async function updateOpenTransfer(
   return rowCount === 1;
 }
 
-export async function withdrawBookingTransfer(transaction: Transaction, bookingId: string): Promise<void> {
-  await transaction
-    .update(bookingTransfers)
-    .set({ state: "withdrawn" })
-    .where(and(isOpen, eq(bookingTransfers.bookingId, bookingId)));
+export function listOpenBookingTransfers(executor: Executor, bookingId: string): Promise<Transfer[]> {
+  return selectTransfers(executor, and(isOpen, eq(bookingTransfers.bookingId, bookingId)));
+}
+
+export function listOpenUserTransfers(executor: Executor, userId: string): Promise<Transfer[]> {
+  return selectTransfers(executor, and(isOpen, involvesUser(userId)));
 }
 
 export async function withdrawUserTransfers(transaction: Transaction, userId: string): Promise<void> {

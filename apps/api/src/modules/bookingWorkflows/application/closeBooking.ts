@@ -44,7 +44,7 @@ export async function closeBooking(
     getText: (language, eventName) => texts[language](eventName)
   });
 
-  await withdrawBookingTransfer(transaction, booking.id);
+  await withdrawBookingTransfer(transaction, dependencies, booking.id);
   await releaseRoomAssignment(transaction, dependencies, booking, actorId);
 
   const extras = await listBookingExtras(transaction, [booking.id]);

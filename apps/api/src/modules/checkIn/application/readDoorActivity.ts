@@ -33,10 +33,15 @@ export async function listScanConflicts(
 ): Promise<Page<ScanConflict>> {
   const { data: scans, nextCursor } = await listConflictingScans(database, eventId, page);
   const guests = await listScannedGuests(database, scans);
-  const data = scans.map((scan): ScanConflict => ({
-    ...scan,
-    reason: scan.reason ?? "duplicate",
-    guest: guests.find((guest) => guest.bookingId === scan.bookingId) ?? null
-  }));
+  const data = scans.map((scan): ScanConflict => {
+    const guest = guests.find(({ bookingId }) => bookingId === scan.bookingId) ?? null;
+    const isCodeReplaced = guest !== null && guest.tokenHash !== scan.tokenHash;
+    return {
+      ...scan,
+      reason: scan.reason ?? "duplicate",
+      isCodeReplaced,
+      guest: isCodeReplaced ? { ...guest, name: scan.previousHolderName ?? "" } : guest
+    };
+  });
   return { data, nextCursor };
 }

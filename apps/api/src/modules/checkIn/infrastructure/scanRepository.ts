@@ -1,13 +1,14 @@
 import type { ScanOutcome } from "@rueda/shared/schemas/checkIn";
 import type { PageQuery } from "@rueda/shared/schemas/fields";
 import { and, desc, eq, getTableColumns, ne, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
 import { buildPage, isBeforeCursor } from "../../../database/paging.ts";
 import { getSingleRow } from "../../../database/rows.ts";
 import { requireSameRequest } from "../../../idempotency.ts";
 import { users } from "../../accounts/index.ts";
-import { scans, type ScanRow } from "./tables.ts";
+import { replacedCodes, scans, type ScanRow } from "./tables.ts";
 
 export type ScanIdentity = Pick<ScanRow, "id" | "eventId" | "scannerId" | "tokenHash">;
 type ScanValues = Pick<ScanRow, "bookingId" | "scannedAt"> & ScanOutcome;
@@ -100,12 +101,16 @@ export function countConflicts(executor: Executor, eventId: string): Promise<num
   return executor.$count(scans, isEventConflict(eventId));
 }
 
+const previousHolders = alias(users, "previous_holders");
+
 /** Newest first. */
 export async function listConflictingScans(executor: Executor, eventId: string, page: PageQuery) {
   const rows = await executor
-    .select({ ...getTableColumns(scans), scannerName: users.name })
+    .select({ ...getTableColumns(scans), scannerName: users.name, previousHolderName: previousHolders.name })
     .from(scans)
     .innerJoin(users, eq(users.id, scans.scannerId))
+    .leftJoin(replacedCodes, eq(replacedCodes.tokenHash, scans.tokenHash))
+    .leftJoin(previousHolders, eq(previousHolders.id, replacedCodes.holderId))
     .where(and(isEventConflict(eventId), isBeforeCursor(scans.serialNumber, page)))
     .orderBy(desc(scans.serialNumber))
     .limit(page.limit + 1);

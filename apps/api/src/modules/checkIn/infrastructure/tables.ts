@@ -14,7 +14,7 @@ export const scans = pgTable(
     serialNumber: identity(),
     eventId: uuid()
       .notNull()
-      .references(() => events.id),
+      .references(() => events.id, { onDelete: "cascade" }),
     scannerId: uuid()
       .notNull()
       .references(() => users.id),

@@ -13,5 +13,6 @@ export async function confirmCardPayment(
 ): Promise<Payment> {
   const payment = await findPayment(dependencies.database, paymentId);
   if (payment?.payerId !== user.id) throw createNotFoundError("payment", paymentId);
-  return payment.state === "pending" ? syncCardPayment(dependencies, payment, "getCheckoutStatus") : payment;
+  const canStillSucceed = payment.state === "pending" || payment.recheckUntil !== null;
+  return canStillSucceed ? syncCardPayment(dependencies, payment, "getCheckoutStatus") : payment;
 }

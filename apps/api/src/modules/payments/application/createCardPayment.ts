@@ -8,23 +8,30 @@ import {
   formatBookingReference,
   requireBooking,
   requireOwner,
+  updateBooking,
   type BookingInput
 } from "../../bookings/index.ts";
 import { requireEvent } from "../../events/index.ts";
 import {
   findRetriedPayment,
   recordRetry,
+  requirePayment,
   updatePayment,
   type StoredPayment
 } from "../infrastructure/paymentRepository.ts";
+import { extendHold } from "./extendHold.ts";
 import { findRepeatedPayment, openPayment, type PaymentIntent } from "./openPayment.ts";
-import { lockPayment } from "./settlement.ts";
+import { failPayment, lockPayment } from "./settlement.ts";
 import { resolvePendingPayment, syncCardPayment } from "./syncCardPayment.ts";
 
 export const CHECKOUT_RETURN_PATH = "/payments/return";
 
 /** A retry, with the same `id` or a new one, returns the earlier payment if its card was charged. */
-async function findOrOpenPayment(dependencies: Dependencies, intent: PaymentIntent): Promise<StoredPayment> {
+async function findOrOpenPayment(
+  dependencies: Dependencies,
+  intent: PaymentIntent,
+  expectedOutstandingCents: number | undefined
+): Promise<StoredPayment> {
   const { database, clock } = dependencies;
   const repeatedPayment = await findRepeatedPayment(database, intent);
   if (repeatedPayment?.checkoutUrl)
@@ -38,41 +45,45 @@ async function findOrOpenPayment(dependencies: Dependencies, intent: PaymentInte
   if (chargedPayment) return chargedPayment;
 
   const { payment } = await runTransaction(database, (transaction) =>
-    openPayment(transaction, intent, clock.now())
+    openPayment(transaction, intent, expectedOutstandingCents, clock.now())
   );
   return payment;
 }
 
-/** The URL of a payment that was cancelled meanwhile is discarded, so nobody can pay through it. */
+/** Discards the URL if the payment was cancelled, or its amount is no longer owed, so nobody can pay through it. */
 function saveCheckout(
-  { database }: Dependencies,
+  { database, clock }: Dependencies,
   snapshot: StoredPayment,
   checkout: Checkout
 ): Promise<StoredPayment> {
   return runTransaction(database, async (transaction) => {
-    const { payment } = await lockPayment(transaction, snapshot);
-    if (payment.state !== "pending") return payment;
+    const { booking, payment } = await lockPayment(transaction, snapshot);
+    if (payment.state !== "pending" || payment.checkoutUrl) return payment;
+    if (payment.amountCents > booking.outstandingCents) {
+      await failPayment(transaction, { booking, payment }, clock.now());
+      return requirePayment(transaction, payment.id);
+    }
+
     await updatePayment(transaction, payment.id, checkout);
+    await updateBooking(transaction, booking.id, {
+      pendingPaymentId: payment.id,
+      pendingPaymentCents: payment.amountCents
+    });
     return { ...payment, ...checkout };
   });
 }
 
 export async function createCardPayment(
   dependencies: Dependencies,
-  { user, bookingId, id, amountCents }: BookingInput & PaymentRequest
+  { user, bookingId, id, amountCents, expectedOutstandingCents }: BookingInput & PaymentRequest
 ): Promise<StoredPayment> {
   const { database, paymentGateway, settings, logger } = dependencies;
   const booking = await requireBooking(database, bookingId);
   requireOwner(booking, user);
   if (!paymentGateway) throw new AppError("FEATURE_UNAVAILABLE", "no payment gateway is configured");
 
-  const payment = await findOrOpenPayment(dependencies, {
-    id,
-    bookingId,
-    amountCents,
-    method: "card",
-    collectedBy: null
-  });
+  const intent: PaymentIntent = { id, bookingId, amountCents, method: "card", collectedBy: null };
+  const payment = await findOrOpenPayment(dependencies, intent, expectedOutstandingCents);
   if (payment.state !== "pending" || payment.checkoutUrl) return payment;
 
   const event = await requireEvent(database, booking.eventId);
@@ -82,10 +93,11 @@ export async function createCardPayment(
       amountCents,
       description: `${event.name} (${formatBookingReference(booking.serialNumber)})`,
       language: user.language,
-      returnUrl: settings.publicUrl + CHECKOUT_RETURN_PATH
+      returnUrl: `${settings.publicUrl}${CHECKOUT_RETURN_PATH}?bookingId=${bookingId}&paymentId=${id}`
     })
-    .catch((error: unknown) => {
+    .catch(async (error: unknown) => {
       logger.warn({ err: error, paymentId: id }, "gateway createCheckout failed");
+      await extendHold(dependencies, bookingId);
       throw new AppError("GATEWAY_UNAVAILABLE", `the gateway did not create a checkout for payment ${id}`);
     });
   return saveCheckout(dependencies, payment, checkout);

@@ -3,6 +3,7 @@ import { findPaymentAmountError } from "@rueda/shared/rules/bookingBalance";
 import { AppError } from "../../../appError.ts";
 import type { Executor, Transaction } from "../../../database/connection.ts";
 import { createIdempotencyError, requireSameRequest } from "../../../idempotency.ts";
+import { requireExpectedOutstanding } from "../../../preconditions.ts";
 import { lockBooking, requireActiveStatus } from "../../bookings/index.ts";
 import {
   findPayment,
@@ -27,10 +28,17 @@ export async function findRepeatedPayment(
   return payment;
 }
 
+export async function requireNoPendingPayment(executor: Executor, bookingId: string): Promise<void> {
+  if (await findPendingPayment(executor, bookingId)) {
+    throw new AppError("PAYMENT_IN_PROGRESS", `booking ${bookingId} has an unresolved card payment`);
+  }
+}
+
 /** Locks the booking and inserts a `pending` payment, or returns the payment of a repeated request. */
 export async function openPayment(
   transaction: Transaction,
   intent: PaymentIntent,
+  expectedOutstandingCents: number | undefined,
   now: Date
 ): Promise<LockedPayment> {
   const booking = await lockBooking(transaction, intent.bookingId);
@@ -38,11 +46,10 @@ export async function openPayment(
   if (repeatedPayment) return { booking, payment: repeatedPayment };
 
   requireActiveStatus(booking);
+  requireExpectedOutstanding(booking.outstandingCents, expectedOutstandingCents);
   const amountError = findPaymentAmountError(intent.amountCents, booking.outstandingCents);
   if (amountError) throw new AppError(amountError.code, amountError.message, amountError.details);
-  if (await findPendingPayment(transaction, booking.id)) {
-    throw new AppError("PAYMENT_IN_PROGRESS", `booking ${booking.id} has an unresolved card payment`);
-  }
+  await requireNoPendingPayment(transaction, booking.id);
 
   const payment = await insertPayment(transaction, {
     ...intent,

@@ -1,6 +1,7 @@
 import type { User } from "@rueda/shared/schemas/accounts";
-import type { CashAccount, CashHandover } from "@rueda/shared/schemas/cashLedger";
+import type { CashAccount, CashAccountPayment, CashHandover } from "@rueda/shared/schemas/cashLedger";
 import type { PageQuery } from "@rueda/shared/schemas/fields";
+import { sumBy } from "es-toolkit";
 
 import { AppError, createNotFoundError } from "../../../appError.ts";
 import type { Executor } from "../../../database/connection.ts";
@@ -9,6 +10,7 @@ import type { Dependencies } from "../../../dependencies.ts";
 import { findCollaborator, listCollaborators, requireEvent } from "../../events/index.ts";
 import { listCashAccounts, listCollectorIds } from "../infrastructure/cashAccountRepository.ts";
 import { listHandovers } from "../infrastructure/cashHandoverRepository.ts";
+import { listCollectedPayments } from "../infrastructure/receiptRepository.ts";
 
 /** The input of a use case in which `user` acts on one collaborator's cash account. */
 export interface CashAccountInput {
@@ -49,6 +51,20 @@ export async function getCashAccount(
 ): Promise<CashAccount> {
   await requireAccountAccess(database, input);
   return requireCashAccount(database, input.eventId, input.collaboratorId);
+}
+
+/** The cash that collaborators have collected for the event and not handed over. */
+export async function sumHeldCash(executor: Executor, eventId: string): Promise<number> {
+  const accounts = await listCashAccounts(executor, eventId, await listCollectorIds(executor, eventId));
+  return sumBy(accounts, (account) => Math.max(account.heldCents, 0));
+}
+
+export async function getCashAccountPayments(
+  { database }: Dependencies,
+  input: CashAccountInput & PageQuery
+): Promise<Page<CashAccountPayment>> {
+  await requireAccountAccess(database, input);
+  return listCollectedPayments(database, input);
 }
 
 export async function getCashHandovers(

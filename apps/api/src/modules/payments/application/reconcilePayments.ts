@@ -1,25 +1,39 @@
-import { differenceInMinutes } from "date-fns/differenceInMinutes";
-import pLimit from "p-limit";
+import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 
+import type { Dependencies } from "../../../dependencies.ts";
 import type { JobDefinition } from "../../../jobs/jobQueue.ts";
-import { listPendingPayments } from "../infrastructure/paymentRepository.ts";
-import { syncCardPayment } from "./syncCardPayment.ts";
+import { processEachRow } from "../../../jobs/processEachRow.ts";
+import { requireBooking } from "../../bookings/index.ts";
+import { isCheckoutExpired } from "../domain/checkoutDeadlines.ts";
+import { listPaymentsToReconcile, type StoredPayment } from "../infrastructure/paymentRepository.ts";
+import { cancelCardPayment, syncCardPayment } from "./syncCardPayment.ts";
 
-export const CHECKOUT_TTL_MINUTES = 15;
 const GATEWAY_CONCURRENCY = 4;
+
+async function reconcilePayment(dependencies: Dependencies, payment: StoredPayment): Promise<void> {
+  const isExpired = isCheckoutExpired(payment, dependencies.clock.now());
+  const booking = await requireBooking(dependencies.database, payment.bookingId);
+
+  if (payment.state === "pending" && (isExpired || !isBookingActive(booking))) {
+    await cancelCardPayment(dependencies, payment);
+  } else if (payment.providerRef) {
+    await syncCardPayment(dependencies, payment, "getCheckoutStatus");
+  }
+}
 
 export const reconcilePaymentsJob: JobDefinition = {
   name: "reconcile-payments",
   cron: "* * * * *",
   async run(dependencies) {
-    await pLimit(GATEWAY_CONCURRENCY).map(
-      await listPendingPayments(dependencies.database),
-      async (payment) => {
-        const isAbandoned =
-          differenceInMinutes(dependencies.clock.now(), payment.createdAt) >= CHECKOUT_TTL_MINUTES;
-        if (isAbandoned) await syncCardPayment(dependencies, payment, "cancelCheckout");
-        else if (payment.checkoutUrl) await syncCardPayment(dependencies, payment, "getCheckoutStatus");
-      }
+    const { database, clock, logger } = dependencies;
+    const payments = await listPaymentsToReconcile(database, clock.now());
+    const partitions = Map.groupBy(payments, (_payment, index) => index % GATEWAY_CONCURRENCY);
+    await Promise.all(
+      [...partitions.values()].map((partition) =>
+        processEachRow(logger, reconcilePaymentsJob.name, partition, (payment) =>
+          reconcilePayment(dependencies, payment)
+        )
+      )
     );
   }
 };

@@ -5,13 +5,15 @@ import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { createIdempotencyError, requireSameRequest } from "../../../idempotency.ts";
 import { lockEvent } from "../../events/index.ts";
+import { requireExpectedHeld } from "../domain/balancePreconditions.ts";
 import { findHandover, insertHandover } from "../infrastructure/cashHandoverRepository.ts";
 import { requireCashAccount, type CashAccountInput } from "./readCashLedger.ts";
 
 export function recordCashHandover(
   { database, clock }: Dependencies,
-  { user, eventId, collaboratorId, id, amountCents, note }: CashAccountInput & CashHandoverRequest
+  input: CashAccountInput & CashHandoverRequest
 ): Promise<CashHandover> {
+  const { user, eventId, collaboratorId, id, amountCents, note, expectedHeldCents } = input;
   const request = { id, eventId, collaboratorId, amountCents, note: note ?? null, receivedBy: user.id };
 
   return runTransaction(database, async (transaction) => {
@@ -24,6 +26,7 @@ export function recordCashHandover(
     }
 
     const { heldCents } = await requireCashAccount(transaction, eventId, collaboratorId);
+    requireExpectedHeld(heldCents, expectedHeldCents);
     if (amountCents > heldCents) {
       throw new AppError(
         "AMOUNT_ABOVE_CASH_HELD",

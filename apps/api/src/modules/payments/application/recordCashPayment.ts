@@ -4,19 +4,20 @@ import { AppError } from "../../../appError.ts";
 import { runTransaction } from "../../../database/connection.ts";
 import { getSingleRow } from "../../../database/rows.ts";
 import type { Dependencies } from "../../../dependencies.ts";
-import { findBooking, notifyBookingOwner, type BookingInput } from "../../bookings/index.ts";
+import { requireExpectedOutstanding } from "../../../preconditions.ts";
+import { findBooking, type BookingInput } from "../../bookings/index.ts";
 import { findCollaborator } from "../../events/index.ts";
-import { formatEuros } from "../../notifications/index.ts";
 import { cashReceivedTexts } from "../domain/paymentTexts.ts";
 import { requirePayment } from "../infrastructure/paymentRepository.ts";
 import { listReceipts } from "../infrastructure/receiptRepository.ts";
+import { notifyAmount } from "./notifyAmount.ts";
 import { findRepeatedPayment, openPayment, type PaymentIntent } from "./openPayment.ts";
 import { settlePayment } from "./settlement.ts";
 import { resolvePendingPayment } from "./syncCardPayment.ts";
 
 export async function recordCashPayment(
   dependencies: Dependencies,
-  { user, bookingId, id, amountCents }: BookingInput & PaymentRequest
+  { user, bookingId, id, amountCents, expectedOutstandingCents }: BookingInput & PaymentRequest
 ): Promise<CashPayment> {
   const { database, clock } = dependencies;
   const booking = await findBooking(database, bookingId);
@@ -25,17 +26,20 @@ export async function recordCashPayment(
   }
 
   const intent: PaymentIntent = { id, bookingId, amountCents, method: "cash", collectedBy: user.id };
-  if (!(await findRepeatedPayment(database, intent)))
+  if (!(await findRepeatedPayment(database, intent))) {
+    // Checked again under the lock. Here it keeps a stale request from cancelling the attendee's checkout.
+    requireExpectedOutstanding(booking.outstandingCents, expectedOutstandingCents);
     await resolvePendingPayment(dependencies, bookingId, id);
+  }
 
   await runTransaction(database, async (transaction) => {
-    const locked = await openPayment(transaction, intent, clock.now());
+    const locked = await openPayment(transaction, intent, expectedOutstandingCents, clock.now());
     if (locked.payment.state !== "pending") return;
-    await notifyBookingOwner(transaction, dependencies, {
+    await notifyAmount(transaction, dependencies, {
       booking: locked.booking,
       kind: "cash_received",
-      getText: (language, eventName) =>
-        cashReceivedTexts[language]({ eventName, amount: formatEuros(amountCents, language) })
+      texts: cashReceivedTexts,
+      amountCents
     });
     await settlePayment(transaction, dependencies, locked);
   });

@@ -41,28 +41,58 @@ export async function applyPaymentChange(
 ): Promise<BookingRow> {
   await updatePayment(transaction, payment.id, changes);
   const paidCents = await sumSucceededPayments(transaction, booking.id);
-  return recalculateBooking(transaction, booking, { paidCents }, now);
+  const pendingPaymentReset = booking.pendingPaymentId === payment.id && {
+    pendingPaymentId: null,
+    pendingPaymentCents: 0
+  };
+  return recalculateBooking(transaction, booking, { paidCents, ...pendingPaymentReset }, now);
+}
+
+/** `recheckUntil` is set when the card was submitted, so that the charge can still succeed. */
+export async function failPayment(
+  transaction: Transaction,
+  locked: LockedPayment,
+  now: Date,
+  recheckUntil: string | null = null
+): Promise<void> {
+  await applyPaymentChange(transaction, locked, { state: "failed", checkoutUrl: null, recheckUntil }, now);
 }
 
 /** Marks the payment succeeded, credits its booking and issues the receipt. */
 export async function settlePayment(
   transaction: Transaction,
   { clock, settings }: Dependencies,
-  locked: LockedPayment
+  locked: LockedPayment,
+  manualSettlement?: { actorId: string; note: string }
 ): Promise<void> {
   const now = clock.now();
-  const { id, payerId, collectedBy, method, amountCents } = locked.payment;
+  const { id, payerId, collectedBy, method, amountCents, receiptNo } = locked.payment;
   const booking = await applyPaymentChange(
     transaction,
     locked,
-    { state: "succeeded", checkoutUrl: null },
+    {
+      state: "succeeded",
+      isSettledManually: manualSettlement !== undefined,
+      checkoutUrl: null,
+      recheckUntil: null,
+      voidNote: null,
+      voidedAt: null
+    },
     now
   );
   await recordBookingHistory(
     transaction,
-    { bookingId: booking.id, action: `${method}_paid`, actorId: collectedBy ?? payerId, amountCents },
+    {
+      bookingId: booking.id,
+      action: `${method}_paid`,
+      actorId: collectedBy ?? payerId,
+      amountCents,
+      ...manualSettlement
+    },
     now
   );
+  // The gateway can confirm a manual settlement that staff have voided. Its receipt is valid again.
+  if (receiptNo) return;
 
   const event = await requireEvent(transaction, booking.eventId);
   const payer = await findUser(transaction, payerId);

@@ -1,47 +1,93 @@
 import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import type { CheckoutStatus } from "../../../ports/paymentGateway.ts";
+import { getRecheckDeadline, isCheckoutExpired } from "../domain/checkoutDeadlines.ts";
+import { cardChargedTexts } from "../domain/paymentTexts.ts";
 import {
   findPendingPayment,
   requirePayment,
-  updatePayment,
   type StoredPayment
 } from "../infrastructure/paymentRepository.ts";
-import { lockPayment, settlePayment } from "./settlement.ts";
+import { extendHold } from "./extendHold.ts";
+import { notifyAmount } from "./notifyAmount.ts";
+import { failPayment, lockPayment, settlePayment } from "./settlement.ts";
 
-/**
- * Stores the gateway's answer. `snapshot` is the payment as read before the gateway was asked.
- * A success replaces a failure, because the card was charged; nothing replaces a success.
- */
-export function applyCheckoutStatus(
+/** A success replaces any other state, because the card was charged. */
+async function storeSuccess(dependencies: Dependencies, snapshot: StoredPayment): Promise<void> {
+  const isLateSuccess = await runTransaction(dependencies.database, async (transaction) => {
+    const locked = await lockPayment(transaction, snapshot);
+    const { state, payerId, amountCents } = locked.payment;
+    if (state === "succeeded") return false;
+
+    const wasReportedUnpaid = state !== "pending";
+    if (wasReportedUnpaid) {
+      await notifyAmount(transaction, dependencies, {
+        booking: { ...locked.booking, userId: payerId },
+        kind: "card_payment_resolved",
+        texts: cardChargedTexts,
+        amountCents
+      });
+    }
+    await settlePayment(transaction, dependencies, locked);
+    return wasReportedUnpaid;
+  });
+  // The payer may have opened another checkout for the same money.
+  if (isLateSuccess) await resolvePendingPayment(dependencies, snapshot.bookingId);
+}
+
+/** Stores the gateway's answer. `snapshot` is the payment as read before the gateway was asked. */
+export async function applyCheckoutStatus(
   dependencies: Dependencies,
   snapshot: StoredPayment,
-  status: CheckoutStatus
+  status: CheckoutStatus,
+  recheckUntil: string | null = null
 ): Promise<StoredPayment> {
-  return runTransaction(dependencies.database, async (transaction) => {
-    const locked = await lockPayment(transaction, snapshot);
-    const { id, state, providerRef } = locked.payment;
-    // `missing` is stale if a concurrent request has created the checkout since the snapshot.
-    const hasFailed = status === "failed" || (status === "missing" && providerRef === snapshot.providerRef);
-
-    if (status === "succeeded" && state !== "succeeded")
-      await settlePayment(transaction, dependencies, locked);
-    if (hasFailed && state === "pending")
-      await updatePayment(transaction, id, { state: "failed", checkoutUrl: null });
-    return requirePayment(transaction, id);
-  });
+  const { database, clock } = dependencies;
+  if (status === "succeeded") await storeSuccess(dependencies, snapshot);
+  if (status === "failed" || status === "missing") {
+    await runTransaction(database, async (transaction) => {
+      const locked = await lockPayment(transaction, snapshot);
+      // A concurrent request may have created the checkout since the snapshot.
+      const isStale = status === "missing" && locked.payment.providerRef !== snapshot.providerRef;
+      if (locked.payment.state === "pending" && !isStale) {
+        await failPayment(transaction, locked, clock.now(), recheckUntil);
+      }
+    });
+  }
+  return requirePayment(database, snapshot.id);
 }
 
 /** Calls `operation` on the gateway and stores the answer. Without an answer, the payment stays as it is. */
 export async function syncCardPayment(
   dependencies: Dependencies,
   payment: StoredPayment,
-  operation: "getCheckoutStatus" | "cancelCheckout"
+  operation: "getCheckoutStatus" | "cancelCheckout" | "cancelAuthentication"
 ): Promise<StoredPayment> {
-  const status = await dependencies.paymentGateway?.[operation](payment.id).catch((error: unknown) => {
-    dependencies.logger.warn({ err: error, paymentId: payment.id }, `gateway ${operation} failed`);
+  const { paymentGateway, logger, clock } = dependencies;
+  const status = await paymentGateway?.[operation](payment.id).catch(async (error: unknown) => {
+    logger.warn({ err: error, paymentId: payment.id }, `gateway ${operation} failed`);
+    if (payment.state === "pending") await extendHold(dependencies, payment.bookingId);
   });
-  return status ? applyCheckoutStatus(dependencies, payment, status) : payment;
+  if (!status) return payment;
+
+  const recheckUntil = operation === "cancelAuthentication" ? getRecheckDeadline(clock.now()) : null;
+  return applyCheckoutStatus(dependencies, payment, status, recheckUntil);
+}
+
+/**
+ * Fails a `pending` payment whose checkout is unused, or whose 3-D Secure page has outlasted the checkout's
+ * lifetime. Settles it if the card was charged, and otherwise leaves it `pending`.
+ */
+export async function cancelCardPayment(
+  dependencies: Dependencies,
+  payment: StoredPayment
+): Promise<StoredPayment> {
+  // Without `providerRef`, nobody has received a checkout URL, so the gateway need not be reachable.
+  if (!payment.providerRef) return applyCheckoutStatus(dependencies, payment, "missing");
+
+  const result = await syncCardPayment(dependencies, payment, "cancelCheckout");
+  const isAbandoned = result.state === "pending" && isCheckoutExpired(payment, dependencies.clock.now());
+  return isAbandoned ? syncCardPayment(dependencies, result, "cancelAuthentication") : result;
 }
 
 /** Settles or cancels the booking's pending card payment, unless it is `requestId` itself. */
@@ -49,8 +95,7 @@ export async function resolvePendingPayment(
   dependencies: Dependencies,
   bookingId: string,
   requestId?: string
-): Promise<StoredPayment | undefined> {
+): Promise<void> {
   const payment = await findPendingPayment(dependencies.database, bookingId);
-  if (!payment || payment.id === requestId) return undefined;
-  return syncCardPayment(dependencies, payment, "cancelCheckout");
+  if (payment && payment.id !== requestId) await cancelCardPayment(dependencies, payment);
 }

@@ -1,17 +1,29 @@
 import type { User } from "@rueda/shared/schemas/accounts";
-import type { CashHandover } from "@rueda/shared/schemas/cashLedger";
+import type { CashHandover, VoidHandoverRequest } from "@rueda/shared/schemas/cashLedger";
 
-import { createNotFoundError } from "../../../appError.ts";
+import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
-import { findHandover, markHandoverVoided } from "../infrastructure/cashHandoverRepository.ts";
+import { lockEvent } from "../../events/index.ts";
+import { requireExpectedHeld } from "../domain/balancePreconditions.ts";
+import { markHandoverVoided, requireHandover } from "../infrastructure/cashHandoverRepository.ts";
+import { requireCashAccount } from "./readCashLedger.ts";
 
 /** The handover stays in the list that both sides see, and its amount counts as held again. */
 export async function voidCashHandover(
   { database, clock }: Dependencies,
-  { user, handoverId }: { user: User; handoverId: string }
+  { user, handoverId, expectedHeldCents }: VoidHandoverRequest & { user: User; handoverId: string }
 ): Promise<CashHandover> {
-  await markHandoverVoided(database, handoverId, { voidedBy: user.id, voidedAt: clock.now().toISOString() });
-  const handover = await findHandover(database, handoverId);
-  if (!handover) throw createNotFoundError("cash handover", handoverId);
-  return handover;
+  const { eventId, collaboratorId } = await requireHandover(database, handoverId);
+
+  return runTransaction(database, async (transaction) => {
+    await lockEvent(transaction, eventId);
+    const handover = await requireHandover(transaction, handoverId);
+    if (handover.voidedAt) return handover;
+
+    const { heldCents } = await requireCashAccount(transaction, eventId, collaboratorId);
+    requireExpectedHeld(heldCents, expectedHeldCents);
+    const changes = { voidedBy: user.id, voidedAt: clock.now().toISOString() };
+    await markHandoverVoided(transaction, handoverId, changes);
+    return { ...handover, ...changes };
+  });
 }

@@ -1,30 +1,44 @@
 import { getNetPaidCents } from "@rueda/shared/rules/bookingBalance";
+import { isPaymentVoidable } from "@rueda/shared/rules/payments";
 import type { User } from "@rueda/shared/schemas/accounts";
-import type { Payment } from "@rueda/shared/schemas/payments";
+import type { Payment, VoidRequest } from "@rueda/shared/schemas/payments";
 
 import { AppError } from "../../../appError.ts";
 import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
-import { notifyBookingOwner, recordBookingHistory } from "../../bookings/index.ts";
-import { formatEuros } from "../../notifications/index.ts";
+import { recordBookingHistory } from "../../bookings/index.ts";
+import { requireExpectedBalance } from "../domain/balancePreconditions.ts";
 import { paymentVoidedTexts } from "../domain/paymentTexts.ts";
 import { requirePayment } from "../infrastructure/paymentRepository.ts";
+import { notifyAmount } from "./notifyAmount.ts";
+import { resolveCardPayment } from "./resolveCardPayment.ts";
 import { applyPaymentChange, lockPayment } from "./settlement.ts";
 
-export function voidPayment(
+/** A `pending` card payment has no receipt to void, so it is resolved as `failed`. */
+export async function voidPayment(
   dependencies: Dependencies,
-  { user, paymentId, note }: { user: User; paymentId: string; note: string }
+  { user, paymentId, note, ...expectedBalance }: VoidRequest & { user: User; paymentId: string }
 ): Promise<Payment> {
-  const now = dependencies.clock.now();
-  return runTransaction(dependencies.database, async (transaction) => {
-    const locked = await lockPayment(transaction, await requirePayment(transaction, paymentId));
-    const { method, state, amountCents } = locked.payment;
+  const { database, clock } = dependencies;
+  const snapshot = await requirePayment(database, paymentId);
+  if (snapshot.state === "pending" || snapshot.state === "failed") {
+    return resolveCardPayment(dependencies, { user, paymentId, note, state: "failed" });
+  }
+
+  const now = clock.now();
+  return runTransaction(database, async (transaction) => {
+    const locked = await lockPayment(transaction, snapshot);
+    const { state, amountCents } = locked.payment;
     if (state === "voided") return locked.payment;
-    if (method !== "cash") {
-      throw new AppError("PAYMENT_NOT_VOIDABLE", `payment ${paymentId} has method ${method}, not cash`);
+    if (!isPaymentVoidable(locked.payment)) {
+      throw new AppError("PAYMENT_NOT_VOIDABLE", `payment ${paymentId} was settled by the gateway`);
     }
+    requireExpectedBalance(locked.booking, expectedBalance);
     if (amountCents > getNetPaidCents(locked.booking)) {
-      throw new AppError("PAYMENT_NOT_VOIDABLE", `payment ${paymentId} has already been refunded`);
+      throw new AppError(
+        "PAYMENT_NOT_VOIDABLE",
+        `payment ${paymentId} has already been refunded or retained`
+      );
     }
 
     const booking = await applyPaymentChange(
@@ -38,11 +52,12 @@ export function voidPayment(
       { bookingId: booking.id, action: "payment_voided", actorId: user.id, amountCents, note },
       now
     );
-    await notifyBookingOwner(transaction, dependencies, {
+    await notifyAmount(transaction, dependencies, {
       booking,
       kind: "payment_voided",
-      getText: (language, eventName) =>
-        paymentVoidedTexts[language]({ eventName, note, amount: formatEuros(amountCents, language) })
+      texts: paymentVoidedTexts,
+      amountCents,
+      note
     });
     return requirePayment(transaction, paymentId);
   });

@@ -1,7 +1,9 @@
 import {
+  cashAccountPaymentSchema,
   cashAccountSchema,
   cashHandoverRequestSchema,
-  cashHandoverSchema
+  cashHandoverSchema,
+  voidHandoverRequestSchema
 } from "@rueda/shared/schemas/cashLedger";
 import { eventUserParamsSchema } from "@rueda/shared/schemas/events";
 import { idParamsSchema, pageQuerySchema } from "@rueda/shared/schemas/fields";
@@ -13,9 +15,16 @@ import {
   staffAccess,
   type App
 } from "../../../http/routing.ts";
-import { getCashAccount, getCashHandovers, getCashLedger } from "../application/readCashLedger.ts";
+import {
+  getCashAccount,
+  getCashAccountPayments,
+  getCashHandovers,
+  getCashLedger
+} from "../application/readCashLedger.ts";
 import { recordCashHandover } from "../application/recordCashHandover.ts";
 import { voidCashHandover } from "../application/voidCashHandover.ts";
+
+const accountPageSchema = { params: eventUserParamsSchema, querystring: pageQuerySchema };
 
 export function registerCashLedgerRoutes(app: App, dependencies: Dependencies): void {
   app.get(
@@ -36,14 +45,20 @@ export function registerCashLedgerRoutes(app: App, dependencies: Dependencies): 
   );
 
   app.get(
+    "/events/:id/cash-accounts/:userId/payments",
+    { schema: { ...accountPageSchema, response: buildPageResponseSchema(cashAccountPaymentSchema) } },
+    ({ user, params, query }) =>
+      getCashAccountPayments(dependencies, {
+        ...query,
+        user,
+        eventId: params.id,
+        collaboratorId: params.userId
+      })
+  );
+
+  app.get(
     "/events/:id/cash-accounts/:userId/handovers",
-    {
-      schema: {
-        params: eventUserParamsSchema,
-        querystring: pageQuerySchema,
-        response: buildPageResponseSchema(cashHandoverSchema)
-      }
-    },
+    { schema: { ...accountPageSchema, response: buildPageResponseSchema(cashHandoverSchema) } },
     ({ user, params, query }) =>
       getCashHandovers(dependencies, { ...query, user, eventId: params.id, collaboratorId: params.userId })
   );
@@ -72,10 +87,14 @@ export function registerCashLedgerRoutes(app: App, dependencies: Dependencies): 
     "/cash-handovers/:id/void",
     {
       config: staffAccess,
-      schema: { params: idParamsSchema, response: buildResponseSchema(cashHandoverSchema) }
+      schema: {
+        params: idParamsSchema,
+        body: voidHandoverRequestSchema.nullish(),
+        response: buildResponseSchema(cashHandoverSchema)
+      }
     },
-    async ({ user, params }) => ({
-      data: await voidCashHandover(dependencies, { user, handoverId: params.id })
+    async ({ user, params, body }) => ({
+      data: await voidCashHandover(dependencies, { ...body, user, handoverId: params.id })
     })
   );
 }

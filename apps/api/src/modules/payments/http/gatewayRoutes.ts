@@ -1,4 +1,4 @@
-import { PAYMENT_RETURN_URL } from "@rueda/shared/schemas/payments";
+import { checkoutReturnSchema, PAYMENT_RETURN_URL } from "@rueda/shared/schemas/payments";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { publicAccess, type App } from "../../../http/routing.ts";
@@ -6,10 +6,11 @@ import { CHECKOUT_RETURN_PATH } from "../application/createCardPayment.ts";
 import { handleWebhook } from "../application/handleWebhook.ts";
 
 export function registerGatewayRoutes(app: App, dependencies: Dependencies): void {
-  // The gateway's query parameters are unsigned, so they are dropped.
-  app.get(CHECKOUT_RETURN_PATH, { config: publicAccess }, (_request, reply) =>
-    reply.redirect(PAYMENT_RETURN_URL)
-  );
+  // The gateway's own parameters are unsigned, so they are dropped. Any query must lead back to the app.
+  app.get(CHECKOUT_RETURN_PATH, { config: publicAccess }, ({ query }, reply) => {
+    const ids = checkoutReturnSchema.safeParse(query).data;
+    return reply.redirect(ids ? `${PAYMENT_RETURN_URL}?${new URLSearchParams(ids)}` : PAYMENT_RETURN_URL);
+  });
 
   // The signature covers the raw body, so this scope does not parse it.
   app.register(async (scope) => {

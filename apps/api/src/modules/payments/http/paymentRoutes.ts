@@ -1,12 +1,11 @@
-import { bookingSchema } from "@rueda/shared/schemas/bookings";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 import {
   cashPaymentSchema,
   paymentRequestSchema,
+  paymentResolutionRequestSchema,
   paymentSchema,
   receiptSchema,
-  refundRequestSchema,
-  voidPaymentRequestSchema
+  voidRequestSchema
 } from "@rueda/shared/schemas/payments";
 
 import type { Dependencies } from "../../../dependencies.ts";
@@ -15,7 +14,7 @@ import { confirmCardPayment } from "../application/confirmCardPayment.ts";
 import { createCardPayment } from "../application/createCardPayment.ts";
 import { getBookingPayments, getBookingReceipts } from "../application/readPayments.ts";
 import { recordCashPayment } from "../application/recordCashPayment.ts";
-import { recordRefund } from "../application/recordRefund.ts";
+import { resolveCardPayment } from "../application/resolveCardPayment.ts";
 import { voidPayment } from "../application/voidPayment.ts";
 
 const paymentRouteSchema = { params: idParamsSchema, response: buildResponseSchema(paymentSchema) };
@@ -65,24 +64,17 @@ export function registerPaymentRoutes(app: App, dependencies: Dependencies): voi
 
   app.post(
     "/payments/:id/void",
-    { config: staffAccess, schema: { ...paymentRouteSchema, body: voidPaymentRequestSchema } },
+    { config: staffAccess, schema: { ...paymentRouteSchema, body: voidRequestSchema } },
     async ({ user, params, body }) => ({
       data: await voidPayment(dependencies, { ...body, user, paymentId: params.id })
     })
   );
 
   app.post(
-    "/bookings/:id/refunds",
-    {
-      config: staffAccess,
-      schema: {
-        params: idParamsSchema,
-        body: refundRequestSchema,
-        response: buildResponseSchema(bookingSchema)
-      }
-    },
+    "/payments/:id/resolution",
+    { config: staffAccess, schema: { ...paymentRouteSchema, body: paymentResolutionRequestSchema } },
     async ({ user, params, body }) => ({
-      data: await recordRefund(dependencies, { ...body, user, bookingId: params.id })
+      data: await resolveCardPayment(dependencies, { ...body, user, paymentId: params.id })
     })
   );
 }

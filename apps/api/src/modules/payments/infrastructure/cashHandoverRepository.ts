@@ -1,7 +1,8 @@
 import type { CashHandover } from "@rueda/shared/schemas/cashLedger";
 import type { PageQuery } from "@rueda/shared/schemas/fields";
-import { and, desc, eq, getTableColumns, isNull } from "drizzle-orm";
+import { and, desc, eq, getTableColumns } from "drizzle-orm";
 
+import { createNotFoundError } from "../../../appError.ts";
 import type { Executor, Transaction } from "../../../database/connection.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
 import { users } from "../../accounts/index.ts";
@@ -16,6 +17,12 @@ function selectHandovers(executor: Executor) {
 
 export async function findHandover(executor: Executor, handoverId: string) {
   const [handover] = await selectHandovers(executor).where(eq(cashHandovers.id, handoverId));
+  return handover;
+}
+
+export async function requireHandover(executor: Executor, handoverId: string) {
+  const handover = await findHandover(executor, handoverId);
+  if (!handover) throw createNotFoundError("cash handover", handoverId);
   return handover;
 }
 
@@ -43,14 +50,10 @@ export async function insertHandover(transaction: Transaction, values: typeof ca
   return handover;
 }
 
-/** Leaves a handover that is already void unchanged. */
 export async function markHandoverVoided(
-  executor: Executor,
+  transaction: Transaction,
   handoverId: string,
   changes: { voidedBy: string; voidedAt: string }
 ): Promise<void> {
-  await executor
-    .update(cashHandovers)
-    .set(changes)
-    .where(and(eq(cashHandovers.id, handoverId), isNull(cashHandovers.voidedAt)));
+  await transaction.update(cashHandovers).set(changes).where(eq(cashHandovers.id, handoverId));
 }

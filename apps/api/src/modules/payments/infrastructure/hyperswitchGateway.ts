@@ -3,22 +3,25 @@ import { createHmac, timingSafeEqual } from "node:crypto";
 import { z } from "zod";
 
 import type { CheckoutStatus, PaymentGateway } from "../../../ports/paymentGateway.ts";
+import { CHECKOUT_TTL_MINUTES } from "../domain/checkoutDeadlines.ts";
 
 export interface HyperswitchOptions {
   url: string;
   apiKey: string;
+  /** Without it, a merchant with several business profiles gets error `IR_04` for every payment. */
+  profileId?: string;
   /** The business profile's `payment_response_hash_key`. */
   webhookSecret: string;
   timeoutMs?: number;
 }
 
 const DEFAULT_TIMEOUT_MS = 10_000;
-const SESSION_EXPIRY_SECONDS = 15 * 60;
+const unusedStatuses = ["requires_payment_method", "requires_confirmation"];
 const errorCodes = { duplicate: "HE_01", notFound: "HE_02", notCancellable: "IR_16" };
 
 const paymentSchema = z.object({ payment_id: z.string(), status: z.string() });
 const checkoutSchema = paymentSchema.extend({ payment_link: z.object({ link: z.url() }) });
-const errorSchema = z.object({ error: z.object({ code: z.string() }) });
+const errorSchema = z.object({ error: z.object({ code: z.string(), message: z.string().catch("") }) });
 const webhookSchema = z.object({
   content: z.object({ type: z.literal("payment_details"), object: paymentSchema })
 });
@@ -26,9 +29,10 @@ const webhookSchema = z.object({
 class HyperswitchError extends Error {
   readonly code: string | undefined;
 
-  constructor(status: number, code: string | undefined) {
-    super(`Hyperswitch responded with status ${status} and error code ${code ?? "none"}`);
-    this.code = code;
+  constructor(status: number, error: { code: string; message: string } | undefined) {
+    const reason = error ? `error code ${error.code}: ${error.message}` : "no error code";
+    super(`Hyperswitch responded with status ${status} and ${reason}`);
+    this.code = error?.code;
   }
 }
 
@@ -44,12 +48,12 @@ function parseStatus(payment: unknown): CheckoutStatus {
   const { status } = paymentSchema.parse(payment);
   if (status === "succeeded") return "succeeded";
   if (["failed", "cancelled", "expired"].includes(status)) return "failed";
-  if (["requires_payment_method", "requires_confirmation"].includes(status)) return "unused";
+  if (unusedStatuses.includes(status)) return "unused";
   return "processing";
 }
 
 export function createHyperswitchGateway(options: HyperswitchOptions): PaymentGateway {
-  const { url, apiKey, webhookSecret, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
+  const { url, apiKey, profileId, webhookSecret, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
 
   async function sendRequest(path: string, body?: object, headers = {}): Promise<unknown> {
     const response = await fetch(url + path, {
@@ -62,21 +66,39 @@ export function createHyperswitchGateway(options: HyperswitchOptions): PaymentGa
     });
     if (response.ok) return response.json();
     const errorBody = errorSchema.safeParse(await response.json().catch(() => null));
-    throw new HyperswitchError(response.status, errorBody.data?.error.code);
+    throw new HyperswitchError(response.status, errorBody.data?.error);
   }
 
-  function getCheckoutStatus(paymentId: string): Promise<CheckoutStatus> {
+  function findPayment(paymentId: string) {
     return sendRequest(`/payments/${paymentId}?force_sync=true`)
+      .then((payment) => paymentSchema.parse(payment))
+      .catch(handleErrorCode(errorCodes.notFound, () => undefined));
+  }
+
+  async function getCheckoutStatus(paymentId: string): Promise<CheckoutStatus> {
+    const payment = await findPayment(paymentId);
+    return payment ? parseStatus(payment) : "missing";
+  }
+
+  /** Reads the status first, because Hyperswitch also cancels payments whose card is already submitted. */
+  async function cancelPayment(paymentId: string, cancellableStatuses: string[]): Promise<CheckoutStatus> {
+    const payment = await findPayment(paymentId);
+    if (!payment) return "missing";
+    if (!cancellableStatuses.includes(payment.status)) return parseStatus(payment);
+    return sendRequest(`/payments/${paymentId}/cancel`, { cancellation_reason: "abandoned" })
       .then(parseStatus)
-      .catch(handleErrorCode(errorCodes.notFound, () => "missing" as const));
+      .catch(handleErrorCode(errorCodes.notCancellable, () => getCheckoutStatus(paymentId)));
   }
 
   return {
     getCheckoutStatus,
+    cancelCheckout: (paymentId) => cancelPayment(paymentId, unusedStatuses),
+    cancelAuthentication: (paymentId) => cancelPayment(paymentId, ["requires_customer_action"]),
 
     async createCheckout({ paymentId, amountCents, description, language, returnUrl }) {
       const body = {
         payment_id: paymentId,
+        profile_id: profileId,
         amount: amountCents,
         currency: "EUR",
         description,
@@ -84,22 +106,13 @@ export function createHyperswitchGateway(options: HyperswitchOptions): PaymentGa
         return_url: returnUrl,
         capture_method: "automatic",
         authentication_type: "three_ds",
-        session_expiry: SESSION_EXPIRY_SECONDS
+        session_expiry: CHECKOUT_TTL_MINUTES * 60
       };
       const payment = await sendRequest("/payments", body, { "accept-language": language }).catch(
         handleErrorCode(errorCodes.duplicate, () => sendRequest(`/payments/${paymentId}`))
       );
       const checkout = checkoutSchema.parse(payment);
       return { providerRef: checkout.payment_id, checkoutUrl: checkout.payment_link.link };
-    },
-
-    async cancelCheckout(paymentId) {
-      // Hyperswitch also cancels some payments whose card is already submitted.
-      const status = await getCheckoutStatus(paymentId);
-      if (status !== "unused") return status;
-      return sendRequest(`/payments/${paymentId}/cancel`, { cancellation_reason: "abandoned" })
-        .then(parseStatus)
-        .catch(handleErrorCode(errorCodes.notCancellable, () => getCheckoutStatus(paymentId)));
     },
 
     parseWebhook(rawBody, headers) {

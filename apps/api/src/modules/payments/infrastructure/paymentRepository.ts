@@ -1,15 +1,31 @@
 import type { Payment } from "@rueda/shared/schemas/payments";
-import { and, arrayContains, desc, eq, not, getTableColumns, sql, sum, type SQL } from "drizzle-orm";
+import { subMinutes } from "date-fns/subMinutes";
+import {
+  and,
+  arrayContains,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  lte,
+  not,
+  or,
+  sql,
+  sum,
+  type SQL
+} from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
 import { getSingleRow } from "../../../database/rows.ts";
+import { bookings } from "../../bookings/index.ts";
+import { UNRESOLVED_PAYMENT_AGE_MINUTES } from "../domain/checkoutDeadlines.ts";
 import { formatReceiptNo } from "../domain/formatReceiptNo.ts";
-import { payments, receipts, refunds, type PaymentRow } from "./tables.ts";
+import { payments, receipts, type PaymentRow } from "./tables.ts";
 
 export type StoredPayment = PaymentRow & Payment;
 
-function selectPayments(executor: Executor, ...conditions: SQL[]) {
+function selectPayments(executor: Executor, ...conditions: (SQL | undefined)[]) {
   return executor
     .select({ ...getTableColumns(payments), receiptNumber: receipts.number })
     .from(payments)
@@ -37,8 +53,25 @@ export async function listBookingPayments(executor: Executor, bookingId: string)
   return (await selectPayments(executor, eq(payments.bookingId, bookingId))).map(addReceiptNo);
 }
 
-export async function listPendingPayments(executor: Executor): Promise<StoredPayment[]> {
-  return (await selectPayments(executor, isPending)).map(addReceiptNo);
+export async function listPaymentsToReconcile(executor: Executor, now: Date): Promise<StoredPayment[]> {
+  const needsRecheck = gt(payments.recheckUntil, now.toISOString());
+  return (await selectPayments(executor, or(isPending, needsRecheck))).map(addReceiptNo);
+}
+
+/** The event's bookings whose card payment reconciliation has not resolved, oldest payment first. */
+export async function listUnresolvedPaymentBookingIds(
+  executor: Executor,
+  eventId: string,
+  now: Date
+): Promise<string[]> {
+  const createdBefore = subMinutes(now, UNRESOLVED_PAYMENT_AGE_MINUTES).toISOString();
+  const rows = await executor
+    .select({ bookingId: payments.bookingId })
+    .from(payments)
+    .innerJoin(bookings, eq(bookings.id, payments.bookingId))
+    .where(and(isPending, eq(bookings.eventId, eventId), lte(payments.createdAt, createdBefore)))
+    .orderBy(payments.createdAt);
+  return rows.map((row) => row.bookingId);
 }
 
 export async function findPendingPayment(
@@ -108,18 +141,4 @@ export async function sumSucceededPayments(transaction: Transaction, bookingId: 
     .from(payments)
     .where(and(eq(payments.bookingId, bookingId), eq(payments.state, "succeeded")));
   return Number(getSingleRow(rows).totalCents);
-}
-
-export async function findRefund(executor: Executor, refundId: string) {
-  const [refund] = await executor.select().from(refunds).where(eq(refunds.id, refundId));
-  return refund;
-}
-
-/** Returns false when `id` is taken. */
-export async function insertRefund(
-  transaction: Transaction,
-  values: typeof refunds.$inferInsert
-): Promise<boolean> {
-  const { rowCount } = await transaction.insert(refunds).values(values).onConflictDoNothing();
-  return rowCount === 1;
 }

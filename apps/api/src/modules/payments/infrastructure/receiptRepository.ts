@@ -1,8 +1,12 @@
+import type { CashAccountPayment } from "@rueda/shared/schemas/cashLedger";
+import type { PageQuery } from "@rueda/shared/schemas/fields";
 import type { Receipt } from "@rueda/shared/schemas/payments";
-import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, sql } from "drizzle-orm";
 
 import type { Executor, Transaction } from "../../../database/connection.ts";
+import { buildPage, type Page } from "../../../database/paging.ts";
 import { getSingleRow } from "../../../database/rows.ts";
+import { bookings } from "../../bookings/index.ts";
 import { formatReceiptNo } from "../domain/formatReceiptNo.ts";
 import { payments, receiptCounter, receipts } from "./tables.ts";
 
@@ -22,20 +26,24 @@ export async function insertReceipt(
   await transaction.insert(receipts).values({ ...values, number: getSingleRow(counters).lastNumber });
 }
 
+function selectReceipts(executor: Executor) {
+  const { bookingId, amountCents, method, voidNote, voidedAt } = payments;
+  return executor
+    .select({ ...getTableColumns(receipts), bookingId, amountCents, method, voidNote, voidedAt })
+    .from(receipts)
+    .innerJoin(payments, eq(payments.id, receipts.paymentId));
+}
+
+function addReceiptNo<Row extends { number: number }>(row: Row) {
+  return { ...row, receiptNo: formatReceiptNo(row.number) };
+}
+
 /** The receipts that match every given filter, oldest first. */
 export async function listReceipts(
   executor: Executor,
   { bookingId, payerId, paymentId }: { bookingId?: string; payerId?: string; paymentId?: string }
 ): Promise<Receipt[]> {
-  const rows = await executor
-    .select({
-      ...getTableColumns(receipts),
-      amountCents: payments.amountCents,
-      method: payments.method,
-      voidedAt: payments.voidedAt
-    })
-    .from(receipts)
-    .innerJoin(payments, eq(payments.id, receipts.paymentId))
+  const rows = await selectReceipts(executor)
     .where(
       and(
         bookingId ? eq(payments.bookingId, bookingId) : undefined,
@@ -44,5 +52,25 @@ export async function listReceipts(
       )
     )
     .orderBy(receipts.number);
-  return rows.map((row) => ({ ...row, receiptNo: formatReceiptNo(row.number) }));
+  return rows.map(addReceiptNo);
+}
+
+/** The event's payments that one collaborator recorded, newest first. */
+export async function listCollectedPayments(
+  executor: Executor,
+  { eventId, collaboratorId, ...pageQuery }: PageQuery & { eventId: string; collaboratorId: string }
+): Promise<Page<CashAccountPayment>> {
+  const rows = await selectReceipts(executor)
+    .innerJoin(bookings, eq(bookings.id, payments.bookingId))
+    .where(
+      and(
+        eq(bookings.eventId, eventId),
+        eq(payments.collectedBy, collaboratorId),
+        // The cast accepts a `cursor` beyond the range of the integer column.
+        pageQuery.cursor ? sql`${receipts.number} < ${pageQuery.cursor}::bigint` : undefined
+      )
+    )
+    .orderBy(desc(receipts.number))
+    .limit(pageQuery.limit + 1);
+  return buildPage(rows.map(addReceiptNo), pageQuery, (row) => row.number);
 }

@@ -84,7 +84,7 @@ export const refunds = pgTable(
       .notNull()
       .references(() => bookings.id),
     kind: text({ enum: refundEntryKinds }).notNull().default("refund"),
-    /** The booking's owner when the entry was recorded. Null in rows of release 1. */
+    /** The booking's owner when the entry was recorded. */
     holderId: uuid().references(() => users.id),
     amountCents: integer().notNull(),
     recordedBy: uuid()

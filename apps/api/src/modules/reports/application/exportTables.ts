@@ -32,7 +32,7 @@ async function listDoorRows(executor: Executor, eventId: string) {
     .sort((first, second) => compareText(first.name, second.name));
 }
 
-/** The rooming and door lists leave the organiser's hands, so they have no contact details. */
+/** The rooming and door lists are given to third parties, so they have no contact details. */
 export const exportTables: Record<ExportTableName, EventQuery<ExportData>> = {
   bookings: defineTable(
     [
@@ -55,7 +55,8 @@ export const exportTables: Record<ExportTableName, EventQuery<ExportData>> = {
       "refundDue",
       "nextDueDate",
       "bookedAt",
-      "checkedInAt"
+      "checkedInAt",
+      "retained"
     ],
     listBookingRows
   ),

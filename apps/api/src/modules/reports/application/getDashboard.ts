@@ -3,19 +3,22 @@ import type { Dashboard } from "@rueda/shared/schemas/reports";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { listRoomOptions, requireEvent } from "../../events/index.ts";
+import { listUnresolvedPaymentBookingIds } from "../../payments/index.ts";
 import { countSalesByRoomOption, sumBookings, sumOverdueCents } from "../infrastructure/dashboardQueries.ts";
 import { listDailySales } from "../infrastructure/listDailySales.ts";
 
 export async function getDashboard({ database, clock }: Dependencies, eventId: string): Promise<Dashboard> {
   const event = await requireEvent(database, eventId);
   const today = getLocalDate(clock.now(), event.timeZone);
-  const [totals, overdueCents, soldCounts, roomOptions, dailySales] = await Promise.all([
-    sumBookings(database, eventId, today),
-    sumOverdueCents(database, eventId, today),
-    countSalesByRoomOption(database, eventId),
-    listRoomOptions(database, [eventId]),
-    listDailySales(database, event)
-  ]);
+  const [totals, overdueCents, soldCounts, roomOptions, dailySales, unresolvedPaymentBookingIds] =
+    await Promise.all([
+      sumBookings(database, eventId, today),
+      sumOverdueCents(database, eventId, today),
+      countSalesByRoomOption(database, eventId),
+      listRoomOptions(database, [eventId]),
+      listDailySales(database, event),
+      listUnresolvedPaymentBookingIds(database, eventId, clock.now())
+    ]);
   const roomSales = roomOptions.map((option) => ({ ...option, soldCount: soldCounts.get(option.id) ?? 0 }));
-  return { ...totals, overdueCents, roomSales, dailySales, today };
+  return { ...totals, overdueCents, roomSales, dailySales, unresolvedPaymentBookingIds, today };
 }

@@ -23,6 +23,7 @@ export const columnTypes = {
   total: "money",
   paid: "money",
   refunded: "money",
+  retained: "money",
   outstanding: "money",
   refundDue: "money",
   nextDueDate: "date",

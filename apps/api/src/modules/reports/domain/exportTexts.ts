@@ -2,11 +2,12 @@ import type { BookingStatus, PaymentMethod } from "@rueda/shared/schemas/booking
 import type { RoomType } from "@rueda/shared/schemas/events";
 import type { ExportTableName } from "@rueda/shared/schemas/exports";
 import type { Language } from "@rueda/shared/schemas/fields";
+import type { RefundEntryKind } from "@rueda/shared/schemas/payments";
 
 import type { ColumnName } from "./exportColumns.ts";
 
 type Translations = [en: string, es: string, fr: string, de: string, it: string, pt: string];
-type Term = BookingStatus | RoomType | PaymentMethod | "succeeded" | "voided" | "refund";
+type Term = BookingStatus | RoomType | PaymentMethod | RefundEntryKind | "succeeded" | "voided";
 
 const languageIndexes = { en: 0, es: 1, fr: 2, de: 3, it: 4, pt: 5 } as const;
 
@@ -50,6 +51,7 @@ const headers: Record<ColumnName, Translations> = {
   total: ["Total", "Total", "Total", "Gesamt", "Totale", "Total"],
   paid: ["Paid", "Pagado", "Payé", "Gezahlt", "Pagato", "Pago"],
   refunded: ["Refunded", "Reembolsado", "Remboursé", "Erstattet", "Rimborsato", "Reembolsado"],
+  retained: ["Retained", "Retenido", "Retenu", "Einbehalten", "Trattenuto", "Retido"],
   outstanding: ["Outstanding", "Por cobrar", "Reste à payer", "Offen", "Da incassare", "Por receber"],
   refundDue: ["To refund", "Por devolver", "À rembourser", "Zu erstatten", "Da rimborsare", "Por devolver"],
   nextDueDate: ["Next due date", "Vencimiento", "Échéance", "Fällig am", "Scadenza", "Vencimento"],
@@ -80,6 +82,7 @@ const terms: Record<string, Translations> = {
   cash: ["Cash", "Efectivo", "Espèces", "Bar", "Contanti", "Dinheiro"],
   succeeded: ["Payment", "Pago", "Paiement", "Zahlung", "Pagamento", "Pagamento"],
   voided: ["Void", "Anulado", "Annulé", "Storniert", "Stornato", "Anulado"],
+  retained: ["Retained", "Retenido", "Retenu", "Einbehalten", "Trattenuto", "Retido"],
   refund: ["Refund", "Reembolso", "Remboursement", "Erstattung", "Rimborso", "Reembolso"]
 } satisfies Record<Term, Translations>;
 

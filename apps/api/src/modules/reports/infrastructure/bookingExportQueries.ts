@@ -44,6 +44,7 @@ export async function listBookingRows(executor: Executor, eventId: string) {
       total: bookings.totalCents,
       paid: bookings.paidCents,
       refunded: bookings.refundedCents,
+      retained: bookings.retainedCents,
       outstanding: bookings.outstandingCents,
       refundDue: bookings.refundDueCents,
       nextDueDate: bookings.nextDueDate,

@@ -11,6 +11,7 @@ export async function sumBookings(executor: Executor, eventId: string, today: st
   const rows = await executor
     .select({
       collectedCents: sumIntegers(sql`${bookings.paidCents} - ${bookings.refundedCents}`),
+      retainedCents: sumIntegers(bookings.retainedCents),
       outstandingCents: sumIntegers(bookings.outstandingCents),
       refundDueCents: sumIntegers(bookings.refundDueCents),
       activeCount: countWhere(conditions.active),

@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { and, eq, isNull } from "drizzle-orm";
 import { sortBy } from "es-toolkit";
 
 import type { Executor } from "../../../database/connection.ts";
@@ -37,25 +37,26 @@ async function listRefundRows(executor: Executor, eventId: string) {
       recordedAt: refunds.createdAt,
       serialNumber: bookings.serialNumber,
       name: users.name,
+      state: refunds.kind,
       amount: refunds.amountCents,
       note: refunds.note
     })
     .from(refunds)
     .innerJoin(bookings, eq(bookings.id, refunds.bookingId))
-    .innerJoin(users, eq(users.id, bookings.userId))
-    .where(eq(bookings.eventId, eventId));
+    .innerJoin(users, eq(users.id, refunds.holderId))
+    .where(and(eq(bookings.eventId, eventId), isNull(refunds.voidedAt)));
   return rows.map((row) => ({
     ...row,
     reference: formatBookingReference(row.serialNumber),
-    state: "refund",
-    netAmount: -row.amount,
+    // A retained amount is already counted by the payment that brought it in.
+    netAmount: row.state === "refund" ? -row.amount : 0,
     receiptNo: null,
     method: null,
     collaboratorName: null
   }));
 }
 
-/** Receipts and refunds, oldest first. `netAmount` sums to the dashboard's `collectedCents`. */
+/** Receipts and refund entries, oldest first. `netAmount` sums to the dashboard's `collectedCents`. */
 export async function listPaymentRows(executor: Executor, eventId: string) {
   const rows = [...(await listReceiptRows(executor, eventId)), ...(await listRefundRows(executor, eventId))];
   return sortBy(rows, ["recordedAt"]);

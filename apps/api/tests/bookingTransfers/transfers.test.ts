@@ -5,28 +5,10 @@ import { test } from "node:test";
 import { TEST_PASSWORD } from "@rueda/dev-api/testLogins";
 
 import { cancelBooking, createBookingFixture, createUser, requireData, staff } from "../support/harness.ts";
-
-function offerTransfer({ attendee, booking }, email) {
-  return attendee.post(`/bookings/${booking.id}/transfers`, { id: randomUUID(), email });
-}
-
-function setState(user, { transfer }, state) {
-  return user.patch(`/transfers/${transfer.id}`, { state });
-}
+import { createTransferFixture, offerTransfer, setState } from "./transferFixtures.ts";
 
 function scanCode({ event, booking }) {
   return requireData(staff.post(`/events/${event.id}/scans`, { id: randomUUID(), qrToken: booking.qrToken }));
-}
-
-/** The transfer of a €300 booking with €100 paid, advanced to `state`. */
-async function createTransferFixture(state) {
-  const bookingFixture = await createBookingFixture({ paidCents: 10_000 });
-  const recipient = await createUser({ name: "Bea Soler" });
-  const transfer = await requireData(offerTransfer(bookingFixture, recipient.user.email));
-  const fixture = { ...bookingFixture, recipient, transfer };
-  if (state !== "offered") await requireData(setState(recipient, fixture, "accepted"));
-  if (state === "approved") await requireData(setState(staff, fixture, "approved"));
-  return fixture;
 }
 
 test("gives the recipient the booking with its payments", async () => {

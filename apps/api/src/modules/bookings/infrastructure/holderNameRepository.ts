@@ -1,0 +1,34 @@
+import { and, eq } from "drizzle-orm";
+
+import type { Executor, Transaction } from "../../../database/connection.ts";
+import { isActiveBooking } from "./bookingRepository.ts";
+import { recordBookingHistory } from "./historyRepository.ts";
+import { bookingHistory, bookings } from "./tables.ts";
+
+/** Staff see it in the history, because a rename could pass a booking to another person without a transfer. */
+export async function recordHolderNameChange(
+  transaction: Transaction,
+  { userId, previousName, name }: { userId: string; previousName: string; name: string },
+  now: Date
+): Promise<void> {
+  const rows = await transaction
+    .select({ bookingId: bookings.id })
+    .from(bookings)
+    .where(and(eq(bookings.userId, userId), isActiveBooking));
+  const note = `${previousName} → ${name}`;
+  for (const { bookingId } of rows) {
+    await recordBookingHistory(
+      transaction,
+      { bookingId, action: "holder_renamed", actorId: userId, note },
+      now
+    );
+  }
+}
+
+/** Removes the names from those entries, for account deletion. */
+export async function clearHolderNameChanges(executor: Executor, userId: string): Promise<void> {
+  await executor
+    .update(bookingHistory)
+    .set({ note: null })
+    .where(and(eq(bookingHistory.actorId, userId), eq(bookingHistory.action, "holder_renamed")));
+}

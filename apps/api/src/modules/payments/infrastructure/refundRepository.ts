@@ -1,0 +1,55 @@
+import { and, desc, eq, isNull } from "drizzle-orm";
+
+import { createNotFoundError } from "../../../appError.ts";
+import { sumIntegers } from "../../../database/aggregates.ts";
+import type { Executor, Transaction } from "../../../database/connection.ts";
+import { getSingleRow } from "../../../database/rows.ts";
+import { refunds, type RefundRow } from "./tables.ts";
+
+export async function findRefundEntry(executor: Executor, entryId: string): Promise<RefundRow | undefined> {
+  const [entry] = await executor.select().from(refunds).where(eq(refunds.id, entryId));
+  return entry;
+}
+
+export async function requireRefundEntry(executor: Executor, entryId: string): Promise<RefundRow> {
+  const entry = await findRefundEntry(executor, entryId);
+  if (!entry) throw createNotFoundError("refund entry", entryId);
+  return entry;
+}
+
+/** Newest first. */
+export function listRefundEntries(executor: Executor, bookingId: string): Promise<RefundRow[]> {
+  return executor
+    .select()
+    .from(refunds)
+    .where(eq(refunds.bookingId, bookingId))
+    .orderBy(desc(refunds.createdAt));
+}
+
+export async function sumRefundEntries(transaction: Transaction, bookingId: string) {
+  const rows = await transaction
+    .select({
+      refundedCents: sumIntegers(refunds.amountCents, eq(refunds.kind, "refund")),
+      retainedCents: sumIntegers(refunds.amountCents, eq(refunds.kind, "retained"))
+    })
+    .from(refunds)
+    .where(and(eq(refunds.bookingId, bookingId), isNull(refunds.voidedAt)));
+  return getSingleRow(rows);
+}
+
+/** Returns false when `id` is taken. */
+export async function insertRefundEntry(
+  transaction: Transaction,
+  values: typeof refunds.$inferInsert
+): Promise<boolean> {
+  const { rowCount } = await transaction.insert(refunds).values(values).onConflictDoNothing();
+  return rowCount === 1;
+}
+
+export async function markRefundEntryVoided(
+  transaction: Transaction,
+  entryId: string,
+  now: Date
+): Promise<void> {
+  await transaction.update(refunds).set({ voidedAt: now.toISOString() }).where(eq(refunds.id, entryId));
+}
