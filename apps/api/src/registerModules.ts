@@ -11,6 +11,7 @@ import {
   registerBookingWorkflowRoutes
 } from "./modules/bookingWorkflows/index.ts";
 import { registerBroadcastRoutes, registerBusRoutes } from "./modules/bus/index.ts";
+import { registerChangeFrames, registerChangeRoutes } from "./modules/changes/index.ts";
 import { registerCheckInRoutes } from "./modules/checkIn/index.ts";
 import {
   canViewChatPhoto,
@@ -35,6 +36,8 @@ import { registerRoomAssignmentRoutes } from "./modules/roomAssignments/index.ts
 import { registerWaitlistRoutes } from "./modules/waitlist/index.ts";
 
 export function registerModules(app: App, dependencies: Dependencies): void {
+  registerChangeRoutes(app, dependencies);
+  registerChangeFrames(app, dependencies);
   registerPhotoRoutes(app, dependencies, canViewChatPhoto);
   registerAuthRoutes(app, dependencies);
   registerUserRoutes(app, dependencies);

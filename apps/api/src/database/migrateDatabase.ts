@@ -3,6 +3,8 @@ import path from "node:path";
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
+
+import { migrateWithChangeTriggers } from "../modules/changes/index.ts";
 import { PgBoss } from "pg-boss";
 
 export const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, "../../migrations");
@@ -23,7 +25,9 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
   await client.connect();
   try {
     await client.query("select pg_advisory_lock(hashtext('rueda:migrations'))");
-    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await migrateWithChangeTriggers(client, () =>
+      migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIRECTORY })
+    );
     await migrateJobQueue(client);
   } finally {
     await client.end();

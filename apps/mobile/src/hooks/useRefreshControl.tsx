@@ -1,12 +1,20 @@
 import { RefreshControl } from "react-native";
 
+import { refreshQueries } from "../store/changes/refetchThunks";
 import { useTheme } from "../theme/useTheme";
+import { useAppDispatch } from "./useAppStore";
 import { usePendingAction } from "./usePendingAction";
 
-/** The indicator follows the promise of `onRefresh`, so a background refetch does not show it. */
+/**
+ * A pull runs `onRefresh`, and refetches every other query in use that has changed or failed.
+ * The indicator follows those requests only, so a background refetch does not show it.
+ */
 export function useRefreshControl(onRefresh: (() => unknown) | undefined) {
   const { colors } = useTheme();
-  const { runAction, isPending } = usePendingAction(onRefresh);
+  const dispatch = useAppDispatch();
+  const { runAction, isPending } = usePendingAction(() =>
+    Promise.all([onRefresh?.(), dispatch(refreshQueries())])
+  );
   if (!onRefresh) return undefined;
 
   return (

@@ -10,7 +10,7 @@ import ReconnectingWebSocket from "partysocket/ws";
 import { AppState } from "react-native";
 
 import { selectAccessToken, selectRefreshToken, selectApiUrl } from "../api/client/clientState";
-import { refreshTokens } from "../api/client/refreshTokens";
+import { refreshExpiringTokens, refreshTokens } from "../api/client/refreshTokens";
 import type { AppStore } from "../store/createStore";
 import { createHeartbeat } from "./createHeartbeat";
 
@@ -30,7 +30,13 @@ export function openConnection(store: AppStore, { onFrame, onDisconnect }: Conne
   let pendingRefresh: Promise<unknown> = Promise.resolve();
   let sentAccessToken: string | undefined;
 
-  const socket = new ReconnectingWebSocket(() => pendingRefresh.then(() => url), undefined, {
+  async function getUrlAfterRefresh() {
+    await pendingRefresh;
+    await store.dispatch(refreshExpiringTokens());
+    return url;
+  }
+
+  const socket = new ReconnectingWebSocket(getUrlAfterRefresh, undefined, {
     // The jitter spreads the reconnections of all phones after a server restart.
     minReconnectionDelay: random(500, 1500),
     maxReconnectionDelay: 30_000,

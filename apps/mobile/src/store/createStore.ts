@@ -4,6 +4,7 @@ import { rememberEnhancer, rememberReducer } from "redux-remember";
 import { baseApi } from "../api/client/baseApi";
 import type { DeviceServices } from "../device/DeviceServices";
 import { createSessionMiddleware } from "./accounts/sessionMiddleware";
+import { changesMiddleware } from "./changes/changesMiddleware";
 import { chunkedStorage } from "./persistence/chunkedStorage";
 import { migratePersistedState } from "./persistence/migrations";
 import { offlineCacheMiddleware } from "./persistence/offlineCacheMiddleware";
@@ -27,7 +28,7 @@ export function createStore(services: DeviceServices, apiUrl: string) {
         serializableCheck: false
       })
         .prepend(createSessionMiddleware(services))
-        .concat(offlineCacheMiddleware, baseApi.middleware),
+        .concat(changesMiddleware, offlineCacheMiddleware, baseApi.middleware),
     enhancers: (getDefaultEnhancers) =>
       getDefaultEnhancers().prepend(
         rememberEnhancer(chunkedStorage, persistedKeys, {

@@ -5,6 +5,7 @@ import { signedOut } from "../api/client/clientState";
 import { accountSlice } from "./accounts/accountSlice";
 import { authSlice } from "./accounts/authSlice";
 import { busBroadcastSlice } from "./bus/busBroadcastSlice";
+import { changesSlice } from "./changes/changesSlice";
 import { autoTranslationSlice } from "./chat/autoTranslationSlice";
 import { draftsSlice } from "./chat/draftsSlice";
 import { outboxSlice } from "./chat/outboxSlice";
@@ -14,6 +15,7 @@ import { guestListsSlice } from "./checkIn/guestListsSlice";
 import { guestUpdatesSlice } from "./checkIn/guestUpdatesSlice";
 import { scanQueueSlice } from "./checkIn/scanQueueSlice";
 import { locationSharingSlice } from "./locations/locationSharingSlice";
+import { busyRetriesSlice } from "./network/busyRetriesSlice";
 import { networkSlice } from "./network/networkSlice";
 import { offlineCacheSlice } from "./persistence/offlineCacheSlice";
 import { persistenceSlice } from "./persistence/persistenceSlice";
@@ -39,6 +41,8 @@ const combinedReducer = combineSlices(
   baseApi,
   authSlice,
   busBroadcastSlice,
+  busyRetriesSlice,
+  changesSlice,
   networkSlice,
   timelinesSlice,
   ...persistedSlices

@@ -1,8 +1,8 @@
 import { useGetProfileQuery } from "../api/accountsApi";
 import { useGetConfigQuery } from "../api/configApi";
+import { useServerChanges } from "../hooks/changes/useServerChanges";
 import { useChatFrames } from "../hooks/chat/useChatFrames";
 import { useOutboxDelivery } from "../hooks/chat/useOutboxDelivery";
-import { useInboxUpdates } from "../hooks/notifications/useInboxUpdates";
 import { useNotificationTaps } from "../hooks/notifications/useNotificationTaps";
 import { usePushRegistration } from "../hooks/notifications/usePushRegistration";
 import { useSessionReminders } from "../hooks/programme/useSessionReminders";
@@ -17,7 +17,7 @@ export function BackgroundTasks() {
   useGetProfileQuery();
   useChatFrames();
   useOutboxDelivery();
-  useInboxUpdates();
+  useServerChanges();
   useNotificationTaps();
   usePushRegistration();
   useSessionReminders();

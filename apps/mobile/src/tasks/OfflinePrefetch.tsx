@@ -14,8 +14,11 @@ import { useCachedEntryBookings } from "../hooks/checkIn/useCachedEntryBookings"
 import { useStaffHubEvents } from "../hooks/events/useStaffHubEvents";
 import { useNow } from "../hooks/useNow";
 
+/** The list is too large to follow each change. An open scanner polls for the admissions. */
+const GUEST_LIST_MAX_AGE_SECONDS = 60;
+
 function BookingPrefetch({ bookingId }: { bookingId: string }) {
-  useGetReceiptsQuery(bookingId, { refetchOnFocus: false });
+  useGetReceiptsQuery(bookingId);
   useGetRoomAssignmentQuery(bookingId);
   return null;
 }
@@ -30,7 +33,7 @@ function HubPrefetch({ eventId }: { eventId: string }) {
 
 function ScannerPrefetch({ eventId }: { eventId: string }) {
   useGetEventQuery(eventId);
-  useDownloadGuestListQuery(eventId, { refetchOnFocus: false });
+  useDownloadGuestListQuery(eventId, { refetchOnReconnect: GUEST_LIST_MAX_AGE_SECONDS });
   return null;
 }
 
@@ -47,7 +50,7 @@ function useDoorEventIds(): string[] {
 
 /**
  * Subscribes to everything that must be readable offline, so that it is cached without its screen being
- * opened, and fetched again on each launch and reconnect.
+ * opened, and fetched again when it changes.
  */
 export function OfflinePrefetch() {
   const { data: bookings = [] } = useGetMyBookingsQuery();

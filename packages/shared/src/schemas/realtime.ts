@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import type { ErrorBody } from "../errors.ts";
 import type { BusPositionFrame } from "./bus.ts";
+import type { ChangesClientFrame, ChangesServerFrame } from "./changes.ts";
 import type { ChatClientFrame, ChatServerFrame } from "./chat.ts";
 import type { NotificationKind } from "./notifications.ts";
 
@@ -38,6 +39,7 @@ export type ClientFrame =
   | z.infer<typeof pingFrameSchema>
   | z.infer<typeof subscribeFrameSchema>
   | z.infer<typeof unsubscribeFrameSchema>
+  | ChangesClientFrame
   | ChatClientFrame;
 
 export type ServerFrame =
@@ -45,6 +47,7 @@ export type ServerFrame =
   | { type: "pong" }
   // The client must repeat `auth` with a refreshed token, or the socket is closed once its token has expired.
   | { type: "token_expiring" }
+  | ChangesServerFrame
   | ChatServerFrame
   | BusPositionFrame
   | { type: "subscribed"; channel: string }

@@ -19,6 +19,7 @@ export const frameCases = {
     allowed: signedInUsers,
     buildFrame: (_scenario, { accessToken = "" }) => ({ type: "auth", accessToken })
   },
+  read_changes: { allowed: signedInUsers, buildFrame: () => ({ type: "read_changes" }) },
   ping: { allowed: signedInUsers, buildFrame: () => ({ type: "ping" }) },
 
   "subscribe event": createChannelCase(attendeesAndStaff, selectEventChannel, subscribe),

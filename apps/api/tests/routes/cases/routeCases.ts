@@ -2,6 +2,7 @@ import { accountCases } from "./accountCases.ts";
 import { attendeeCases } from "./attendeeCases.ts";
 import { bookingCases } from "./bookingCases.ts";
 import { bookingChangeCases } from "./bookingChangeCases.ts";
+import { changeCases } from "./changeCases.ts";
 import { chatCases } from "./chatCases.ts";
 import { checkInCases } from "./checkInCases.ts";
 import { eventCases } from "./eventCases.ts";
@@ -21,6 +22,7 @@ export const routeCases = {
   ...attendeeCases,
   ...bookingCases,
   ...bookingChangeCases,
+  ...changeCases,
   ...chatCases,
   ...checkInCases,
   ...eventCases,

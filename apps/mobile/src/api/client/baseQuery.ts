@@ -1,52 +1,48 @@
 import type { BaseQueryFn } from "@reduxjs/toolkit/query/react";
+import { CHANGE_CURSOR_HEADER } from "@rueda/shared/schemas/changes";
 
 import type { AppThunk } from "../../store/createStore";
 import type { ApiError } from "./ApiError";
-import {
-  selectApiUrl,
-  selectIsOffline,
-  selectAccessToken,
-  selectRefreshToken,
-  selectUserId
-} from "./clientState";
-import { refreshTokens } from "./refreshTokens";
-import { sendRequest, type ApiRequest, type ApiResult } from "./sendRequest";
+import { fetchFirstCursor, readChangeHeaders } from "./changeCursor";
+import { changesReceived, selectAccessToken, selectChangeCursor } from "./clientState";
+import { sendAuthorizedRequest } from "./sendAuthorizedRequest";
+import type { ApiRequest, ApiResult } from "./sendRequest";
+
+export { sendAuthorizedRequest };
 
 export interface EndpointOptions {
   /** The endpoint's results survive restarts and are never evicted for being unused. */
   isCachedOffline?: boolean;
 }
 
-export function sendAuthorizedRequest(request: ApiRequest): AppThunk<Promise<ApiResult>> {
+/** A query waits for the session's first cursor, so that every later change to its result is reported. */
+function sendQuery(request: ApiRequest, signal: AbortSignal): AppThunk<Promise<ApiResult>> {
   return async (dispatch, getState) => {
-    if (selectIsOffline(getState())) {
-      return {
-        error: { code: "OFFLINE", message: `Request to ${request.url} was not sent: isOffline is true` }
-      };
+    if (selectAccessToken(getState()) && !selectChangeCursor(getState())) {
+      const cursorResult = await dispatch(fetchFirstCursor());
+      if (cursorResult.error || signal.aborted) return cursorResult;
     }
-    const sendWithCurrentToken = () =>
-      sendRequest(selectApiUrl(getState()), request, selectAccessToken(getState()));
+    return dispatch(sendAuthorizedRequest(request, signal));
+  };
+}
 
-    const userId = selectUserId(getState());
-    const refreshToken = selectRefreshToken(getState());
-    const result = await sendWithCurrentToken();
-    if (result.error?.status !== 401 || !refreshToken) return result;
-
-    // A different token means that a concurrent request has already refreshed.
-    if (selectRefreshToken(getState()) === refreshToken) {
-      const refresh = await dispatch(refreshTokens(refreshToken));
-      if (refresh.error) return refresh;
-    }
-    // Never repeat one account's request with another account's token.
-    return selectUserId(getState()) === userId ? sendWithCurrentToken() : result;
+function sendMutation(request: ApiRequest, signal: AbortSignal): AppThunk<Promise<ApiResult>> {
+  return async (dispatch, getState) => {
+    const cursor = selectChangeCursor(getState());
+    const headers = cursor && request.method ? { [CHANGE_CURSOR_HEADER]: cursor } : undefined;
+    const result = await dispatch(sendAuthorizedRequest({ ...request, headers }, signal));
+    const changes = readChangeHeaders(result.headers);
+    if (changes && !signal.aborted) dispatch(changesReceived(changes));
+    return result;
   };
 }
 
 type BaseQuery = BaseQueryFn<string | ApiRequest, unknown, ApiError, EndpointOptions, EndpointOptions>;
 
 /** Returns `extraOptions` as `meta`, which is where the offline cache middleware reads them. */
-export const baseQuery: BaseQuery = async (request, { dispatch }, extraOptions) => {
-  const thunk = sendAuthorizedRequest(typeof request === "string" ? { url: request } : request);
-  const result = await dispatch<Promise<ApiResult>>(thunk);
-  return { ...result, meta: extraOptions };
+export const baseQuery: BaseQuery = async (urlOrRequest, { dispatch, signal, type }, extraOptions) => {
+  const request = typeof urlOrRequest === "string" ? { url: urlOrRequest } : urlOrRequest;
+  const thunk = type === "mutation" ? sendMutation(request, signal) : sendQuery(request, signal);
+  const { data, error } = await dispatch<Promise<ApiResult>>(thunk);
+  return error ? { error, meta: extraOptions } : { data, meta: extraOptions };
 };

@@ -9,6 +9,7 @@ export interface ApiRequest {
   method?: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
   /** `null` and `undefined` values are omitted. */
   params?: Record<string, string | number | boolean | null | undefined>;
+  headers?: Record<string, string>;
   /** `FormData` is sent as multipart, anything else as JSON. */
   body?: unknown;
   /** Reads a successful response that is a file, not a `{ data }` envelope. */
@@ -16,7 +17,10 @@ export interface ApiRequest {
   timeoutMs?: number;
 }
 
-export type ApiResult = { data: unknown; error?: undefined } | { data?: undefined; error: ApiError };
+type Outcome = { data: unknown; error?: undefined } | { data?: undefined; error: ApiError };
+
+/** `headers` is absent when no response arrived. */
+export type ApiResult = Outcome & { headers?: Headers };
 
 interface Envelope {
   data?: unknown;
@@ -31,13 +35,14 @@ function buildUrl(apiUrl: string, { url, params = {} }: ApiRequest): string {
   return query ? `${apiUrl}${url}?${query}` : `${apiUrl}${url}`;
 }
 
-function buildRequestInit({ method = "GET", body }: ApiRequest, accessToken?: string): RequestInit {
-  const headers: Record<string, string> = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
+function buildRequestInit(request: ApiRequest, accessToken?: string): RequestInit {
+  const { method = "GET", body } = request;
+  const headers = { ...request.headers, ...(accessToken && { Authorization: `Bearer ${accessToken}` }) };
   if (body === undefined || body instanceof FormData) return { method, headers, body };
   return { method, headers: { ...headers, "Content-Type": "application/json" }, body: JSON.stringify(body) };
 }
 
-async function readResponse(response: Response, { responseHandler }: ApiRequest): Promise<ApiResult> {
+async function readResponse(response: Response, { responseHandler }: ApiRequest): Promise<Outcome> {
   const { status } = response;
   if (response.ok && responseHandler) return { data: await responseHandler(response) };
 
@@ -63,7 +68,8 @@ export async function sendRequest(
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
     const init = { ...buildRequestInit(request, accessToken), signal: controller.signal };
-    return await readResponse(await fetch(buildUrl(apiUrl, request), init), request);
+    const response = await fetch(buildUrl(apiUrl, request), init);
+    return { ...(await readResponse(response, request)), headers: response.headers };
   } catch (error) {
     void NetInfo.refresh();
     return controller.signal.aborted

@@ -7,6 +7,7 @@ import { useRefreshControl } from "../../hooks/useRefreshControl";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 import { SharingIndicator } from "../locations/SharingIndicator";
+import { BusyBanner } from "./screenParts/BusyBanner";
 import { OfflineBanner } from "./screenParts/OfflineBanner";
 import { ScreenHeader, type ScreenHeaderProps } from "./screenParts/ScreenHeader";
 import { Stack } from "./Stack";
@@ -48,6 +49,7 @@ export function Screen({
     <View style={[styles.screen, !isEmbedded && { paddingTop: insets.top }]}>
       {hasHeader && <ScreenHeader isRoot={variant === "tab"} {...headerProps} />}
       {!isEmbedded && <OfflineBanner />}
+      {!isEmbedded && <BusyBanner />}
       {!isEmbedded && <SharingIndicator />}
       {isScrollable ? (
         <KeyboardAwareScrollView

@@ -6,6 +6,8 @@ import { AppState } from "react-native";
 import { isApiError } from "../../api/client/ApiError";
 import { baseApi } from "../../api/client/baseApi";
 import { selectApiUrl, selectIsOffline } from "../../api/client/clientState";
+import { pushApi } from "../../api/pushApi";
+import { refreshQueries, retryFailedQueries } from "../changes/refetchThunks";
 import type { AppStore } from "../createStore";
 import { connectivityChanged } from "./networkSlice";
 
@@ -50,17 +52,16 @@ function subscribeToConnectivity(healthUrl: string, setOffline: (isOffline: bool
   };
 }
 
-/** Focus and reconnection skip a pending query, although its response can be stale or never arrive. */
-function refetchPendingQueries({ dispatch }: AppStore): void {
+/** A request that was sent before a suspension or a change of network may never be answered. */
+function retryInterruptedQueries({ dispatch }: AppStore): void {
   for (const query of dispatch(baseApi.util.getRunningQueriesThunk())) {
     void query.then(({ error }) => {
-      // Any other error is an abort, such as the one that a sign-out causes.
-      if (!error || isApiError(error)) void query.refetch();
+      if (isApiError(error) && error.status === undefined) void query.refetch();
     });
   }
 }
 
-/** Tracks connectivity and triggers refetching on reconnect and focus. Returns the unsubscribe function. */
+/** Tracks connectivity and brings the queries up to date on reconnect and focus. Returns the unsubscribe function. */
 export function monitorNetwork(store: AppStore): () => void {
   return setupListeners(store.dispatch, (dispatch, { onOnline, onOffline, onFocus, onFocusLost }) => {
     const unsubscribeFromConnectivity = subscribeToConnectivity(
@@ -68,8 +69,11 @@ export function monitorNetwork(store: AppStore): () => void {
       (isOffline) => {
         if (isOffline === selectIsOffline(store.getState())) return;
         dispatch(connectivityChanged({ isOffline }));
-        if (!isOffline) refetchPendingQueries(store);
-        dispatch(isOffline ? onOffline() : onOnline());
+        if (isOffline) return void dispatch(onOffline());
+        // The socket reads the missed changes when it has reconnected.
+        retryInterruptedQueries(store);
+        void store.dispatch(retryFailedQueries());
+        dispatch(onOnline());
       }
     );
 
@@ -77,7 +81,10 @@ export function monitorNetwork(store: AppStore): () => void {
       if (appState !== "active") return void dispatch(onFocusLost());
       // A reachability request can fail merely because the app was suspended.
       void NetInfo.refresh();
-      refetchPendingQueries(store);
+      retryInterruptedQueries(store);
+      void store.dispatch(refreshQueries());
+      // The user may have changed a permission in the system's settings.
+      dispatch(pushApi.util.invalidateTags(["PushPermission"]));
       dispatch(onFocus());
     });
 

@@ -2,6 +2,7 @@ import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
 
+import { isPermanentError } from "../../../api/client/ApiError";
 import { useNetworkStatus } from "../../../hooks/useNetworkStatus";
 import { useErrorMessage } from "../../../i18n/useErrorMessage";
 import { EmptyState } from "../EmptyState";
@@ -13,7 +14,8 @@ export function QueryFallback({ query }: { query: QueryState<unknown> }) {
   const { t } = useTranslation();
   const { isOffline } = useNetworkStatus();
   const getErrorMessage = useErrorMessage();
-  if (query.isFetching || !query.error) return <LoadingState />;
+  // A temporary failure stays on the screen during its automatic retries.
+  if (!query.error || (query.isFetching && isPermanentError(query.error))) return <LoadingState />;
 
   return (
     <EmptyState

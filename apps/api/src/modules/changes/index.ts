@@ -1,0 +1,4 @@
+export { deleteOldChangesJob } from "./application/deleteOldChanges.ts";
+export { registerChangeRoutes } from "./http/changeRoutes.ts";
+export { migrateWithChangeTriggers } from "./infrastructure/changeTriggers.ts";
+export { registerChangeFrames } from "./realtime/changeFrames.ts";

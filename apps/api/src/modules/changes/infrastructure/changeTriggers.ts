@@ -1,0 +1,55 @@
+import { hash } from "node:crypto";
+
+import type pg from "pg";
+
+import { changeRules, type ChangeRule } from "./changeRules.ts";
+
+/** Holds the trigger functions. Dropping it drops their triggers too. */
+export const TRIGGER_SCHEMA = "change_triggers";
+
+function buildRuleSql({ tags, audiences, watchedValue, ignoresInserts }: ChangeRule): string {
+  const audienceQueries = audiences.flatMap((audience) => [`(${audience("old")})`, `(${audience("new")})`]);
+  const insert = `
+    insert into resource_changes (audience, tag)
+    select audience, tag
+    from (${audienceQueries.join(" union ")}) audiences (audience), unnest('{${tags.join()}}'::text[]) tag
+    where audience is not null;`;
+  const conditions = [
+    ignoresInserts ? "tg_op <> 'INSERT'" : "true",
+    watchedValue ? `(${watchedValue("old")}) is distinct from (${watchedValue("new")})` : "true"
+  ];
+  return `if ${conditions.join(" and ")} then ${insert} end if;`;
+}
+
+function buildTriggerSql([table, rules]: [string, ChangeRule[]]): string {
+  return `
+    create function ${TRIGGER_SCHEMA}.${table}() returns trigger language plpgsql as $$
+      begin ${rules.map(buildRuleSql).join("\n")} return null; end
+    $$;
+    create trigger log_changes after insert or update or delete on ${table}
+      for each row execute function ${TRIGGER_SCHEMA}.${table}();`;
+}
+
+/**
+ * Runs `migrateTables`, and replaces the triggers if `changeRules` differs from the installed rules.
+ * Outdated triggers are dropped first, because they may read a column that a migration removes.
+ */
+export async function migrateWithChangeTriggers(
+  client: pg.Client,
+  migrateTables: () => Promise<void>
+): Promise<void> {
+  const triggerSql = Object.entries(changeRules).map(buildTriggerSql).join("\n");
+  const checksum = hash("sha256", triggerSql);
+  const { rowCount } = await client.query(
+    "select where obj_description(to_regnamespace($1), 'pg_namespace') = $2",
+    [TRIGGER_SCHEMA, checksum]
+  );
+  if (rowCount === 1) return migrateTables();
+
+  await client.query(`drop schema if exists ${TRIGGER_SCHEMA} cascade`);
+  await migrateTables();
+  await client.query(`
+    create schema ${TRIGGER_SCHEMA};
+    comment on schema ${TRIGGER_SCHEMA} is '${checksum}';
+    ${triggerSql}`);
+}

@@ -1,0 +1,5 @@
+import { signedInUsers } from "../support/actors.ts";
+
+export const changeCases = {
+  "GET /me/changes": { allowed: signedInUsers }
+};

@@ -1,0 +1,33 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { mapValues, omit, union } from "es-toolkit";
+
+import { changesReceived } from "../../api/client/clientState";
+
+interface ChangesState {
+  cursor: string | null;
+  /** By cache key, the tags reported since the query was last sent. A query without an entry is stale. */
+  changedTags: Record<string, string[]>;
+}
+
+const initialState: ChangesState = { cursor: null, changedTags: {} };
+
+/** Never persisted, so a result that is restored at launch is fetched again when it is first used. */
+export const changesSlice = createSlice({
+  name: "changes",
+  initialState,
+  reducers: {
+    querySent(state, { payload: cacheKey }: PayloadAction<string>) {
+      state.changedTags[cacheKey] = [];
+    },
+    queryEvicted(state, { payload: cacheKey }: PayloadAction<string>) {
+      state.changedTags = omit(state.changedTags, [cacheKey]);
+    }
+  },
+  extraReducers: (builder) =>
+    builder.addCase(changesReceived, (state, { payload: { cursor, tags } }) => ({
+      cursor,
+      changedTags: mapValues(state.changedTags, (earlierTags) => union(earlierTags, tags))
+    }))
+});
+
+export const { querySent, queryEvicted } = changesSlice.actions;
