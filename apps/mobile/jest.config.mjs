@@ -40,8 +40,9 @@ function createProject(platform, { transform }) {
 
 export default {
   projects: [createProject("ios", iosPreset), createProject("android", androidPreset)],
-  // Each worker also runs an API process.
-  maxWorkers: "50%",
+  globalSetup: "<rootDir>/tests/support/startTestServer.ts",
+  // A worker waits for its API for part of each test.
+  maxWorkers: "100%",
   workerIdleMemoryLimit: "1GB",
   testTimeout: 120_000
 };

@@ -11,10 +11,10 @@ import { createFakeDeviceServices } from "../support/fakeDeviceServices";
 import { network } from "../support/network";
 import { renderApp } from "../support/renderApp";
 import { setDeviceTime } from "../support/setDeviceTime";
-import { fixtures, serverArguments } from "../support/testApi";
+import { fixtures, testApiOptions } from "../support/testApi";
 import { openStore } from "../support/testStore";
 
-serverArguments.push("--version1");
+testApiOptions.databaseKind = "version1";
 
 function readReleasedSlice(name) {
   return JSON.parse(phone.asyncStorage[`rueda.${name}.0`]);
