@@ -25,7 +25,7 @@ const moduleTiers = [
   ["chat", "locations"],
   ["bookingTransfers"],
   ["bookingWorkflows"],
-  ["accountDeletion", "changes", "eventWorkflows", "photoCleanup", "reports"]
+  ["accountDeletion", "dataExport", "changes", "eventWorkflows", "photoCleanup", "reports"]
 ];
 
 const tierPolicies = moduleTiers.slice(1).map((names, index) => ({

@@ -3,16 +3,16 @@ import { testLogins } from "@rueda/dev-api/testLogins";
 import type { Page } from "playwright-core";
 
 import type { Scenario } from "../screenshots/Scenario.ts";
-import { fillField, pressButton, signIn, submitSignIn, waitUntilPersisted } from "../support/pageSteps.ts";
+import { fillField, pressButton, submitSignIn, waitUntilPersisted } from "../support/pageSteps.ts";
 
 /** Uses a new account, so that the test logins stay unlocked. Playwright dismisses the biometric prompt. */
 async function openUnlockScreen(page: Page, { baseUrl }: UserClient) {
   const email = `${crypto.randomUUID()}@rueda.test`;
-  const client = await UserClient.signUp(baseUrl, { name: "Marta Beltrán", email, language: "en" });
-  await signIn(page, email);
-  await client.patch("/me", { biometricEnabled: true });
-  await page.reload();
-  await waitUntilPersisted(page, '"biometricEnabled":true');
+  await UserClient.signUp(baseUrl, { name: "Marta Beltrán", email, language: "en" });
+  await submitSignIn(page, email);
+  page.once("dialog", (dialog) => dialog.accept());
+  await pressButton(page, "Turn on");
+  await waitUntilPersisted(page, '"isBiometricUnlockEnabled":true');
   await page.reload();
   await page.getByText("Welcome back").waitFor();
 }

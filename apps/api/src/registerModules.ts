@@ -1,10 +1,13 @@
 import type { Dependencies } from "./dependencies.ts";
 import type { App } from "./http/routing.ts";
-import { registerAccountDeletionRoutes } from "./modules/accountDeletion/index.ts";
-import { registerAuthRoutes, registerUserRoutes } from "./modules/accounts/index.ts";
+import {
+  registerAccountDeletionRoutes,
+  registerDeletionPageRoutes
+} from "./modules/accountDeletion/index.ts";
+import { registerAuthRoutes, registerUserRoutes, type AccountHooks } from "./modules/accounts/index.ts";
 import { registerAnnouncementRoutes } from "./modules/announcements/index.ts";
 import { registerAttendeeRoutes, registerBlockRoutes } from "./modules/attendees/index.ts";
-import { registerBookingRoutes } from "./modules/bookings/index.ts";
+import { recordHolderNameChange, registerBookingRoutes } from "./modules/bookings/index.ts";
 import { registerTransferRoutes } from "./modules/bookingTransfers/index.ts";
 import {
   registerBookingChangeRoutes,
@@ -19,8 +22,9 @@ import {
   registerChatRoutes,
   registerModerationRoutes
 } from "./modules/chat/index.ts";
+import { registerDataExportRoutes } from "./modules/dataExport/index.ts";
 import { registerCrewRoutes, registerEventRoutes, registerInventoryRoutes } from "./modules/events/index.ts";
-import { registerLocationRoutes } from "./modules/locations/index.ts";
+import { deleteUserLocationShares, registerLocationRoutes } from "./modules/locations/index.ts";
 import { registerNotificationRoutes } from "./modules/notifications/index.ts";
 import {
   registerCashLedgerRoutes,
@@ -34,13 +38,19 @@ import { registerReportRoutes } from "./modules/reports/index.ts";
 import { registerVenueRoutes } from "./modules/venue/index.ts";
 import { registerRoomAssignmentRoutes } from "./modules/roomAssignments/index.ts";
 import { registerWaitlistRoutes } from "./modules/waitlist/index.ts";
+import { registerPageAssetRoutes } from "./pages/pageAssetRoutes.ts";
+
+const accountHooks: AccountHooks = {
+  onSignOut: deleteUserLocationShares,
+  onNameChange: recordHolderNameChange
+};
 
 export function registerModules(app: App, dependencies: Dependencies): void {
   registerChangeRoutes(app, dependencies);
   registerChangeFrames(app, dependencies);
   registerPhotoRoutes(app, dependencies, canViewChatPhoto);
-  registerAuthRoutes(app, dependencies);
-  registerUserRoutes(app, dependencies);
+  registerAuthRoutes(app, dependencies, accountHooks);
+  registerUserRoutes(app, dependencies, accountHooks);
   registerEventRoutes(app, dependencies);
   registerInventoryRoutes(app, dependencies);
   registerCrewRoutes(app, dependencies);
@@ -68,5 +78,8 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerBookingWorkflowRoutes(app, dependencies);
   registerBookingChangeRoutes(app, dependencies);
   registerAccountDeletionRoutes(app, dependencies);
+  registerDataExportRoutes(app, dependencies);
+  registerDeletionPageRoutes(app, dependencies);
+  registerPageAssetRoutes(app);
   registerReportRoutes(app, dependencies);
 }

@@ -15,6 +15,17 @@ export const invariants = {
       (select count(held_until) from waitlist_entries where room_option_id = room_inventory.room_option_id)
     from room_inventory`,
 
+  "waitlist entries per deleted user": sql`
+    select id, (select count(*) from waitlist_entries where user_id = users.id), 0
+    from users where deleted_at is not null`,
+
+  "open transfers per deleted user": sql`
+    select id, (
+      select count(*) from booking_transfers
+      where (from_user_id = users.id or to_user_id = users.id) and state in ('offered', 'accepted')
+    ), 0
+    from users where deleted_at is not null`,
+
   "extra_inventory.sold": sql`
     select extra_id, sold, coalesce(booked_qty, 0)
     from extra_inventory left join (

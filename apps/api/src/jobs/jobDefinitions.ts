@@ -1,3 +1,4 @@
+import { completeAccountDeletionsJob } from "../modules/accountDeletion/index.ts";
 import { deleteExpiredCredentialsJob } from "../modules/accounts/index.ts";
 import { sendRemindersJob } from "../modules/bookings/index.ts";
 import { expireBookingsJob } from "../modules/bookingWorkflows/index.ts";
@@ -10,6 +11,7 @@ import { expireWaitlistHoldsJob } from "../modules/waitlist/index.ts";
 import type { JobDefinition } from "./jobQueue.ts";
 
 export const jobDefinitions: JobDefinition[] = [
+  completeAccountDeletionsJob,
   deleteExpiredCredentialsJob,
   deleteOldChangesJob,
   deleteUnusedPhotosJob,

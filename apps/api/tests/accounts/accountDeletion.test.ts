@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
 import { TEST_PASSWORD } from "@rueda/dev-api/testLogins";
@@ -7,28 +8,20 @@ import {
   anonymous,
   createBookingFixture,
   createUser,
-  database,
   requireData,
+  runJob,
   staff
 } from "../support/harness.ts";
+import { deleteAccount, listTablesContaining } from "./accountFixtures.ts";
 
-function deleteAccount(user) {
-  return requireData(user.delete("/me", { password: TEST_PASSWORD }));
-}
-
-async function listTablesContaining(text) {
-  const { rows } = await database.$client.query(
-    "select tablename from pg_tables where schemaname = 'public'"
-  );
-  const tableNames = [];
-  for (const { tablename } of rows) {
-    const { rowCount } = await database.$client.query(
-      `select from ${tablename} as r where r::text ilike $1`,
-      [`%${text}%`]
-    );
-    if (rowCount > 0) tableNames.push(tablename);
-  }
-  return tableNames;
+/** Deletes the account of an attendee who has paid €100 and changed name, then cancels and refunds the booking. */
+async function deleteAndSettle(attendee) {
+  const { booking } = await createBookingFixture({ attendee, paidCents: 10_000 });
+  await requireData(attendee.patch("/me", { name: `${attendee.user.name} Ruiz` }));
+  await deleteAccount(attendee);
+  await requireData(staff.post(`/bookings/${booking.id}/cancellation-approval`));
+  await requireData(staff.post(`/bookings/${booking.id}/refunds`, { id: randomUUID(), amountCents: 10_000 }));
+  await runJob("complete-account-deletions");
 }
 
 test("requires the account's password", async () => {
@@ -57,22 +50,20 @@ test("refuses the access token after deletion", async () => {
   assert.equal(response.status, 401);
 });
 
-test("removes the e-mail address, phone number and city from every table", async () => {
+test("removes the e-mail address, phone number and city from every table after the settlement", async () => {
   const attendee = await createUser({ phone: "+34699887766", city: "Villaescusa" });
-  await createBookingFixture({ attendee, paidCents: 10_000 });
 
-  await deleteAccount(attendee);
+  await deleteAndSettle(attendee);
 
   for (const text of [attendee.user.email, "699887766", "Villaescusa"]) {
     assert.deepEqual(await listTablesContaining(text), []);
   }
 });
 
-test("retains the name on receipts only", async () => {
+test("retains the name on receipts only after the settlement", async () => {
   const attendee = await createUser({ name: "Zuleika Etxeberria" });
-  await createBookingFixture({ attendee, paidCents: 10_000 });
 
-  await deleteAccount(attendee);
+  await deleteAndSettle(attendee);
 
   assert.deepEqual(await listTablesContaining("Etxeberria"), ["receipts"]);
 });
@@ -83,7 +74,10 @@ test("leaves the event's totals unchanged", async () => {
 
   await deleteAccount(attendee);
 
-  assert.deepEqual(await requireData(staff.get(`/events/${event.id}/dashboard`)), expectedDashboard);
+  assert.deepEqual(await requireData(staff.get(`/events/${event.id}/dashboard`)), {
+    ...expectedDashboard,
+    cancellationRequestCount: 1
+  });
 });
 
 test("frees the e-mail address for a new account", async () => {

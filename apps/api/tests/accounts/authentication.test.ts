@@ -13,7 +13,7 @@ import {
   runConcurrently
 } from "../support/harness.ts";
 
-function register(fields = {}) {
+function submitSignUp(fields = {}) {
   return anonymous.post("/auth/register", {
     email: `${randomUUID()}@rueda.test`,
     password: TEST_PASSWORD,
@@ -24,12 +24,12 @@ function register(fields = {}) {
   });
 }
 
-function refresh(refreshToken) {
+function refreshSession(refreshToken) {
   return anonymous.post("/auth/refresh", { refreshToken });
 }
 
 test("signs in with either case of the registered e-mail address", async () => {
-  const { user } = await requireData(register({ email: " Ana@Example.com " }));
+  const { user } = await requireData(submitSignUp({ email: " Ana@Example.com " }));
 
   for (const email of ["Ana@Example.com", "ana@example.com"]) {
     const response = await anonymous.post("/auth/login", { email, password: TEST_PASSWORD });
@@ -38,27 +38,27 @@ test("signs in with either case of the registered e-mail address", async () => {
 });
 
 test("refuses a second account for the same e-mail address in another case", async () => {
-  await requireData(register({ email: "Bea@Example.com" }));
+  await requireData(submitSignUp({ email: "Bea@Example.com" }));
 
-  const response = await register({ email: "bea@example.com" });
+  const response = await submitSignUp({ email: "bea@example.com", password: "another password" });
 
   assert.equal(response.error.code, "EMAIL_TAKEN");
 });
 
 test("creates an unlisted attendee whatever role the request names", async () => {
-  const { user } = await requireData(register({ role: "staff", listed: true }));
+  const { user } = await requireData(submitSignUp({ role: "staff", listed: true }));
 
   assert.partialDeepStrictEqual(user, { role: "attendee", listed: false });
 });
 
 test("requires termsAccepted", async () => {
-  const response = await register({ termsAccepted: false });
+  const response = await submitSignUp({ termsAccepted: false });
 
   assert.equal(response.error.details.issues[0].field, "termsAccepted");
 });
 
 test("stores the phone number in E.164", async () => {
-  const { user } = await requireData(register({ phone: "600 11 12 22" }));
+  const { user } = await requireData(submitSignUp({ phone: "600 11 12 22" }));
 
   assert.equal(user.phone, "+34600111222");
 });
@@ -99,17 +99,17 @@ test("rejects an access token after 15 minutes", async () => {
 test("returns the same successor when a refresh is retried", async () => {
   const { refreshToken } = await createUser();
 
-  const [first, retry] = await runConcurrently(2, () => requireData(refresh(refreshToken)));
+  const [first, retry] = await runConcurrently(2, () => requireData(refreshSession(refreshToken)));
 
   assert.equal(retry.refreshToken, first.refreshToken);
 });
 
 test("rejects a refresh token once its successor has been used", async () => {
   const { refreshToken } = await createUser();
-  const successor = await requireData(refresh(refreshToken));
-  await requireData(refresh(successor.refreshToken));
+  const successor = await requireData(refreshSession(refreshToken));
+  await requireData(refreshSession(successor.refreshToken));
 
-  const response = await refresh(refreshToken);
+  const response = await refreshSession(refreshToken);
 
   assert.equal(response.status, 401);
 });
@@ -118,7 +118,7 @@ test("rejects a refresh token that was unused for a year", async () => {
   const { refreshToken } = await createUser();
   advanceClock({ days: 366 });
 
-  const response = await refresh(refreshToken);
+  const response = await refreshSession(refreshToken);
 
   assert.equal(response.status, 401);
 });

@@ -51,3 +51,11 @@ test("finds a renamed user by the new name", async () => {
 
   assert.deepEqual(data, [renamedUser]);
 });
+
+test("refuses a role change whose expectedRole is stale", async () => {
+  const user = await createUser({ role: "collaborator" });
+
+  const response = await staff.put(`/users/${user.id}/role`, { role: "staff", expectedRole: "attendee" });
+
+  assert.equal(response.error.code, "VERSION_CONFLICT");
+});

@@ -6,15 +6,16 @@ import { resources } from "./resources";
 
 const fallbackLanguage = "en";
 
-function findDeviceLanguage() {
-  return getLocales().find(({ languageCode }) => languageCode && languageCode in resources)?.languageCode;
+export function getDeviceLanguage(): string {
+  const locale = getLocales().find(({ languageCode }) => languageCode && languageCode in resources);
+  return locale?.languageCode ?? fallbackLanguage;
 }
 
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources,
-  lng: findDeviceLanguage() ?? fallbackLanguage,
+  lng: getDeviceLanguage(),
   fallbackLng: fallbackLanguage,
   defaultNS: "common",
   initAsync: false,

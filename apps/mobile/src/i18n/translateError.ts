@@ -17,13 +17,18 @@ export function findErrorTemplate(code: string, language: string): string | unde
     .find((template) => typeof template === "string");
 }
 
+/** A text for `<code>_<details.reason>` takes precedence over the one for `code`. */
+function findSpecificTemplate({ code, details }: z.infer<typeof codedErrorSchema>, language: string) {
+  return findErrorTemplate(`${code}_${details.reason}`, language) ?? findErrorTemplate(code, language);
+}
+
 /**
  * Translates an error of the shape `{ code, details? }`; any other value gets the generic text.
  * `details` supplies the placeholders, and values whose key ends in `Cents` are formatted as money.
  */
 export function translateError(error: unknown, language: string): string {
   const codedError = codedErrorSchema.safeParse(error).data;
-  const template = codedError && findErrorTemplate(codedError.code, language);
+  const template = codedError && findSpecificTemplate(codedError, language);
   if (!codedError || !template) return i18n.t("unknown", { ns: "errors", lng: language });
 
   const values = mapValues(codedError.details, (value, key) =>

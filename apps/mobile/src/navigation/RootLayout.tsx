@@ -9,6 +9,7 @@ import { ToastProvider } from "../components/ui/toast/ToastProvider";
 import { useDeviceServices } from "../device/DeviceServicesProvider";
 import { useAppSelector } from "../hooks/useAppStore";
 import { selectAuthStatus } from "../store/accounts/authSlice";
+import { SessionRevocationTask } from "../tasks/SessionRevocationTask";
 import { darkColors, lightColors } from "../theme/tokens";
 import { useTheme } from "../theme/useTheme";
 
@@ -61,6 +62,7 @@ export function RootLayout() {
             <ToastProvider>
               <StatusBar style="auto" />
               <RootStack />
+              <SessionRevocationTask />
             </ToastProvider>
           </ThemeProvider>
         </KeyboardProvider>

@@ -4,6 +4,7 @@ import { baseApi } from "../api/client/baseApi";
 import { signedOut } from "../api/client/clientState";
 import { accountSlice } from "./accounts/accountSlice";
 import { authSlice } from "./accounts/authSlice";
+import { deviceSlice } from "./accounts/deviceSlice";
 import { busBroadcastSlice } from "./bus/busBroadcastSlice";
 import { changesSlice } from "./changes/changesSlice";
 import { autoTranslationSlice } from "./chat/autoTranslationSlice";
@@ -26,6 +27,7 @@ export const persistedSlices = [
   persistenceSlice,
   offlineCacheSlice,
   accountSlice,
+  deviceSlice,
   autoTranslationSlice,
   draftsSlice,
   outboxSlice,
@@ -56,5 +58,8 @@ export type RootState = ReturnType<typeof combinedReducer>;
  */
 export function rootReducer(state: Partial<RootState> | undefined, action: UnknownAction): RootState {
   if (!signedOut.match(action)) return combinedReducer(state, action);
-  return combinedReducer({ network: state?.network, scanQueue: state?.scanQueue }, action);
+  return combinedReducer(
+    { network: state?.network, device: state?.device, scanQueue: state?.scanQueue },
+    action
+  );
 }

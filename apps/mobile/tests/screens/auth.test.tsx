@@ -81,6 +81,19 @@ describe("sign-up", () => {
     expect(data.user).toMatchObject({ name: "Ana García", phone: "+34600111222", language: "en" });
   });
 
+  test("signs in when the request is repeated after a lost response", async () => {
+    await renderApp();
+    await fillSignUpForm(`${randomUUID()}@rueda.test`);
+    const restoreRoute = network.interceptRoute("POST /auth/register", "drop-response");
+    await acceptTermsAndSubmit();
+    await screen.findByRole("alert");
+    restoreRoute();
+
+    await pressButton("Create account");
+
+    expect(await findTabBar()).toBeOnTheScreen();
+  });
+
   test("requires acceptance of the terms", async () => {
     await renderApp();
 
@@ -95,6 +108,7 @@ describe("sign-up", () => {
     await renderApp();
 
     await fillSignUpForm(user.email);
+    await fillField("Password", "another password");
     await acceptTermsAndSubmit();
 
     expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();

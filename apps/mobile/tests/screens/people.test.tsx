@@ -96,6 +96,20 @@ describe("connections", () => {
     expect(await listConnections(maria)).toEqual([]);
   });
 
+  test("reports a withdrawal that follows the acceptance, and shows the connection", async () => {
+    const { eventId, ana, maria, sendRequest } = await createPeopleFixture();
+    const { data: request } = await sendRequest(ana, maria);
+    network.setSocketDown(true);
+    await renderApp({ user: ana, path: `/events/${eventId}/people/${maria.id}` });
+    await screen.findByRole("button", { name: "Withdraw request" });
+    await maria.patch(`/connections/${request.id}`, { state: "accepted" });
+
+    await pressButton("Withdraw request");
+
+    expect(await screen.findByText(/already answered/)).toBeOnTheScreen();
+    expect(await screen.findByText("In your group")).toBeOnTheScreen();
+  });
+
   test("adds the sender of an accepted request to My group", async () => {
     const { ana, maria, openPeople, sendRequest } = await createPeopleFixture();
     await sendRequest(maria, ana);

@@ -114,12 +114,12 @@ describe("preferences", () => {
   test("enables biometrics after a successful prompt", async () => {
     const services = createFakeDeviceServices();
     services.biometrics.isAvailable.mockResolvedValue(true);
-    const { user } = await renderProfile(services);
+    await renderProfile(services);
     await pressButton("Not now");
 
     await setSwitch("Face or fingerprint", true);
 
-    await waitForProfile(user, { biometricEnabled: true });
+    await screen.findByRole("switch", { name: "Face or fingerprint", checked: true });
     expect(services.biometrics.authenticate).toHaveBeenCalledTimes(1);
   });
 

@@ -19,6 +19,7 @@ const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 const nameSchema = createNameSchema(100);
 const currentPasswordSchema = z.string().min(1).max(200);
 const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(200);
+const deviceTokenField = { deviceToken: z.string().max(100).optional() };
 
 export const userSchema = z.object({
   id: idSchema,
@@ -30,6 +31,7 @@ export const userSchema = z.object({
   role: roleSchema,
   language: languageSchema,
   listed: z.boolean(),
+  /** Read only by the first release of the app. Later ones store the choice on the phone. */
   biometricEnabled: z.boolean()
 });
 export type User = z.infer<typeof userSchema>;
@@ -45,6 +47,10 @@ export const authResultSchema = z.object({
 });
 export type AuthResult = z.infer<typeof authResultSchema>;
 
+/** A request that presents `deviceToken` is throttled apart from the requests of other clients. */
+export const signInResultSchema = authResultSchema.extend({ deviceToken: z.string() });
+export type SignInResult = z.infer<typeof signInResultSchema>;
+
 export const registerRequestSchema = z.object({
   email: emailSchema,
   password: newPasswordSchema,
@@ -55,14 +61,28 @@ export const registerRequestSchema = z.object({
 });
 export type RegisterRequest = z.infer<typeof registerRequestSchema>;
 
-export const loginRequestSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+export const loginRequestSchema = z.object({
+  email: emailSchema,
+  password: currentPasswordSchema,
+  ...deviceTokenField
+});
 export type LoginRequest = z.infer<typeof loginRequestSchema>;
 
-/** The body of `POST /auth/refresh` and `POST /auth/logout`. */
 export const refreshTokenRequestSchema = z.object({ refreshToken: z.string().min(1).max(200) });
 
+/** `authSessionId`, the access token's `sid`, can only end its session, so a signed-out phone may store it. */
+const sessionRevocationSchema = z.object({
+  authSessionId: idSchema,
+  /** True when a new session of the same user replaces this one, which leaves location sharing on. */
+  isReplaced: z.boolean().optional()
+});
+export type SessionRevocation = z.infer<typeof sessionRevocationSchema>;
+
+export const logoutRequestSchema = z.union([refreshTokenRequestSchema, sessionRevocationSchema]);
+export type LogoutRequest = z.infer<typeof logoutRequestSchema>;
+
 /** The body of `POST /auth/password-reset/request`. */
-export const resetCodeRequestSchema = z.object({ email: emailSchema });
+export const resetCodeRequestSchema = z.object({ email: emailSchema, ...deviceTokenField });
 export type ResetCodeRequest = z.infer<typeof resetCodeRequestSchema>;
 
 export const RESET_CODE_LENGTH = 6;
@@ -74,7 +94,8 @@ export const resetPasswordRequestSchema = z.object({
     .string()
     .overwrite((text) => text.replace(/[\s-]/g, ""))
     .length(RESET_CODE_LENGTH),
-  password: newPasswordSchema
+  password: newPasswordSchema,
+  ...deviceTokenField
 });
 export type ResetPasswordRequest = z.infer<typeof resetPasswordRequestSchema>;
 
@@ -91,13 +112,23 @@ export const updateProfileRequestSchema = z
   .partial();
 export type UpdateProfileRequest = z.infer<typeof updateProfileRequestSchema>;
 
+export const changeEmailRequestSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+export type ChangeEmailRequest = z.infer<typeof changeEmailRequestSchema>;
+
+export const changePasswordRequestSchema = z.object({
+  password: currentPasswordSchema,
+  newPassword: newPasswordSchema
+});
+export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;
+
 export const deleteAccountRequestSchema = z.object({ password: currentPasswordSchema });
 
-/** The query of the paged `GET /users`. `query` matches a name or a whole e-mail address. */
+/** The query of the paged `GET /users`. `query` matches a name, a phone number or a whole e-mail address. */
 export const userListQuerySchema = searchQuerySchema.extend({ role: roleSchema.optional() });
 export type UserListQuery = z.infer<typeof userListQuerySchema>;
 
-export const setRoleRequestSchema = z.object({ role: roleSchema });
+export const setRoleRequestSchema = z.object({ role: roleSchema, expectedRole: roleSchema.optional() });
+export type SetRoleRequest = z.infer<typeof setRoleRequestSchema>;
 
 export const pushPlatforms = ["ios", "android"] as const;
 export const pushTokenRequestSchema = z.object({

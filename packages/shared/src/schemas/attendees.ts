@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { publicProfileSchema } from "./accounts.ts";
-import { idSchema } from "./fields.ts";
+import { createTextSchema, idSchema } from "./fields.ts";
 
 export const connectionStates = ["requested", "accepted", "declined"] as const;
 
@@ -25,9 +25,18 @@ export type AttendeeProfile = z.infer<typeof attendeeProfileSchema>;
 export const createConnectionRequestSchema = z.object({ toUserId: idSchema });
 export type CreateConnectionRequest = z.infer<typeof createConnectionRequestSchema>;
 
-export const answerConnectionRequestSchema = z.object({ state: z.enum(["accepted", "declined"]) });
+/** The query of `DELETE /connections/:id`. `expectedState` is the state that the user saw. */
+export const connectionPreconditionSchema = z.object({ expectedState: z.enum(connectionStates).optional() });
+export type ConnectionPrecondition = z.infer<typeof connectionPreconditionSchema>;
+
+export const answerConnectionRequestSchema = connectionPreconditionSchema.extend({
+  state: z.enum(["accepted", "declined"])
+});
 export type AnswerConnectionRequest = z.infer<typeof answerConnectionRequestSchema>;
 
-/** An item of `GET /me/blocks`. It omits `city`, because a blocked user may be unlisted. */
+/** The optional body of `PUT /me/blocks/:id`: the name under which the blocker knows the user. */
+export const blockRequestSchema = z.object({ name: createTextSchema(100).optional() }).nullish();
+
+/** An item of `GET /me/blocks`. A user who is not listed at a shared event has only the name that the blocker sent. */
 export const blockedUserSchema = publicProfileSchema.omit({ city: true });
 export type BlockedUser = z.infer<typeof blockedUserSchema>;

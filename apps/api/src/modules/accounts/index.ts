@@ -1,9 +1,16 @@
+export type { AccountHooks } from "./application/accountHooks.ts";
+export type { ClientInput } from "./application/attemptLimits.ts";
 export { authenticateAccessToken, startAuthSession } from "./application/authSessions.ts";
 export { createAccount } from "./application/createAccount.ts";
 export { deleteExpiredCredentialsJob } from "./application/deleteExpiredCredentials.ts";
 export { eraseAccount } from "./application/eraseAccount.ts";
-export { verifyCredentials } from "./application/verifyCredentials.ts";
+export {
+  requireCredentials,
+  requireCurrentPassword,
+  type PasswordConfirmation
+} from "./application/verifyCredentials.ts";
 export { registerAuthRoutes } from "./http/authRoutes.ts";
+export { getClientInput } from "./http/getClientInput.ts";
 export { registerUserRoutes } from "./http/userRoutes.ts";
 export {
   deletePushTokens,
@@ -14,10 +21,13 @@ export {
 export { users } from "./infrastructure/tables.ts";
 export { isAccessTokenValid } from "./infrastructure/tokens.ts";
 export {
+  eraseContactDetails,
   findUser,
   findUserByEmail,
+  listIncompleteDeletions,
   listUsersByIds,
   lockActiveUser,
+  lockRoles,
   publicProfileColumns,
   requireActiveUser
 } from "./infrastructure/userRepository.ts";

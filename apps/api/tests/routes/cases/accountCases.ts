@@ -69,11 +69,28 @@ const cases = {
   "POST /auth/password-reset/confirmation": { allowed: everyone, buildRequest: buildPasswordResetRequest },
 
   "GET /me": { allowed: signedInUsers },
+  "GET /me/data-export": { allowed: signedInUsers },
   "PATCH /me": { allowed: signedInUsers, buildRequest: () => ({ body: { city: "Sevilla" } }) },
   "DELETE /me": {
     allowed: signedInUsers,
     createScenario: createActors,
     buildRequest: () => ({ body: { password } })
+  },
+  "GET /delete-account": { allowed: everyone },
+  "POST /delete-account": {
+    allowed: everyone,
+    buildRequest: async () => ({ body: { email: await createEmail(), password, isConfirmed: "on" } })
+  },
+  "GET /assets/title.woff2": { allowed: everyone },
+  "PUT /me/email": {
+    allowed: signedInUsers,
+    createScenario: createActors,
+    buildRequest: () => ({ body: { email: `${randomUUID()}@rueda.test`, password } })
+  },
+  "PUT /me/password": {
+    allowed: signedInUsers,
+    createScenario: createActors,
+    buildRequest: () => ({ body: { password, newPassword: password } })
   },
   "PUT /me/push-token": {
     allowed: signedInUsers,

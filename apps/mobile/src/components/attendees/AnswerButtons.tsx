@@ -21,7 +21,7 @@ export function AnswerButtons({ connectionId, senderName, isCompact, onDeclined 
   const [answerConnection, { isLoading }] = useAnswerConnectionMutation();
 
   async function sendAnswer(state: AnswerConnectionRequest["state"]) {
-    const { error } = await answerConnection({ connectionId, state });
+    const { error } = await answerConnection({ connectionId, state, expectedState: "requested" });
     if (error) showError(error);
     else if (state === "accepted") showToast(t("requests.accepted", { name: senderName }));
     else onDeclined?.();

@@ -17,7 +17,7 @@ export function BlockUserSheet({ user: { id, name }, onBlocked, ...sheetProps }:
   const [blockUser] = useBlockUserMutation();
 
   async function confirmBlock() {
-    await blockUser(id).unwrap();
+    await blockUser({ id, name }).unwrap();
     showToast(t("block.done", { name }));
     onBlocked?.();
   }

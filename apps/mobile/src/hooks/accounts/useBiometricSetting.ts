@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useUpdateProfileMutation } from "../../api/accountsApi";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
-import { useCurrentUser } from "./useCurrentUser";
+import { biometricUnlockChanged, selectIsBiometricUnlockEnabled } from "../../store/accounts/accountSlice";
+import { useAppDispatch, useAppSelector } from "../useAppStore";
 import { useFeaturePrompt } from "./useFeaturePrompt";
 
 class BiometricCheckError extends Error {
@@ -13,16 +13,16 @@ class BiometricCheckError extends Error {
 export function useBiometricSetting() {
   const { t } = useTranslation(["auth", "common"]);
   const { biometrics } = useDeviceServices();
-  const { biometricEnabled: isEnabled } = useCurrentUser();
+  const dispatch = useAppDispatch();
+  const isEnabled = useAppSelector(selectIsBiometricUnlockEnabled);
   const { markAnswered } = useFeaturePrompt("biometrics");
-  const [updateProfile] = useUpdateProfileMutation();
   const [isAvailable, setIsAvailable] = useState(false);
 
   useEffect(() => void biometrics.isAvailable().then(setIsAvailable), [biometrics]);
 
   /** Enabling requires one successful prompt, which proves that the unlock will work. */
-  async function setBiometricEnabled(biometricEnabled: boolean): Promise<void> {
-    if (biometricEnabled) {
+  async function setBiometricEnabled(shouldEnable: boolean): Promise<void> {
+    if (shouldEnable) {
       const result = await biometrics.authenticate({
         message: t("offer.prompt"),
         cancelLabel: t("common:actions.cancel")
@@ -32,7 +32,7 @@ export function useBiometricSetting() {
       // Otherwise, disabling the setting would open the offer.
       markAnswered();
     }
-    await updateProfile({ biometricEnabled }).unwrap();
+    dispatch(biometricUnlockChanged(shouldEnable));
   }
 
   return { isAvailable, isEnabled, setBiometricEnabled };

@@ -46,7 +46,11 @@ export function AttendeeMenu({ attendee, onDisconnected }: AttendeeMenuProps) {
           message={t("remove.message")}
           confirmLabel={t("remove.confirm")}
           isDestructive
-          onConfirm={() => removeConnection(connection.id).unwrap().then(onDisconnected)}
+          onConfirm={() =>
+            removeConnection({ connectionId: connection.id, expectedState: "accepted" })
+              .unwrap()
+              .then(onDisconnected)
+          }
           {...removeSheet.sheetProps}
         />
       )}

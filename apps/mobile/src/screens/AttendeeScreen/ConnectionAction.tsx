@@ -46,7 +46,9 @@ export function ConnectionAction({ eventId, attendee, relationship, onDeclined }
         label={t("profile.withdraw")}
         variant="secondary"
         isDisabled={isOffline}
-        onPress={() => removeConnection(connectionId).unwrap().catch(showError)}
+        onPress={() =>
+          removeConnection({ connectionId, expectedState: "requested" }).unwrap().catch(showError)
+        }
       />
     );
   }

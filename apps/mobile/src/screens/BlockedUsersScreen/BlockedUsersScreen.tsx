@@ -24,7 +24,7 @@ export function BlockedUsersScreen() {
         renderItem={({ id, name, photoUrl }) => (
           <ListRow
             leading={<Avatar name={name} photoUrl={photoUrl} />}
-            title={name}
+            title={name || t("blocked.privateProfile")}
             trailing={
               <Button
                 label={t("blocked.unblock")}

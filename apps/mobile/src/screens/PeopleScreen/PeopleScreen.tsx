@@ -11,19 +11,13 @@ import { AttendeeList } from "./AttendeeList";
 import { GroupList } from "./GroupList";
 import { RequestCard } from "./RequestCard";
 
-/** No notification reports an accepted request or a removal. */
-const POLLING_INTERVAL_MS = 60_000;
-
 const views = ["everyone", "group"] as const;
 
 export function PeopleScreen({ eventId }: { eventId: string }) {
   const { t } = useTranslation("people");
   const userId = useCurrentUser().id;
   const [view, setView] = useState<(typeof views)[number]>("everyone");
-  const connectionsQuery = useListConnectionsQuery(eventId, {
-    pollingInterval: POLLING_INTERVAL_MS,
-    skipPollingIfUnfocused: true
-  });
+  const connectionsQuery = useListConnectionsQuery(eventId);
 
   const connections = connectionsQuery.currentData ?? [];
   const [incomingRequests, groupConnections] = partition(

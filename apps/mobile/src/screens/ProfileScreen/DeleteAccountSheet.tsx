@@ -8,6 +8,7 @@ import { useZodForm } from "../../hooks/forms/useZodForm";
 import { useAppDispatch } from "../../hooks/useAppStore";
 import { useToast } from "../../hooks/useToast";
 import { deleteAccount } from "../../store/accounts/sessionThunks";
+import { DeletionWarnings } from "./DeletionWarnings";
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(["profile", "auth"]);
@@ -30,6 +31,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
     >
       <Text color="textMuted">{t("deletion.message")}</Text>
+      <DeletionWarnings />
       <PasswordField control={form.control} name="password" label={t("auth:fields.password")} />
     </FormSheet>
   );

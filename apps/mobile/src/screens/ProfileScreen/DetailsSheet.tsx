@@ -7,21 +7,23 @@ import { nameInputProps, phoneInputProps } from "../../components/accounts/input
 import { FormSheet } from "../../components/forms/FormSheet";
 import { TextField } from "../../components/forms/TextField";
 import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
-import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useVersionedForm } from "../../hooks/forms/useVersionedForm";
 
 const detailsSchema = updateProfileRequestSchema.pick({ name: true, phone: true, city: true });
 
 export function DetailsSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(["profile", "auth"]);
   const { name, phone, city } = useCurrentUser();
-  const form = useZodForm(detailsSchema, { name, phone: formatPhoneNumber(phone), city: city ?? "" });
+  const storedValues = { name, phone: formatPhoneNumber(phone), city: city ?? "" };
+  // Only its user edits a profile, so it has no version.
+  const { form, saveChanges } = useVersionedForm(detailsSchema, storedValues, undefined);
   const [updateProfile] = useUpdateProfileMutation();
 
   return (
     <FormSheet
       form={form}
       title={t("details.title")}
-      onSubmit={(values) => updateProfile({ ...values, city: values.city || null }).unwrap()}
+      onSubmit={(values) => saveChanges(values, (changes) => updateProfile(changes).unwrap())}
       onClose={onClose}
     >
       <TextField control={form.control} name="name" label={t("auth:fields.name")} {...nameInputProps} />

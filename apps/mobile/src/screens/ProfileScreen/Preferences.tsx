@@ -1,5 +1,4 @@
 import type { UpdateProfileRequest } from "@rueda/shared/schemas/accounts";
-import { languages } from "@rueda/shared/schemas/fields";
 import { useRouter } from "expo-router";
 import Ban from "lucide-react-native/icons/ban";
 import Languages from "lucide-react-native/icons/languages";
@@ -8,7 +7,7 @@ import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 
 import { useUpdateProfileMutation } from "../../api/accountsApi";
-import { OptionSheet } from "../../components/sheets/OptionSheet";
+import { AppLanguageSheet } from "../../components/accounts/AppLanguageSheet";
 import { ListGroup } from "../../components/ui/ListGroup";
 import { ListRow } from "../../components/ui/ListRow";
 import { Section } from "../../components/ui/Section";
@@ -19,8 +18,6 @@ import { useSheet } from "../../hooks/sheets/useSheet";
 import { useToast } from "../../hooks/useToast";
 import { languageNames } from "../../i18n/languageNames";
 import { NotificationsRow } from "./NotificationsRow";
-
-const languageOptions = languages.map((value) => ({ value, label: languageNames[value] }));
 
 export function Preferences() {
   const { t } = useTranslation(["profile", "people"]);
@@ -66,9 +63,7 @@ export function Preferences() {
           onPress={() => router.navigate("/blocked-users")}
         />
       </ListGroup>
-      <OptionSheet
-        title={t("language")}
-        options={languageOptions}
+      <AppLanguageSheet
         value={user.language}
         onChange={(language) => saveChanges({ language })}
         {...languageSheet.sheetProps}

@@ -1,6 +1,8 @@
 import { formatPhoneNumber } from "@rueda/shared/rules/phoneNumber";
 import { compact } from "es-toolkit";
+import KeyRound from "lucide-react-native/icons/key-round";
 import LogOut from "lucide-react-native/icons/log-out";
+import Mail from "lucide-react-native/icons/mail";
 import Trash from "lucide-react-native/icons/trash";
 import UserRoundPen from "lucide-react-native/icons/user-round-pen";
 import { useState } from "react";
@@ -17,9 +19,12 @@ import { Section } from "../../components/ui/Section";
 import { Stack } from "../../components/ui/Stack";
 import { Text } from "../../components/ui/Text";
 import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
+import { DataExportRow } from "./DataExportRow";
 import { DeleteAccountSheet } from "./DeleteAccountSheet";
 import { DetailsSheet } from "./DetailsSheet";
+import { EmailSheet } from "./EmailSheet";
 import { OrganiserContact } from "./OrganiserContact";
+import { PasswordSheet } from "./PasswordSheet";
 import { Preferences } from "./Preferences";
 import { ProfilePhoto } from "./ProfilePhoto";
 
@@ -27,7 +32,7 @@ export function ProfileScreen() {
   const { t } = useTranslation(["profile", "common"]);
   const user = useCurrentUser();
   const { refetch } = useGetProfileQuery();
-  const [activeSheet, setActiveSheet] = useState<"details" | "signOut" | "deletion">();
+  const [activeSheet, setActiveSheet] = useState<"details" | "email" | "password" | "signOut" | "deletion">();
   const closeSheet = () => setActiveSheet(undefined);
 
   return (
@@ -46,6 +51,8 @@ export function ProfileScreen() {
           subtitle={compact([formatPhoneNumber(user.phone), user.city]).join(" · ")}
           onPress={() => setActiveSheet("details")}
         />
+        <ListRow icon={Mail} title={t("email.title")} onPress={() => setActiveSheet("email")} />
+        <ListRow icon={KeyRound} title={t("password.title")} onPress={() => setActiveSheet("password")} />
       </ListGroup>
       <Preferences />
       <Section title={t("help")}>
@@ -53,6 +60,7 @@ export function ProfileScreen() {
         <LegalLinks />
       </Section>
       <ListGroup>
+        <DataExportRow />
         <ListRow
           icon={LogOut}
           tone="neutral"
@@ -69,6 +77,8 @@ export function ProfileScreen() {
         />
       </ListGroup>
       {activeSheet === "details" && <DetailsSheet onClose={closeSheet} />}
+      {activeSheet === "email" && <EmailSheet onClose={closeSheet} />}
+      {activeSheet === "password" && <PasswordSheet onClose={closeSheet} />}
       {activeSheet === "deletion" && <DeleteAccountSheet onClose={closeSheet} />}
       <SignOutSheet isVisible={activeSheet === "signOut"} onClose={closeSheet} />
     </Screen>

@@ -3,7 +3,7 @@ import { resetPasswordRequestSchema } from "@rueda/shared/schemas/accounts";
 import Mail from "lucide-react-native/icons/mail";
 import { useTranslation } from "react-i18next";
 
-import { useRequestResetCodeMutation, useResetPasswordMutation } from "../../api/authApi";
+import { useResetPasswordMutation } from "../../api/authApi";
 import { PasswordField } from "../../components/forms/PasswordField";
 import { TextField } from "../../components/forms/TextField";
 import { Banner } from "../../components/ui/Banner";
@@ -14,6 +14,7 @@ import { Stack } from "../../components/ui/Stack";
 import { useSessionForm } from "../../hooks/accounts/useSessionForm";
 import { useZodForm } from "../../hooks/forms/useZodForm";
 import { useToast } from "../../hooks/useToast";
+import { useResetCodeRequest } from "./useResetCodeRequest";
 
 interface NewPasswordStepProps {
   email: string;
@@ -24,14 +25,17 @@ export function NewPasswordStep({ email, onBack }: NewPasswordStepProps) {
   const { t } = useTranslation("auth");
   const { showToast, showError } = useToast();
   const form = useZodForm(resetPasswordRequestSchema, { email, code: "", password: "" });
-  const [requestResetCode] = useRequestResetCodeMutation();
-  const [resetPassword, { error }] = useResetPasswordMutation();
+  const { requestResetCode } = useResetCodeRequest();
+  const [resetPassword, { error, reset: clearError }] = useResetPasswordMutation();
   const { submitForm, isSubmitting } = useSessionForm(form, resetPassword);
 
-  const resendCode = () =>
-    requestResetCode({ email })
-      .unwrap()
-      .then(() => showToast(t("reset.codeResent")), showError);
+  async function resendCode() {
+    const result = await requestResetCode(email);
+    if (result.error) return showError(result.error);
+    clearError();
+    form.resetField("code");
+    showToast(t("reset.codeResent"));
+  }
 
   const footer = (
     <>

@@ -1,7 +1,6 @@
 import { resetCodeRequestSchema } from "@rueda/shared/schemas/accounts";
 import { useTranslation } from "react-i18next";
 
-import { useRequestResetCodeMutation } from "../../api/authApi";
 import { emailInputProps } from "../../components/accounts/inputProps";
 import { TextField } from "../../components/forms/TextField";
 import { Button } from "../../components/ui/Button";
@@ -10,6 +9,7 @@ import { Screen } from "../../components/ui/Screen";
 import { Text } from "../../components/ui/Text";
 import { useZodForm } from "../../hooks/forms/useZodForm";
 import { usePendingAction } from "../../hooks/usePendingAction";
+import { useResetCodeRequest } from "./useResetCodeRequest";
 
 interface RequestCodeStepProps {
   initialEmail: string;
@@ -19,11 +19,11 @@ interface RequestCodeStepProps {
 export function RequestCodeStep({ initialEmail, onCodeSent }: RequestCodeStepProps) {
   const { t } = useTranslation("auth");
   const form = useZodForm(resetCodeRequestSchema, { email: initialEmail });
-  const [requestResetCode, { error }] = useRequestResetCodeMutation();
+  const { requestResetCode, error } = useResetCodeRequest();
 
   const { runAction: submitForm, isPending } = usePendingAction(
     form.handleSubmit(async ({ email }) => {
-      const result = await requestResetCode({ email });
+      const result = await requestResetCode(email);
       if (!result.error) onCodeSent(email);
     })
   );

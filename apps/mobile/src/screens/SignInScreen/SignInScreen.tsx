@@ -17,6 +17,7 @@ import { useZodForm } from "../../hooks/forms/useZodForm";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { selectIsSessionExpired } from "../../store/accounts/authSlice";
 import { BrandHeader } from "./BrandHeader";
+import { LanguageButton } from "./LanguageButton";
 
 export function SignInScreen() {
   const { t } = useTranslation("auth");
@@ -41,7 +42,10 @@ export function SignInScreen() {
 
   return (
     <Screen variant="plain" footer={footer}>
-      <BrandHeader />
+      <Stack gap="xs">
+        <LanguageButton />
+        <BrandHeader />
+      </Stack>
       {isSessionExpired && <Banner message={t("signIn.sessionExpired")} />}
       <Stack gap="lg">
         <TextField

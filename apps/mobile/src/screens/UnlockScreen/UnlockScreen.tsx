@@ -6,6 +6,7 @@ import { useSignInMutation } from "../../api/authApi";
 import { ForgotPasswordButton } from "../../components/accounts/ForgotPasswordButton";
 import { SignOutSheet } from "../../components/accounts/SignOutSheet";
 import { PasswordField } from "../../components/forms/PasswordField";
+import { Banner } from "../../components/ui/Banner";
 import { BrandMark } from "../../components/ui/BrandMark";
 import { Button } from "../../components/ui/Button";
 import { ErrorBanner } from "../../components/ui/ErrorBanner";
@@ -16,6 +17,7 @@ import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
 import { useSessionForm } from "../../hooks/accounts/useSessionForm";
 import { useZodForm } from "../../hooks/forms/useZodForm";
 import { useSheet } from "../../hooks/sheets/useSheet";
+import { useNetworkStatus } from "../../hooks/useNetworkStatus";
 import { createStyles } from "../../theme/createStyles";
 import { QrShortcuts } from "./QrShortcuts";
 import { useBiometricUnlock } from "./useBiometricUnlock";
@@ -24,8 +26,9 @@ export function UnlockScreen() {
   const { t } = useTranslation("auth");
   const styles = useStyles();
   const { name, email } = useCurrentUser();
+  const { isOffline } = useNetworkStatus();
   const signOutSheet = useSheet();
-  const { isPasswordRequired, isPrompting, showPrompt, requirePassword } = useBiometricUnlock();
+  const { isPasswordRequired, canPrompt, isPrompting, showPrompt, requirePassword } = useBiometricUnlock();
   const form = useZodForm(loginRequestSchema, { email, password: "" });
   const [signIn, { error }] = useSignInMutation();
   const { submitForm, isSubmitting } = useSessionForm(form, signIn);
@@ -34,6 +37,16 @@ export function UnlockScreen() {
     <>
       <ErrorBanner error={error} />
       <Button label={t("signIn.submit")} isLoading={isSubmitting} onPress={submitForm} />
+      {canPrompt && (
+        <Button
+          variant="ghost"
+          isCompact
+          icon={ScanFace}
+          label={t("unlock.useBiometrics")}
+          isLoading={isPrompting}
+          onPress={showPrompt}
+        />
+      )}
     </>
   ) : (
     <>
@@ -64,6 +77,7 @@ export function UnlockScreen() {
         </Stack>
         {isPasswordRequired && (
           <Stack>
+            {isOffline && <Banner message={t("unlock.passwordOffline")} />}
             <PasswordField
               control={form.control}
               name="password"

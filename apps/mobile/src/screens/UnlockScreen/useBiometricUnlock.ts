@@ -8,17 +8,20 @@ import { unlockSession } from "../../store/accounts/sessionThunks";
 
 const MAX_FAILURE_COUNT = 3;
 
-/** Prompts on mount, and requires the password when biometrics cannot release the tokens. */
+/** Prompts on mount, and shows the password form when biometrics cannot release the tokens. */
 export function useBiometricUnlock() {
   const { t } = useTranslation(["auth", "common"]);
   const dispatch = useAppDispatch();
   const { biometrics } = useDeviceServices();
   const failureCount = useRef(0);
   const [isPasswordRequired, setIsPasswordRequired] = useState(false);
+  const [canPrompt, setCanPrompt] = useState(true);
   const requirePassword = () => setIsPasswordRequired(true);
 
   const { runAction: showPrompt, isPending: isPrompting } = usePendingAction(async () => {
-    if (!(await biometrics.isAvailable())) return requirePassword();
+    const isAvailable = await biometrics.isAvailable();
+    setCanPrompt(isAvailable);
+    if (!isAvailable) return requirePassword();
 
     const result = await biometrics.authenticate({
       message: t("unlock.prompt"),
@@ -37,5 +40,5 @@ export function useBiometricUnlock() {
   const showFirstPrompt = useEffectEvent(showPrompt);
   useEffect(() => showFirstPrompt(), []);
 
-  return { isPasswordRequired, isPrompting, showPrompt, requirePassword };
+  return { isPasswordRequired, canPrompt, isPrompting, showPrompt, requirePassword };
 }

@@ -20,7 +20,7 @@ export function RoleSheet({ user, onClose }: { user: User; onClose: () => void }
   const isSelfDemotion = user.id === currentUser.id && selectedRole !== "staff";
 
   async function saveRole() {
-    await setRole({ userId: user.id, role: selectedRole }).unwrap();
+    await setRole({ userId: user.id, role: selectedRole, expectedRole: user.role }).unwrap();
     showToast(t("common:saved"));
     if (isSelfDemotion) router.dismissTo("/");
   }
@@ -29,7 +29,7 @@ export function RoleSheet({ user, onClose }: { user: User; onClose: () => void }
     <ConfirmSheet
       isVisible
       title={user.name}
-      message={user.email}
+      message={`${user.email} · ${t(`roles.${user.role}`)}`}
       confirmLabel={t("users.saveRole")}
       isDestructive={isSelfDemotion}
       onConfirm={saveRole}

@@ -3,6 +3,7 @@ import UserSearch from "lucide-react-native/icons/user-search";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { flattenPages } from "../../api/client/pagination";
 import { useSearchUsersInfiniteQuery } from "../../api/usersApi";
 import { UserRow } from "../../components/accounts/UserRow";
 import { ChipRow } from "../../components/ui/ChipRow";
@@ -19,6 +20,8 @@ export function UsersScreen() {
   const [role, setRole] = useState<Role>();
   const [selectedUser, setSelectedUser] = useState<User>();
   const usersQuery = useSearchUsersInfiniteQuery({ query: useDebouncedValue(searchText.trim()), role });
+  const refetchedUser =
+    usersQuery.data && flattenPages(usersQuery.data).find(({ id }) => id === selectedUser?.id);
 
   const roleOptions: Option<Role | undefined>[] = [
     { value: undefined, label: t("users.everyone") },
@@ -41,7 +44,9 @@ export function UsersScreen() {
         renderItem={(user) => <UserRow user={user} onPress={() => setSelectedUser(user)} />}
         empty={{ icon: UserSearch, title: t("users.empty"), message: t("users.searchHint") }}
       />
-      {selectedUser && <RoleSheet user={selectedUser} onClose={() => setSelectedUser(undefined)} />}
+      {selectedUser && (
+        <RoleSheet user={refetchedUser ?? selectedUser} onClose={() => setSelectedUser(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -9,14 +9,19 @@ export type FeaturePrompt = "biometrics" | "notifications";
 interface AccountState {
   user: User | null;
   answeredOffers: FeaturePrompt[];
+  /** Chosen per phone, and never sent to the server. */
+  isBiometricUnlockEnabled: boolean;
 }
 
-const initialState: AccountState = { user: null, answeredOffers: [] };
+const initialState: AccountState = { user: null, answeredOffers: [], isBiometricUnlockEnabled: false };
 
 export const accountSlice = createSlice({
   name: "account",
   initialState,
   reducers: {
+    biometricUnlockChanged(state, action: PayloadAction<boolean>) {
+      state.isBiometricUnlockEnabled = action.payload;
+    },
     featurePromptAnswered(state, action: PayloadAction<FeaturePrompt>) {
       if (!state.answeredOffers.includes(action.payload)) state.answeredOffers.push(action.payload);
     }
@@ -27,9 +32,11 @@ export const accountSlice = createSlice({
     }),
   selectors: {
     selectUser: (state) => state.user,
+    selectIsBiometricUnlockEnabled: (state) => state.isBiometricUnlockEnabled,
     selectIsFeaturePromptAnswered: (state, prompt: FeaturePrompt) => state.answeredOffers.includes(prompt)
   }
 });
 
-export const { featurePromptAnswered } = accountSlice.actions;
-export const { selectUser, selectIsFeaturePromptAnswered } = accountSlice.selectors;
+export const { biometricUnlockChanged, featurePromptAnswered } = accountSlice.actions;
+export const { selectUser, selectIsBiometricUnlockEnabled, selectIsFeaturePromptAnswered } =
+  accountSlice.selectors;

@@ -4,7 +4,7 @@ import { Image } from "expo-image";
 import { baseApi } from "../../api/client/baseApi";
 import { signedOut, tokensReceived, stateRehydrated } from "../../api/client/clientState";
 import type { DeviceServices } from "../../device/DeviceServices";
-import { i18n } from "../../i18n/i18n";
+import { getDeviceLanguage, i18n } from "../../i18n/i18n";
 import type { RootState } from "../rootReducer";
 import { selectUser } from "./accountSlice";
 import { restoreSession } from "./sessionThunks";
@@ -34,6 +34,7 @@ export function createSessionMiddleware(services: DeviceServices) {
         removeTokens(services.tokenStorage),
         services.notifications.clearAll(),
         services.fileSharing.deleteCachedFiles(),
+        services.photoStorage.deleteAllPhotos(),
         Image.clearMemoryCache(),
         Image.clearDiskCache()
       ]);
@@ -44,8 +45,7 @@ export function createSessionMiddleware(services: DeviceServices) {
     predicate: (_action, state, previousState) =>
       selectUser(state)?.language !== selectUser(previousState)?.language,
     effect: async (_action, { getState }) => {
-      const user = selectUser(getState());
-      if (user) await i18n.changeLanguage(user.language);
+      await i18n.changeLanguage(selectUser(getState())?.language ?? getDeviceLanguage());
     }
   });
 

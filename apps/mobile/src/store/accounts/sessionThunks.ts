@@ -1,12 +1,14 @@
-import type { AuthResult } from "@rueda/shared/schemas/accounts";
+import type { SessionRevocation, SignInResult } from "@rueda/shared/schemas/accounts";
 
 import { userReceived } from "../../api/accountsApi";
 import { sendAuthorizedRequest } from "../../api/client/baseQuery";
-import { selectRefreshToken, signedOut, tokensReceived, selectApiUrl } from "../../api/client/clientState";
+import { selectAccessToken, signedOut, tokensReceived, selectApiUrl } from "../../api/client/clientState";
+import { readTokenClaims } from "../../api/client/readTokenClaims";
 import { sendRequest } from "../../api/client/sendRequest";
 import type { AppThunk } from "../createStore";
-import { selectUser } from "./accountSlice";
+import { selectIsBiometricUnlockEnabled, selectUser } from "./accountSlice";
 import { sessionLocked } from "./authSlice";
+import { deviceTokenReceived, revocationDelivered, revocationQueued } from "./deviceSlice";
 import { readTokens } from "./storedTokens";
 
 /** Releases the stored tokens. Resolves with false, and stays locked, when they cannot be read. */
@@ -24,28 +26,36 @@ export function restoreSession(): AppThunk<Promise<void>> {
     const user = selectUser(getState());
     // Signing out also removes tokens that the iOS keychain retained from a previous installation.
     if (!user) dispatch(signedOut());
-    else if (user.biometricEnabled) dispatch(sessionLocked());
+    else if (selectIsBiometricUnlockEnabled(getState())) dispatch(sessionLocked());
     else await dispatch(unlockSession());
   };
 }
 
-/** Asks the server to delete the stored session and its push token, without waiting for the response. */
-function revokeSession(): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, { tokenStorage }) => {
-    const refreshToken = selectRefreshToken(getState()) ?? (await readTokens(tokenStorage))?.refreshToken;
-    if (!refreshToken) return;
-    void sendRequest(selectApiUrl(getState()), {
+/** `SessionRevocationTask` sends the revocation as soon as there is a connection. */
+function queueRevocation({ isReplaced }: { isReplaced: boolean }): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { tokenStorage }) => {
+    const accessToken = selectAccessToken(getState()) ?? (await readTokens(tokenStorage))?.accessToken;
+    if (!accessToken) return;
+    dispatch(revocationQueued({ authSessionId: readTokenClaims(accessToken).sid, isReplaced }));
+  };
+}
+
+/** Ends a session on the server, with its pushes and location sharing. After a failure it stays queued. */
+export function sendRevocation(revocation: SessionRevocation): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { error } = await sendRequest(selectApiUrl(getState()), {
       url: "/auth/logout",
       method: "POST",
-      body: { refreshToken }
+      body: revocation
     });
+    if (!error) dispatch(revocationDelivered(revocation));
   };
 }
 
 /** Clears the device, online or not. */
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    await dispatch(revokeSession());
+    await dispatch(queueRevocation({ isReplaced: false }));
     dispatch(signedOut());
   };
 }
@@ -59,14 +69,16 @@ export function deleteAccount(body: { password: string }): AppThunk<Promise<void
   };
 }
 
-export function startSession({ user, ...tokens }: AuthResult): AppThunk<Promise<void>> {
+export function startSession({ user, deviceToken, ...tokens }: SignInResult): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const lockedUser = selectUser(getState());
     if (lockedUser) {
-      await dispatch(revokeSession());
       // A password reset that starts on the unlock screen can end in another account.
-      if (lockedUser.id !== user.id) dispatch(signedOut());
+      const isSameUser = lockedUser.id === user.id;
+      await dispatch(queueRevocation({ isReplaced: isSameUser }));
+      if (!isSameUser) dispatch(signedOut());
     }
+    dispatch(deviceTokenReceived(deviceToken));
     dispatch(userReceived(user));
     dispatch(tokensReceived(tokens));
   };

@@ -1,46 +1,91 @@
 import { addMinutes } from "date-fns/addMinutes";
+import { differenceInHours } from "date-fns/differenceInHours";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { maxBy } from "es-toolkit";
 
 import { AppError } from "../../../appError.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import {
-  deleteAttemptCounter,
-  getAttemptCount,
-  incrementAttemptCount
+  deleteAttemptCounters,
+  incrementAttemptCounter,
+  listAttemptCounters
 } from "../infrastructure/attemptRepository.ts";
-import { hashSecret } from "../infrastructure/tokens.ts";
+import { hashSecret, isDeviceTokenValid } from "../infrastructure/tokens.ts";
 
-/** Limits are per account, not per IP address, which a whole hotel shares. */
+/**
+ * Every limit is for one e-mail address. A client cannot exhaust `maxPerAccount` alone, so it cannot lock
+ * the owner out, and any number of clients cannot exceed it.
+ */
 const attemptLimits = {
-  wrongPassword: { maxAttempts: 10, windowMinutes: 15 },
-  resetRequest: { maxAttempts: 5, windowMinutes: 60 },
-  resetCode: { maxAttempts: 5, windowMinutes: 60 }
+  wrongPassword: { maxPerClient: 10, maxPerAccount: 30, windowMinutes: 15 },
+  resetRequest: { maxPerClient: 5, maxPerAccount: 15, windowMinutes: 60 },
+  resetCode: { maxPerClient: 5, maxPerAccount: 15, windowMinutes: 60 },
+  dailyResetCode: { maxPerClient: 15, maxPerAccount: 45, windowMinutes: 24 * 60 }
 };
+type AttemptKind = keyof typeof attemptLimits;
+
+export interface ClientInput {
+  /** The IP address of the request. */
+  clientAddress: string;
+}
+
+interface Attempt extends ClientInput {
+  email: string;
+  /** Undefined when `email` has no account. */
+  userId: string | undefined;
+  deviceToken?: string;
+}
+
+/** A phone that has signed in before has its own counter, even on a network that it shares with a stranger. */
+function getLimitsByKey(secret: string, kind: AttemptKind, attempt: Attempt): Map<string, number> {
+  const { email, userId, clientAddress, deviceToken } = attempt;
+  const { maxPerClient, maxPerAccount } = attemptLimits[kind];
+  const hashKey = (scope: string) => hashSecret(secret, "attempt-key", `${kind}:${email}:${scope}`);
+
+  if (userId && deviceToken && isDeviceTokenValid(secret, deviceToken, userId)) {
+    return new Map([[hashKey("known-device"), maxPerClient]]);
+  }
+  // The client's counter is first, so that its refused attempts do not count for the account.
+  return new Map([
+    [hashKey(clientAddress), maxPerClient],
+    [hashKey("account"), maxPerAccount]
+  ]);
+}
+
+function createLimitError(kind: AttemptKind, expiresAt: string, now: Date): AppError {
+  return new AppError("RATE_LIMITED", `the ${kind} limit is reached until ${expiresAt}`, {
+    reason: kind,
+    retryAfterMinutes: differenceInMinutes(expiresAt, now, { roundingMethod: "ceil" }),
+    retryAfterHours: differenceInHours(expiresAt, now, { roundingMethod: "ceil" })
+  });
+}
 
 export function getAttemptLimiter(
   { database, settings, clock }: Dependencies,
-  kind: keyof typeof attemptLimits,
-  email: string
+  kind: AttemptKind,
+  attempt: Attempt
 ) {
-  const { maxAttempts, windowMinutes } = attemptLimits[kind];
-  const keyHash = hashSecret(settings.tokenSecret, "attempt-key", `${kind}:${email}`);
-
-  function requireWithinLimit(attemptCount: number): void {
-    if (attemptCount > maxAttempts) {
-      throw new AppError(
-        "RATE_LIMITED",
-        `more than ${maxAttempts} ${kind} attempts in ${windowMinutes} minutes`
-      );
-    }
-  }
+  const limitsByKey = getLimitsByKey(settings.tokenSecret, kind, attempt);
+  const keyHashes = [...limitsByKey.keys()];
 
   return {
     async requireRemainingAttempt() {
-      requireWithinLimit((await getAttemptCount(database, keyHash, clock.now())) + 1);
+      const now = clock.now();
+      const counters = await listAttemptCounters(database, keyHashes, now);
+      const exhaustedCounter = maxBy(
+        counters.filter(({ keyHash, attemptCount }) => attemptCount >= (limitsByKey.get(keyHash) ?? 0)),
+        ({ expiresAt }) => Date.parse(expiresAt)
+      );
+      if (exhaustedCounter) throw createLimitError(kind, exhaustedCounter.expiresAt, now);
     },
     async recordAttempt() {
       const now = clock.now();
-      requireWithinLimit(await incrementAttemptCount(database, keyHash, now, addMinutes(now, windowMinutes)));
+      const windowEnd = addMinutes(now, attemptLimits[kind].windowMinutes);
+      for (const [keyHash, maxAttemptCount] of limitsByKey) {
+        const { attemptCount, expiresAt } = await incrementAttemptCounter(database, keyHash, now, windowEnd);
+        if (attemptCount > maxAttemptCount) throw createLimitError(kind, expiresAt, now);
+      }
     },
-    resetAttempts: () => deleteAttemptCounter(database, keyHash)
+    resetAttempts: () => deleteAttemptCounters(database, keyHashes)
   };
 }

@@ -1,6 +1,12 @@
 import { randomBytes } from "node:crypto";
 
-import type { AuthResult, LoginRequest, User } from "@rueda/shared/schemas/accounts";
+import type {
+  AuthResult,
+  LoginRequest,
+  LogoutRequest,
+  SignInResult,
+  User
+} from "@rueda/shared/schemas/accounts";
 import { addDays } from "date-fns/addDays";
 
 import { AppError } from "../../../appError.ts";
@@ -9,13 +15,21 @@ import type { Dependencies } from "../../../dependencies.ts";
 import { publishAccessChange } from "../../../realtime/signals.ts";
 import {
   deleteAuthSession,
+  deleteAuthSessionByToken,
   findIdentity,
   insertAuthSession,
   rotateRefreshToken,
   type Identity
 } from "../infrastructure/authSessionRepository.ts";
-import { hashSecret, signAccessToken, verifyAccessToken } from "../infrastructure/tokens.ts";
-import { verifyCredentials } from "./verifyCredentials.ts";
+import {
+  createDeviceToken,
+  hashSecret,
+  signAccessToken,
+  verifyAccessToken
+} from "../infrastructure/tokens.ts";
+import type { AccountHooks } from "./accountHooks.ts";
+import type { ClientInput } from "./attemptLimits.ts";
+import { requireCredentials } from "./verifyCredentials.ts";
 
 /** Each refresh restarts this period. It spans the months between a booking and its event. */
 const AUTH_SESSION_TTL_DAYS = 365;
@@ -23,7 +37,7 @@ const AUTH_SESSION_TTL_DAYS = 365;
 export async function startAuthSession(
   { database, settings, clock }: Dependencies,
   user: User
-): Promise<AuthResult> {
+): Promise<SignInResult> {
   const now = clock.now();
   const refreshToken = randomBytes(32).toString("base64url");
   const authSessionId = await insertAuthSession(database, {
@@ -31,13 +45,19 @@ export async function startAuthSession(
     refreshTokenHash: hashSecret(settings.tokenSecret, "refresh-token", refreshToken),
     expiresAt: addDays(now, AUTH_SESSION_TTL_DAYS).toISOString()
   });
-  return { accessToken: signAccessToken(settings.tokenSecret, authSessionId, now), refreshToken, user };
+  return {
+    accessToken: signAccessToken(settings.tokenSecret, authSessionId, now),
+    refreshToken,
+    deviceToken: createDeviceToken(settings.tokenSecret, user.id),
+    user
+  };
 }
 
-export async function signIn(dependencies: Dependencies, request: LoginRequest): Promise<AuthResult> {
-  const user = await verifyCredentials(dependencies, request);
-  if (!user) throw new AppError("INVALID_CREDENTIALS", "email or password is incorrect");
-  return startAuthSession(dependencies, user);
+export async function signIn(
+  dependencies: Dependencies,
+  input: LoginRequest & ClientInput
+): Promise<SignInResult> {
+  return startAuthSession(dependencies, await requireCredentials(dependencies, input));
 }
 
 export async function refreshAuthSession(
@@ -63,13 +83,24 @@ export async function refreshAuthSession(
 }
 
 /** Deleting the session also deletes the device's push token. */
-export async function signOut({ database, settings }: Dependencies, refreshToken: string): Promise<void> {
+export async function signOut(
+  { database, settings }: Dependencies,
+  hooks: AccountHooks,
+  request: LogoutRequest
+): Promise<void> {
   await runTransaction(database, async (transaction) => {
-    const userId = await deleteAuthSession(
-      transaction,
-      hashSecret(settings.tokenSecret, "refresh-token", refreshToken)
-    );
-    if (userId) await publishAccessChange(transaction, userId);
+    const userId =
+      "authSessionId" in request
+        ? await deleteAuthSession(transaction, request.authSessionId)
+        : await deleteAuthSessionByToken(
+            transaction,
+            hashSecret(settings.tokenSecret, "refresh-token", request.refreshToken)
+          );
+    if (!userId) return;
+
+    const isReplaced = "isReplaced" in request && request.isReplaced;
+    if (!isReplaced) await hooks.onSignOut(transaction, userId);
+    await publishAccessChange(transaction, userId);
   });
 }
 

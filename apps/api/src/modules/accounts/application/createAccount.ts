@@ -1,34 +1,51 @@
-import type { AuthResult, RegisterRequest, Role, User } from "@rueda/shared/schemas/accounts";
+import type { RegisterRequest, Role, SignInResult, User } from "@rueda/shared/schemas/accounts";
 
 import { AppError } from "../../../appError.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { hashPassword } from "../infrastructure/passwords.ts";
 import { insertUser } from "../infrastructure/userRepository.ts";
+import type { ClientInput } from "./attemptLimits.ts";
 import { startAuthSession } from "./authSessions.ts";
+import { verifyCredentials } from "./verifyCredentials.ts";
 
-export async function createAccount(
-  { database, clock }: Pick<Dependencies, "database" | "clock">,
-  { email, password, name, phone, language, role }: RegisterRequest & { role: Role }
-): Promise<User> {
+type AccountDependencies = Pick<Dependencies, "database" | "clock">;
+type NewAccount = RegisterRequest & { role: Role };
+
+export function createEmailTakenError(email: string): AppError {
+  return new AppError("EMAIL_TAKEN", `email ${email} already has an account`);
+}
+
+/** Returns undefined when the e-mail address is taken. */
+async function insertAccount(
+  { database, clock }: AccountDependencies,
+  { email, password, name, phone, language, role }: NewAccount
+): Promise<User | undefined> {
   const passwordHash = await hashPassword(password);
   const termsAcceptedAt = clock.now().toISOString();
-  const user = await insertUser(database, {
-    email,
-    passwordHash,
-    name,
-    phone,
-    language,
-    role,
-    termsAcceptedAt
-  });
-  if (!user) throw new AppError("EMAIL_TAKEN", `email ${email} already has an account`);
+  return insertUser(database, { email, passwordHash, name, phone, language, role, termsAcceptedAt });
+}
+
+export async function createAccount(dependencies: AccountDependencies, account: NewAccount): Promise<User> {
+  const user = await insertAccount(dependencies, account);
+  if (!user) throw createEmailTakenError(account.email);
   return user;
 }
 
+/** A wrong password counts against the sign-in throttle. */
+async function requireRepeatedSignUp(
+  dependencies: Dependencies,
+  input: RegisterRequest & ClientInput
+): Promise<User> {
+  const user = await verifyCredentials(dependencies, input);
+  if (user?.name !== input.name || user.phone !== input.phone) throw createEmailTakenError(input.email);
+  return user;
+}
+
+/** A repeat of the request signs in, because the response to the first may have been lost. */
 export async function registerAttendee(
   dependencies: Dependencies,
-  request: RegisterRequest
-): Promise<AuthResult> {
-  const user = await createAccount(dependencies, { ...request, role: "attendee" });
-  return startAuthSession(dependencies, user);
+  input: RegisterRequest & ClientInput
+): Promise<SignInResult> {
+  const newUser = await insertAccount(dependencies, { ...input, role: "attendee" });
+  return startAuthSession(dependencies, newUser ?? (await requireRepeatedSignUp(dependencies, input)));
 }

@@ -1,6 +1,6 @@
 import { randomInt } from "node:crypto";
 
-import { RESET_CODE_LENGTH } from "@rueda/shared/schemas/accounts";
+import { RESET_CODE_LENGTH, type ResetCodeRequest } from "@rueda/shared/schemas/accounts";
 import { addMinutes } from "date-fns/addMinutes";
 
 import { AppError } from "../../../appError.ts";
@@ -9,17 +9,24 @@ import { resetEmailTexts } from "../domain/resetEmailTexts.ts";
 import { savePasswordReset } from "../infrastructure/passwordResetRepository.ts";
 import { hashSecret } from "../infrastructure/tokens.ts";
 import { findUserByEmail } from "../infrastructure/userRepository.ts";
-import { getAttemptLimiter } from "./attemptLimits.ts";
+import { getAttemptLimiter, type ClientInput } from "./attemptLimits.ts";
 
 const RESET_CODE_TTL_MINUTES = 15;
 
 /** Sends the e-mail directly: a queued job would store the code in plain text. */
-export async function requestResetCode(dependencies: Dependencies, email: string): Promise<void> {
+export async function requestResetCode(
+  dependencies: Dependencies,
+  input: ResetCodeRequest & ClientInput
+): Promise<void> {
   const { database, settings, clock, mailer, logger } = dependencies;
   if (!mailer) throw new AppError("FEATURE_UNAVAILABLE", "no mailer is configured");
-  await getAttemptLimiter(dependencies, "resetRequest", email).recordAttempt();
 
-  const user = await findUserByEmail(database, email);
+  const user = await findUserByEmail(database, input.email);
+  const attempt = { ...input, userId: user?.id };
+  // A code is sent only when it can be used, and each code has its own attempts.
+  await getAttemptLimiter(dependencies, "dailyResetCode", attempt).requireRemainingAttempt();
+  await getAttemptLimiter(dependencies, "resetRequest", attempt).recordAttempt();
+  await getAttemptLimiter(dependencies, "resetCode", attempt).resetAttempts();
   if (!user) return;
 
   const code = String(randomInt(10 ** RESET_CODE_LENGTH)).padStart(RESET_CODE_LENGTH, "0");
@@ -31,7 +38,7 @@ export async function requestResetCode(dependencies: Dependencies, email: string
 
   try {
     await mailer.sendEmail({
-      to: email,
+      to: user.email,
       ...resetEmailTexts[user.language](code, RESET_CODE_TTL_MINUTES)
     });
   } catch (error) {

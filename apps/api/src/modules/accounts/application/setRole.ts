@@ -1,28 +1,35 @@
-import type { Role, User } from "@rueda/shared/schemas/accounts";
+import type { SetRoleRequest, User } from "@rueda/shared/schemas/accounts";
 
 import { AppError, createNotFoundError } from "../../../appError.ts";
 import { runTransaction, type Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { publishAccessChange } from "../../../realtime/signals.ts";
-import { lockStaffIds, updateUser } from "../infrastructure/userRepository.ts";
+import { findUser, listStaffIds, lockRoles, updateUser } from "../infrastructure/userRepository.ts";
 
-/** Locks the staff rows, so that two staff accounts cannot remove each other concurrently. */
+/** Call it under `lockRoles`, so that two staff accounts cannot remove each other concurrently. */
 export async function requireAnotherStaffAccount(transaction: Transaction, userId: string): Promise<void> {
-  const staffIds = await lockStaffIds(transaction);
+  const staffIds = await listStaffIds(transaction);
   if (staffIds.length === 1 && staffIds[0] === userId) {
     throw new AppError("LAST_STAFF_ACCOUNT", `user ${userId} is the last staff account`);
   }
 }
 
 export function setRole(
-  { database }: Dependencies,
-  { userId, role }: { userId: string; role: Role }
+  dependencies: Dependencies,
+  { userId, role, expectedRole }: SetRoleRequest & { userId: string }
 ): Promise<User> {
-  return runTransaction(database, async (transaction) => {
-    if (role !== "staff") await requireAnotherStaffAccount(transaction, userId);
-    const user = await updateUser(transaction, userId, { role });
+  return runTransaction(dependencies.database, async (transaction) => {
+    await lockRoles(transaction);
+    const user = await findUser(transaction, userId);
     if (!user) throw createNotFoundError("user", userId);
+    if (user.role === role) return user;
+    if (expectedRole && expectedRole !== user.role) {
+      throw new AppError("VERSION_CONFLICT", `role ${user.role} differs from expectedRole ${expectedRole}`);
+    }
+
+    await requireAnotherStaffAccount(transaction, userId);
+    await updateUser(transaction, userId, { role });
     await publishAccessChange(transaction, userId);
-    return user;
+    return { ...user, role };
   });
 }

@@ -1,4 +1,6 @@
 import {
+  changeEmailRequestSchema,
+  changePasswordRequestSchema,
   pushTokenRequestSchema,
   setRoleRequestSchema,
   updateProfileRequestSchema,
@@ -16,20 +18,44 @@ import {
   staffAccess,
   type App
 } from "../../../http/routing.ts";
+import type { AccountHooks } from "../application/accountHooks.ts";
+import { changeEmail, changePassword } from "../application/changeCredentials.ts";
 import { registerPushToken } from "../application/registerPushToken.ts";
 import { setRole } from "../application/setRole.ts";
 import { updateProfile } from "../application/updateProfile.ts";
-import { findUser, searchUsers } from "../infrastructure/userRepository.ts";
+import { findContactableUser, searchUsers } from "../infrastructure/userRepository.ts";
+import { getClientInput } from "./getClientInput.ts";
 
 const userResponse = buildResponseSchema(userSchema);
 
-export function registerUserRoutes(app: App, dependencies: Dependencies): void {
+export function registerUserRoutes(app: App, dependencies: Dependencies, hooks: AccountHooks): void {
   app.get("/me", { schema: { response: userResponse } }, async ({ user }) => ({ data: user }));
 
   app.patch(
     "/me",
     { schema: { body: updateProfileRequestSchema, response: userResponse } },
-    async ({ user, body }) => ({ data: await updateProfile(dependencies, { user, changes: body }) })
+    async ({ user, body }) => ({
+      data: await updateProfile(dependencies, hooks, { userId: user.id, changes: body })
+    })
+  );
+
+  app.put(
+    "/me/email",
+    { schema: { body: changeEmailRequestSchema, response: userResponse } },
+    async (request) => {
+      const { user, body } = request;
+      return { data: await changeEmail(dependencies, { ...body, ...getClientInput(request), user }) };
+    }
+  );
+
+  app.put(
+    "/me/password",
+    { schema: { body: changePasswordRequestSchema, response: emptyResponse } },
+    async (request) => {
+      const { user, authSessionId, body } = request;
+      await changePassword(dependencies, hooks, { ...body, ...getClientInput(request), user, authSessionId });
+      return { data: null };
+    }
   );
 
   app.put(
@@ -54,7 +80,7 @@ export function registerUserRoutes(app: App, dependencies: Dependencies): void {
     "/users/:id",
     { config: staffAccess, schema: { params: idParamsSchema, response: userResponse } },
     async ({ params }) => {
-      const user = await findUser(dependencies.database, params.id);
+      const user = await findContactableUser(dependencies.database, params.id);
       if (!user) throw createNotFoundError("user", params.id);
       return { data: user };
     }
@@ -67,7 +93,7 @@ export function registerUserRoutes(app: App, dependencies: Dependencies): void {
       schema: { params: idParamsSchema, body: setRoleRequestSchema, response: userResponse }
     },
     async ({ params, body }) => ({
-      data: await setRole(dependencies, { userId: params.id, role: body.role })
+      data: await setRole(dependencies, { ...body, userId: params.id })
     })
   );
 }

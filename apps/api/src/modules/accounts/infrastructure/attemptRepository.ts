@@ -1,24 +1,32 @@
-import { and, eq, gt, lte, sql } from "drizzle-orm";
+import { and, gt, inArray, lte, sql } from "drizzle-orm";
 
 import type { Executor } from "../../../database/connection.ts";
 import { getSingleRow } from "../../../database/rows.ts";
 import { attemptCounters } from "./tables.ts";
 
-export async function getAttemptCount(executor: Executor, keyHash: string, now: Date): Promise<number> {
-  const [counter] = await executor
+type AttemptCounter = typeof attemptCounters.$inferSelect;
+
+/** Omits expired counters. */
+export function listAttemptCounters(
+  executor: Executor,
+  keyHashes: string[],
+  now: Date
+): Promise<AttemptCounter[]> {
+  return executor
     .select()
     .from(attemptCounters)
-    .where(and(eq(attemptCounters.keyHash, keyHash), gt(attemptCounters.expiresAt, now.toISOString())));
-  return counter?.attemptCount ?? 0;
+    .where(
+      and(inArray(attemptCounters.keyHash, keyHashes), gt(attemptCounters.expiresAt, now.toISOString()))
+    );
 }
 
-/** Returns the new count. An expired counter restarts at 1 and lasts until `windowEnd`. */
-export async function incrementAttemptCount(
+/** An expired counter restarts at 1 and lasts until `windowEnd`. */
+export async function incrementAttemptCounter(
   executor: Executor,
   keyHash: string,
   now: Date,
   windowEnd: Date
-): Promise<number> {
+): Promise<AttemptCounter> {
   const isExpired = lte(attemptCounters.expiresAt, now.toISOString());
   const rows = await executor
     .insert(attemptCounters)
@@ -31,11 +39,11 @@ export async function incrementAttemptCount(
       }
     })
     .returning();
-  return getSingleRow(rows).attemptCount;
+  return getSingleRow(rows);
 }
 
-export async function deleteAttemptCounter(executor: Executor, keyHash: string): Promise<void> {
-  await executor.delete(attemptCounters).where(eq(attemptCounters.keyHash, keyHash));
+export async function deleteAttemptCounters(executor: Executor, keyHashes: string[]): Promise<void> {
+  await executor.delete(attemptCounters).where(inArray(attemptCounters.keyHash, keyHashes));
 }
 
 export async function deleteExpiredAttemptCounters(executor: Executor, now: Date): Promise<void> {

@@ -1,5 +1,5 @@
 import type { PushTokenRequest, User } from "@rueda/shared/schemas/accounts";
-import { and, eq, gt, inArray, lte, or, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, lte, ne, or, sql } from "drizzle-orm";
 
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
 import { getSingleRow } from "../../../database/rows.ts";
@@ -59,6 +59,15 @@ export async function rotateRefreshToken(
 /** Returns the id of the session's user, if there was such a session. */
 export async function deleteAuthSession(
   executor: Executor,
+  authSessionId: string
+): Promise<string | undefined> {
+  const [session] = await executor.delete(authSessions).where(eq(authSessions.id, authSessionId)).returning();
+  return session?.userId;
+}
+
+/** Returns the id of the session's user, if there was such a session. */
+export async function deleteAuthSessionByToken(
+  executor: Executor,
   refreshTokenHash: string
 ): Promise<string | undefined> {
   const [session] = await executor.delete(authSessions).where(hasRefreshToken(refreshTokenHash)).returning();
@@ -67,6 +76,17 @@ export async function deleteAuthSession(
 
 export async function deleteUserAuthSessions(executor: Executor, userId: string): Promise<void> {
   await executor.delete(authSessions).where(eq(authSessions.userId, userId));
+}
+
+/** Returns the number of deleted sessions. */
+export async function deleteOtherAuthSessions(
+  executor: Executor,
+  { user, authSessionId }: Identity
+): Promise<number> {
+  const { rowCount } = await executor
+    .delete(authSessions)
+    .where(and(eq(authSessions.userId, user.id), ne(authSessions.id, authSessionId)));
+  return rowCount ?? 0;
 }
 
 export async function deleteExpiredAuthSessions(executor: Executor, now: Date): Promise<void> {

@@ -33,6 +33,10 @@ export async function consumePasswordReset(
   return rowCount === 1;
 }
 
+export async function deletePasswordReset(executor: Executor, userId: string): Promise<void> {
+  await executor.delete(passwordResets).where(eq(passwordResets.userId, userId));
+}
+
 export async function deleteExpiredPasswordResets(executor: Executor, now: Date): Promise<void> {
   await executor.delete(passwordResets).where(lte(passwordResets.expiresAt, now.toISOString()));
 }

@@ -1,4 +1,4 @@
-import { createHmac } from "node:crypto";
+import { createHmac, hash, timingSafeEqual } from "node:crypto";
 
 import { getUnixTime } from "date-fns/getUnixTime";
 import { attempt, memoize } from "es-toolkit";
@@ -41,8 +41,18 @@ export function isAccessTokenValid(secret: string, accessToken: string, now: Dat
 /** A keyed hash. `purpose` keeps the hashes of one value distinct between uses. */
 export function hashSecret(
   secret: string,
-  purpose: "refresh-token" | "next-refresh-token" | "reset-code" | "attempt-key",
+  purpose: "refresh-token" | "next-refresh-token" | "reset-code" | "attempt-key" | "device-token",
   value: string
 ): string {
   return createHmac("sha256", secret).update(`${purpose}:${value}`).digest("base64url");
+}
+
+/** Proves that its holder has signed in to the account before. It grants no access. */
+export function createDeviceToken(secret: string, userId: string): string {
+  return hashSecret(secret, "device-token", userId);
+}
+
+export function isDeviceTokenValid(secret: string, deviceToken: string, userId: string): boolean {
+  const expectedToken = createDeviceToken(secret, userId);
+  return timingSafeEqual(hash("sha256", deviceToken, "buffer"), hash("sha256", expectedToken, "buffer"));
 }

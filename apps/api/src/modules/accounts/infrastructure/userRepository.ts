@@ -1,5 +1,5 @@
 import type { User, UserListQuery } from "@rueda/shared/schemas/accounts";
-import { and, desc, eq, isNull, or, sql } from "drizzle-orm";
+import { and, desc, eq, gt, isNotNull, isNull, ne, or, sql } from "drizzle-orm";
 
 import { AppError } from "../../../appError.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
@@ -27,6 +27,7 @@ export const userColumns = {
 };
 
 const isNotDeleted = isNull(users.deletedAt);
+const hasContactDetails = ne(users.name, "");
 
 /** Returns undefined when the e-mail address is taken. */
 export async function insertUser(executor: Executor, values: UserValues): Promise<User | undefined> {
@@ -70,6 +71,41 @@ export async function findUser(executor: Executor, userId: string): Promise<User
   return user;
 }
 
+/** Includes a deleted user whose name and phone number are still retained. */
+export async function findContactableUser(executor: Executor, userId: string): Promise<User | undefined> {
+  const [user] = await executor
+    .select(userColumns)
+    .from(users)
+    .where(and(eq(users.id, userId), hasContactDetails));
+  return user;
+}
+
+/** The deleted users that still have a name and a phone number, or were deleted after `deletedAfter`. */
+export function listIncompleteDeletions(executor: Executor, deletedAfter: Date) {
+  const isRecent = gt(users.deletedAt, deletedAfter.toISOString());
+  return executor
+    .select({ id: users.id, isRecent: sql<boolean>`${isRecent}` })
+    .from(users)
+    .where(and(isNotNull(users.deletedAt), or(hasContactDetails, isRecent)));
+}
+
+export async function eraseContactDetails(executor: Executor, userId: string): Promise<void> {
+  await executor
+    .update(users)
+    .set({ name: "", searchVector: "", phone: "" })
+    .where(and(eq(users.id, userId), isNotNull(users.deletedAt), hasContactDetails));
+}
+
+/** Returns undefined when the user does not exist or is deleted. */
+export async function lockUserForUpdate(transaction: Transaction, userId: string): Promise<User | undefined> {
+  const [user] = await transaction
+    .select(userColumns)
+    .from(users)
+    .where(and(eq(users.id, userId), isNotDeleted))
+    .for("no key update");
+  return user;
+}
+
 const selectUserForShare = prepareQuery("select_user_for_share", (executor) =>
   executor
     .select(userColumns)
@@ -102,13 +138,13 @@ export async function findCredentials(executor: Executor, email: string) {
   return credentials;
 }
 
-export async function lockStaffIds(transaction: Transaction): Promise<string[]> {
-  const rows = await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.role, "staff"))
-    .orderBy(users.id)
-    .for("no key update");
+/** Serializes role changes and account deletions. A row lock here would deadlock with `lockActiveUser`. */
+export async function lockRoles(transaction: Transaction): Promise<void> {
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('rueda:roles'))`);
+}
+
+export async function listStaffIds(executor: Executor): Promise<string[]> {
+  const rows = await executor.select({ id: users.id }).from(users).where(eq(users.role, "staff"));
   return rows.map((row) => row.id);
 }
 

@@ -1,5 +1,9 @@
 import type { User } from "@rueda/shared/schemas/accounts";
-import type { AnswerConnectionRequest, Connection } from "@rueda/shared/schemas/attendees";
+import type {
+  AnswerConnectionRequest,
+  Connection,
+  ConnectionPrecondition
+} from "@rueda/shared/schemas/attendees";
 
 import { AppError, createNotFoundError } from "../../../appError.ts";
 import { runTransaction } from "../../../database/connection.ts";
@@ -10,14 +14,22 @@ import {
   updateConnectionState
 } from "../infrastructure/connectionRepository.ts";
 
-interface ConnectionInput {
+interface ConnectionInput extends ConnectionPrecondition {
   user: User;
   connectionId: string;
 }
 
+function requireExpectedState({ id, state }: Connection, expectedState = state): void {
+  if (state === expectedState) return;
+  throw new AppError(
+    "CONNECTION_ALREADY_ANSWERED",
+    `state ${state} of connection ${id} differs from expectedState ${expectedState}`
+  );
+}
+
 export function answerConnection(
   { database }: Dependencies,
-  { user, connectionId, state }: AnswerConnectionRequest & ConnectionInput
+  { user, connectionId, state, expectedState }: AnswerConnectionRequest & ConnectionInput
 ): Promise<Connection> {
   return runTransaction(database, async (transaction) => {
     const connection = await lockConnection(transaction, connectionId, user.id);
@@ -28,6 +40,8 @@ export function answerConnection(
         `only toUserId ${connection.toUserId} can answer connection ${connectionId}`
       );
     }
+    if (connection.state === state) return connection;
+    requireExpectedState(connection, expectedState);
     return updateConnectionState(transaction, connectionId, state);
   });
 }
@@ -35,11 +49,12 @@ export function answerConnection(
 /** Ends a connection or withdraws a request. A declined request is retained, so that it cannot be sent again. */
 export function removeConnection(
   { database }: Dependencies,
-  { user, connectionId }: ConnectionInput
+  { user, connectionId, expectedState }: ConnectionInput
 ): Promise<void> {
   return runTransaction(database, async (transaction) => {
     const connection = await lockConnection(transaction, connectionId, user.id);
     if (!connection) throw createNotFoundError("connection", connectionId);
+    requireExpectedState(connection, expectedState);
     if (connection.state !== "declined") await deleteConnection(transaction, connectionId);
   });
 }

@@ -4,6 +4,7 @@ import type { Connection, CreateConnectionRequest } from "@rueda/shared/schemas/
 import { createNotFoundError, createValidationError } from "../../../appError.ts";
 import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
+import { lockActiveUser, requireActiveUser } from "../../accounts/index.ts";
 import { requireConfirmedBooking } from "../../bookings/index.ts";
 import { requireEvent } from "../../events/index.ts";
 import { notifyUsers } from "../../notifications/index.ts";
@@ -30,6 +31,8 @@ export async function requestConnection(
   }
 
   return runTransaction(dependencies.database, async (transaction) => {
+    await requireActiveUser(transaction, user.id);
+    await lockActiveUser(transaction, toUserId);
     await requireConfirmedBooking(transaction, eventId, user.id);
     await lockUserPair(transaction, user.id, toUserId);
     const recipient = await findReachableAttendee(transaction, { eventId, viewerId: user.id }, toUserId);

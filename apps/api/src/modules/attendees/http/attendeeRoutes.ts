@@ -3,6 +3,7 @@ import {
   answerConnectionRequestSchema,
   attendeeProfileSchema,
   connectionListItemSchema,
+  connectionPreconditionSchema,
   connectionSchema,
   createConnectionRequestSchema
 } from "@rueda/shared/schemas/attendees";
@@ -67,9 +68,11 @@ export function registerAttendeeRoutes(app: App, dependencies: Dependencies): vo
 
   app.delete(
     "/connections/:id",
-    { schema: { params: idParamsSchema, response: emptyResponse } },
-    async ({ user, params }) => {
-      await removeConnection(dependencies, { user, connectionId: params.id });
+    {
+      schema: { params: idParamsSchema, querystring: connectionPreconditionSchema, response: emptyResponse }
+    },
+    async ({ user, params, query }) => {
+      await removeConnection(dependencies, { ...query, user, connectionId: params.id });
       return { data: null };
     }
   );

@@ -1,4 +1,4 @@
-import { blockedUserSchema } from "@rueda/shared/schemas/attendees";
+import { blockedUserSchema, blockRequestSchema } from "@rueda/shared/schemas/attendees";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
@@ -6,7 +6,7 @@ import { buildResponseSchema, emptyResponse, type App } from "../../../http/rout
 import { blockUser } from "../application/blockUser.ts";
 import { deleteBlock, listBlockedUsers } from "../infrastructure/blockRepository.ts";
 
-const blockRouteOptions = { schema: { params: idParamsSchema, response: emptyResponse } };
+const blockRouteSchema = { params: idParamsSchema, response: emptyResponse };
 
 export function registerBlockRoutes(app: App, dependencies: Dependencies): void {
   const { database } = dependencies;
@@ -19,12 +19,16 @@ export function registerBlockRoutes(app: App, dependencies: Dependencies): void 
     })
   );
 
-  app.put("/me/blocks/:id", blockRouteOptions, async ({ user, params }) => {
-    await blockUser(dependencies, { blockerId: user.id, blockedId: params.id });
-    return { data: null };
-  });
+  app.put(
+    "/me/blocks/:id",
+    { schema: { ...blockRouteSchema, body: blockRequestSchema } },
+    async ({ user, params, body }) => {
+      await blockUser(dependencies, { blockerId: user.id, blockedId: params.id, knownName: body?.name });
+      return { data: null };
+    }
+  );
 
-  app.delete("/me/blocks/:id", blockRouteOptions, async ({ user, params }) => {
+  app.delete("/me/blocks/:id", { schema: blockRouteSchema }, async ({ user, params }) => {
     await deleteBlock(database, { blockerId: user.id, blockedId: params.id });
     return { data: null };
   });

@@ -14,7 +14,7 @@ export function selectPeerId(userId: string): SQL<string> {
   return sql`case when ${connections.fromUserId} = ${userId} then ${connections.toUserId} else ${connections.fromUserId} end`;
 }
 
-/** Serialises the requests and blocks between two users, in either direction. */
+/** Serializes the requests and blocks between two users, in either direction. */
 export async function lockUserPair(transaction: Transaction, userId: string, peerId: string): Promise<void> {
   const pairKey = [userId, peerId].sort().join();
   await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${pairKey}, 0))`);

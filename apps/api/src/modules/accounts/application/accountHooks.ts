@@ -1,0 +1,12 @@
+import type { Transaction } from "../../../database/connection.ts";
+
+/** What modules of later tiers add to this module's transactions. */
+export interface AccountHooks {
+  /** Runs when the user ends one or more of their sessions. */
+  onSignOut(transaction: Transaction, userId: string): Promise<void>;
+  onNameChange(
+    transaction: Transaction,
+    change: { userId: string; previousName: string; name: string },
+    now: Date
+  ): Promise<void>;
+}

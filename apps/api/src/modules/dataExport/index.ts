@@ -1,0 +1,1 @@
+export { registerDataExportRoutes } from "./http/dataExportRoutes.ts";
