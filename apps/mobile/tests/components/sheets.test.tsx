@@ -9,6 +9,7 @@ import { ActionSheet } from "../../src/components/sheets/ActionSheet";
 import { BottomSheet } from "../../src/components/sheets/BottomSheet";
 import { Input } from "../../src/components/ui/Input";
 import "../../src/i18n/i18n";
+import { getNativeView } from "../support/getNativeView";
 import { pressText } from "../support/interactions";
 
 const insets = { top: 47, right: 0, bottom: 34, left: 0 };
@@ -122,10 +123,9 @@ test("focuses an autoFocus field when its sheet has the window focus", async () 
     </Sheet>
   );
   await screen.findByText("Sheet");
-  const [modal] = screen.container.queryAll(({ type }) => type === "Modal");
   expect(input.current.focus).not.toHaveBeenCalled();
 
-  if (isIos) await fireEvent(modal, "show");
+  if (isIos) await fireEvent(getNativeView("Modal"), "show");
   else await act(AppState.addEventListener.mock.calls.findLast(([type]) => type === "blur")[1]);
 
   expect(input.current.focus).toHaveBeenCalledTimes(1);

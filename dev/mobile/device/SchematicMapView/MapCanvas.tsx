@@ -5,9 +5,9 @@ import type { MapViewProps } from "@rueda/mobile/src/device/types/map";
 import { spacing } from "@rueda/mobile/src/theme/tokens";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { fitBounds, projectCoordinates, unprojectOffset, type Size } from "./projection";
+import { fitBounds, getVisibleBounds, projectCoordinates, unprojectOffset, type Size } from "./projection";
 import { ScaleGrid } from "./ScaleGrid";
 import { useMapGestures } from "./useMapGestures";
 
@@ -16,9 +16,12 @@ export function MapCanvas({
   markers,
   selectedMarkerId,
   onSelectMarker,
-  onPressMap
+  onPressMap,
+  onBoundsChange
 }: MapViewProps & { size: Size }) {
   const [camera, setCamera] = useState(() => fitBounds(getCameraBounds({ markers, selectedMarkerId }), size));
+
+  useEffect(() => onBoundsChange?.(getVisibleBounds(camera, size)), [camera, size, onBoundsChange]);
 
   const gestureHandlers = useMapGestures({
     onDrag: (x, y) =>

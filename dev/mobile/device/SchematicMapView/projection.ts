@@ -1,5 +1,5 @@
 import type { Coordinates } from "@rueda/shared/schemas/coordinates";
-import type { Bounds } from "@rueda/mobile/src/components/venue/getCameraBounds";
+import type { Bounds } from "@rueda/mobile/src/device/types/map";
 
 export interface Camera {
   centre: Coordinates;
@@ -49,4 +49,10 @@ export function fitBounds({ north, south, east, west }: Bounds, { width, height 
       cornerMetres.y / (height / 2 - PADDING_PIXELS.y)
     )
   };
+}
+
+export function getVisibleBounds(camera: Camera, { width, height }: Size): Bounds {
+  const northEast = unprojectOffset({ x: width / 2, y: -height / 2 }, camera);
+  const southWest = unprojectOffset({ x: -width / 2, y: height / 2 }, camera);
+  return { north: northEast.lat, south: southWest.lat, east: northEast.lng, west: southWest.lng };
 }

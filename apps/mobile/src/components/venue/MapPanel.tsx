@@ -3,10 +3,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
-import type { MapViewProps } from "../../device/types/map";
+import type { Bounds, MapViewProps } from "../../device/types/map";
 import { createStyles } from "../../theme/createStyles";
 import { radii } from "../../theme/tokens";
 import { Banner } from "../ui/Banner";
+import { EdgePointer } from "./EdgePointer";
 
 /** A map of `height` points that collapses to a notice while its tiles cannot be loaded. */
 export function MapPanel({ height, ...mapProps }: MapViewProps & { height: number }) {
@@ -15,7 +16,10 @@ export function MapPanel({ height, ...mapProps }: MapViewProps & { height: numbe
   const styles = useStyles();
   const [loadStatus, setLoadStatus] = useState<"loading" | "loaded" | "failed">("loading");
   const [attemptCount, setAttemptCount] = useState(0);
+  const [bounds, setBounds] = useState<Bounds>();
   const hasFailed = loadStatus === "failed";
+  const { markers, selectedMarkerId, onSelectMarker } = mapProps;
+  const unselectedBuses = markers.filter(({ id, kind }) => kind === "bus" && id !== selectedMarkerId);
 
   function reloadMap() {
     setLoadStatus("loading");
@@ -26,7 +30,16 @@ export function MapPanel({ height, ...mapProps }: MapViewProps & { height: numbe
   return (
     <View>
       <View style={[styles.frame, { height }, hasFailed && styles.hidden]} aria-hidden={hasFailed}>
-        <MapView key={attemptCount} {...mapProps} onLoadStatusChange={setLoadStatus} />
+        <MapView
+          key={attemptCount}
+          {...mapProps}
+          onBoundsChange={setBounds}
+          onLoadStatusChange={setLoadStatus}
+        />
+        {bounds &&
+          unselectedBuses.map((bus) => (
+            <EdgePointer key={bus.id} marker={bus} bounds={bounds} onSelect={onSelectMarker} />
+          ))}
       </View>
       {hasFailed && (
         <Banner

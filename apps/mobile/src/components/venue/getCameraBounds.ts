@@ -1,11 +1,4 @@
-import type { MapMarker, MapMarkerKind, MapViewProps } from "../../device/types/map";
-
-export interface Bounds {
-  north: number;
-  south: number;
-  east: number;
-  west: number;
-}
+import type { Bounds, MapMarker, MapMarkerKind, MapViewProps } from "../../device/types/map";
 
 const WESTERN_EUROPE: Bounds = { north: 54, south: 35, east: 16, west: -10 };
 

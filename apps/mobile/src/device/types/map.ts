@@ -10,6 +10,13 @@ export interface MapMarker extends Coordinates {
   isStale?: boolean;
 }
 
+export interface Bounds {
+  north: number;
+  south: number;
+  east: number;
+  west: number;
+}
+
 /** A map that fills its parent. The `markers` of the first render determine the initial camera. */
 export interface MapViewProps {
   markers: MapMarker[];
@@ -18,6 +25,8 @@ export interface MapViewProps {
   onSelectMarker?: (markerId: string) => void;
   /** Called for a press outside every marker. */
   onPressMap?: (coordinates: Coordinates) => void;
+  /** Called with the visible area at first, and after the camera has moved. Its identity must be stable. */
+  onBoundsChange?: (bounds: Bounds) => void;
   /** Called when the base map fails to load, and again if it loads later. */
   onLoadStatusChange?: (status: "loaded" | "failed") => void;
 }

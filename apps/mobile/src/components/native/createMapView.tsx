@@ -1,5 +1,5 @@
 import Mapbox from "@rnmapbox/maps";
-import { useEffect, type ComponentType } from "react";
+import { lazy, Suspense, useEffect, type ComponentType } from "react";
 import type { MapViewProps } from "../../device/types/map";
 import { MapboxMapView } from "./MapboxMapView";
 
@@ -14,8 +14,18 @@ function UnavailableMapView({ onLoadStatusChange }: MapViewProps) {
 export function createMapView(accessToken: string | undefined): ComponentType<MapViewProps> {
   if (!accessToken) return UnavailableMapView;
 
-  // The order matters: on Android, setTelemetryEnabled creates a native map.
-  void Mapbox.setAccessToken(accessToken);
-  Mapbox.setTelemetryEnabled(false);
-  return MapboxMapView;
+  // Runs at the first mount, because on Android setTelemetryEnabled creates a hidden map that contacts Mapbox.
+  const InitializedMapView = lazy(async () => {
+    await Mapbox.setAccessToken(accessToken);
+    Mapbox.setTelemetryEnabled(false);
+    return { default: MapboxMapView };
+  });
+
+  return function LazyMapView(props) {
+    return (
+      <Suspense>
+        <InitializedMapView {...props} />
+      </Suspense>
+    );
+  };
 }

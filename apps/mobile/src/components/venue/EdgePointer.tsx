@@ -1,0 +1,79 @@
+import { round } from "es-toolkit";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import { View } from "react-native";
+import type { Bounds, MapMarker } from "../../device/types/map";
+import { useFormatters } from "../../i18n/useFormatters";
+import { createStyles } from "../../theme/createStyles";
+import { radii, sizes, spacing, tones } from "../../theme/tokens";
+import { useTheme } from "../../theme/useTheme";
+import { Icon } from "../ui/Icon";
+import { Row } from "../ui/Row";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
+import { getEdgePlacement } from "./getEdgePlacement";
+import { getMarkerAppearance } from "./markerAppearance";
+
+interface EdgePointerProps {
+  marker: MapMarker;
+  bounds: Bounds;
+  onSelect?: (markerId: string) => void;
+}
+
+/** Points from the map's edge to a marker outside `bounds`. Renders nothing while the marker is visible. */
+export function EdgePointer({ marker, bounds, onSelect }: EdgePointerProps) {
+  const { colors } = useTheme();
+  const { formatNumber } = useFormatters();
+  const styles = useStyles();
+  const placement = getEdgePlacement(marker, bounds);
+  if (!placement) return null;
+
+  const { leftPercent, topPercent, bearingDegrees, distanceKilometres } = placement;
+  const { icon, tone } = getMarkerAppearance(marker);
+  const distance = `${formatNumber(round(distanceKilometres, distanceKilometres < 10 ? 1 : 0))} km`;
+  // The opposite translation keeps a pointer of any size inside the area.
+  const position = {
+    left: `${leftPercent}%`,
+    top: `${topPercent}%`,
+    transform: [{ translateX: `${-leftPercent}%` }, { translateY: `${-topPercent}%` }]
+  } as const;
+
+  return (
+    <View style={styles.area}>
+      <Touchable
+        aria-label={`${marker.label}, ${distance}`}
+        onPress={() => onSelect?.(marker.id)}
+        style={[styles.target, position]}
+      >
+        <Row gap="xs" style={[styles.pill, { backgroundColor: colors[tones[tone].foreground] }]}>
+          <Icon icon={icon} color="surface" size={16} />
+          <Text variant="label" color="surface" isTabular allowFontScaling={false}>
+            {distance}
+          </Text>
+          <View style={{ transform: [{ rotate: `${bearingDegrees}deg` }] }}>
+            <Icon icon={ArrowUp} color="surface" size={16} />
+          </View>
+        </Row>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  // The bottom margin leaves Mapbox's logo and attribution uncovered.
+  area: {
+    position: "absolute",
+    top: 0,
+    right: spacing.sm,
+    bottom: spacing.xl,
+    left: spacing.sm,
+    pointerEvents: "box-none"
+  },
+  target: { alignSelf: "flex-start", minHeight: sizes.touchTarget, justifyContent: "center" },
+  pill: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.surface
+  }
+}));
