@@ -1,7 +1,7 @@
-import { tz } from "@date-fns/tz";
+import { tzOffset } from "@date-fns/tz";
 import { localesByLanguage } from "@rueda/shared/rules/locales";
 import type { Language } from "@rueda/shared/schemas/fields";
-import { minutesInDay, minutesInHour } from "date-fns/constants";
+import { millisecondsInMinute, minutesInDay, minutesInHour } from "date-fns/constants";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { format } from "date-fns/format";
 import { isSameMonth } from "date-fns/isSameMonth";
@@ -19,6 +19,26 @@ import type { TFunction } from "i18next";
 type Instant = string | Date | number;
 
 const dateLocales = { es, en: enGB, fr, de, it, pt };
+
+/** A zone changes its offset only at the start of a quarter of an hour. */
+const OFFSET_INTERVAL_MS = 15 * millisecondsInMinute;
+const offsetMinutesByKey = new Map<string, number>();
+
+/** Cached, because on Hermes each lookup runs a polyfill that makes several native `NumberFormat` calls. */
+function getOffsetMinutes(instant: Date, timeZone: string): number {
+  const key = `${timeZone} ${Math.floor(instant.getTime() / OFFSET_INTERVAL_MS)}`;
+  const offsetMinutes = offsetMinutesByKey.get(key) ?? tzOffset(timeZone, instant);
+  offsetMinutesByKey.set(key, offsetMinutes);
+  return offsetMinutes;
+}
+
+/** The `YYYY-MM-DD` date and the `HH:mm` time of `instant` in `timeZone`, or in the device's zone. */
+function getWallClock(instant: Instant, timeZone: string | undefined) {
+  const utcDate = new Date(instant);
+  const offsetMinutes = timeZone ? getOffsetMinutes(utcDate, timeZone) : -utcDate.getTimezoneOffset();
+  const isoText = new Date(utcDate.getTime() + offsetMinutes * millisecondsInMinute).toISOString();
+  return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
+}
 
 /**
  * Builds the display formatters for `language`. A `date` is `YYYY-MM-DD` and has no time zone; an `instant`
@@ -38,9 +58,12 @@ export function createFormatters(language: Language, t: TFunction) {
   });
 
   const formatCalendarDate = (date: string, pattern: string) => format(parseISO(date), pattern, { locale });
-  const formatInstant = (instant: Instant, pattern: string, timeZone: string | undefined) =>
-    format(new Date(instant), pattern, { locale, in: timeZone ? tz(timeZone) : undefined });
   const formatDate = (date: string) => formatCalendarDate(date, `${day} MMM yyyy`);
+
+  function formatInstant(instant: Instant, datePattern: string, timeZone: string | undefined) {
+    const { date, time } = getWallClock(instant, timeZone);
+    return `${formatCalendarDate(date, datePattern)}, ${time}`;
+  }
 
   function formatDateRange(startDate: string, endDate: string) {
     const [start, end] = [parseISO(startDate), parseISO(endDate)];
@@ -75,13 +98,13 @@ export function createFormatters(language: Language, t: TFunction) {
     /** `2–4 Apr 2027` */
     formatDateRange,
     /** `18:30` */
-    formatTime: (instant: Instant, timeZone?: string) => formatInstant(instant, "HH:mm", timeZone),
+    formatTime: (instant: Instant, timeZone?: string) => getWallClock(instant, timeZone).time,
     /** `Sat 3 Apr, 18:30` */
     formatDayTime: (instant: Instant, timeZone?: string) =>
-      formatInstant(instant, `EEE ${day} MMM, HH:mm`, timeZone),
+      formatInstant(instant, `EEE ${day} MMM`, timeZone),
     /** `3 Apr 2027, 18:30` */
     formatDateTime: (instant: Instant, timeZone?: string) =>
-      formatInstant(instant, `${day} MMM yyyy, HH:mm`, timeZone),
+      formatInstant(instant, `${day} MMM yyyy`, timeZone),
     /** `2 min ago` */
     formatAge,
     /** Formats `date` with any date-fns `pattern`. */

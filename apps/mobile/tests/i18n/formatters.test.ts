@@ -52,6 +52,32 @@ describe("dates", () => {
   });
 
   test.each([
+    ["Europe/Madrid", "2027-03-28T01:00Z", ["Sun 28 Mar, 01:59", "Sun 28 Mar, 03:00"]],
+    ["Europe/Madrid", "2027-10-31T01:00Z", ["Sun 31 Oct, 02:59", "Sun 31 Oct, 02:00"]],
+    ["America/St_Johns", "2027-03-14T05:30Z", ["Sun 14 Mar, 01:59", "Sun 14 Mar, 03:00"]]
+  ])("formatDayTime follows the clock change of %s at %s", (timeZone, changeTime, expectedTexts) => {
+    const instants = [Date.parse(changeTime) - 1, Date.parse(changeTime)];
+
+    expect(instants.map((instant) => english.formatDayTime(instant, timeZone))).toEqual(expectedTexts);
+  });
+
+  test("formatDateTime uses the device's zone without timeZone", () => {
+    expect(english.formatDateTime("2027-04-03T23:30Z")).toBe("4 Apr 2027, 00:30");
+  });
+
+  test("calls Intl once for the times of one quarter of an hour", () => {
+    const formatGetter = jest.spyOn(Intl.DateTimeFormat.prototype, "format", "get");
+    const formatOffset = jest.fn(() => "4/3/2027, GMT-04:00");
+    formatGetter.mockReturnValue(formatOffset);
+
+    for (const time of ["08:00", "08:07", "08:14"])
+      english.formatDateTime(`2027-04-03T${time}Z`, "America/Havana");
+    formatGetter.mockRestore();
+
+    expect(formatOffset).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
     ["2027-04-03T12:05:00Z", "just now"],
     ["2027-04-03T11:59:01Z", "just now"],
     ["2027-04-03T11:58:00Z", "2 min ago"],
