@@ -4,6 +4,7 @@ import OctagonX from "lucide-react-native/icons/octagon-x";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useNow } from "../../hooks/useNow";
 import { useFormatters } from "../../i18n/useFormatters";
 import type { ScanDecision } from "../../store/checkIn/scanThunks";
@@ -33,9 +34,10 @@ export function ScanVerdict({ decision, timeZone }: { decision: ScanDecision; ti
     return `${formatDay(getLocalDate(new Date(checkedInAt), timeZone))} · ${formatAge(checkedInAt, now)}`;
   }
   const explanation = getExplanation();
+  useAnnouncement(title, explanation, guest?.name);
 
   return (
-    <Stack align="center" accessible role="alert" aria-live="assertive">
+    <Stack align="center" accessible role="alert">
       <Glyph color={color} size={112} />
       <Text variant="title" align="center" maxFontSizeMultiplier={1.2} style={[styles.title, { color }]}>
         {title}

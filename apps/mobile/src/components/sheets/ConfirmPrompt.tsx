@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { Button } from "../ui/Button";
 import { ErrorBanner } from "../ui/ErrorBanner";
 import { Row } from "../ui/Row";
@@ -28,6 +29,7 @@ export function ConfirmPrompt({
 }: ConfirmPromptProps) {
   const { t } = useTranslation();
   const [error, setError] = useState<unknown>();
+  useAnnouncement(title, message);
 
   async function confirmAction() {
     try {
@@ -39,7 +41,7 @@ export function ConfirmPrompt({
 
   return (
     <>
-      <Stack gap="xs" accessible role="alert" aria-live="polite">
+      <Stack gap="xs" accessible role="alert">
         <Text variant="bodyStrong">{title}</Text>
         {message ? <Text color="textMuted">{message}</Text> : null}
       </Stack>

@@ -4,6 +4,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { usePendingAction } from "../../hooks/usePendingAction";
 import { createStyles } from "../../theme/createStyles";
 import { radii, sizes, spacing, tones, type Tone } from "../../theme/tokens";
@@ -40,12 +41,14 @@ export function Banner({ message, title, tone = "info", icon = toneIcons[tone], 
   const styles = useStyles();
   const { runAction, isPending } = usePendingAction(action?.onPress);
   const { foreground, background } = tones[tone];
+  const isError = tone === "danger";
+  useAnnouncement(isError && title, isError && message);
 
   return (
     <Row align="flex-start" style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} color={foreground} size={22} />
       <Stack gap="none" flex>
-        <Stack gap="none" accessible role={tone === "danger" ? "alert" : undefined} aria-live="polite">
+        <Stack gap="none" accessible role={isError ? "alert" : undefined}>
           {title ? <Text variant="bodyStrong">{title}</Text> : null}
           <Text>{message}</Text>
         </Stack>

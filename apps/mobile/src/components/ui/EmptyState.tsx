@@ -1,5 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { createStyles } from "../../theme/createStyles";
 import { spacing, type Tone } from "../../theme/tokens";
 import type { Action } from "./Banner";
@@ -18,11 +19,12 @@ export interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps) {
   const styles = useStyles();
+  useAnnouncement(title, message);
 
   return (
     <Stack gap="lg" align="center" justify="center" style={styles.container}>
       <IconTile icon={icon} tone={tone} size="large" />
-      <Stack gap="sm" aria-live="polite">
+      <Stack gap="sm">
         <Text variant="heading" role="heading" align="center">
           {title}
         </Text>

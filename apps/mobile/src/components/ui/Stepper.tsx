@@ -2,6 +2,7 @@ import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 
+import { announceText } from "../../hooks/useAnnouncement";
 import { spacing } from "../../theme/tokens";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
@@ -19,6 +20,11 @@ interface StepperProps {
 export function Stepper({ label, value, onChange, min = 0, max }: StepperProps) {
   const { t } = useTranslation();
 
+  function changeValue(nextValue: number) {
+    onChange(nextValue);
+    announceText(String(nextValue));
+  }
+
   return (
     <Row gap="xs">
       <IconButton
@@ -26,9 +32,9 @@ export function Stepper({ label, value, onChange, min = 0, max }: StepperProps) 
         variant="outlined"
         label={t("stepper.decrease", { label })}
         isDisabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <Text variant="bodyStrong" align="center" isTabular aria-live="polite" style={{ minWidth: spacing.xl }}>
+      <Text variant="bodyStrong" align="center" isTabular style={{ minWidth: spacing.xl }}>
         {value}
       </Text>
       <IconButton
@@ -36,7 +42,7 @@ export function Stepper({ label, value, onChange, min = 0, max }: StepperProps) 
         variant="outlined"
         label={t("stepper.increase", { label })}
         isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </Row>
   );

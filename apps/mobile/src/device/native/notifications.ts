@@ -1,11 +1,10 @@
+import { ANDROID_CHANNEL_ID } from "@rueda/shared/schemas/notifications";
 import * as ExpoNotifications from "expo-notifications";
 import { Platform } from "react-native";
 import type { NotificationPredicate, Notifications } from "../types/notifications";
 import type { PermissionStatus } from "../types/permission";
 import { createPermissionControl } from "./createPermissionControl";
 
-// Equals defaultChannel in app.config.ts, which receives the pushes.
-const ANDROID_CHANNEL_ID = "default";
 const ANDROID_13_API_LEVEL = 33;
 
 const suppressionPredicates = new Set<NotificationPredicate>();

@@ -3,11 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { Stack } from "../../components/ui/Stack";
 import { Text } from "../../components/ui/Text";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { createStyles } from "../../theme/createStyles";
 import { brandColors, darkColors, radii, spacing } from "../../theme/tokens";
 
 export function Viewfinder({ hint }: { hint: string }) {
   const styles = useStyles();
+  useAnnouncement(hint);
 
   return (
     <Stack
@@ -21,7 +23,7 @@ export function Viewfinder({ hint }: { hint: string }) {
         <Scan size="100%" color={brandColors.mango} strokeWidth={0.35} />
       </View>
       <View style={styles.hint}>
-        <Text variant="label" align="center" aria-live="polite" style={styles.hintText}>
+        <Text variant="label" align="center" style={styles.hintText}>
           {hint}
         </Text>
       </View>

@@ -13,7 +13,7 @@ export function OfflineBanner() {
   if (!isOffline) return null;
 
   return (
-    <Row justify="center" padding="sm" aria-live="polite" style={styles.banner}>
+    <Row justify="center" padding="sm" style={styles.banner}>
       <IconLabel icon={WifiOff} label={t("offline")} variant="caption" color="text" />
     </Row>
   );

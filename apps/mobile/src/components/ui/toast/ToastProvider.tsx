@@ -1,8 +1,7 @@
 import { useCallback, useEffect, useState, type ReactNode } from "react";
-import { AccessibilityInfo } from "react-native";
 
-import { ToastContext } from "../../../hooks/useToast";
-import type { ToastProps } from "../../../hooks/useToast";
+import { announceText } from "../../../hooks/useAnnouncement";
+import { ToastContext, type ToastProps } from "../../../hooks/useToast";
 import { Toast } from "./Toast";
 
 const durationsMs = { success: 3000, danger: 6000 };
@@ -13,7 +12,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   const presentToast = useCallback((nextToast: ToastProps) => {
     setToast(nextToast);
-    AccessibilityInfo.announceForAccessibility(nextToast.message);
+    announceText(nextToast.message);
   }, []);
 
   useEffect(() => {
