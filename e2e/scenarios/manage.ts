@@ -6,16 +6,16 @@ import type { Page } from "playwright-core";
 import type { Scenario } from "../screenshots/Scenario.ts";
 import { fillField, pressButton } from "../support/pageSteps.ts";
 
-const OPEN_EVENT = "Cádiz Salsa Weekend";
+export const OPEN_EVENT = "Cádiz Salsa Weekend";
 const RUNNING_EVENT = "Salsa del Mar";
-const DRAFT_EVENT = "Salsa del Mar II";
+export const DRAFT_EVENT = "Salsa del Mar II";
 
-async function findEventId(client: ApiClient, eventName: string) {
+export async function findEventId(client: ApiClient, eventName: string) {
   const events = await requireData(client.get<Event[]>("/events"));
   return events.find((event) => event.name === eventName)?.id;
 }
 
-function openEventTool(eventName: string, tool = "") {
+export function openEventTool(eventName: string, tool = "") {
   return {
     role: "staff",
     path: async (client: ApiClient) => `/manage/events/${await findEventId(client, eventName)}${tool}`
@@ -46,7 +46,7 @@ function pressButtons(...names: (string | RegExp)[]) {
   };
 }
 
-const openTools = (page: Page) => page.getByText("Tools", { exact: true }).click();
+export const openTools = (page: Page) => page.getByText("Tools", { exact: true }).click();
 
 async function writeAnnouncement(page: Page) {
   await pressButton(page, "New announcement");

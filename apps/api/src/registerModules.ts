@@ -24,6 +24,7 @@ import {
 } from "./modules/chat/index.ts";
 import { registerDataExportRoutes } from "./modules/dataExport/index.ts";
 import { registerCrewRoutes, registerEventRoutes, registerInventoryRoutes } from "./modules/events/index.ts";
+import { registerEventWorkflowRoutes } from "./modules/eventWorkflows/index.ts";
 import { deleteUserLocationShares, registerLocationRoutes } from "./modules/locations/index.ts";
 import { registerNotificationRoutes } from "./modules/notifications/index.ts";
 import {
@@ -77,6 +78,7 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerTransferRoutes(app, dependencies);
   registerBookingWorkflowRoutes(app, dependencies);
   registerBookingChangeRoutes(app, dependencies);
+  registerEventWorkflowRoutes(app, dependencies);
   registerAccountDeletionRoutes(app, dependencies);
   registerDataExportRoutes(app, dependencies);
   registerDeletionPageRoutes(app, dependencies);

@@ -3,6 +3,7 @@ import { deleteExpiredCredentialsJob } from "../modules/accounts/index.ts";
 import { sendRemindersJob } from "../modules/bookings/index.ts";
 import { expireBookingsJob } from "../modules/bookingWorkflows/index.ts";
 import { deleteOldChangesJob } from "../modules/changes/index.ts";
+import { closeCancelledEventBookingsJob } from "../modules/eventWorkflows/index.ts";
 import { eraseExpiredLocationsJob } from "../modules/locations/index.ts";
 import { deliverEmailJob, deliverPushJob } from "../modules/notifications/index.ts";
 import { reconcilePaymentsJob } from "../modules/payments/index.ts";
@@ -12,6 +13,7 @@ import type { JobDefinition } from "./jobQueue.ts";
 
 export const jobDefinitions: JobDefinition[] = [
   completeAccountDeletionsJob,
+  closeCancelledEventBookingsJob,
   deleteExpiredCredentialsJob,
   deleteOldChangesJob,
   deleteUnusedPhotosJob,

@@ -152,7 +152,7 @@ test("duplicates an event as a draft with its dates moved", async () => {
   assert.partialDeepStrictEqual(data, { status: "draft", endDate: "2028-07-09", lastDueDate: "2028-06-30" });
 });
 
-test("duplicates an event's offer with nothing sold", async () => {
+test("duplicates an event's inventory with nothing sold", async () => {
   const eventFixture = await createEventFixture({ capacity: 20, stock: 30 });
   await createBookingFixture({
     eventFixture,
@@ -170,11 +170,11 @@ test("duplicates an event's offer with nothing sold", async () => {
   });
 });
 
-const offerRequestsByPath = {
+const inventoryRequestsByPath = {
   "room-options": { type: "pass", priceCents: 9_000, capacity: 5 },
   extras: { name: "Dinner", priceCents: 3_500, sizes: [], stock: 5 }
 };
-for (const [path, fields] of Object.entries(offerRequestsByPath)) {
+for (const [path, fields] of Object.entries(inventoryRequestsByPath)) {
   test(`stores one of ${path} for a repeated id`, async () => {
     const { event } = await createEventFixture();
     const request = { ...fields, id: randomUUID() };

@@ -4,45 +4,14 @@ import { test } from "node:test";
 import { TEST_PASSWORD } from "@rueda/dev-api/testLogins";
 
 import {
-  advanceClock,
   cancelBooking,
-  createBookingFixture,
   createEventFixture,
   createUser,
   getEvent,
   requireData,
-  runJob,
   staff
 } from "../support/harness.ts";
-
-function joinWaitlist(user, roomOption) {
-  return user.post(`/room-options/${roomOption.id}/waitlist-entries`);
-}
-
-/** The event's only single room is booked; `first` and `second` wait for it. Passes are still on sale. */
-async function createWaitlistFixture() {
-  const eventFixture = await createEventFixture({
-    roomOptions: [
-      { type: "single", priceCents: 30_000, capacity: 1 },
-      { type: "pass", priceCents: 10_000, capacity: 9 }
-    ]
-  });
-  const fixture = await createBookingFixture({ eventFixture });
-  const [first, second] = [await createUser(), await createUser()];
-  const firstEntry = await requireData(joinWaitlist(first, fixture.roomOption));
-  await requireData(joinWaitlist(second, fixture.roomOption));
-  return { ...fixture, first, second, firstEntry, pass: eventFixture.event.roomOptions[1] };
-}
-
-async function listHolderIds({ event }) {
-  const entries = await requireData(staff.get(`/events/${event.id}/waitlist-entries`));
-  return entries.filter((entry) => entry.heldUntil).map((entry) => entry.userId);
-}
-
-async function runJobAfter(name, duration) {
-  advanceClock(duration);
-  await runJob(name);
-}
+import { createWaitlistFixture, joinWaitlist, listHolderIds, runJobAfter } from "./waitlistFixtures.ts";
 
 test("reports the user's position", async () => {
   const { second } = await createWaitlistFixture();
@@ -56,7 +25,7 @@ test("keeps the position of a user who joins again", async () => {
   assert.deepEqual((await joinWaitlist(first, roomOption)).data, firstEntry);
 });
 
-test("refuses to join the list of an option with free places", async () => {
+test("refuses to join the list of an option with remaining capacity", async () => {
   const { roomOption } = await createEventFixture();
 
   assert.equal((await joinWaitlist(await createUser(), roomOption)).error.code, "ROOM_NOT_FULL");
@@ -69,7 +38,7 @@ const bedReleases = {
   "added capacity": ({ roomOption }) => staff.patch(`/room-options/${roomOption.id}`, { capacity: 2 })
 };
 for (const [description, releaseBed] of Object.entries(bedReleases)) {
-  test(`holds a bed freed by ${description} for the first in line`, async () => {
+  test(`holds a bed freed by ${description} for the first entry`, async () => {
     const fixture = await createWaitlistFixture();
 
     await releaseBed(fixture);
@@ -78,18 +47,18 @@ for (const [description, releaseBed] of Object.entries(bedReleases)) {
   });
 }
 
-test("answers ROOM_FULL to an outsider who books while a bed is freed, and afterwards", async () => {
+test("answers ROOM_FULL to a user without an entry who books while a bed is freed, and afterwards", async () => {
   const fixture = await createWaitlistFixture();
-  const outsider = await createUser();
-  const bookAsOutsider = () => outsider.createBooking({ roomOptionId: fixture.roomOption.id });
+  const otherUser = await createUser();
+  const bookWithoutEntry = () => otherUser.createBooking({ roomOptionId: fixture.roomOption.id });
 
-  const [concurrentResponse] = await Promise.all([bookAsOutsider(), cancelBooking(fixture)]);
+  const [concurrentResponse] = await Promise.all([bookWithoutEntry(), cancelBooking(fixture)]);
 
   assert.equal(concurrentResponse.error.code, "ROOM_FULL");
-  assert.equal((await bookAsOutsider()).error.code, "ROOM_FULL");
+  assert.equal((await bookWithoutEntry()).error.code, "ROOM_FULL");
 });
 
-test("answers ROOM_FULL to the second in line", async () => {
+test("answers ROOM_FULL to the user of the second entry", async () => {
   const fixture = await createWaitlistFixture();
   await cancelBooking(fixture);
 

@@ -1,14 +1,17 @@
 import type {
+  CancelEventRequest,
   CreateEventRequest,
   CreateExtraRequest,
   CreateRoomOptionRequest,
   DuplicateEventRequest,
   EventDetail,
+  EventMovePreview,
+  EventMoveQuery,
   Extra,
-  ExtraRequest,
   RoomOption,
-  RoomOptionRequest,
-  UpdateEventRequest
+  UpdateEventRequest,
+  UpdateExtraRequest,
+  UpdateRoomOptionRequest
 } from "@rueda/shared/schemas/events";
 
 import { baseApi } from "./client/baseApi";
@@ -31,6 +34,18 @@ export const eventEditorApi = baseApi
         // A booking embeds its event.
         invalidatesTags: ["Event", "Booking"]
       }),
+      // A mutation, because a preview must never come from the cache.
+      previewEventMove: build.mutation<EventMovePreview, EventMoveQuery & { eventId: string }>({
+        query: ({ eventId, ...params }) => ({ url: `/events/${eventId}/move-preview`, params })
+      }),
+      cancelEvent: build.mutation<EventDetail, CancelEventRequest & { eventId: string }>({
+        query: ({ eventId, ...body }) => ({ url: `/events/${eventId}/cancellation`, method: "POST", body }),
+        invalidatesTags: ["Event", "Booking"]
+      }),
+      deleteDraft: build.mutation<null, string>({
+        query: (eventId) => ({ url: `/events/${eventId}`, method: "DELETE" }),
+        invalidatesTags: ["Event"]
+      }),
       duplicateEvent: build.mutation<EventDetail, DuplicateEventRequest & { eventId: string }>({
         query: ({ eventId, ...body }) => ({ url: `/events/${eventId}/duplicate`, method: "POST", body }),
         invalidatesTags: ["Event"]
@@ -39,7 +54,7 @@ export const eventEditorApi = baseApi
         query: ({ eventId, ...body }) => ({ url: `/events/${eventId}/room-options`, method: "POST", body }),
         invalidatesTags: ["Event"]
       }),
-      updateRoomOption: build.mutation<RoomOption, Partial<RoomOptionRequest> & { id: string }>({
+      updateRoomOption: build.mutation<RoomOption, UpdateRoomOptionRequest & { id: string }>({
         query: ({ id, ...body }) => ({ url: `/room-options/${id}`, method: "PATCH", body }),
         invalidatesTags: ["Event"]
       }),
@@ -51,7 +66,7 @@ export const eventEditorApi = baseApi
         query: ({ eventId, ...body }) => ({ url: `/events/${eventId}/extras`, method: "POST", body }),
         invalidatesTags: ["Event"]
       }),
-      updateExtra: build.mutation<Extra, Partial<ExtraRequest> & { id: string }>({
+      updateExtra: build.mutation<Extra, UpdateExtraRequest & { id: string }>({
         query: ({ id, ...body }) => ({ url: `/extras/${id}`, method: "PATCH", body }),
         invalidatesTags: ["Event"]
       }),
@@ -79,6 +94,9 @@ export const eventEditorApi = baseApi
 export const {
   useCreateEventMutation,
   useUpdateEventMutation,
+  usePreviewEventMoveMutation,
+  useCancelEventMutation,
+  useDeleteDraftMutation,
   useDuplicateEventMutation,
   useCreateRoomOptionMutation,
   useUpdateRoomOptionMutation,

@@ -18,8 +18,12 @@ export const waitlistApi = baseApi.enhanceEndpoints({ addTagTypes: ["Event"] }).
       }),
       providesTags: ["Event"]
     }),
-    joinWaitlist: build.mutation<OwnWaitlistEntry, string>({
-      query: (roomOptionId) => ({ url: `/room-options/${roomOptionId}/waitlist-entries`, method: "POST" }),
+    joinWaitlist: build.mutation<OwnWaitlistEntry, { id: string; roomOptionId: string }>({
+      query: ({ roomOptionId, ...body }) => ({
+        url: `/room-options/${roomOptionId}/waitlist-entries`,
+        method: "POST",
+        body
+      }),
       invalidatesTags: ["Event"]
     }),
     leaveWaitlist: build.mutation<null, string>({

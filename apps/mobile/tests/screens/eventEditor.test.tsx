@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { readFileSync } from "node:fs";
 
 import { createPickedFile } from "../support/fakeDeviceServices";
@@ -7,18 +7,17 @@ import { network } from "../support/network";
 import { openEventTool } from "../support/openEventTool";
 import { renderApp } from "../support/renderApp";
 import { fixtures } from "../support/testApi";
-
-function waitForStoredEvent(event, expected) {
-  return waitFor(async () => expect(await fixtures.getEvent(event.id)).toMatchObject(expected));
-}
+import { waitForStoredEvent } from "../support/waitForStoredEvent";
 
 describe("event details", () => {
-  test("saves only the edited field", async () => {
+  test("lists a concurrent change, then saves only the edited field", async () => {
     const { event } = await fixtures.createEventFixture();
     await openEventTool(event, "/details");
     await fillField("City", "Jerez");
     await fixtures.staff.patch(`/events/${event.id}`, { name: "Renamed meanwhile" });
 
+    await pressButton("Save");
+    await screen.findByText(/Event name: Renamed meanwhile/);
     await pressButton("Save");
 
     await waitForStoredEvent(event, { city: "Jerez", name: "Renamed meanwhile" });
@@ -84,7 +83,7 @@ describe("event details", () => {
   });
 });
 
-describe("offer", () => {
+describe("inventory and collaborators", () => {
   test("names both numbers when capacity is below booked", async () => {
     const eventFixture = await fixtures.createEventFixture();
     await fixtures.createBookingFixture({ eventFixture });

@@ -6,7 +6,7 @@ export function getRemainingCapacity(roomOption: Pick<RoomOption, "capacity" | "
   return roomOption.capacity - roomOption.booked;
 }
 
-/** The "from" price, which ignores full options, and the free places across all options. */
+/** The "from" price, which ignores full options, and the remaining capacity across all options. */
 export function summariseAvailability(roomOptions: RoomOption[]) {
   const prices = roomOptions
     .filter((option) => getRemainingCapacity(option) > 0)

@@ -10,10 +10,12 @@ import {
   dateSchema,
   idSchema,
   instantSchema,
+  noteSchema,
   phoneSchema,
   photoUrlSchema,
   priceCentsSchema
 } from "./fields.ts";
+import { expectedVersionField } from "./preconditions.ts";
 
 const editableStatuses = ["draft", "open", "closed"] as const;
 export const publicationStatuses = [...editableStatuses, "cancelled"] as const;
@@ -152,12 +154,36 @@ export const createEventRequestSchema = eventFieldsSchema
 export type CreateEventRequest = z.infer<typeof createEventRequestSchema>;
 
 export const updateEventRequestSchema = eventFieldsSchema
-  .extend({ status: z.enum(editableStatuses) })
+  .extend({ status: z.enum(editableStatuses), ...expectedVersionField })
   .partial();
 export type UpdateEventRequest = z.infer<typeof updateEventRequestSchema>;
 
+export const eventMoveQuerySchema = eventFieldsSchema
+  .pick({ startDate: true, endDate: true, lastDueDate: true, timeZone: true })
+  .partial();
+export type EventMoveQuery = z.infer<typeof eventMoveQuerySchema>;
+
+/** What `PATCH /events/:id` would do with the values of an `EventMoveQuery`. */
+export const eventMovePreviewSchema = z.object({
+  /** The number of days by which sessions and stops move. Negative when they move earlier. */
+  dayCount: z.int(),
+  movedSessionCount: z.int(),
+  movedStopCount: z.int(),
+  /** Bookings with an unpaid instalment that falls due earlier. */
+  refittedBookingCount: z.int(),
+  /** No unpaid instalment of those bookings falls due after this date. */
+  maxDueDate: dateSchema,
+  notifiedBookingCount: z.int()
+});
+export type EventMovePreview = z.infer<typeof eventMovePreviewSchema>;
+
+export const cancelEventRequestSchema = z.object({ note: noteSchema, ...expectedVersionField });
+export type CancelEventRequest = z.infer<typeof cancelEventRequestSchema>;
+
 /** The body of `POST /events/:id/duplicate`. The other dates move with `startDate`. */
-export const duplicateEventRequestSchema = eventFieldsSchema.pick({ name: true, startDate: true });
+export const duplicateEventRequestSchema = eventFieldsSchema
+  .pick({ name: true, startDate: true })
+  .extend({ id: idSchema.optional() });
 export type DuplicateEventRequest = z.infer<typeof duplicateEventRequestSchema>;
 
 export const roomOptionRequestSchema = z.object({
@@ -182,6 +208,12 @@ export const eventUserParamsSchema = z.object({ id: idSchema, userId: idSchema }
 
 export const createRoomOptionRequestSchema = roomOptionRequestSchema.extend({ id: idSchema.optional() });
 export type CreateRoomOptionRequest = z.infer<typeof createRoomOptionRequestSchema>;
+
+export const updateRoomOptionRequestSchema = roomOptionRequestSchema.partial().extend(expectedVersionField);
+export type UpdateRoomOptionRequest = z.infer<typeof updateRoomOptionRequestSchema>;
+
+export const updateExtraRequestSchema = extraRequestSchema.partial().extend(expectedVersionField);
+export type UpdateExtraRequest = z.infer<typeof updateExtraRequestSchema>;
 
 export const createExtraRequestSchema = extraRequestSchema.extend({ id: idSchema.optional() });
 export type CreateExtraRequest = z.infer<typeof createExtraRequestSchema>;

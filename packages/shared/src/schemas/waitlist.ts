@@ -20,6 +20,9 @@ export const waitlistEntrySchema = z.object({
 });
 export type WaitlistEntry = z.infer<typeof waitlistEntrySchema>;
 
+/** A request without a body is valid. */
+export const joinWaitlistRequestSchema = z.object({ id: idSchema.optional() }).nullish();
+
 export const ownWaitlistEntrySchema = waitlistEntrySchema.extend({
   /** 1 for the next user to get a bed, 0 while one is held. */
   position: z.int()

@@ -1,9 +1,11 @@
 export { requireCrewAccess } from "./application/eventDuties.ts";
-export { updateRoomOption } from "./application/editInventory.ts";
+export { deleteRoomOption, updateRoomOption } from "./application/editInventory.ts";
 export { moveInventory, type InventoryItems } from "./application/moveInventory.ts";
-export { addEventStatus } from "./application/readEvents.ts";
+export { addEventStatus, loadEventDetail } from "./application/readEvents.ts";
+export { updateEvent } from "./application/updateEvent.ts";
 export { createRoomFullError, requireOpenEvent } from "./domain/availabilityErrors.ts";
 export { priceExtras } from "./domain/priceExtras.ts";
+export { resolveEventDates } from "./domain/resolveEventDates.ts";
 export { registerCrewRoutes } from "./http/crewRoutes.ts";
 export { registerEventRoutes } from "./http/eventRoutes.ts";
 export { registerInventoryRoutes } from "./http/inventoryRoutes.ts";
@@ -12,9 +14,12 @@ export {
   deleteUserDuties,
   findCollaborator,
   hasDuty,
-  listCollaborators
+  listCollaborators,
+  listDutyHolderIds
 } from "./infrastructure/dutyRepository.ts";
 export {
+  cancelEventRow,
+  deleteEventRow,
   listAllEvents,
   lockEvent,
   requireEvent,
@@ -23,7 +28,10 @@ export {
 export { listExtras } from "./infrastructure/extraRepository.ts";
 export {
   addBookedBeds,
+  cancelRoomOptions,
+  findRoomOption,
   listRoomOptions,
+  lockEventRoomOptions,
   lockRoomOption,
   requireRoomOption,
   roomOptionColumns

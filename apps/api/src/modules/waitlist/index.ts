@@ -1,3 +1,4 @@
+export { closeWaitlist } from "./application/endWaitlistEntries.ts";
 export { expireWaitlistHoldsJob } from "./application/expireWaitlistHolds.ts";
 export { offerFreeBeds } from "./application/offerFreeBeds.ts";
 export {
@@ -7,4 +8,4 @@ export {
 } from "./application/removeWaitlistEntry.ts";
 export { registerWaitlistRoutes } from "./http/waitlistRoutes.ts";
 export { waitlistEntries } from "./infrastructure/tables.ts";
-export { findUserWaitlistRow } from "./infrastructure/waitlistRepository.ts";
+export { findUserWaitlistRow, listWaitlistUserIds } from "./infrastructure/waitlistRepository.ts";

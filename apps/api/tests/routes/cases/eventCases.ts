@@ -1,4 +1,4 @@
-import { requireData } from "../../support/harness.ts";
+import { createEventFixture, requireData } from "../../support/harness.ts";
 import { attendeesAndStaff, signedInUsers, staffOnly } from "../support/actors.ts";
 import { targetEvent, targetEventUser, targetRecord } from "../support/requests.ts";
 
@@ -21,6 +21,14 @@ function sendAnnouncement({ staff, event }) {
   return requireData(staff.post(`/events/${event.id}/announcements`, announcementFields));
 }
 
+function createDraft({ staff }) {
+  return requireData(staff.post("/events", eventFields));
+}
+
+async function createOpenEvent({ assignedCollaborator }) {
+  return (await createEventFixture({ collaborator: assignedCollaborator })).event;
+}
+
 export function createRoomOption({ staff, event }) {
   return requireData(staff.post(`/events/${event.id}/room-options`, roomOptionFields));
 }
@@ -28,12 +36,15 @@ export function createRoomOption({ staff, event }) {
 export const eventCases = {
   "GET /events": { allowed: signedInUsers },
   "GET /events/:id": { allowed: signedInUsers, buildRequest: targetEvent() },
-  "GET /events/:id (draft)": {
-    allowed: staffOnly,
-    buildRequest: targetRecord(({ staff }) => requireData(staff.post("/events", eventFields)))
-  },
+  "GET /events/:id (draft)": { allowed: staffOnly, buildRequest: targetRecord(createDraft) },
   "POST /events": { allowed: staffOnly, buildRequest: () => ({ body: eventFields }) },
   "PATCH /events/:id": { allowed: staffOnly, buildRequest: targetEvent(() => eventFields) },
+  "DELETE /events/:id": { allowed: staffOnly, buildRequest: targetRecord(createDraft) },
+  "GET /events/:id/move-preview": { allowed: staffOnly, buildRequest: targetEvent() },
+  "POST /events/:id/cancellation": {
+    allowed: staffOnly,
+    buildRequest: targetRecord(createOpenEvent, () => ({ note: "The hotel has closed." }))
+  },
   "POST /events/:id/duplicate": {
     allowed: staffOnly,
     buildRequest: targetEvent(() => ({ name: "Next edition", startDate: "2028-07-14" }))

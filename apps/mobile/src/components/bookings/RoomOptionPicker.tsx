@@ -29,8 +29,8 @@ export function RoomOptionPicker({ roomOptions, selectedId, onChange }: RoomOpti
   return (
     <Stack gap="sm" role="radiogroup">
       {roomOptions.map((option) => {
-        const freePlaceCount = getRemainingCapacity(option);
-        const isFull = freePlaceCount === 0;
+        const remainingCapacity = getRemainingCapacity(option);
+        const isFull = remainingCapacity === 0;
         const isSelected = option.id === selectedId && !isFull;
         const color = isFull ? "textMuted" : "text";
 
@@ -59,7 +59,7 @@ export function RoomOptionPicker({ roomOptions, selectedId, onChange }: RoomOpti
                   <Text variant="heading" color={color} isTabular>
                     {formatPrice(option.priceCents)}
                   </Text>
-                  <AvailabilityBadge freePlaceCount={freePlaceCount} />
+                  <AvailabilityBadge remainingCapacity={remainingCapacity} />
                 </Row>
               </Stack>
             </Row>

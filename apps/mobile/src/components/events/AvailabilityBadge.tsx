@@ -4,14 +4,14 @@ import { Badge } from "../ui/Badge";
 
 const lowAvailabilityThreshold = 10;
 
-export function AvailabilityBadge({ freePlaceCount }: { freePlaceCount: number }) {
+export function AvailabilityBadge({ remainingCapacity }: { remainingCapacity: number }) {
   const { t } = useTranslation("events");
-  if (freePlaceCount === 0) return <Badge label={t("full")} tone="danger" />;
+  if (remainingCapacity === 0) return <Badge label={t("full")} tone="danger" />;
 
   return (
     <Badge
-      label={t("placesLeft", { count: freePlaceCount })}
-      tone={freePlaceCount <= lowAvailabilityThreshold ? "accent" : "neutral"}
+      label={t("placesLeft", { count: remainingCapacity })}
+      tone={remainingCapacity <= lowAvailabilityThreshold ? "accent" : "neutral"}
     />
   );
 }

@@ -14,10 +14,11 @@ import { ListRow } from "../ui/ListRow";
 import { Stack } from "../ui/Stack";
 
 export function PublishChecklist({ event }: { event: EventDetail }) {
-  const { t } = useTranslation("manage");
+  const { t } = useTranslation(["manage", "events"]);
   const { data: config } = useGetConfigQuery();
   const missingRequirements = listMissingRequirements(event);
   const lacksPaymentMethod = config?.features.cardPayments === false && event.collaborators.length === 0;
+  const lacksCapacity = event.roomOptions.length > 0 && missingRequirements.includes("roomOption");
   const hasStarted = event.startDate <= getLocalDate(useNow(), event.timeZone);
 
   return (
@@ -37,6 +38,7 @@ export function PublishChecklist({ event }: { event: EventDetail }) {
           );
         })}
       </ListGroup>
+      {lacksCapacity && <Banner tone="accent" message={t("events:noCapacity")} />}
       {lacksPaymentMethod && (
         <Banner
           tone="accent"

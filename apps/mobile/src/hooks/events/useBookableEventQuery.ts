@@ -1,4 +1,6 @@
 import { summariseAvailability } from "@rueda/shared/rules/availability";
+import { isEventScheduled } from "@rueda/shared/rules/publication";
+import type { EventDetail } from "@rueda/shared/schemas/events";
 
 import { useGetEventQuery } from "../../api/eventsApi";
 import { useGetMyWaitlistEntriesQuery } from "../../api/waitlistApi";
@@ -7,14 +9,20 @@ export function useWaitlistEntry(eventId: string) {
   return useGetMyWaitlistEntriesQuery().data?.find((entry) => entry.eventId === eventId);
 }
 
-/** The event as this user can book it: a bed that the waiting list holds for them counts as free. */
+/** A held bed stays bookable after sales have ended, and is then the only option. */
+function applyHold(event: EventDetail, heldOptionId: string): EventDetail {
+  if (!isEventScheduled(event)) return event;
+  const roomOptions = event.roomOptions
+    .filter((option) => event.status === "open" || option.id === heldOptionId)
+    .map((option) => (option.id === heldOptionId ? { ...option, booked: option.booked - 1 } : option));
+  return { ...event, ...summariseAvailability(roomOptions), roomOptions, status: "open" };
+}
+
+/** The event as this user can book it: a bed that the waiting list holds for them counts as available. */
 export function useBookableEventQuery(eventId: string) {
   const { currentData: event, error, isFetching, refetch } = useGetEventQuery(eventId);
   const entry = useWaitlistEntry(eventId);
 
-  const roomOptions = (event?.roomOptions ?? []).map((option) =>
-    entry?.heldUntil && entry.roomOptionId === option.id ? { ...option, booked: option.booked - 1 } : option
-  );
-  const data = event && { ...event, ...summariseAvailability(roomOptions), roomOptions };
+  const data = event && entry?.heldUntil ? applyHold(event, entry.roomOptionId) : event;
   return { data, currentData: data, error, isFetching, refetch };
 }

@@ -1,4 +1,5 @@
 import { isHubOpen } from "@rueda/shared/rules/eventTime";
+import { isEventScheduled } from "@rueda/shared/rules/publication";
 import type { Event } from "@rueda/shared/schemas/events";
 
 import { useGetEventsQuery } from "../../api/eventsApi";
@@ -8,5 +9,5 @@ import { useCurrentUser } from "../accounts/useCurrentUser";
 export function useStaffHubEvents(now: Date): Event[] {
   const { role } = useCurrentUser();
   const { currentData: events = [] } = useGetEventsQuery({ scope: "all" }, { skip: role !== "staff" });
-  return events.filter((event) => event.status !== "draft" && isHubOpen(event, now));
+  return events.filter((event) => isEventScheduled(event) && isHubOpen(event, now));
 }

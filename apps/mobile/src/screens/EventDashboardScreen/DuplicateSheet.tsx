@@ -13,6 +13,7 @@ import { FormSheet } from "../../components/forms/FormSheet";
 import { TextField } from "../../components/forms/TextField";
 import { Text } from "../../components/ui/Text";
 import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useRequestId } from "../../hooks/useRequestId";
 import { useToast } from "../../hooks/useToast";
 
 /** 52 weeks, so that the suggested date falls on the same weekday. */
@@ -22,13 +23,14 @@ export function DuplicateSheet({ event, onClose }: { event: Event; onClose: () =
   const { t } = useTranslation("manage");
   const { showToast } = useToast();
   const [duplicateEvent] = useDuplicateEventMutation();
+  const id = useRequestId();
   const form = useZodForm(duplicateEventRequestSchema, {
     name: event.name,
     startDate: addDaysToDate(event.startDate, NEXT_EDITION_OFFSET_DAYS)
   });
 
   async function createCopy(values: DuplicateEventRequest) {
-    const copy = await duplicateEvent({ ...values, eventId: event.id }).unwrap();
+    const copy = await duplicateEvent({ ...values, id, eventId: event.id }).unwrap();
     showToast(t("eventForm.draftCreated"));
     router.replace(`/manage/events/${copy.id}/edit`);
   }

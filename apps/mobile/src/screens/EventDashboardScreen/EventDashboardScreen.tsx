@@ -7,8 +7,10 @@ import { useGetEventTransfersInfiniteQuery } from "../../api/bookingTransfersApi
 import { flattenPages } from "../../api/client/pagination";
 import { useGetEventQuery } from "../../api/eventsApi";
 import { useGetDashboardQuery } from "../../api/reportsApi";
+import { EventCancelledBanner } from "../../components/events/EventCancelledBanner";
 import { EventStatusBadge } from "../../components/events/EventStatusBadge";
 import { PublishChecklist } from "../../components/events/PublishChecklist";
+import { Banner } from "../../components/ui/Banner";
 import { IconButton } from "../../components/ui/IconButton";
 import { QueryView } from "../../components/ui/query/QueryView";
 import { Row } from "../../components/ui/Row";
@@ -22,12 +24,13 @@ import { useFormatters } from "../../i18n/useFormatters";
 import { EventActions } from "./EventActions";
 import { MainActionButton } from "./MainActionButton";
 import { Overview } from "./Overview";
+import { TaskList } from "./TaskList";
 import { ToolMenu } from "./ToolMenu";
 
 const tabs = ["overview", "tools"] as const;
 
 export function EventDashboardScreen({ eventId }: { eventId: string }) {
-  const { t } = useTranslation("manage");
+  const { t } = useTranslation(["manage", "events"]);
   const { formatDateRange } = useFormatters();
   const eventQuery = useGetEventQuery(eventId);
   const dashboardQuery = useGetDashboardQuery(eventId);
@@ -35,6 +38,7 @@ export function EventDashboardScreen({ eventId }: { eventId: string }) {
   const chatSummary = useStaffChatSummary(eventId);
   const [tab, setTab] = useState<(typeof tabs)[number]>("overview");
 
+  const activeCount = dashboardQuery.currentData?.activeCount ?? 0;
   const toolCounts = {
     chats: chatSummary.unreadConversationCount,
     reports: chatSummary.openReportCount,
@@ -69,6 +73,10 @@ export function EventDashboardScreen({ eventId }: { eventId: string }) {
                   {event.city} · {formatDateRange(event.startDate, event.endDate)}
                 </Text>
               </Row>
+              <EventCancelledBanner event={event} />
+              {event.status === "cancelled" && activeCount > 0 && (
+                <Banner message={t("events:cancellation.closing", { count: activeCount })} />
+              )}
               <SegmentedControl
                 options={tabs.map((value) => ({ value, label: t(`dashboard.${value}`) }))}
                 value={tab}
@@ -79,6 +87,10 @@ export function EventDashboardScreen({ eventId }: { eventId: string }) {
               <Section title={t("dashboard.draft")} description={t("dashboard.draftHint")}>
                 <PublishChecklist event={event} />
               </Section>
+            )}
+            {/* A card payment can succeed after its event was unpublished, which makes a refund due. */}
+            {tab === "overview" && event.status === "draft" && dashboardQuery.currentData && (
+              <TaskList eventId={eventId} dashboard={dashboardQuery.currentData} toolCounts={toolCounts} />
             )}
             {tab === "overview" && event.status !== "draft" && (
               <QueryView query={dashboardQuery}>

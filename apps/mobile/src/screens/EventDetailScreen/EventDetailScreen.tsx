@@ -11,7 +11,7 @@ import { useBookableEventQuery } from "../../hooks/events/useBookableEventQuery"
 import { BookButton } from "./BookButton";
 import { EventOverview } from "./EventOverview";
 import { ExtrasSection } from "./ExtrasSection";
-import { WaitlistOffers } from "./WaitlistOffers";
+import { WaitlistCards } from "./WaitlistCards";
 
 export function EventDetailScreen({ eventId }: { eventId: string }) {
   const { t } = useTranslation("events");
@@ -23,21 +23,28 @@ export function EventDetailScreen({ eventId }: { eventId: string }) {
     <Screen
       title={t("detail.title")}
       onRefresh={eventQuery.refetch}
-      footer={loadedEvent && <BookButton event={loadedEvent} roomOptionId={roomOptionId} />}
+      footer={
+        loadedEvent &&
+        loadedEvent.status !== "cancelled" && <BookButton event={loadedEvent} roomOptionId={roomOptionId} />
+      }
     >
       <QueryView query={eventQuery}>
         {(event) => (
           <>
             <EventOverview event={event} />
-            <Section title={t("accommodation")}>
-              <RoomOptionPicker
-                roomOptions={event.roomOptions}
-                selectedId={roomOptionId}
-                onChange={setRoomOptionId}
-              />
-              <WaitlistOffers event={event} />
-            </Section>
-            <ExtrasSection extras={event.extras} />
+            {event.status !== "cancelled" && (
+              <>
+                <Section title={t("accommodation")}>
+                  <RoomOptionPicker
+                    roomOptions={event.roomOptions}
+                    selectedId={roomOptionId}
+                    onChange={setRoomOptionId}
+                  />
+                  <WaitlistCards event={event} />
+                </Section>
+                <ExtrasSection extras={event.extras} />
+              </>
+            )}
             <WhatsAppButton phoneNumber={event.whatsappNumber} />
           </>
         )}

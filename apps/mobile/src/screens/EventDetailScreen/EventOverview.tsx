@@ -5,6 +5,7 @@ import MapPin from "lucide-react-native/icons/map-pin";
 import Wallet from "lucide-react-native/icons/wallet";
 import { useTranslation } from "react-i18next";
 
+import { EventCancelledBanner } from "../../components/events/EventCancelledBanner";
 import { EventCover } from "../../components/events/EventCover";
 import { IconLabel } from "../../components/ui/IconLabel";
 import { Stack } from "../../components/ui/Stack";
@@ -19,6 +20,7 @@ export function EventOverview({ event }: { event: Event }) {
 
   return (
     <Stack gap="lg">
+      <EventCancelledBanner event={event} />
       <EventCover event={event} variant="hero" />
       <Stack gap="sm">
         <Text variant="title" role="heading">
@@ -26,7 +28,7 @@ export function EventOverview({ event }: { event: Event }) {
         </Text>
         <IconLabel icon={CalendarDays} label={formatDateRange(event.startDate, event.endDate)} />
         <IconLabel icon={MapPin} label={event.city} />
-        {maxInstalmentCount > 1 && (
+        {maxInstalmentCount > 1 && event.status !== "cancelled" && (
           <IconLabel icon={Wallet} label={t("detail.instalments", { maxInstalmentCount })} />
         )}
       </Stack>

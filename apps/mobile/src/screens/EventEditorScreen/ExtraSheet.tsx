@@ -14,8 +14,7 @@ import { TextField } from "../../components/forms/TextField";
 import { Badge } from "../../components/ui/Badge";
 import { Row } from "../../components/ui/Row";
 import { Stack } from "../../components/ui/Stack";
-import { useChangedFields } from "../../hooks/forms/useChangedFields";
-import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useVersionedForm } from "../../hooks/forms/useVersionedForm";
 import { useRequestId } from "../../hooks/useRequestId";
 import { useFormatters } from "../../i18n/useFormatters";
 import { extraFormSchema, parseSizes } from "./inventoryFormSchemas";
@@ -29,25 +28,36 @@ interface ExtraSheetProps {
 
 export function ExtraSheet({ eventId, extra, onClose }: ExtraSheetProps) {
   const { t } = useTranslation("manage");
-  const { formatAmountInput } = useFormatters();
+  const { formatAmountInput, formatNumber, formatPrice } = useFormatters();
   const [createExtra] = useCreateExtraMutation();
   const requestId = useRequestId();
   const [updateExtra] = useUpdateExtraMutation();
   const [deleteExtra] = useDeleteExtraMutation();
 
-  const form = useZodForm(extraFormSchema, {
-    name: extra?.name ?? "",
-    priceCents: extra ? formatAmountInput(extra.priceCents) : "",
-    sizes: extra?.sizes.join(", ") ?? "",
-    stock: extra?.stock
-  });
+  const { form, saveChanges, concurrentChanges } = useVersionedForm(
+    extraFormSchema,
+    {
+      name: extra?.name ?? "",
+      priceCents: extra ? formatAmountInput(extra.priceCents) : "",
+      sizes: extra?.sizes.join(", ") ?? "",
+      stock: extra?.stock
+    },
+    extra && {
+      version: extra.version,
+      displayValues: {
+        [t("extras.name")]: extra.name,
+        [t("extras.price")]: formatPrice(extra.priceCents),
+        [t("extras.sizes")]: extra.sizes.join(", "),
+        [t("extras.stock")]: formatNumber(extra.stock)
+      }
+    }
+  );
   const { control } = form;
-  const pickChangedFields = useChangedFields(control);
   const sizes = parseSizes(useWatch({ control, name: "sizes" }));
 
   function saveExtra(values: ExtraRequest) {
     return extra
-      ? updateExtra({ ...pickChangedFields(values), id: extra.id }).unwrap()
+      ? saveChanges(values, (changes) => updateExtra({ ...changes, id: extra.id }).unwrap())
       : createExtra({ ...values, id: requestId, eventId }).unwrap();
   }
 
@@ -55,6 +65,7 @@ export function ExtraSheet({ eventId, extra, onClose }: ExtraSheetProps) {
     <FormSheet
       form={form}
       title={extra?.name ?? t("extras.new")}
+      concurrentChanges={concurrentChanges}
       onSubmit={saveExtra}
       deletion={
         extra && {

@@ -14,6 +14,7 @@ export function ExtrasSection({ event }: { event: EventDetail }) {
   const { t } = useTranslation(["manage", "events"]);
   const { formatPrice } = useFormatters();
   const [sheet, setSheet] = useState<{ extra?: Extra }>();
+  const editedExtra = event.extras.find(({ id }) => id === sheet?.extra?.id) ?? sheet?.extra;
 
   return (
     <Section title={t("events:extras")} description={t("extras.hint")}>
@@ -31,7 +32,7 @@ export function ExtrasSection({ event }: { event: EventDetail }) {
         ))}
         <ListRow icon={Plus} title={t("extras.add")} hasChevron={false} onPress={() => setSheet({})} />
       </ListGroup>
-      {sheet && <ExtraSheet eventId={event.id} extra={sheet.extra} onClose={() => setSheet(undefined)} />}
+      {sheet && <ExtraSheet eventId={event.id} extra={editedExtra} onClose={() => setSheet(undefined)} />}
     </Section>
   );
 }

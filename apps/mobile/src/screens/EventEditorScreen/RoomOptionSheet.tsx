@@ -4,6 +4,7 @@ import {
   type RoomOption,
   type RoomOptionRequest
 } from "@rueda/shared/schemas/events";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -15,8 +16,7 @@ import { FormSheet } from "../../components/forms/FormSheet";
 import { IntegerField } from "../../components/forms/IntegerField";
 import { MoneyField } from "../../components/forms/MoneyField";
 import { SelectField } from "../../components/forms/SelectField";
-import { useChangedFields } from "../../hooks/forms/useChangedFields";
-import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useVersionedForm } from "../../hooks/forms/useVersionedForm";
 import { useRequestId } from "../../hooks/useRequestId";
 import { useFormatters } from "../../i18n/useFormatters";
 import { roomOptionFormSchema } from "./inventoryFormSchemas";
@@ -30,20 +30,33 @@ interface RoomOptionSheetProps {
 
 export function RoomOptionSheet({ event, roomOption, onClose }: RoomOptionSheetProps) {
   const { t } = useTranslation(["manage", "events"]);
-  const { formatAmountInput } = useFormatters();
+  const { formatAmountInput, formatNumber, formatPrice } = useFormatters();
   const [createRoomOption] = useCreateRoomOptionMutation();
   const requestId = useRequestId();
   const [updateRoomOption] = useUpdateRoomOptionMutation();
   const [deleteRoomOption] = useDeleteRoomOptionMutation();
 
-  const firstUnusedType = roomTypes.find((type) => event.roomOptions.every((option) => option.type !== type));
-  const form = useZodForm(roomOptionFormSchema, {
-    type: roomOption?.type ?? firstUnusedType,
-    priceCents: roomOption ? formatAmountInput(roomOption.priceCents) : "",
-    capacity: roomOption?.capacity
-  });
+  // Fixed at mount: after a lost response, `event` gains the new option and the retry must keep its type.
+  const [firstUnusedType] = useState(() =>
+    roomTypes.find((type) => event.roomOptions.every((option) => option.type !== type))
+  );
+  const { form, saveChanges, concurrentChanges } = useVersionedForm(
+    roomOptionFormSchema,
+    {
+      type: roomOption?.type ?? firstUnusedType,
+      priceCents: roomOption ? formatAmountInput(roomOption.priceCents) : "",
+      capacity: roomOption?.capacity
+    },
+    roomOption && {
+      version: roomOption.version,
+      displayValues: {
+        [t("roomOptions.type")]: t(`events:roomTypes.${roomOption.type}`),
+        [t("roomOptions.price")]: formatPrice(roomOption.priceCents),
+        [t("roomOptions.capacity")]: formatNumber(roomOption.capacity)
+      }
+    }
+  );
   const { control } = form;
-  const pickChangedFields = useChangedFields(control);
   const hasSales = roomOption !== undefined && roomOption.booked > 0;
   const deletion = roomOption && {
     label: t("editor.deleteItem"),
@@ -54,7 +67,7 @@ export function RoomOptionSheet({ event, roomOption, onClose }: RoomOptionSheetP
 
   function saveRoomOption(values: RoomOptionRequest) {
     return roomOption
-      ? updateRoomOption({ ...pickChangedFields(values), id: roomOption.id }).unwrap()
+      ? saveChanges(values, (changes) => updateRoomOption({ ...changes, id: roomOption.id }).unwrap())
       : createRoomOption({ ...values, id: requestId, eventId: event.id }).unwrap();
   }
 
@@ -62,6 +75,7 @@ export function RoomOptionSheet({ event, roomOption, onClose }: RoomOptionSheetP
     <FormSheet
       form={form}
       title={roomOption ? t(`events:roomTypes.${roomOption.type}`) : t("roomOptions.new")}
+      concurrentChanges={concurrentChanges}
       onSubmit={saveRoomOption}
       deletion={hasSales ? undefined : deletion}
       onClose={onClose}

@@ -13,6 +13,7 @@ export function RoomOptionsSection({ event }: { event: EventDetail }) {
   const { t } = useTranslation(["manage", "events"]);
   const { formatPrice } = useFormatters();
   const [sheet, setSheet] = useState<{ roomOption?: RoomOption }>();
+  const editedOption = event.roomOptions.find(({ id }) => id === sheet?.roomOption?.id) ?? sheet?.roomOption;
 
   return (
     <Section title={t("events:accommodation")} description={t("roomOptions.hint")}>
@@ -29,7 +30,7 @@ export function RoomOptionsSection({ event }: { event: EventDetail }) {
         <ListRow icon={Plus} title={t("roomOptions.add")} hasChevron={false} onPress={() => setSheet({})} />
       </ListGroup>
       {sheet && (
-        <RoomOptionSheet event={event} roomOption={sheet.roomOption} onClose={() => setSheet(undefined)} />
+        <RoomOptionSheet event={event} roomOption={editedOption} onClose={() => setSheet(undefined)} />
       )}
     </Section>
   );

@@ -13,7 +13,7 @@ const typedPriceSchema = typedAmountSchema.pipe(priceCentsSchema);
 
 export const roomOptionFormSchema = roomOptionRequestSchema.extend({ priceCents: typedPriceSchema });
 
-/** Reports an invalid size on the text field, which has no place for the error of an array element. */
+/** Reports an invalid size on the text field, which cannot show the error of an array element. */
 const typedSizesSchema = z
   .string()
   .transform(parseSizes)

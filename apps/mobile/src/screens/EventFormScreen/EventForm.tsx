@@ -1,47 +1,65 @@
-import { createEventRequestSchema, type CreateEventRequest, type Event } from "@rueda/shared/schemas/events";
+import {
+  createEventRequestSchema,
+  type CreateEventRequest,
+  type Event,
+  type EventMovePreview,
+  type UpdateEventRequest
+} from "@rueda/shared/schemas/events";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { FormErrorBanner } from "../../components/forms/FormErrorBanner";
 import { useDiscardGuard } from "../../components/forms/useDiscardGuard";
 import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
-import { ErrorBanner } from "../../components/ui/ErrorBanner";
 import { Screen } from "../../components/ui/Screen";
-import { useChangedFields } from "../../hooks/forms/useChangedFields";
-import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useVersionedForm } from "../../hooks/forms/useVersionedForm";
 import { DateFields } from "./DateFields";
 import { DetailFields } from "./DetailFields";
+import { MovePreviewSheet } from "./MovePreviewSheet";
 import { PaymentFields } from "./PaymentFields";
+import { useDisplayValues } from "./useDisplayValues";
+import { useMovePreview } from "./useMovePreview";
 
 interface EventFormProps {
   title: string;
   submitLabel: string;
+  /** The live record. Undefined for a new event. */
+  event?: Event;
   defaultValues: CreateEventRequest;
-  onSave: (submission: {
-    values: CreateEventRequest;
-    changedValues: Partial<CreateEventRequest>;
-  }) => Promise<Event>;
-  /** Called once the screen can be left without the discard question. */
+  onSave: (submission: { values: CreateEventRequest; changes: UpdateEventRequest }) => Promise<Event>;
+  /** Called after the discard guard is disabled, so that it can navigate. */
   onSaved: (eventId: string) => void;
 }
 
-export function EventForm({ title, submitLabel, defaultValues, onSave, onSaved }: EventFormProps) {
+export function EventForm({ title, submitLabel, event, defaultValues, onSave, onSaved }: EventFormProps) {
   const { t } = useTranslation("manage");
-  const { control, formState, handleSubmit } = useZodForm(createEventRequestSchema, defaultValues);
-  const pickChangedFields = useChangedFields(control);
+  const displayValues = useDisplayValues(event);
+  const { form, saveChanges, concurrentChanges } = useVersionedForm(
+    createEventRequestSchema,
+    defaultValues,
+    event && { version: event.version, displayValues }
+  );
+  const { control, formState } = form;
   const { discardSheet, disableGuard } = useDiscardGuard(formState.isDirty);
+  const loadMovePreview = useMovePreview(event);
+  const [pendingMove, setPendingMove] = useState<{ values: CreateEventRequest; preview: EventMovePreview }>();
   const [error, setError] = useState<unknown>();
   const hasFieldErrors = Object.keys(formState.errors).length > 0;
 
-  const submitForm = handleSubmit(async (values) => {
-    try {
-      const event = await onSave({ values, changedValues: pickChangedFields(values) });
-      disableGuard();
-      onSaved(event.id);
-    } catch (caughtError) {
-      setError(caughtError);
-    }
-  });
+  async function saveEvent(values: CreateEventRequest) {
+    const savedEvent = await saveChanges(values, (changes) => onSave({ values, changes }));
+    disableGuard();
+    onSaved(savedEvent.id);
+  }
+
+  async function previewOrSaveEvent(values: CreateEventRequest) {
+    const preview = await loadMovePreview(values);
+    if (preview) setPendingMove({ values, preview });
+    else await saveEvent(values);
+  }
+
+  const submitForm = form.handleSubmit((values) => previewOrSaveEvent(values).catch(setError));
 
   return (
     <Screen
@@ -51,7 +69,7 @@ export function EventForm({ title, submitLabel, defaultValues, onSave, onSaved }
           {hasFieldErrors ? (
             <Banner tone="danger" message={t("eventForm.invalid")} />
           ) : (
-            <ErrorBanner error={error} />
+            <FormErrorBanner error={error} concurrentChanges={concurrentChanges} />
           )}
           <Button label={submitLabel} onPress={submitForm} />
         </>
@@ -60,6 +78,14 @@ export function EventForm({ title, submitLabel, defaultValues, onSave, onSaved }
       <DetailFields control={control} />
       <DateFields control={control} />
       <PaymentFields control={control} />
+      {pendingMove && (
+        <MovePreviewSheet
+          dates={pendingMove.values}
+          preview={pendingMove.preview}
+          onConfirm={() => saveEvent(pendingMove.values).catch(setError)}
+          onClose={() => setPendingMove(undefined)}
+        />
+      )}
       {discardSheet}
     </Screen>
   );

@@ -34,8 +34,9 @@ export function EventFormScreen({ eventId }: { eventId: string }) {
     <EventForm
       title={t("editor.details")}
       submitLabel={t("common:actions.save")}
+      event={eventQuery.currentData}
       defaultValues={pick(eventQuery.currentData, eventFieldsSchema.keyof().options)}
-      onSave={({ changedValues }) => updateEvent({ ...changedValues, eventId }).unwrap()}
+      onSave={({ changes }) => updateEvent({ ...changes, eventId }).unwrap()}
       onSaved={returnToEditor}
     />
   );

@@ -38,7 +38,7 @@ export function EventCard({ event, isBooked }: { event: EventListItem; isBooked:
           )}
           <Row gap="xs" wrap>
             {isBooked && <Badge label={t("list.booked")} tone="success" icon={Check} />}
-            <AvailabilityBadge freePlaceCount={event.remainingPlaces} />
+            <AvailabilityBadge remainingCapacity={event.remainingPlaces} />
           </Row>
         </Row>
       </Stack>

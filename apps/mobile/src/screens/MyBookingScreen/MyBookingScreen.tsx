@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useGetReceiptsQuery } from "../../api/paymentsApi";
 import { BookingItems } from "../../components/bookings/BookingItems";
 import { InstalmentTimeline } from "../../components/bookings/InstalmentTimeline";
+import { EventCancelledBanner } from "../../components/events/EventCancelledBanner";
 import { EventSummary } from "../../components/events/EventSummary";
 import { NotificationPrompt } from "../../components/notifications/NotificationPrompt";
 import { CardPaymentNotice } from "../../components/payments/CardPaymentNotice";
@@ -47,6 +48,7 @@ export function MyBookingScreen({ bookingId, returnedPaymentId }: MyBookingScree
           <>
             <Stack gap="lg">
               <EventSummary event={booking.event} />
+              <EventCancelledBanner event={booking.event} />
               <CardPaymentNotice
                 booking={booking}
                 cardPayment={cardPayment}

@@ -8,20 +8,33 @@ import {
 
 import type { Executor, Transaction } from "../../../database/connection.ts";
 import { lockActiveBookings, updateBooking } from "../infrastructure/bookingRepository.ts";
-import { capDueDates, capExpiries, countBookingsDueAfter } from "../infrastructure/dueDateRepository.ts";
+import { capDueDates, capExpiries, listBookingIdsDueAfter } from "../infrastructure/dueDateRepository.ts";
 
 type EventTerms = PaymentTerms & { id: string };
 
 /** The number of bookings whose unpaid due dates `refitDueDates` would move. */
-export function countBookingsToRefit(executor: Executor, event: EventTerms, now: Date): Promise<number> {
-  return countBookingsDueAfter(executor, event.id, getMaxDueDate(event, getLocalDate(now, event.timeZone)));
+export async function countBookingsToRefit(
+  executor: Executor,
+  event: EventTerms,
+  now: Date
+): Promise<number> {
+  const maxDueDate = getMaxDueDate(event, getLocalDate(now, event.timeZone));
+  return (await listBookingIdsDueAfter(executor, event.id, maxDueDate)).length;
 }
 
-/** Brings forward the due dates and payment deadlines that are too late for the new dates of `event`. */
-export async function refitDueDates(transaction: Transaction, event: EventTerms, now: Date): Promise<void> {
+/**
+ * Brings forward the due dates and payment deadlines that are too late for the new dates of `event`.
+ * Returns the ids of the bookings with an unpaid instalment that moved.
+ */
+export async function refitDueDates(
+  transaction: Transaction,
+  event: EventTerms,
+  now: Date
+): Promise<string[]> {
   const maxDueDate = getMaxDueDate(event, getLocalDate(now, event.timeZone));
   const bookings = await lockActiveBookings(transaction, { eventId: event.id });
   const bookingIds = bookings.map((booking) => booking.id);
+  const refittedIds = await listBookingIdsDueAfter(transaction, event.id, maxDueDate);
   await capDueDates(transaction, bookingIds, maxDueDate);
   await capExpiries(transaction, bookingIds, getDueDateEnd(maxDueDate, event.timeZone));
 
@@ -33,4 +46,5 @@ export async function refitDueDates(transaction: Transaction, event: EventTerms,
     }));
     await updateBooking(transaction, id, { instalmentPlan: { ...instalmentPlan, parts } });
   }
+  return refittedIds;
 }

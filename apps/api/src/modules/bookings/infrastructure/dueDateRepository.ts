@@ -1,18 +1,17 @@
-import { and, countDistinct, eq, gt, inArray, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, sql } from "drizzle-orm";
 
 import type { Executor, Transaction } from "../../../database/connection.ts";
-import { getSingleRow } from "../../../database/rows.ts";
 import { isActiveBooking } from "./bookingRepository.ts";
 import { bookings, instalments } from "./tables.ts";
 
-/** The number of active bookings that have an unpaid instalment due after `date`. */
-export async function countBookingsDueAfter(
+/** The active bookings that have an unpaid instalment due after `date`. */
+export async function listBookingIdsDueAfter(
   executor: Executor,
   eventId: string,
   date: string
-): Promise<number> {
+): Promise<string[]> {
   const rows = await executor
-    .select({ bookingCount: countDistinct(bookings.id) })
+    .selectDistinct({ id: bookings.id })
     .from(bookings)
     .innerJoin(instalments, eq(instalments.bookingId, bookings.id))
     .where(
@@ -23,7 +22,7 @@ export async function countBookingsDueAfter(
         gt(instalments.amountCents, instalments.paidCents)
       )
     );
-  return getSingleRow(rows).bookingCount;
+  return rows.map((row) => row.id);
 }
 
 /**

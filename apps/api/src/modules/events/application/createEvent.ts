@@ -7,7 +7,7 @@ import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireSameRequest } from "../../../idempotency.ts";
 import { publishPhoto } from "../../photos/index.ts";
-import { insertEvent } from "../infrastructure/eventRepository.ts";
+import { insertEvent, requireEvent } from "../infrastructure/eventRepository.ts";
 import { loadEventDetail } from "./readEvents.ts";
 
 export function createEvent(
@@ -16,7 +16,9 @@ export function createEvent(
 ): Promise<EventDetail> {
   return runTransaction(database, async (transaction) => {
     if (fields.coverPhotoUrl) await publishPhoto(transaction, user.id, fields.coverPhotoUrl, "cover");
-    const event = await insertEvent(transaction, { id: randomUUID(), ...fields });
+    const { id = randomUUID() } = fields;
+    const event =
+      (await insertEvent(transaction, { ...fields, id })) ?? (await requireEvent(transaction, id));
     requireSameRequest(event, fields);
     return loadEventDetail(transaction, event, clock.now());
   });

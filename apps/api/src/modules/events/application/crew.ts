@@ -1,4 +1,5 @@
 import { hasHubClosed } from "@rueda/shared/rules/eventTime";
+import { isEventScheduled } from "@rueda/shared/rules/publication";
 import type { CrewAssignment } from "@rueda/shared/schemas/crew";
 
 import { runTransaction } from "../../../database/connection.ts";
@@ -9,7 +10,7 @@ import { deleteDuty } from "../infrastructure/dutyRepository.ts";
 import type { EventDuty } from "../infrastructure/tables.ts";
 import { addEventStatus } from "./readEvents.ts";
 
-/** Omits drafts, and events whose hub has closed. */
+/** Omits drafts, cancelled events and events whose hub has closed. */
 export async function listCrewAssignments(
   { database, clock }: Dependencies,
   userId: string
@@ -18,7 +19,7 @@ export async function listCrewAssignments(
   const duties = await listUserCrewDuties(database, userId);
   return duties
     .map(({ event, duty }) => ({ event: addEventStatus(event, now), duty }))
-    .filter(({ event }) => event.status !== "draft" && !hasHubClosed(event, now));
+    .filter(({ event }) => isEventScheduled(event) && !hasHubClosed(event, now));
 }
 
 export function removeCrewMember({ database }: Dependencies, eventDuty: EventDuty): Promise<void> {

@@ -7,18 +7,20 @@ import { omit } from "es-toolkit";
 import { convertZodError } from "../../../appError.ts";
 import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
+import { createIdempotencyError, requireSameRequest } from "../../../idempotency.ts";
 import { insertDuty, listCollaborators } from "../infrastructure/dutyRepository.ts";
 import { insertEvent, requireEvent } from "../infrastructure/eventRepository.ts";
 import { insertExtra, listExtras } from "../infrastructure/extraRepository.ts";
 import { insertRoomOption, listRoomOptions } from "../infrastructure/roomOptionRepository.ts";
 import { loadEventDetail } from "./readEvents.ts";
 
-/** Creates the next edition as a draft, with the source's offer and collaborators and nothing sold. */
+/** Creates the next edition as a draft, with the source's options, extras and collaborators and nothing sold. */
 export function duplicateEvent(
   { database, clock }: Dependencies,
-  { eventId, name, startDate }: DuplicateEventRequest & { eventId: string }
+  { id = randomUUID(), eventId, name, startDate }: DuplicateEventRequest & { eventId: string }
 ): Promise<EventDetail> {
   return runTransaction(database, async (transaction) => {
+    if (id === eventId) throw createIdempotencyError(id);
     const source = await requireEvent(transaction, eventId);
     const offsetDays = countDaysBetween(source.startDate, startDate);
     const dates = eventDatesSchema.safeParse({
@@ -31,9 +33,15 @@ export function duplicateEvent(
     const copy = await insertEvent(transaction, {
       ...omit(source, ["programmeEndsAt", "busEndsAt", "publicationStatus", "cancellationNote", "version"]),
       ...dates.data,
-      id: randomUUID(),
+      id,
       name
     });
+    if (!copy) {
+      const storedCopy = await requireEvent(transaction, id);
+      requireSameRequest(storedCopy, { name, startDate });
+      return loadEventDetail(transaction, storedCopy, clock.now());
+    }
+
     for (const option of await listRoomOptions(transaction, [eventId])) {
       await insertRoomOption(transaction, { ...option, id: randomUUID(), eventId: copy.id });
     }

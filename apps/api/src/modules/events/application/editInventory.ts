@@ -1,12 +1,13 @@
 import { randomUUID } from "node:crypto";
 
+import { hasBookableOption } from "@rueda/shared/rules/publication";
 import type {
   CreateExtraRequest,
   CreateRoomOptionRequest,
   Extra,
-  ExtraRequest,
   RoomOption,
-  RoomOptionRequest
+  UpdateExtraRequest,
+  UpdateRoomOptionRequest
 } from "@rueda/shared/schemas/events";
 import { omit } from "es-toolkit";
 
@@ -15,14 +16,17 @@ import { runTransaction, type Transaction } from "../../../database/connection.t
 import { isForeignKeyViolation } from "../../../database/rows.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireSameRequest } from "../../../idempotency.ts";
+import { requireExpectedVersion } from "../../../preconditions.ts";
 import { requireEvent } from "../infrastructure/eventRepository.ts";
 import { deleteExtraRow, insertExtra, lockExtra, saveExtra } from "../infrastructure/extraRepository.ts";
 import {
   deleteRoomOptionRow,
   insertRoomOption,
+  listRoomOptions,
   lockRoomOption,
   saveRoomOption
 } from "../infrastructure/roomOptionRepository.ts";
+import type { EventRow } from "../infrastructure/tables.ts";
 
 export function createRoomOption(
   { database }: Dependencies,
@@ -38,12 +42,21 @@ export function createRoomOption(
   });
 }
 
+async function requireBookableOption(transaction: Transaction, lockedEvent: EventRow): Promise<void> {
+  const { id, publicationStatus } = lockedEvent;
+  if (publicationStatus === "open" && !hasBookableOption(await listRoomOptions(transaction, [id]))) {
+    throw new AppError("LAST_BOOKABLE_OPTION", `open event ${id} needs a room option with capacity above 0`);
+  }
+}
+
 export async function updateRoomOption(
   transaction: Transaction,
-  changes: Partial<RoomOptionRequest> & { id: string }
+  lockedEvent: EventRow,
+  { expectedVersion, ...changes }: UpdateRoomOptionRequest & { id: string }
 ): Promise<void> {
   const { roomOption } = await lockRoomOption(transaction, changes.id);
-  const updatedOption = { ...roomOption, ...changes };
+  requireExpectedVersion(roomOption.version, expectedVersion);
+  const updatedOption = { ...roomOption, ...changes, version: roomOption.version + 1 };
   const { capacity, booked } = updatedOption;
   if (capacity < booked) {
     throw new AppError("CAPACITY_BELOW_BOOKED", `capacity ${capacity} is below booked ${booked}`, {
@@ -55,6 +68,7 @@ export async function updateRoomOption(
     throw new AppError("ITEM_ALREADY_SOLD", `type of room option ${changes.id} cannot change after a sale`);
   }
   await saveRoomOption(transaction, updatedOption);
+  await requireBookableOption(transaction, lockedEvent);
 }
 
 export function createExtra(
@@ -72,10 +86,12 @@ export function createExtra(
 
 export function updateExtra(
   { database }: Dependencies,
-  changes: Partial<ExtraRequest> & { id: string }
+  { expectedVersion, ...changes }: UpdateExtraRequest & { id: string }
 ): Promise<Extra> {
   return runTransaction(database, async (transaction) => {
-    const extra = { ...(await lockExtra(transaction, changes.id)), ...changes };
+    const current = await lockExtra(transaction, changes.id);
+    requireExpectedVersion(current.version, expectedVersion);
+    const extra = { ...current, ...changes, version: current.version + 1 };
     await saveExtra(transaction, extra);
     return extra;
   });
@@ -88,10 +104,15 @@ function throwDeletionError(error: unknown, id: string): never {
     : error;
 }
 
-export function deleteRoomOption({ database }: Dependencies, roomOptionId: string): Promise<void> {
-  return deleteRoomOptionRow(database, roomOptionId).catch((error) =>
+export async function deleteRoomOption(
+  transaction: Transaction,
+  lockedEvent: EventRow,
+  roomOptionId: string
+): Promise<void> {
+  await deleteRoomOptionRow(transaction, roomOptionId).catch((error) =>
     throwDeletionError(error, roomOptionId)
   );
+  await requireBookableOption(transaction, lockedEvent);
 }
 
 export function deleteExtra({ database }: Dependencies, extraId: string): Promise<void> {

@@ -1,5 +1,5 @@
 import { summariseAvailability } from "@rueda/shared/rules/availability";
-import { getEventStatus } from "@rueda/shared/rules/eventTime";
+import { getEventStatus, getLocalDate } from "@rueda/shared/rules/eventTime";
 import type { User } from "@rueda/shared/schemas/accounts";
 import type { Event, EventDetail, EventListItem, EventListQuery } from "@rueda/shared/schemas/events";
 
@@ -7,7 +7,12 @@ import { AppError, createNotFoundError } from "../../../appError.ts";
 import type { Executor } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { listCollaborators } from "../infrastructure/dutyRepository.ts";
-import { listAllEvents, listCollaboratorEvents, requireEvent } from "../infrastructure/eventRepository.ts";
+import {
+  listAllEvents,
+  listCollaboratorEvents,
+  listOpenEvents,
+  requireEvent
+} from "../infrastructure/eventRepository.ts";
 import { listExtras } from "../infrastructure/extraRepository.ts";
 import { listRoomOptions } from "../infrastructure/roomOptionRepository.ts";
 import type { EventRow } from "../infrastructure/tables.ts";
@@ -43,8 +48,11 @@ async function listEventsInScope(
   scope: EventListQuery["scope"]
 ): Promise<EventRow[]> {
   switch (scope ?? (user.role === "staff" ? "all" : "open")) {
-    case "open":
-      return (await listAllEvents(database)).filter((event) => getEventStatus(event, clock.now()) === "open");
+    case "open": {
+      // An event that has not started in its own time zone starts on the current UTC date or later.
+      const events = await listOpenEvents(database, getLocalDate(clock.now(), "UTC"));
+      return events.filter((event) => getEventStatus(event, clock.now()) === "open");
+    }
     case "assigned":
       return user.role === "attendee" ? [] : listCollaboratorEvents(database, user.id);
     case "all":

@@ -1,22 +1,25 @@
 import { listMissingRequirements } from "@rueda/shared/rules/publication";
 import type { User } from "@rueda/shared/schemas/accounts";
-import { eventDatesSchema, type EventDetail, type UpdateEventRequest } from "@rueda/shared/schemas/events";
+import type { RoomOption, UpdateEventRequest } from "@rueda/shared/schemas/events";
+import { isEqual } from "es-toolkit";
 
-import { AppError, convertZodError } from "../../../appError.ts";
-import { runTransaction } from "../../../database/connection.ts";
-import type { Dependencies } from "../../../dependencies.ts";
+import { AppError } from "../../../appError.ts";
+import type { Transaction } from "../../../database/connection.ts";
+import { requireExpectedVersion } from "../../../preconditions.ts";
 import { publishPhoto } from "../../photos/index.ts";
-import { lockEvent, updateEventRow } from "../infrastructure/eventRepository.ts";
-import { loadEventDetail } from "./readEvents.ts";
+import { resolveEventDates } from "../domain/resolveEventDates.ts";
+import { updateEventRow } from "../infrastructure/eventRepository.ts";
+import { listRoomOptions } from "../infrastructure/roomOptionRepository.ts";
+import type { EventRow } from "../infrastructure/tables.ts";
 
-function requireValidPublicationStatus(event: EventDetail): void {
+function requireValidPublicationStatus(event: EventRow, roomOptions: RoomOption[]): void {
   if (event.publicationStatus === "draft") {
-    if (event.roomOptions.some((option) => option.booked > 0)) {
+    if (roomOptions.some((option) => option.booked > 0)) {
       throw new AppError("EVENT_HAS_BOOKINGS", `event ${event.id} has bookings and cannot return to draft`);
     }
     return;
   }
-  const missing = listMissingRequirements(event);
+  const missing = listMissingRequirements({ ...event, roomOptions });
   if (missing.length > 0) {
     throw new AppError("EVENT_INCOMPLETE", `event ${event.id} is missing: ${missing.join(", ")}`, {
       missing
@@ -24,32 +27,33 @@ function requireValidPublicationStatus(event: EventDetail): void {
   }
 }
 
-export function updateEvent(
-  { database, clock }: Dependencies,
-  { user, eventId, changes }: { user: User; eventId: string; changes: UpdateEventRequest }
-): Promise<EventDetail> {
-  const { status, ...fields } = changes;
-  return runTransaction(database, async (transaction) => {
-    const current = await lockEvent(transaction, eventId);
-    const { endDate = current.endDate } = fields;
-    // An earlier `endDate` moves `lastDueDate` with it, unless the request sets that too.
-    const lastDueDate = current.lastDueDate > endDate ? endDate : current.lastDueDate;
-    const dates = eventDatesSchema.safeParse({ ...current, lastDueDate, ...fields });
-    if (!dates.success) throw convertZodError(dates.error);
+/** Updates the event's own row. `changeEvent` applies the effects on other modules. */
+export async function updateEvent(
+  transaction: Transaction,
+  lockedEvent: EventRow,
+  { user, changes }: { user: User; changes: UpdateEventRequest }
+): Promise<EventRow> {
+  const { id, version, publicationStatus } = lockedEvent;
+  const { status, expectedVersion, ...fields } = changes;
+  requireExpectedVersion(version, expectedVersion);
 
-    if (fields.coverPhotoUrl && fields.coverPhotoUrl !== current.coverPhotoUrl) {
-      await publishPhoto(transaction, user.id, fields.coverPhotoUrl, "cover");
-    }
+  const dates = resolveEventDates(lockedEvent, fields);
+  const hasNewDates = !isEqual(lockedEvent, { ...lockedEvent, ...dates });
+  if (publicationStatus === "cancelled" && (status || hasNewDates)) {
+    throw new AppError("EVENT_CANCELLED", `status and dates of cancelled event ${id} cannot change`);
+  }
+  if (fields.coverPhotoUrl && fields.coverPhotoUrl !== lockedEvent.coverPhotoUrl) {
+    await publishPhoto(transaction, user.id, fields.coverPhotoUrl, "cover");
+  }
 
-    const publicationStatus = status ?? current.publicationStatus;
-    const updatedRow = await updateEventRow(transaction, eventId, {
-      ...fields,
-      ...dates.data,
-      publicationStatus
-    });
-    const event = await loadEventDetail(transaction, updatedRow, clock.now());
-    const isClosingSales = current.publicationStatus === "open" && status === "closed";
-    if (status && !isClosingSales) requireValidPublicationStatus(event);
-    return event;
+  const event = await updateEventRow(transaction, id, {
+    ...fields,
+    ...dates,
+    publicationStatus: status,
+    version: version + 1
   });
+  const isClosingSales = publicationStatus === "open" && status === "closed";
+  if (status && !isClosingSales)
+    requireValidPublicationStatus(event, await listRoomOptions(transaction, [id]));
+  return event;
 }

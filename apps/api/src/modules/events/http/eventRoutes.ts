@@ -4,8 +4,7 @@ import {
   eventDetailSchema,
   eventListItemSchema,
   eventListQuerySchema,
-  eventUserParamsSchema,
-  updateEventRequestSchema
+  eventUserParamsSchema
 } from "@rueda/shared/schemas/events";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
@@ -15,7 +14,6 @@ import { createEvent } from "../application/createEvent.ts";
 import { duplicateEvent } from "../application/duplicateEvent.ts";
 import { assignDuty } from "../application/eventDuties.ts";
 import { getEvent, listEvents } from "../application/readEvents.ts";
-import { updateEvent } from "../application/updateEvent.ts";
 import { deleteDuty } from "../infrastructure/dutyRepository.ts";
 
 const eventResponse = buildResponseSchema(eventDetailSchema);
@@ -42,17 +40,6 @@ export function registerEventRoutes(app: App, dependencies: Dependencies): void 
     "/events",
     { config: staffAccess, schema: { body: createEventRequestSchema, response: eventResponse } },
     async ({ user, body }) => ({ data: await createEvent(dependencies, { user, fields: body }) })
-  );
-
-  app.patch(
-    "/events/:id",
-    {
-      config: staffAccess,
-      schema: { params: idParamsSchema, body: updateEventRequestSchema, response: eventResponse }
-    },
-    async ({ user, params, body }) => ({
-      data: await updateEvent(dependencies, { user, eventId: params.id, changes: body })
-    })
   );
 
   app.post(

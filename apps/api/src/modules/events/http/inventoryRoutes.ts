@@ -1,21 +1,15 @@
 import {
   createExtraRequestSchema,
   createRoomOptionRequestSchema,
-  extraRequestSchema,
   extraSchema,
-  roomOptionSchema
+  roomOptionSchema,
+  updateExtraRequestSchema
 } from "@rueda/shared/schemas/events";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { buildResponseSchema, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
-import {
-  createExtra,
-  createRoomOption,
-  deleteExtra,
-  deleteRoomOption,
-  updateExtra
-} from "../application/editInventory.ts";
+import { createExtra, createRoomOption, deleteExtra, updateExtra } from "../application/editInventory.ts";
 
 const roomOptionRouteSchema = { params: idParamsSchema, response: buildResponseSchema(roomOptionSchema) };
 const extraRouteSchema = { params: idParamsSchema, response: buildResponseSchema(extraSchema) };
@@ -30,11 +24,6 @@ export function registerInventoryRoutes(app: App, dependencies: Dependencies): v
     })
   );
 
-  app.delete("/room-options/:id", deletionOptions, async ({ params }) => {
-    await deleteRoomOption(dependencies, params.id);
-    return { data: null };
-  });
-
   app.post(
     "/events/:id/extras",
     { config: staffAccess, schema: { ...extraRouteSchema, body: createExtraRequestSchema } },
@@ -43,7 +32,7 @@ export function registerInventoryRoutes(app: App, dependencies: Dependencies): v
 
   app.patch(
     "/extras/:id",
-    { config: staffAccess, schema: { ...extraRouteSchema, body: extraRequestSchema.partial() } },
+    { config: staffAccess, schema: { ...extraRouteSchema, body: updateExtraRequestSchema } },
     async ({ params, body }) => ({ data: await updateExtra(dependencies, { ...body, id: params.id }) })
   );
 

@@ -13,6 +13,15 @@ export async function hasDuty(executor: Executor, eventDuty: EventDuty): Promise
   return (await executor.$count(eventDuties, matchesDuty(eventDuty))) > 0;
 }
 
+/** The event's collaborators and crew. */
+export async function listDutyHolderIds(executor: Executor, eventId: string): Promise<string[]> {
+  const rows = await executor
+    .selectDistinct({ userId: eventDuties.userId })
+    .from(eventDuties)
+    .where(eq(eventDuties.eventId, eventId));
+  return rows.map((row) => row.userId);
+}
+
 export async function insertDuty(executor: Executor, eventDuty: EventDuty): Promise<void> {
   await executor.insert(eventDuties).values(eventDuty).onConflictDoNothing();
 }

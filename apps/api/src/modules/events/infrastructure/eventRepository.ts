@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, ne, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, gte, ne, sql } from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
@@ -18,7 +18,7 @@ export async function requireEvent(executor: Executor, eventId: string): Promise
   return event;
 }
 
-/** Serialises edits to the event and to what belongs to it. It does not block bookings. */
+/** Serialises edits to the event and its children without blocking bookings. It precedes every other lock. */
 export async function lockEvent(transaction: Transaction, eventId: string): Promise<EventRow> {
   const [event] = await transaction.select().from(events).where(eq(events.id, eventId)).for("no key update");
   if (!event) throw createNotFoundError("event", eventId);
@@ -27,6 +27,18 @@ export async function lockEvent(transaction: Transaction, eventId: string): Prom
 
 export function listAllEvents(executor: Executor): Promise<EventRow[]> {
   return executor.select().from(events).orderBy(events.startDate, events.id);
+}
+
+const selectOpenEvents = prepareQuery("select_open_events", (executor) =>
+  executor
+    .select()
+    .from(events)
+    .where(and(eq(events.publicationStatus, "open"), gte(events.startDate, sql.placeholder("minStartDate"))))
+    .orderBy(events.startDate, events.id)
+);
+
+export function listOpenEvents(executor: Executor, minStartDate: string): Promise<EventRow[]> {
+  return selectOpenEvents(executor).execute({ minStartDate });
 }
 
 export function listCollaboratorEvents(executor: Executor, userId: string): Promise<EventRow[]> {
@@ -40,13 +52,13 @@ export function listCollaboratorEvents(executor: Executor, userId: string): Prom
     .orderBy(events.startDate, events.id);
 }
 
-/** Returns the stored event when `id` is taken. */
+/** Returns undefined when `id` is taken. */
 export async function insertEvent(
   executor: Executor,
   values: typeof events.$inferInsert & { id: string }
-): Promise<EventRow> {
+): Promise<EventRow | undefined> {
   const [event] = await executor.insert(events).values(values).onConflictDoNothing().returning();
-  return event ?? requireEvent(executor, values.id);
+  return event;
 }
 
 export async function updateEventRow(
@@ -55,6 +67,22 @@ export async function updateEventRow(
   changes: Partial<EventRow>
 ): Promise<EventRow> {
   return getSingleRow(await executor.update(events).set(changes).where(eq(events.id, eventId)).returning());
+}
+
+export async function cancelEventRow(
+  transaction: Transaction,
+  lockedEvent: EventRow,
+  cancellationNote: string
+): Promise<void> {
+  await updateEventRow(transaction, lockedEvent.id, {
+    publicationStatus: "cancelled",
+    cancellationNote,
+    version: lockedEvent.version + 1
+  });
+}
+
+export async function deleteEventRow(transaction: Transaction, eventId: string): Promise<void> {
+  await transaction.delete(events).where(eq(events.id, eventId));
 }
 
 /** The programme and bus modules report their last time here, which keeps the hub open until then. */

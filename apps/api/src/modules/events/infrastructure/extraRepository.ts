@@ -33,9 +33,13 @@ export function listExtras(executor: Executor, eventId: string) {
 
 /** Locks the extra's counter, which blocks its sales until the transaction ends. */
 export async function lockExtra(transaction: Transaction, extraId: string): Promise<Extra> {
-  const [extra] = await selectExtras(transaction)
-    .where(eq(extras.id, extraId))
-    .for("no key update", { of: extraInventory });
+  await transaction
+    .select()
+    .from(extraInventory)
+    .where(eq(extraInventory.extraId, extraId))
+    .for("no key update");
+  // A second statement: a join that waited for the lock would return the `extras` row of its old snapshot.
+  const [extra] = await selectExtras(transaction).where(eq(extras.id, extraId));
   if (!extra) throw createNotFoundError("extra", extraId);
   return extra;
 }

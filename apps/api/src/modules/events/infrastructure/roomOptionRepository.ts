@@ -17,13 +17,17 @@ export const roomOptionColumns = {
 
 const isInventoryOfOption = eq(roomInventory.roomOptionId, roomOptions.id);
 
-export function listRoomOptions(executor: Executor, eventIds: string[]): Promise<RoomOption[]> {
-  return executor
+const selectRoomOptions = prepareQuery("select_room_options", (executor) =>
+  executor
     .select(roomOptionColumns)
     .from(roomOptions)
     .innerJoin(roomInventory, isInventoryOfOption)
-    .where(inArray(roomOptions.eventId, eventIds))
-    .orderBy(roomOptions.serialNumber);
+    .where(sql`${roomOptions.eventId} = any(${sql.placeholder("eventIds")})`)
+    .orderBy(roomOptions.serialNumber)
+);
+
+export function listRoomOptions(executor: Executor, eventIds: string[]): Promise<RoomOption[]> {
+  return selectRoomOptions(executor).execute({ eventIds });
 }
 
 const selectRoomOption = prepareQuery("select_room_option", (executor) =>
@@ -36,8 +40,12 @@ const selectRoomOption = prepareQuery("select_room_option", (executor) =>
 );
 
 /** Returns the room option and its event. */
+export async function findRoomOption(executor: Executor, roomOptionId: string) {
+  return (await selectRoomOption(executor).execute({ roomOptionId })).at(0);
+}
+
 export async function requireRoomOption(executor: Executor, roomOptionId: string) {
-  const [row] = await selectRoomOption(executor).execute({ roomOptionId });
+  const row = await findRoomOption(executor, roomOptionId);
   if (!row) throw createNotFoundError("room option", roomOptionId);
   return row;
 }
@@ -50,6 +58,26 @@ export async function lockRoomOption(transaction: Transaction, roomOptionId: str
     .where(eq(roomInventory.roomOptionId, roomOptionId))
     .for("no key update");
   return requireRoomOption(transaction, roomOptionId);
+}
+
+/** Locks the counters of the event's options in id order, and returns the ids of the options. */
+export async function lockEventRoomOptions(transaction: Transaction, eventId: string): Promise<string[]> {
+  const rows = await transaction
+    .select({ id: roomOptions.id })
+    .from(roomOptions)
+    .innerJoin(roomInventory, isInventoryOfOption)
+    .where(eq(roomOptions.eventId, eventId))
+    .orderBy(roomOptions.id)
+    .for("no key update", { of: roomInventory });
+  return rows.map((row) => row.id);
+}
+
+/** From this transaction's commit on, `addBookedBeds` reserves no bed of the options. */
+export async function cancelRoomOptions(transaction: Transaction, roomOptionIds: string[]): Promise<void> {
+  await transaction
+    .update(roomInventory)
+    .set({ isCancelled: true })
+    .where(inArray(roomInventory.roomOptionId, roomOptionIds));
 }
 
 /** Returns undefined when `id` is taken. */
@@ -87,12 +115,13 @@ const updateBookedCount = prepareQuery("update_booked_count", (executor) => {
     .where(
       and(
         eq(roomInventory.roomOptionId, sql.placeholder("roomOptionId")),
-        sql`${booked} <= ${roomInventory.capacity}`
+        sql`${booked} <= ${roomInventory.capacity}`,
+        sql`(not ${roomInventory.isCancelled} or ${booked} <= ${roomInventory.booked})`
       )
     );
 });
 
-/** Adds `bedCount`, which may be negative. Returns false, changing nothing, when it exceeds the capacity. */
+/** Adds `bedCount`, which may be negative. Returns false, changing nothing, when the beds are unavailable. */
 export async function addBookedBeds(
   transaction: Transaction,
   roomOptionId: string,

@@ -1,20 +1,27 @@
 import { runTransaction } from "../../../database/connection.ts";
 import type { JobDefinition } from "../../../jobs/jobQueue.ts";
+import { processEachRow } from "../../../jobs/processEachRow.ts";
+import { holdExpiredTexts, waitlistClosedTexts } from "../domain/entryEndTexts.ts";
 import { listAwaitedRoomOptions, listObsoleteEntries } from "../infrastructure/waitlistRepository.ts";
+import { endWaitlistEntry } from "./endWaitlistEntries.ts";
 import { offerFreeBeds } from "./offerFreeBeds.ts";
-import { removeWaitlistEntry } from "./removeWaitlistEntry.ts";
+
+const JOB_NAME = "expire-waitlist-holds";
 
 export const expireWaitlistHoldsJob: JobDefinition = {
-  name: "expire-waitlist-holds",
+  name: JOB_NAME,
   cron: "* * * * *",
   async run(dependencies) {
-    const { database, clock } = dependencies;
-    for (const entry of await listObsoleteEntries(database, clock.now())) {
-      await runTransaction(database, (transaction) => removeWaitlistEntry(transaction, dependencies, entry));
-    }
-    // Offers the beds that were freed while the event's sales were closed.
-    for (const { roomOptionId } of await listAwaitedRoomOptions(database)) {
-      await runTransaction(database, (transaction) => offerFreeBeds(transaction, dependencies, roomOptionId));
-    }
+    const { database, clock, logger } = dependencies;
+    await processEachRow(logger, JOB_NAME, await listObsoleteEntries(database, clock.now()), (entry) => {
+      const texts = entry.heldUntil ? holdExpiredTexts : waitlistClosedTexts;
+      return runTransaction(database, (transaction) =>
+        endWaitlistEntry(transaction, dependencies, entry, texts)
+      );
+    });
+    // Offers the beds that were released while the event's sales were closed.
+    await processEachRow(logger, JOB_NAME, await listAwaitedRoomOptions(database), ({ id }) =>
+      runTransaction(database, (transaction) => offerFreeBeds(transaction, dependencies, id))
+    );
   }
 };

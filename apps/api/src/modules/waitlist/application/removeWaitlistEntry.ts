@@ -1,16 +1,10 @@
-import type { User } from "@rueda/shared/schemas/accounts";
 import { compact } from "es-toolkit";
 
-import { createNotFoundError } from "../../../appError.ts";
-import { runTransaction, type Transaction } from "../../../database/connection.ts";
+import type { Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { lockRoomOption, moveInventory, type InventoryItems } from "../../events/index.ts";
 import type { WaitlistRow } from "../infrastructure/tables.ts";
-import {
-  deleteWaitlistRow,
-  findWaitlistRow,
-  listUserWaitlistRows
-} from "../infrastructure/waitlistRepository.ts";
+import { deleteWaitlistRow, listUserWaitlistRows } from "../infrastructure/waitlistRepository.ts";
 import { offerFreeBeds } from "./offerFreeBeds.ts";
 
 /**
@@ -47,16 +41,4 @@ export async function removeUserWaitlistEntries(
   for (const entry of await listUserWaitlistRows(transaction, userId)) {
     await removeWaitlistEntry(transaction, dependencies, entry);
   }
-}
-
-export function leaveWaitlist(
-  dependencies: Dependencies,
-  { user, entryId }: { user: User; entryId: string }
-): Promise<void> {
-  return runTransaction(dependencies.database, async (transaction) => {
-    const entry = await findWaitlistRow(transaction, entryId);
-    if (!entry || (entry.userId !== user.id && user.role !== "staff"))
-      throw createNotFoundError("waitlist entry", entryId);
-    await removeWaitlistEntry(transaction, dependencies, entry);
-  });
 }

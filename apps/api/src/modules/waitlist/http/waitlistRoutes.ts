@@ -1,5 +1,9 @@
 import { idParamsSchema, pageQuerySchema } from "@rueda/shared/schemas/fields";
-import { ownWaitlistEntrySchema, waitlistEntrySchema } from "@rueda/shared/schemas/waitlist";
+import {
+  joinWaitlistRequestSchema,
+  ownWaitlistEntrySchema,
+  waitlistEntrySchema
+} from "@rueda/shared/schemas/waitlist";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import {
@@ -9,8 +13,8 @@ import {
   staffAccess,
   type App
 } from "../../../http/routing.ts";
+import { leaveWaitlist } from "../application/endWaitlistEntries.ts";
 import { joinWaitlist } from "../application/joinWaitlist.ts";
-import { leaveWaitlist } from "../application/removeWaitlistEntry.ts";
 import { listEventEntries, listOwnEntries } from "../infrastructure/waitlistViews.ts";
 
 export function registerWaitlistRoutes(app: App, dependencies: Dependencies): void {
@@ -35,9 +39,15 @@ export function registerWaitlistRoutes(app: App, dependencies: Dependencies): vo
 
   app.post(
     "/room-options/:id/waitlist-entries",
-    { schema: { params: idParamsSchema, response: buildResponseSchema(ownWaitlistEntrySchema) } },
-    async ({ user, params }) => ({
-      data: await joinWaitlist(dependencies, { user, roomOptionId: params.id })
+    {
+      schema: {
+        params: idParamsSchema,
+        body: joinWaitlistRequestSchema,
+        response: buildResponseSchema(ownWaitlistEntrySchema)
+      }
+    },
+    async ({ user, params, body }) => ({
+      data: await joinWaitlist(dependencies, { ...body, user, roomOptionId: params.id })
     })
   );
 

@@ -51,6 +51,24 @@ export async function deleteWaitlistRow(
   return entry;
 }
 
+export function deleteOptionWaitlistRows(
+  transaction: Transaction,
+  roomOptionId: string
+): Promise<WaitlistRow[]> {
+  return transaction
+    .delete(waitlistEntries)
+    .where(eq(waitlistEntries.roomOptionId, roomOptionId))
+    .returning();
+}
+
+export async function listWaitlistUserIds(executor: Executor, eventId: string): Promise<string[]> {
+  const rows = await executor
+    .select({ userId: waitlistEntries.userId })
+    .from(waitlistEntries)
+    .where(eq(waitlistEntries.eventId, eventId));
+  return rows.map((row) => row.userId);
+}
+
 /** Starts a hold for the first `entryCount` waiting entries and returns them. */
 export function holdFirstEntries(
   transaction: Transaction,
@@ -71,20 +89,20 @@ export function holdFirstEntries(
     .returning();
 }
 
-/** Entries whose hold has run out, or whose event has started. */
+/** Entries whose hold has expired, and entries without a hold whose event has started. */
 export function listObsoleteEntries(executor: Executor, now: Date): Promise<WaitlistRow[]> {
   return executor
     .select(getTableColumns(waitlistEntries))
     .from(waitlistEntries)
     .innerJoin(events, eq(events.id, waitlistEntries.eventId))
     .where(
-      or(lte(waitlistEntries.heldUntil, now.toISOString()), lt(events.startDate, getLocalDate(now, "UTC")))
+      or(
+        lte(waitlistEntries.heldUntil, now.toISOString()),
+        and(isWaiting, lt(events.startDate, getLocalDate(now, "UTC")))
+      )
     );
 }
 
 export function listAwaitedRoomOptions(executor: Executor) {
-  return executor
-    .selectDistinct({ roomOptionId: waitlistEntries.roomOptionId })
-    .from(waitlistEntries)
-    .where(isWaiting);
+  return executor.selectDistinct({ id: waitlistEntries.roomOptionId }).from(waitlistEntries).where(isWaiting);
 }

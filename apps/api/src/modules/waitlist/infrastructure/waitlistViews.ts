@@ -41,7 +41,7 @@ export async function listOwnEntries(executor: Executor, userId: string): Promis
   );
 }
 
-/** First in line first. */
+/** Oldest first. */
 export async function listEventEntries(
   executor: Executor,
   eventId: string,

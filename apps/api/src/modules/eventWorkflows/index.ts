@@ -1,0 +1,2 @@
+export { closeCancelledEventBookingsJob } from "./application/cancelEvent.ts";
+export { registerEventWorkflowRoutes } from "./http/eventWorkflowRoutes.ts";
