@@ -59,9 +59,7 @@ export function EventDashboardScreen({ eventId }: { eventId: string }) {
       footer={
         eventQuery.currentData && tab === "overview" && <MainActionButton event={eventQuery.currentData} />
       }
-      onRefresh={() =>
-        Promise.all([eventQuery.refetch(), dashboardQuery.refetch(), transfersQuery.refetch()])
-      }
+      onRefresh={eventQuery.refetch}
     >
       <QueryView query={eventQuery}>
         {(event) => (

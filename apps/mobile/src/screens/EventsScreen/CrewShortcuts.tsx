@@ -10,7 +10,7 @@ import { useFormatters } from "../../i18n/useFormatters";
 
 const toolsByDuty = { door: { icon: ScanLine, route: "scanner" }, bus: { icon: Bus, route: "bus" } };
 
-/** Crew have no Manage tab: this is their way to the tool of each duty. */
+/** Links to the tool of each duty, because crew have no Manage tab. */
 export function CrewShortcuts({ assignments }: { assignments: CrewAssignment[] }) {
   const { t } = useTranslation("entry");
   const { formatDateRange } = useFormatters();

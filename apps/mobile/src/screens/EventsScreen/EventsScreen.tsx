@@ -20,8 +20,8 @@ export function EventsScreen() {
   const { t } = useTranslation("events");
   const now = useNow();
   const eventsQuery = useGetEventsQuery({ scope: "open" });
-  const { data: bookings = [], refetch: refetchBookings } = useGetMyBookingsQuery();
-  const { data: assignments = [], refetch: refetchAssignments } = useListCrewAssignmentsQuery();
+  const { data: bookings = [] } = useGetMyBookingsQuery();
+  const { data: assignments = [] } = useListCrewAssignmentsQuery();
   const staffHubEvents = useStaffHubEvents(now);
 
   const hubBookings = bookings.filter(
@@ -32,12 +32,11 @@ export function EventsScreen() {
     (event) => event.id
   );
   const bookedEventIds = bookings.filter(isBookingActive).map((booking) => booking.eventId);
-  const refetch = () => Promise.all([eventsQuery.refetch(), refetchBookings(), refetchAssignments()]);
 
   return (
     <Screen variant="tab" title={t("list.title")} isScrollable={false}>
       <QueryList
-        query={{ ...eventsQuery, refetch }}
+        query={eventsQuery}
         header={
           <>
             {hubEvents.map((event) => (

@@ -32,8 +32,7 @@ export function RoomsScreen({ eventId }: { eventId: string }) {
   const query = useDebouncedValue(searchText.trim());
   // A search covers every guest, whichever filter was selected.
   const guestsQuery = useSearchRoomGuestsInfiniteQuery(query ? { eventId, query } : { eventId, filter });
-  const { currentData: suggestions = [], refetch: refetchSuggestions } = useGetRoomSuggestionsQuery(eventId);
-  const refetch = () => Promise.all([guestsQuery.refetch(), refetchSuggestions()]);
+  const { currentData: suggestions = [] } = useGetRoomSuggestionsQuery(eventId);
 
   const header = (
     <>
@@ -59,7 +58,7 @@ export function RoomsScreen({ eventId }: { eventId: string }) {
   return (
     <Screen title={t("title")} subtitle={event?.name} isScrollable={false}>
       <QueryList
-        query={{ ...guestsQuery, refetch }}
+        query={guestsQuery}
         header={header}
         separator="divider"
         getKey={(guest) => guest.bookingId}

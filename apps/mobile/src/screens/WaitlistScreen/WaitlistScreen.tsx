@@ -23,7 +23,7 @@ export function WaitlistScreen({ eventId }: { eventId: string }) {
   const [leaveWaitlist] = useLeaveWaitlistMutation();
   const [selectedEntry, setSelectedEntry] = useState<WaitlistEntry>();
 
-  function describeEntry({ roomType, heldUntil, createdAt, timeZone }: WaitlistEntry) {
+  function formatEntrySubtitle({ roomType, heldUntil, createdAt, timeZone }: WaitlistEntry) {
     const time = formatDayTime(heldUntil ?? createdAt, timeZone);
     return `${t(`events:roomTypes.${roomType}`)} · ${t(heldUntil ? "waitlist.heldUntil" : "waitlist.since", { time })}`;
   }
@@ -39,7 +39,7 @@ export function WaitlistScreen({ eventId }: { eventId: string }) {
           <ListRow
             leading={<Avatar name={entry.name} />}
             title={entry.name}
-            subtitle={describeEntry(entry)}
+            subtitle={formatEntrySubtitle(entry)}
             trailing={
               <IconButton
                 icon={X}
