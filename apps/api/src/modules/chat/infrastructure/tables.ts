@@ -57,6 +57,13 @@ export const messages = pgTable(
   ]
 );
 
+/** The send limit's state. An account's sends queue on its row, whatever their socket or process. */
+export const sendHistories = pgTable("send_histories", {
+  userId: userReference().primaryKey(),
+  /** The times of the latest `SEND_LIMIT.messageCount` sends, newest first. */
+  sendTimes: instant().array().notNull()
+});
+
 export const readCursors = pgTable(
   "read_cursors",
   {
