@@ -11,6 +11,7 @@ import {
   updateBooking
 } from "../../bookings/index.ts";
 import { closeBooking, saveCancellationRequest } from "../../bookingWorkflows/index.ts";
+import { recordReplacedCode } from "../../checkIn/index.ts";
 import { listUserBookings } from "../infrastructure/listUserBookings.ts";
 
 /** Cancels the user's unpaid bookings. One with money loses its QR code and waits for staff. */
@@ -27,6 +28,7 @@ export async function withdrawUserBookings(
     if (effect === "cancelled") {
       await closeBooking(transaction, dependencies, { booking, status: "cancelled", actorId: userId });
     } else if (effect === "cancellation_requested") {
+      await recordReplacedCode(transaction, booking);
       await updateBooking(transaction, booking.id, { qrToken: generateQrToken() });
       await saveCancellationRequest(transaction, booking, now);
     }
