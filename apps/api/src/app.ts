@@ -1,4 +1,5 @@
 import type { Dependencies } from "./dependencies.ts";
+import { registerAdmission } from "./http/admission.ts";
 import { registerAuthentication } from "./http/authentication.ts";
 import { createHttpServer } from "./http/createHttpServer.ts";
 import { registerRateLimits } from "./http/rateLimits.ts";
@@ -8,6 +9,7 @@ import { registerRealtime } from "./realtime/registerRealtime.ts";
 import { registerModules } from "./registerModules.ts";
 
 export async function registerApi(app: App, dependencies: Dependencies): Promise<void> {
+  registerAdmission(app, dependencies);
   registerAuthentication(app, dependencies);
   await registerRateLimits(app, dependencies.settings);
   await registerRealtime(app, dependencies);

@@ -12,14 +12,16 @@ interface WorkQueueOptions {
   name: string;
   concurrency: number;
   maxWaitingCount: number;
+  /** The default leaves time to answer within the app's request timeout. */
+  maxWaitMs?: number;
 }
 
 /**
  * Returns a function that runs at most `concurrency` tasks at a time. It rejects with `SERVER_BUSY` when
- * the queue is full, and skips a task whose client has disconnected. The app repeats a request that got
- * `SERVER_BUSY`, so store nothing before calling it.
+ * the queue is full or too slow, and skips a task whose client has disconnected. The app repeats a request
+ * that got `SERVER_BUSY`, so store nothing before calling it.
  */
-export function createWorkQueue({ name, concurrency, maxWaitingCount }: WorkQueueOptions) {
+export function createWorkQueue({ name, concurrency, maxWaitingCount, maxWaitMs = 8_000 }: WorkQueueOptions) {
   const limit = pLimit(concurrency);
 
   return async function runTask<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -27,7 +29,11 @@ export function createWorkQueue({ name, concurrency, maxWaitingCount }: WorkQueu
       throw new AppError("SERVER_BUSY", `the ${name} queue has reached maxWaitingCount ${maxWaitingCount}`);
     }
     const clientSocket = clientSocketStorage.getStore();
+    const deadlineMs = performance.now() + maxWaitMs;
     return limit(() => {
+      if (performance.now() > deadlineMs) {
+        throw new AppError("SERVER_BUSY", `the wait in the ${name} queue exceeded maxWaitMs ${maxWaitMs}`);
+      }
       if (clientSocket?.destroyed) {
         throw new AppError("SERVER_BUSY", `the client disconnected while in the ${name} queue`);
       }

@@ -6,7 +6,7 @@ import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fas
 
 import type { Dependencies } from "../dependencies.ts";
 import { RequestLogController } from "../logger.ts";
-import { clientSocketStorage } from "../workQueue.ts";
+import { registerCompression } from "./compression.ts";
 import { handleClientError, handleError, handleUnknownRoute } from "./errorHandlers.ts";
 import type { App } from "./routing.ts";
 
@@ -33,7 +33,7 @@ function disableKeepAliveOnClose(app: App): void {
   });
 }
 
-/** A Fastify instance with parsers, security headers and error handling, and no routes yet. */
+/** A Fastify instance with parsers, compression, security headers and error handling, and no routes yet. */
 export async function createHttpServer({ logger, settings }: Dependencies): Promise<App> {
   const loggerInstance: FastifyBaseLogger = logger;
   const app = fastify({
@@ -58,8 +58,8 @@ export async function createHttpServer({ logger, settings }: Dependencies): Prom
     reply.header("cache-control", "no-store");
     done();
   });
-  app.addHook("preHandler", (request, _reply, done) => clientSocketStorage.run(request.socket, done));
 
+  await registerCompression(app);
   await app.register(multipart);
   await app.register(helmet, {
     contentSecurityPolicy: {

@@ -5,11 +5,13 @@ import { BYTES_PER_MEGABYTE, MAX_JSON_BODY_BYTES } from "@rueda/shared/limits";
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from "fastify";
 
 import { AppError, createNotFoundError, createValidationError } from "../appError.ts";
+import { isDatabaseTimeout } from "../database/rows.ts";
 
 const BUSY_RETRY_AFTER_SECONDS = 3;
 
 function convertToAppError(error: FastifyError): AppError {
   if (error instanceof AppError) return error;
+  if (isDatabaseTimeout(error)) return new AppError("SERVER_BUSY", "a database query timed out");
   if (error.validation) {
     return createValidationError(
       error.validation.map(({ instancePath, message = "" }) => ({
@@ -30,6 +32,7 @@ function convertToAppError(error: FastifyError): AppError {
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { code, message, details } = convertToAppError(error);
   if (code === "INTERNAL_ERROR") request.log.error({ err: error }, "request failed");
+  if (isDatabaseTimeout(error)) request.log.warn({ err: error }, "database query timed out");
   if (code === "SERVER_BUSY") reply.header("retry-after", BUSY_RETRY_AFTER_SECONDS);
   reply.status(errorStatuses[code]).send({ error: { code, message, details } });
 }

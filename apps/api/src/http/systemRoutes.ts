@@ -3,11 +3,17 @@ import { sql } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Dependencies } from "../dependencies.ts";
-import { buildResponseSchema, publicAccess, unlimitedPublicAccess, type App } from "./routing.ts";
+import {
+  buildResponseSchema,
+  priorityAccess,
+  publicAccess,
+  unlimitedPublicAccess,
+  type App
+} from "./routing.ts";
 
-/** Phones and load balancers poll these routes, so they are neither rate-limited nor logged. */
+/** Phones and load balancers poll these routes, so they are not queued, rate-limited or logged. */
 const probeOptions = {
-  config: unlimitedPublicAccess,
+  config: { ...unlimitedPublicAccess, ...priorityAccess },
   logLevel: "error",
   schema: { response: buildResponseSchema(z.object({ status: z.string() })) }
 } as const;

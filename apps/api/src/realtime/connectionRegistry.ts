@@ -2,6 +2,11 @@ import type { ServerFrame } from "@rueda/shared/schemas/realtime";
 
 import { encodeFrame, type Connection } from "./connection.ts";
 
+/** Per process. It bounds the work that one account's access change or frames can cause. */
+export const MAX_SOCKETS_PER_ACCOUNT = 10;
+
+export const CLOSE_CODE_TOO_MANY_SOCKETS = 4429;
+
 /** Connections grouped by a string key. */
 class ConnectionIndex {
   readonly #groups = new Map<string, Set<Connection>>();
@@ -34,6 +39,21 @@ export class ConnectionRegistry {
   /** `listener` runs when a channel loses its last subscriber. */
   onChannelEmptied(listener: (channel: string) => void): void {
     this.#channelEmptiedListeners.push(listener);
+  }
+
+  /** Over the limit, the account's oldest socket is closed: it is the likeliest to have lost its phone. */
+  addConnection(connection: Connection, userId: string): void {
+    this.byUserId.add(userId, connection);
+    for (const oldest of [...this.byUserId.get(userId)].slice(0, -MAX_SOCKETS_PER_ACCOUNT)) {
+      this.closeConnection(oldest, CLOSE_CODE_TOO_MANY_SOCKETS);
+    }
+  }
+
+  /** Also revokes the identity, so that the socket's queued frames are refused. */
+  closeConnection(connection: Connection, closeCode: number): void {
+    this.removeConnection(connection);
+    connection.identity = null;
+    connection.socket.close(closeCode);
   }
 
   addSubscription(connection: Connection, channel: string): void {

@@ -15,6 +15,9 @@ const envelopeSchema = z.looseObject({
 });
 type Envelope = z.infer<typeof envelopeSchema>;
 
+/** After a network outage, every phone sends these at once. */
+const connectionSetupFrameTypes = new Set(["auth", "subscribe", "read_changes"]);
+
 function convertToAppError(error: unknown): AppError {
   if (error instanceof AppError) return error;
   if (error instanceof z.ZodError) return convertZodError(error);
@@ -36,7 +39,7 @@ async function authenticateConnection(
   if (!connection.isOpen) return;
   connection.identity = identity;
   connection.accessToken = accessToken;
-  realtime.connections.byUserId.add(identity.user.id, connection);
+  realtime.connections.addConnection(connection, identity.user.id);
   connection.sendFrame({ type: "ready" });
 }
 
@@ -57,6 +60,10 @@ export async function handleFrame(
   let frame: Envelope | undefined;
   try {
     frame = envelopeSchema.parse(JSON.parse(frameText));
+    if (connectionSetupFrameTypes.has(frame.type)) {
+      await realtime.waitForAdmission();
+      if (!connection.isOpen) return;
+    }
     if (frame.type === "auth") await authenticateConnection(dependencies, realtime, connection, frame);
     else await dispatchFrame(realtime, connection, frame);
   } catch (error) {

@@ -28,9 +28,11 @@ export class Realtime {
   readonly connections = new ConnectionRegistry();
   readonly frameHandlers = new Map<string, FrameHandler<unknown>>();
   readonly signals: SignalListener;
+  readonly waitForAdmission: () => Promise<void>;
   readonly #channelKinds = new Map<string, ChannelKind>();
 
-  constructor(signals: SignalListener) {
+  constructor(signals: SignalListener, waitForAdmission: () => Promise<void>) {
+    this.waitForAdmission = waitForAdmission;
     this.signals = signals;
   }
 

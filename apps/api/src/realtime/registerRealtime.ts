@@ -5,6 +5,7 @@ import {
   subscribeFrameSchema,
   unsubscribeFrameSchema
 } from "@rueda/shared/schemas/realtime";
+import { noop } from "es-toolkit";
 
 import { AppError } from "../appError.ts";
 import type { Dependencies } from "../dependencies.ts";
@@ -50,12 +51,15 @@ function registerTransportFrames(realtime: Realtime): void {
 
 /** Adds `GET /ws` and `app.realtime`. */
 export async function registerRealtime(app: App, dependencies: Dependencies): Promise<void> {
-  const realtime = new Realtime(new SignalListener(dependencies.databaseUrl, dependencies.logger));
+  // A frame is delayed but never refused, because a reconnection would cost more than handling it.
+  const realtime = new Realtime(new SignalListener(dependencies), () => app.waitForAdmission().catch(noop));
   app.decorate("realtime", realtime);
   registerTransportFrames(realtime);
 
-  realtime.signals.onSignal(accessChangedSignal, ({ userId }) =>
-    revalidateConnections(dependencies, realtime, userId)
+  realtime.signals.onSignal(
+    accessChangedSignal,
+    ({ userId }) => revalidateConnections(dependencies, realtime, userId),
+    { isCoalesced: true }
   );
   realtime.signals.onResync(async () => {
     for (const userId of realtime.connections.byUserId.keys()) {

@@ -4,22 +4,15 @@ import { CLOSE_CODE_UNAUTHENTICATED } from "@rueda/shared/schemas/realtime";
 import { AppError } from "../appError.ts";
 import type { Dependencies } from "../dependencies.ts";
 import { findIdentity } from "../modules/accounts/index.ts";
-import type { Connection } from "./connection.ts";
 import type { Realtime } from "./realtime.ts";
 
-async function revalidateSubscriptions(
-  realtime: Realtime,
-  connection: Connection,
-  user: User
-): Promise<void> {
-  for (const channel of connection.channels) {
-    try {
-      await realtime.requireChannelAccess(user, channel);
-    } catch (error) {
-      if (!(error instanceof AppError)) throw error;
-      realtime.connections.removeSubscription(connection, channel);
-      connection.sendFrame({ type: "unsubscribed", channel });
-    }
+async function hasChannelAccess(realtime: Realtime, user: User, channel: string): Promise<boolean> {
+  try {
+    await realtime.requireChannelAccess(user, channel);
+    return true;
+  } catch (error) {
+    if (error instanceof AppError) return false;
+    throw error;
   }
 }
 
@@ -29,15 +22,23 @@ export async function revalidateConnections(
   realtime: Realtime,
   userId: string
 ): Promise<void> {
-  for (const connection of realtime.connections.byUserId.get(userId)) {
+  const accessByChannel = new Map<string, boolean>();
+
+  // A copy, so that sockets that open meanwhile cannot prolong the loop.
+  for (const connection of [...realtime.connections.byUserId.get(userId)]) {
     const identity = connection.identity && (await findIdentity(database, connection.identity.authSessionId));
-    if (identity) {
-      connection.identity = identity;
-      await revalidateSubscriptions(realtime, connection, identity.user);
-    } else {
-      realtime.connections.removeConnection(connection);
-      connection.identity = null;
-      connection.socket.close(CLOSE_CODE_UNAUTHENTICATED);
+    if (!identity || !connection.isOpen) {
+      realtime.connections.closeConnection(connection, CLOSE_CODE_UNAUTHENTICATED);
+      continue;
+    }
+    connection.identity = identity;
+    for (const channel of [...connection.channels]) {
+      const hasAccess =
+        accessByChannel.get(channel) ?? (await hasChannelAccess(realtime, identity.user, channel));
+      accessByChannel.set(channel, hasAccess);
+      if (hasAccess) continue;
+      realtime.connections.removeSubscription(connection, channel);
+      connection.sendFrame({ type: "unsubscribed", channel });
     }
   }
 }

@@ -5,7 +5,10 @@ import type { Executor } from "../database/connection.ts";
 
 export const NOTIFY_CHANNEL = "rueda_signals";
 
-/** A notice to every API process, this one included. Its payload holds identifiers: NOTIFY allows 8,000 bytes. */
+/**
+ * A notice to every API process, this one included. Its JSON must fit the 8,000 bytes of NOTIFY. Besides
+ * identifiers, a payload can hold user data, such as a short chat message or a bus position.
+ */
 export interface Signal<Payload> {
   name: string;
   payloadSchema: z.ZodType<Payload>;

@@ -12,7 +12,12 @@ import {
 import { idParamsSchema, pageQuerySchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { buildResponseSchema, buildPageResponseSchema, type App } from "../../../http/routing.ts";
+import {
+  buildResponseSchema,
+  buildPageResponseSchema,
+  priorityAccess,
+  type App
+} from "../../../http/routing.ts";
 import { requireCrewAccess } from "../../events/index.ts";
 import type { DoorInput } from "../application/doorInput.ts";
 import { getDoorActivity, listScanConflicts } from "../application/readDoorActivity.ts";
@@ -35,7 +40,7 @@ export function registerCheckInRoutes(app: App, dependencies: Dependencies): voi
 
   app.post(
     "/events/:id/scans",
-    { schema: { params, body: scanRequestSchema, response: outcomeResponse } },
+    { config: priorityAccess, schema: { params, body: scanRequestSchema, response: outcomeResponse } },
     async (request) => {
       const door = await requireDoorAccess(request);
       return { data: await recordScan(dependencies, { ...door, request: request.body }) };
@@ -44,7 +49,10 @@ export function registerCheckInRoutes(app: App, dependencies: Dependencies): voi
 
   app.post(
     "/events/:id/check-ins",
-    { schema: { params, body: guestCheckInRequestSchema, response: outcomeResponse } },
+    {
+      config: priorityAccess,
+      schema: { params, body: guestCheckInRequestSchema, response: outcomeResponse }
+    },
     async (request) => {
       const door = await requireDoorAccess(request);
       return { data: await recordScan(dependencies, { ...door, request: request.body }) };

@@ -1,0 +1,54 @@
+import { setImmediate, setTimeout } from "node:timers/promises";
+
+import { AppError } from "../appError.ts";
+import type { Dependencies } from "../dependencies.ts";
+import { clientSocketStorage, createWorkQueue } from "../workQueue.ts";
+import type { App } from "./routing.ts";
+
+declare module "fastify" {
+  interface FastifyContextConfig {
+    /** The route skips the admission queue. */
+    hasPriority?: boolean;
+  }
+  interface FastifyInstance {
+    /** Resolves when the process has capacity for more work, or rejects with `SERVER_BUSY`. */
+    waitForAdmission(): Promise<void>;
+  }
+}
+
+/** With a second queue's wait after it, a request is still answered within the app's timeout of 15 s. */
+const MAX_ADMISSION_WAIT_MS = 5_000;
+const POOL_CHECK_INTERVAL_MS = 1;
+
+/**
+ * Starts two requests per turn of the event loop, and none while a query waits for a connection. A burst
+ * therefore queues here, where it can be refused, and not in front of a priority route's queries.
+ */
+export function registerAdmission(app: App, { database }: Dependencies): void {
+  const runInTurn = createWorkQueue({
+    name: "admission",
+    concurrency: 2,
+    maxWaitingCount: 4_000,
+    maxWaitMs: MAX_ADMISSION_WAIT_MS
+  });
+
+  app.decorate("waitForAdmission", () => {
+    const deadlineMs = performance.now() + MAX_ADMISSION_WAIT_MS;
+    return runInTurn(async () => {
+      await setImmediate();
+      while (database.$client.waitingCount > 0) {
+        if (performance.now() > deadlineMs)
+          throw new AppError("SERVER_BUSY", "no database connection is free");
+        await setTimeout(POOL_CHECK_INTERVAL_MS);
+      }
+    });
+  });
+
+  app.addHook("onRequest", async ({ routeOptions, socket }) => {
+    if (routeOptions.config.hasPriority) return;
+    await app.waitForAdmission();
+    if (socket.destroyed) throw new AppError("SERVER_BUSY", "the client disconnected before its admission");
+  });
+  // For the queues that a handler enters later.
+  app.addHook("preHandler", (request, _reply, done) => clientSocketStorage.run(request.socket, done));
+}
