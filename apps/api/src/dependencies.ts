@@ -9,6 +9,7 @@ import type { Mailer } from "./ports/mailer.ts";
 import type { PaymentGateway } from "./ports/paymentGateway.ts";
 import type { PushSender } from "./ports/pushSender.ts";
 import type { Translator } from "./ports/translator.ts";
+import type { Worker } from "./worker/openWorker.ts";
 
 /** What an entry point supplies. An adapter is null where the operator has not configured it. */
 export interface Services {
@@ -26,4 +27,5 @@ export interface Services {
 export interface Dependencies extends Services {
   database: Database;
   jobQueue: PgBoss;
+  worker: Worker;
 }

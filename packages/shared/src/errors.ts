@@ -100,11 +100,14 @@ export const errorStatuses = {
 
   // Programme
   SESSION_DUPLICATE: 409,
+
+  // Imports and exports
+  EXPORT_TOO_LARGE: 409,
   IMPORT_FILE_UNREADABLE: 400,
   IMPORT_WORKBOOK_TOO_LARGE: 413,
   /** `limitRows` */
   IMPORT_TOO_MANY_ROWS: 413,
-  /** `columns`: `ImportColumn[]` */
+  /** `columns`: `string[]` */
   IMPORT_COLUMNS_MISSING: 400,
   IMPORT_EMPTY: 400,
   /** `issues`: `ImportIssue[]`, `issueCount` */

@@ -45,7 +45,7 @@ test("renames a route", async () => {
 
   await staff.patch(`/bus-routes/${route.id}`, { name: "From Sevilla" });
 
-  assert.deepEqual(await listRoutes(staff, event), [{ ...route, name: "From Sevilla" }]);
+  assert.deepEqual(await listRoutes(staff, event), [{ ...route, name: "From Sevilla", version: 2 }]);
 });
 
 test("sets busEndsAt to the latest stop of concurrently edited routes", async () => {

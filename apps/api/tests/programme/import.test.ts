@@ -96,7 +96,7 @@ describe("importing again", () => {
 
     await importRows([SON_WORKSHOP_ROW]);
 
-    assert.deepEqual(await listSessions(), [{ ...sonWorkshop, id, eventId }]);
+    assert.deepEqual(await listSessions(), [{ ...sonWorkshop, id, eventId, version: 2 }]);
   });
 
   test("moves a session within its day when the file is a revision", async () => {

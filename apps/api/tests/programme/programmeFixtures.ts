@@ -13,9 +13,9 @@ export const sonWorkshop = {
 };
 export const SON_WORKSHOP_ROW = "Son básico,03/04/2027,18:30,19:30,Salón,Iñaki Muñoz,Iniciación";
 
-/** A Madrid event from 2 to 4 April 2027, and staff requests for its programme routes. */
-export async function createProgrammeFixture() {
-  const eventFixture = await createEventFixture({ startDate: "2027-04-02" });
+/** A three-day Madrid event, and staff requests for its programme routes. */
+export async function createProgrammeFixture(startDate = "2027-04-02") {
+  const eventFixture = await createEventFixture({ startDate });
   const programmePath = `/events/${eventFixture.event.id}/programme`;
   const importFile = (content, query = "") =>
     staff.uploadFile(`${programmePath}/import${query}`, content, "programme");
@@ -25,6 +25,8 @@ export async function createProgrammeFixture() {
     eventId: eventFixture.event.id,
     programmePath,
     importFile,
+    previewFile: (content, query = "") =>
+      requireData(staff.uploadFile(`${programmePath}/import-preview${query}`, content, "programme")),
     importRows: (rows, query) => importFile([CSV_HEADER, ...rows].join("\n"), query),
     createSession: (changes = {}) => staff.post(programmePath, { ...sonWorkshop, ...changes }),
     listSessions: () => requireData(staff.get(programmePath))

@@ -75,7 +75,7 @@ test("keeps the id of an updated session", async () => {
 
   await staff.put(`/programme-sessions/${session.id}`, { ...sonWorkshop, room: "Terraza" });
 
-  assert.deepEqual(await listSessions(), [{ ...session, room: "Terraza" }]);
+  assert.deepEqual(await listSessions(), [{ ...session, room: "Terraza", version: 2 }]);
 });
 
 test("refuses an update of a deleted session", async () => {

@@ -15,7 +15,9 @@ async function createPointFixture({ paidCents = 100 } = {}) {
 test("lists a new point to a confirmed attendee", async () => {
   const { event, attendee, path, point } = await createPointFixture();
 
-  assert.deepEqual(await requireData(attendee.get(path)), [{ ...ballroom, id: point.id, eventId: event.id }]);
+  assert.deepEqual(await requireData(attendee.get(path)), [
+    { ...ballroom, id: point.id, eventId: event.id, version: 1 }
+  ]);
 });
 
 test("orders points as classes, key points, then bus stops", async () => {
@@ -42,7 +44,7 @@ test("moves a point", async () => {
 
   await staff.put(`/venue-points/${point.id}`, { ...ballroom, lat: 0, lng: 0 });
 
-  assert.deepEqual(await requireData(staff.get(path)), [{ ...point, lat: 0, lng: 0 }]);
+  assert.deepEqual(await requireData(staff.get(path)), [{ ...point, lat: 0, lng: 0, version: 2 }]);
 });
 
 test("deletes a point", async () => {

@@ -1,17 +1,18 @@
 import type {
   CreateSessionRequest,
-  ImportedSession,
   ProgrammeSession,
   UpdateSessionRequest
 } from "@rueda/shared/schemas/programme";
+import type { ImportedSession, ImportOptions, ImportPreview } from "@rueda/shared/schemas/programmeImport";
 
 import type { PickedFile } from "../device/types/files";
+import { buildImportRequest } from "./buildImportRequest";
 import { baseApi } from "./client/baseApi";
-import { buildUploadRequest } from "./client/buildUploadRequest";
 
 interface ImportArguments {
   eventId: string;
   file: PickedFile;
+  options: Partial<ImportOptions> & { expectedVersion?: number };
 }
 
 export const programmeApi = baseApi.enhanceEndpoints({ addTagTypes: ["Programme"] }).injectEndpoints({
@@ -38,12 +39,13 @@ export const programmeApi = baseApi.enhanceEndpoints({ addTagTypes: ["Programme"
       query: (sessionId) => ({ url: `/programme-sessions/${sessionId}`, method: "DELETE" }),
       invalidatesTags: ["Programme"]
     }),
-    previewProgrammeImport: build.mutation<ImportedSession[], ImportArguments>({
-      query: ({ eventId, file }) =>
-        buildUploadRequest(`/events/${eventId}/programme/import?dryRun=true`, file)
+    previewProgrammeImport: build.mutation<ImportPreview, ImportArguments>({
+      query: ({ eventId, file, options }) =>
+        buildImportRequest(`/events/${eventId}/programme/import-preview`, file, options)
     }),
     importProgramme: build.mutation<ImportedSession[], ImportArguments>({
-      query: ({ eventId, file }) => buildUploadRequest(`/events/${eventId}/programme/import`, file),
+      query: ({ eventId, file, options }) =>
+        buildImportRequest(`/events/${eventId}/programme/import`, file, options),
       invalidatesTags: ["Programme"]
     })
   })

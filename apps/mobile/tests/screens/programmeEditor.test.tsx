@@ -54,7 +54,7 @@ describe("editor", () => {
     await pressButton("Save");
 
     expect(await screen.findByText("Terraza · 1 h")).toBeOnTheScreen();
-    expect(await listSessions()).toEqual([{ ...sessions[0], room: "Terraza" }]);
+    expect(await listSessions()).toEqual([{ ...sessions[0], room: "Terraza", version: 2 }]);
   });
 
   test("reports an end that equals the start", async () => {

@@ -1,8 +1,11 @@
 import { addMilliseconds } from "date-fns/addMilliseconds";
+import { millisecondsInHour } from "date-fns/constants";
 import { differenceInMilliseconds } from "date-fns/differenceInMilliseconds";
 import { deburr, minBy } from "es-toolkit";
 
+import type { Event } from "../schemas/events.ts";
 import type { ProgrammeSession } from "../schemas/programme.ts";
+import type { SessionWarning } from "../schemas/programmeImport.ts";
 import {
   addDaysToDate,
   getInstant,
@@ -13,6 +16,7 @@ import {
 } from "./eventTime.ts";
 
 const PROGRAMME_DAY_START = "06:00";
+const LONG_DURATION_MS = 12 * millisecondsInHour;
 
 export type SessionPeriod = Pick<ProgrammeSession, "start" | "end">;
 
@@ -23,10 +27,15 @@ export interface LocalPeriod {
   endTime: string;
 }
 
+/** True for an `HH:mm` time from 00:00 to 05:59, which belongs to the previous programme day. */
+export function isTimeAfterMidnight(time: string): boolean {
+  return time < PROGRAMME_DAY_START;
+}
+
 /** A programme day runs from 06:00 to 06:00, so Sunday 01:30 belongs to Saturday. */
 export function getProgrammeDay(instant: string | Date, timeZone: string): string {
   const date = getLocalDate(new Date(instant), timeZone);
-  return getLocalTime(new Date(instant), timeZone) < PROGRAMME_DAY_START ? addDaysToDate(date, -1) : date;
+  return isTimeAfterMidnight(getLocalTime(new Date(instant), timeZone)) ? addDaysToDate(date, -1) : date;
 }
 
 /** Titles, rooms and levels are compared without case or accents. */
@@ -61,6 +70,18 @@ export function moveSessionPeriod(period: SessionPeriod, move: ScheduleMove): Se
   // A daylight saving transition can reverse the two local times. The duration is kept instead.
   const durationMs = differenceInMilliseconds(period.end, period.start);
   return { start, end: addMilliseconds(start, durationMs).toISOString() };
+}
+
+/** Valid values that are probably mistakes, such as a class from 19:30 to 18:30 of the next day. */
+export function listSessionWarnings(
+  { start, end }: SessionPeriod,
+  { startDate, endDate, timeZone }: Pick<Event, "startDate" | "endDate" | "timeZone">
+): SessionWarning[] {
+  const warnings: SessionWarning[] = [];
+  const day = getProgrammeDay(start, timeZone);
+  if (differenceInMilliseconds(end, start) > LONG_DURATION_MS) warnings.push("LONG_DURATION");
+  if (day < startDate || day > endDate) warnings.push("OUTSIDE_EVENT");
+  return warnings;
 }
 
 export function hasSessionEnded(session: SessionPeriod, now: Date): boolean {

@@ -28,6 +28,7 @@ export const programmeCases = {
     buildRequest: targetRecord(createSession, buildSessionBody)
   },
   "DELETE /programme-sessions/:id": { allowed: staffOnly, buildRequest: targetRecord(createSession) },
+  "POST /events/:id/programme/import-preview": { allowed: staffOnly, buildRequest: buildImportRequest },
   "POST /events/:id/programme/import": { allowed: staffOnly, buildRequest: buildImportRequest },
   "GET /events/:id/programme/template.xlsx": { allowed: staffOnly, buildRequest: targetEvent() }
 };

@@ -17,6 +17,7 @@ import people from "./de/people.json";
 import profile from "./de/profile.json";
 import programme from "./de/programme.json";
 import rooms from "./de/rooms.json";
+import tableImport from "./de/tableImport.json";
 
 export const de = {
   auth,
@@ -37,5 +38,6 @@ export const de = {
   people,
   profile,
   programme,
-  rooms
+  rooms,
+  tableImport
 };

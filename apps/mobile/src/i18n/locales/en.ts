@@ -17,6 +17,7 @@ import people from "./en/people.json";
 import profile from "./en/profile.json";
 import programme from "./en/programme.json";
 import rooms from "./en/rooms.json";
+import tableImport from "./en/tableImport.json";
 
 export const en = {
   auth,
@@ -37,5 +38,6 @@ export const en = {
   people,
   profile,
   programme,
-  rooms
+  rooms,
+  tableImport
 };

@@ -17,6 +17,7 @@ import people from "./es/people.json";
 import profile from "./es/profile.json";
 import programme from "./es/programme.json";
 import rooms from "./es/rooms.json";
+import tableImport from "./es/tableImport.json";
 
 export const es = {
   auth,
@@ -37,5 +38,6 @@ export const es = {
   people,
   profile,
   programme,
-  rooms
+  rooms,
+  tableImport
 };

@@ -17,6 +17,7 @@ import people from "./fr/people.json";
 import profile from "./fr/profile.json";
 import programme from "./fr/programme.json";
 import rooms from "./fr/rooms.json";
+import tableImport from "./fr/tableImport.json";
 
 export const fr = {
   auth,
@@ -37,5 +38,6 @@ export const fr = {
   people,
   profile,
   programme,
-  rooms
+  rooms,
+  tableImport
 };

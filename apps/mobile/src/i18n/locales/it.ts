@@ -17,6 +17,7 @@ import people from "./it/people.json";
 import profile from "./it/profile.json";
 import programme from "./it/programme.json";
 import rooms from "./it/rooms.json";
+import tableImport from "./it/tableImport.json";
 
 export const it = {
   auth,
@@ -37,5 +38,6 @@ export const it = {
   people,
   profile,
   programme,
-  rooms
+  rooms,
+  tableImport
 };

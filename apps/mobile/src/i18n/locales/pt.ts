@@ -17,6 +17,7 @@ import people from "./pt/people.json";
 import profile from "./pt/profile.json";
 import programme from "./pt/programme.json";
 import rooms from "./pt/rooms.json";
+import tableImport from "./pt/tableImport.json";
 
 export const pt = {
   auth,
@@ -37,5 +38,6 @@ export const pt = {
   people,
   profile,
   programme,
-  rooms
+  rooms,
+  tableImport
 };

@@ -1,3 +1,4 @@
+import { getLocalDate } from "@rueda/shared/rules/eventTime";
 import type { ProgrammeSession } from "@rueda/shared/schemas/programme";
 import { compact, difference } from "es-toolkit";
 import { useTranslation } from "react-i18next";
@@ -14,11 +15,12 @@ interface PreviousValuesProps {
 /** Names the values of `previous` that `session` overwrites. */
 export function PreviousValues({ previous, session, timeZone }: PreviousValuesProps) {
   const { t } = useTranslation("programme");
-  const { formatTime } = useFormatters();
+  const { formatDay, formatTime } = useFormatters();
 
   function listValues({ title, start, end, room, teacher, level }: ProgrammeSession): string[] {
     return compact([
       title,
+      formatDay(getLocalDate(new Date(start), timeZone)),
       `${formatTime(start, timeZone)}–${formatTime(end, timeZone)}`,
       room,
       teacher,

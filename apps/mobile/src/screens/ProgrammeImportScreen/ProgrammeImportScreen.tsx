@@ -1,58 +1,69 @@
+import { programmeColumns } from "@rueda/shared/schemas/programmeImport";
 import { useTranslation } from "react-i18next";
 
 import { useGetEventQuery } from "../../api/eventsApi";
-import { Button } from "../../components/ui/Button";
+import { ColumnMappingSection } from "../../components/tableImport/ColumnMappingSection";
+import { TableIssues } from "../../components/tableImport/TableIssues";
 import { LoadingState } from "../../components/ui/LoadingState";
 import { QueryView } from "../../components/ui/query/QueryView";
 import { Screen } from "../../components/ui/Screen";
-import { useNetworkStatus } from "../../hooks/useNetworkStatus";
-import { ImportErrors } from "./ImportErrors";
+import { ImportFooter } from "./ImportFooter";
 import { ImportGuide } from "./ImportGuide";
-import { ImportPreview } from "./ImportPreview";
+import { PreviewList } from "./PreviewList";
 import { useProgrammeImport } from "./useProgrammeImport";
 
 export function ProgrammeImportScreen({ eventId }: { eventId: string }) {
-  const { t } = useTranslation("programme");
-  const { isOffline } = useNetworkStatus();
+  const { t } = useTranslation(["programme", "tableImport"]);
   const eventQuery = useGetEventQuery(eventId);
-  const { fileName, preview, isImporting, chooseFile, refetchPreview, confirmImport } =
-    useProgrammeImport(eventId);
+  const programmeImport = useProgrammeImport(eventId);
+  const { current, fileName, isBusy, mapColumn, changeOptions } = programmeImport;
 
-  const sessions = preview.data;
-  const changeCount = sessions?.filter((session) => session.change !== "unchanged").length ?? 0;
+  const hasSessions = current !== undefined && current.preview.sessions.length > 0;
+  const columnOptions = programmeColumns.map((value) => ({ value, label: t(`columns.${value}`) }));
+
+  function renderContent() {
+    if (!current)
+      return isBusy ? (
+        <LoadingState message={t("tableImport:checking")} />
+      ) : (
+        <ImportGuide eventId={eventId} />
+      );
+
+    const tableProps = { table: current.preview.table, columnOptions };
+    const columnsSection = (
+      <ColumnMappingSection {...tableProps} isDisabled={isBusy} onMapColumn={mapColumn} />
+    );
+    if (!hasSessions) {
+      return (
+        <>
+          <TableIssues {...tableProps} />
+          {columnsSection}
+        </>
+      );
+    }
+    return (
+      <QueryView query={eventQuery}>
+        {(event) => (
+          <PreviewList
+            event={event}
+            preview={current.preview}
+            mode={current.options.mode}
+            header={columnsSection}
+            onChangeOptions={changeOptions}
+          />
+        )}
+      </QueryView>
+    );
+  }
 
   return (
     <Screen
       title={t("import.title")}
       subtitle={fileName}
-      isScrollable={!sessions}
-      footer={
-        <>
-          {changeCount > 0 && (
-            <Button
-              label={t("import.confirm", { count: changeCount })}
-              isDisabled={isOffline}
-              onPress={confirmImport}
-            />
-          )}
-          <Button
-            label={fileName ? t("import.chooseAnother") : t("import.choose")}
-            variant={changeCount > 0 ? "ghost" : "primary"}
-            isCompact={changeCount > 0}
-            isDisabled={isOffline || isImporting}
-            onPress={chooseFile}
-          />
-        </>
-      }
+      isScrollable={!hasSessions}
+      footer={<ImportFooter programmeImport={programmeImport} />}
     >
-      {preview.isLoading && <LoadingState message={t("import.checking")} />}
-      {preview.isError && <ImportErrors error={preview.error} onRetry={refetchPreview} />}
-      {(preview.isUninitialized || preview.isError) && <ImportGuide eventId={eventId} />}
-      {sessions && (
-        <QueryView query={eventQuery}>
-          {(event) => <ImportPreview event={event} sessions={sessions} />}
-        </QueryView>
-      )}
+      {renderContent()}
     </Screen>
   );
 }

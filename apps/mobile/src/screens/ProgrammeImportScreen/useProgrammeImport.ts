@@ -1,44 +1,45 @@
-import { XLSX_MIME_TYPE } from "@rueda/shared/mimeTypes";
+import type { ImportOptions, ImportPreview, ProgrammeColumn } from "@rueda/shared/schemas/programmeImport";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { isApiError } from "../../api/client/ApiError";
 import { useImportProgrammeMutation, usePreviewProgrammeImportMutation } from "../../api/programmeApi";
-import { useDeviceServices } from "../../device/DeviceServicesProvider";
+import { useTablePreview } from "../../hooks/tableImport/useTablePreview";
 import { useToast } from "../../hooks/useToast";
 
-/** Android's document providers report a CSV file under any of the last five. */
-const IMPORT_MIME_TYPES = [
-  XLSX_MIME_TYPE,
-  "text/csv",
-  "text/comma-separated-values",
-  "text/plain",
-  "application/csv",
-  "application/vnd.ms-excel"
-];
+export type ProgrammeImport = ReturnType<typeof useProgrammeImport>;
 
 export function useProgrammeImport(eventId: string) {
   const { t } = useTranslation("programme");
   const router = useRouter();
-  const { showToast, showError } = useToast();
-  const { documentPicker } = useDeviceServices();
-  const [requestPreview, preview] = usePreviewProgrammeImportMutation();
-  const [importProgramme, { isLoading: isImporting }] = useImportProgrammeMutation();
-  const file = preview.originalArgs?.file;
-
-  async function chooseFile() {
-    const pickedFile = await documentPicker.pickDocument(IMPORT_MIME_TYPES).catch(showError);
-    if (pickedFile) await requestPreview({ eventId, file: pickedFile });
-  }
+  const { showToast } = useToast();
+  const [requestPreview] = usePreviewProgrammeImportMutation();
+  const [requestImport, importResult] = useImportProgrammeMutation();
+  const tablePreview = useTablePreview<ProgrammeColumn, ImportOptions, ImportPreview>((request) =>
+    requestPreview({ ...request, eventId }).unwrap()
+  );
+  const { current } = tablePreview;
 
   async function confirmImport() {
-    if (!file) return;
-    const { error } = await importProgramme({ eventId, file });
-    if (error) return showError(error);
-    showToast(t("import.done"));
-    router.dismissTo(`/manage/events/${eventId}/programme`);
+    if (!current) return;
+    const { file, options, preview } = current;
+    const { error } = await requestImport({
+      eventId,
+      file,
+      options: { ...options, afterMidnight: preview.afterMidnight, expectedVersion: preview.version }
+    });
+    if (!error) {
+      showToast(t("import.done"));
+      router.dismissTo(`/manage/events/${eventId}/programme`);
+    } else if (isApiError(error) && error.code === "VERSION_CONFLICT") {
+      await tablePreview.refreshPreview();
+    }
   }
 
-  const refetchPreview = () => file && requestPreview({ eventId, file });
-
-  return { fileName: file?.name, preview, isImporting, chooseFile, refetchPreview, confirmImport };
+  return {
+    ...tablePreview,
+    isBusy: tablePreview.isLoading || importResult.isLoading,
+    importError: importResult.originalArgs?.file === current?.file ? importResult.error : undefined,
+    confirmImport
+  };
 }

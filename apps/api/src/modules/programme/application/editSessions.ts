@@ -11,7 +11,7 @@ import { applyVersionedEdit } from "../../../applyVersionedEdit.ts";
 import type { Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireSameRequest } from "../../../idempotency.ts";
-import { getSessionKey } from "../domain/sessionKeys.ts";
+import { getSessionKey } from "../domain/sessionKey.ts";
 import {
   deleteSessionRows,
   findSession,

@@ -1,25 +1,79 @@
-import type { ImportedSession } from "@rueda/shared/schemas/programme";
+import type {
+  ImportedSession,
+  ImportOptions,
+  ImportPreview,
+  ImportQuery
+} from "@rueda/shared/schemas/programmeImport";
+import { isEqual, pick } from "es-toolkit";
 
 import type { Dependencies } from "../../../dependencies.ts";
+import { requireExpectedVersion } from "../../../preconditions.ts";
 import { requireEvent } from "../../events/index.ts";
-import { parseSessions } from "../domain/parseSessions.ts";
-import { planImport } from "../domain/planImport.ts";
-import { readSheets } from "../infrastructure/readSheets.ts";
-import { listSessions, upsertSessions } from "../infrastructure/sessionRepository.ts";
+import { requireValidTable } from "../../tableImport/index.ts";
+import type { ImportEvent } from "../domain/parseSessionRow.ts";
+import { calculateProgrammeVersion, planImport } from "../domain/planImport.ts";
+import { deleteSessionRows, listSessions, upsertSessions } from "../infrastructure/sessionRepository.ts";
 import { changeProgramme } from "./changeProgramme.ts";
+import parseProgrammeTask from "./parseProgrammeTask.ts";
 
-/** Stores every row of the file or none. Stored sessions that the file omits are kept. */
+type ImportInput = ImportOptions & { eventId: string; content: Buffer };
+
+async function parseProgrammeFile(
+  { database, worker }: Dependencies,
+  { eventId, content, columnMapping, afterMidnight }: ImportInput
+) {
+  const programme = {
+    event: await requireEvent(database, eventId),
+    storedSessions: await listSessions(database, eventId)
+  };
+  const file = await worker.runTask(parseProgrammeTask, {
+    ...programme,
+    content,
+    columnMapping,
+    afterMidnight
+  });
+  return { programme, file };
+}
+
+export async function previewImport(dependencies: Dependencies, input: ImportInput): Promise<ImportPreview> {
+  const { programme, file } = await parseProgrammeFile(dependencies, input);
+  const { table, items, afterMidnight } = file;
+  const plan =
+    items.length > 0 ? planImport(items, programme, input.mode) : { sessions: [], absentSessions: [] };
+  return { ...plan, table, afterMidnight, version: calculateProgrammeVersion(programme) };
+}
+
+function hasEventMoved(before: ImportEvent, after: ImportEvent): boolean {
+  const fields = ["startDate", "endDate", "timeZone"] as const;
+  return !isEqual(pick(before, fields), pick(after, fields));
+}
+
+/** Stores every row of the file or none. */
 export async function importProgramme(
-  { database }: Dependencies,
-  { eventId, content, dryRun }: { eventId: string; content: Buffer; dryRun: boolean }
+  dependencies: Dependencies,
+  input: ImportInput & ImportQuery
 ): Promise<ImportedSession[]> {
-  const event = await requireEvent(database, eventId);
-  const rows = parseSessions(await readSheets(content), event);
-  if (dryRun) return planImport(rows, await listSessions(database, eventId), event);
+  const { eventId, mode, dryRun, expectedVersion } = input;
+  const { programme: parsedProgramme, file } = await parseProgrammeFile(dependencies, input);
+  requireValidTable(file.table);
+  if (dryRun) return planImport(file.items, parsedProgramme, mode).sessions;
 
-  return changeProgramme(database, eventId, async (transaction) => {
-    const sessions = planImport(rows, await listSessions(transaction, eventId), event);
-    await upsertSessions(transaction, sessions);
+  return changeProgramme(dependencies.database, eventId, async (transaction, event) => {
+    const programme = { event, storedSessions: await listSessions(transaction, eventId) };
+    const version = calculateProgrammeVersion(programme);
+    // The file's dates and times were resolved against the event as it was before the lock.
+    if (hasEventMoved(parsedProgramme.event, event)) {
+      requireExpectedVersion(version, calculateProgrammeVersion(parsedProgramme));
+    }
+
+    const { sessions, absentSessions } = planImport(file.items, programme, mode);
+    const changedSessions = sessions.filter((session) => session.change !== "unchanged");
+    const deletedIds = mode === "replace" ? absentSessions.map((session) => session.id) : [];
+    // The retry after a lost response changes nothing, and succeeds.
+    if (changedSessions.length > 0 || deletedIds.length > 0) requireExpectedVersion(version, expectedVersion);
+
+    await deleteSessionRows(transaction, deletedIds);
+    await upsertSessions(transaction, changedSessions);
     return sessions;
   });
 }

@@ -5,7 +5,7 @@ import type { Dependencies } from "../../../dependencies.ts";
 import { requireParticipant } from "../../bookings/index.ts";
 import { requireEvent } from "../../events/index.ts";
 import { listSessions } from "../infrastructure/sessionRepository.ts";
-import { writeTemplate } from "../infrastructure/writeTemplate.ts";
+import writeTemplateTask from "./writeTemplateTask.ts";
 
 interface ProgrammeInput {
   user: User;
@@ -22,9 +22,10 @@ export async function getProgramme(
 }
 
 export async function getImportTemplate(
-  { database }: Dependencies,
+  { database, worker }: Dependencies,
   { user, eventId }: ProgrammeInput
 ): Promise<Buffer> {
   const event = await requireEvent(database, eventId);
-  return writeTemplate(await listSessions(database, eventId), event, user.language);
+  const sessions = await listSessions(database, eventId);
+  return worker.runTask(writeTemplateTask, { sessions, event, language: user.language });
 }

@@ -1,59 +1,57 @@
-import { randomUUID } from "node:crypto";
+import { hash, randomUUID } from "node:crypto";
 
-import type { Event } from "@rueda/shared/schemas/events";
-import type { ImportedSession, ProgrammeSession, SessionFields } from "@rueda/shared/schemas/programme";
-import { difference, isEqual } from "es-toolkit";
+import { listSessionWarnings } from "@rueda/shared/rules/programme";
+import type { ProgrammeSession } from "@rueda/shared/schemas/programme";
+import type { ImportedSession, ImportMode, ImportPreview } from "@rueda/shared/schemas/programmeImport";
+import { difference } from "es-toolkit";
 
 import { applyVersionedEdit } from "../../../applyVersionedEdit.ts";
-import { getSessionKey, getTitleAndDayKey } from "./sessionKeys.ts";
+import { matchSessions } from "./matchSessions.ts";
+import type { ImportEvent } from "./parseSessionRow.ts";
+import type { FileSession } from "./parseSessions.ts";
 
-type Matches = Map<SessionFields, ProgrammeSession>;
+/** 48 bits of the hash, which a JSON number holds exactly. */
+const VERSION_BYTE_COUNT = 6;
 
-/** Pairs a row with a stored session when each is the only one with its key. */
-function matchByKey(
-  rows: SessionFields[],
-  storedSessions: ProgrammeSession[],
-  getKey: (session: SessionFields) => string
-): Matches {
-  const storedByKey = Map.groupBy(storedSessions, getKey);
-  const matches: Matches = new Map();
-  for (const [key, [row, secondRow]] of Map.groupBy(rows, getKey)) {
-    const [stored, secondStored] = storedByKey.get(key) ?? [];
-    if (row && stored && !secondRow && !secondStored) matches.set(row, stored);
-  }
-  return matches;
+interface StoredProgramme {
+  event: ImportEvent & { id: string };
+  storedSessions: ProgrammeSession[];
 }
 
-function matchStoredSessions(
-  rows: SessionFields[],
-  storedSessions: ProgrammeSession[],
-  timeZone: string
-): Matches {
-  const exactMatches = matchByKey(rows, storedSessions, getSessionKey);
-  const movedMatches = matchByKey(
-    difference(rows, [...exactMatches.keys()]),
-    difference(storedSessions, [...exactMatches.values()]),
-    (session) => getTitleAndDayKey(session, timeZone)
-  );
-  const isRetimed = rows.length > 1 && rows.every((row) => movedMatches.get(row)?.room === row.room);
-  // Any other file is an addition, such as a second room's timetable, and moves nothing.
-  const isRevision = exactMatches.size > 0 || isRetimed;
-  return new Map(isRevision ? [...exactMatches, ...movedMatches] : []);
+export function calculateProgrammeVersion({ event, storedSessions }: StoredProgramme): number {
+  const sessionVersions = storedSessions.map(({ id, version }) => [id, version]);
+  const state = JSON.stringify([event.startDate, event.endDate, event.timeZone, sessionVersions]);
+  return hash("sha256", state, "buffer").readUIntBE(0, VERSION_BYTE_COUNT);
+}
+
+function planSession(
+  { isAfterMidnight, ...row }: FileSession,
+  previous: ProgrammeSession | undefined,
+  event: StoredProgramme["event"]
+): ImportedSession {
+  // A column that the file lacks keeps its stored value.
+  const { teacher = previous?.teacher ?? null, level = previous?.level ?? null } = row;
+  const fields = { ...row, teacher, level };
+  const annotations = { isAfterMidnight, warnings: listSessionWarnings(row, event) };
+  if (!previous) {
+    return { ...fields, ...annotations, id: randomUUID(), eventId: event.id, version: 1, change: "added" };
+  }
+
+  const session = { ...applyVersionedEdit(previous, fields), ...annotations };
+  return session.version === previous.version
+    ? { ...session, change: "unchanged" }
+    : { ...session, change: "updated", previous };
 }
 
 /** A row that matches a stored session takes its `id`, which keeps the attendees' favourites. */
 export function planImport(
-  rows: SessionFields[],
-  storedSessions: ProgrammeSession[],
-  event: Pick<Event, "id" | "timeZone">
-): ImportedSession[] {
-  const matches = matchStoredSessions(rows, storedSessions, event.timeZone);
-  return rows.map((row) => {
-    const previous = matches.get(row);
-    if (!previous) return { ...row, id: randomUUID(), eventId: event.id, version: 1, change: "added" };
-    const session = applyVersionedEdit(previous, row);
-    return isEqual(session, previous)
-      ? { ...session, change: "unchanged" }
-      : { ...session, change: "updated", previous };
-  });
+  rows: FileSession[],
+  { event, storedSessions }: StoredProgramme,
+  mode: ImportMode
+): Pick<ImportPreview, "sessions" | "absentSessions"> {
+  const matches = matchSessions(rows, storedSessions, { mode, timeZone: event.timeZone });
+  return {
+    sessions: rows.map((row) => planSession(row, matches.get(row), event)),
+    absentSessions: difference(storedSessions, [...matches.values()])
+  };
 }

@@ -3,11 +3,15 @@ import { XLSX_MIME_TYPE } from "@rueda/shared/mimeTypes";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 import {
   createSessionRequestSchema,
-  importedSessionSchema,
-  importQuerySchema,
   programmeSessionSchema,
   updateSessionRequestSchema
 } from "@rueda/shared/schemas/programme";
+import {
+  importedSessionSchema,
+  importOptionsSchema,
+  importPreviewSchema,
+  importQuerySchema
+} from "@rueda/shared/schemas/programmeImport";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { readUploadedFile } from "../../../http/readUploadedFile.ts";
@@ -19,7 +23,7 @@ import {
   type App
 } from "../../../http/routing.ts";
 import { createSession, deleteSession, updateSession } from "../application/editSessions.ts";
-import { importProgramme } from "../application/importProgramme.ts";
+import { importProgramme, previewImport } from "../application/importProgramme.ts";
 import { getImportTemplate, getProgramme } from "../application/readProgramme.ts";
 
 const sessionRouteSchema = { params: idParamsSchema, response: buildResponseSchema(programmeSessionSchema) };
@@ -53,6 +57,25 @@ export function registerProgrammeRoutes(app: App, dependencies: Dependencies): v
     async ({ params }) => {
       await deleteSession(dependencies, params.id);
       return { data: null };
+    }
+  );
+
+  app.post(
+    "/events/:id/programme/import-preview",
+    {
+      config: staffAccess,
+      schema: {
+        ...fileUploadSchema,
+        params: idParamsSchema,
+        querystring: importOptionsSchema,
+        response: buildResponseSchema(importPreviewSchema)
+      }
+    },
+    async (request) => {
+      const { content } = await readUploadedFile(request, MAX_IMPORT_BYTES);
+      return {
+        data: await previewImport(dependencies, { ...request.query, eventId: request.params.id, content })
+      };
     }
   );
 

@@ -25,12 +25,14 @@ function buildRow(session: SessionFields, timeZone: string): Row {
   return [session.title, dateCell, startTime, endTime, session.room, session.teacher, session.level];
 }
 
+interface TemplateInput {
+  sessions: SessionFields[];
+  event: ImportEvent;
+  language: Language;
+}
+
 /** An XLSX file in the import format, with `sessions` or else one example row. */
-export function writeTemplate(
-  sessions: SessionFields[],
-  event: ImportEvent,
-  language: Language
-): Promise<Buffer> {
+export function writeTemplate({ sessions, event, language }: TemplateInput): Promise<Buffer> {
   const { sheet, header, example } = language === "es" ? spanishTexts : englishTexts;
   const examplePeriod = buildSessionPeriod(
     { date: event.startDate, startTime: "18:30", endTime: "19:30" },

@@ -29,6 +29,7 @@ function estimateCellCount(xml: string): number {
 
 /**
  * Returns the workbook as an uncompressed archive, or throws when reading it would take too much memory.
+ * The worker's heap limit does not cover the inflated buffers.
  * An entry is never inflated beyond its declared size, so a false declaration cannot bypass the limit.
  */
 export function inflateWorkbook(content: Buffer): Buffer {

@@ -1,4 +1,5 @@
 import { AppError } from "../../../appError.ts";
+import type { HeaderReader } from "../domain/header.ts";
 import type { Sheet } from "../domain/sheet.ts";
 import { readCsvSheet } from "./readCsvSheet.ts";
 import { readWorkbookSheets } from "./readWorkbookSheets.ts";
@@ -8,7 +9,7 @@ const ZIP_SIGNATURE = "504b0304";
 const COMPOUND_FILE_SIGNATURE = "d0cf11e0";
 
 /** Selects the format by content, because a document picker may supply any file name. */
-export async function readSheets(content: Buffer): Promise<Sheet[]> {
+export async function readSheets(content: Buffer, readHeader: HeaderReader<string>): Promise<Sheet[]> {
   const signature = content.toString("hex", 0, 4);
   if (signature === COMPOUND_FILE_SIGNATURE) {
     throw new AppError(
@@ -17,7 +18,9 @@ export async function readSheets(content: Buffer): Promise<Sheet[]> {
     );
   }
   try {
-    return signature === ZIP_SIGNATURE ? await readWorkbookSheets(content) : [readCsvSheet(content)];
+    return signature === ZIP_SIGNATURE
+      ? await readWorkbookSheets(content)
+      : [readCsvSheet(content, readHeader)];
   } catch (error) {
     if (error instanceof AppError) throw error;
     throw new AppError("IMPORT_FILE_UNREADABLE", `file is not valid CSV or XLSX: ${String(error)}`);

@@ -23,3 +23,14 @@ export function parseTimeText(text: string): string | undefined {
   const time = `${String(hours).padStart(2, "0")}:${minutes}`;
   return time <= "24:00" ? time : undefined;
 }
+
+/** `18:30 - 19:30`, `23:00–00:30`, `20:00 a 21:00` and `de 18 a 19 h`. */
+const TIME_RANGE_PATTERN =
+  /^\D*(?<start>\d.*?)(?: ?[-‐‑‒–—−/→] ?| (?:a|a las|hasta|to|à|bis|alle|às) )(?<end>\d.*)$/i;
+
+export function parseTimeRangeText(text: string): { startTime: string; endTime: string } | undefined {
+  const { start = "", end = "" } = TIME_RANGE_PATTERN.exec(text)?.groups ?? {};
+  const startTime = parseTimeText(start);
+  const endTime = parseTimeText(end);
+  return startTime && endTime ? { startTime, endTime } : undefined;
+}

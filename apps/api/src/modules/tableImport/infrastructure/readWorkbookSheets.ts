@@ -1,7 +1,8 @@
 import { millisecondsInMinute } from "date-fns/constants";
+import { uniqBy } from "es-toolkit";
 import readExcelFile, { type CellValue } from "read-excel-file/node";
 
-import { normalizeCellText, type Sheet } from "../domain/sheet.ts";
+import { hasContent, normalizeCellText, type Sheet, type SheetRow } from "../domain/sheet.ts";
 import { inflateWorkbook } from "./inflateWorkbook.ts";
 
 /** A time without a date is stored on day zero of the workbook's date system, 1900 or 1904. */
@@ -20,10 +21,19 @@ function formatCell(cell: CellValue | null): string {
   return cell === null ? "" : normalizeCellText(String(cell));
 }
 
+function listRows(data: (CellValue | null)[][]): SheetRow[] {
+  return data.flatMap((row, index) => {
+    if (row.every((cell) => cell === null)) return [];
+    const cells = row.map(formatCell);
+    return hasContent(cells) ? { rowNumber: index + 1, cells } : [];
+  });
+}
+
 export async function readWorkbookSheets(content: Buffer): Promise<Sheet[]> {
-  const sheets = await readExcelFile(inflateWorkbook(content));
+  // Sheets that refer to the same part share their `data`, which the cell limit counts once.
+  const sheets = uniqBy(await readExcelFile(inflateWorkbook(content)), ({ data }) => data);
   return sheets.map(({ sheet, data }) => ({
     name: sheets.length > 1 ? sheet : undefined,
-    rows: data.map((row) => row.map(formatCell))
+    rows: listRows(data)
   }));
 }

@@ -1,0 +1,42 @@
+import type { ColumnMapping, TableReport } from "@rueda/shared/schemas/tableImport";
+
+import { AppError } from "../../../appError.ts";
+import { createHeaderReader, findHeader, isHeaderComplete, type TableFormat } from "../domain/header.ts";
+import { buildTableReport } from "../domain/tableReport.ts";
+import { listTableRows, type TableRow } from "../domain/tableRows.ts";
+import { readSheets } from "../infrastructure/readSheets.ts";
+
+interface TableInput<Column extends string, Result> {
+  content: Buffer;
+  format: TableFormat<Column>;
+  columnMapping?: ColumnMapping<Column>;
+  /** The import's own rules. It appends to the `issues` of each invalid row. */
+  parseRows: (rows: TableRow<Column>[]) => Result;
+}
+
+/**
+ * Reads a CSV or XLSX file; call it from a worker task. `items` is empty while `table` has missing columns
+ * or issues, which a preview returns and an import rejects with `requireValidTable`.
+ */
+export async function parseTable<Column extends string, Result extends { items: unknown[] }>({
+  content,
+  format,
+  columnMapping = [],
+  parseRows
+}: TableInput<Column, Result>): Promise<Result & { table: TableReport }> {
+  const readHeader = createHeaderReader(format, columnMapping);
+  const sheets = await readSheets(content, readHeader);
+  const tables = sheets.map(({ name, rows }) => {
+    const header = findHeader(rows, readHeader);
+    return { name, header, rows: rows.filter((row) => row.rowNumber > header.rowNumber) };
+  });
+
+  const completeTables = tables.filter(({ header }) => isHeaderComplete(header));
+  const rows = listTableRows(completeTables, readHeader);
+  const result = parseRows(rows.filter((row) => row.issues.length === 0));
+
+  const table = buildTableReport(tables, rows);
+  if (table.missingColumns.length > 0 || table.issueCount > 0) return { ...result, table, items: [] };
+  if (result.items.length === 0) throw new AppError("IMPORT_EMPTY", "file has no row below its header");
+  return { ...result, table };
+}

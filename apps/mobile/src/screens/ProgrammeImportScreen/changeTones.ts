@@ -1,0 +1,1 @@
+export const changeTones = { added: "success", updated: "info", unchanged: "neutral" } as const;
