@@ -1,4 +1,9 @@
-import type { AddExtrasRequest, ChangeBookingRequest } from "@rueda/shared/schemas/bookingChanges";
+import type {
+  AddExtrasRequest,
+  ChangeBookingRequest,
+  ChooseCollaboratorRequest,
+  MoveDueDateRequest
+} from "@rueda/shared/schemas/bookingChanges";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 
 import { baseApi } from "./client/baseApi";
@@ -11,6 +16,22 @@ export const bookingChangesApi = baseApi
         query: ({ bookingId, ...body }) => ({ url: `/bookings/${bookingId}`, method: "PATCH", body }),
         invalidatesTags: ["Booking", "Event"]
       }),
+      moveDueDate: build.mutation<Booking, MoveDueDateRequest & { bookingId: string; index: number }>({
+        query: ({ bookingId, index, ...body }) => ({
+          url: `/bookings/${bookingId}/instalments/${index}`,
+          method: "PATCH",
+          body
+        }),
+        invalidatesTags: ["Booking"]
+      }),
+      chooseCollaborator: build.mutation<Booking, ChooseCollaboratorRequest & { bookingId: string }>({
+        query: ({ bookingId, ...body }) => ({
+          url: `/bookings/${bookingId}/collaborator`,
+          method: "PUT",
+          body
+        }),
+        invalidatesTags: ["Booking", "Event"]
+      }),
       addExtras: build.mutation<Booking, AddExtrasRequest & { bookingId: string }>({
         query: ({ bookingId, ...body }) => ({ url: `/bookings/${bookingId}/extras`, method: "POST", body }),
         invalidatesTags: ["Booking", "Event"]
@@ -18,4 +39,9 @@ export const bookingChangesApi = baseApi
     })
   });
 
-export const { useChangeBookingMutation, useAddExtrasMutation } = bookingChangesApi;
+export const {
+  useChangeBookingMutation,
+  useMoveDueDateMutation,
+  useChooseCollaboratorMutation,
+  useAddExtrasMutation
+} = bookingChangesApi;

@@ -1,3 +1,4 @@
+import type { ReleaseBookingsRequest, ReleaseBookingsResult } from "@rueda/shared/schemas/bookingChanges";
 import type {
   Booking,
   BookingHistoryEntry,
@@ -9,7 +10,7 @@ import { baseApi } from "./client/baseApi";
 import { cursorPagination, type Cursor, type Page } from "./client/pagination";
 
 export type BookingFilters = Pick<BookingListQuery, "status" | "filter" | "roomOptionId">;
-type BookingSearch = BookingFilters & { eventId: string; query?: string };
+type BookingSearch = BookingFilters & { eventId: string; query?: string; limit?: number };
 
 export const staffBookingsApi = baseApi
   .enhanceEndpoints({ addTagTypes: ["Booking", "Event"] })
@@ -35,6 +36,14 @@ export const staffBookingsApi = baseApi
         query: (bookingId) => ({ url: `/bookings/${bookingId}/cancellation-approval`, method: "POST" }),
         invalidatesTags: ["Booking", "Event"]
       }),
+      releaseBookings: build.mutation<ReleaseBookingsResult, ReleaseBookingsRequest & { eventId: string }>({
+        query: ({ eventId, ...body }) => ({
+          url: `/events/${eventId}/bookings/release`,
+          method: "POST",
+          body
+        }),
+        invalidatesTags: ["Booking", "Event"]
+      }),
       cancelBooking: build.mutation<Booking, string>({
         query: (bookingId) => ({ url: `/bookings/${bookingId}/cancellation`, method: "POST" }),
         invalidatesTags: ["Booking", "Event"]
@@ -51,6 +60,7 @@ export const {
   useGetBookingQuery,
   useGetBookingHistoryQuery,
   useApproveCancellationMutation,
+  useReleaseBookingsMutation,
   useCancelBookingMutation,
   useRejectCancellationMutation
 } = staffBookingsApi;

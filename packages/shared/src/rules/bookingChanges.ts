@@ -1,6 +1,6 @@
 import { compact, groupBy, sumBy, union } from "es-toolkit";
 
-import type { Booking, BookingExtra } from "../schemas/bookings.ts";
+import type { Booking, BookingExtra, ExtraSelection } from "../schemas/bookings.ts";
 import type { Event, Extra } from "../schemas/events.ts";
 import { getNetPaidCents } from "./bookingBalance.ts";
 import { calculateBookingPrice, splitDiscount, type GrantedDiscount } from "./bookingPrice.ts";
@@ -62,6 +62,10 @@ export function calculateBookingChange(booking: ChangeableBooking, change: Price
 /** The dates to which staff can move the instalment at `index`. */
 export function getDueDateRange({ event, instalments }: ScheduledBooking, index: number, today: string) {
   return { minDate: getLaterDate(instalments[index - 1]?.dueDate ?? today, today), maxDate: event.endDate };
+}
+
+export function getExtraSelection({ extraId, size, qty }: BookingExtra): ExtraSelection {
+  return { extraId, size, qty };
 }
 
 function splitIntoUnits(lines: BookingExtra[]): BookingExtra[] {

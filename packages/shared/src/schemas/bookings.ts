@@ -195,6 +195,8 @@ export const bookingActions = [
   "room_changed",
   "extras_changed",
   "discount_changed",
+  "due_date_changed",
+  "collaborator_changed",
   "transfer_offered",
   "transfer_accepted",
   "transfer_cancelled",

@@ -8,6 +8,10 @@ export {
   type BookingInput
 } from "./application/bookingAccess.ts";
 export { notifyBookingOwner } from "./application/notifyBookingOwner.ts";
+export {
+  reassignCollaboratorBookings,
+  saveBookingCollaborator
+} from "./application/reassignCollaboratorBookings.ts";
 export { recalculateBooking } from "./application/recalculateBooking.ts";
 export { countBookingsToRefit, refitDueDates } from "./application/refitDueDates.ts";
 export { sendRemindersJob } from "./application/sendReminders.ts";

@@ -35,6 +35,21 @@ export const bookingChangeCases = {
     allowed: ownerOnly,
     buildRequest: targetBooking((scenario) => ({ id: randomUUID(), extras: selectExtras(scenario) }))
   },
+  "PATCH /bookings/:id/instalments/:index": {
+    allowed: staffOnly,
+    buildRequest: ({ booking, event }) => ({
+      params: { id: booking.id, index: booking.instalments.length - 1 },
+      body: { dueDate: event.endDate }
+    })
+  },
+  "PUT /bookings/:id/collaborator": {
+    allowed: [...ownerOnly, ...staffOnly],
+    buildRequest: targetBooking(({ collaborator }) => ({ collaboratorId: collaborator.id }))
+  },
+  "POST /events/:id/bookings/release": {
+    allowed: staffOnly,
+    buildRequest: targetEvent(({ booking }) => ({ bookingIds: [booking.id] }))
+  },
 
   "GET /me/transfers": { allowed: signedInUsers },
   "GET /events/:id/transfers": { allowed: staffOnly, buildRequest: targetEvent() },

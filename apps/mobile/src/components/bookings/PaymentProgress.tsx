@@ -1,8 +1,5 @@
 import { getNetPaidCents } from "@rueda/shared/rules/bookingBalance";
-import { getUnpaidCents } from "@rueda/shared/rules/instalments";
 import type { Booking } from "@rueda/shared/schemas/bookings";
-import CalendarClock from "lucide-react-native/icons/calendar-clock";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import { useTranslation } from "react-i18next";
 
@@ -13,18 +10,16 @@ import { ProgressBar } from "../ui/ProgressBar";
 import { Row } from "../ui/Row";
 import { Stack } from "../ui/Stack";
 import { Text } from "../ui/Text";
+import { AmountDue } from "./AmountDue";
 import { BookingStatusBadge } from "./BookingStatusBadge";
-import { findNextInstalment } from "./nextPayment";
 
 /** An active booking's status, paid share and next due amount. */
 export function PaymentProgress({ booking, isCompact }: { booking: Booking; isCompact?: boolean }) {
   const { t } = useTranslation(["booking", "payments"]);
-  const { formatDate, formatPrice } = useFormatters();
+  const { formatPrice } = useFormatters();
 
   const paidCents = Math.min(getNetPaidCents(booking), booking.totalCents);
   const label = t("progress.paid", { paid: formatPrice(paidCents), total: formatPrice(booking.totalCents) });
-  const nextInstalment = findNextInstalment(booking);
-  const isOverdue = nextInstalment?.state === "overdue";
 
   return (
     <Stack>
@@ -40,17 +35,7 @@ export function PaymentProgress({ booking, isCompact }: { booking: Booking; isCo
         max={booking.totalCents}
         color={booking.status === "paid" ? "success" : "accent"}
       />
-      {nextInstalment && (
-        <IconLabel
-          icon={isOverdue ? CircleAlert : CalendarClock}
-          color={isOverdue ? "danger" : "textMuted"}
-          variant={isCompact ? "caption" : "body"}
-          label={t(isOverdue ? "progress.overdue" : "progress.nextDue", {
-            amount: formatPrice(getUnpaidCents(nextInstalment)),
-            date: formatDate(nextInstalment.dueDate)
-          })}
-        />
-      )}
+      <AmountDue booking={booking} isCompact={isCompact} />
       <RefundLines booking={booking} />
       {isCompact && booking.pendingPaymentCents > 0 && (
         <IconLabel

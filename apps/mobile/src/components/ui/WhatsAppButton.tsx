@@ -6,7 +6,7 @@ import { useToast } from "../../hooks/useToast";
 import { Button } from "./Button";
 
 /** A wa.me link opens the WhatsApp app when it is installed, and the web chat otherwise. */
-export function WhatsAppButton({ phoneNumber }: { phoneNumber: string }) {
+export function WhatsAppButton({ phoneNumber, label }: { phoneNumber: string; label?: string }) {
   const { t } = useTranslation("events");
   const { links } = useDeviceServices();
   const { showError } = useToast();
@@ -14,6 +14,11 @@ export function WhatsAppButton({ phoneNumber }: { phoneNumber: string }) {
   const openChat = () => links.openUrl(`https://wa.me/${phoneNumber.replace(/\D/g, "")}`).catch(showError);
 
   return (
-    <Button label={t("contactOnWhatsApp")} icon={MessageCircle} variant="secondary" onPress={openChat} />
+    <Button
+      label={label ?? t("contactOnWhatsApp")}
+      icon={MessageCircle}
+      variant="secondary"
+      onPress={openChat}
+    />
   );
 }

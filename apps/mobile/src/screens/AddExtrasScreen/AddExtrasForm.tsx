@@ -1,3 +1,4 @@
+import { getExtraSelection } from "@rueda/shared/rules/bookingChanges";
 import { calculateBookingPrice } from "@rueda/shared/rules/bookingPrice";
 import type { Booking, ExtraSelection } from "@rueda/shared/schemas/bookings";
 import type { EventDetail } from "@rueda/shared/schemas/events";
@@ -35,7 +36,7 @@ export function AddExtrasForm({ booking, event }: { booking: Booking; event: Eve
     const result = await addExtras({
       bookingId: booking.id,
       id: orderId,
-      extras: selections,
+      extras: addedExtras.map(getExtraSelection),
       expectedTotalCents: totalCents
     });
     if (result.error) return;
@@ -49,7 +50,7 @@ export function AddExtrasForm({ booking, event }: { booking: Booking; event: Eve
       <DetailRow label={t("extras.addedToBalance")} value={formatMoney(addedCents)} isStrong />
       <Button
         label={t("extras.submit")}
-        isDisabled={isOffline || selections.length === 0}
+        isDisabled={isOffline || addedExtras.length === 0}
         onPress={submitOrder}
       />
     </>

@@ -1,3 +1,4 @@
+import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
@@ -14,22 +15,26 @@ export function BookingActions({ booking }: { booking: Booking }) {
   const [cancelBooking] = useCancelBookingMutation();
 
   return (
-    <Row gap="sm" align="stretch">
-      <Button
-        label={t("changes:change.title")}
-        variant="secondary"
-        isCompact
-        flex
-        onPress={() => router.navigate(`/manage/bookings/${booking.id}/change`)}
-      />
-      {booking.cancellationRequestedAt === null && (
-        <Button label={t("cancellation.open")} variant="danger" isCompact flex onPress={openSheet} />
+    <>
+      {isBookingActive(booking) && (
+        <Row gap="sm" align="stretch">
+          <Button
+            label={t("changes:change.title")}
+            variant="secondary"
+            isCompact
+            flex
+            onPress={() => router.navigate(`/manage/bookings/${booking.id}/change`)}
+          />
+          {booking.cancellationRequestedAt === null && (
+            <Button label={t("cancellation.open")} variant="danger" isCompact flex onPress={openSheet} />
+          )}
+        </Row>
       )}
       <CancelBookingSheet
         booking={booking}
         onConfirm={() => cancelBooking(booking.id).unwrap()}
         {...sheetProps}
       />
-    </Row>
+    </>
   );
 }

@@ -1,11 +1,9 @@
-import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 import { useTranslation } from "react-i18next";
 
 import { useGetBookingPaymentsQuery, useGetReceiptsQuery } from "../../api/paymentsApi";
 import { useGetRefundEntriesQuery } from "../../api/refundsApi";
 import { useGetBookingHistoryQuery, useGetBookingQuery } from "../../api/staffBookingsApi";
 import { BookingItems } from "../../components/bookings/BookingItems";
-import { InstalmentTimeline } from "../../components/bookings/InstalmentTimeline";
 import { RefundEntrySection } from "../../components/payments/RefundEntrySection";
 import { RoomAssignmentCard } from "../../components/roomAssignments/RoomAssignmentCard";
 import { QueryView } from "../../components/ui/query/QueryView";
@@ -17,6 +15,7 @@ import { BalanceSummary } from "./BalanceSummary";
 import { BookingActions } from "./BookingActions";
 import { CancellationRequestCard } from "./CancellationRequestCard";
 import { HistoryList } from "./HistoryList";
+import { InstalmentSection } from "./InstalmentSection";
 import { PaymentList } from "./PaymentList";
 
 export function BookingDetailScreen({ bookingId }: { bookingId: string }) {
@@ -45,13 +44,9 @@ export function BookingDetailScreen({ bookingId }: { bookingId: string }) {
             <Section title={t("booking:items.title")}>
               <BookingItems booking={booking} />
               <RoomAssignmentCard bookingId={bookingId} />
-              {isBookingActive(booking) && <BookingActions booking={booking} />}
+              <BookingActions booking={booking} />
             </Section>
-            {isBookingActive(booking) && (
-              <Section title={t("booking:instalments.title")}>
-                <InstalmentTimeline instalments={booking.instalments} />
-              </Section>
-            )}
+            <InstalmentSection booking={booking} />
             <Section title={t("payments.title")}>
               <QueryView query={paymentsQuery}>
                 {(payments) => (

@@ -14,7 +14,7 @@ import { useSheet } from "../../hooks/sheets/useSheet";
 import { useFormatters } from "../../i18n/useFormatters";
 import { CancelBookingSheet } from "./CancelBookingSheet";
 
-/** Renders nothing unless the booking has an open cancellation request. */
+/** The sheets stay mounted after the request is withdrawn, so that they can show why an answer failed. */
 export function CancellationRequestCard({ booking }: { booking: Booking }) {
   const { t } = useTranslation(["manage", "common"]);
   const { formatDayTime } = useFormatters();
@@ -22,29 +22,32 @@ export function CancellationRequestCard({ booking }: { booking: Booking }) {
   const rejectionSheet = useSheet();
   const [approveCancellation] = useApproveCancellationMutation();
   const [rejectCancellation] = useRejectCancellationMutation();
-  if (!booking.cancellationRequestedAt) return null;
 
   return (
-    <Card>
-      <Row>
-        <IconTile icon={CalendarX} tone="danger" />
-        <Stack gap="none" flex>
-          <Text variant="bodyStrong">{t("filters.cancellation_requested")}</Text>
-          <Text variant="caption" color="textMuted">
-            {formatDayTime(booking.cancellationRequestedAt, booking.event.timeZone)}
-          </Text>
-        </Stack>
-      </Row>
-      <Row gap="sm">
-        <Button
-          label={t("cancellation.reject")}
-          variant="secondary"
-          isCompact
-          flex
-          onPress={rejectionSheet.openSheet}
-        />
-        <Button label={t("cancellation.approve")} isCompact flex onPress={approvalSheet.openSheet} />
-      </Row>
+    <>
+      {booking.cancellationRequestedAt !== null && (
+        <Card>
+          <Row>
+            <IconTile icon={CalendarX} tone="danger" />
+            <Stack gap="none" flex>
+              <Text variant="bodyStrong">{t("filters.cancellation_requested")}</Text>
+              <Text variant="caption" color="textMuted">
+                {formatDayTime(booking.cancellationRequestedAt, booking.event.timeZone)}
+              </Text>
+            </Stack>
+          </Row>
+          <Row gap="sm">
+            <Button
+              label={t("cancellation.reject")}
+              variant="secondary"
+              isCompact
+              flex
+              onPress={rejectionSheet.openSheet}
+            />
+            <Button label={t("cancellation.approve")} isCompact flex onPress={approvalSheet.openSheet} />
+          </Row>
+        </Card>
+      )}
       <CancelBookingSheet
         booking={booking}
         onConfirm={() => approveCancellation(booking.id).unwrap()}
@@ -58,6 +61,6 @@ export function CancellationRequestCard({ booking }: { booking: Booking }) {
         onConfirm={() => rejectCancellation(booking.id).unwrap()}
         {...rejectionSheet.sheetProps}
       />
-    </Card>
+    </>
   );
 }

@@ -1,3 +1,4 @@
+import { getExtraSelection } from "@rueda/shared/rules/bookingChanges";
 import { useRouter } from "expo-router";
 
 import { useCreateBookingMutation, useGetMyBookingsQuery } from "../../api/bookingsApi";
@@ -27,7 +28,7 @@ export function useBookingSubmission(onBeforeLeave: () => void) {
       id: bookingId,
       roomOptionId: values.roomOptionId,
       roommateName: quote.roomType === "shared_double" && values.roommateName ? values.roommateName : null,
-      extras: quote.extras.map(({ extraId, size, qty }) => ({ extraId, size, qty })),
+      extras: quote.extras.map(getExtraSelection),
       instalmentCount: quote.instalments.length,
       method: values.method,
       collaboratorId: values.method === "cash" ? values.collaboratorId : null,

@@ -1,10 +1,13 @@
+import { router } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
 import Ticket from "lucide-react-native/icons/ticket";
+import TimerOff from "lucide-react-native/icons/timer-off";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGetEventQuery } from "../../api/eventsApi";
 import { useSearchBookingsInfiniteQuery, type BookingFilters } from "../../api/staffBookingsApi";
+import { Button } from "../../components/ui/Button";
 import { QueryList } from "../../components/ui/query/QueryList";
 import { Screen } from "../../components/ui/Screen";
 import { SearchField } from "../../components/ui/SearchField";
@@ -18,13 +21,16 @@ interface BookingListScreenProps {
 }
 
 export function BookingListScreen({ eventId, initialFilters }: BookingListScreenProps) {
-  const { t } = useTranslation(["manage", "payments"]);
+  const { t } = useTranslation(["manage", "payments", "changes"]);
   const { currentData: event } = useGetEventQuery(eventId);
   const [searchText, setSearchText] = useState("");
   const [filters, setFilters] = useState(initialFilters);
   const query = useDebouncedValue(searchText.trim());
   const bookingsQuery = useSearchBookingsInfiniteQuery({ ...filters, eventId, query });
   const isFiltered = query !== "" || Object.values(filters).some(Boolean);
+  const hasUnpaidBookings = bookingsQuery.data?.pages.some(({ items }) =>
+    items.some((booking) => booking.status === "pending")
+  );
 
   function clearFilters() {
     setSearchText("");
@@ -47,6 +53,15 @@ export function BookingListScreen({ eventId, initialFilters }: BookingListScreen
               filters={filters}
               onChange={setFilters}
             />
+            {hasUnpaidBookings && (
+              <Button
+                label={t("changes:release.title")}
+                icon={TimerOff}
+                variant="secondary"
+                isCompact
+                onPress={() => router.navigate(`/manage/events/${eventId}/unpaid-bookings`)}
+              />
+            )}
           </>
         }
         separator="divider"

@@ -15,7 +15,7 @@ import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 
 export function BookingRow({ booking }: { booking: BookingListItem }) {
-  const { t } = useTranslation(["manage", "events"]);
+  const { t } = useTranslation(["manage", "events", "booking"]);
   const { formatPrice } = useFormatters();
   const styles = useStyles();
 
@@ -41,7 +41,15 @@ export function BookingRow({ booking }: { booking: BookingListItem }) {
         </Row>
         <Row gap="xs" wrap>
           <BookingStatusBadge status={booking.status} />
-          {booking.isOverdue && <Badge label={t("filters.overdue")} tone="danger" />}
+          {booking.isOverdue && (
+            <Badge
+              label={t("booking:progress.overdue", {
+                amount: formatPrice(booking.overdueCents),
+                count: booking.overdueDays
+              })}
+              tone="danger"
+            />
+          )}
           {booking.cancellationRequestedAt !== null && (
             <Badge label={t("filters.cancellation_requested")} tone="danger" />
           )}

@@ -1,6 +1,8 @@
+import { getExtraSelection } from "@rueda/shared/rules/bookingChanges";
 import { getLocalDate } from "@rueda/shared/rules/eventTime";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import type { EventDetail } from "@rueda/shared/schemas/events";
+import { isEqual } from "es-toolkit";
 import { router } from "expo-router";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -18,6 +20,7 @@ import { Button } from "../../components/ui/Button";
 import { DetailRow } from "../../components/ui/DetailRow";
 import { Screen } from "../../components/ui/Screen";
 import { Section } from "../../components/ui/Section";
+import { useBookingDisplayValues } from "../../hooks/bookings/useBookingDisplayValues";
 import { useVersionedForm } from "../../hooks/forms/useVersionedForm";
 import { useNow } from "../../hooks/useNow";
 import { useToast } from "../../hooks/useToast";
@@ -29,7 +32,7 @@ import {
   previewChange,
   type ChangeFormValues
 } from "./changeForm";
-import { useBookingDisplayValues } from "./useBookingDisplayValues";
+import { useConcurrentExtras } from "./useConcurrentExtras";
 
 export function ChangeBookingForm({ booking, event }: { booking: Booking; event: EventDetail }) {
   const { t } = useTranslation(["changes", "events", "booking", "common"]);
@@ -40,11 +43,13 @@ export function ChangeBookingForm({ booking, event }: { booking: Booking; event:
   const now = useNow();
 
   const discountText = booking.discountCents > 0 ? formatAmountInput(booking.discountCents) : "";
+  const serverValues = getDefaultValues(booking, discountText);
   const { form, saveChanges, concurrentChanges } = useVersionedForm(
     createChangeFormSchema(booking),
-    getDefaultValues(booking, discountText),
+    serverValues,
     { version: booking.version, displayValues }
   );
+  useConcurrentExtras(form, serverValues.extras);
   const { control, formState, handleSubmit, setValue } = form;
   const { isDirty } = formState;
   const { discardSheet, disableGuard } = useDiscardGuard(isDirty);
@@ -54,7 +59,12 @@ export function ChangeBookingForm({ booking, event }: { booking: Booking; event:
   const preview = previewChange(booking, items, values, getLocalDate(now, event.timeZone));
 
   const submitForm = handleSubmit(async (output) => {
-    const request = { ...output, bookingId: booking.id, note: output.note || undefined };
+    const request = {
+      ...output,
+      bookingId: booking.id,
+      extras: isEqual(values.extras, serverValues.extras) ? undefined : preview.extras.map(getExtraSelection),
+      note: output.note || undefined
+    };
     try {
       await saveChanges(output, ({ expectedVersion }) =>
         changeBooking({ ...request, expectedVersion, expectedTotalCents: preview.totalCents }).unwrap()
@@ -108,11 +118,9 @@ export function ChangeBookingForm({ booking, event }: { booking: Booking; event:
         <TextField control={control} name="note" label={t("change.note")} hint={t("change.noteHint")} />
         <BookingItems booking={preview} />
       </Section>
-      {preview.instalments.length > 0 && (
-        <Section title={t("change.instalmentsTitle")}>
-          <InstalmentTimeline instalments={preview.instalments} />
-        </Section>
-      )}
+      <Section title={t("change.instalmentsTitle")}>
+        <InstalmentTimeline instalments={preview.instalments} />
+      </Section>
       {discardSheet}
     </Screen>
   );

@@ -1,5 +1,10 @@
 import { deriveBalance, getNetPaidCents } from "@rueda/shared/rules/bookingBalance";
-import { addSoldUnits, applySoldPrices, calculateBookingChange } from "@rueda/shared/rules/bookingChanges";
+import {
+  addSoldUnits,
+  applySoldPrices,
+  calculateBookingChange,
+  getExtraSelection
+} from "@rueda/shared/rules/bookingChanges";
 import { allocatePayment, getInstalmentState } from "@rueda/shared/rules/instalments";
 import { typedAmountSchema } from "@rueda/shared/rules/money";
 import { extraSelectionsSchema, type Booking } from "@rueda/shared/schemas/bookings";
@@ -35,7 +40,7 @@ export function getDefaultValues(booking: Booking, discountText: string): Change
     [],
     booking.extras.map((line) => ({ ...line, priceCents: 0 }))
   );
-  const extras = lines.map(({ extraId, size, qty }) => ({ extraId, size, qty }));
+  const extras = lines.map(getExtraSelection);
   return { roomOptionId: booking.roomOptionId, extras, discountCents: discountText, note: "" };
 }
 

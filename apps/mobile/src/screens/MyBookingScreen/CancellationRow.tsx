@@ -21,7 +21,6 @@ export function CancellationRow({ booking }: { booking: Booking }) {
     isBookingActive(booking) &&
     booking.cancellationRequestedAt === null &&
     booking.event.status !== "finished";
-  if (!canRequest) return null;
 
   async function sendRequest() {
     await requestCancellation(booking.id).unwrap();
@@ -30,18 +29,20 @@ export function CancellationRow({ booking }: { booking: Booking }) {
 
   return (
     <>
-      <ListRow
-        title={t("cancellation.question")}
-        subtitle={t("cancellation.questionHint")}
-        trailing={
-          <Button
-            label={t("cancellation.cancel")}
-            variant="danger"
-            isDisabled={isOffline}
-            onPress={openSheet}
-          />
-        }
-      />
+      {canRequest && (
+        <ListRow
+          title={t("cancellation.question")}
+          subtitle={t("cancellation.questionHint")}
+          trailing={
+            <Button
+              label={t("cancellation.cancel")}
+              variant="danger"
+              isDisabled={isOffline}
+              onPress={openSheet}
+            />
+          }
+        />
+      )}
       <ConfirmSheet
         title={t("cancellation.title")}
         message={t("cancellation.message")}

@@ -14,6 +14,7 @@ import type { Dependencies } from "../../../dependencies.ts";
 import { findUser } from "../../accounts/index.ts";
 import { createRoomFullError, findCollaborator, priceExtras, requireOpenEvent } from "../../events/index.ts";
 import type { BookingContext } from "../infrastructure/requireBookingContext.ts";
+import { requireCollaborator } from "./collaborators.ts";
 
 /** Checks that `method` is available. Returns the collaborator of a cash booking. */
 async function requirePaymentMethod(
@@ -25,12 +26,8 @@ async function requirePaymentMethod(
     if (!paymentGateway) throw new AppError("FEATURE_UNAVAILABLE", "no payment gateway is configured");
     return null;
   }
-  const profile = collaboratorId && (await findCollaborator(database, eventId, collaboratorId));
-  const collaborator = profile && (await findUser(database, profile.id));
-  if (!collaborator) {
-    throw new AppError("COLLABORATOR_REQUIRED", `collaboratorId must be a collaborator of event ${eventId}`);
-  }
-  return collaborator;
+  const { id } = await requireCollaborator(database, eventId, collaboratorId);
+  return (await findUser(database, id)) ?? null;
 }
 
 /** Validates and prices a booking request. `moveInventory` checks availability again, under its locks. */

@@ -26,3 +26,31 @@ export const bookingChangedTexts: NotificationTemplates<{ eventName: string; tot
     body: `A organização alterou a tua reserva para ${eventName}. O total é agora de ${total}.`
   })
 };
+
+export const dueDateChangedTexts: NotificationTemplates<{ eventName: string; amount: string; date: string }> =
+  {
+    en: ({ eventName, amount, date }) => ({
+      title: "Due date changed",
+      body: `Your instalment of ${amount} for ${eventName} is now due on ${date}.`
+    }),
+    es: ({ eventName, amount, date }) => ({
+      title: "Nuevo vencimiento",
+      body: `Tu plazo de ${amount} para ${eventName} vence ahora el ${date}.`
+    }),
+    fr: ({ eventName, amount, date }) => ({
+      title: "Échéance modifiée",
+      body: `Ton versement de ${amount} pour ${eventName} est désormais dû le ${date}.`
+    }),
+    de: ({ eventName, amount, date }) => ({
+      title: "Fälligkeit geändert",
+      body: `Deine Rate von ${amount} für ${eventName} ist jetzt am ${date} fällig.`
+    }),
+    it: ({ eventName, amount, date }) => ({
+      title: "Scadenza modificata",
+      body: `La tua rata di ${amount} per ${eventName} ora scade il giorno ${date}.`
+    }),
+    pt: ({ eventName, amount, date }) => ({
+      title: "Vencimento alterado",
+      body: `A tua prestação de ${amount} para ${eventName} vence agora a ${date}.`
+    })
+  };

@@ -1,7 +1,7 @@
-import { addSoldUnits, applySoldPrices } from "@rueda/shared/rules/bookingChanges";
+import { addSoldUnits, applySoldPrices, getExtraSelection } from "@rueda/shared/rules/bookingChanges";
 import type { BookingExtra, ExtraSelection } from "@rueda/shared/schemas/bookings";
 import type { Extra } from "@rueda/shared/schemas/events";
-import { isEqual, pick } from "es-toolkit";
+import { isEqual } from "es-toolkit";
 
 import { priceExtras } from "../../events/index.ts";
 
@@ -13,6 +13,5 @@ export function priceChangedExtras(
 ): BookingExtra[] | undefined {
   const availableExtras = eventExtras.map((extra) => addSoldUnits(extra, sold));
   const lines = applySoldPrices(sold, priceExtras(availableExtras, selections));
-  const getSelection = (line: BookingExtra) => pick(line, ["extraId", "size", "qty"]);
-  return isEqual(lines.map(getSelection), sold.map(getSelection)) ? undefined : lines;
+  return isEqual(lines.map(getExtraSelection), sold.map(getExtraSelection)) ? undefined : lines;
 }

@@ -1,4 +1,8 @@
 import { normalizeIP } from "@fastify/rate-limit";
+import {
+  releaseBookingsRequestSchema,
+  releaseBookingsResultSchema
+} from "@rueda/shared/schemas/bookingChanges";
 import { bookingSchema, createBookingRequestSchema } from "@rueda/shared/schemas/bookings";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
@@ -12,6 +16,7 @@ import {
   withdrawCancellation
 } from "../application/cancellation.ts";
 import { createBooking } from "../application/createBooking.ts";
+import { releaseUnpaidBookings } from "../application/releaseUnpaidBookings.ts";
 
 /** The prefix that providers commonly give one subscriber, who can use any address in it. */
 const IPV6_PREFIX_LENGTH = 56;
@@ -52,4 +57,19 @@ export function registerBookingWorkflowRoutes(app: App, dependencies: Dependenci
   app.post("/bookings/:id/cancellation", staffOptions, async ({ user, params }) => ({
     data: await cancelBooking(dependencies, { user, bookingId: params.id })
   }));
+
+  app.post(
+    "/events/:id/bookings/release",
+    {
+      config: staffAccess,
+      schema: {
+        params: idParamsSchema,
+        body: releaseBookingsRequestSchema,
+        response: buildResponseSchema(releaseBookingsResultSchema)
+      }
+    },
+    async ({ user, params, body }) => ({
+      data: await releaseUnpaidBookings(dependencies, { ...body, user, eventId: params.id })
+    })
+  );
 }

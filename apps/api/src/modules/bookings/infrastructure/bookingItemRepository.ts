@@ -58,14 +58,14 @@ export async function replaceInstalments(
   await transaction
     .delete(instalments)
     .where(and(eq(instalments.bookingId, bookingId), gte(instalments.index, schedule.length)));
-  for (const instalment of schedule) {
-    const lastReminderKind = sql`case when ${instalments.dueDate} = ${instalment.dueDate} then ${instalments.lastReminderKind} end`;
+  for (const { index, amountCents, dueDate } of schedule) {
+    const lastReminderKind = sql`case when ${instalments.dueDate} = ${dueDate} then ${instalments.lastReminderKind} end`;
     await transaction
       .insert(instalments)
-      .values({ ...instalment, bookingId })
+      .values({ bookingId, index, amountCents, dueDate })
       .onConflictDoUpdate({
         target: [instalments.bookingId, instalments.index],
-        set: { ...instalment, lastReminderKind }
+        set: { amountCents, dueDate, lastReminderKind }
       });
   }
 }

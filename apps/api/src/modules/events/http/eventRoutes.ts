@@ -14,7 +14,6 @@ import { createEvent } from "../application/createEvent.ts";
 import { duplicateEvent } from "../application/duplicateEvent.ts";
 import { assignDuty } from "../application/eventDuties.ts";
 import { getEvent, listEvents } from "../application/readEvents.ts";
-import { deleteDuty } from "../infrastructure/dutyRepository.ts";
 
 const eventResponse = buildResponseSchema(eventDetailSchema);
 
@@ -60,11 +59,6 @@ export function registerEventRoutes(app: App, dependencies: Dependencies): void 
 
   app.put("/events/:id/collaborators/:userId", collaboratorOptions, async ({ params }) => {
     await assignDuty(dependencies, { eventId: params.id, userId: params.userId, duty: "cash" });
-    return { data: null };
-  });
-
-  app.delete("/events/:id/collaborators/:userId", collaboratorOptions, async ({ params }) => {
-    await deleteDuty(dependencies.database, { eventId: params.id, userId: params.userId, duty: "cash" });
     return { data: null };
   });
 }

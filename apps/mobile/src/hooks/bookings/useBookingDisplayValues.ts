@@ -1,9 +1,9 @@
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import { useTranslation } from "react-i18next";
 
-import { useExtraFormatter } from "../../hooks/bookings/useExtraFormatter";
-import type { DisplayValues } from "../../hooks/forms/useVersionedForm";
 import { useFormatters } from "../../i18n/useFormatters";
+import type { DisplayValues } from "../forms/useVersionedForm";
+import { useExtraFormatter } from "./useExtraFormatter";
 
 /** The values that the form lists when someone else has changed them. */
 export function useBookingDisplayValues(booking: Booking): DisplayValues {
