@@ -23,7 +23,7 @@ async function payByCard(page: Page, client: UserClient, outcome?: string) {
 }
 
 /** Uses a new account, so that the test logins keep their bookings. */
-async function openNewBooking(page: Page, staff: UserClient, status: "pending" | "cancelled") {
+async function createNewBooking(staff: UserClient) {
   const email = `${crypto.randomUUID()}@rueda.test`;
   const attendee = await UserClient.signUp(staff.baseUrl, { name: "Rocío Vidal", email, language: "en" });
   const { data: events } = await attendee.get<EventDetail[]>("/events");
@@ -33,11 +33,66 @@ async function openNewBooking(page: Page, staff: UserClient, status: "pending" |
     method: "cash",
     collaboratorId: event.collaborators[0]?.id
   });
+  return { attendee, booking };
+}
+
+async function createCancellationRequest(staff: UserClient) {
+  const { attendee, booking } = await createNewBooking(staff);
   await attendee.post(`/bookings/${booking.id}/cancellation-request`);
-  if (status === "cancelled") await staff.post(`/bookings/${booking.id}/cancellation-approval`);
-  await signIn(page, email);
-  await page.goto(`/bookings/${booking.id}`);
-  await page.getByText("Summary").waitFor();
+  return { attendee, booking };
+}
+
+/** €59 paid, of which €20 is refunded and €30 retained. */
+async function createCancelledBooking(staff: UserClient) {
+  const { attendee, booking } = await createNewBooking(staff);
+  const path = `/bookings/${booking.id}`;
+  await attendee.payByCard(booking.id, 5_900);
+  await staff.post(`${path}/cancellation`);
+  await staff.post(`${path}/refunds`, { id: crypto.randomUUID(), amountCents: 2_000 });
+  await staff.post(`${path}/retained-amounts`, {
+    id: crypto.randomUUID(),
+    amountCents: 3_000,
+    note: "Cancellation fee"
+  });
+  return { attendee, booking };
+}
+
+async function createProcessingPayment(staff: UserClient) {
+  const { attendee, booking } = await createNewBooking(staff);
+  await attendee.payByCard(booking.id, 5_000, "stay-processing");
+  return { attendee, booking };
+}
+
+async function createOverpaidTransfer(staff: UserClient) {
+  const { attendee, booking } = await createNewBooking(staff);
+  const id = crypto.randomUUID();
+  const recipient = await UserClient.signUp(staff.baseUrl, { name: "Bea Soler", email: `${id}@rueda.test` });
+  await attendee.payByCard(booking.id, booking.totalCents);
+  await staff.patch(`/bookings/${booking.id}`, { discountCents: 2_525, note: "Volunteer" });
+  await attendee.post(`/bookings/${booking.id}/transfers`, { id, email: recipient.user.email });
+  await recipient.patch(`/transfers/${id}`, { state: "accepted" });
+  return { attendee, booking };
+}
+
+function openAsAttendee(createBooking: typeof createNewBooking) {
+  async function openBooking(page: Page, staff: UserClient) {
+    const { attendee, booking } = await createBooking(staff);
+    await signIn(page, attendee.user.email);
+    await page.goto(`/bookings/${booking.id}`);
+    await page.getByText("Summary").waitFor();
+  }
+  return { path: "/sign-in", steps: openBooking };
+}
+
+/** Opens the booking, or `eventToolPath` below its event's dashboard. */
+function openAsStaff(createBooking: typeof createNewBooking, eventToolPath?: string) {
+  async function getPath(staff: UserClient) {
+    const { id, eventId } = (await createBooking(staff)).booking;
+    return eventToolPath === undefined
+      ? `/manage/bookings/${id}`
+      : `/manage/events/${eventId}${eventToolPath}`;
+  }
+  return { role: "staff", path: getPath } as const;
 }
 
 async function enterCashAmount(page: Page) {
@@ -61,8 +116,26 @@ export const scenarios: Scenario[] = [
   { name: "my-booking-full", ...myBooking, viewportHeight: 1900 },
   { name: "cancel", ...myBooking, steps: (page) => pressButton(page, "Cancel") },
   { name: "offline", ...myBooking, steps: (page) => page.context().setOffline(true) },
-  { name: "pending", path: "/sign-in", steps: (page, staff) => openNewBooking(page, staff, "pending") },
-  { name: "cancelled", path: "/sign-in", steps: (page, staff) => openNewBooking(page, staff, "cancelled") },
+  { name: "pending", ...openAsAttendee(createCancellationRequest) },
+  { name: "cancelled", ...openAsAttendee(createCancelledBooking) },
+  { name: "overpaid", ...openAsAttendee(createOverpaidTransfer) },
+  { name: "processing", ...openAsAttendee(createProcessingPayment) },
+  { name: "staff-processing", ...openAsStaff(createProcessingPayment) },
+  {
+    name: "staff-resolution",
+    ...openAsStaff(createProcessingPayment),
+    steps: (page) => pressButton(page, "Resolve the payment")
+  },
+  { name: "staff-refunds", ...openAsStaff(createCancelledBooking), viewportHeight: 1300 },
+  {
+    name: "staff-retain",
+    ...openAsStaff(createCancelledBooking),
+    steps: (page) => pressButton(page, "Retain")
+  },
+  { name: "refund-list", ...openAsStaff(createCancelledBooking, "/refunds") },
+  { name: "dashboard-retained", ...openAsStaff(createCancelledBooking, "") },
+  { name: "transfer-refund-due", ...openAsStaff(createOverpaidTransfer, "/transfers") },
+  { name: "cash-account", ...cash, steps: (page) => pressButton(page, /You hold/) },
   { name: "cash", ...cash },
   { name: "cash-amount", ...cash, steps: enterCashAmount },
   { name: "cash-review", ...cash, steps: reviewCashAmount },

@@ -5,6 +5,7 @@ import { useChatFrames } from "../hooks/chat/useChatFrames";
 import { useOutboxDelivery } from "../hooks/chat/useOutboxDelivery";
 import { useNotificationTaps } from "../hooks/notifications/useNotificationTaps";
 import { usePushRegistration } from "../hooks/notifications/usePushRegistration";
+import { useCheckoutReturn } from "../hooks/payments/useCheckoutReturn";
 import { useSessionReminders } from "../hooks/programme/useSessionReminders";
 import { BusBroadcastTask } from "./BusBroadcastTask";
 import { LocationSharingTask } from "./LocationSharingTask";
@@ -20,6 +21,7 @@ export function BackgroundTasks() {
   useServerChanges();
   useNotificationTaps();
   usePushRegistration();
+  useCheckoutReturn();
   useSessionReminders();
 
   return (

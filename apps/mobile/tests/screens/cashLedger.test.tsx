@@ -56,3 +56,40 @@ test("counts a voided handover as held again", async () => {
 
   await waitForFigures({ "Still held": "€250.00" });
 });
+
+test("lists a collaborator's payments in their account", async () => {
+  const { event, collaborator } = await createLedgerFixture();
+
+  await renderApp({ user: collaborator, path: `/events/${event.id}/cash/${collaborator.id}` });
+
+  expect(await screen.findByText("€250.00 · Ana García")).toBeOnTheScreen();
+});
+
+test("refuses a handover that a colleague recorded while the sheet was open", async () => {
+  const { event, collaborator } = await createLedgerFixture();
+  await renderApp({ user: fixtures.staff, path: `/events/${event.id}/cash/${collaborator.id}` });
+  await pressButton("Record a handover");
+  await fillField("Cash you received", "100");
+  const handover = { id: randomUUID(), amountCents: 10_000 };
+  await fixtures.staff.post(`/events/${event.id}/cash-accounts/${collaborator.id}/handovers`, handover);
+  await screen.findByText("€150.00", { includeHiddenElements: true });
+
+  await pressButton("Confirm handover");
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(/changed from €250.00 to €150.00/);
+});
+
+test("asks again when the balance changes while cash is being recorded", async () => {
+  const { attendee, booking, collaborator } = await createLedgerFixture();
+  await renderApp({ user: collaborator, path: "/cash" });
+  await pressText("Ana García");
+  await fillField("Cash received", "100");
+  await pressButton("Continue");
+  await attendee.payByCard(booking.id, 10_000);
+
+  await pressButton("Confirm €100.00");
+  await screen.findByText(/changed from €250.00 to €150.00/);
+  await pressButton("Confirm €100.00");
+
+  expect(await screen.findByText("€100.00 recorded")).toBeOnTheScreen();
+});

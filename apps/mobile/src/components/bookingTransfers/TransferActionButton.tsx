@@ -1,5 +1,5 @@
 import type { Transfer, UpdateTransferRequest } from "@rueda/shared/schemas/bookingTransfers";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
@@ -31,16 +31,25 @@ export function TransferActionButton({ transfer, state }: TransferActionButtonPr
   const { openSheet, sheetProps } = useSheet();
   const { showToast, showError } = useToast();
   const [updateTransfer] = useUpdateTransferMutation();
+  const isSubmitted = useRef(false);
   const [expectedOutstandingCents, setExpectedOutstandingCents] = useState<number>();
   const isDestructive = state !== "accepted" && state !== "approved";
 
+  // A refetch unmounts the card of a transfer that another user has closed, and this sheet with it.
+  const reportInterruption = useEffectEvent(() => {
+    if (sheetProps.isVisible && !isSubmitted.current) showError({ code: "TRANSFER_STATE_INVALID" });
+  });
+  useEffect(() => () => reportInterruption(), []);
+
   function requestConfirmation() {
+    isSubmitted.current = false;
     setExpectedOutstandingCents(transfer.outstandingCents);
     openSheet();
   }
 
-  // The outcome is a toast, because the refetch removes the card of a closed transfer, and this sheet with it.
+  /** Shows the outcome in a toast, which outlives the card. */
   async function submitState() {
+    isSubmitted.current = true;
     const { error } = await updateTransfer({ transferId: transfer.id, state, expectedOutstandingCents });
     if (error) showError(refineError(error));
     else showToast(t(`transfer.outcomes.${isDestructive ? "ended" : state}`));

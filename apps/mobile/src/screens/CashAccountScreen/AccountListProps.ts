@@ -8,5 +8,4 @@ export interface AccountListProps {
   timeZone: string | undefined;
   isStaff: boolean;
   header: ReactNode;
-  refetchAccount: () => unknown;
 }

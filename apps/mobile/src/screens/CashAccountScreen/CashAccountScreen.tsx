@@ -48,7 +48,6 @@ export function CashAccountScreen(accountKey: CashAccountKey) {
             heldCents={figures.heldCents}
             timeZone={event?.timeZone}
             isStaff={isStaff}
-            refetchAccount={accountQuery.refetch}
             header={
               <Stack gap="lg">
                 <CashFigures {...figures} />

@@ -11,17 +11,10 @@ import { QueryList } from "../../components/ui/query/QueryList";
 import { useFormatters } from "../../i18n/useFormatters";
 import type { AccountListProps } from "./AccountListProps";
 
-export function CollectedPaymentList({
-  accountKey,
-  timeZone,
-  isStaff,
-  header,
-  refetchAccount
-}: AccountListProps) {
+export function CollectedPaymentList({ accountKey, timeZone, isStaff, header }: AccountListProps) {
   const { t } = useTranslation(["ledger", "payments"]);
   const { formatDateTime, formatMoney } = useFormatters();
   const paymentsQuery = useGetCashAccountPaymentsInfiniteQuery(accountKey);
-  const refetch = () => Promise.all([refetchAccount(), paymentsQuery.refetch()]);
 
   function renderPayment(payment: CashAccountPayment) {
     const isVoided = payment.voidedAt !== null;
@@ -40,7 +33,7 @@ export function CollectedPaymentList({
 
   return (
     <QueryList
-      query={{ ...paymentsQuery, refetch }}
+      query={paymentsQuery}
       header={header}
       separator="divider"
       getKey={(payment) => payment.paymentId}

@@ -9,23 +9,15 @@ import type { AccountListProps } from "./AccountListProps";
 import { HandoverRow } from "./HandoverRow";
 import { VoidHandoverSheet } from "./VoidHandoverSheet";
 
-export function HandoverList({
-  accountKey,
-  heldCents,
-  timeZone,
-  isStaff,
-  header,
-  refetchAccount
-}: AccountListProps) {
+export function HandoverList({ accountKey, heldCents, timeZone, isStaff, header }: AccountListProps) {
   const { t } = useTranslation("ledger");
   const handoversQuery = useGetCashHandoversInfiniteQuery(accountKey);
   const [handoverToVoid, setHandoverToVoid] = useState<CashHandover>();
-  const refetch = () => Promise.all([refetchAccount(), handoversQuery.refetch()]);
 
   return (
     <>
       <QueryList
-        query={{ ...handoversQuery, refetch }}
+        query={handoversQuery}
         header={header}
         separator="divider"
         getKey={(handover) => handover.id}

@@ -27,12 +27,11 @@ export function BalanceList({ event, children }: BalanceListProps) {
   const query = useDebouncedValue(searchText.trim());
   const balancesQuery = useGetBookingBalancesInfiniteQuery({ eventId: event.id, query });
   const accountQuery = useGetCashAccountQuery({ eventId: event.id, collaboratorId: useCurrentUser().id });
-  const refetch = () => Promise.all([balancesQuery.refetch(), accountQuery.refetch()]);
 
   return (
     <>
       <QueryList
-        query={{ ...balancesQuery, refetch }}
+        query={balancesQuery}
         header={
           <>
             {children}

@@ -144,6 +144,16 @@ export const changeRules: Record<string, ChangeRule[]> = {
   bookings: [
     { tags: ["Booking"], audiences: [user, selectCrew("cash"), staff] },
     {
+      tags: ["Transfer"],
+      audiences: [
+        (row) => `
+          select 'user:' || unnest(array[from_user_id, to_user_id]) from booking_transfers
+          where booking_id = ${row}.id and state in ('offered', 'accepted')`
+      ],
+      watchedValue: watchColumns("outstanding_cents", "room_type"),
+      ignoresInserts: true
+    },
+    {
       tags: ["Event"],
       audiences: [staff],
       watchedValue: watchColumns("room_option_id", "total_cents", "status")
