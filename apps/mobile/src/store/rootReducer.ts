@@ -20,6 +20,7 @@ import { busyRetriesSlice } from "./network/busyRetriesSlice";
 import { networkSlice } from "./network/networkSlice";
 import { offlineCacheSlice } from "./persistence/offlineCacheSlice";
 import { persistenceSlice } from "./persistence/persistenceSlice";
+import { favouriteChangesSlice } from "./programme/favouriteChangesSlice";
 import { favouritesSlice } from "./programme/favouritesSlice";
 
 /** Saved to AsyncStorage and restored at launch. */
@@ -36,6 +37,7 @@ export const persistedSlices = [
   guestUpdatesSlice,
   scanQueueSlice,
   locationSharingSlice,
+  favouriteChangesSlice,
   favouritesSlice
 ] as const;
 

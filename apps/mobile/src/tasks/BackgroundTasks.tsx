@@ -8,6 +8,7 @@ import { usePushRegistration } from "../hooks/notifications/usePushRegistration"
 import { useCheckoutReturn } from "../hooks/payments/useCheckoutReturn";
 import { useSessionReminders } from "../hooks/programme/useSessionReminders";
 import { BusBroadcastTask } from "./BusBroadcastTask";
+import { FavouriteSyncTask } from "./FavouriteSyncTask";
 import { LocationSharingTask } from "./LocationSharingTask";
 import { OfflinePrefetch } from "./OfflinePrefetch";
 import { ScanUploadTask } from "./ScanUploadTask";
@@ -27,6 +28,7 @@ export function BackgroundTasks() {
   return (
     <>
       <BusBroadcastTask />
+      <FavouriteSyncTask />
       <LocationSharingTask />
       <OfflinePrefetch />
       <ScanUploadTask />

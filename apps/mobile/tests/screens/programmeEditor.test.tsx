@@ -16,14 +16,16 @@ async function openEditor(sessionRequests, language = "en") {
     await services.confirmDateTime(value);
   }
 
-  function setPickedRows(...rows) {
-    const content = ["Título;Fecha;Inicio;Fin;Sala;Profesor;Nivel", ...rows].join("\r\n");
+  function setPickedLines(...lines) {
+    const content = lines.join("\r\n");
     services.documentPicker.pickDocument.mockResolvedValue(
       createPickedFile("programa.csv", "text/csv", content)
     );
   }
 
-  return { ...fixture, services, pickValue, setPickedRows };
+  const setPickedRows = (...rows) => setPickedLines("Título;Fecha;Inicio;Fin;Sala;Profesor;Nivel", ...rows);
+
+  return { ...fixture, services, pickValue, setPickedLines, setPickedRows };
 }
 
 describe("editor", () => {
@@ -65,6 +67,29 @@ describe("editor", () => {
     await pressButton("Save");
 
     expect(await screen.findByText("Choose an end that differs from the start.")).toBeOnTheScreen();
+  });
+
+  test("warns about a class of 23 hours", async () => {
+    const { pickValue } = await openEditor([sonClass]);
+
+    await pressText("Son");
+    await pickValue(/^End/, "09:00");
+
+    expect(await screen.findByText(/^Lasts 23 hours/)).toBeOnTheScreen();
+  });
+
+  test("shows a concurrent edit and then keeps both changes", async () => {
+    const { sessions, listSessions } = await openEditor([sonClass]);
+    await pressText("Son");
+    await fillField("Room", "Terraza");
+    await fixtures.staff.put(`/programme-sessions/${sessions[0].id}`, { ...sonClass, teacher: "Osmel" });
+
+    await pressButton("Save");
+    await screen.findByText(/Teacher: Osmel/);
+    await pressButton("Save");
+
+    await screen.findByText("Terraza · 1 h");
+    expect(await listSessions()).toMatchObject([{ room: "Terraza", teacher: "Osmel" }]);
   });
 
   test("deletes a session after confirmation", async () => {
@@ -124,6 +149,66 @@ describe("import", () => {
     await chooseFile();
 
     expect(await screen.findByText(/^4 Mar 2027 is outside the event/)).toBeOnTheScreen();
+  });
+
+  test("offers the following night for a 00:30 row below a 23:00 row", async () => {
+    const { setPickedRows, listSessions } = await openEditor([]);
+    setPickedRows("Shows;Sábado 3;23:00;00:30;Teatro;;", "Social;;00:30;05:00;Teatro;;");
+    await chooseFile();
+
+    await pressButton("Move to Saturday night");
+    await screen.findByText("Read as Saturday night: Sun 4 Apr, 00:30.");
+    await pressButton("Import 2 sessions");
+
+    await screen.findByText("Programme imported");
+    expect((await listSessions()).at(-1)).toMatchObject({
+      title: "Social",
+      start: "2027-04-03T22:30:00.000Z"
+    });
+  });
+
+  test("imports a file after its unknown header is mapped to the missing column", async () => {
+    const { setPickedLines, listSessions } = await openEditor([]);
+    setPickedLines("Título;Fecha;Inicio;Fin;Dónde;;", RUMBA_ROW);
+    await chooseFile();
+    await screen.findByText("Missing columns: Room");
+
+    await pressButton("Dónde → Not imported");
+    await pressText("Room");
+    await pressButton("Import 1 session");
+
+    await screen.findByText("Programme imported");
+    expect(await listSessions()).toMatchObject([{ room: "Terraza" }]);
+  });
+
+  test("deletes the session that the file lacks after Replace is confirmed", async () => {
+    const { setPickedRows, listSessions } = await openEditor([sonClass]);
+    setPickedRows(RUMBA_ROW);
+    await chooseFile();
+    await screen.findByText("Sat 3 Apr, 10:00 · Sala Habana");
+
+    await pressText("Replace the programme");
+    await pressButton("Import and replace");
+    await pressButton("Replace the programme");
+
+    await screen.findByText("Programme imported");
+    expect(await listSessions()).toMatchObject([{ title: "Rumba" }]);
+  });
+
+  test("previews again, and then adds, when a session was created after the preview", async () => {
+    const { path, setPickedRows, listSessions } = await openEditor([]);
+    setPickedRows(RUMBA_ROW);
+    await chooseFile();
+    await screen.findByText("Rumba");
+    await fixtures.staff.post(path, sonClass);
+
+    await pressButton("Import 1 session");
+    await screen.findByText(/^Someone changed this/);
+    await pressText("Add to it");
+    await pressButton("Import 1 session");
+
+    await screen.findByText("Programme imported");
+    expect(await listSessions()).toMatchObject([{ title: "Son" }, { title: "Rumba" }]);
   });
 
   test("lists the errors by row in the user's language", async () => {

@@ -1,5 +1,5 @@
 import { requireData } from "../../support/harness.ts";
-import { attendeesAndStaff, staffOnly } from "../support/actors.ts";
+import { attendeesAndStaff, signedInUsers, staffOnly } from "../support/actors.ts";
 import { targetEvent, targetRecord } from "../support/requests.ts";
 
 function buildSessionBody({ event: { startDate } }) {
@@ -20,7 +20,14 @@ function buildImportRequest({ event }) {
   return { params: { id: event.id }, file: { name: "programme.csv", content } };
 }
 
+async function buildFavouriteRequest(scenario) {
+  const session = await createSession(scenario);
+  return { body: { changes: [{ sessionId: session.id, isFavourite: true }] } };
+}
+
 export const programmeCases = {
+  "GET /me/favourites": { allowed: signedInUsers },
+  "PATCH /me/favourites": { allowed: signedInUsers, buildRequest: buildFavouriteRequest },
   "GET /events/:id/programme": { allowed: attendeesAndStaff, buildRequest: targetEvent() },
   "POST /events/:id/programme": { allowed: staffOnly, buildRequest: targetEvent(buildSessionBody) },
   "PUT /programme-sessions/:id": {

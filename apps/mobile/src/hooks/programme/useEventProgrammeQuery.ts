@@ -4,9 +4,6 @@ import type { ProgrammeSession } from "@rueda/shared/schemas/programme";
 import { useGetEventQuery } from "../../api/eventsApi";
 import { useGetProgrammeQuery } from "../../api/programmeApi";
 
-/** The hub stays open for hours, during which staff can move a session. */
-const POLLING_INTERVAL_MS = 5 * 60_000;
-
 export interface EventProgramme {
   event: Event;
   sessions: ProgrammeSession[];
@@ -15,10 +12,7 @@ export interface EventProgramme {
 /** The programme together with its event, whose `timeZone` every displayed time needs. */
 export function useEventProgrammeQuery(eventId: string) {
   const eventQuery = useGetEventQuery(eventId);
-  const sessionsQuery = useGetProgrammeQuery(eventId, {
-    pollingInterval: POLLING_INTERVAL_MS,
-    skipPollingIfUnfocused: true
-  });
+  const sessionsQuery = useGetProgrammeQuery(eventId);
 
   const event = eventQuery.currentData;
   const sessions = sessionsQuery.currentData;

@@ -1,7 +1,7 @@
-import { isEqual, noop } from "es-toolkit";
+import { hasSessionEnded } from "@rueda/shared/rules/programme";
+import { isEqual, noop, uniq } from "es-toolkit";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { useSelector } from "react-redux";
 
 import { isPermanentError } from "../../api/client/ApiError";
 import { eventsApi } from "../../api/eventsApi";
@@ -17,17 +17,8 @@ import { buildSessionReminder, replaceSessionReminders } from "./sessionReminder
 /** Repeating the update schedules the favourites beyond the platform's limit, and retries after a failure. */
 const UPDATE_INTERVAL_MS = 30 * 60_000;
 
-/** `RootState` is typed from the base API, which lacks the tag types that each area adds. */
-type CacheState = RootState & {
-  api: ReturnType<typeof programmeApi.reducer> & ReturnType<typeof eventsApi.reducer>;
-};
-
-function selectEventIds(state: RootState): string[] {
-  return Object.keys(selectFavouriteIdsByEventId(state));
-}
-
 /** Omits an event whose programme the server refuses, as it does after a cancellation. */
-function selectFavourites(state: CacheState) {
+function selectFavourites(state: RootState) {
   return Object.entries(selectFavouriteIdsByEventId(state)).flatMap(([eventId, sessionIds]) => {
     const { data: sessions = [], error } = programmeApi.endpoints.getProgramme.select(eventId)(state);
     const { data: event } = eventsApi.endpoints.getEvent.select(eventId)(state);
@@ -36,6 +27,12 @@ function selectFavourites(state: CacheState) {
       .filter((session) => sessionIds.includes(session.id))
       .map((session) => ({ session, timeZone: event.timeZone }));
   });
+}
+
+function selectUpcomingEventIds(state: RootState): string[] {
+  const now = new Date();
+  const sessions = selectFavourites(state).map(({ session }) => session);
+  return uniq(sessions.filter((session) => !hasSessionEnded(session, now)).map(({ eventId }) => eventId));
 }
 
 /** Keeps one local notification scheduled before each favourite session, at its latest known time. */
@@ -47,11 +44,11 @@ export function useSessionReminders(): void {
   // A reminder becomes exact only when it is scheduled again.
   const { data: alarmPermission } = useGetExactAlarmPermissionQuery();
   const dispatch = useAppDispatch();
-  const eventIds = useAppSelector(selectEventIds, isEqual);
-  const favourites = useSelector(selectFavourites, isEqual);
+  const eventIds = useAppSelector(selectUpcomingEventIds, isEqual);
+  const favourites = useAppSelector(selectFavourites, isEqual);
   const lastUpdate = useRef(Promise.resolve());
 
-  // A subscribed programme is refetched at launch, on focus and on reconnect.
+  // A subscribed programme is refetched when it changes.
   useEffect(() => {
     const subscriptions = eventIds.map((eventId) =>
       dispatch(programmeApi.endpoints.getProgramme.initiate(eventId, { forceRefetch: true }))

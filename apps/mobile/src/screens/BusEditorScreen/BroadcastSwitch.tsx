@@ -5,7 +5,6 @@ import { useStartBroadcastMutation, useStopBroadcastMutation } from "../../api/b
 import { isApiError } from "../../api/client/ApiError";
 import { LocationFailureBanner } from "../../components/locations/LocationFailureBanner";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
-import { ErrorBanner } from "../../components/ui/ErrorBanner";
 import { ListGroup } from "../../components/ui/ListGroup";
 import { SwitchRow } from "../../components/ui/SwitchRow";
 import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
@@ -14,6 +13,7 @@ import { usePositionAge } from "../../hooks/locations/usePositionAge";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { useNetworkStatus } from "../../hooks/useNetworkStatus";
 import { usePendingAction } from "../../hooks/usePendingAction";
+import { useToast } from "../../hooks/useToast";
 import { useErrorMessage } from "../../i18n/useErrorMessage";
 import {
   broadcastStarted,
@@ -21,24 +21,31 @@ import {
   selectBroadcastRouteId
 } from "../../store/bus/busBroadcastSlice";
 
+function isTakeOverError(error: unknown): boolean {
+  return isApiError(error) && error.code === "BUS_ROUTE_HAS_BROADCASTER";
+}
+
 export function BroadcastSwitch({ route: { id: routeId, position, broadcaster } }: { route: BusRoute }) {
   const { t } = useTranslation("bus");
   const user = useCurrentUser();
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
   const getPositionAge = usePositionAge();
+  const { showError } = useToast();
   const { isOffline } = useNetworkStatus();
   const { failure, requestPosition } = useLocationRequest();
   const [requestStart, { error, reset: clearError }] = useStartBroadcastMutation();
   const [requestStop] = useStopBroadcastMutation();
   const isBroadcasting = useAppSelector(selectBroadcastRouteId) === routeId;
-  const requiresTakeOver = isApiError(error) && error.code === "BUS_ROUTE_HAS_BROADCASTER";
+  const requiresTakeOver = isTakeOverError(error);
 
   async function startBroadcast() {
     const coordinates = await requestPosition();
     if (!coordinates) return;
     const result = await requestStart({ routeId, body: { ...coordinates, takeOver: requiresTakeOver } });
     if (!result.error) dispatch(broadcastStarted(routeId));
+    // A toast, because the refetch unmounts this switch when the route or the duty has been removed.
+    else if (!isTakeOverError(result.error)) showError(result.error);
   }
 
   function stopBroadcast() {
@@ -70,7 +77,6 @@ export function BroadcastSwitch({ route: { id: routeId, position, broadcaster } 
         />
       </ListGroup>
       <LocationFailureBanner failure={failure} />
-      {!requiresTakeOver && <ErrorBanner error={error} />}
       <ConfirmSheet
         isVisible={requiresTakeOver}
         title={t("broadcast.takeOverTitle")}

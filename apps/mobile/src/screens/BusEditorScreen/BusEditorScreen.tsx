@@ -1,5 +1,7 @@
+import type { BusRoute, BusStop } from "@rueda/shared/schemas/bus";
 import BusFront from "lucide-react-native/icons/bus-front";
 import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useGetEventQuery } from "../../api/eventsApi";
 import { Button } from "../../components/ui/Button";
@@ -9,9 +11,16 @@ import { QueryView } from "../../components/ui/query/QueryView";
 import { Screen } from "../../components/ui/Screen";
 import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
 import { useLiveBusRoutes } from "../../hooks/bus/useLiveBusRoutes";
-import { useSheet } from "../../hooks/sheets/useSheet";
 import { RouteSection } from "./RouteSection";
 import { RouteSheet } from "./RouteSheet";
+import { StopSheet } from "./StopSheet";
+
+/** The records as they were when the sheet opened, which keep it open after their deletion. */
+interface OpenSheet {
+  kind: "route" | "stop";
+  route?: BusRoute;
+  stop?: BusStop;
+}
 
 /** Staff edit routes and broadcast. Bus crew only broadcast. */
 export function BusEditorScreen({ eventId }: { eventId: string }) {
@@ -19,14 +28,23 @@ export function BusEditorScreen({ eventId }: { eventId: string }) {
   const isEditable = useCurrentUser().role === "staff";
   const eventQuery = useGetEventQuery(eventId);
   const routesQuery = useLiveBusRoutes(eventId);
-  const { openSheet, closeSheet, sheetProps } = useSheet();
+  const [openSheet, setOpenSheet] = useState<OpenSheet>();
+  const closeSheet = () => setOpenSheet(undefined);
+
   const event = eventQuery.currentData;
+  const editedRoute =
+    routesQuery.currentData?.find(({ id }) => id === openSheet?.route?.id) ?? openSheet?.route;
+  const editedStop = editedRoute?.stops.find(({ id }) => id === openSheet?.stop?.id) ?? openSheet?.stop;
 
   return (
     <Screen
       title={t("editor.title")}
       onRefresh={routesQuery.refetch}
-      footer={isEditable && <Button icon={Plus} label={t("editor.addRoute")} onPress={openSheet} />}
+      footer={
+        isEditable && (
+          <Button icon={Plus} label={t("editor.addRoute")} onPress={() => setOpenSheet({ kind: "route" })} />
+        )
+      }
     >
       {event ? (
         <QueryView query={routesQuery}>
@@ -39,7 +57,14 @@ export function BusEditorScreen({ eventId }: { eventId: string }) {
               />
             ) : (
               routes.map((route) => (
-                <RouteSection key={route.id} event={event} route={route} isEditable={isEditable} />
+                <RouteSection
+                  key={route.id}
+                  route={route}
+                  timeZone={event.timeZone}
+                  isEditable={isEditable}
+                  onEditRoute={() => setOpenSheet({ kind: "route", route })}
+                  onEditStop={(stop) => setOpenSheet({ kind: "stop", route, stop })}
+                />
               ))
             )
           }
@@ -47,7 +72,12 @@ export function BusEditorScreen({ eventId }: { eventId: string }) {
       ) : (
         <QueryFallback query={eventQuery} />
       )}
-      {sheetProps.isVisible && <RouteSheet eventId={eventId} onClose={closeSheet} />}
+      {openSheet?.kind === "route" && (
+        <RouteSheet eventId={eventId} route={editedRoute} onClose={closeSheet} />
+      )}
+      {openSheet?.kind === "stop" && event && editedRoute && (
+        <StopSheet event={event} route={editedRoute} stop={editedStop} onClose={closeSheet} />
+      )}
     </Screen>
   );
 }

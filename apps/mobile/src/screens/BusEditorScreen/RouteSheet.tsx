@@ -1,4 +1,4 @@
-import { busRouteFieldsSchema, type BusRoute, type CreateBusRouteRequest } from "@rueda/shared/schemas/bus";
+import { busRouteFieldsSchema, type BusRoute } from "@rueda/shared/schemas/bus";
 import { useTranslation } from "react-i18next";
 import {
   useCreateBusRouteMutation,
@@ -7,7 +7,8 @@ import {
 } from "../../api/busApi";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { TextField } from "../../components/forms/TextField";
-import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useVersionedForm } from "../../hooks/forms/useVersionedForm";
+import { useRequestId } from "../../hooks/useRequestId";
 
 interface RouteSheetProps {
   eventId: string;
@@ -18,20 +19,27 @@ interface RouteSheetProps {
 
 export function RouteSheet({ eventId, route, onClose }: RouteSheetProps) {
   const { t } = useTranslation("bus");
+  const id = useRequestId();
   const [createRoute] = useCreateBusRouteMutation();
   const [renameRoute] = useRenameBusRouteMutation();
   const [deleteRoute] = useDeleteBusRouteMutation();
-  const form = useZodForm(busRouteFieldsSchema, { name: route?.name ?? "" });
+  const { form, saveChanges, concurrentChanges } = useVersionedForm(
+    busRouteFieldsSchema,
+    { name: route?.name ?? "" },
+    route && { version: route.version, displayValues: { [t("editor.routeName")]: route.name } }
+  );
 
-  function saveRoute(body: CreateBusRouteRequest) {
-    return route
-      ? renameRoute({ routeId: route.id, body }).unwrap()
-      : createRoute({ eventId, body }).unwrap();
+  function saveRoute(fields: Pick<BusRoute, "name">) {
+    if (!route) return createRoute({ eventId, body: { ...fields, id } }).unwrap();
+    return saveChanges(fields, ({ expectedVersion }) =>
+      renameRoute({ routeId: route.id, body: { ...fields, expectedVersion } }).unwrap()
+    );
   }
 
   return (
     <FormSheet
       form={form}
+      concurrentChanges={concurrentChanges}
       title={t(route ? "editor.editRoute" : "editor.newRoute")}
       onSubmit={saveRoute}
       deletion={

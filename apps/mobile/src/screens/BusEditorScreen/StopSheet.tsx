@@ -1,10 +1,8 @@
 import { getInstant, getLocalDate, getLocalTime } from "@rueda/shared/rules/eventTime";
-import { busStopFieldsSchema, type BusRoute, type BusStop } from "@rueda/shared/schemas/bus";
-import { coordinatesSchema } from "@rueda/shared/schemas/coordinates";
+import type { BusRoute, BusStop } from "@rueda/shared/schemas/bus";
 import type { Event } from "@rueda/shared/schemas/events";
-import { dateSchema } from "@rueda/shared/schemas/fields";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
 import {
   useCreateBusStopMutation,
   useDeleteBusStopMutation,
@@ -17,11 +15,12 @@ import { Row } from "../../components/ui/Row";
 import { Stack } from "../../components/ui/Stack";
 import { buildMarker } from "../../components/venue/buildMarker";
 import { CoordinatesField } from "../../components/venue/CoordinatesField";
-import { useZodForm } from "../../hooks/forms/useZodForm";
-
-const formSchema = busStopFieldsSchema
-  .pick({ name: true })
-  .extend({ date: dateSchema, time: z.iso.time(), coordinates: coordinatesSchema });
+import { useVersionedForm } from "../../hooks/forms/useVersionedForm";
+import { useRequestId } from "../../hooks/useRequestId";
+import { formatCoordinates } from "../../i18n/formatCoordinates";
+import { useFormatters } from "../../i18n/useFormatters";
+import { stopFormSchema, type StopFormValues } from "./stopForm";
+import { StopTimeWarning } from "./StopTimeWarning";
 
 interface StopSheetProps {
   event: Event;
@@ -31,28 +30,48 @@ interface StopSheetProps {
   onClose: () => void;
 }
 
-export function StopSheet({ event: { startDate, timeZone }, route, stop, onClose }: StopSheetProps) {
-  const { t } = useTranslation("bus");
+export function StopSheet({ event, route, stop, onClose }: StopSheetProps) {
+  const { t } = useTranslation(["bus", "map"]);
+  const { formatDayTime } = useFormatters();
+  const requestId = useRequestId();
   const [createStop] = useCreateBusStopMutation();
   const [updateStop] = useUpdateBusStopMutation();
   const [deleteStop] = useDeleteBusStopMutation();
+  const { startDate, timeZone } = event;
   const otherStops = route.stops.filter(({ id }) => id !== stop?.id);
   const referenceStop = stop ?? route.stops.at(-1);
-  const form = useZodForm(formSchema, {
-    name: stop?.name ?? "",
-    date: referenceStop ? getLocalDate(new Date(referenceStop.time), timeZone) : startDate,
-    time: stop && getLocalTime(new Date(stop.time), timeZone),
-    coordinates: stop
-  });
+  const { form, saveChanges, concurrentChanges } = useVersionedForm(
+    stopFormSchema,
+    {
+      name: stop?.name ?? "",
+      date: referenceStop ? getLocalDate(new Date(referenceStop.time), timeZone) : startDate,
+      time: stop && getLocalTime(new Date(stop.time), timeZone),
+      coordinates: stop && { lat: stop.lat, lng: stop.lng }
+    },
+    stop && {
+      version: stop.version,
+      displayValues: {
+        [t("editor.stopName")]: stop.name,
+        [t("editor.time")]: formatDayTime(stop.time, timeZone),
+        [t("map:position.label")]: formatCoordinates(stop)
+      }
+    }
+  );
+  const [date, time] = useWatch({ control: form.control, name: ["date", "time"] });
 
-  function saveStop({ name, date, time, coordinates }: z.output<typeof formSchema>) {
-    const body = { name, time: getInstant(date, time, timeZone).toISOString(), ...coordinates };
-    return (stop ? updateStop({ stopId: stop.id, body }) : createStop({ routeId: route.id, body })).unwrap();
+  function saveStop(values: StopFormValues) {
+    const instant = getInstant(values.date, values.time, timeZone);
+    const fields = { name: values.name, time: instant.toISOString(), ...values.coordinates };
+    if (!stop) return createStop({ routeId: route.id, body: { ...fields, id: requestId } }).unwrap();
+    return saveChanges(values, ({ expectedVersion }) =>
+      updateStop({ stopId: stop.id, body: { ...fields, expectedVersion } }).unwrap()
+    );
   }
 
   return (
     <FormSheet
       form={form}
+      concurrentChanges={concurrentChanges}
       title={t(stop ? "editor.editStop" : "editor.newStop")}
       subtitle={route.name}
       onSubmit={saveStop}
@@ -75,6 +94,15 @@ export function StopSheet({ event: { startDate, timeZone }, route, stop, onClose
           <DateTimeField control={form.control} name="time" mode="time" label={t("editor.time")} />
         </Stack>
       </Row>
+      {time ? (
+        <StopTimeWarning
+          event={event}
+          otherStops={otherStops}
+          date={date}
+          time={time}
+          onChangeDate={(nextDate) => form.setValue("date", nextDate, { shouldDirty: true })}
+        />
+      ) : null}
       <CoordinatesField
         control={form.control}
         name="coordinates"

@@ -33,7 +33,9 @@ export function ProgrammeEditor({
   const router = useRouter();
   const { event } = programme;
   const { days, selectedDay, selectDay, daySessions } = useProgrammeDays(programme, useNow());
-  const [editedSession, setEditedSession] = useState<ProgrammeSession | "new">();
+  const [openSheet, setOpenSheet] = useState<{ session?: ProgrammeSession }>();
+  const editedSession =
+    programme.sessions.find(({ id }) => id === openSheet?.session?.id) ?? openSheet?.session;
 
   const importAction = {
     label: t("import.open"),
@@ -46,7 +48,7 @@ export function ProgrammeEditor({
       subtitle={event.name}
       isScrollable={false}
       actions={days.length > 0 && <IconButton icon={FileUp} variant="outlined" {...importAction} />}
-      footer={<Button label={t("editor.add")} icon={Plus} onPress={() => setEditedSession("new")} />}
+      footer={<Button label={t("editor.add")} icon={Plus} onPress={() => setOpenSheet({})} />}
     >
       <QueryList
         query={replaceQueryData(query, daySessions)}
@@ -57,7 +59,7 @@ export function ProgrammeEditor({
             session={session}
             timeZone={event.timeZone}
             trailing={<Icon icon={Pencil} color="textMuted" size={18} />}
-            onPress={() => setEditedSession(session)}
+            onPress={() => setOpenSheet({ session })}
           />
         )}
         empty={{
@@ -67,13 +69,13 @@ export function ProgrammeEditor({
           action: importAction
         }}
       />
-      {editedSession && (
+      {openSheet && (
         <SessionSheet
           programme={programme}
-          session={editedSession === "new" ? undefined : editedSession}
+          session={editedSession}
           defaultDate={selectedDay}
           onSaved={(session) => selectDay(getProgrammeDay(session.start, event.timeZone))}
-          onClose={() => setEditedSession(undefined)}
+          onClose={() => setOpenSheet(undefined)}
         />
       )}
     </Screen>

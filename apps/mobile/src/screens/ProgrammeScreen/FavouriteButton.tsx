@@ -6,7 +6,7 @@ import { useRequestPushPermissionMutation } from "../../api/pushApi";
 import { Touchable } from "../../components/ui/Touchable";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
 import { useAppDispatch } from "../../hooks/useAppStore";
-import { favouriteToggled } from "../../store/programme/favouritesSlice";
+import { favouriteChanged } from "../../store/programme/favouriteChangesSlice";
 import { createStyles } from "../../theme/createStyles";
 import { sizes, spacing } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
@@ -27,7 +27,9 @@ export function FavouriteButton({
 
   async function toggleFavourite() {
     haptics.playFeedback("selection");
-    dispatch(favouriteToggled({ eventId: session.eventId, sessionId: session.id }));
+    dispatch(
+      favouriteChanged({ eventId: session.eventId, sessionId: session.id, isFavourite: !isFavourite })
+    );
     if (!isFavourite && (await notifications.getPermission()) === "undetermined") await requestPermission();
   }
 

@@ -34,7 +34,7 @@ export function SessionItem({ session, favourites, timeZone, now }: SessionItemP
           icon={TriangleAlert}
           variant="caption"
           color="danger"
-          label={t("clash", { title })}
+          label={t("overlap", { title })}
         />
       ))}
     </SessionCard>

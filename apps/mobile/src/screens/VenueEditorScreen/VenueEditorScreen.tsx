@@ -55,7 +55,7 @@ export function VenueEditorScreen({ eventId }: { eventId: string }) {
       {openSheet && (
         <VenuePointSheet
           eventId={eventId}
-          point={openSheet.point}
+          point={pointsQuery.currentData?.find(({ id }) => id === openSheet.point?.id) ?? openSheet.point}
           otherMarkers={markers.filter(({ id }) => id !== openSheet.point?.id)}
           onClose={() => setOpenSheet(null)}
         />

@@ -13,7 +13,9 @@ import { TextField } from "../../components/forms/TextField";
 import { SegmentedControl } from "../../components/ui/SegmentedControl";
 import { CoordinatesField } from "../../components/venue/CoordinatesField";
 import type { MapMarker } from "../../device/types/map";
-import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useVersionedForm } from "../../hooks/forms/useVersionedForm";
+import { useRequestId } from "../../hooks/useRequestId";
+import { formatCoordinates } from "../../i18n/formatCoordinates";
 
 const formSchema = venuePointFieldsSchema
   .pick({ kind: true, name: true })
@@ -29,24 +31,39 @@ interface VenuePointSheetProps {
 
 export function VenuePointSheet({ eventId, point, otherMarkers, onClose }: VenuePointSheetProps) {
   const { t } = useTranslation("map");
+  const id = useRequestId();
   const [createPoint] = useCreateVenuePointMutation();
   const [updatePoint] = useUpdateVenuePointMutation();
   const [deletePoint] = useDeleteVenuePointMutation();
-  const form = useZodForm(formSchema, {
-    kind: point?.kind ?? "class",
-    name: point?.name ?? "",
-    coordinates: point
-  });
+  const { form, saveChanges, concurrentChanges } = useVersionedForm(
+    formSchema,
+    {
+      kind: point?.kind ?? "class",
+      name: point?.name ?? "",
+      coordinates: point && { lat: point.lat, lng: point.lng }
+    },
+    point && {
+      version: point.version,
+      displayValues: {
+        [t("editor.name")]: `${point.name} (${t(`kinds.${point.kind}`)})`,
+        [t("position.label")]: formatCoordinates(point)
+      }
+    }
+  );
   const { field: kindField } = useController({ control: form.control, name: "kind" });
 
-  function savePoint({ coordinates, ...fields }: z.output<typeof formSchema>) {
-    const body = { ...fields, ...coordinates };
-    return (point ? updatePoint({ pointId: point.id, body }) : createPoint({ eventId, body })).unwrap();
+  function savePoint(values: z.output<typeof formSchema>) {
+    const fields = { kind: values.kind, name: values.name, ...values.coordinates };
+    if (!point) return createPoint({ eventId, body: { ...fields, id } }).unwrap();
+    return saveChanges(values, ({ expectedVersion }) =>
+      updatePoint({ pointId: point.id, body: { ...fields, expectedVersion } }).unwrap()
+    );
   }
 
   return (
     <FormSheet
       form={form}
+      concurrentChanges={concurrentChanges}
       title={t(point ? "editor.edit" : "editor.new")}
       onSubmit={savePoint}
       deletion={

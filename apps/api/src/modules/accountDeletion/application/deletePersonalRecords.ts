@@ -8,6 +8,7 @@ import { deleteUserDuties } from "../../events/index.ts";
 import { deleteUserLocationShares } from "../../locations/index.ts";
 import { deleteUserNotifications } from "../../notifications/index.ts";
 import { deleteUserPhotos } from "../../photos/index.ts";
+import { deleteUserFavourites } from "../../programme/index.ts";
 
 /** Deletes the user's rows that are not financial records. It can be repeated. */
 export async function deletePersonalRecords(
@@ -19,6 +20,7 @@ export async function deletePersonalRecords(
   await deleteUserBlocks(transaction, userId);
   await deleteUserConnections(transaction, userId);
   await deleteUserDuties(transaction, userId);
+  await deleteUserFavourites(transaction, userId);
   await endBroadcasts(transaction, userId);
   await deleteUserLocationShares(transaction, userId);
   await deleteUserNotifications(transaction, userId);

@@ -25,10 +25,13 @@ import {
 import { createSession, deleteSession, updateSession } from "../application/editSessions.ts";
 import { importProgramme, previewImport } from "../application/importProgramme.ts";
 import { getImportTemplate, getProgramme } from "../application/readProgramme.ts";
+import { registerFavouriteRoutes } from "./favouriteRoutes.ts";
 
 const sessionRouteSchema = { params: idParamsSchema, response: buildResponseSchema(programmeSessionSchema) };
 
 export function registerProgrammeRoutes(app: App, dependencies: Dependencies): void {
+  registerFavouriteRoutes(app, dependencies);
+
   app.get(
     "/events/:id/programme",
     { schema: { params: idParamsSchema, response: buildResponseSchema(programmeSessionSchema.array()) } },

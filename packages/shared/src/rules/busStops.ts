@@ -1,0 +1,37 @@
+import type { BusStop } from "../schemas/bus.ts";
+import type { Event } from "../schemas/events.ts";
+import { addDaysToDate, getInstant, getLocalTime } from "./eventTime.ts";
+import { isTimeAfterMidnight } from "./programme.ts";
+
+/** A bus can leave the day before the event and return the day after it. */
+const TRAVEL_DAY_COUNT = 1;
+
+/**
+ * True for Saturday 00:30 on a route with a stop on Saturday at 23:00: a time after midnight that would be
+ * closer to the route's other stops one day later.
+ */
+export function isStopOneDayEarly(
+  { date, time }: { date: string; time: string },
+  otherStops: Pick<BusStop, "time">[],
+  timeZone: string
+): boolean {
+  if (!isTimeAfterMidnight(time)) return false;
+  // Another stop after midnight can have the same mistake.
+  const referenceTimes = otherStops
+    .map((stop) => new Date(stop.time))
+    .filter((instant) => !isTimeAfterMidnight(getLocalTime(instant, timeZone)));
+
+  function calculateDistanceMs(candidateDate: string): number {
+    const candidateMs = getInstant(candidateDate, time, timeZone).getTime();
+    return Math.min(...referenceTimes.map((instant) => Math.abs(instant.getTime() - candidateMs)));
+  }
+
+  return calculateDistanceMs(addDaysToDate(date, 1)) < calculateDistanceMs(date);
+}
+
+export function isOutsideTravelDays(date: string, event: Pick<Event, "startDate" | "endDate">): boolean {
+  return (
+    date < addDaysToDate(event.startDate, -TRAVEL_DAY_COUNT) ||
+    date > addDaysToDate(event.endDate, TRAVEL_DAY_COUNT)
+  );
+}
