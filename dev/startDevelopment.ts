@@ -36,9 +36,10 @@ await import("./api/server.ts");
 
 console.log(`\nOpen the app: ${instruction}\nTest logins:  dev/api/testLogins.ts\n`);
 
-const expoScript = createRequire(import.meta.url).resolve("expo/bin/cli");
+const projectDirectory = join(import.meta.dirname, projectPath);
+const expoScript = createRequire(join(projectDirectory, "package.json")).resolve("expo/bin/cli");
 const expoProcess = spawn(process.execPath, [expoScript, "start", "--port", expoPort, ...expoArguments], {
-  cwd: join(import.meta.dirname, projectPath),
+  cwd: projectDirectory,
   stdio: "inherit",
   env: {
     EXPO_OFFLINE: "1",

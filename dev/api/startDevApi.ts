@@ -63,6 +63,7 @@ export async function startDevApi(options: DevApiOptions) {
     reply.headers({
       "access-control-allow-origin": headers.origin,
       "access-control-allow-methods": "*",
+      "access-control-expose-headers": "*",
       "access-control-allow-headers": "authorization, *"
     });
   });

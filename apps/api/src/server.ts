@@ -10,6 +10,9 @@ import { openDependencies } from "./openDependencies.ts";
 import { systemClock } from "./ports/clock.ts";
 import { registerShutdown } from "./registerShutdown.ts";
 
+/** Node's default of 511 overflows when a whole hotel reconnects at once. */
+const CONNECTION_BACKLOG = 4_096;
+
 await runCommand(async () => {
   const config = loadConfig();
   const { databaseUrl, settings, host, port } = config;
@@ -33,7 +36,7 @@ await runCommand(async () => {
   await startWorkers(dependencies);
   await scheduleJobs(dependencies);
   await app.ready();
-  await app.listen({ host, port }).catch((error: Error) => {
+  await app.listen({ host, port, backlog: CONNECTION_BACKLOG }).catch((error: Error) => {
     throw new ConfigError(`HOST, PORT: ${error.message}`);
   });
 });

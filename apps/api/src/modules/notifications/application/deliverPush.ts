@@ -1,7 +1,7 @@
 import type { NotificationTarget } from "@rueda/shared/schemas/notifications";
 import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { chunk } from "es-toolkit";
-import { truncate } from "es-toolkit/compat";
+import truncate from "es-toolkit/compat/truncate";
 
 import { RETRY_DELAY_SECONDS, type JobDefinition } from "../../../jobs/jobQueue.ts";
 import { MAX_PUSH_BATCH_SIZE } from "../../../ports/pushSender.ts";
