@@ -3,6 +3,7 @@ import { addDaysToDate, getLocalDate } from "@rueda/shared/rules/eventTime";
 import { screen, waitFor } from "@testing-library/react-native";
 import { addMinutes } from "date-fns";
 
+import { biometricUnlockChanged } from "../../src/store/accounts/accountSlice";
 import { pressButton, pressLabel, pressText } from "../support/interactions";
 import { network } from "../support/network";
 import { renderApp, setAppState } from "../support/renderApp";
@@ -221,8 +222,8 @@ describe("offline", () => {
 
   test("shows the QR code from the unlock screen after biometrics fail", async () => {
     const { attendee } = await createHubFixture();
-    attendee.user = await requireData(attendee.patch("/me", { biometricEnabled: true }));
-    const { services, restartApp } = await launchAndPrefetch(attendee);
+    const { services, store, restartApp } = await launchAndPrefetch(attendee);
+    store.dispatch(biometricUnlockChanged(true));
     services.biometrics.isAvailable.mockResolvedValue(true);
     services.biometrics.authenticate.mockResolvedValue("failed");
     await network.setOffline(true);

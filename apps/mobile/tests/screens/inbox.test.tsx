@@ -1,6 +1,7 @@
 import { addDaysToDate, getInstant } from "@rueda/shared/rules/eventTime";
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { biometricUnlockChanged } from "../../src/store/accounts/accountSlice";
 import { createFakeDeviceServices } from "../support/fakeDeviceServices";
 import { pressButton, pressLabel, pressText } from "../support/interactions";
 import { network } from "../support/network";
@@ -188,8 +189,8 @@ describe("notification tap", () => {
 
   test("opens the booking after the app is unlocked", async () => {
     const { attendee, target, referenceText } = await createReminderTarget();
-    attendee.user = (await attendee.patch("/me", { biometricEnabled: true })).data;
-    const { services, restartApp } = await renderApp({ user: attendee });
+    const { services, store, restartApp } = await renderApp({ user: attendee });
+    store.dispatch(biometricUnlockChanged(true));
     services.biometrics.isAvailable.mockResolvedValue(true);
     services.biometrics.authenticate.mockResolvedValueOnce("failed");
     await restartApp();

@@ -34,6 +34,9 @@ export function AttendeeHeader({ booking }: { booking: Booking }) {
       </Text>
     );
 
+  // A deleted account keeps its name and phone number until its bookings are settled.
+  const hasAccount = user?.email !== "";
+
   return (
     <>
       <Row>
@@ -42,16 +45,20 @@ export function AttendeeHeader({ booking }: { booking: Booking }) {
           <Text variant="heading">{booking.attendeeName}</Text>
           {user && (
             <Text variant="caption" color="textMuted">
-              {compact([user.city, languageNames[user.language]]).join(" · ")}
+              {compact([hasAccount ? user.city : t("deletedAccount"), languageNames[user.language]]).join(
+                " · "
+              )}
             </Text>
           )}
         </Stack>
-        <IconButton
-          icon={MessagesSquare}
-          variant="outlined"
-          label={t("bookingDetail.openChat")}
-          onPress={() => router.push(`/manage/events/${booking.eventId}/chats/${booking.userId}`)}
-        />
+        {hasAccount && (
+          <IconButton
+            icon={MessagesSquare}
+            variant="outlined"
+            label={t("bookingDetail.openChat")}
+            onPress={() => router.push(`/manage/events/${booking.eventId}/chats/${booking.userId}`)}
+          />
+        )}
       </Row>
       {user ? (
         <ListGroup>
@@ -62,13 +69,15 @@ export function AttendeeHeader({ booking }: { booking: Booking }) {
             hasChevron={false}
             onPress={() => links.openUrl(`tel:${user.phone}`).catch(showError)}
           />
-          <ListRow
-            icon={Mail}
-            tone="neutral"
-            title={user.email}
-            hasChevron={false}
-            onPress={() => links.openUrl(`mailto:${user.email}`).catch(showError)}
-          />
+          {hasAccount && (
+            <ListRow
+              icon={Mail}
+              tone="neutral"
+              title={user.email}
+              hasChevron={false}
+              onPress={() => links.openUrl(`mailto:${user.email}`).catch(showError)}
+            />
+          )}
         </ListGroup>
       ) : (
         <ErrorBanner error={error} onRetry={refetch} />

@@ -1,5 +1,5 @@
 import type { Message } from "@rueda/shared/schemas/chat";
-import { and, asc, desc, eq, gt, inArray, lt, type SQL } from "drizzle-orm";
+import { and, asc, desc, eq, gt, inArray, lt, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
 import type { Executor } from "../../../database/connection.ts";
@@ -9,6 +9,11 @@ import { messages } from "./tables.ts";
 
 const originals = alias(messages, "originals");
 const originalSenders = alias(users, "original_senders");
+
+/** A deleted account can retain its name for staff, until its bookings are settled. */
+function selectSenderName(sender: typeof users | typeof originalSenders): SQL<string> {
+  return sql`case when ${sender.deletedAt} is null then ${sender.name} else '' end`;
+}
 
 /** Names and quotes are joined, never copied, so a deletion leaves no trace in other rows. `readBy` is empty. */
 async function selectMessages(
@@ -20,9 +25,9 @@ async function selectMessages(
   const rows = await executor
     .select({
       message: messages,
-      sender: { name: users.name, photoUrl: users.photoUrl, role: users.role },
+      sender: { name: selectSenderName(users), photoUrl: users.photoUrl, role: users.role },
       original: originals,
-      originalSenderName: originalSenders.name
+      originalSenderName: selectSenderName(originalSenders)
     })
     .from(messages)
     .innerJoin(users, eq(users.id, messages.senderId))
