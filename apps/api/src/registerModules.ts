@@ -7,7 +7,11 @@ import {
 import { registerAuthRoutes, registerUserRoutes, type AccountHooks } from "./modules/accounts/index.ts";
 import { registerAnnouncementRoutes } from "./modules/announcements/index.ts";
 import { registerAttendeeRoutes, registerBlockRoutes } from "./modules/attendees/index.ts";
-import { recordHolderNameChange, registerBookingRoutes } from "./modules/bookings/index.ts";
+import {
+  reassignCollaboratorBookings,
+  recordHolderNameChange,
+  registerBookingRoutes
+} from "./modules/bookings/index.ts";
 import { registerTransferRoutes } from "./modules/bookingTransfers/index.ts";
 import {
   registerBookingChangeRoutes,
@@ -43,6 +47,7 @@ import { registerPageAssetRoutes } from "./pages/pageAssetRoutes.ts";
 
 const accountHooks: AccountHooks = {
   onSignOut: deleteUserLocationShares,
+  onDemotion: reassignCollaboratorBookings,
   onNameChange: recordHolderNameChange
 };
 

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
+import { createChatFixture, listMessages } from "../chat/chatFixtures.ts";
 import {
   advanceClock,
   createBookingFixture,
@@ -89,6 +90,19 @@ test("omits a retained user from the user list", async () => {
     users.some(({ id }) => id === attendee.id),
     false
   );
+});
+
+test("does not show a retained name in the event chat", async () => {
+  const { sender, recipient, channel } = await createChatFixture();
+  const message = await sender.chat.sendMessage({ text: "Hola" });
+  await recipient.chat.sendMessage({ text: "Vale", replyToId: message.id });
+
+  await deleteAccount(sender.attendee);
+
+  assert.partialDeepStrictEqual(await listMessages(recipient.attendee, channel), [
+    { senderName: "" },
+    { replyTo: { senderName: "" } }
+  ]);
 });
 
 test("erases the name after the event when staff rejected the request", async () => {

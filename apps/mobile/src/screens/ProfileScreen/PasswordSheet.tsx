@@ -1,8 +1,10 @@
 import { MIN_PASSWORD_LENGTH } from "@rueda/shared/limits";
 import { changePasswordRequestSchema, type ChangePasswordRequest } from "@rueda/shared/schemas/accounts";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useChangePasswordMutation } from "../../api/accountsApi";
+import { isApiError } from "../../api/client/ApiError";
 import { createNextKeyProps } from "../../components/accounts/inputProps";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { PasswordField } from "../../components/forms/PasswordField";
@@ -14,9 +16,16 @@ export function PasswordSheet({ onClose }: { onClose: () => void }) {
   const { showToast } = useToast();
   const form = useZodForm(changePasswordRequestSchema, { password: "", newPassword: "" });
   const [changePassword] = useChangePasswordMutation();
+  // The new password of a request that got no response. It may be the current one by now.
+  const [unconfirmedPassword, setUnconfirmedPassword] = useState<string>();
 
   async function savePassword(request: ChangePasswordRequest) {
-    await changePassword(request).unwrap();
+    let { error } = await changePassword(request);
+    if (unconfirmedPassword && isApiError(error) && error.code === "PASSWORD_INCORRECT") {
+      ({ error } = await changePassword({ ...request, password: unconfirmedPassword }));
+    }
+    if (isApiError(error) && error.status === undefined) setUnconfirmedPassword(request.newPassword);
+    if (error) throw error;
     showToast(t("password.done"));
   }
 

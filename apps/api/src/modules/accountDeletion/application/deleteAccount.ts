@@ -14,6 +14,7 @@ import {
   type ClientInput,
   type PasswordConfirmation
 } from "../../accounts/index.ts";
+import { reassignCollaboratorBookings } from "../../bookings/index.ts";
 import { withdrawUserTransfers } from "../../bookingTransfers/index.ts";
 import { removeUserWaitlistEntries } from "../../waitlist/index.ts";
 import { shortenLockTimeout } from "../infrastructure/shortenLockTimeout.ts";
@@ -30,6 +31,7 @@ function runDeletionTransaction(dependencies: Dependencies, userId: string): Pro
     await shortenLockTimeout(transaction);
     // From here on, `lockActiveUser` makes other writes for this user wait, and then refuses them.
     await eraseAccount(transaction, userId, now);
+    await reassignCollaboratorBookings(transaction, dependencies, { collaboratorId: userId, actorId: null });
     await withdrawUserBookings(transaction, dependencies, userId);
     await withdrawUserTransfers(transaction, userId);
     await removeUserWaitlistEntries(transaction, dependencies, userId);

@@ -5,6 +5,7 @@ import { runTransaction, type Transaction } from "../../../database/connection.t
 import type { Dependencies } from "../../../dependencies.ts";
 import { publishAccessChange } from "../../../realtime/signals.ts";
 import { findUser, listStaffIds, lockRoles, updateUser } from "../infrastructure/userRepository.ts";
+import type { AccountHooks } from "./accountHooks.ts";
 
 /** Call it under `lockRoles`, so that two staff accounts cannot remove each other concurrently. */
 export async function requireAnotherStaffAccount(transaction: Transaction, userId: string): Promise<void> {
@@ -16,7 +17,8 @@ export async function requireAnotherStaffAccount(transaction: Transaction, userI
 
 export function setRole(
   dependencies: Dependencies,
-  { userId, role, expectedRole }: SetRoleRequest & { userId: string }
+  hooks: AccountHooks,
+  { userId, actorId, role, expectedRole }: SetRoleRequest & { userId: string; actorId: string }
 ): Promise<User> {
   return runTransaction(dependencies.database, async (transaction) => {
     await lockRoles(transaction);
@@ -29,6 +31,8 @@ export function setRole(
 
     await requireAnotherStaffAccount(transaction, userId);
     await updateUser(transaction, userId, { role });
+    if (role === "attendee")
+      await hooks.onDemotion(transaction, dependencies, { collaboratorId: userId, actorId });
     await publishAccessChange(transaction, userId);
     return { ...user, role };
   });

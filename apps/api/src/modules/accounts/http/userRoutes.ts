@@ -92,8 +92,8 @@ export function registerUserRoutes(app: App, dependencies: Dependencies, hooks: 
       config: staffAccess,
       schema: { params: idParamsSchema, body: setRoleRequestSchema, response: userResponse }
     },
-    async ({ params, body }) => ({
-      data: await setRole(dependencies, { ...body, userId: params.id })
+    async ({ user, params, body }) => ({
+      data: await setRole(dependencies, hooks, { ...body, userId: params.id, actorId: user.id })
     })
   );
 }
