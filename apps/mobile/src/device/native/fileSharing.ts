@@ -1,16 +1,15 @@
 import { Directory, File, Paths } from "expo-file-system";
 import * as Sharing from "expo-sharing";
 import type { FileSharing } from "../types/files";
+import { sanitizeFileName } from "./sanitizeFileName";
 
 const SHARED_DIRECTORY_NAME = "SharedFiles";
 /** Subdirectories of the cache where the Expo modules of the same names write their results. */
 const PICKER_DIRECTORY_NAMES = ["DocumentPicker", "ImagePicker", "ImageManipulator"];
-/** A file name can contain an event's name, which staff choose freely. */
-const RESERVED_CHARACTERS = /[\\/:*?"<>|#%]/g;
 
 export const fileSharing: FileSharing = {
   async shareFile({ fileName, mimeType, content }) {
-    const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, fileName.replace(RESERVED_CHARACTERS, "-"));
+    const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, sanitizeFileName(fileName));
     file.create({ intermediates: true, overwrite: true });
     await file.write(content);
     await Sharing.shareAsync(file.uri, { mimeType });
