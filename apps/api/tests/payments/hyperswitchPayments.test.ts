@@ -93,6 +93,15 @@ test("opens no checkout for a retry that follows a late webhook", async () => {
   assert.equal(hyperswitch.payments.size, checkoutCount);
 });
 
+test("opens no checkout for a retry that precedes the webhook of a late success", async () => {
+  const fixture = await createCancelledAuthenticationFixture();
+  hyperswitch.setStatus(fixture.payment.id, "succeeded");
+
+  const response = await payFirstInstalment(fixture);
+
+  assert.equal(response.error.code, "BALANCE_CHANGED");
+});
+
 test("returns the charge to a retry that precedes its webhook", async () => {
   const fixture = await createPaymentFixture("succeeded");
 

@@ -36,7 +36,9 @@ export function BalanceSummary({ booking }: { booking: Booking }) {
           <RefundLines booking={booking} />
         </>
       )}
-      {collaboratorName ? <DetailRow label={t("bookingDetail.cashTo")} value={collaboratorName} /> : null}
+      {collaboratorName && isBookingActive(booking) ? (
+        <DetailRow label={t("bookingDetail.cashTo")} value={collaboratorName} />
+      ) : null}
       {expiresAt !== null && (
         <DetailRow label={t("bookingDetail.heldUntil")} value={formatDayTime(expiresAt, timeZone)} />
       )}

@@ -14,5 +14,5 @@ export async function confirmCardPayment(
   const payment = await findPayment(dependencies.database, paymentId);
   if (payment?.payerId !== user.id) throw createNotFoundError("payment", paymentId);
   const canStillSucceed = payment.state === "pending" || payment.recheckUntil !== null;
-  return canStillSucceed ? syncCardPayment(dependencies, payment, "getCheckoutStatus") : payment;
+  return canStillSucceed ? syncCardPayment(dependencies, payment) : payment;
 }

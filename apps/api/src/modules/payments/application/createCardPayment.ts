@@ -34,8 +34,7 @@ async function findOrOpenPayment(
 ): Promise<StoredPayment> {
   const { database, clock } = dependencies;
   const repeatedPayment = await findRepeatedPayment(database, intent);
-  if (repeatedPayment?.checkoutUrl)
-    return syncCardPayment(dependencies, repeatedPayment, "getCheckoutStatus");
+  if (repeatedPayment?.checkoutUrl) return syncCardPayment(dependencies, repeatedPayment);
   if (repeatedPayment) return repeatedPayment;
 
   // Recorded first, so that a repeat of this request finds the same charge.

@@ -17,7 +17,7 @@ async function reconcilePayment(dependencies: Dependencies, payment: StoredPayme
   if (payment.state === "pending" && (isExpired || !isBookingActive(booking))) {
     await cancelCardPayment(dependencies, payment);
   } else if (payment.providerRef) {
-    await syncCardPayment(dependencies, payment, "getCheckoutStatus");
+    await syncCardPayment(dependencies, payment);
   }
 }
 

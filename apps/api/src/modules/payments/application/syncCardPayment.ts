@@ -4,7 +4,7 @@ import type { CheckoutStatus } from "../../../ports/paymentGateway.ts";
 import { getRecheckDeadline, isCheckoutExpired } from "../domain/checkoutDeadlines.ts";
 import { cardChargedTexts } from "../domain/paymentTexts.ts";
 import {
-  findPendingPayment,
+  listPaymentsToReconcile,
   requirePayment,
   type StoredPayment
 } from "../infrastructure/paymentRepository.ts";
@@ -39,7 +39,7 @@ async function storeSuccess(dependencies: Dependencies, snapshot: StoredPayment)
 export async function applyCheckoutStatus(
   dependencies: Dependencies,
   snapshot: StoredPayment,
-  status: CheckoutStatus,
+  status: CheckoutStatus | "unknown",
   recheckUntil: string | null = null
 ): Promise<StoredPayment> {
   const { database, clock } = dependencies;
@@ -57,21 +57,27 @@ export async function applyCheckoutStatus(
   return requirePayment(database, snapshot.id);
 }
 
-/** Calls `operation` on the gateway and stores the answer. Without an answer, the payment stays as it is. */
-export async function syncCardPayment(
+async function callGateway(
   dependencies: Dependencies,
   payment: StoredPayment,
   operation: "getCheckoutStatus" | "cancelCheckout" | "cancelAuthentication"
-): Promise<StoredPayment> {
-  const { paymentGateway, logger, clock } = dependencies;
-  const status = await paymentGateway?.[operation](payment.id).catch(async (error: unknown) => {
-    logger.warn({ err: error, paymentId: payment.id }, `gateway ${operation} failed`);
+): Promise<CheckoutStatus | "unknown"> {
+  try {
+    return (await dependencies.paymentGateway?.[operation](payment.id)) ?? "unknown";
+  } catch (error) {
+    dependencies.logger.warn({ err: error, paymentId: payment.id }, `gateway ${operation} failed`);
     if (payment.state === "pending") await extendHold(dependencies, payment.bookingId);
-  });
-  if (!status) return payment;
+    return "unknown";
+  }
+}
 
-  const recheckUntil = operation === "cancelAuthentication" ? getRecheckDeadline(clock.now()) : null;
-  return applyCheckoutStatus(dependencies, payment, status, recheckUntil);
+/** Stores the payment's status at the gateway. Without an answer, the payment stays as it is. */
+export async function syncCardPayment(
+  dependencies: Dependencies,
+  payment: StoredPayment
+): Promise<StoredPayment> {
+  const status = await callGateway(dependencies, payment, "getCheckoutStatus");
+  return applyCheckoutStatus(dependencies, payment, status);
 }
 
 /**
@@ -85,17 +91,24 @@ export async function cancelCardPayment(
   // Without `providerRef`, nobody has received a checkout URL, so the gateway need not be reachable.
   if (!payment.providerRef) return applyCheckoutStatus(dependencies, payment, "missing");
 
-  const result = await syncCardPayment(dependencies, payment, "cancelCheckout");
-  const isAbandoned = result.state === "pending" && isCheckoutExpired(payment, dependencies.clock.now());
-  return isAbandoned ? syncCardPayment(dependencies, result, "cancelAuthentication") : result;
+  const now = dependencies.clock.now();
+  const status = await callGateway(dependencies, payment, "cancelCheckout");
+  if (status !== "processing" || !isCheckoutExpired(payment, now)) {
+    return applyCheckoutStatus(dependencies, payment, status);
+  }
+  const finalStatus = await callGateway(dependencies, payment, "cancelAuthentication");
+  return applyCheckoutStatus(dependencies, payment, finalStatus, getRecheckDeadline(now));
 }
 
-/** Settles or cancels the booking's pending card payment, unless it is `requestId` itself. */
+/** Settles or cancels each card payment of the booking that can still succeed, except `requestId` itself. */
 export async function resolvePendingPayment(
   dependencies: Dependencies,
   bookingId: string,
   requestId?: string
 ): Promise<void> {
-  const payment = await findPendingPayment(dependencies.database, bookingId);
-  if (payment && payment.id !== requestId) await cancelCardPayment(dependencies, payment);
+  const payments = await listPaymentsToReconcile(dependencies.database, dependencies.clock.now(), bookingId);
+  for (const payment of payments.filter(({ id }) => id !== requestId)) {
+    if (payment.state === "pending") await cancelCardPayment(dependencies, payment);
+    else await syncCardPayment(dependencies, payment);
+  }
 }

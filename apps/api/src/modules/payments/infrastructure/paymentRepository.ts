@@ -53,9 +53,15 @@ export async function listBookingPayments(executor: Executor, bookingId: string)
   return (await selectPayments(executor, eq(payments.bookingId, bookingId))).map(addReceiptNo);
 }
 
-export async function listPaymentsToReconcile(executor: Executor, now: Date): Promise<StoredPayment[]> {
+/** The card payments that can still succeed, of one booking or of all. */
+export async function listPaymentsToReconcile(
+  executor: Executor,
+  now: Date,
+  bookingId?: string
+): Promise<StoredPayment[]> {
   const needsRecheck = gt(payments.recheckUntil, now.toISOString());
-  return (await selectPayments(executor, or(isPending, needsRecheck))).map(addReceiptNo);
+  const matchesBooking = bookingId ? eq(payments.bookingId, bookingId) : undefined;
+  return (await selectPayments(executor, or(isPending, needsRecheck), matchesBooking)).map(addReceiptNo);
 }
 
 /** The event's bookings whose card payment reconciliation has not resolved, oldest payment first. */

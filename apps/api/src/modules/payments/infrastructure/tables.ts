@@ -85,7 +85,9 @@ export const refunds = pgTable(
       .references(() => bookings.id),
     kind: text({ enum: refundEntryKinds }).notNull().default("refund"),
     /** The booking's owner when the entry was recorded. */
-    holderId: uuid().references(() => users.id),
+    holderId: uuid()
+      .notNull()
+      .references(() => users.id),
     amountCents: integer().notNull(),
     recordedBy: uuid()
       .notNull()

@@ -1,0 +1,1 @@
+ALTER TABLE "refunds" ALTER COLUMN "holder_id" SET NOT NULL;
