@@ -93,9 +93,9 @@ test("sends the note once to an attendee and a collaborator, also for a repeated
   assert.deepEqual([await countNotices(fixture.attendee), await countNotices(fixture.collaborator)], [1, 1]);
 });
 
-test("sends no reminder afterwards", async () => {
+test("sends no reminder, even for a booking that is not closed yet", async () => {
   const fixture = await createBookingFixture({ instalmentCount: 2, paidCents: 15_000 });
-  await requireData(cancelEvent(fixture));
+  await runWithFailingClosure(fixture, () => requireData(cancelEvent(fixture)));
 
   advanceClock({ days: 28 });
   await runJob("send-reminders");

@@ -1,4 +1,5 @@
 import { getUnpaidCents } from "@rueda/shared/rules/instalments";
+import { isEventScheduled } from "@rueda/shared/rules/publication";
 import type { Event } from "@rueda/shared/schemas/events";
 import { chunk, sumBy, uniqBy } from "es-toolkit";
 
@@ -94,7 +95,7 @@ export const sendRemindersJob: JobDefinition = {
   name: JOB_NAME,
   cron: "*/15 * * * *",
   async run(dependencies) {
-    const events = await listAllEvents(dependencies.database);
+    const events = (await listAllEvents(dependencies.database)).filter(isEventScheduled);
     await processEachRow(dependencies.logger, JOB_NAME, events, (event) =>
       sendEventReminders(dependencies, event)
     );
