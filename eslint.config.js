@@ -7,7 +7,7 @@ import typescriptEslint from "typescript-eslint";
 
 /** A server module imports only modules of an earlier tier, through their index.ts. */
 const moduleTiers = [
-  ["photos", "tableImport", "translations"],
+  ["appErrors", "photos", "tableImport", "translations"],
   ["accounts"],
   ["events", "notifications"],
   ["bookings"],
@@ -116,6 +116,18 @@ export default defineConfig(
       "no-restricted-imports": [
         "error",
         { paths: largeIndexModules, patterns: ["@rueda/dev-*", "**/dev/**"] }
+      ]
+    }
+  },
+  {
+    files: ["apps/mobile/src/**"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]",
+          message: "A live region does nothing on iOS; call useAnnouncement"
+        }
       ]
     }
   },

@@ -1,12 +1,16 @@
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withGradleProperties } from "expo/config-plugins";
 import englishTexts from "./assets/permissionTexts/en.json";
 
 const APP_ID = process.env.APP_ID || "app.rueda.mobile";
 const LANGUAGES = ["es", "en", "fr", "de", "it", "pt"];
 /** Equals the background of assets/brand/mark.svg. */
 const ICON_BACKGROUND = "#33193F";
+/** The default of 6 MB is less than the offline cache of a large event. */
+const ANDROID_STORAGE_MEGABYTES = 200;
 
 const {
+  NSCalendarsUsageDescription: calendarPermission,
   NSCameraUsageDescription: cameraPermission,
   NSFaceIDUsageDescription: faceIDPermission,
   NSLocationWhenInUseUsageDescription: locationWhenInUsePermission,
@@ -54,7 +58,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     "@rnmapbox/maps",
-    "expo-router",
+    ["expo-router", { sitemap: false }],
+    ["expo-calendar", { calendarPermission, remindersPermission: false }],
     ["expo-camera", { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
     ["expo-image-picker", { cameraPermission, photosPermission, microphonePermission: false }],
     ["expo-local-authentication", { faceIDPermission }],
@@ -81,4 +86,11 @@ const config: ExpoConfig = {
   ]
 };
 
-export default config;
+export default withGradleProperties(config, (gradleConfig) => {
+  AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+    gradleConfig.modResults,
+    "AsyncStorage_db_size_in_MB",
+    String(ANDROID_STORAGE_MEGABYTES)
+  );
+  return gradleConfig;
+});

@@ -14,8 +14,10 @@ const transformedPackages = [
   "@shopify/flash-list",
   "@formatjs",
   "@noble/hashes",
+  "fast-check",
   "immer",
   "lucide-react-native",
+  "pure-rand",
   "react-redux",
   "standard-navigation"
 ];

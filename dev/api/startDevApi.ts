@@ -23,6 +23,7 @@ export const devSettings: Settings = {
   maxUnpaidBookingsPerAddress: 50,
   addressRequestsPerMinute: RATE_LIMIT,
   photoQuotaMegabytes: 200,
+  appErrorReportsPerMinute: RATE_LIMIT,
   photoUploadsPerHour: RATE_LIMIT
 };
 

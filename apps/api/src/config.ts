@@ -21,6 +21,8 @@ export interface Settings {
   addressRequestsPerMinute: number;
   photoQuotaMegabytes: number;
   photoUploadsPerHour: number;
+  /** Per address. */
+  appErrorReportsPerMinute: number;
 }
 
 /** An invalid variable or argument. Its message is complete without a stack trace. */
@@ -67,6 +69,7 @@ export function loadConfig(environment: Environment = process.env) {
     maxUnpaidBookingsPerAddress: server.MAX_UNPAID_BOOKINGS_PER_ADDRESS,
     addressRequestsPerMinute: server.ADDRESS_REQUESTS_PER_MINUTE,
     photoQuotaMegabytes: server.PHOTO_QUOTA_MEGABYTES,
+    appErrorReportsPerMinute: 20,
     photoUploadsPerHour: server.PHOTO_UPLOADS_PER_HOUR
   };
 

@@ -6,6 +6,7 @@ import {
 } from "./modules/accountDeletion/index.ts";
 import { registerAuthRoutes, registerUserRoutes, type AccountHooks } from "./modules/accounts/index.ts";
 import { registerAnnouncementRoutes } from "./modules/announcements/index.ts";
+import { registerAppErrorRoutes } from "./modules/appErrors/index.ts";
 import { registerAttendeeRoutes, registerBlockRoutes } from "./modules/attendees/index.ts";
 import {
   reassignCollaboratorBookings,
@@ -54,6 +55,7 @@ const accountHooks: AccountHooks = {
 export function registerModules(app: App, dependencies: Dependencies): void {
   registerChangeRoutes(app, dependencies);
   registerChangeFrames(app, dependencies);
+  registerAppErrorRoutes(app, dependencies);
   registerPhotoRoutes(app, dependencies, canViewChatPhoto);
   registerAuthRoutes(app, dependencies, accountHooks);
   registerUserRoutes(app, dependencies, accountHooks);

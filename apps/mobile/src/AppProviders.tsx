@@ -2,6 +2,8 @@ import { useFonts } from "expo-font";
 import { useEffect, useSyncExternalStore, type ReactNode } from "react";
 import { Provider } from "react-redux";
 
+import { reportAppError, sendStoredReports } from "./api/appErrors/errorReports";
+import { selectApiUrl } from "./api/client/clientState";
 import type { DeviceServices } from "./device/DeviceServices";
 import { DeviceServicesProvider } from "./device/DeviceServicesProvider";
 import { selectAuthStatus } from "./store/accounts/authSlice";
@@ -24,6 +26,12 @@ export function AppProviders({ services, store, children }: AppProvidersProps) {
   );
 
   useEffect(() => (isRestored ? monitorNetwork(store) : undefined), [isRestored, store]);
+
+  useEffect(() => {
+    const apiUrl = selectApiUrl(store.getState());
+    void sendStoredReports(apiUrl);
+    return services.uncaughtErrors.subscribeToErrors((error, kind) => reportAppError(apiUrl, error, kind));
+  }, [services, store]);
 
   if (!isRestored || !(areFontsLoaded || fontError)) return null;
   return (

@@ -5,6 +5,7 @@ import { DateTimePicker } from "./components/native/DateTimePicker";
 import type { DeviceServices } from "./device/DeviceServices";
 import { biometrics } from "./device/native/biometrics";
 import { brightness } from "./device/native/brightness";
+import { calendar } from "./device/native/calendar";
 import { checkoutBrowser } from "./device/native/checkoutBrowser";
 import { documentPicker } from "./device/native/documentPicker";
 import { fileSharing } from "./device/native/fileSharing";
@@ -18,11 +19,13 @@ import { photoPicker } from "./device/native/photoPicker";
 import { photoStorage } from "./device/native/photoStorage";
 import { scanner } from "./device/native/scanner";
 import { tokenStorage } from "./device/native/tokenStorage";
+import { uncaughtErrors } from "./device/native/uncaughtErrors";
 
 /** Only the production entry point imports this module: Mapbox throws on import without its native code. */
 export const nativeServices: DeviceServices = {
   tokenStorage,
   biometrics,
+  calendar,
   checkoutBrowser,
   pdfPrinter,
   fileSharing,
@@ -36,6 +39,7 @@ export const nativeServices: DeviceServices = {
   haptics,
   keepAwake,
   links,
+  uncaughtErrors,
   DateTimePicker,
   MapView: createMapView(process.env.EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN),
   // The router already provides the phone's insets.

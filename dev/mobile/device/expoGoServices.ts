@@ -14,15 +14,18 @@ import { photoPicker } from "@rueda/mobile/src/device/native/photoPicker";
 import { photoStorage } from "@rueda/mobile/src/device/native/photoStorage";
 import { scanner } from "@rueda/mobile/src/device/native/scanner";
 import { tokenStorage } from "@rueda/mobile/src/device/native/tokenStorage";
+import { uncaughtErrors } from "@rueda/mobile/src/device/native/uncaughtErrors";
 import { randomUUID } from "expo-crypto";
 import { Fragment } from "react";
 import { inMemoryNotifications } from "./inMemoryNotifications";
+import { loggingCalendar } from "./loggingCalendar";
 import { SchematicMapView } from "./SchematicMapView/SchematicMapView";
 
-/** Expo Go includes every native module except Mapbox and push notifications. */
+/** Expo Go includes every native module except Mapbox, push notifications and the calendar. */
 export const expoGoServices: DeviceServices = {
   MapView: SchematicMapView,
   notifications: inMemoryNotifications,
+  calendar: loggingCalendar,
   biometrics,
   brightness,
   checkoutBrowser,
@@ -39,5 +42,6 @@ export const expoGoServices: DeviceServices = {
   photoStorage,
   SafeAreaProvider: Fragment,
   scanner,
-  tokenStorage
+  tokenStorage,
+  uncaughtErrors
 };

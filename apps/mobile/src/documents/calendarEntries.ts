@@ -3,11 +3,11 @@ import type { Instalment } from "@rueda/shared/schemas/bookings";
 import type { Event } from "@rueda/shared/schemas/events";
 import type { ProgrammeSession } from "@rueda/shared/schemas/programme";
 
-import type { CalendarEntry } from "./buildCalendarFile";
+import type { CalendarEntry } from "../device/types/calendar";
 
-export function buildEventEntry({ id, name, city, startDate, endDate }: Event): CalendarEntry {
+export function buildEventEntry({ name, city, startDate, endDate }: Event): CalendarEntry {
   return {
-    uid: `event-${id}@rueda`,
+    key: "event",
     title: name,
     location: city,
     start: startDate,
@@ -15,13 +15,10 @@ export function buildEventEntry({ id, name, city, startDate, endDate }: Event): 
   };
 }
 
-/** The UID uses `index`, because a booking change may replace the instalment and its `id`. */
-export function buildInstalmentEntry(
-  { bookingId, index, dueDate }: Instalment,
-  title: string
-): CalendarEntry {
+/** The key uses `index`, because a booking change may replace the instalment and its `id`. */
+export function buildInstalmentEntry({ index, dueDate }: Instalment, title: string): CalendarEntry {
   return {
-    uid: `instalment-${bookingId}-${index}@rueda`,
+    key: `instalment-${index}`,
     title,
     start: dueDate,
     end: addDaysToDate(dueDate, 1)
@@ -29,5 +26,5 @@ export function buildInstalmentEntry(
 }
 
 export function buildSessionEntry({ id, title, room, start, end }: ProgrammeSession): CalendarEntry {
-  return { uid: `session-${id}@rueda`, title, location: room, start, end };
+  return { key: `session-${id}`, title, location: room, start, end };
 }

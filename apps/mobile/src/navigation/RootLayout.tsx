@@ -10,6 +10,7 @@ import { useDeviceServices } from "../device/DeviceServicesProvider";
 import { useAppSelector } from "../hooks/useAppStore";
 import { selectAuthStatus } from "../store/accounts/authSlice";
 import { SessionRevocationTask } from "../tasks/SessionRevocationTask";
+import { StatusAnnouncementTask } from "../tasks/StatusAnnouncementTask";
 import { darkColors, lightColors } from "../theme/tokens";
 import { useTheme } from "../theme/useTheme";
 
@@ -63,6 +64,7 @@ export function RootLayout() {
               <StatusBar style="auto" />
               <RootStack />
               <SessionRevocationTask />
+              <StatusAnnouncementTask />
             </ToastProvider>
           </ThemeProvider>
         </KeyboardProvider>

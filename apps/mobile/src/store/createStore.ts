@@ -1,13 +1,15 @@
 import { configureStore, type ThunkAction, type UnknownAction } from "@reduxjs/toolkit";
+import { identity } from "es-toolkit";
 import { rememberEnhancer, rememberReducer } from "redux-remember";
 
 import { baseApi } from "../api/client/baseApi";
 import type { DeviceServices } from "../device/DeviceServices";
 import { createSessionMiddleware } from "./accounts/sessionMiddleware";
 import { changesMiddleware } from "./changes/changesMiddleware";
-import { chunkedStorage } from "./persistence/chunkedStorage";
-import { migratePersistedState } from "./persistence/migrations";
+import { createStorageDriver } from "./persistence/createStorageDriver";
 import { offlineCacheMiddleware } from "./persistence/offlineCacheMiddleware";
+import { restoreState } from "./persistence/restoreState";
+import { selectHasWriteFailed, storageStatusChanged } from "./persistence/storageStatusSlice";
 import { persistedSlices, rootReducer, type RootState } from "./rootReducer";
 
 export const STORAGE_KEY_PREFIX = "rueda.";
@@ -17,7 +19,12 @@ const PERSIST_DEBOUNCE_MS = 25;
 export function createStore(services: DeviceServices, apiUrl: string) {
   const persistedKeys = persistedSlices.map((slice) => slice.reducerPath);
 
-  return configureStore({
+  function updateStorageStatus(hasWriteFailed: boolean): void {
+    if (hasWriteFailed === selectHasWriteFailed(store.getState())) return;
+    store.dispatch(storageStatusChanged({ hasWriteFailed }));
+  }
+
+  const store = configureStore({
     reducer: rememberReducer<RootState, UnknownAction, Partial<RootState>>(rootReducer),
     preloadedState: { network: { apiUrl, isOffline: false } },
     middleware: (getDefaultMiddleware) =>
@@ -31,13 +38,16 @@ export function createStore(services: DeviceServices, apiUrl: string) {
         .concat(changesMiddleware, offlineCacheMiddleware, baseApi.middleware),
     enhancers: (getDefaultEnhancers) =>
       getDefaultEnhancers().prepend(
-        rememberEnhancer(chunkedStorage, persistedKeys, {
+        rememberEnhancer(createStorageDriver(updateStorageStatus), persistedKeys, {
           prefix: STORAGE_KEY_PREFIX,
           persistDebounce: PERSIST_DEBOUNCE_MS,
-          migrate: migratePersistedState
+          serialize: identity,
+          unserialize: identity,
+          migrate: (storedState): object => restoreState(storedState, store.getState())
         })
       )
   });
+  return store;
 }
 
 export type AppStore = ReturnType<typeof createStore>;

@@ -21,6 +21,7 @@ import { networkSlice } from "./network/networkSlice";
 import { offlineCacheSlice } from "./persistence/offlineCacheSlice";
 import { persistenceSlice } from "./persistence/persistenceSlice";
 import { favouriteChangesSlice } from "./programme/favouriteChangesSlice";
+import { storageStatusSlice } from "./persistence/storageStatusSlice";
 import { favouritesSlice } from "./programme/favouritesSlice";
 
 /** Saved to AsyncStorage and restored at launch. */
@@ -48,6 +49,7 @@ const combinedReducer = combineSlices(
   busyRetriesSlice,
   changesSlice,
   networkSlice,
+  storageStatusSlice,
   timelinesSlice,
   ...persistedSlices
 );
@@ -60,8 +62,10 @@ export type RootState = ReturnType<typeof combinedReducer>;
  */
 export function rootReducer(state: Partial<RootState> | undefined, action: UnknownAction): RootState {
   if (!signedOut.match(action)) return combinedReducer(state, action);
+  // A sign-out at launch means that the stored account was unreadable. Its unsent messages wait for it.
+  const chatOutbox = state?.auth?.status === "restoring" ? state.chatOutbox : undefined;
   return combinedReducer(
-    { network: state?.network, device: state?.device, scanQueue: state?.scanQueue },
+    { network: state?.network, device: state?.device, scanQueue: state?.scanQueue, chatOutbox },
     action
   );
 }

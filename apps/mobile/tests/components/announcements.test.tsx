@@ -2,6 +2,7 @@ import { render, screen } from "@testing-library/react-native";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { AccessibilityInfo, Platform } from "react-native";
 
+import { FieldLayout } from "../../src/components/forms/FieldLayout";
 import { ConfirmPrompt } from "../../src/components/sheets/ConfirmPrompt";
 import { Banner } from "../../src/components/ui/Banner";
 import { EmptyState } from "../../src/components/ui/EmptyState";
@@ -21,6 +22,14 @@ test("announces the error of a request", async () => {
   await render(<ErrorBanner error={{ code: "TIMEOUT" }} />);
 
   expect(listAnnouncements()).toEqual(["This is taking too long. Try again."]);
+});
+
+test("announces a field's error after its label", async () => {
+  await render(<FieldLayout label="Phone" />);
+
+  await screen.rerender(<FieldLayout label="Phone" errorMessage="Fill this in." />);
+
+  expect(listAnnouncements()).toEqual(["Phone\nFill this in."]);
 });
 
 test("announces an error again only when its text changes", async () => {

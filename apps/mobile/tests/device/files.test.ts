@@ -4,12 +4,15 @@ import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import * as fc from "fast-check";
 import { documentPicker } from "../../src/device/native/documentPicker";
 import { fileSharing } from "../../src/device/native/fileSharing";
 import { pdfPrinter } from "../../src/device/native/pdfPrinter";
 import { photoPicker } from "../../src/device/native/photoPicker";
+import { photoStorage } from "../../src/device/native/photoStorage";
 
 // expo-file-system runs on the in-memory native module that it ships for Jest.
+jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 jest.mock("expo-document-picker");
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -52,10 +55,38 @@ describe("fileSharing", () => {
     expect(await getSharedFile().text()).toBe("name");
   });
 
-  test("replaces path separators in fileName", async () => {
-    await fileSharing.shareFile({ ...csvFile, fileName: "Salsa/Bachata.csv" });
+  test.each([
+    ["Salsa/Bachata.csv", "Salsa-Bachata.csv"],
+    ["Salsa [2027].csv", "Salsa -2027.csv"],
+    ["Cádiz (otoño) 2.0.csv", "Cádiz (otoño) 2.0.csv"],
+    ["💃.csv", "Rueda.csv"]
+  ])("shares fileName %s as %s", async (fileName, expectedName) => {
+    await fileSharing.shareFile({ ...csvFile, fileName });
 
-    expect(getSharedFile().name).toBe("Salsa-Bachata.csv");
+    expect(getSharedFile().name).toBe(expectedName);
+  });
+
+  describe("for any fileName", () => {
+    const baseNames = fc.oneof(
+      ...["binary-ascii", "binary", "grapheme"].map((unit) =>
+        fc.string({ unit, maxLength: 200, size: "max" })
+      )
+    );
+
+    function assertSharedFile(checkFile) {
+      return fc.assert(
+        fc.asyncProperty(baseNames, async (baseName) => {
+          await fileSharing.shareFile({ ...csvFile, fileName: `${baseName}.csv` });
+          checkFile(getSharedFile());
+        })
+      );
+    }
+
+    test("the URI ends in one segment that java.net.URI accepts, with the extension", () =>
+      assertSharedFile(({ uri }) => expect(uri).toMatch(/\/SharedFiles\/([\w.!~*'()-]|%[\dA-F]{2})+\.csv$/)));
+
+    test("the name has at most 255 bytes", () =>
+      assertSharedFile(({ name }) => expect(Buffer.byteLength(name)).toBeLessThanOrEqual(255)));
   });
 
   test("deletes shared and picked files but no other cache entry", async () => {
@@ -137,5 +168,35 @@ describe("photoPicker", () => {
 
     expect(await photoPicker.pickPhoto("camera")).toEqual({ status: "permission_denied" });
     expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+  });
+});
+
+describe("photoStorage", () => {
+  const savePhoto = async () =>
+    photoStorage.savePhoto(await createCachedFile("ImageManipulator/1.jpg", "photo"));
+
+  test("loads a saved photo after the cache is emptied", async () => {
+    const key = await savePhoto();
+
+    await fileSharing.deleteCachedFiles();
+
+    const { blob } = await photoStorage.loadPhoto(key);
+    expect(await blob.text()).toBe("photo");
+  });
+
+  test("deletePhoto removes only the photo under its key", async () => {
+    const keys = [await savePhoto(), await savePhoto()];
+
+    await photoStorage.deletePhoto(keys[0]);
+
+    expect(await Promise.all(keys.map(photoStorage.loadPhoto))).toEqual([null, expect.anything()]);
+  });
+
+  test("deleteAllPhotos removes every photo", async () => {
+    const keys = [await savePhoto(), await savePhoto()];
+
+    await photoStorage.deleteAllPhotos();
+
+    expect(await Promise.all(keys.map(photoStorage.loadPhoto))).toEqual([null, null]);
   });
 });

@@ -1,8 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import ICAL from "ical.js";
 
 import { createFakeDeviceServices } from "../support/fakeDeviceServices";
-import { pressButton, pressText, setSwitch } from "../support/interactions";
+import { pressButton, pressText } from "../support/interactions";
 import { network } from "../support/network";
 import { createProgrammeFixture, sonClass } from "../support/programmeFixture";
 import { renderApp, setAppState } from "../support/renderApp";
@@ -245,62 +244,5 @@ describe("reminders", () => {
     await fixture.restartApp();
 
     await waitFor(() => expect(fixture.listReminders()).toEqual([]));
-  });
-});
-
-describe("calendar", () => {
-  async function shareCalendar({ fileSharing }) {
-    await pressButton("Share calendar file");
-    await waitFor(() => expect(fileSharing.shareFile).toHaveBeenCalled());
-    const calendar = ICAL.Component.fromString(fileSharing.shareFile.mock.lastCall[0].content);
-    return calendar.getAllSubcomponents("vevent").map((component) => {
-      const { uid, summary, startDate } = new ICAL.Event(component);
-      return { uid, summary, start: startDate.toString() };
-    });
-  }
-
-  /** Opens the calendar sheet of a booking with three €100 instalments, of which €150 is paid. */
-  async function openBookingCalendar() {
-    await fixtures.setServerTime("2027-03-01T11:00Z");
-    const fixture = await fixtures.createBookingFixture({
-      totalCents: 30_000,
-      instalmentCount: 3,
-      paidCents: 15_000
-    });
-    const { services } = await renderApp({ user: fixture.attendee, path: `/bookings/${fixture.booking.id}` });
-    await pressButton("Add to calendar");
-    return { ...fixture, services };
-  }
-
-  test("shares the event and the unpaid due dates from My booking", async () => {
-    const { event, booking, services } = await openBookingCalendar();
-
-    expect(await shareCalendar(services)).toEqual([
-      { uid: `event-${event.id}@rueda`, summary: event.name, start: event.startDate },
-      { uid: `instalment-${booking.id}-1@rueda`, summary: `Pay €50.00 · ${event.name}`, start: "2027-04-01" },
-      { uid: `instalment-${booking.id}-2@rueda`, summary: `Pay €100.00 · ${event.name}`, start: "2027-05-01" }
-    ]);
-  });
-
-  test("omits the due dates when they are switched off", async () => {
-    const { event, services } = await openBookingCalendar();
-
-    await setSwitch("2 due dates", false);
-
-    expect(await shareCalendar(services)).toMatchObject([{ summary: event.name }]);
-  });
-
-  test("shares the favourite sessions from the Programme while offline", async () => {
-    const { sessions, openProgramme } = await createProgrammeFixture([sonClass, rumbaClass]);
-    const { services } = await openProgramme();
-    await pressButton("Favourite: Son");
-    await network.setOffline(true);
-
-    await pressButton("Add to calendar");
-
-    const entries = await shareCalendar(services);
-    expect(entries.filter(({ uid }) => uid.startsWith("session-"))).toEqual([
-      { uid: `session-${sessions[0].id}@rueda`, summary: "Son", start: "2027-04-03T08:00:00Z" }
-    ]);
   });
 });

@@ -29,6 +29,19 @@ export const browserStandIns = {
     openUrl: async (url) => void window.open(url, "_blank", "noopener"),
     openSettings: async () => window.alert("On a phone, this opens the system settings.")
   },
+  uncaughtErrors: {
+    subscribeToErrors(listener) {
+      const controller = new AbortController();
+      const options = { signal: controller.signal };
+      window.addEventListener("error", ({ error }) => void listener(error, "uncaught"), options);
+      window.addEventListener(
+        "unhandledrejection",
+        ({ reason }) => void listener(reason, "rejection"),
+        options
+      );
+      return () => controller.abort();
+    }
+  },
   // In a browser, the router reports insets of zero. This provider reads `env(safe-area-inset-*)`.
   SafeAreaProvider,
   DateTimePicker: BrowserDateTimePicker,

@@ -1,4 +1,5 @@
 import { accountCases } from "./accountCases.ts";
+import { appErrorCases } from "./appErrorCases.ts";
 import { attendeeCases } from "./attendeeCases.ts";
 import { bookingCases } from "./bookingCases.ts";
 import { bookingChangeCases } from "./bookingChangeCases.ts";
@@ -19,6 +20,7 @@ import { roomCases } from "./roomCases.ts";
  */
 export const routeCases = {
   ...accountCases,
+  ...appErrorCases,
   ...attendeeCases,
   ...bookingCases,
   ...bookingChangeCases,

@@ -29,7 +29,7 @@ export function FieldLayout({ label, hint, errorMessage, isOptional, children }:
         )}
       </Row>
       {children}
-      <FieldError message={errorMessage} />
+      <FieldError label={label} message={errorMessage} />
       {hint && !errorMessage ? (
         <Text variant="caption" color="textMuted">
           {hint}

@@ -7,22 +7,43 @@ import { useTranslation } from "react-i18next";
 
 import { programmeApi } from "../../api/programmeApi";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
-import { buildCalendarFile } from "../../documents/buildCalendarFile";
+import type { CalendarFailure } from "../../device/types/calendar";
 import { buildEventEntry, buildInstalmentEntry, buildSessionEntry } from "../../documents/calendarEntries";
 import { useActiveBooking } from "../../hooks/bookings/useActiveBooking";
 import { useFavouriteSessions } from "../../hooks/programme/useFavouriteSessions";
 import type { SheetProps } from "../../hooks/sheets/useSheet";
+import { useToast } from "../../hooks/useToast";
 import { useFormatters } from "../../i18n/useFormatters";
-import { ConfirmSheet } from "../sheets/ConfirmSheet";
+import { BottomSheet } from "../sheets/BottomSheet";
+import { Banner } from "../ui/Banner";
+import { Button } from "../ui/Button";
+import { ErrorBanner } from "../ui/ErrorBanner";
 import { ListGroup } from "../ui/ListGroup";
 import { ListRow } from "../ui/ListRow";
 import { SwitchRow } from "../ui/SwitchRow";
+import { Text } from "../ui/Text";
 
-/** Builds the file from cached data, so it works offline. */
+function CalendarFailureBanner({ failure }: { failure: CalendarFailure }) {
+  const { t } = useTranslation(["programme", "common"]);
+  const { links } = useDeviceServices();
+  const settingsAction = { label: t("common:actions.openSettings"), onPress: links.openSettings };
+
+  return (
+    <Banner
+      tone="danger"
+      message={t(`calendar.failures.${failure}`)}
+      action={failure === "permission_denied" ? settingsAction : undefined}
+    />
+  );
+}
+
+/** Builds the entries from cached data, so it works offline. */
 export function CalendarSheet({ event, ...sheetProps }: SheetProps & { event: Event }) {
   const { t } = useTranslation("programme");
   const { formatDateRange, formatMoney } = useFormatters();
-  const { fileSharing } = useDeviceServices();
+  const { calendar } = useDeviceServices();
+  const { showToast } = useToast();
+  const [outcome, setOutcome] = useState<{ failure?: CalendarFailure; error?: unknown }>({});
   const [includesDueDates, setIncludesDueDates] = useState(true);
   const [includesFavourites, setIncludesFavourites] = useState(true);
 
@@ -35,24 +56,35 @@ export function CalendarSheet({ event, ...sheetProps }: SheetProps & { event: Ev
       return buildInstalmentEntry(instalment, t("calendar.instalment", { amount, event: event.name }));
     });
 
-  function shareCalendar() {
+  async function saveEntries() {
     const entries = [
       buildEventEntry(event),
       ...(includesDueDates ? dueDateEntries : []),
       ...(includesFavourites ? favouriteEntries : [])
     ];
-    const content = buildCalendarFile(entries, new Date());
-    return fileSharing.shareFile({ fileName: `${event.name}.ics`, mimeType: "text/calendar", content });
+    try {
+      const result = await calendar.replaceEntries(event.id, entries);
+      if (result !== "saved") return setOutcome({ failure: result });
+      sheetProps.onClose();
+      showToast(t("calendar.saved"));
+    } catch (error) {
+      setOutcome({ error });
+    }
   }
 
   return (
-    <ConfirmSheet
+    <BottomSheet
       title={t("calendar.title")}
-      message={t("calendar.message")}
-      confirmLabel={t("calendar.share")}
-      onConfirm={shareCalendar}
+      footer={
+        <>
+          {outcome.failure && <CalendarFailureBanner failure={outcome.failure} />}
+          <ErrorBanner error={outcome.error} />
+          <Button label={t("calendar.save")} onPress={saveEntries} />
+        </>
+      }
       {...sheetProps}
     >
+      <Text color="textMuted">{t("calendar.message")}</Text>
       <ListGroup>
         <ListRow
           icon={CalendarDays}
@@ -76,6 +108,6 @@ export function CalendarSheet({ event, ...sheetProps }: SheetProps & { event: Ev
           />
         )}
       </ListGroup>
-    </ConfirmSheet>
+    </BottomSheet>
   );
 }

@@ -10,6 +10,7 @@ import { SharingIndicator } from "../locations/SharingIndicator";
 import { BusyBanner } from "./screenParts/BusyBanner";
 import { OfflineBanner } from "./screenParts/OfflineBanner";
 import { ScreenHeader, type ScreenHeaderProps } from "./screenParts/ScreenHeader";
+import { StorageFailureBanner } from "./screenParts/StorageFailureBanner";
 import { Stack } from "./Stack";
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -50,6 +51,7 @@ export function Screen({
       {hasHeader && <ScreenHeader isRoot={variant === "tab"} {...headerProps} />}
       {!isEmbedded && <OfflineBanner />}
       {!isEmbedded && <BusyBanner />}
+      {!isEmbedded && <StorageFailureBanner />}
       {!isEmbedded && <SharingIndicator />}
       {isScrollable ? (
         <KeyboardAwareScrollView

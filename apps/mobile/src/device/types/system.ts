@@ -1,3 +1,5 @@
+import type { AppErrorKind } from "@rueda/shared/schemas/appErrors";
+
 export interface CheckoutBrowser {
   /** Resolves when the user returns to the app, whether or not they paid. Only the server knows the outcome. */
   openCheckout(checkoutUrl: string): Promise<void>;
@@ -27,4 +29,11 @@ export interface Links {
   openUrl(url: string): Promise<void>;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
+}
+
+export type ErrorListener = (error: unknown, kind: AppErrorKind) => Promise<void>;
+
+export interface UncaughtErrors {
+  /** A fatal error ends the app when `listener` has settled. Returns the unsubscribe function. */
+  subscribeToErrors(listener: ErrorListener): () => void;
 }

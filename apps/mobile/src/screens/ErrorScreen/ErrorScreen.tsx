@@ -5,15 +5,20 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import { reportAppError } from "../../api/appErrors/errorReports";
+import { selectApiUrl } from "../../api/client/clientState";
 import { EmptyState } from "../../components/ui/EmptyState";
+import { useAppSelector } from "../../hooks/useAppStore";
 import { createStyles } from "../../theme/createStyles";
 
 /** Replaces the root layout after a render error, so it cannot use `Screen` or that layout's providers. */
-export function ErrorScreen({ retry }: ErrorBoundaryProps) {
+export function ErrorScreen({ error, retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const apiUrl = useAppSelector(selectApiUrl);
 
   useEffect(() => SplashScreen.hide(), []);
+  useEffect(() => void reportAppError(apiUrl, error, "render"), [apiUrl, error]);
 
   return (
     <SafeAreaView style={styles.screen}>

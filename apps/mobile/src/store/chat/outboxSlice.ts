@@ -2,6 +2,7 @@ import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
 import type { ErrorBody } from "@rueda/shared/errors";
 import type { Message } from "@rueda/shared/schemas/chat";
 
+import { userReceived } from "../../api/accountsApi";
 import { changesLoaded, latestPageLoaded, messageReceived } from "./timelinesSlice";
 
 /** A submitted message that the server has not acknowledged. */
@@ -46,6 +47,9 @@ export const outboxSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
+      .addCase(userReceived, (state, { payload: user }) =>
+        state.filter(({ senderId }) => senderId === user.id)
+      )
       .addCase(messageReceived, (state, { payload }) => removeAcknowledged(state, [payload]))
       .addMatcher(isAnyOf(changesLoaded, latestPageLoaded), (state, { payload }) =>
         removeAcknowledged(state, payload.page)

@@ -42,5 +42,5 @@ async function setItem(key: string, value: string): Promise<void> {
   }
 }
 
-/** A redux-remember driver over AsyncStorage. */
+/** AsyncStorage for values of any length. */
 export const chunkedStorage = { getItem, setItem };

@@ -13,7 +13,7 @@ const MIGRATIONS: Migration[] = [];
 
 export const FORMAT_VERSION = MIGRATIONS.length + 1;
 
-/** Throws for a state written by a newer app version, which makes redux-remember discard it. */
+/** Throws for a state written by a newer app version. */
 export function migratePersistedState(state: PersistedState, migrations = MIGRATIONS): PersistedState {
   const storedVersion = state.persistence.formatVersion;
   const formatVersion = migrations.length + 1;

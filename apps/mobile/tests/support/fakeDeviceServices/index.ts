@@ -30,6 +30,7 @@ export function createFakeDeviceServices() {
       isAvailable: jest.fn<Biometrics["isAvailable"]>(async () => false),
       authenticate: jest.fn<Biometrics["authenticate"]>(async () => "success")
     },
+    calendar: { replaceEntries: jest.fn<DeviceServices["calendar"]["replaceEntries"]>(async () => "saved") },
     checkoutBrowser: {
       openCheckout: jest.fn<DeviceServices["checkoutBrowser"]["openCheckout"]>(async () => {}),
       takeLaunchReturnUrl: jest.fn<DeviceServices["checkoutBrowser"]["takeLaunchReturnUrl"]>(() => null)
@@ -66,6 +67,9 @@ export function createFakeDeviceServices() {
     links: {
       openUrl: jest.fn<DeviceServices["links"]["openUrl"]>(async () => {}),
       openSettings: jest.fn(async () => {})
+    },
+    uncaughtErrors: {
+      subscribeToErrors: jest.fn<DeviceServices["uncaughtErrors"]["subscribeToErrors"]>(() => () => {})
     },
     DateTimePicker: FakeDateTimePicker,
     MapView: FakeMapView,

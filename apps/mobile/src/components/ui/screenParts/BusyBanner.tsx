@@ -16,7 +16,7 @@ export function BusyBanner() {
   if (!isServerBusy) return null;
 
   return (
-    <Row justify="center" gap="sm" padding="sm" aria-live="polite" style={styles.banner}>
+    <Row justify="center" gap="sm" padding="sm" style={styles.banner}>
       <ActivityIndicator aria-hidden color={colors.text} />
       <Text variant="caption" style={styles.message}>
         {t("serverBusy")}

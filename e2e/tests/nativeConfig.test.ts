@@ -1,22 +1,19 @@
 import assert from "node:assert/strict";
-import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
 import { languages } from "@rueda/shared/schemas/fields";
+import { ANDROID_CHANNEL_ID } from "@rueda/shared/schemas/notifications";
 
-const appDirectory = join(import.meta.dirname, "../../apps/mobile");
-const config = JSON.parse(
-  execFileSync("npx", ["expo", "config", "--type", "introspect", "--json"], {
-    cwd: appDirectory,
-    encoding: "utf8",
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_NO_DOTENV: "1" }
-  })
-);
+import { APP_DIRECTORY, runAppCommand } from "../support/runAppCommand.ts";
+
+const config = runAppCommand("expo", "config", "--type", "introspect");
 const { infoPlist } = config._internal.modResults.ios;
 const { manifest } = config._internal.modResults.android.manifest;
 
 const expectedUsageKeys = [
+  "NSCalendarsFullAccessUsageDescription",
+  "NSCalendarsUsageDescription",
   "NSCameraUsageDescription",
   "NSFaceIDUsageDescription",
   "NSLocationWhenInUseUsageDescription",
@@ -36,10 +33,12 @@ test("declares only the Android permissions that the app uses", () => {
     "ACCESS_FINE_LOCATION",
     "CAMERA",
     "INTERNET",
+    "READ_CALENDAR",
     "SCHEDULE_EXACT_ALARM",
     "USE_BIOMETRIC",
     "USE_FINGERPRINT",
     "VIBRATE",
+    "WRITE_CALENDAR",
     "WRITE_EXTERNAL_STORAGE"
   ]);
 });
@@ -72,8 +71,26 @@ test("replaces every default iOS permission text", () => {
 
 for (const language of languages) {
   test(`has every iOS permission text in ${language}`, () => {
-    const texts = JSON.parse(readFileSync(join(appDirectory, config.locales[language]), "utf8"));
+    const texts = JSON.parse(readFileSync(join(APP_DIRECTORY, config.locales[language]), "utf8"));
 
     assert.deepEqual(Object.keys(texts.ios), expectedUsageKeys);
   });
 }
+
+test("raises the size limit of Android's AsyncStorage to 200 MB", () => {
+  const { gradleProperties } = config._internal.modResults.android;
+
+  assert.equal(gradleProperties.find(({ key }) => key === "AsyncStorage_db_size_in_MB").value, "200");
+});
+
+test("delivers background pushes to the Android channel that the app creates", () => {
+  const { $: attributes } = manifest.application[0]["meta-data"].find(({ $ }) =>
+    $["android:name"].endsWith("default_notification_channel_id")
+  );
+
+  assert.equal(attributes["android:value"], ANDROID_CHANNEL_ID);
+});
+
+test("has no sitemap route", () => {
+  assert.equal(config.extra.router.sitemap, false);
+});

@@ -1,0 +1,1 @@
+export { registerAppErrorRoutes } from "./http/appErrorRoutes.ts";
