@@ -1,3 +1,2 @@
-export { withdrawBookingTransfer } from "./application/withdrawTransfers.ts";
+export { withdrawBookingTransfer, withdrawUserTransfers } from "./application/withdrawTransfers.ts";
 export { registerTransferRoutes } from "./http/transferRoutes.ts";
-export { withdrawUserTransfers } from "./infrastructure/transferRepository.ts";

@@ -33,7 +33,7 @@ function runDeletionTransaction(dependencies: Dependencies, userId: string): Pro
     await eraseAccount(transaction, userId, now);
     await reassignCollaboratorBookings(transaction, dependencies, { collaboratorId: userId, actorId: null });
     await withdrawUserBookings(transaction, dependencies, userId);
-    await withdrawUserTransfers(transaction, userId);
+    await withdrawUserTransfers(transaction, dependencies, userId);
     await removeUserWaitlistEntries(transaction, dependencies, userId);
     await eraseContactIfSettled(transaction, userId, now);
     await deletePersonalRecords(transaction, dependencies, userId);

@@ -105,10 +105,3 @@ export function listOpenBookingTransfers(executor: Executor, bookingId: string):
 export function listOpenUserTransfers(executor: Executor, userId: string): Promise<Transfer[]> {
   return selectTransfers(executor, and(isOpen, involvesUser(userId)));
 }
-
-export async function withdrawUserTransfers(transaction: Transaction, userId: string): Promise<void> {
-  await transaction
-    .update(bookingTransfers)
-    .set({ state: "withdrawn" })
-    .where(and(isOpen, involvesUser(userId)));
-}
