@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { readCsvExport } from "../reports/exportFiles.ts";
 import {
   cancelBooking,
   createBookingFixture,
@@ -181,6 +182,14 @@ test("sums every overdue instalment in the overdue list", async () => {
   const { data } = await staff.get(`/events/${event.id}/bookings?filter=overdue`);
 
   assert.partialDeepStrictEqual(data, [{ overdueCents: 19_500, overdueDays: 33 }]);
+});
+
+test("sums every overdue instalment in the export", async () => {
+  const { event } = await createOverdueFixture();
+
+  assert.partialDeepStrictEqual(await readCsvExport(event, "bookings"), [
+    { overdue: "195", overdueDays: "33" }
+  ]);
 });
 
 test("reports nothing overdue on a cancelled booking", async () => {

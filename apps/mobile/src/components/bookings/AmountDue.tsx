@@ -1,13 +1,11 @@
-import { getUnpaidCents } from "@rueda/shared/rules/instalments";
 import type { Booking } from "@rueda/shared/schemas/bookings";
-import { sumBy } from "es-toolkit";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useTranslation } from "react-i18next";
 
 import { useFormatters } from "../../i18n/useFormatters";
 import { IconLabel } from "../ui/IconLabel";
-import { findNextInstalment } from "./nextPayment";
+import { findNextDueAmount } from "./nextPayment";
 
 /** Everything that is overdue, or else what falls due next. Renders nothing for a paid booking. */
 export function AmountDue({ booking, isCompact }: { booking: Booking; isCompact?: boolean }) {
@@ -23,12 +21,11 @@ export function AmountDue({ booking, isCompact }: { booking: Booking; isCompact?
     return <IconLabel icon={CircleAlert} color="danger" variant={variant} label={label} />;
   }
 
-  const dueDate = findNextInstalment(booking)?.dueDate;
-  if (!dueDate) return null;
-  const dueInstalments = booking.instalments.filter((instalment) => instalment.dueDate === dueDate);
+  const next = findNextDueAmount(booking);
+  if (!next) return null;
   const label = t("progress.nextDue", {
-    amount: formatPrice(sumBy(dueInstalments, getUnpaidCents)),
-    date: formatDate(dueDate)
+    amount: formatPrice(next.unpaidCents),
+    date: formatDate(next.dueDate)
   });
   return <IconLabel icon={CalendarClock} color="textMuted" variant={variant} label={label} />;
 }

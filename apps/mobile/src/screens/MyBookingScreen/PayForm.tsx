@@ -54,7 +54,10 @@ export function PayForm({ booking, onPay }: PayFormProps) {
       {nextAmount !== fullAmount && (
         <ChipRow
           options={[
-            { value: nextAmount, label: t("pay.nextInstalment") },
+            {
+              value: nextAmount,
+              label: t(booking.overdueCents > 0 ? "pay.overdueAmount" : "pay.nextInstalment")
+            },
             { value: fullAmount, label: t("pay.fullBalance") }
           ]}
           value={typedAmount}

@@ -8,14 +8,17 @@ import { compareText, sortRoomGuests } from "../domain/sortRoomGuests.ts";
 import { listBookingRows, listExtraRows } from "../infrastructure/bookingExportQueries.ts";
 import { listPaymentRows } from "../infrastructure/paymentExportQueries.ts";
 
-type EventQuery<Result> = (executor: Executor, eventId: string) => Promise<Result>;
+type EventQuery<Result> = (executor: Executor, eventId: string, today: string) => Promise<Result>;
 
 /** Fails to compile when `listRows` omits one of `columnNames`. */
 function defineTable<Name extends ColumnName>(
   columnNames: Name[],
   listRows: EventQuery<(ExportData["rows"][number] & Record<NoInfer<Name>, CellValue>)[]>
 ): EventQuery<ExportData> {
-  return async (executor, eventId) => ({ columnNames, rows: await listRows(executor, eventId) });
+  return async (executor, eventId, today) => ({
+    columnNames,
+    rows: await listRows(executor, eventId, today)
+  });
 }
 
 async function listRoomingRows(executor: Executor, eventId: string) {
@@ -23,10 +26,10 @@ async function listRoomingRows(executor: Executor, eventId: string) {
 }
 
 /** Only the bookings whose QR code is valid, by name. */
-async function listDoorRows(executor: Executor, eventId: string) {
+async function listDoorRows(executor: Executor, eventId: string, today: string) {
   const guests = await listRoomGuests(executor, eventId);
   const roomNumbers = new Map(guests.map((guest) => [guest.bookingId, guest.roomNumber]));
-  return (await listBookingRows(executor, eventId))
+  return (await listBookingRows(executor, eventId, today))
     .filter(isBookingConfirmed)
     .map((row) => ({ ...row, roomNumber: roomNumbers.get(row.bookingId) ?? null }))
     .sort((first, second) => compareText(first.name, second.name));
@@ -56,7 +59,9 @@ export const exportTables: Record<ExportTableName, EventQuery<ExportData>> = {
       "nextDueDate",
       "bookedAt",
       "checkedInAt",
-      "retained"
+      "retained",
+      "overdue",
+      "overdueDays"
     ],
     listBookingRows
   ),

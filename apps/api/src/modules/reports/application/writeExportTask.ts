@@ -13,6 +13,8 @@ interface ExportInput extends ExportSelection {
   eventId: string;
   language: Language;
   timeZone: string;
+  /** The date in `timeZone`. */
+  today: string;
 }
 
 /** Queries on its own connection, because decoding and cloning the rows would also block the server. */
@@ -22,11 +24,12 @@ async function writeExport({
   table,
   format,
   language,
-  timeZone
+  timeZone,
+  today
 }: ExportInput): Promise<Buffer> {
   // A lost connection rejects the query, and the server logs that error.
   const database = openDatabase(databaseUrl, pino({ enabled: false }));
-  const data = await exportTables[table](database, eventId).finally(() => database.$client.end());
+  const data = await exportTables[table](database, eventId, today).finally(() => database.$client.end());
   return format === "csv" ? writeCsv(data, timeZone) : writeXlsx(data, { table, language, timeZone });
 }
 

@@ -26,6 +26,8 @@ export const columnTypes = {
   retained: "money",
   outstanding: "money",
   refundDue: "money",
+  overdue: "money",
+  overdueDays: "integer",
   nextDueDate: "date",
   bookedAt: "instant",
   checkedInAt: "instant",

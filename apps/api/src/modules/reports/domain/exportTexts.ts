@@ -54,6 +54,15 @@ const headers: Record<ColumnName, Translations> = {
   retained: ["Retained", "Retenido", "Retenu", "Einbehalten", "Trattenuto", "Retido"],
   outstanding: ["Outstanding", "Por cobrar", "Reste à payer", "Offen", "Da incassare", "Por receber"],
   refundDue: ["To refund", "Por devolver", "À rembourser", "Zu erstatten", "Da rimborsare", "Por devolver"],
+  overdue: ["Overdue", "Vencido", "En retard", "Überfällig", "Scaduto", "Em atraso"],
+  overdueDays: [
+    "Days late",
+    "Días de retraso",
+    "Jours de retard",
+    "Tage überfällig",
+    "Giorni di ritardo",
+    "Dias de atraso"
+  ],
   nextDueDate: ["Next due date", "Vencimiento", "Échéance", "Fällig am", "Scadenza", "Vencimento"],
   bookedAt: ["Booked", "Reservada el", "Réservée le", "Gebucht am", "Prenotata il", "Reservada em"],
   checkedInAt: ["Checked in", "Entrada", "Entrée", "Check-in", "Ingresso", "Entrada"],

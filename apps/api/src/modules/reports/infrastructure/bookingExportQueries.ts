@@ -1,3 +1,4 @@
+import { countOverdueDays } from "@rueda/shared/rules/instalments";
 import { and, eq, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
@@ -7,6 +8,7 @@ import { users } from "../../accounts/index.ts";
 import {
   bookingExtras,
   bookings,
+  buildOverdueCentsColumn,
   formatBookingReference,
   isActiveBooking,
   isConfirmedBooking
@@ -25,7 +27,7 @@ const extrasSummary = sql<string | null>`(
 )`;
 
 /** Every booking of the event, oldest first. */
-export async function listBookingRows(executor: Executor, eventId: string) {
+export async function listBookingRows(executor: Executor, eventId: string, today: string) {
   const rows = await executor
     .select({
       bookingId: bookings.id,
@@ -47,6 +49,7 @@ export async function listBookingRows(executor: Executor, eventId: string) {
       retained: bookings.retainedCents,
       outstanding: bookings.outstandingCents,
       refundDue: bookings.refundDueCents,
+      overdue: buildOverdueCentsColumn(today),
       nextDueDate: bookings.nextDueDate,
       bookedAt: bookings.createdAt,
       checkedInAt: bookings.checkedInAt
@@ -56,7 +59,11 @@ export async function listBookingRows(executor: Executor, eventId: string) {
     .leftJoin(collaborators, eq(collaborators.id, bookings.collaboratorId))
     .where(eq(bookings.eventId, eventId))
     .orderBy(bookings.serialNumber);
-  return rows.map((row) => ({ ...row, reference: formatBookingReference(row.serialNumber) }));
+  return rows.map((row) => ({
+    ...row,
+    reference: formatBookingReference(row.serialNumber),
+    overdueDays: countOverdueDays(row.nextDueDate, today)
+  }));
 }
 
 /** The extras of active bookings, with sizes in the order that staff listed them. */
