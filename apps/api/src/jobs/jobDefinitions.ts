@@ -4,6 +4,7 @@ import { sendRemindersJob } from "../modules/bookings/index.ts";
 import { expireBookingsJob } from "../modules/bookingWorkflows/index.ts";
 import { deleteOldChangesJob } from "../modules/changes/index.ts";
 import { closeCancelledEventBookingsJob } from "../modules/eventWorkflows/index.ts";
+import { deleteExpiredReportCopiesJob } from "../modules/chat/index.ts";
 import { eraseExpiredLocationsJob } from "../modules/locations/index.ts";
 import { deliverEmailJob, deliverPushJob } from "../modules/notifications/index.ts";
 import { reconcilePaymentsJob } from "../modules/payments/index.ts";
@@ -16,6 +17,7 @@ export const jobDefinitions: JobDefinition[] = [
   closeCancelledEventBookingsJob,
   deleteExpiredCredentialsJob,
   deleteOldChangesJob,
+  deleteExpiredReportCopiesJob,
   deleteUnusedPhotosJob,
   deliverEmailJob,
   deliverPushJob,

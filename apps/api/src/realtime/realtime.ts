@@ -19,8 +19,8 @@ type ChannelAuthorizer = (user: User, parts: ChannelParts & { channel: string })
 
 interface ChannelKind {
   authorize: ChannelAuthorizer;
-  /** Runs after a subscription is registered and before it is confirmed to the client. */
-  onSubscribe?: (channel: string) => Promise<void>;
+  /** Runs after a subscription is registered. The `subscribed` frame includes its result. */
+  onSubscribe?: (channel: string) => Promise<{ revision: number }>;
 }
 
 /** What a module uses to add channels, client frames and signals to the WebSocket. */

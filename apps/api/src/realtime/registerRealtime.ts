@@ -39,8 +39,8 @@ function registerTransportFrames(realtime: Realtime): void {
       if (!connection.isOpen) return;
     }
     realtime.connections.addSubscription(connection, channel);
-    await realtime.getChannelKind(channel).onSubscribe?.(channel);
-    connection.sendFrame({ type: "subscribed", channel });
+    const channelState = await realtime.getChannelKind(channel).onSubscribe?.(channel);
+    connection.sendFrame({ type: "subscribed", channel, ...channelState });
   });
 
   realtime.onFrame("unsubscribe", unsubscribeFrameSchema, ({ channel }, { connection }) => {

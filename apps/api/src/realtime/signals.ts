@@ -1,4 +1,4 @@
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Executor } from "../database/connection.ts";
@@ -18,15 +18,18 @@ export function defineSignal<Payload>(name: string, payloadSchema: z.ZodType<Pay
   return { name, payloadSchema };
 }
 
+/** The expression that publishes `signal`, for a statement that computes `payloadJson` itself. */
+export function buildNotifyCall({ name }: Signal<unknown>, payloadJson: SQL | string): SQL {
+  return sql`pg_notify(${NOTIFY_CHANNEL}, json_build_object('name', ${name}::text, 'payload', (${payloadJson})::json)::text)`;
+}
+
 /** Inside a transaction, the signal is delivered on commit, in commit order. */
 export async function publishSignal<Payload>(
   executor: Executor,
   signal: Signal<Payload>,
   payload: Payload
 ): Promise<void> {
-  await executor.execute(
-    sql`select pg_notify(${NOTIFY_CHANNEL}, ${JSON.stringify({ name: signal.name, payload })})`
-  );
+  await executor.execute(sql`select ${buildNotifyCall(signal, JSON.stringify(payload))}`);
 }
 
 export const accessChangedSignal = defineSignal("access_changed", z.object({ userId: z.string() }));

@@ -11,7 +11,8 @@ const exemptTablesByReason = {
     "extra_orders",
     "password_resets",
     "receipt_counter",
-    "resource_changes"
+    "resource_changes",
+    "send_histories"
   ],
   "every write also updates the booking or the payment": [
     "booking_extras",

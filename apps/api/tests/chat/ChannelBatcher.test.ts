@@ -6,13 +6,16 @@ import { ChannelBatcher } from "../../src/modules/chat/realtime/ChannelBatcher.t
 
 const INTERVAL_MS = 1_000;
 
-function createBatcherFixture(context) {
-  context.mock.timers.enable({ apis: ["setTimeout"] });
+function createBatcherFixture(context, flushResult) {
+  context.mock.timers.enable({ apis: ["setInterval"] });
   const batches = [];
   const batcher = new ChannelBatcher({
     intervalMs: INTERVAL_MS,
     logger: createLogger("silent"),
-    flushBatch: (_channel, items) => void batches.push(items.map(({ userId }) => userId))
+    flushBatch: (_channel, items) => {
+      batches.push(items.map(({ userId }) => userId));
+      return flushResult;
+    }
   });
   async function addUsers(channel, userIds) {
     for (const userId of userIds) await batcher.addItems(channel, [{ userId }]);
@@ -54,4 +57,14 @@ test("flushAll flushes pending items before their interval ends", async (context
   await batcher.flushAll();
 
   assert.deepEqual(batches, [["a"], ["b"]]);
+});
+
+test("starts no flush while the previous one is pending", async (context) => {
+  const { batches, addUsers } = createBatcherFixture(context, Promise.withResolvers().promise);
+  void addUsers("event:1", ["a"]);
+  await addUsers("event:1", ["b"]);
+
+  context.mock.timers.tick(3 * INTERVAL_MS);
+
+  assert.deepEqual(batches, [["a"]]);
 });

@@ -106,7 +106,7 @@ test("stores no translation of a message that is deleted while it is translated"
   const message = await sender.chat.sendMessage({ text: TEXT });
   context.mock.method(fakes.translator, "translateText", async () => {
     await deleteMessage(sender.attendee, message);
-    return "Estoy en la habitación 214";
+    return { text: "Estoy en la habitación 214", source: "fr" };
   });
 
   assert.equal((await translateMessage(message)).status, 404);

@@ -177,3 +177,16 @@ test("accepts messages again after the rate limit window", async () => {
 
   await assert.doesNotReject(sender.chat.sendMessage({ text: "later" }));
 });
+
+test("applies the send rate limit to simultaneous sends on several sockets and processes", async (context) => {
+  const { sender, channel } = await createChatFixture();
+  const urls = [staff.baseUrl, (await startSecondApi(context)).url];
+  const chats = await Promise.all(
+    range(8).map((index) => ChatClient.open(sender.attendee, channel, urls[index % 2]))
+  );
+  await sendTexts(sender.chat, range(SEND_LIMIT.messageCount - 1).map(String));
+
+  await Promise.allSettled(chats.map((chat) => chat.sendMessage({ text: "Salut" })));
+
+  assert.equal((await listMessages(staff, channel)).length, SEND_LIMIT.messageCount);
+});

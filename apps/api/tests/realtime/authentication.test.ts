@@ -55,7 +55,7 @@ test("handles a subscribe that is sent before ready arrives", async () => {
 
   client.sendFrame({ type: "auth", accessToken: sender.attendee.accessToken });
 
-  assert.deepEqual(await client.subscribe(channel), { type: "subscribed", channel });
+  assert.deepEqual(await client.subscribe(channel), { type: "subscribed", channel, revision: 0 });
 });
 
 test("keeps subscriptions through re-authentication", async () => {

@@ -22,7 +22,40 @@ async function createServerFixture(context, respond = () => ({ translatedText: "
 test("returns translatedText", async (context) => {
   const { url } = await createServerFixture(context);
 
-  assert.equal(await new LibreTranslateTranslator({ url }).translateText(request), "¿Bailamos? <3");
+  assert.deepEqual(await new LibreTranslateTranslator({ url }).translateText(request), {
+    text: "¿Bailamos? <3",
+    source: "fr"
+  });
+});
+
+async function translateWithDetection(context, detectedLanguage) {
+  const { url, bodies } = await createServerFixture(context, () => ({
+    translatedText: "¿Dónde estás?",
+    detectedLanguage
+  }));
+  const translation = await new LibreTranslateTranslator({ url }).translateText({
+    text: "Waar ben je?",
+    target: "es"
+  });
+  return { translation, body: bodies[0] };
+}
+
+test("requests detection when there is no source", async (context) => {
+  const { body } = await translateWithDetection(context, { language: "nl", confidence: 90 });
+
+  assert.equal(body.source, "auto");
+});
+
+test("returns the detected language", async (context) => {
+  const { translation } = await translateWithDetection(context, { language: "nl", confidence: 90 });
+
+  assert.deepEqual(translation, { text: "¿Dónde estás?", source: "nl" });
+});
+
+test("returns the original text when detection has a confidence of 0", async (context) => {
+  const { translation } = await translateWithDetection(context, { language: "en", confidence: 0 });
+
+  assert.deepEqual(translation, { text: "Waar ben je?", source: "es" });
 });
 
 test("sends the text, both languages, the text format and the API key", async (context) => {

@@ -116,10 +116,17 @@ export const messageListQuerySchema = pageQuerySchema
   });
 export type MessageListQuery = z.infer<typeof messageListQuerySchema>;
 
-/** An item of `GET /events/:id/chats`: the event chat and the user's own admin chat, where they are open. */
+/**
+ * The response of `GET /channels/:channel`. `GET /events/:id/chats` lists it for the event chat and the
+ * user's own admin chat, where the user is a member.
+ */
 export const chatSummarySchema = z.object({
   channel: z.string(),
+  /** The channel's latest change that `unreadCount` includes. */
+  revision: z.int(),
   readSequence: z.int(),
+  /** The user's own messages up to this sequence have been read. */
+  recipientReadSequence: z.int(),
   unreadCount: z.int(),
   isMuted: z.boolean()
 });
@@ -152,3 +159,7 @@ export const staffChatSummarySchema = z.object({
   openReportCount: z.int()
 });
 export type StaffChatSummary = z.infer<typeof staffChatSummarySchema>;
+
+/** An item of `GET /staff-chat-summaries`. */
+export const eventStaffChatSummarySchema = staffChatSummarySchema.extend({ eventId: idSchema });
+export type EventStaffChatSummary = z.infer<typeof eventStaffChatSummarySchema>;

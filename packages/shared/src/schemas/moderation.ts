@@ -2,6 +2,9 @@ import { z } from "zod";
 
 import { messageSchema } from "./chat.ts";
 
+/** How long staff can read a reported message after its sender has deleted it. */
+export const REPORT_COPY_RETENTION_DAYS = 30;
+
 export const reportReasons = ["harassment", "inappropriate", "spam", "other"] as const;
 export type ReportReason = (typeof reportReasons)[number];
 
@@ -10,6 +13,7 @@ export const reportRequestSchema = z.object({ reason: z.enum(reportReasons) });
 
 /** An item of the paged `GET /events/:id/reported-messages`. */
 export const reportedMessageSchema = z.object({
+  /** With `deletedAt`, its content is the staff-only copy. */
   message: messageSchema,
   reportCount: z.int(),
   reasons: z.array(z.enum(reportReasons)),

@@ -50,7 +50,8 @@ export type ServerFrame =
   | ChangesServerFrame
   | ChatServerFrame
   | BusPositionFrame
-  | { type: "subscribed"; channel: string }
+  // In a chat channel, every change after `revision` is delivered as a frame.
+  | { type: "subscribed"; channel: string; revision?: number }
   // Also sent unprompted, when the user loses access to the channel.
   | { type: "unsubscribed"; channel: string }
   // The user's inbox has a new item.

@@ -1,5 +1,10 @@
 export { publishPhoto, requireOwnPhoto } from "./application/photoOwnership.ts";
 export { getPhotoId, getPhotoUrl } from "./domain/photoUrl.ts";
 export { registerPhotoRoutes } from "./http/photoRoutes.ts";
-export { deletePhoto, deleteUnreferencedPhotos, deleteUserPhotos } from "./infrastructure/photoRepository.ts";
+export {
+  copyPhoto,
+  deletePhoto,
+  deleteUnreferencedPhotos,
+  deleteUserPhotos
+} from "./infrastructure/photoRepository.ts";
 export { photos } from "./infrastructure/tables.ts";

@@ -24,6 +24,10 @@ function targetMessage(selectChannel, buildBody) {
 export const chatCases = {
   // It lists only the caller's own channels.
   "GET /events/:id/chats": { allowed: signedInUsers, buildRequest: targetEvent() },
+  "GET /channels/:channel": {
+    allowed: ownerAndStaff,
+    buildRequest: (scenario) => ({ params: { channel: selectAdminChannel(scenario) } })
+  },
   "GET /channels/:channel/messages": {
     allowed: ownerAndStaff,
     buildRequest: (scenario) => ({ params: { channel: selectAdminChannel(scenario) } })
@@ -43,6 +47,7 @@ export const chatCases = {
 
   "GET /events/:id/admin-chats": { allowed: staffOnly, buildRequest: targetEvent() },
   "GET /events/:id/admin-chats/:userId": { allowed: staffOnly, buildRequest: targetEventUser("owner") },
+  "GET /staff-chat-summaries": { allowed: staffOnly },
   "GET /events/:id/staff-chat-summary": { allowed: staffOnly, buildRequest: targetEvent() },
 
   "POST /messages/:id/reports": {

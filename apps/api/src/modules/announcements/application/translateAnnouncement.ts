@@ -1,6 +1,5 @@
 import type { User } from "@rueda/shared/schemas/accounts";
-import type { Language } from "@rueda/shared/schemas/fields";
-import type { AnnouncementTranslation } from "@rueda/shared/schemas/translations";
+import type { AnnouncementTranslation, TranslationLanguages } from "@rueda/shared/schemas/translations";
 
 import { createNotFoundError } from "../../../appError.ts";
 import type { Dependencies } from "../../../dependencies.ts";
@@ -9,31 +8,29 @@ import { hasReceivedAnnouncement } from "../../notifications/index.ts";
 import type { TranslationCache } from "../../translations/index.ts";
 import { requireAnnouncement } from "../infrastructure/announcementRepository.ts";
 
-/** Assumed for undetectable text whose sender's account is deleted. */
-const DEFAULT_SOURCE = "es";
-
 export async function translateAnnouncement(
   { database }: Dependencies,
   translationCache: TranslationCache,
-  { user, announcementId, target }: { user: User; announcementId: string; target: Language }
+  { user, announcementId, target, source }: TranslationLanguages & { user: User; announcementId: string }
 ): Promise<AnnouncementTranslation> {
   const announcement = await requireAnnouncement(database, announcementId);
   if (user.role !== "staff" && !(await hasReceivedAnnouncement(database, user.id, announcementId))) {
     throw createNotFoundError("announcement", announcementId);
   }
 
-  const translateField = (field: "title" | "body", fallbackSource: Language) =>
+  const sender = await findUser(database, announcement.senderId);
+  const translateField = (field: "title" | "body", fieldSource: string | undefined) =>
     translationCache.getTranslation({
       recordId: announcementId,
       field,
-      target,
       text: announcement[field],
-      fallbackSource
+      source: fieldSource,
+      target,
+      fallbackSource: sender?.language
     });
 
-  const sender = await findUser(database, announcement.senderId);
-  const body = await translateField("body", sender?.language ?? DEFAULT_SOURCE);
-  // A title is often too short for detection, so it falls back to the language of the body.
-  const title = await translateField("title", body.source);
+  const body = await translateField("body", source);
+  // A title is often too short for detection, so it takes the language of a body that needed translation.
+  const title = await translateField("title", body.source === target ? source : body.source);
   return { title: title.text, body: body.text };
 }

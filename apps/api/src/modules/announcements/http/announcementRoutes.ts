@@ -4,7 +4,10 @@ import {
   recipientCountSchema
 } from "@rueda/shared/schemas/announcements";
 import { idParamsSchema, pageQuerySchema } from "@rueda/shared/schemas/fields";
-import { announcementTranslationSchema, translationTargetSchema } from "@rueda/shared/schemas/translations";
+import {
+  announcementTranslationSchema,
+  translationLanguagesSchema
+} from "@rueda/shared/schemas/translations";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import {
@@ -64,15 +67,15 @@ export function registerAnnouncementRoutes(app: App, dependencies: Dependencies)
     {
       schema: {
         params: idParamsSchema,
-        body: translationTargetSchema,
+        body: translationLanguagesSchema,
         response: buildResponseSchema(announcementTranslationSchema)
       }
     },
     async ({ user, params, body }) => ({
       data: await translateAnnouncement(dependencies, translationCache, {
+        ...body,
         user,
-        announcementId: params.id,
-        target: body.target
+        announcementId: params.id
       })
     })
   );

@@ -2,18 +2,17 @@ import { isBookingConfirmed } from "@rueda/shared/rules/bookingBalance";
 import type { User } from "@rueda/shared/schemas/accounts";
 import type { Message } from "@rueda/shared/schemas/chat";
 import { parseChannel } from "@rueda/shared/schemas/realtime";
-import { eq } from "drizzle-orm";
 
 import { AppError, createNotFoundError } from "../../../appError.ts";
 import type { Executor } from "../../../database/connection.ts";
 import { findUser } from "../../accounts/index.ts";
 import { findActiveBooking } from "../../bookings/index.ts";
-import { events } from "../../events/index.ts";
 import { getPhotoUrl } from "../../photos/index.ts";
 import { findAdminChat } from "../infrastructure/adminChatRepository.ts";
-import { findLatestBooking } from "../infrastructure/memberRepository.ts";
+import { findLatestBooking, isEventStored } from "../infrastructure/memberRepository.ts";
 import { listPhotoChannels } from "../infrastructure/messageRepository.ts";
 import { findMessage } from "../infrastructure/messageViews.ts";
+import { isReportCopyPhoto } from "../infrastructure/reportCopyRepository.ts";
 
 /** The input of a use case in which `user` acts on one message. */
 export interface MessageInput {
@@ -26,14 +25,14 @@ export async function isChannelMember(executor: Executor, user: User, channel: s
   const isStaff = user.role === "staff";
 
   if (attendeeId === undefined) {
-    if (isStaff) return (await executor.$count(events, eq(events.id, eventId))) > 0;
+    if (isStaff) return isEventStored(executor, eventId);
     const booking = await findActiveBooking(executor, eventId, user.id);
     return booking !== undefined && isBookingConfirmed(booking);
   }
 
   const isParty = attendeeId === user.id || (isStaff && (await findUser(executor, attendeeId)) !== undefined);
   if (!isParty) return false;
-  // A booking of any status opens the admin chat. One that has messages also outlives a transfer.
+  // A booking of any status grants access to the admin chat. A chat with messages stays open after a transfer.
   return Boolean(
     (await findLatestBooking(executor, eventId, attendeeId)) ?? (await findAdminChat(executor, channel))
   );
@@ -59,8 +58,9 @@ export async function requireVisibleMessage(
 }
 
 export async function canViewChatPhoto(executor: Executor, user: User, photoId: string): Promise<boolean> {
-  for (const channel of await listPhotoChannels(executor, getPhotoUrl(photoId))) {
+  const photoUrl = getPhotoUrl(photoId);
+  for (const channel of await listPhotoChannels(executor, photoUrl)) {
     if (await isChannelMember(executor, user, channel)) return true;
   }
-  return false;
+  return user.role === "staff" && isReportCopyPhoto(executor, photoUrl);
 }

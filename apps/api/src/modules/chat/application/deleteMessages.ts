@@ -7,25 +7,38 @@ import type { Dependencies } from "../../../dependencies.ts";
 import { publishSignal } from "../../../realtime/signals.ts";
 import { deletePhoto, getPhotoId } from "../../photos/index.ts";
 import { deleteTranslations } from "../../translations/index.ts";
-import { deleteUserAdminChats } from "../infrastructure/adminChatRepository.ts";
+import { deleteUserAdminChats, recalculateAttendeeSequence } from "../infrastructure/adminChatRepository.ts";
 import { reserveRevisions } from "../infrastructure/counterRepository.ts";
-import { clearMessages, listPhotoChannels, listUserMessages } from "../infrastructure/messageRepository.ts";
+import {
+  clearMessages,
+  deleteSendHistory,
+  listPhotoChannels,
+  listUserMessages
+} from "../infrastructure/messageRepository.ts";
 import { deleteMutes } from "../infrastructure/muteRepository.ts";
 import { deleteUserReadCursors } from "../infrastructure/readCursorRepository.ts";
-import { deleteReports } from "../infrastructure/reportRepository.ts";
 import { channelChangedSignal, chatsChangedSignal } from "../infrastructure/signals.ts";
 import { requireVisibleMessage, type MessageInput } from "./channelAccess.ts";
+import { copyReportedMessages } from "./copyReportedMessages.ts";
+import { resolveReports } from "./resolveReports.ts";
+
+interface Deletion {
+  channel: string;
+  messageIds: string[];
+  /** A sender cannot remove a report. A deletion by staff resolves it. */
+  isBySender: boolean;
+  now: Date;
+}
 
 async function eraseMessages(
   transaction: Transaction,
-  channel: string,
-  messageIds: string[],
-  now: Date
+  { channel, messageIds, isBySender, now }: Deletion
 ): Promise<void> {
   const revision = await reserveRevisions(transaction, channel, messageIds.length);
+  if (isBySender) await copyReportedMessages(transaction, messageIds, now);
   await clearMessages(transaction, { messageIds, lastRevision: revision, now });
   await deleteTranslations(transaction, messageIds);
-  await deleteReports(transaction, messageIds);
+  await recalculateAttendeeSequence(transaction, channel);
   await publishSignal(transaction, channelChangedSignal, { channel, revision });
   await publishSignal(transaction, chatsChangedSignal, { eventId: parseChannel(channel).eventId });
 }
@@ -37,14 +50,17 @@ export async function deleteMessage(
 ): Promise<Message> {
   const { user, messageId } = input;
   const message = await requireVisibleMessage(database, input);
-  if (message.senderId !== user.id && user.role !== "staff") {
+  const { channel, photoUrl } = message;
+  const isBySender = message.senderId === user.id;
+  if (!isBySender && user.role !== "staff") {
     throw new AppError("FORBIDDEN", `user ${user.id} is not the sender of message ${messageId}`);
   }
-  if (message.deletedAt) return message;
 
   return runTransaction(database, async (transaction) => {
-    await eraseMessages(transaction, message.channel, [messageId], clock.now());
-    const { photoUrl } = message;
+    if (!message.deletedAt) {
+      await eraseMessages(transaction, { channel, messageIds: [messageId], isBySender, now: clock.now() });
+    }
+    if (!isBySender) await resolveReports(transaction, message);
     if (photoUrl && (await listPhotoChannels(transaction, photoUrl)).length === 0) {
       await deletePhoto(transaction, getPhotoId(photoUrl), "private");
     }
@@ -52,7 +68,7 @@ export async function deleteMessage(
   });
 }
 
-/** Part of account deletion, which also deletes the user's photos. Channels are locked in name order. */
+/** Part of account deletion, which deletes the user's photos afterwards. Channels are locked in name order. */
 export async function deleteUserChatData(transaction: Transaction, userId: string, now: Date): Promise<void> {
   const messagesByChannel = Map.groupBy(
     await listUserMessages(transaction, userId),
@@ -60,9 +76,10 @@ export async function deleteUserChatData(transaction: Transaction, userId: strin
   );
   for (const [channel, channelMessages] of messagesByChannel) {
     const messageIds = channelMessages.map((message) => message.id);
-    await eraseMessages(transaction, channel, messageIds, now);
+    await eraseMessages(transaction, { channel, messageIds, isBySender: true, now });
   }
   await deleteUserAdminChats(transaction, userId);
   await deleteUserReadCursors(transaction, userId);
+  await deleteSendHistory(transaction, userId);
   await deleteMutes(transaction, userId);
 }

@@ -1,4 +1,3 @@
-import { isEventChannel } from "@rueda/shared/rules/chatChannels";
 import type { User } from "@rueda/shared/schemas/accounts";
 import type { Message, MessageListQuery } from "@rueda/shared/schemas/chat";
 
@@ -8,10 +7,6 @@ import type { Dependencies } from "../../../dependencies.ts";
 import { listMessagesAfter, listMessagesBefore } from "../infrastructure/messageViews.ts";
 import { listFurthestCursors } from "../infrastructure/readCursorRepository.ts";
 import { requireChannelMember } from "./channelAccess.ts";
-
-// The longest `readBy`. Listing 2,000 readers would add 78 KB to every message.
-const MAX_EVENT_READER_COUNT = 10;
-const MAX_ADMIN_READER_COUNT = 200;
 
 /** Returns undefined for a page that moves backward. */
 function getForwardRange({ cursor, afterSequence, afterRevision }: MessageListQuery) {
@@ -47,11 +42,7 @@ export async function listMessages(
   await requireChannelMember(database, user, channel);
   const [page, cursors] = await Promise.all([
     loadPage(database, channel, query),
-    listFurthestCursors(
-      database,
-      channel,
-      isEventChannel(channel) ? MAX_EVENT_READER_COUNT : MAX_ADMIN_READER_COUNT
-    )
+    listFurthestCursors(database, channel)
   ]);
 
   const data = page.data.map((message) => ({

@@ -12,12 +12,8 @@ import { publishSignal } from "../../../realtime/signals.ts";
 import { isMessageDeleted } from "../infrastructure/messageRepository.ts";
 import { listMessagesByIds } from "../infrastructure/messageViews.ts";
 import { filterMutedUserIds } from "../infrastructure/muteRepository.ts";
-import {
-  deleteReports,
-  insertReport,
-  listFirstReports,
-  listReports
-} from "../infrastructure/reportRepository.ts";
+import { listReportCopies } from "../infrastructure/reportCopyRepository.ts";
+import { insertReport, listFirstReports, listReports } from "../infrastructure/reportRepository.ts";
 import { chatsChangedSignal } from "../infrastructure/signals.ts";
 import { requireVisibleMessage, type MessageInput } from "./channelAccess.ts";
 
@@ -37,21 +33,16 @@ export async function reportMessage(
   });
 }
 
-export async function dismissReports({ database }: Dependencies, input: MessageInput): Promise<void> {
-  const { id, channel } = await requireVisibleMessage(database, input);
-  await deleteReports(database, [id]);
-  await publishSignal(database, chatsChangedSignal, { eventId: parseChannel(channel).eventId });
-}
-
 export async function listReportedMessages(
   { database }: Dependencies,
   { eventId, query }: { eventId: string; query: PageQuery }
 ): Promise<Page<ReportedMessage>> {
   const page = await listFirstReports(database, eventId, query);
   const messageIds = page.data.map((report) => report.messageId);
-  const [messages, reports] = await Promise.all([
+  const [messages, reports, copies] = await Promise.all([
     listMessagesByIds(database, messageIds),
-    listReports(database, messageIds)
+    listReports(database, messageIds),
+    listReportCopies(database, messageIds)
   ]);
   const senderIds = messages.map((message) => message.senderId);
   const mutedIds = await filterMutedUserIds(database, eventId, senderIds);
@@ -60,8 +51,9 @@ export async function listReportedMessages(
     const reasons = reports
       .filter((report) => report.messageId === message.id)
       .map((report) => report.reason);
+    const copy = copies.find(({ messageId }) => messageId === message.id);
     return {
-      message,
+      message: { ...message, ...copy },
       reportCount: reasons.length,
       reasons: uniq(reasons),
       isSenderMuted: mutedIds.includes(message.senderId)

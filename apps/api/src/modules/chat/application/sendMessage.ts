@@ -2,7 +2,6 @@ import { isEventChannel } from "@rueda/shared/rules/chatChannels";
 import type { User } from "@rueda/shared/schemas/accounts";
 import type { Message, MessageFrame, QuotedMessage } from "@rueda/shared/schemas/chat";
 import { parseChannel } from "@rueda/shared/schemas/realtime";
-import { subSeconds } from "date-fns/subSeconds";
 
 import { AppError, createNotFoundError } from "../../../appError.ts";
 import type { Executor } from "../../../database/connection.ts";
@@ -16,9 +15,6 @@ import { getSendState } from "../infrastructure/messageRepository.ts";
 import { findMessage } from "../infrastructure/messageViews.ts";
 import { requireChannelMember } from "./channelAccess.ts";
 import { storeMessage } from "./storeMessage.ts";
-
-/** Applies per user, across channels and processes. Staff are exempt. */
-export const SEND_LIMIT = { messageCount: 30, windowSeconds: 30 };
 
 interface SendInput {
   user: User;
@@ -78,35 +74,24 @@ async function resolveRepeat(executor: Executor, { user, frame }: SendInput): Pr
 export async function sendMessage(dependencies: Dependencies, input: SendInput): Promise<SendResult> {
   const { database, clock } = dependencies;
   const { user, frame } = input;
-  const now = clock.now();
 
-  const [{ isStored, isMuted, recentMessageCount }] = await Promise.all([
+  const [{ isStored, isMuted }] = await Promise.all([
     getSendState(database, {
       messageId: frame.id,
       senderId: user.id,
-      eventId: parseChannel(frame.channel).eventId,
-      windowStart: subSeconds(now, SEND_LIMIT.windowSeconds).toISOString(),
-      now: now.toISOString()
+      eventId: parseChannel(frame.channel).eventId
     }),
     requireChannelMember(database, user, frame.channel)
   ]);
   if (isStored) return resolveRepeat(database, input);
 
-  if (user.role !== "staff") {
-    if (isMuted && isEventChannel(frame.channel)) {
-      throw new AppError("CHAT_MUTED", `user ${user.id} is muted in channel ${frame.channel}`);
-    }
-    if (recentMessageCount >= SEND_LIMIT.messageCount) {
-      throw new AppError(
-        "RATE_LIMITED",
-        `more than ${SEND_LIMIT.messageCount} messages in ${SEND_LIMIT.windowSeconds} seconds`
-      );
-    }
+  if (isMuted && isEventChannel(frame.channel) && user.role !== "staff") {
+    throw new AppError("CHAT_MUTED", `user ${user.id} is muted in channel ${frame.channel}`);
   }
 
   try {
     return {
-      message: await storeMessage(dependencies, await buildMessage(database, input, now)),
+      message: await storeMessage(dependencies, await buildMessage(database, input, clock.now())),
       isRepeat: false
     };
   } catch (error) {

@@ -1,12 +1,14 @@
 import type { Message } from "@rueda/shared/schemas/chat";
 import { parseChannel } from "@rueda/shared/schemas/realtime";
 
+import { AppError } from "../../../appError.ts";
 import { runTransaction, type Executor } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { publishSignal } from "../../../realtime/signals.ts";
 import { findUser } from "../../accounts/index.ts";
 import { pushToUsers } from "../../notifications/index.ts";
 import { photoLabels, replyTitles } from "../domain/pushTexts.ts";
+import { SEND_LIMIT } from "../domain/sendLimit.ts";
 import { recordLastMessage } from "../infrastructure/adminChatRepository.ts";
 import { appendMessage, type UnnumberedMessage } from "../infrastructure/appendMessage.ts";
 import { listBlockedIds, listStaffIds } from "../infrastructure/memberRepository.ts";
@@ -29,6 +31,18 @@ async function listPushRecipientIds(
   return (await listBlockedIds(executor, recipient.id)).includes(senderId) ? [] : [recipient.id];
 }
 
+async function appendWithinLimit(executor: Executor, newMessage: UnnumberedMessage): Promise<Message> {
+  const message = await appendMessage(executor, newMessage);
+  if (message) return message;
+  if (!(await findUser(executor, newMessage.senderId))) {
+    throw new AppError("UNAUTHENTICATED", `the account of user ${newMessage.senderId} is deleted`);
+  }
+  throw new AppError(
+    "RATE_LIMITED",
+    `more than ${SEND_LIMIT.messageCount} messages in ${SEND_LIMIT.windowSeconds} seconds`
+  );
+}
+
 /** Commits a message together with its pushes and its entry in the staff inbox. */
 export async function storeMessage(
   dependencies: Dependencies,
@@ -38,7 +52,7 @@ export async function storeMessage(
   const { channel, senderName, text } = newMessage;
   const { eventId, attendeeId } = parseChannel(channel);
   const userIds = await listPushRecipientIds(database, newMessage);
-  if (!attendeeId && userIds.length === 0) return appendMessage(database, newMessage);
+  if (!attendeeId && userIds.length === 0) return appendWithinLimit(database, newMessage);
 
   return runTransaction(database, async (transaction) => {
     // Pushes are enqueued first, because the channel is locked from `appendMessage` until the commit.
@@ -50,7 +64,7 @@ export async function storeMessage(
         body: text ?? photoLabels[language]
       })
     });
-    const message = await appendMessage(transaction, newMessage);
+    const message = await appendWithinLimit(transaction, newMessage);
     if (attendeeId) {
       await recordLastMessage(transaction, { eventId, attendeeId, message });
       await publishSignal(transaction, chatsChangedSignal, { eventId });

@@ -3,6 +3,7 @@ import {
   adminChatSchema,
   channelParamsSchema,
   chatSummarySchema,
+  eventStaffChatSummarySchema,
   eventUserParamsSchema,
   messageListQuerySchema,
   messageSchema,
@@ -21,10 +22,11 @@ import {
 import { TranslationCache } from "../../translations/index.ts";
 import { deleteMessage } from "../application/deleteMessages.ts";
 import { listMessages } from "../application/listMessages.ts";
-import { getAdminChat, listChatSummaries } from "../application/readChats.ts";
+import { getAdminChat, getChatSummary, listChatSummaries } from "../application/readChats.ts";
 import { translateMessage } from "../application/translateMessage.ts";
 import { countUnreadAdminChats, listAdminChats } from "../infrastructure/adminChatRepository.ts";
 import { countReportedMessages } from "../infrastructure/reportRepository.ts";
+import { listStaffChatSummaries } from "../infrastructure/summaryViews.ts";
 
 export function registerChatRoutes(app: App, dependencies: Dependencies): void {
   const { database } = dependencies;
@@ -35,6 +37,14 @@ export function registerChatRoutes(app: App, dependencies: Dependencies): void {
     { schema: { params: idParamsSchema, response: buildResponseSchema(chatSummarySchema.array()) } },
     async ({ user, params }) => ({
       data: await listChatSummaries(dependencies, { user, eventId: params.id })
+    })
+  );
+
+  app.get(
+    "/channels/:channel",
+    { schema: { params: channelParamsSchema, response: buildResponseSchema(chatSummarySchema) } },
+    async ({ user, params }) => ({
+      data: await getChatSummary(dependencies, { user, channel: params.channel })
     })
   );
 
@@ -86,6 +96,12 @@ export function registerChatRoutes(app: App, dependencies: Dependencies): void {
     async ({ params }) => ({
       data: await getAdminChat(dependencies, { eventId: params.id, attendeeId: params.userId })
     })
+  );
+
+  app.get(
+    "/staff-chat-summaries",
+    { config: staffAccess, schema: { response: buildResponseSchema(eventStaffChatSummarySchema.array()) } },
+    async () => ({ data: await listStaffChatSummaries(database) })
   );
 
   app.get(

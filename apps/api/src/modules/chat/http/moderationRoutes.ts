@@ -5,7 +5,8 @@ import { reportedMessageSchema, reportRequestSchema } from "@rueda/shared/schema
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { buildPageResponseSchema, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
-import { dismissReports, listReportedMessages, reportMessage } from "../application/reportMessages.ts";
+import { listReportedMessages, reportMessage } from "../application/reportMessages.ts";
+import { dismissReports } from "../application/resolveReports.ts";
 import { setMuted } from "../application/setMuted.ts";
 import { listMutedUsers } from "../infrastructure/muteRepository.ts";
 

@@ -1,6 +1,6 @@
 import { MAX_UNREAD_COUNT, type AdminChatItem, type Message } from "@rueda/shared/schemas/chat";
 import type { PageQuery } from "@rueda/shared/schemas/fields";
-import { and, desc, eq, gt, sql } from "drizzle-orm";
+import { and, desc, eq, gt, isNull, max, sql, type SQLWrapper } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
 import type { Executor, Transaction } from "../../../database/connection.ts";
@@ -34,6 +34,24 @@ export async function recordLastMessage(
         activityNumber: sql`excluded.activity_number`
       }
     });
+}
+
+/** After a deletion, so that a chat whose unread messages are all deleted no longer counts as unread. */
+export async function recalculateAttendeeSequence(transaction: Transaction, channel: string): Promise<void> {
+  const latestSequence = transaction
+    .select({ sequence: max(messages.sequence) })
+    .from(messages)
+    .where(
+      and(
+        eq(messages.channel, channel),
+        eq(messages.senderId, adminChats.attendeeId),
+        isNull(messages.deletedAt)
+      )
+    );
+  await transaction
+    .update(adminChats)
+    .set({ attendeeSequence: sql`coalesce(${latestSequence}, 0)` })
+    .where(eq(adminChats.channel, channel));
 }
 
 export async function advanceStaffReadSequence(
@@ -79,8 +97,8 @@ export async function listAdminChats(
   return buildPage(items, pageQuery, (item) => item.inboxRank);
 }
 
-/** Counts up to `MAX_UNREAD_COUNT`. */
-export async function countUnreadAdminChats(executor: Executor, eventId: string): Promise<number> {
+/** Counts up to `MAX_UNREAD_COUNT`. Await the result, or select it as a correlated subquery. */
+export function countUnreadAdminChats(executor: Executor, eventId: string | SQLWrapper) {
   const unreadChats = executor
     .select({ inboxRank: adminChats.inboxRank })
     .from(adminChats)

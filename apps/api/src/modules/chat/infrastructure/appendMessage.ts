@@ -1,56 +1,100 @@
 import type { Message } from "@rueda/shared/schemas/chat";
-import { sql } from "drizzle-orm";
+import { subSeconds } from "date-fns/subSeconds";
+import { and, eq, getTableColumns, isNull, sql } from "drizzle-orm";
+import { mapValues } from "es-toolkit";
 
-import { AppError } from "../../../appError.ts";
 import { prepareQuery, type Executor } from "../../../database/connection.ts";
-import { NOTIFY_CHANNEL } from "../../../realtime/signals.ts";
+import { buildNotifyCall } from "../../../realtime/signals.ts";
+import { users } from "../../accounts/index.ts";
+import { SEND_LIMIT } from "../domain/sendLimit.ts";
 import { channelChangedSignal } from "./signals.ts";
+import { channelCounters, messages, sendHistories } from "./tables.ts";
 
 /** Leaves room for the envelope within the 8,000 bytes that NOTIFY allows. */
 const MAX_INLINE_MESSAGE_BYTES = 7_000;
 
-export type UnnumberedMessage = Omit<Message, "sequence" | "revision">;
+/** It includes every column of `messages`, so a new column is a type error until the caller supplies it. */
+export type UnnumberedMessage = Omit<Message & typeof messages.$inferSelect, "sequence" | "revision">;
 
 const { placeholder } = sql;
 
-const insertAndNotify = prepareQuery("append_message", (executor) => {
-  const numberColumns = {
-    sequence: sql<number>`sequence`.as("sequence"),
-    revision: sql<number>`revision`.as("revision")
-  };
-
-  // The sender is locked before the counter, in the same order as in account deletion.
-  const counter = executor.$with("counter", numberColumns).as(sql`
-    insert into channel_counters (channel, sequence, revision)
-    select ${placeholder("channel")}, 1, 1 from users
-    where id = ${placeholder("senderId")} and deleted_at is null for key share
-    on conflict (channel) do update
-    set sequence = channel_counters.sequence + 1, revision = channel_counters.revision + 1
-    returning *`);
-
-  const inserted = executor.$with("inserted", numberColumns).as(sql`
-    insert into messages (id, channel, sequence, revision, sender_id, text, photo_url, photo_aspect_ratio, reply_to_id, sent_at)
-    select ${placeholder("id")}, channel, sequence, revision, ${placeholder("senderId")}, ${placeholder("text")},
-      ${placeholder("photoUrl")}, ${placeholder("photoAspectRatio")}, ${placeholder("replyToId")}, ${placeholder("sentAt")}
-    from counter
-    returning channel, sequence, revision`);
-
-  const signal = sql`jsonb_build_object('name', ${channelChangedSignal.name}::text, 'payload', jsonb_build_object(
-    'channel', channel,
-    'revision', revision,
-    'message', ${placeholder("inlineJson")}::jsonb || jsonb_build_object('sequence', sequence, 'revision', revision)))`;
+/** Returns no row for a sender who is deleted or at the send limit. It locks the sender before the channel, as account deletion does. */
+function buildSendHistoryUpsert(executor: Executor) {
+  const { sendTimes } = sendHistories;
+  const sentAt = placeholder("sentAt");
+  const sender = executor
+    .select({ userId: users.id, sendTimes: sql`array[${sentAt}::timestamptz]`.as("send_times") })
+    .from(users)
+    .where(and(eq(users.id, placeholder("senderId")), isNull(users.deletedAt)))
+    .for("share");
+  const isAtLimit = sql`${sendTimes}[${SEND_LIMIT.messageCount}] between ${placeholder("windowStart")} and ${sentAt}`;
 
   return executor
-    .with(counter, inserted)
-    .select({ ...numberColumns, notification: sql`pg_notify(${NOTIFY_CHANNEL}, ${signal}::text)` })
+    .insert(sendHistories)
+    .select(sender)
+    .onConflictDoUpdate({
+      target: sendHistories.userId,
+      set: { sendTimes: sql`(excluded.send_times || ${sendTimes})[1:${SEND_LIMIT.messageCount}]` },
+      setWhere: sql`${placeholder("isFromStaff")} or (${isAtLimit}) is not true`
+    })
+    .returning();
+}
+
+const insertAndNotify = prepareQuery("append_message", (executor) => {
+  const acceptedSend = executor.$with("accepted_send").as(buildSendHistoryUpsert(executor));
+
+  const firstNumbers = { sequence: sql`1`.as("sequence"), revision: sql`1`.as("revision") };
+  const counter = executor.$with("counter").as(
+    executor
+      .insert(channelCounters)
+      .select(
+        executor
+          .select({ channel: sql`${placeholder("channel")}`.as("channel"), ...firstNumbers })
+          .from(acceptedSend)
+      )
+      .onConflictDoUpdate({
+        target: channelCounters.channel,
+        set: {
+          sequence: sql`${channelCounters.sequence} + 1`,
+          revision: sql`${channelCounters.revision} + 1`
+        }
+      })
+      .returning()
+  );
+
+  const values = mapValues(getTableColumns(messages), (_column, name) => sql`${placeholder(name)}`.as(name));
+  const inserted = executor.$with("inserted").as(
+    executor
+      .insert(messages)
+      .select(
+        executor.select({ ...values, sequence: counter.sequence, revision: counter.revision }).from(counter)
+      )
+      .returning()
+  );
+
+  const { channel, sequence, revision } = inserted;
+  const message = sql`${placeholder("inlineJson")}::jsonb || jsonb_build_object('sequence', ${sequence}, 'revision', ${revision})`;
+  const payload = sql`jsonb_build_object('channel', ${channel}, 'revision', ${revision}, 'message', ${message})`;
+
+  return executor
+    .with(acceptedSend, counter, inserted)
+    .select({ sequence, revision, notification: buildNotifyCall(channelChangedSignal, payload) })
     .from(inserted);
 });
 
-/** Numbers, stores and signals a message in one statement, so no round trip happens under the counter's lock. */
-export async function appendMessage(executor: Executor, message: UnnumberedMessage): Promise<Message> {
+/**
+ * Counts, numbers, stores and signals a message in one statement: a transaction would hold the channel's lock
+ * for three more round trips. Returns undefined when the sender is deleted or at the send limit.
+ */
+export async function appendMessage(
+  executor: Executor,
+  message: UnnumberedMessage
+): Promise<Message | undefined> {
   const json = JSON.stringify(message);
-  const inlineJson = Buffer.byteLength(json) <= MAX_INLINE_MESSAGE_BYTES ? json : null;
-  const [row] = await insertAndNotify(executor).execute({ ...message, inlineJson });
-  if (!row) throw new AppError("UNAUTHENTICATED", `the account of user ${message.senderId} is deleted`);
-  return { ...message, sequence: row.sequence, revision: row.revision };
+  const [row] = await insertAndNotify(executor).execute({
+    ...message,
+    inlineJson: Buffer.byteLength(json) <= MAX_INLINE_MESSAGE_BYTES ? json : null,
+    windowStart: subSeconds(message.sentAt, SEND_LIMIT.windowSeconds).toISOString()
+  });
+  return row && { ...message, sequence: row.sequence, revision: row.revision };
 }

@@ -4,6 +4,11 @@ import type { Executor } from "../../../database/connection.ts";
 import { users } from "../../accounts/index.ts";
 import { listBlockedUsers } from "../../attendees/index.ts";
 import { bookings, isActiveBooking } from "../../bookings/index.ts";
+import { events } from "../../events/index.ts";
+
+export async function isEventStored(executor: Executor, eventId: string): Promise<boolean> {
+  return (await executor.$count(events, eq(events.id, eventId))) > 0;
+}
 
 /** The user's active booking for the event, or else the latest one. */
 export async function findLatestBooking(executor: Executor, eventId: string, userId: string) {

@@ -1,8 +1,9 @@
-import { and, between, count, eq, exists, isNull, sql } from "drizzle-orm";
+import { and, eq, exists, isNull, sql } from "drizzle-orm";
 
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
 import { getSingleRow } from "../../../database/rows.ts";
-import { chatMutes, messages } from "./tables.ts";
+import { users } from "../../accounts/index.ts";
+import { chatMutes, messages, sendHistories } from "./tables.ts";
 
 const { placeholder } = sql;
 
@@ -18,24 +19,22 @@ const selectSendState = prepareQuery("select_send_state", (executor) => {
   return executor
     .select({
       isStored: exists(storedMessage).mapWith(Boolean),
-      isMuted: exists(mute).mapWith(Boolean),
-      recentMessageCount: count()
+      isMuted: exists(mute).mapWith(Boolean)
     })
-    .from(messages)
-    .where(
-      and(
-        eq(messages.senderId, placeholder("senderId")),
-        between(messages.sentAt, placeholder("windowStart"), placeholder("now"))
-      )
-    );
+    .from(users)
+    .where(eq(users.id, placeholder("senderId")));
 });
 
-/** Reads what decides whether a member's send is a repeat, refused or accepted. */
+/** Reads whether a send is a repeat and whether its sender is muted. */
 export async function getSendState(
   executor: Executor,
-  parameters: Record<"messageId" | "senderId" | "eventId" | "windowStart" | "now", string>
+  parameters: Record<"messageId" | "senderId" | "eventId", string>
 ) {
   return getSingleRow(await selectSendState(executor).execute(parameters));
+}
+
+export async function deleteSendHistory(executor: Executor, userId: string): Promise<void> {
+  await executor.delete(sendHistories).where(eq(sendHistories.userId, userId));
 }
 
 export function listUserMessages(executor: Executor, senderId: string) {
@@ -62,6 +61,15 @@ export async function isMessageDeleted(executor: Executor, messageId: string): P
     .where(eq(messages.id, messageId))
     .for("share");
   return getSingleRow(rows).deletedAt !== null;
+}
+
+/** Waits for the reports that are being inserted, and blocks new ones until the commit. */
+export async function lockMessages(transaction: Transaction, messageIds: string[]): Promise<void> {
+  await transaction
+    .select({ id: messages.id })
+    .from(messages)
+    .where(sql`${messages.id} = any(${sql.param(messageIds)})`)
+    .for("no key update");
 }
 
 /** The messages receive consecutive revisions that end at `lastRevision`. */

@@ -1,8 +1,13 @@
+import { isEventChannel } from "@rueda/shared/rules/chatChannels";
 import { MAX_UNREAD_COUNT, type ReadCursor } from "@rueda/shared/schemas/chat";
 import { and, desc, eq, gt, isNull, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 
 import type { Executor } from "../../../database/connection.ts";
 import { messages, readCursors } from "./tables.ts";
+
+// The longest `readBy`. Listing 2,000 readers would add 78 KB to every message.
+const MAX_EVENT_READER_COUNT = 10;
+const MAX_ADMIN_READER_COUNT = 200;
 
 /** Returns the cursors that moved. A cursor never moves backward or past the channel's latest message. */
 export async function advanceReadCursors(
@@ -23,17 +28,13 @@ export async function advanceReadCursors(
   return rows;
 }
 
-export function listFurthestCursors(
-  executor: Executor,
-  channel: string,
-  limit: number
-): Promise<ReadCursor[]> {
+export function listFurthestCursors(executor: Executor, channel: string): Promise<ReadCursor[]> {
   return executor
     .select({ userId: readCursors.userId, sequence: readCursors.sequence })
     .from(readCursors)
     .where(eq(readCursors.channel, channel))
     .orderBy(desc(readCursors.sequence))
-    .limit(limit);
+    .limit(isEventChannel(channel) ? MAX_EVENT_READER_COUNT : MAX_ADMIN_READER_COUNT);
 }
 
 export async function getReadSequence(executor: Executor, channel: string, userId: string): Promise<number> {

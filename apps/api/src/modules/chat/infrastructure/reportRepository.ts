@@ -1,6 +1,6 @@
 import { MAX_UNREAD_COUNT } from "@rueda/shared/schemas/chat";
 import type { PageQuery } from "@rueda/shared/schemas/fields";
-import { and, desc, eq, inArray, lt, notExists, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, lt, notExists, sql, type SQLWrapper } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
 import type { Executor } from "../../../database/connection.ts";
@@ -18,7 +18,7 @@ export async function insertReport(
 }
 
 /** Selects the first report of each message, so that a later report does not move it between pages. */
-function selectFirstReports(executor: Executor, eventId: string, pageQuery: PageQuery) {
+function selectFirstReports(executor: Executor, eventId: string | SQLWrapper, pageQuery: PageQuery) {
   const earlierReport = executor
     .select()
     .from(earlierReports)
@@ -47,8 +47,8 @@ export async function listFirstReports(executor: Executor, eventId: string, page
   return buildPage(rows, pageQuery, (row) => row.serialNumber);
 }
 
-/** Counts up to `MAX_UNREAD_COUNT`. */
-export async function countReportedMessages(executor: Executor, eventId: string): Promise<number> {
+/** Counts up to `MAX_UNREAD_COUNT`. Await the result, or select it as a correlated subquery. */
+export function countReportedMessages(executor: Executor, eventId: string | SQLWrapper) {
   return executor.$count(
     selectFirstReports(executor, eventId, { limit: MAX_UNREAD_COUNT }).as("first_reports")
   );
@@ -62,8 +62,15 @@ export function listReports(executor: Executor, messageIds: string[]) {
     .orderBy(messageReports.serialNumber);
 }
 
-export async function deleteReports(executor: Executor, messageIds: string[]): Promise<void> {
-  await executor
-    .delete(messageReports)
+/** Returns those of `messageIds` that have an open report. */
+export async function filterReportedMessageIds(executor: Executor, messageIds: string[]): Promise<string[]> {
+  const rows = await executor
+    .selectDistinct({ messageId: messageReports.messageId })
+    .from(messageReports)
     .where(sql`${messageReports.messageId} = any(${sql.param(messageIds)})`);
+  return rows.map((row) => row.messageId);
+}
+
+export async function deleteReports(executor: Executor, messageId: string): Promise<void> {
+  await executor.delete(messageReports).where(eq(messageReports.messageId, messageId));
 }

@@ -12,9 +12,13 @@ interface BatcherOptions<Item> {
 interface Batch<Item> {
   itemsByUserId: Map<string, Item>;
   timer: NodeJS.Timeout;
+  isPreviousFlushPending: boolean;
 }
 
-/** Flushes an event chat's items at most once per interval, with one item per user. */
+/**
+ * Flushes an event chat's items at most once per interval, with one item per user. A slow flush delays the
+ * next one, so that flushes cannot accumulate.
+ */
 export class ChannelBatcher<Item extends { userId: string }> {
   readonly #options: BatcherOptions<Item>;
   readonly #batches = new Map<string, Batch<Item>>();
@@ -25,11 +29,10 @@ export class ChannelBatcher<Item extends { userId: string }> {
 
   /** The items of an admin chat, or of an event chat that was idle, are flushed at once. */
   async addItems(channel: string, items: Item[]): Promise<void> {
+    if (!isEventChannel(channel)) return this.#options.flushBatch(channel, items);
     const batch = this.#batches.get(channel);
-    if (!batch) {
-      if (isEventChannel(channel)) this.#startBatch(channel);
-      return this.#options.flushBatch(channel, items);
-    }
+    if (!batch) return this.#flushAndStartBatch(channel, items);
+
     for (const item of items) {
       const earlierItem = batch.itemsByUserId.get(item.userId);
       batch.itemsByUserId.set(
@@ -43,16 +46,24 @@ export class ChannelBatcher<Item extends { userId: string }> {
     await Promise.all([...this.#batches].map(([channel, batch]) => this.#endBatch(channel, batch)));
   }
 
-  #startBatch(channel: string): void {
+  async #flushAndStartBatch(channel: string, items: Item[]): Promise<void> {
     const batch: Batch<Item> = {
       itemsByUserId: new Map(),
-      timer: setTimeout(() => this.#endBatch(channel, batch), this.#options.intervalMs).unref()
+      isPreviousFlushPending: true,
+      timer: setInterval(() => {
+        if (!batch.isPreviousFlushPending) void this.#endBatch(channel, batch);
+      }, this.#options.intervalMs).unref()
     };
     this.#batches.set(channel, batch);
+    try {
+      await this.#options.flushBatch(channel, items);
+    } finally {
+      batch.isPreviousFlushPending = false;
+    }
   }
 
   async #endBatch(channel: string, { itemsByUserId, timer }: Batch<Item>): Promise<void> {
-    clearTimeout(timer);
+    clearInterval(timer);
     this.#batches.delete(channel);
     if (itemsByUserId.size === 0) return;
     try {

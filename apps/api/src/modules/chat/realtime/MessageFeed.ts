@@ -21,11 +21,13 @@ export class MessageFeed {
     connections.onChannelEmptied((channel) => this.#deliveredRevisions.delete(channel));
   }
 
-  /** Every change that commits after this resolves is delivered. */
-  async openChannel(channel: string): Promise<void> {
-    if (this.#deliveredRevisions.has(channel)) return;
-    const [counter] = await listChannelRevisions(this.#database, [channel]);
-    if (!this.#deliveredRevisions.has(channel)) this.#markDelivered(channel, counter?.revision ?? 0);
+  /** Every change after the returned `revision` is delivered to the channel's current subscribers. */
+  async openChannel(channel: string): Promise<{ revision: number }> {
+    if (!this.#deliveredRevisions.has(channel)) {
+      const [counter] = await listChannelRevisions(this.#database, [channel]);
+      if (!this.#deliveredRevisions.has(channel)) this.#markDelivered(channel, counter?.revision ?? 0);
+    }
+    return { revision: this.#deliveredRevisions.get(channel) ?? 0 };
   }
 
   async deliverChange({ channel, revision, message }: ChannelChange): Promise<void> {

@@ -12,6 +12,7 @@ import { publishSignal } from "../../../realtime/signals.ts";
 import { requireChannelMember } from "../application/channelAccess.ts";
 import { getTwoFurthestCursors, recordReads } from "../application/recordReads.ts";
 import { readSignal, typingSignal } from "../infrastructure/signals.ts";
+import { broadcastGradually } from "./broadcastGradually.ts";
 import { ChannelBatcher } from "./ChannelBatcher.ts";
 
 // Frames are batched twice: before the database, per process, and before the sockets, across processes.
@@ -49,7 +50,7 @@ export function registerReadFrames(app: App, dependencies: Dependencies): void {
     flushBatch(channel, cursors) {
       const [first, second] = getTwoFurthestCursors(cursors);
       if (!first) return;
-      connections.sendToChannel(channel, { type: "read", channel, ...first });
+      void broadcastGradually(connections, { type: "read", channel, ...first });
       // Only the owner of the first cursor learns anything from the second.
       for (const connection of connections.byUserId.get(first.userId)) {
         if (second && connection.channels.has(channel))
@@ -79,7 +80,7 @@ export function registerTypingFrames({ realtime }: App, dependencies: Dependenci
     logger,
     intervalMs: BROADCAST_INTERVAL_MS,
     flushBatch: (channel, users) =>
-      realtime.connections.sendToChannel(channel, {
+      void broadcastGradually(realtime.connections, {
         type: "typing",
         channel,
         users: users.slice(-MAX_TYPING_USER_COUNT)

@@ -51,6 +51,7 @@ export const exportSections: Record<string, ExportSection> = {
     parentColumn: "channel"
   },
   readCursors: { table: "read_cursors", userColumns: ["user_id"] },
+  sendHistories: { table: "send_histories", userColumns: ["user_id"] },
   messageReports: { table: "message_reports", userColumns: ["reporter_id"] },
   chatMutes: { table: "chat_mutes", userColumns: ["user_id"] },
 

@@ -1,11 +1,13 @@
 import type { PhotoSize } from "@rueda/shared/schemas/photos";
-import { and, eq, lt, ne, notExists, sql, sum } from "drizzle-orm";
+import { and, eq, getTableColumns, lt, ne, notExists, sql, sum } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 
 import { prepareQuery, type Executor } from "../../../database/connection.ts";
 import { getSingleRow } from "../../../database/rows.ts";
 import { PHOTO_URL_PREFIX } from "../domain/photoUrl.ts";
 import { photos, type PhotoUsage } from "./tables.ts";
+
+const NO_OWNER_ID = "00000000-0000-0000-0000-000000000000";
 
 const metadataColumns = {
   id: photos.id,
@@ -29,6 +31,21 @@ const selectPhoto = prepareQuery("select_photo", (executor) =>
 
 export async function insertPhoto(executor: Executor, photo: typeof photos.$inferInsert) {
   return getSingleRow(await executor.insert(photos).values(photo).returning(metadataColumns));
+}
+
+/** Returns the id of a private copy that belongs to no user, or undefined when `photoId` is unknown. */
+export async function copyPhoto(executor: Executor, photoId: string): Promise<string | undefined> {
+  const copiedRow = executor
+    .select({
+      ...getTableColumns(photos),
+      id: sql<string>`gen_random_uuid()`.as("id"),
+      ownerId: sql<string>`${NO_OWNER_ID}::uuid`.as("owner_id"),
+      usage: sql<PhotoUsage>`'private'`.as("usage")
+    })
+    .from(photos)
+    .where(eq(photos.id, photoId));
+  const [copy] = await executor.insert(photos).select(copiedRow).returning({ id: photos.id });
+  return copy?.id;
 }
 
 export async function findPhoto(executor: Executor, photoId: string) {

@@ -8,7 +8,7 @@ export const translations = pgTable(
     recordId: uuid().notNull(),
     field: text({ enum: ["text", "title", "body"] }).notNull(),
     target: text({ enum: languages }).notNull(),
-    source: text({ enum: languages }).notNull(),
+    source: text().notNull(),
     /** True when the translator detected `source`. */
     isDetected: boolean().notNull().default(false),
     text: text().notNull()
