@@ -34,6 +34,16 @@ async function addPoint(page: Page) {
 export const scenarios: Scenario[] = [
   { name: "map", ...hubMap },
   { name: "sharing", ...hubMap, steps: enableSharing },
+  {
+    name: "switch-off-failed",
+    ...hubMap,
+    async steps(page) {
+      await enableSharing(page);
+      await page.route("**/location-share", (route) => route.fulfill({ status: 500, json: {} }));
+      await page.getByRole("switch", { name: "Share my location" }).click();
+      await page.getByText("We'll keep trying").waitFor();
+    }
+  },
   { name: "selected-member", ...hubMap, steps: (page) => pressButton(page, /María.*updated/) },
   { name: "editor", ...editor },
   { name: "new-point", ...editor, steps: addPoint },

@@ -1,11 +1,15 @@
-import { useUpdateBusPositionMutation } from "../api/busApi";
+import { useStopBroadcastMutation, useUpdateBusPositionMutation } from "../api/busApi";
 import { isPermanentError } from "../api/client/ApiError";
 import { useDeviceServices } from "../device/DeviceServicesProvider";
 import { useAppSelector, useAppStore } from "../hooks/useAppStore";
 import { useForegroundInterval } from "../hooks/useForegroundInterval";
 import { useKeepAwake } from "../hooks/useKeepAwake";
 import { useToast } from "../hooks/useToast";
-import { broadcastStopped, selectBroadcastRouteId } from "../store/bus/busBroadcastSlice";
+import {
+  broadcastPermissionRevoked,
+  broadcastStopped,
+  selectBroadcastRouteId
+} from "../store/bus/busBroadcastSlice";
 
 const BROADCAST_INTERVAL_MS = 15_000;
 
@@ -14,11 +18,19 @@ function BusPositionSender({ routeId }: { routeId: string }) {
   const { showError } = useToast();
   const store = useAppStore();
   const [updateBusPosition] = useUpdateBusPositionMutation();
+  const [stopBroadcast] = useStopBroadcastMutation();
 
   // Location is read in the foreground only, so a locked screen would pause the broadcast.
   useKeepAwake(routeId);
 
   useForegroundInterval(async () => {
+    if ((await location.getPermission()) !== "granted") {
+      store.dispatch(broadcastPermissionRevoked(routeId));
+      showError({ code: "LOCATION_PERMISSION_REVOKED" });
+      await stopBroadcast(routeId);
+      return;
+    }
+
     // Without a fix, attendees keep the previous position and see its age.
     const coordinates = await location.getCurrentPosition().catch(() => null);
     if (!coordinates || selectBroadcastRouteId(store.getState()) !== routeId) return;

@@ -1,3 +1,5 @@
+import { isHubOpen } from "@rueda/shared/rules/eventTime";
+import { useEffect } from "react";
 import { isPermanentError } from "../api/client/ApiError";
 import {
   useListLocationSharesQuery,
@@ -5,10 +7,15 @@ import {
   useUpdateSharedPositionMutation
 } from "../api/locationsApi";
 import { useDeviceServices } from "../device/DeviceServicesProvider";
-import { useAppSelector, useAppStore } from "../hooks/useAppStore";
+import { useCachedEntryBookings } from "../hooks/checkIn/useCachedEntryBookings";
+import { useHasSharingEnded } from "../hooks/locations/useHasSharingEnded";
+import { useAppDispatch, useAppSelector, useAppStore } from "../hooks/useAppStore";
 import { useForegroundInterval } from "../hooks/useForegroundInterval";
 import { useNetworkStatus } from "../hooks/useNetworkStatus";
+import { useNow } from "../hooks/useNow";
+import { useToast } from "../hooks/useToast";
 import {
+  permissionRevoked,
   selectPendingStopEventIds,
   selectSharingEventIds,
   sharingStopRequested
@@ -19,12 +26,15 @@ const STOP_RETRY_INTERVAL_MS = 20_000;
 
 function PositionSender({ eventId }: { eventId: string }) {
   const { location } = useDeviceServices();
+  const { showError } = useToast();
   const store = useAppStore();
   const [updateSharedPosition] = useUpdateSharedPositionMutation();
 
   useForegroundInterval(async () => {
     if ((await location.getPermission()) !== "granted") {
       store.dispatch(sharingStopRequested(eventId));
+      store.dispatch(permissionRevoked());
+      showError({ code: "LOCATION_PERMISSION_REVOKED" });
       return;
     }
 
@@ -48,13 +58,28 @@ function StopSender({ eventId }: { eventId: string }) {
   return null;
 }
 
+function SharingExpiry({ eventId }: { eventId: string }) {
+  const dispatch = useAppDispatch();
+  const hasEnded = useHasSharingEnded(eventId);
+
+  useEffect(() => {
+    if (hasEnded) dispatch(sharingStopRequested(eventId));
+  }, [dispatch, eventId, hasEnded]);
+
+  return null;
+}
+
 /** Sends the user's position while sharing is on, and each switch-off until the server confirms it. */
 export function LocationSharingTask() {
-  useListLocationSharesQuery();
+  const now = useNow();
+  const hasOpenHub = useCachedEntryBookings().some(({ event }) => isHubOpen(event, now));
   const { isOffline } = useNetworkStatus();
   const sharingEventIds = useAppSelector(selectSharingEventIds);
   const pendingStopEventIds = useAppSelector(selectPendingStopEventIds);
-  if (isOffline) return null;
+  useListLocationSharesQuery(undefined, { skip: !hasOpenHub });
+
+  // Online, the server ends sharing by refusing a position, whatever the phone's clock shows.
+  if (isOffline) return sharingEventIds.map((eventId) => <SharingExpiry key={eventId} eventId={eventId} />);
 
   return (
     <>

@@ -196,6 +196,19 @@ describe("Bus editor", () => {
     expect(services.keepAwakeTags.size).toBe(0);
   });
 
+  test("stops and explains when the location permission is revoked", async () => {
+    const { services, listRoutes } = await renderEditor();
+    await switchBroadcastOn();
+
+    await setAppState("background");
+    services.location.setPermission("denied");
+    await setAppState("active");
+
+    expect(await screen.findByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
+    expect(screen.queryByText(BROADCAST_INDICATOR)).toBeNull();
+    await waitFor(async () => expect(await listRoutes()).toMatchObject([{ broadcaster: null }]));
+  });
+
   test("does not start without a position fix", async () => {
     const { services } = await renderEditor();
     services.location.getCurrentPosition.mockRejectedValue(new Error("location services are disabled"));

@@ -1,11 +1,15 @@
 import { requireData } from "@rueda/dev-api/client/ApiClient";
 import { connectUsers } from "@rueda/dev-api/client/connectUsers";
+import { getEventEnd } from "@rueda/shared/rules/eventTime";
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { addHours } from "date-fns/addHours";
+import { subHours } from "date-fns/subHours";
 import { locationsApi } from "../../src/api/locationsApi";
 import { createFakeDeviceServices } from "../support/fakeDeviceServices";
 import { fillField, pressButton, pressText, setSwitch } from "../support/interactions";
 import { network } from "../support/network";
 import { renderApp, setAppState } from "../support/renderApp";
+import { setDeviceTime } from "../support/setDeviceTime";
 import { fixtures } from "../support/testApi";
 
 const SHARING_SWITCH = "Share my location";
@@ -198,6 +202,63 @@ describe("Share my location", () => {
     await setAppState("active");
 
     await waitFor(async () => expect(await listPositions(fixture.bruno, fixture.event)).toEqual([]));
+  });
+
+  test("explains a revoked permission and links to Settings", async () => {
+    const { services } = await renderSharingApp(await createMapFixture());
+
+    await setAppState("background");
+    services.location.setPermission("denied");
+    await setAppState("active");
+    await pressButton("Open Settings");
+
+    expect(screen.getAllByText(/lost the location permission/)).not.toHaveLength(0);
+    expect(services.links.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test("says that the position is still visible until a refused switch-off succeeds", async () => {
+    const fixture = await createMapFixture();
+    await renderSharingApp(fixture);
+    const restoreRoute = network.interceptRoute(`PUT /events/${fixture.event.id}/location-share`, {
+      status: 500
+    });
+    await setSwitch(SHARING_SWITCH, false);
+    await screen.findByText(/your group can still see your last position/);
+
+    restoreRoute();
+    await setAppState("background");
+    await setAppState("active");
+
+    await waitFor(() => expect(screen.queryByText(/last position/)).toBeNull());
+    expect(await listPositions(fixture.bruno, fixture.event)).toEqual([]);
+  });
+
+  test("ends sharing and removes the group's markers after the event's last midnight, offline", async () => {
+    const fixture = await createMapFixture();
+    await enableSharing(fixture.bruno, fixture.event);
+    const eventEnd = getEventEnd(await requireData(fixture.ana.get(`/events/${fixture.event.id}`)));
+    // A session that runs past midnight keeps the hub open.
+    const session = {
+      title: "Farewell social",
+      room: ballroom.name,
+      start: subHours(eventEnd, 1),
+      end: addHours(eventEnd, 3)
+    };
+    await requireData(fixtures.staff.post(`/events/${fixture.event.id}/programme`, session));
+    const setIntervalSpy = jest.spyOn(globalThis, "setInterval");
+    const { services } = await renderSharingApp(fixture);
+    await screen.findByText("Bruno");
+    await network.setOffline(true);
+    const clockTimers = setIntervalSpy.mock.calls.filter(([, intervalMs]) => intervalMs === 30_000);
+    setIntervalSpy.mockRestore();
+
+    setDeviceTime(eventEnd.toISOString());
+    await act(async () => clockTimers.forEach(([callback]) => callback()));
+    jest.useRealTimers();
+
+    expect(screen.getByText("The event is over, so sharing has ended.")).toBeOnTheScreen();
+    expect(getPeopleOnMap(services)).toEqual([]);
+    expect(screen.queryByText(/Sharing your location|still visible/)).toBeNull();
   });
 
   test("removes the indicator when the server refuses an update", async () => {

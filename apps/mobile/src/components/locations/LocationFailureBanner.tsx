@@ -12,8 +12,8 @@ export function LocationFailureBanner({ failure }: { failure: LocationFailure | 
   return (
     <Banner
       tone="accent"
-      message={t(`locationFailure.${failure}`)}
-      action={failure === "denied" ? settingsAction : undefined}
+      message={t(failure === "revoked" ? "errors.LOCATION_PERMISSION_REVOKED" : `locationFailure.${failure}`)}
+      action={failure === "unavailable" ? undefined : settingsAction}
     />
   );
 }

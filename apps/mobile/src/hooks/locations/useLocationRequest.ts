@@ -2,7 +2,7 @@ import type { Coordinates } from "@rueda/shared/schemas/coordinates";
 import { useState } from "react";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
 
-export type LocationFailure = "denied" | "unavailable";
+export type LocationFailure = "denied" | "revoked" | "unavailable";
 
 /** Reads the position for a user's action, prompting if needed. Show `failure` with `LocationFailureBanner`. */
 export function useLocationRequest() {

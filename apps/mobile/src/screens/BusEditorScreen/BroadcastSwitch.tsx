@@ -18,7 +18,8 @@ import { useErrorMessage } from "../../i18n/useErrorMessage";
 import {
   broadcastStarted,
   broadcastStopped,
-  selectBroadcastRouteId
+  selectBroadcastRouteId,
+  selectRevokedRouteId
 } from "../../store/bus/busBroadcastSlice";
 
 function isTakeOverError(error: unknown): boolean {
@@ -37,6 +38,7 @@ export function BroadcastSwitch({ route: { id: routeId, position, broadcaster } 
   const [requestStart, { error, reset: clearError }] = useStartBroadcastMutation();
   const [requestStop] = useStopBroadcastMutation();
   const isBroadcasting = useAppSelector(selectBroadcastRouteId) === routeId;
+  const isPermissionRevoked = useAppSelector(selectRevokedRouteId) === routeId;
   const requiresTakeOver = isTakeOverError(error);
 
   async function startBroadcast() {
@@ -76,7 +78,7 @@ export function BroadcastSwitch({ route: { id: routeId, position, broadcaster } 
           onChange={(isOn) => (isOn ? runStart() : stopBroadcast())}
         />
       </ListGroup>
-      <LocationFailureBanner failure={failure} />
+      <LocationFailureBanner failure={failure ?? (isPermissionRevoked ? "revoked" : null)} />
       <ConfirmSheet
         isVisible={requiresTakeOver}
         title={t("broadcast.takeOverTitle")}

@@ -6,6 +6,7 @@ import { useListGroupPositionsQuery, useListLocationSharesQuery } from "../../ap
 import { buildMarker } from "../../components/venue/buildMarker";
 import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
 import { useLiveBusRoutes } from "../../hooks/bus/useLiveBusRoutes";
+import { useHasSharingEnded } from "../../hooks/locations/useHasSharingEnded";
 import { usePositionAge } from "../../hooks/locations/usePositionAge";
 import { useAppSelector } from "../../hooks/useAppStore";
 import { selectSharingEventIds } from "../../store/locations/locationSharingSlice";
@@ -29,8 +30,10 @@ export function useLiveMarkers(eventId: string) {
   const getPositionAge = usePositionAge();
   const routesQuery = useLiveBusRoutes(eventId);
   const ownPositions = useOwnPositions(eventId);
+  const hasSharingEnded = useHasSharingEnded(eventId);
   const groupQuery = useListGroupPositionsQuery(eventId, {
     skip: !isFocused,
+    refetchOnMountOrArgChange: true,
     pollingInterval: GROUP_POLLING_INTERVAL_MS,
     skipPollingIfUnfocused: true
   });
@@ -38,7 +41,8 @@ export function useLiveMarkers(eventId: string) {
   const busMarkers = (routesQuery.currentData ?? []).flatMap(({ id, name, position }): ListedMarker[] =>
     position ? [{ ...buildMarker("bus", { id, name, ...position }), ...getPositionAge(position) }] : []
   );
-  const groupMarkers = [...ownPositions, ...(groupQuery.currentData ?? [])].map((member): ListedMarker => ({
+  const positions = hasSharingEnded ? [] : [...ownPositions, ...(groupQuery.currentData ?? [])];
+  const groupMarkers = positions.map((member): ListedMarker => ({
     ...buildMarker("person", { id: member.userId, ...member }),
     ...getPositionAge(member),
     photoUrl: member.photoUrl

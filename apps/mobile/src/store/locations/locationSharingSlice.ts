@@ -6,6 +6,10 @@ interface LocationSharingState {
   sharingEventIds: string[];
   /** Events where the user has switched sharing off and the server has not confirmed it yet. */
   pendingStopEventIds: string[];
+  /** True when the latest attempt to send a switch-off failed. */
+  hasStopFailed?: boolean;
+  /** True when sharing was last switched off because the location permission was revoked. */
+  isPermissionRevoked?: boolean;
 }
 
 const initialState: LocationSharingState = { sharingEventIds: [], pendingStopEventIds: [] };
@@ -18,6 +22,9 @@ export const locationSharingSlice = createSlice({
     sharingStopRequested(state, { payload: eventId }: PayloadAction<string>) {
       state.sharingEventIds = without(state.sharingEventIds, eventId);
       state.pendingStopEventIds = union(state.pendingStopEventIds, [eventId]);
+    },
+    permissionRevoked(state) {
+      state.isPermissionRevoked = true;
     }
   },
   extraReducers(builder) {
@@ -28,15 +35,30 @@ export const locationSharingSlice = createSlice({
       state.sharingEventIds = difference(eventIds, state.pendingStopEventIds);
     });
     builder.addMatcher(setLocationShare.matchFulfilled, (state, { payload: { eventId, enabled } }) => {
-      if (enabled) state.sharingEventIds = union(state.sharingEventIds, [eventId]);
-      else state.pendingStopEventIds = without(state.pendingStopEventIds, eventId);
+      if (enabled) {
+        state.sharingEventIds = union(state.sharingEventIds, [eventId]);
+        state.isPermissionRevoked = false;
+      } else {
+        state.pendingStopEventIds = without(state.pendingStopEventIds, eventId);
+        state.hasStopFailed = false;
+      }
+    });
+    builder.addMatcher(setLocationShare.matchRejected, (state, { meta }) => {
+      if (state.pendingStopEventIds.includes(meta.arg.originalArgs.eventId)) state.hasStopFailed = true;
     });
   },
   selectors: {
     selectSharingEventIds: (state) => state.sharingEventIds,
-    selectPendingStopEventIds: (state) => state.pendingStopEventIds
+    selectPendingStopEventIds: (state) => state.pendingStopEventIds,
+    selectHasStopFailed: (state) => state.hasStopFailed ?? false,
+    selectIsPermissionRevoked: (state) => state.isPermissionRevoked ?? false
   }
 });
 
-export const { sharingStopRequested } = locationSharingSlice.actions;
-export const { selectSharingEventIds, selectPendingStopEventIds } = locationSharingSlice.selectors;
+export const { permissionRevoked, sharingStopRequested } = locationSharingSlice.actions;
+export const {
+  selectSharingEventIds,
+  selectPendingStopEventIds,
+  selectHasStopFailed,
+  selectIsPermissionRevoked
+} = locationSharingSlice.selectors;
