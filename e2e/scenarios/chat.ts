@@ -24,9 +24,28 @@ const getAdminChatPath = async (client: UserClient) => `/events/${await getEvent
 const getInboxPath = async (client: UserClient) => `/manage/events/${await getEventId(client)}/chats`;
 const getReportsPath = async (client: UserClient) => `/manage/events/${await getEventId(client)}/reports`;
 
+async function sendNumberedMessages(client: UserClient, messageCount: number): Promise<void> {
+  const staff = await UserClient.signIn(client.baseUrl, testLogins.staff);
+  const chat = await ChatClient.open(staff, getEventChannel(await getEventId(client)));
+  for (let number = 1; number <= messageCount; number += 1) {
+    await chat.sendMessage({ text: `Raffle ticket ${number} of ${messageCount}` });
+  }
+}
+
 const openMenu = (page: Page) => page.getByText(chatPhrases.dressCode.es).click();
 
 export const scenarios: Scenario[] = [
+  {
+    name: "unread-bookings",
+    role: "attendee",
+    path: "/bookings",
+    steps: (page) =>
+      page
+        .getByText(/Event chat: /)
+        .first()
+        .waitFor()
+  },
+  { name: "unread-manage", role: "staff", path: "/manage" },
   { name: "event", role: "attendee", path: getHubPath },
   { name: "history", role: "attendee", path: getHubPath, viewportHeight: 1700 },
   { name: "menu", role: "attendee", path: getHubPath, steps: openMenu },
@@ -37,6 +56,17 @@ export const scenarios: Scenario[] = [
     async steps(page) {
       await openMenu(page);
       await pressButton(page, "Translate");
+    }
+  },
+  {
+    name: "already-translated",
+    role: "attendee",
+    path: getHubPath,
+    async steps(page) {
+      await openMenu(page);
+      await pressButton(page, "Translate");
+      await page.getByRole("radio", { name: "Español" }).click();
+      await page.getByText("Choose the original language").scrollIntoViewIfNeeded();
     }
   },
   {
@@ -105,6 +135,38 @@ export const scenarios: Scenario[] = [
   },
   { name: "reports", role: "staff", path: getReportsPath },
   { name: "delete", role: "staff", path: getReportsPath, steps: (page) => pressButton(page, "Delete") },
+  {
+    name: "first-unread",
+    role: "attendee",
+    async path(client) {
+      await sendNumberedMessages(client, 70);
+      return getHubPath(client);
+    },
+    steps: (page) => page.getByText("Raffle ticket 1 of 70").waitFor()
+  },
+  {
+    name: "missed-messages",
+    role: "attendee",
+    path: getHubPath,
+    async steps(page, client) {
+      await pressButton(page, "Go to the latest message");
+      await page.getByRole("tab", { name: "Event chat", exact: true }).waitFor();
+      await sendNumberedMessages(client, 40);
+      await page.getByRole("button", { name: "Go to the latest message" }).waitFor();
+    }
+  },
+  {
+    name: "report-copy",
+    role: "staff",
+    async path(staff) {
+      const sender = await UserClient.signIn(staff.baseUrl, testLogins.attendee);
+      const chat = await ChatClient.open(sender, getEventChannel(await getEventId(staff)));
+      const { id } = await chat.sendMessage({ text: "Cheap passes for sale, write to me" });
+      await requireData(staff.post(`/messages/${id}/reports`, { reason: "spam" }));
+      await requireData(sender.delete(`/messages/${id}`));
+      return getReportsPath(staff);
+    }
+  },
   {
     name: "muted",
     role: "attendee",

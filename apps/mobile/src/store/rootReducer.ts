@@ -11,7 +11,9 @@ import { autoTranslationSlice } from "./chat/autoTranslationSlice";
 import { draftsSlice } from "./chat/draftsSlice";
 import { outboxSlice } from "./chat/outboxSlice";
 import { snapshotsSlice } from "./chat/snapshotsSlice";
+import { summariesSlice } from "./chat/summariesSlice";
 import { timelinesSlice } from "./chat/timelinesSlice";
+import { translationChoicesSlice } from "./chat/translationChoicesSlice";
 import { guestListsSlice } from "./checkIn/guestListsSlice";
 import { guestUpdatesSlice } from "./checkIn/guestUpdatesSlice";
 import { scanQueueSlice } from "./checkIn/scanQueueSlice";
@@ -50,7 +52,9 @@ const combinedReducer = combineSlices(
   changesSlice,
   networkSlice,
   storageStatusSlice,
+  summariesSlice,
   timelinesSlice,
+  translationChoicesSlice,
   ...persistedSlices
 );
 

@@ -3,6 +3,7 @@ import { useGetConfigQuery } from "../api/configApi";
 import { useServerChanges } from "../hooks/changes/useServerChanges";
 import { useChatFrames } from "../hooks/chat/useChatFrames";
 import { useOutboxDelivery } from "../hooks/chat/useOutboxDelivery";
+import { useStoredPhotoCleanup } from "../hooks/chat/useStoredPhotoCleanup";
 import { useNotificationTaps } from "../hooks/notifications/useNotificationTaps";
 import { usePushRegistration } from "../hooks/notifications/usePushRegistration";
 import { useCheckoutReturn } from "../hooks/payments/useCheckoutReturn";
@@ -19,6 +20,7 @@ export function BackgroundTasks() {
   useGetProfileQuery();
   useChatFrames();
   useOutboxDelivery();
+  useStoredPhotoCleanup();
   useServerChanges();
   useNotificationTaps();
   usePushRegistration();

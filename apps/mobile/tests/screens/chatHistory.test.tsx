@@ -40,6 +40,7 @@ beforeAll(async () => {
     for (const index of range(batchStart, batchStart + 250))
       await chat.sendMessage({ text: `Message ${index}` });
   }
+  await fixture.markRead(MESSAGE_COUNT);
 });
 
 /** Reports the scroll position that the native view would report. */
@@ -101,7 +102,8 @@ test("pressing a quote scrolls to an original that is outside the loaded history
   const chat = await openChatClient(fixtures.staff, fixture.channel);
   const original = await chat.sendMessage({ text: "The original" });
   for (const index of range(60)) await chat.sendMessage({ text: `Later message ${index}` });
-  await chat.sendMessage({ text: "A late reply", replyToId: original.id });
+  const reply = await chat.sendMessage({ text: "A late reply", replyToId: original.id });
+  await fixture.markRead(reply.sequence);
   await fixture.renderChat();
 
   await fireEvent.press(await screen.findByHintText("Shows the original message"));

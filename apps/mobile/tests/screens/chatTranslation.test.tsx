@@ -56,6 +56,46 @@ describe("translation", () => {
     expect(screen.getByRole("button", { name: "Translation" })).not.toBeSelected();
   });
 
+  /** Camille, whose language is French, sends `text`, and the user translates it to `languageName`. */
+  async function translatePeerText(text, languageName, beforeTranslating) {
+    const { peerChat, renderChat } = await createChatFixture();
+    await peerChat.sendMessage({ text });
+    await renderChat();
+    await beforeTranslating?.();
+    await chooseMessageAction(text, "Translate");
+    await pressText(languageName);
+  }
+
+  test("offers a source language for a text that is detected as the target language", async () => {
+    await translatePeerText(beachRueda.fr, "Français");
+    await screen.findByText("Already in Français");
+
+    await pressText("Choose the original language");
+    await pressText("Italiano");
+
+    expect(await screen.findByText("Italiano → Français")).toBeOnTheScreen();
+  });
+
+  test("keeps a manual translation across a tab switch", async () => {
+    await translatePeerText(beachRueda.fr, "Deutsch");
+    await screen.findByText(beachRueda.de);
+
+    await pressText("Admin chat");
+    await screen.findByText(/^Ask the organisers/);
+    await pressText("Event chat");
+
+    expect(await screen.findByText(beachRueda.de)).toBeOnTheScreen();
+  });
+
+  test("loads a translation that failed offline on reconnection", async () => {
+    await translatePeerText(beachRueda.fr, "Deutsch", () => network.setOffline(true));
+    await screen.findByText("Couldn't translate. Try again");
+
+    await network.setOffline(false);
+
+    expect(await screen.findByText(beachRueda.de)).toBeOnTheScreen();
+  });
+
   test("offers no translation when the server has no translator", async () => {
     const { peerChat, renderChat } = await createChatFixture();
     const { data: config } = await fixtures.anonymous.get("/config");

@@ -42,7 +42,15 @@ export async function createChatFixture() {
     return { ...app, path };
   }
 
-  return { event, attendee, booking, peer, channel, adminChannel, peerChat, staffChat, renderChat };
+  /** Reads the event chat up to `sequence` on another device of `attendee`. */
+  async function markRead(sequence) {
+    (await openChatClient(attendee, channel)).sendRead(sequence);
+    await waitFor(async () =>
+      expect((await attendee.get(`/channels/${channel}`)).data.readSequence).toBe(sequence)
+    );
+  }
+
+  return { event, attendee, booking, peer, channel, adminChannel, peerChat, staffChat, renderChat, markRead };
 }
 
 export async function listStoredTexts(channel) {

@@ -8,12 +8,14 @@ import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 
 import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
-import { usePhotoAttachment } from "../../hooks/chat/usePhotoAttachment";
+import { useDraftPhotoPicker } from "../../hooks/chat/useDraftPhotoPicker";
 import { useSheet } from "../../hooks/sheets/useSheet";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useAppDispatch, useAppSelector } from "../../hooks/useAppStore";
 import { useNetworkStatus } from "../../hooks/useNetworkStatus";
 import { useFormatters } from "../../i18n/useFormatters";
-import { draftChanged, selectDraft } from "../../store/chat/draftsSlice";
+import { draftChanged, isDraftComplete, selectDraft } from "../../store/chat/draftsSlice";
+import { selectIsOutboxFull } from "../../store/chat/outboxSlice";
 import { submitDraft } from "../../store/chat/submitDraft";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
@@ -34,12 +36,20 @@ export function Composer({ channel }: { channel: string }) {
   const user = useCurrentUser();
   const { isOffline } = useNetworkStatus();
   const draft = useAppSelector((state) => selectDraft(state, channel));
-  const { pendingPhoto, pickPhoto, uploadFile, removePhoto } = usePhotoAttachment(channel);
+  const isOutboxFull = useAppSelector(selectIsOutboxFull);
+  const { isPicking, pickPhoto } = useDraftPhotoPicker(channel);
   const { openSheet, sheetProps } = useSheet();
 
   const textLength = countCodePoints(draft.text.trim());
-  const isTooLong = textLength > MAX_MESSAGE_CODE_POINTS;
-  const isEmpty = textLength === 0 && !draft.photo;
+  const lengthError =
+    textLength > MAX_MESSAGE_CODE_POINTS
+      ? t("composer.tooLong", {
+          length: formatNumber(textLength),
+          limit: formatNumber(MAX_MESSAGE_CODE_POINTS)
+        })
+      : undefined;
+  useAnnouncement(lengthError);
+  const canSend = isDraftComplete(draft) && !lengthError && !isPicking && !isOffline && !isOutboxFull;
 
   return (
     <Stack gap="sm" padding="sm" style={styles.composer}>
@@ -56,18 +66,21 @@ export function Composer({ channel }: { channel: string }) {
           />
         </Row>
       )}
-      <PhotoAttachment
-        pendingPhoto={pendingPhoto}
-        photoUrl={draft.photo?.photoUrl}
-        onRetry={uploadFile}
-        onRemove={removePhoto}
-      />
-      {isTooLong && (
-        <Text variant="caption" color="danger" align="center" role="alert">
-          {t("composer.tooLong", {
-            length: formatNumber(textLength),
-            limit: formatNumber(MAX_MESSAGE_CODE_POINTS)
-          })}
+      {(draft.photoKey || draft.photo) && (
+        <PhotoAttachment
+          key={draft.photoKey}
+          draft={draft}
+          onRemove={() => dispatch(draftChanged({ channel, photoKey: undefined, photo: null }))}
+        />
+      )}
+      {isOutboxFull && (
+        <Text variant="caption" color="textMuted" align="center">
+          {t("composer.outboxFull")}
+        </Text>
+      )}
+      {lengthError && (
+        <Text variant="caption" color="danger" align="center">
+          {lengthError}
         </Text>
       )}
       <Row gap="xs" align="flex-end">
@@ -75,7 +88,7 @@ export function Composer({ channel }: { channel: string }) {
           icon={ImagePlus}
           color="textMuted"
           label={t("photo.add")}
-          isDisabled={isOffline}
+          isDisabled={isPicking}
           onPress={openSheet}
         />
         <Row gap="sm" align="flex-end" flex>
@@ -84,7 +97,7 @@ export function Composer({ channel }: { channel: string }) {
             icon={SendHorizontal}
             variant="primary"
             label={t("composer.send")}
-            isDisabled={isOffline || isEmpty || isTooLong || pendingPhoto !== null}
+            isDisabled={!canSend}
             onPress={() => dispatch(submitDraft(channel, user))}
           />
         </Row>

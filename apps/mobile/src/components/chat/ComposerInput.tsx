@@ -67,8 +67,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     fontSize: typography.body.fontSize,
-    color: colors.text,
-    outlineStyle: "solid",
-    outlineWidth: 0
+    color: colors.text
   }
 }));

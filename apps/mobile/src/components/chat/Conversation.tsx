@@ -1,15 +1,18 @@
 import { isEventChannel } from "@rueda/shared/rules/chatChannels";
-import type { ChatSummary } from "@rueda/shared/schemas/chat";
 import { parseChannel } from "@rueda/shared/schemas/realtime";
+import { useIsFocused } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
 import VolumeX from "lucide-react-native/icons/volume-x";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { isApiError } from "../../api/client/ApiError";
 import { useGetEventQuery } from "../../api/eventsApi";
+import { usePushSuppression } from "../../hooks/chat/usePushSuppression";
 import { useTimeline } from "../../hooks/chat/useTimeline";
+import { useUnreadBoundary } from "../../hooks/chat/useUnreadBoundary";
+import { useIsInBackground } from "../../hooks/useIsInBackground";
+import { getLastSequence, getOpeningSequence } from "../../store/chat/timeline";
 import { createStyles } from "../../theme/createStyles";
 import { Banner } from "../ui/Banner";
 import { EmptyState } from "../ui/EmptyState";
@@ -19,23 +22,24 @@ import { Stack } from "../ui/Stack";
 import { Composer } from "./Composer";
 import { MessageList } from "./MessageList";
 
-interface ConversationProps {
-  channel: string;
-  /** Undefined while it loads, and offline. */
-  summary: (Pick<ChatSummary, "readSequence" | "unreadCount"> & { isMuted?: boolean }) | undefined;
-}
-
 /** One channel's messages and composer. Give it a `key` when `channel` can change. */
-export function Conversation({ channel, summary }: ConversationProps) {
+export function Conversation({ channel }: { channel: string }) {
   const { t } = useTranslation("chat");
   const styles = useStyles();
   const eventQuery = useGetEventQuery(parseChannel(channel).eventId);
-  const { timeline, error, requestSync } = useTimeline(channel);
+  const { timeline, summary, error, hasSynced, isSyncing, requestSync } = useTimeline(channel);
   const syncState = { error, isFetching: false, refetch: requestSync };
+  const isFocused = useIsFocused();
+  const isVisible = !useIsInBackground() && isFocused;
+  const unreadBoundary = useUnreadBoundary(summary, { isVisible, hasSynced });
+  usePushSuppression(channel);
 
-  // The "New messages" separator stays where it was when the chat was opened.
-  const [initialSummary, setInitialSummary] = useState(summary);
-  if (summary && !initialSummary) setInitialSummary(summary);
+  const isMissingUnreadHistory =
+    summary !== undefined &&
+    summary.unreadCount > 0 &&
+    timeline.firstSequence > getOpeningSequence(timeline, summary.readSequence);
+  const isMissingChanges =
+    !summary || timeline.revision < summary.revision || timeline.outOfOrderRevisions.length > 0;
 
   if (isApiError(error) && error.code === "BOOKING_REQUIRED") {
     return (
@@ -46,18 +50,22 @@ export function Conversation({ channel, summary }: ConversationProps) {
       />
     );
   }
-  if (timeline.firstSequence === 0) return <QueryFallback query={syncState} />;
+  if (timeline.firstSequence === 0 || (isMissingUnreadHistory && isSyncing))
+    return <QueryFallback query={syncState} />;
   if (!eventQuery.currentData) return <QueryFallback query={eventQuery} />;
 
   return (
     <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.container}>
       <RefetchErrorBanner query={syncState} />
       <MessageList
+        // A new key opens the list again, at the first unread message.
+        key={unreadBoundary < getLastSequence(timeline) ? unreadBoundary : "end"}
         channel={channel}
         timeline={timeline}
         timeZone={eventQuery.currentData.timeZone}
         summary={summary}
-        unreadAfterSequence={initialSummary?.unreadCount ? initialSummary.readSequence : Infinity}
+        unreadBoundary={unreadBoundary}
+        canMarkRead={isVisible && hasSynced && !isMissingUnreadHistory && !isMissingChanges}
       />
       {summary?.isMuted ? (
         <Stack padding="md">

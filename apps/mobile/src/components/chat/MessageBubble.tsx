@@ -1,17 +1,20 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import type { Language } from "@rueda/shared/schemas/fields";
 import { parseChannel } from "@rueda/shared/schemas/realtime";
+import Languages from "lucide-react-native/icons/languages";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { translationQueryOptions, useTranslateMessageQuery } from "../../api/translationsApi";
+import { useTranslateMessageQuery } from "../../api/translationsApi";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useErrorMessage } from "../../i18n/useErrorMessage";
 import { isSending, type ChatMessage } from "../../store/chat/outboxSlice";
 import { createStyles } from "../../theme/createStyles";
 import { radii, spacing } from "../../theme/tokens";
 import { Touchable } from "../ui/Touchable";
-import { FailureNotice } from "./FailureNotice";
+import { BubbleAction } from "./BubbleAction";
 import { MessagePhoto, PHOTO_WIDTH } from "./MessagePhoto";
 import { MessageStatus, useStatusWidth } from "./MessageStatus";
 import { MessageText } from "./MessageText";
@@ -28,7 +31,9 @@ export interface MessageBubbleProps {
   isGroupEnd: boolean;
   isHighlighted: boolean;
   translationTarget: Language | null;
+  translationSource: Language | undefined;
   isTranslationAutomatic: boolean;
+  onChooseSource: (messageId: string) => void;
   onOpenMenu: (messageId: string) => void;
   onOpenPhoto: (messageId: string) => void;
   onOpenQuote: (sequence: number) => void;
@@ -43,14 +48,23 @@ export function MessageBubble(props: MessageBubbleProps) {
   const styles = useStyles();
   const statusWidth = useStatusWidth(message, isOwn);
 
-  const translationRequest = target && message.text ? { messageId: id, target } : null;
-  const translation = useTranslateMessageQuery(translationRequest ?? skipToken, translationQueryOptions);
+  const translationRequest =
+    target && message.text
+      ? { messageId: id, target, source: props.translationSource, isAutomatic: props.isTranslationAutomatic }
+      : null;
+  const translation = useTranslateMessageQuery(translationRequest ?? skipToken);
   const isTranslated = translation.currentData !== undefined && translation.currentData.source !== target;
   // An automatic translation takes no space until it turns out to be needed.
   const hasTranslation =
     translationRequest && (props.isTranslationAutomatic ? isTranslated : !translation.isError);
   const hasSenderName =
     props.isGroupStart && !isOwn && message.senderId !== parseChannel(message.channel).attendeeId;
+
+  const deliveryError =
+    message.sequence === null && message.error
+      ? `${t("status.failed")}. ${getErrorMessage(message.error)}`
+      : undefined;
+  useAnnouncement(deliveryError);
 
   function openMenu() {
     if (!isSending(message)) onOpenMenu(id);
@@ -118,14 +132,24 @@ export function MessageBubble(props: MessageBubbleProps) {
           </View>
         </Touchable>
       </View>
-      {translation.isError && (
-        <FailureNotice message={t("translation.failed")} onPress={translation.refetch} />
-      )}
-      {message.sequence === null && message.error && (
-        <FailureNotice
-          message={`${t("status.failed")}. ${getErrorMessage(message.error)}`}
-          onPress={openMenu}
+      {hasTranslation && translation.currentData && !isTranslated && (
+        <BubbleAction
+          icon={Languages}
+          color="accentText"
+          label={t("translation.chooseSource")}
+          onPress={() => props.onChooseSource(id)}
         />
+      )}
+      {translation.isError && (
+        <BubbleAction
+          icon={RotateCw}
+          color="danger"
+          label={t("translation.failed")}
+          onPress={translation.refetch}
+        />
+      )}
+      {deliveryError && (
+        <BubbleAction icon={RotateCw} color="danger" label={deliveryError} onPress={openMenu} />
       )}
     </>
   );

@@ -3,12 +3,12 @@ import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
 import { useState } from "react";
 
 import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
-import { END_THRESHOLD, useMessageScrolling } from "../../hooks/chat/useMessageScrolling";
-import { useReadReceipts } from "../../hooks/chat/useReadReceipts";
+import { useMessageScrolling } from "../../hooks/chat/useMessageScrolling";
+import { isUnread, useReadReceipts } from "../../hooks/chat/useReadReceipts";
 import { useTranslationTargets } from "../../hooks/chat/useTranslationTargets";
 import { useVisibleMessages } from "../../hooks/chat/useVisibleMessages";
 import type { ChatMessage } from "../../store/chat/outboxSlice";
-import { getLastSequence, type Timeline } from "../../store/chat/timeline";
+import type { Timeline } from "../../store/chat/timeline";
 import { Stack } from "../ui/Stack";
 import { EmptyConversation } from "./EmptyConversation";
 import { getRowLayout } from "./getRowLayout";
@@ -18,36 +18,57 @@ import { MessageRow } from "./MessageRow";
 import { OutboxMenu } from "./OutboxMenu";
 import { PhotoViewer } from "./PhotoViewer";
 import { ScrollToEndButton } from "./ScrollToEndButton";
+import { SourceLanguageSheet } from "./SourceLanguageSheet";
 import { TypingIndicator } from "./TypingIndicator";
 
-const scrollAnchoring = { startRenderingFromBottom: true, autoscrollToBottomThreshold: END_THRESHOLD };
+const scrollAnchoring = { startRenderingFromBottom: true };
 
 interface MessageListProps {
   channel: string;
   timeline: Timeline;
   timeZone: string;
-  summary: Pick<ChatSummary, "unreadCount"> | undefined;
-  /** The "New messages" separator precedes the first incoming message after this sequence. */
-  unreadAfterSequence: number;
+  /** Undefined while it loads, and offline. */
+  summary: ChatSummary | undefined;
+  /** The list opens at the first incoming message after this sequence, below a "New messages" separator. */
+  unreadBoundary: number;
+  canMarkRead: boolean;
 }
 
-export function MessageList({ channel, timeline, timeZone, summary, unreadAfterSequence }: MessageListProps) {
+export function MessageList({
+  channel,
+  timeline,
+  timeZone,
+  summary,
+  unreadBoundary,
+  canMarkRead
+}: MessageListProps) {
   const { id: userId } = useCurrentUser();
   const messages = useVisibleMessages(channel, timeline.messages);
-  const { listRef, ...scrolling } = useMessageScrolling(channel, messages, timeline.firstSequence);
-  const { getTranslationProps, chooseTarget } = useTranslationTargets(channel);
-  // Ids, so that the menu and the viewer follow an acknowledgement or a deletion.
+  const findUnreadIndex = (readSequence: number) =>
+    messages.findIndex((message) => isUnread(message, userId, readSequence));
+  const separatorIndex = findUnreadIndex(unreadBoundary);
+
+  const { listRef, ...scrolling } = useMessageScrolling(channel, {
+    messages,
+    firstSequence: timeline.firstSequence,
+    unreadIndex: findUnreadIndex(summary?.readSequence ?? Infinity)
+  });
+  const viewabilityProps = useReadReceipts(channel, {
+    messages,
+    readSequence: summary?.readSequence ?? 0,
+    isEnabled: canMarkRead
+  });
+  const { getTranslationProps, chooseTranslation } = useTranslationTargets(channel);
+  // Ids, so that the sheets and the viewer follow an acknowledgement or a deletion.
   const [menuMessageId, setMenuMessageId] = useState<string>();
   const [photoMessageId, setPhotoMessageId] = useState<string>();
-
-  useReadReceipts(channel, { sequence: scrolling.isAtEnd ? getLastSequence(timeline) : 0, summary });
+  const [sourceMessageId, setSourceMessageId] = useState<string>();
 
   const findMessage = (id?: string) => (id ? messages.findLast((message) => message.id === id) : undefined);
   const menuMessage = findMessage(menuMessageId);
   const photoMessage = findMessage(photoMessageId);
-  const firstUnreadMessage = messages.find(
-    ({ sequence, senderId }) => senderId !== userId && (sequence ?? 0) > unreadAfterSequence
-  );
+  const sourceMessage = findMessage(sourceMessageId);
+  const sourceTranslation = sourceMessage && getTranslationProps(sourceMessage);
   const closeMenu = () => setMenuMessageId(undefined);
 
   function renderRow({ item: message, index }: ListRenderItemInfo<ChatMessage>) {
@@ -58,8 +79,9 @@ export function MessageList({ channel, timeline, timeZone, summary, unreadAfterS
         timeZone={timeZone}
         isOwn={isOwn}
         isRead={isOwn && message.sequence !== null && message.sequence <= timeline.recipientReadSequence}
-        isFirstUnread={message === firstUnreadMessage}
+        isFirstUnread={index === separatorIndex}
         isHighlighted={message.sequence === scrolling.highlightedSequence}
+        onChooseSource={setSourceMessageId}
         onOpenMenu={setMenuMessageId}
         onOpenPhoto={setPhotoMessageId}
         onOpenQuote={scrolling.scrollToSequence}
@@ -86,6 +108,7 @@ export function MessageList({ channel, timeline, timeZone, summary, unreadAfterS
           renderItem={renderRow}
           keyExtractor={(message) => message.id}
           getItemType={(message) => (message.photoUrl ? "photo" : "text")}
+          initialScrollIndex={separatorIndex >= 0 ? separatorIndex : undefined}
           maintainVisibleContentPosition={scrollAnchoring}
           ListHeaderComponent={
             hasEarlierMessages ? (
@@ -97,8 +120,10 @@ export function MessageList({ channel, timeline, timeZone, summary, unreadAfterS
           onStartReachedThreshold={1}
           onScroll={scrolling.handleScroll}
           onContentSizeChange={scrolling.handleContentSizeChange}
+          onLayout={scrolling.handleLayout}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
+          {...viewabilityProps}
         />
       )}
       {!scrolling.isAtEnd && (
@@ -109,8 +134,18 @@ export function MessageList({ channel, timeline, timeZone, summary, unreadAfterS
         <MessageMenu
           message={menuMessage}
           translationTarget={getTranslationProps(menuMessage).translationTarget}
-          onTranslate={(target) => chooseTarget(menuMessage.id, target)}
+          onTranslate={(target) => chooseTranslation(menuMessage.id, target && { target })}
+          onChooseSource={() => setSourceMessageId(menuMessage.id)}
           onClose={closeMenu}
+        />
+      )}
+      {sourceMessage && sourceTranslation?.translationTarget && (
+        <SourceLanguageSheet
+          isVisible
+          source={sourceTranslation.translationSource}
+          target={sourceTranslation.translationTarget}
+          onChange={(languages) => chooseTranslation(sourceMessage.id, languages)}
+          onClose={() => setSourceMessageId(undefined)}
         />
       )}
       {photoMessage?.photoUrl && (

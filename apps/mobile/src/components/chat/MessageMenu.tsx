@@ -2,6 +2,7 @@ import { isEventChannel } from "@rueda/shared/rules/chatChannels";
 import type { Message } from "@rueda/shared/schemas/chat";
 import type { Language } from "@rueda/shared/schemas/fields";
 import { parseChannel } from "@rueda/shared/schemas/realtime";
+import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import Ban from "lucide-react-native/icons/ban";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import Flag from "lucide-react-native/icons/flag";
@@ -30,6 +31,7 @@ interface MessageMenuProps {
   message: Message;
   translationTarget: Language | null;
   onTranslate: (target: Language | null) => void;
+  onChooseSource: () => void;
   onClose: () => void;
 }
 
@@ -38,7 +40,13 @@ function MenuRow(props: ComponentProps<typeof ListRow>) {
 }
 
 /** Shows a message's actions, then replaces them with the sheet of the chosen action. */
-export function MessageMenu({ message, translationTarget, onTranslate, onClose }: MessageMenuProps) {
+export function MessageMenu({
+  message,
+  translationTarget,
+  onTranslate,
+  onChooseSource,
+  onClose
+}: MessageMenuProps) {
   const { channel, text } = message;
   const { t } = useTranslation("chat");
   const dispatch = useAppDispatch();
@@ -80,6 +88,13 @@ export function MessageMenu({ message, translationTarget, onTranslate, onClose }
         />
         {text && isTranslationAvailable && (
           <MenuRow icon={Languages} title={t("translation.action")} onPress={() => setStep("translate")} />
+        )}
+        {text && translationTarget && (
+          <MenuRow
+            icon={ArrowRightLeft}
+            title={t("translation.chooseSource")}
+            onPress={closeAfter(onChooseSource)}
+          />
         )}
         {text && translationTarget && (
           <MenuRow

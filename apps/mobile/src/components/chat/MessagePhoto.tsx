@@ -1,9 +1,8 @@
 import { clamp } from "es-toolkit";
-import { Image } from "expo-image";
 
-import { usePhotoSource } from "../../hooks/photos/usePhotoSource";
 import { createStyles } from "../../theme/createStyles";
 import { radii } from "../../theme/tokens";
+import { ChatImage } from "./ChatImage";
 
 export const PHOTO_WIDTH = 260;
 
@@ -21,14 +20,13 @@ interface MessagePhotoProps {
 
 export function MessagePhoto({ photoUrl, aspectRatio, width }: MessagePhotoProps) {
   const styles = useStyles();
-  const source = usePhotoSource(photoUrl, { size: "thumbnail", requiresAuthorization: true });
   const size = {
     width: width ?? "100%",
     aspectRatio: clamp(aspectRatio ?? 1, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO)
   } as const;
 
   return (
-    <Image testID="message-photo" source={source} recyclingKey={photoUrl} style={[styles.photo, size]} />
+    <ChatImage testID="message-photo" photoUrl={photoUrl} size="thumbnail" style={[styles.photo, size]} />
   );
 }
 

@@ -1,4 +1,4 @@
-import type { Language } from "@rueda/shared/schemas/fields";
+import { languageSchema, type Language } from "@rueda/shared/schemas/fields";
 import type { Translation } from "@rueda/shared/schemas/translations";
 import Languages from "lucide-react-native/icons/languages";
 import { useTranslation } from "react-i18next";
@@ -18,6 +18,12 @@ interface MessageTranslationProps {
   trailingWidth?: number;
 }
 
+/** The translator also detects languages that the app does not offer. Those are shown by their code. */
+function getLanguageName(code: string): string {
+  const language = languageSchema.safeParse(code).data;
+  return language ? languageNames[language] : code.toUpperCase();
+}
+
 export function MessageTranslation({ target, translation, trailingWidth }: MessageTranslationProps) {
   const { t } = useTranslation("chat");
   const styles = useStyles();
@@ -26,7 +32,7 @@ export function MessageTranslation({ target, translation, trailingWidth }: Messa
   function getCaption() {
     if (!translation) return t("translation.loading");
     if (translation.source === target) return t("translation.unnecessary", { language });
-    return `${languageNames[translation.source]} → ${language}`;
+    return `${getLanguageName(translation.source)} → ${language}`;
   }
 
   return (

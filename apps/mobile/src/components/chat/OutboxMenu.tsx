@@ -3,7 +3,8 @@ import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 
 import { useAppDispatch } from "../../hooks/useAppStore";
-import { messageDiscarded, messageRetried, type OutboxMessage } from "../../store/chat/outboxSlice";
+import { messageDiscarded, type OutboxMessage } from "../../store/chat/outboxSlice";
+import { retryMessage } from "../../store/chat/retryMessage";
 import { ActionSheet } from "../sheets/ActionSheet";
 
 /** The actions of a message that the server has refused. */
@@ -17,7 +18,7 @@ export function OutboxMenu({ message: { id }, onClose }: { message: OutboxMessag
       title={t("status.failed")}
       onClose={onClose}
       actions={[
-        { label: t("common:actions.retry"), icon: RotateCw, onPress: () => dispatch(messageRetried(id)) },
+        { label: t("common:actions.retry"), icon: RotateCw, onPress: () => dispatch(retryMessage(id)) },
         {
           label: t("delete.action"),
           icon: Trash,

@@ -5,9 +5,11 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
 import { isPermanentError } from "../../api/client/ApiError";
-import type { PickedFile } from "../../device/types/files";
-import type { PendingPhoto } from "../../hooks/chat/usePhotoAttachment";
+import { useDraftPhotoUpload } from "../../hooks/chat/useDraftPhotoUpload";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useNetworkStatus } from "../../hooks/useNetworkStatus";
 import { useErrorMessage } from "../../i18n/useErrorMessage";
+import type { Draft } from "../../store/chat/draftsSlice";
 import { createStyles } from "../../theme/createStyles";
 import { radii, sizes, spacing } from "../../theme/tokens";
 import { useTheme } from "../../theme/useTheme";
@@ -18,42 +20,41 @@ import { MessagePhoto } from "./MessagePhoto";
 
 const PREVIEW_SIZE = sizes.primaryButton;
 
-interface PhotoAttachmentProps {
-  pendingPhoto: PendingPhoto | null;
-  /** Set once the upload has succeeded. */
-  photoUrl: string | undefined;
-  onRetry: (file: PickedFile) => unknown;
-  onRemove: () => void;
-}
-
-export function PhotoAttachment({ pendingPhoto, photoUrl, onRetry, onRemove }: PhotoAttachmentProps) {
+export function PhotoAttachment({ draft, onRemove }: { draft: Draft; onRemove: () => void }) {
   const { t } = useTranslation(["chat", "common"]);
   const { colors } = useTheme();
   const getErrorMessage = useErrorMessage();
   const styles = useStyles();
-  if (!pendingPhoto && !photoUrl) return null;
+  const { isOffline } = useNetworkStatus();
+  const { file, error, uploadFile } = useDraftPhotoUpload(draft);
 
-  const error = pendingPhoto?.error;
-  const isUploading = pendingPhoto !== null && !error;
-  const canRetry = pendingPhoto !== null && !isUploading && !isPermanentError(error);
+  function getStatus() {
+    if (draft.photo) return "ready";
+    if (file === null) return "missing";
+    if (isOffline && !isPermanentError(error)) return "waiting";
+    return error ? "failed" : "uploading";
+  }
+  const status = getStatus();
+  const statusText = status === "failed" ? getErrorMessage(error) : t(`photo.${status}`);
+  useAnnouncement(statusText);
 
   return (
     <Row gap="sm" style={styles.attachment}>
-      {photoUrl ? (
-        <MessagePhoto photoUrl={photoUrl} width={PREVIEW_SIZE} />
+      {draft.photo && !draft.photoKey ? (
+        <MessagePhoto photoUrl={draft.photo.photoUrl} width={PREVIEW_SIZE} />
       ) : (
-        <Image source={pendingPhoto?.file.uri} style={styles.preview} />
+        <Image source={file?.uri} style={styles.preview} />
       )}
-      {isUploading && <ActivityIndicator color={colors.textMuted} />}
-      <Text variant="caption" color={error ? "danger" : "textMuted"} aria-live="polite" flex>
-        {error ? getErrorMessage(error) : t(isUploading ? "photo.uploading" : "photo.ready")}
+      {status === "uploading" && <ActivityIndicator color={colors.textMuted} />}
+      <Text
+        variant="caption"
+        color={status === "failed" || status === "missing" ? "danger" : "textMuted"}
+        flex
+      >
+        {statusText}
       </Text>
-      {canRetry && (
-        <IconButton
-          icon={RotateCw}
-          label={t("common:actions.retry")}
-          onPress={() => onRetry(pendingPhoto.file)}
-        />
+      {status === "failed" && !isPermanentError(error) && (
+        <IconButton icon={RotateCw} label={t("common:actions.retry")} onPress={uploadFile} />
       )}
       <IconButton icon={X} color="textMuted" label={t("photo.remove")} onPress={onRemove} />
     </Row>

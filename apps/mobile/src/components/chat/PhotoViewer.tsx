@@ -1,7 +1,7 @@
 import { StatusBar } from "expo-status-bar";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { ChatMessage } from "../../store/chat/outboxSlice";
@@ -22,10 +22,7 @@ export function PhotoViewer({ message, onClose }: { message: ChatMessage; onClos
   return (
     <FullScreenModal onRequestClose={onClose}>
       <StatusBar style="light" />
-      {/* On Android, a modal is outside the app's own gesture root. */}
-      <GestureHandlerRootView
-        style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
-      >
+      <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <Row padding="lg">
           <Text variant="heading" role="heading" numberOfLines={1} flex style={styles.text}>
             {message.senderName}
@@ -38,7 +35,7 @@ export function PhotoViewer({ message, onClose }: { message: ChatMessage; onClos
             {message.text}
           </Text>
         </Stack>
-      </GestureHandlerRootView>
+      </View>
     </FullScreenModal>
   );
 }

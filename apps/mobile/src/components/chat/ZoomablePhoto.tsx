@@ -1,4 +1,3 @@
-import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import {
@@ -10,8 +9,8 @@ import {
 } from "react-native-gesture-handler";
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
-import { usePhotoSource } from "../../hooks/photos/usePhotoSource";
 import { createStyles } from "../../theme/createStyles";
+import { ChatImage } from "./ChatImage";
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -28,8 +27,6 @@ export function ZoomablePhoto({ photoUrl }: { photoUrl: string | null }) {
   const { t } = useTranslation("chat");
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const source = usePhotoSource(photoUrl, { requiresAuthorization: true });
-  const thumbnailSource = usePhotoSource(photoUrl, { size: "thumbnail", requiresAuthorization: true });
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
@@ -62,8 +59,8 @@ export function ZoomablePhoto({ photoUrl }: { photoUrl: string | null }) {
       <View accessible role="img" aria-label={t("photo.label")} style={styles.viewport}>
         <Animated.View style={[styles.layer, zoomStyle]}>
           {/* The cached thumbnail shows until the full size has loaded. */}
-          <Image source={thumbnailSource} contentFit="contain" style={styles.layer} />
-          <Image source={source} contentFit="contain" style={styles.layer} />
+          <ChatImage photoUrl={photoUrl} size="thumbnail" contentFit="contain" style={styles.layer} />
+          <ChatImage photoUrl={photoUrl} size="full" contentFit="contain" style={styles.layer} />
         </Animated.View>
       </View>
     </GestureDetector>

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 
 import { useListBlockedUsersQuery } from "../../api/attendeesApi";
 
-export function useBlockedUserIds(): ReadonlySet<string> {
-  const { data: blockedUsers } = useListBlockedUsersQuery();
+export function useBlockedUserIds({ skip = false } = {}): ReadonlySet<string> {
+  const { data: blockedUsers } = useListBlockedUsersQuery(undefined, { skip });
   return useMemo(() => new Set(blockedUsers?.map((user) => user.id)), [blockedUsers]);
 }

@@ -1,31 +1,36 @@
 import { isEventChannel, isRecipient } from "@rueda/shared/rules/chatChannels";
 import type { Message } from "@rueda/shared/schemas/chat";
 import { parseChannel } from "@rueda/shared/schemas/realtime";
+import { useCallback } from "react";
 
 import { chatApi } from "../../api/chatApi";
+import { changeCounted, selectHasChatSummaries } from "../../store/chat/summariesSlice";
+import { refreshOutdatedSummary } from "../../store/chat/summaryThunks";
 import { messageReceived, recipientRead } from "../../store/chat/timelinesSlice";
-import { updateChatSummary } from "../../store/chat/updateChatSummary";
 import { useCurrentUser } from "../accounts/useCurrentUser";
-import { useAppDispatch } from "../useAppStore";
+import { useAppDispatch, useAppSelector } from "../useAppStore";
 import { useFrameListener } from "../useRealtime";
+import { useThrottledCallback } from "../useThrottledCallback";
 import { useBlockedUserIds } from "./useBlockedUserIds";
+
+const STAFF_REFETCH_INTERVAL_MS = 1_000;
 
 /** Applies the chat frames of every subscribed channel to the store. */
 export function useChatFrames(): void {
   const dispatch = useAppDispatch();
   const { id: userId } = useCurrentUser();
-  const blockedUserIds = useBlockedUserIds();
+  const blockedUserIds = useBlockedUserIds({ skip: !useAppSelector(selectHasChatSummaries) });
+  const refetchStaffChats = useThrottledCallback(
+    useCallback(() => dispatch(chatApi.util.invalidateTags(["StaffChat"])), [dispatch]),
+    STAFF_REFETCH_INTERVAL_MS
+  );
 
   function handleMessage({ message }: { message: Message }) {
-    const { channel, senderId, sequence, deletedAt } = message;
+    const { channel, senderId, revision } = message;
+    const isHidden = isEventChannel(channel) && blockedUserIds.has(senderId);
     dispatch(messageReceived(message));
-    if (senderId === userId || (isEventChannel(channel) && blockedUserIds.has(senderId))) return;
-    dispatch(
-      updateChatSummary(channel, (summary) => {
-        if (sequence > summary.readSequence)
-          summary.unreadCount = Math.max(0, summary.unreadCount + (deletedAt ? -1 : 1));
-      })
-    );
+    dispatch(changeCounted({ message, isIncoming: isRecipient(channel, senderId, userId) && !isHidden }));
+    void dispatch(refreshOutdatedSummary(channel, revision));
   }
 
   useFrameListener("message", handleMessage);
@@ -35,10 +40,11 @@ export function useChatFrames(): void {
     if (isRecipient(channel, userId, readerId)) dispatch(recipientRead({ channel, sequence }));
   });
 
-  useFrameListener("chats_changed", () => dispatch(chatApi.util.invalidateTags(["Chat", "StaffChat"])));
+  useFrameListener("chats_changed", () => refetchStaffChats());
 
   // Frames that were sent before the subscription, or while the socket was down, are lost.
-  useFrameListener("subscribed", ({ channel }) =>
-    dispatch(chatApi.util.invalidateTags([parseChannel(channel).kind === "staff" ? "StaffChat" : "Chat"]))
-  );
+  useFrameListener("subscribed", ({ channel, revision }) => {
+    if (parseChannel(channel).kind === "staff") refetchStaffChats();
+    if (revision) void dispatch(refreshOutdatedSummary(channel, revision));
+  });
 }

@@ -1,7 +1,7 @@
 import { DEFAULT_PAGE_SIZE } from "@rueda/shared/limits";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
-import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
+import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from "react-native";
 
 import type { ChatMessage } from "../../store/chat/outboxSlice";
 import { loadHistoryFrom } from "../../store/chat/timelineThunks";
@@ -11,13 +11,21 @@ import { useToast } from "../useToast";
 const HIGHLIGHT_DURATION_MS = 2_500;
 
 /** Within this share of the list's height from its end, new messages scroll into view. */
-export const END_THRESHOLD = 0.2;
+const END_THRESHOLD = 0.2;
 
-export function useMessageScrolling(channel: string, messages: ChatMessage[], firstSequence: number) {
+interface ListContent {
+  messages: ChatMessage[];
+  firstSequence: number;
+  /** The index of the first message that is still unread, or -1. */
+  unreadIndex: number;
+}
+
+export function useMessageScrolling(channel: string, { messages, firstSequence, unreadIndex }: ListContent) {
   const dispatch = useAppDispatch();
   const { showError } = useToast();
   const listRef = useRef<FlashListRef<ChatMessage>>(null);
   const previousOffset = useRef(0);
+  const heights = useRef({ content: 0, viewport: 0 });
   const [isAtEnd, setIsAtEnd] = useState(true);
   const [historyError, setHistoryError] = useState<unknown>();
   const [highlightedSequence, setHighlightedSequence] = useState<number>();
@@ -31,10 +39,29 @@ export function useMessageScrolling(channel: string, messages: ChatMessage[], fi
     previousOffset.current = contentOffset.y;
   }
 
-  /** FlashList follows new messages by itself, but not rows that grow when their translations arrive. */
+  /** Keeps the end in view, unless that would scroll an unread message past the top. */
+  function followNewMessages() {
+    const list = listRef.current;
+    const { content, viewport } = heights.current;
+    if (!list || content === 0 || viewport === 0 || highlightedSequence !== undefined) return;
+
+    const endOffset = Math.max(content - viewport, 0);
+    if (!isAtEnd && previousOffset.current < endOffset) return;
+
+    const unreadLayout = unreadIndex >= 0 ? list.getLayout(unreadIndex) : undefined;
+    const unreadOffset = unreadLayout ? list.getFirstItemOffset() + unreadLayout.y : Infinity;
+    list.scrollToOffset({ offset: Math.min(unreadOffset, endOffset), animated: false });
+    setIsAtEnd(endOffset <= unreadOffset);
+  }
+
   function handleContentSizeChange(_width: number, contentHeight: number) {
-    if (isAtEnd && highlightedSequence === undefined)
-      listRef.current?.scrollToOffset({ offset: contentHeight, animated: false });
+    heights.current.content = contentHeight;
+    followNewMessages();
+  }
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent) {
+    heights.current.viewport = nativeEvent.layout.height;
+    followNewMessages();
   }
 
   async function loadEarlierPage() {
@@ -74,6 +101,7 @@ export function useMessageScrolling(channel: string, messages: ChatMessage[], fi
     highlightedSequence,
     handleScroll,
     handleContentSizeChange,
+    handleLayout,
     loadEarlierPage,
     scrollToSequence,
     scrollToEnd

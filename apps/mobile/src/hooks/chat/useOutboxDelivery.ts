@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import { isPermanentError } from "../../api/client/ApiError";
 import { useRealtimeClient } from "../../realtime/RealtimeProvider";
 import { messageRefused, selectNextOutboxMessage } from "../../store/chat/outboxSlice";
+import { retryMessage } from "../../store/chat/retryMessage";
 import { useAppDispatch, useAppSelector } from "../useAppStore";
 import { useFrameListener, useIsRealtimeConnected } from "../useRealtime";
 
@@ -29,6 +30,7 @@ export function useOutboxDelivery(): void {
     const { id, code, details } = frame;
     if (id && isPermanentError({ ...frame, status: errorStatuses[code] })) {
       dispatch(messageRefused({ id, error: { code, details } }));
+      if (code === "PHOTO_NOT_OWNED") void dispatch(retryMessage(id));
     }
   });
 }

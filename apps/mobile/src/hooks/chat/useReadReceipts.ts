@@ -1,36 +1,36 @@
-import { isEventChannel } from "@rueda/shared/rules/chatChannels";
-import type { ChatSummary } from "@rueda/shared/schemas/chat";
-import { useIsFocused } from "expo-router";
-import { useCallback, useEffect } from "react";
+import { isEventChannel, isRecipient } from "@rueda/shared/rules/chatChannels";
+import type { ViewToken } from "@shopify/flash-list";
+import { useCallback, useEffect, useState } from "react";
 
 import { useRealtimeClient } from "../../realtime/RealtimeProvider";
-import { updateChatSummary } from "../../store/chat/updateChatSummary";
+import type { ChatMessage } from "../../store/chat/outboxSlice";
+import { messagesRead } from "../../store/chat/summariesSlice";
+import { useCurrentUser } from "../accounts/useCurrentUser";
 import { useAppDispatch } from "../useAppStore";
-import { useIsInBackground } from "../useIsInBackground";
 import { useIsRealtimeConnected } from "../useRealtime";
 import { useThrottledCallback } from "../useThrottledCallback";
 
 const EVENT_READ_INTERVAL_MS = 3_000;
 const ADMIN_READ_INTERVAL_MS = 300;
 
-interface ReadState {
-  /** The latest message on screen, or 0 while the user is scrolled up. */
-  sequence: number;
-  summary: Pick<ChatSummary, "unreadCount"> | undefined;
+/** About one line of a message must be on screen. */
+const viewabilityConfig = { viewAreaCoveragePercentThreshold: 4 };
+
+export function isUnread(
+  { channel, senderId, sequence, deletedAt }: ChatMessage,
+  userId: string,
+  readSequence: number
+): boolean {
+  return (sequence ?? 0) > readSequence && !deletedAt && isRecipient(channel, senderId, userId);
 }
 
-/** Marks the channel as read while its screen is focused and the app is in the foreground. */
-export function useReadReceipts(channel: string, { sequence, summary }: ReadState): void {
-  const dispatch = useAppDispatch();
+/** Sends the cursor when it moves and after each reconnection. */
+function useReadFrames(channel: string, readSequence: number): void {
   const client = useRealtimeClient();
   const isConnected = useIsRealtimeConnected();
-  const isFocused = useIsFocused();
-  const isInBackground = useIsInBackground();
-  const readSequence = isFocused && !isInBackground ? sequence : 0;
-
   const sendRead = useThrottledCallback(
     useCallback(
-      (value: number) => client.sendFrame({ type: "read", channel, sequence: value }),
+      (sequence: number) => client.sendFrame({ type: "read", channel, sequence }),
       [channel, client]
     ),
     isEventChannel(channel) ? EVENT_READ_INTERVAL_MS : ADMIN_READ_INTERVAL_MS
@@ -39,13 +39,41 @@ export function useReadReceipts(channel: string, { sequence, summary }: ReadStat
   useEffect(() => {
     if (isConnected && readSequence > 0) sendRead(readSequence);
   }, [isConnected, readSequence, sendRead]);
+}
 
-  // A refetch can restore a count from before the server stored the read. The dependency is `summary`
-  // because its `unreadCount` can be cleared and restored between two renders.
+function getViewedSequence(messages: ChatMessage[], { key, index }: ViewToken<ChatMessage>): number {
+  // Messages that were inserted above the row after it was reported have not been on screen.
+  const viewedIndex = Math.min(
+    index ?? -1,
+    messages.findLastIndex(({ id }) => id === key)
+  );
+  return messages.slice(0, viewedIndex + 1).findLast(({ sequence }) => sequence !== null)?.sequence ?? 0;
+}
+
+interface ReadState {
+  messages: ChatMessage[];
+  readSequence: number;
+  isEnabled: boolean;
+}
+
+/** Marks the messages up to the last one on screen as read. Returns the list's viewability props. */
+export function useReadReceipts(channel: string, { messages, readSequence, isEnabled }: ReadState) {
+  const dispatch = useAppDispatch();
+  const { id: userId } = useCurrentUser();
+  const [lastViewedRow, setLastViewedRow] = useState<ViewToken<ChatMessage>>();
+  const viewedSequence = isEnabled && lastViewedRow ? getViewedSequence(messages, lastViewedRow) : 0;
+
+  useReadFrames(channel, readSequence);
+
   useEffect(() => {
-    if (readSequence === 0) return;
-    dispatch(
-      updateChatSummary(channel, (summary) => Object.assign(summary, { readSequence, unreadCount: 0 }))
-    );
-  }, [channel, dispatch, readSequence, summary]);
+    if (viewedSequence <= readSequence) return;
+    const unreadCount = messages.filter((message) => isUnread(message, userId, viewedSequence)).length;
+    dispatch(messagesRead({ channel, readSequence: viewedSequence, unreadCount }));
+  }, [channel, dispatch, messages, readSequence, userId, viewedSequence]);
+
+  function onViewableItemsChanged({ viewableItems }: { viewableItems: ViewToken<ChatMessage>[] }) {
+    setLastViewedRow(viewableItems.at(-1));
+  }
+
+  return { viewabilityConfig, onViewableItemsChanged };
 }

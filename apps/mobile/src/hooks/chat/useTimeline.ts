@@ -1,14 +1,16 @@
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { selectSnapshot, snapshotSaved } from "../../store/chat/snapshotsSlice";
+import { fetchChatSummary } from "../../store/chat/summaryThunks";
 import type { Timeline } from "../../store/chat/timeline";
 import { selectTimeline, timelineOpened } from "../../store/chat/timelinesSlice";
-import { syncTimeline } from "../../store/chat/timelineThunks";
+import { syncTimeline, waitForPendingLoads } from "../../store/chat/timelineThunks";
 import { useCurrentUser } from "../accounts/useCurrentUser";
 import { useAppSelector, useAppStore } from "../useAppStore";
 import { useNetworkStatus } from "../useNetworkStatus";
-import { useChannelSubscription, useFrameListener } from "../useRealtime";
+import { useFrameListener } from "../useRealtime";
 import { useThrottledCallback } from "../useThrottledCallback";
+import { useChatSummary } from "./useChatSummary";
 
 const SNAPSHOT_INTERVAL_MS = 3_000;
 
@@ -31,7 +33,8 @@ function useSnapshot(channel: string, timeline: Timeline): void {
 /** Requests that arrive during a sync are combined into one further sync. */
 function useSync(channel: string) {
   const { dispatch } = useAppStore();
-  const { id: userId } = useCurrentUser();
+  const [hasSynced, setHasSynced] = useState(false);
+  const [isSyncing, setIsSyncing] = useState(false);
   const [error, setError] = useState<unknown>();
   const status = useRef({ isRunning: false, isRequested: false });
 
@@ -40,35 +43,53 @@ function useSync(channel: string) {
     if (status.current.isRunning) return;
     status.current = { isRunning: true, isRequested: false };
     setError(undefined);
-    await dispatch(syncTimeline(channel, userId)).catch(setError);
+    setIsSyncing(true);
+    await dispatch(syncTimeline(channel)).then(() => setHasSynced(true), setError);
+    setIsSyncing(false);
     status.current.isRunning = false;
     if (status.current.isRequested) await requestSync();
   }
 
-  return { error, requestSync };
+  return { error, hasSynced, isSyncing, requestSync };
 }
 
 /** Subscribes to `channel` and keeps its timeline complete while mounted. */
 export function useTimeline(channel: string) {
-  const timeline = useAppSelector((state) => selectTimeline(state, channel));
+  const { dispatch, getState } = useAppStore();
+  const { id: userId } = useCurrentUser();
   const { isOffline } = useNetworkStatus();
-  const { error, requestSync } = useSync(channel);
+  const timeline = useAppSelector((state) => selectTimeline(state, channel));
+  const summary = useChatSummary(channel);
+  const { error, hasSynced, isSyncing, requestSync } = useSync(channel);
   const startSync = useEffectEvent(() => void requestSync());
+  const retryFailedSync = useEffectEvent(() => void (error && requestSync()));
+  const isMember = summary !== undefined;
   const outOfOrderCount = timeline.outOfOrderRevisions.length;
 
-  function handleSubscriptionChange(frame: { channel: string }) {
-    if (frame.channel === channel) void requestSync();
+  /** Sends no request when the timeline can have missed neither a change nor a read. */
+  async function loadMissedUpdates(channelRevision: number) {
+    await waitForPendingLoads(channel);
+    const { messages, revision, recipientReadSequence } = selectTimeline(getState(), channel);
+    const lastOwnSequence = messages.findLast(({ senderId }) => senderId === userId)?.sequence ?? 0;
+    if (error || revision < channelRevision) await requestSync();
+    else if (lastOwnSequence > recipientReadSequence) await dispatch(fetchChatSummary(channel));
   }
 
   useSnapshot(channel, timeline);
-  useChannelSubscription(channel);
-  useFrameListener("subscribed", handleSubscriptionChange);
-  useFrameListener("unsubscribed", handleSubscriptionChange);
+  useFrameListener("subscribed", (frame) => {
+    if (frame.channel === channel) void loadMissedUpdates(frame.revision ?? Infinity);
+  });
+  useFrameListener("unsubscribed", (frame) => {
+    if (frame.channel === channel && isMember) void requestSync();
+  });
 
-  useEffect(() => startSync(), [channel, isOffline]);
+  useEffect(() => startSync(), [channel]);
+  useEffect(() => {
+    if (!isOffline) retryFailedSync();
+  }, [isOffline]);
   useEffect(() => {
     if (outOfOrderCount > 0) startSync();
   }, [outOfOrderCount]);
 
-  return { timeline, error, requestSync };
+  return { timeline, summary, error, hasSynced, isSyncing, requestSync };
 }

@@ -1,32 +1,35 @@
-import type { Language } from "@rueda/shared/schemas/fields";
-import { useState } from "react";
-
 import { useIsTranslationAvailable } from "../../api/translationsApi";
 import { selectIsAutoTranslated } from "../../store/chat/autoTranslationSlice";
 import type { ChatMessage } from "../../store/chat/outboxSlice";
+import {
+  selectTranslationChoices,
+  translationChosen,
+  type TranslationChoice
+} from "../../store/chat/translationChoicesSlice";
 import { useCurrentUser } from "../accounts/useCurrentUser";
-import { useAppSelector } from "../useAppStore";
+import { useAppDispatch, useAppSelector } from "../useAppStore";
 
 /** A message's target is the language chosen for it, or else the user's own in an auto-translated chat. */
 export function useTranslationTargets(channel: string) {
+  const dispatch = useAppDispatch();
   const user = useCurrentUser();
   const isAvailable = useIsTranslationAvailable();
   const isAutoTranslated = useAppSelector((state) => selectIsAutoTranslated(state, channel));
-  const [chosenTargets, setChosenTargets] = useState<Record<string, Language | null>>({});
+  const choices = useAppSelector(selectTranslationChoices);
 
   function getTranslationProps({ id, senderId }: ChatMessage) {
-    const chosenTarget = chosenTargets[id];
-    const isAutomatic = chosenTarget === undefined && isAvailable && isAutoTranslated && senderId !== user.id;
+    const choice = choices[id];
+    const isAutomatic = choice === undefined && isAvailable && isAutoTranslated && senderId !== user.id;
     return {
-      translationTarget: isAutomatic ? user.language : (chosenTarget ?? null),
+      translationTarget: isAutomatic ? user.language : (choice?.target ?? null),
+      translationSource: choice?.source,
       isTranslationAutomatic: isAutomatic
     };
   }
 
-  /** A `target` of null hides the message's translation. */
-  function chooseTarget(messageId: string, target: Language | null) {
-    setChosenTargets((targets) => ({ ...targets, [messageId]: target }));
+  function chooseTranslation(messageId: string, choice: TranslationChoice) {
+    dispatch(translationChosen({ messageId, choice }));
   }
 
-  return { getTranslationProps, chooseTarget };
+  return { getTranslationProps, chooseTranslation };
 }

@@ -11,7 +11,7 @@ import { useBlockedUserIds } from "./useBlockedUserIds";
 export const TYPING_INTERVAL_MS = 3_000;
 
 /** The server's batching delays an event chat's `typing` frame by up to this long. */
-const MAX_BATCH_DELAY_MS = 3_500;
+const MAX_BATCH_DELAY_MS = 4_500;
 
 const TYPING_TIMEOUT_MS = TYPING_INTERVAL_MS + MAX_BATCH_DELAY_MS;
 

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useGetEventQuery } from "../../api/eventsApi";
@@ -18,19 +18,21 @@ const chatTabs = ["event", "admin"] as const;
 
 interface ChatScreenProps {
   eventId: string;
-  initialTab?: (typeof chatTabs)[number];
+  /** The route parameter. The route holds the selected tab, so that a push can change it. */
+  tabName: string | undefined;
   variant?: "stack" | "embedded";
 }
 
-export function ChatScreen({ eventId, initialTab = "event", variant }: ChatScreenProps) {
+export function ChatScreen({ eventId, tabName, variant }: ChatScreenProps) {
   const { t } = useTranslation("chat");
+  const router = useRouter();
   const styles = useStyles();
   const { role } = useCurrentUser();
   const { currentData: event } = useGetEventQuery(eventId);
   const chats = useEventChats(eventId);
-  const [tab, setTab] = useState(initialTab);
 
-  const { channel, summary } = chats[tab];
+  const tab = chatTabs.find((name) => name === tabName) ?? "event";
+  const { channel } = chats[tab];
   const isStaffInbox = tab === "admin" && role === "staff";
   const labels = { event: t("tabs.event"), admin: t(role === "staff" ? "tabs.inbox" : "tabs.admin") };
   const options = chatTabs.map((value) => ({ value, label: labels[value], count: chats[value].unreadCount }));
@@ -39,15 +41,15 @@ export function ChatScreen({ eventId, initialTab = "event", variant }: ChatScree
     <Screen variant={variant} title={t("title")} subtitle={event?.name} isScrollable={false}>
       <Row gap="sm" style={styles.toolbar}>
         <Stack flex>
-          <SegmentedControl options={options} value={tab} onChange={setTab} />
+          <SegmentedControl
+            options={options}
+            value={tab}
+            onChange={(value) => router.setParams({ tab: value })}
+          />
         </Stack>
         {!isStaffInbox && <AutoTranslationButton channel={channel} />}
       </Row>
-      {isStaffInbox ? (
-        <AdminChatList eventId={eventId} />
-      ) : (
-        <Conversation key={channel} channel={channel} summary={summary} />
-      )}
+      {isStaffInbox ? <AdminChatList eventId={eventId} /> : <Conversation key={channel} channel={channel} />}
     </Screen>
   );
 }

@@ -70,7 +70,7 @@ export function InboxScreen() {
         >
           <Text selectable>{openedItem.body}</Text>
           {openedItem.announcementId && (
-            <AnnouncementTranslation announcementId={openedItem.announcementId} />
+            <AnnouncementTranslation announcementId={openedItem.announcementId} body={openedItem.body} />
           )}
         </BottomSheet>
       )}

@@ -8,6 +8,7 @@ import { ListGroup } from "../../components/ui/ListGroup";
 import { ListRow } from "../../components/ui/ListRow";
 import { Section } from "../../components/ui/Section";
 import { useFormatters } from "../../i18n/useFormatters";
+import { ChatCountBadge } from "./ChatCountBadge";
 
 const sectionOrder: EventStatus[] = ["running", "open", "closed", "draft", "cancelled", "finished"];
 
@@ -15,7 +16,7 @@ export function EventSections({ events }: { events: EventListItem[] }) {
   const { t } = useTranslation(["manage", "events"]);
   const { formatDateRange } = useFormatters();
 
-  function describeEvent({ city, startDate, endDate, status, remainingPlaces }: EventListItem) {
+  function formatSubtitle({ city, startDate, endDate, status, remainingPlaces }: EventListItem) {
     const summary = `${city} · ${formatDateRange(startDate, endDate)}`;
     if (status !== "open") return summary;
     return `${summary}\n${remainingPlaces > 0 ? t("events:placesLeft", { count: remainingPlaces }) : t("events:soldOut")}`;
@@ -33,7 +34,8 @@ export function EventSections({ events }: { events: EventListItem[] }) {
               key={event.id}
               leading={<EventCover event={event} variant="thumbnail" />}
               title={event.name}
-              subtitle={describeEvent(event)}
+              subtitle={formatSubtitle(event)}
+              trailing={<ChatCountBadge eventId={event.id} />}
               onPress={() => router.push(`/manage/events/${event.id}`)}
             />
           ))}

@@ -4,6 +4,7 @@ import Plus from "lucide-react-native/icons/plus";
 import UserCog from "lucide-react-native/icons/user-cog";
 import { useTranslation } from "react-i18next";
 
+import { useListStaffChatSummariesQuery } from "../../api/chatApi";
 import { useGetEventsQuery } from "../../api/eventsApi";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
@@ -16,12 +17,13 @@ import { EventSections } from "./EventSections";
 export function ManageScreen() {
   const { t } = useTranslation(["manage", "common"]);
   const eventsQuery = useGetEventsQuery({ scope: "all" });
+  const chatSummariesQuery = useListStaffChatSummariesQuery();
 
   return (
     <Screen
       variant="tab"
       title={t("common:tabs.manage")}
-      onRefresh={eventsQuery.refetch}
+      onRefresh={() => Promise.all([eventsQuery.refetch(), chatSummariesQuery.refetch()])}
       footer={
         <Button label={t("home.newEvent")} icon={Plus} onPress={() => router.push("/manage/events/new")} />
       }

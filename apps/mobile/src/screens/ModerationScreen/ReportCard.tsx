@@ -1,4 +1,4 @@
-import type { ReportedMessage } from "@rueda/shared/schemas/moderation";
+import { REPORT_COPY_RETENTION_DAYS, type ReportedMessage } from "@rueda/shared/schemas/moderation";
 import Flag from "lucide-react-native/icons/flag";
 import Volume2 from "lucide-react-native/icons/volume-2";
 import VolumeX from "lucide-react-native/icons/volume-x";
@@ -37,7 +37,7 @@ export function ReportCard({ eventId, report, onDelete, onOpenPhoto }: ReportCar
   const now = useNow();
   const setMuted = useSetMuted(eventId);
   const [dismissReports] = useDismissReportsMutation();
-  const sender = { id: message.senderId, name: message.senderName };
+  const sender = { id: message.senderId, name: message.senderName || t("deletedAccount") };
 
   return (
     <Card>
@@ -49,7 +49,7 @@ export function ReportCard({ eventId, report, onDelete, onOpenPhoto }: ReportCar
             {formatAge(message.sentAt, now)}
           </Text>
         </Stack>
-        {!message.isFromStaff && (
+        {message.senderName !== "" && !message.isFromStaff && (
           <IconButton
             icon={isSenderMuted ? Volume2 : VolumeX}
             variant="outlined"
@@ -65,6 +65,11 @@ export function ReportCard({ eventId, report, onDelete, onOpenPhoto }: ReportCar
         </Touchable>
       )}
       {message.text && <ReportedText messageId={message.id} text={message.text} />}
+      {message.deletedAt && (
+        <Text variant="caption" color="textMuted">
+          {t("moderation.copyHint", { dayCount: REPORT_COPY_RETENTION_DAYS })}
+        </Text>
+      )}
       <Row gap="sm" wrap>
         <Badge tone="danger" icon={Flag} label={t("moderation.reportCount", { count: reportCount })} />
         {reasons.map((reason) => (
@@ -77,10 +82,12 @@ export function ReportCard({ eventId, report, onDelete, onOpenPhoto }: ReportCar
           isCompact
           flex
           variant="secondary"
-          label={t("moderation.dismiss")}
+          label={t(message.deletedAt ? "moderation.close" : "moderation.dismiss")}
           onPress={() => dismissReports(message.id).unwrap().catch(showError)}
         />
-        <Button isCompact flex variant="danger" label={t("delete.action")} onPress={onDelete} />
+        {!message.deletedAt && (
+          <Button isCompact flex variant="danger" label={t("delete.action")} onPress={onDelete} />
+        )}
       </Row>
     </Card>
   );

@@ -1,10 +1,6 @@
 import { skipToken } from "@reduxjs/toolkit/query/react";
 
-import {
-  translationQueryOptions,
-  useIsTranslationAvailable,
-  useTranslateMessageQuery
-} from "../../api/translationsApi";
+import { useIsTranslationAvailable, useTranslateMessageQuery } from "../../api/translationsApi";
 import { MessageTranslation } from "../../components/chat/MessageTranslation";
 import { Stack } from "../../components/ui/Stack";
 import { Text } from "../../components/ui/Text";
@@ -14,7 +10,7 @@ import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
 export function ReportedText({ messageId, text }: { messageId: string; text: string }) {
   const { language: target } = useCurrentUser();
   const request = useIsTranslationAvailable() ? { messageId, target } : skipToken;
-  const { currentData: translation } = useTranslateMessageQuery(request, translationQueryOptions);
+  const { currentData: translation } = useTranslateMessageQuery(request);
 
   return (
     <Stack gap="none">

@@ -11,9 +11,11 @@ import QrCode from "lucide-react-native/icons/qr-code";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "../../components/ui/Card";
+import { CountBadge } from "../../components/ui/CountBadge";
 import { Icon } from "../../components/ui/Icon";
 import { Row } from "../../components/ui/Row";
 import { Text } from "../../components/ui/Text";
+import { useBookingUnreadCounts } from "../../hooks/chat/useBookingUnreadCounts";
 import { useNow } from "../../hooks/useNow";
 import { createStyles } from "../../theme/createStyles";
 import { sizes } from "../../theme/tokens";
@@ -23,6 +25,7 @@ export function BookingLinks({ booking }: { booking: Booking }) {
   const router = useRouter();
   const styles = useStyles();
   const now = useNow();
+  const unreadCounts = useBookingUnreadCounts(booking);
 
   const eventPath = `/events/${booking.eventId}`;
   const isConfirmed = isBookingConfirmed(booking);
@@ -30,19 +33,30 @@ export function BookingLinks({ booking }: { booking: Booking }) {
   const links = compact([
     isConfirmed && { icon: QrCode, label: t("links.qr"), path: `/bookings/${booking.id}/qr` },
     isConfirmed && { icon: CalendarDays, label: t("links.programme"), path: `${eventPath}/programme` },
-    isConfirmed && { icon: MessagesSquare, label: t("links.eventChat"), path: `${eventPath}/chat?tab=event` },
-    { icon: Headset, label: t("links.adminChat"), path: `${eventPath}/chat?tab=admin` },
+    isConfirmed && {
+      icon: MessagesSquare,
+      label: t("links.eventChat"),
+      path: `${eventPath}/chat?tab=event`,
+      unreadCount: unreadCounts.event
+    },
+    {
+      icon: Headset,
+      label: t("links.adminChat"),
+      path: `${eventPath}/chat?tab=admin`,
+      unreadCount: unreadCounts.admin
+    },
     hasHub && { icon: Compass, label: t("links.hub"), path: `${eventPath}/hub/map` }
   ]);
 
   return (
     <Row gap="sm" align="stretch" wrap>
-      {links.map(({ icon, label, path }) => (
+      {links.map(({ icon, label, path, unreadCount = 0 }) => (
         <Card key={path} gap="sm" padding="md" onPress={() => router.navigate(path)} style={styles.link}>
           <Icon icon={icon} color="accentText" />
           <Text variant="label" flex>
             {label}
           </Text>
+          <CountBadge count={unreadCount} />
         </Card>
       ))}
     </Row>

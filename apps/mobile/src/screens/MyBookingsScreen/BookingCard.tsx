@@ -4,6 +4,7 @@ import { useRouter } from "expo-router";
 
 import { BookingStatusBadge } from "../../components/bookings/BookingStatusBadge";
 import { PaymentProgress } from "../../components/bookings/PaymentProgress";
+import { UnreadChatBadges } from "../../components/chat/UnreadChatBadges";
 import { EventSummary } from "../../components/events/EventSummary";
 import { Card } from "../../components/ui/Card";
 
@@ -18,6 +19,7 @@ export function BookingCard({ booking }: { booking: Booking }) {
       ) : (
         <BookingStatusBadge status={booking.status} />
       )}
+      <UnreadChatBadges booking={booking} />
     </Card>
   );
 }

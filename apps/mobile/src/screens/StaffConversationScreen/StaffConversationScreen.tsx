@@ -39,7 +39,7 @@ export function StaffConversationScreen({ eventId, attendeeId }: { eventId: stri
           />
         </View>
       )}
-      <Conversation key={channel} channel={channel} summary={adminChat} />
+      <Conversation key={channel} channel={channel} />
     </Screen>
   );
 }

@@ -8,6 +8,9 @@ import { changesLoaded, latestPageLoaded, messageReceived } from "./timelinesSli
 
 export interface Draft {
   text: string;
+  /** The picked photo in `photoStorage`. */
+  photoKey?: string;
+  /** Null until the picked photo is uploaded. */
   photo: UploadedPhoto | null;
   replyTo: Message | null;
 }
@@ -16,6 +19,11 @@ type DraftsState = Record<string, Draft>;
 
 const emptyDraft: Draft = { text: "", photo: null, replyTo: null };
 const initialState: DraftsState = {};
+
+/** A caption is never sent without its photo. */
+export function isDraftComplete({ text, photoKey, photo }: Draft): boolean {
+  return photo !== null || (!photoKey && text.trim() !== "");
+}
 
 function cancelRepliesToDeleted(state: DraftsState, messages: Message[]): void {
   for (const { id, channel, deletedAt } of messages) {
@@ -34,6 +42,11 @@ export const draftsSlice = createSlice({
       { payload: { channel, ...changes } }: PayloadAction<{ channel: string } & Partial<Draft>>
     ) {
       state[channel] = { ...emptyDraft, ...state[channel], ...changes };
+    },
+    /** Ignored when the photo was removed or replaced during its upload. */
+    draftPhotoUploaded(state, { payload }: PayloadAction<{ photoKey: string; photo: UploadedPhoto }>) {
+      const draft = Object.values(state).find(({ photoKey }) => photoKey === payload.photoKey);
+      if (draft) draft.photo = payload.photo;
     }
   },
   extraReducers: (builder) =>
@@ -44,9 +57,10 @@ export const draftsSlice = createSlice({
         cancelRepliesToDeleted(state, payload.page)
       ),
   selectors: {
+    selectDrafts: (state) => state,
     selectDraft: (state, channel: string) => state[channel] ?? emptyDraft
   }
 });
 
-export const { draftChanged } = draftsSlice.actions;
-export const { selectDraft } = draftsSlice.selectors;
+export const { draftChanged, draftPhotoUploaded } = draftsSlice.actions;
+export const { selectDraft, selectDrafts } = draftsSlice.selectors;

@@ -5,9 +5,13 @@ import type { Message } from "@rueda/shared/schemas/chat";
 import { userReceived } from "../../api/accountsApi";
 import { changesLoaded, latestPageLoaded, messageReceived } from "./timelinesSlice";
 
+export const MAX_OUTBOX_LENGTH = 50;
+
 /** A submitted message that the server has not acknowledged. */
 export interface OutboxMessage extends Omit<Message, "sequence" | "revision" | "readBy"> {
   sequence: null;
+  /** The photo in `photoStorage`, in case the server deletes the unused upload before delivery. */
+  photoKey?: string;
   /** Set once the server has refused the message. */
   error: Pick<ErrorBody, "code" | "details"> | null;
 }
@@ -43,6 +47,8 @@ export const outboxSlice = createSlice({
     messageRefused: (state, { payload }: PayloadAction<Pick<OutboxMessage, "id" | "error">>) =>
       setError(state, payload),
     messageRetried: (state, { payload: id }: PayloadAction<string>) => setError(state, { id, error: null }),
+    photoUploadedAgain: (state, { payload }: PayloadAction<Pick<OutboxMessage, "id" | "photoUrl">>) =>
+      state.map((message) => (message.id === payload.id ? { ...message, ...payload, error: null } : message)),
     messageDiscarded: (state, { payload: id }: PayloadAction<string>) => removeMessage(state, id)
   },
   extraReducers: (builder) =>
@@ -56,9 +62,11 @@ export const outboxSlice = createSlice({
       ),
   selectors: {
     selectOutbox: (state) => state,
+    selectIsOutboxFull: (state) => state.filter(isSending).length >= MAX_OUTBOX_LENGTH,
     selectNextOutboxMessage: (state) => state.find(isSending)
   }
 });
 
-export const { messageDiscarded, messageQueued, messageRefused, messageRetried } = outboxSlice.actions;
-export const { selectNextOutboxMessage, selectOutbox } = outboxSlice.selectors;
+export const { messageDiscarded, messageQueued, messageRefused, messageRetried, photoUploadedAgain } =
+  outboxSlice.actions;
+export const { selectIsOutboxFull, selectNextOutboxMessage, selectOutbox } = outboxSlice.selectors;

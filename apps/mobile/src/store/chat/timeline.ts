@@ -1,4 +1,8 @@
+import { MAX_PAGE_SIZE } from "@rueda/shared/limits";
 import type { Message } from "@rueda/shared/schemas/chat";
+
+/** How far a chat loads backward by itself. Scrolling up loads the rest. */
+export const MAX_CATCH_UP_MESSAGE_COUNT = 3 * MAX_PAGE_SIZE;
 
 /** The loaded part of one channel. Changes can be merged in any order and any number of times. */
 export interface Timeline {
@@ -70,4 +74,9 @@ export function dropMessagesBefore(timeline: Timeline, firstSequence: number): T
 
 export function getLastSequence({ messages }: Timeline): number {
   return messages.at(-1)?.sequence ?? 0;
+}
+
+/** The sequence that the timeline must include for the chat to open at its first unread message. */
+export function getOpeningSequence(timeline: Timeline, readSequence: number): number {
+  return Math.max(readSequence, getLastSequence(timeline) - MAX_CATCH_UP_MESSAGE_COUNT) + 1;
 }

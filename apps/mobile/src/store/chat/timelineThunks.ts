@@ -1,5 +1,4 @@
 import { MAX_PAGE_SIZE } from "@rueda/shared/limits";
-import { isRecipient } from "@rueda/shared/rules/chatChannels";
 import type { Message } from "@rueda/shared/schemas/chat";
 import { memoize, Mutex } from "es-toolkit";
 
@@ -7,17 +6,18 @@ import { chatApi, type MessagePageRequest } from "../../api/chatApi";
 import { isPermanentError } from "../../api/client/ApiError";
 import type { Page } from "../../api/client/pagination";
 import type { AppThunk } from "../createStore";
+import { fetchChatSummary } from "./summaryThunks";
+import { getOpeningSequence, MAX_CATCH_UP_MESSAGE_COUNT } from "./timeline";
 import {
   changesLoaded,
   earlierPageLoaded,
   latestPageLoaded,
-  recipientRead,
   selectTimeline,
   timelineCleared
 } from "./timelinesSlice";
 
-/** A timeline that is further behind restarts at the latest page. Scrolling up loads the rest. */
-const MAX_CATCH_UP_MESSAGE_COUNT = 3 * MAX_PAGE_SIZE;
+/** Loaded above the first unread message, so that opening there does not request an earlier page. */
+const CONTEXT_MESSAGE_COUNT = 25;
 
 const getChannelMutex = memoize<(channel: string) => Mutex>(() => new Mutex());
 
@@ -27,13 +27,26 @@ async function runExclusively(channel: string, load: () => Promise<void>): Promi
   await load().finally(() => mutex.release());
 }
 
+export function waitForPendingLoads(channel: string): Promise<void> {
+  return runExclusively(channel, async () => {});
+}
+
+function unwrapResult<Data>(
+  channel: string,
+  { data, error }: { data?: Data; error?: unknown }
+): AppThunk<Data> {
+  return (dispatch) => {
+    if (data && !error) return data;
+    // The user is no longer a member of the channel.
+    if (isPermanentError(error)) dispatch(timelineCleared(channel));
+    throw error;
+  };
+}
+
 function fetchPage(request: MessagePageRequest): AppThunk<Promise<Page<Message>>> {
   return async (dispatch) => {
     const result = await dispatch(chatApi.endpoints.fetchMessagePage.initiate(request, { track: false }));
-    if (result.data) return result.data;
-    // The user is no longer a member of the channel.
-    if (isPermanentError(result.error)) dispatch(timelineCleared(request.channel));
-    throw result.error;
+    return dispatch(unwrapResult(request.channel, result));
   };
 }
 
@@ -46,38 +59,43 @@ function loadChanges(channel: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Loads the messages, deletions and reads that the timeline of `userId` has missed. */
-export function syncTimeline(channel: string, userId: string): AppThunk<Promise<void>> {
+function loadEarlierPages(channel: string, sequence: number): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const getTimeline = () => selectTimeline(getState(), channel);
+    while (getTimeline().firstSequence > Math.max(sequence, 1)) {
+      const { firstSequence, revision } = getTimeline();
+      const limit = Math.min(firstSequence - sequence, MAX_PAGE_SIZE);
+      const { items: page } = await dispatch(fetchPage({ channel, cursor: firstSequence, limit }));
+
+      // A deletion that arrived during the request may concern this page, so those changes are loaded again.
+      const hasChanged = getTimeline().revision > revision;
+      dispatch(earlierPageLoaded({ channel, page, revision }));
+      if (hasChanged) await dispatch(loadChanges(channel));
+    }
+  };
+}
+
+/** Loads the changes that the timeline has missed, and the history back to the first unread message. */
+export function syncTimeline(channel: string): AppThunk<Promise<void>> {
   return (dispatch, getState) =>
     runExclusively(channel, async () => {
-      const { items: page } = await dispatch(fetchPage({ channel }));
-      const lastReadMessage = page.findLast(({ readBy }) =>
-        readBy.some((readerId) => isRecipient(channel, userId, readerId))
+      const { revision, readSequence, unreadCount } = dispatch(
+        unwrapResult(channel, await dispatch(fetchChatSummary(channel)))
       );
-      dispatch(recipientRead({ channel, sequence: lastReadMessage?.sequence ?? 0 }));
 
-      const { firstSequence, revision } = selectTimeline(getState(), channel);
-      const missedCount = (page.at(-1)?.revision ?? 0) - revision;
-      if (firstSequence === 0 || missedCount > MAX_CATCH_UP_MESSAGE_COUNT)
-        dispatch(latestPageLoaded({ channel, page }));
-      else await dispatch(loadChanges(channel));
+      const timeline = selectTimeline(getState(), channel);
+      if (timeline.firstSequence === 0 || revision - timeline.revision > MAX_CATCH_UP_MESSAGE_COUNT) {
+        const { items: page } = await dispatch(fetchPage({ channel }));
+        dispatch(latestPageLoaded({ channel, page, revision }));
+      } else await dispatch(loadChanges(channel));
+
+      if (unreadCount === 0) return;
+      const openingSequence = getOpeningSequence(selectTimeline(getState(), channel), readSequence);
+      await dispatch(loadEarlierPages(channel, openingSequence - CONTEXT_MESSAGE_COUNT));
     });
 }
 
 /** Loads earlier pages until the timeline starts at or before `sequence`. */
 export function loadHistoryFrom(channel: string, sequence: number): AppThunk<Promise<void>> {
-  return (dispatch, getState) =>
-    runExclusively(channel, async () => {
-      const getTimeline = () => selectTimeline(getState(), channel);
-      while (getTimeline().firstSequence > Math.max(sequence, 1)) {
-        const { firstSequence, revision } = getTimeline();
-        const limit = Math.min(firstSequence - sequence, MAX_PAGE_SIZE);
-        const { items: page } = await dispatch(fetchPage({ channel, cursor: firstSequence, limit }));
-
-        // A deletion that arrived during the request may concern this page, so those changes are loaded again.
-        const hasChanged = getTimeline().revision > revision;
-        dispatch(earlierPageLoaded({ channel, page, revision }));
-        if (hasChanged) await dispatch(loadChanges(channel));
-      }
-    });
+  return (dispatch) => runExclusively(channel, () => dispatch(loadEarlierPages(channel, sequence)));
 }

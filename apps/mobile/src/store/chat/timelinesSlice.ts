@@ -23,6 +23,11 @@ function mergeMessage(state: TimelinesState, { payload: message }: PayloadAction
   updateTimeline(state, message.channel, (timeline) => mergeChanges(timeline, [message]));
 }
 
+function advanceRecipientCursor(state: TimelinesState, channel: string, sequence: number): void {
+  const timeline = state[channel];
+  if (timeline) timeline.recipientReadSequence = Math.max(timeline.recipientReadSequence, sequence);
+}
+
 export const timelinesSlice = createSlice({
   name: "chatTimelines",
   initialState,
@@ -34,9 +39,19 @@ export const timelinesSlice = createSlice({
       state[channel] = emptyTimeline;
     },
     messageReceived: mergeMessage,
-    latestPageLoaded(state, { payload: { channel, page } }: ChannelAction<{ page: Message[] }>) {
+    /** The page includes every change up to `revision`, which can be the deletion of an earlier message. */
+    latestPageLoaded(
+      state,
+      { payload: { channel, page, revision } }: ChannelAction<{ page: Message[]; revision: number }>
+    ) {
       updateTimeline(state, channel, (timeline) =>
-        mergePage(dropMessagesBefore(timeline, page[0]?.sequence ?? 1), page)
+        mergePage(
+          {
+            ...dropMessagesBefore(timeline, page[0]?.sequence ?? 1),
+            revision: Math.max(timeline.revision, revision)
+          },
+          page
+        )
       );
     },
     changesLoaded(state, { payload: { channel, page } }: ChannelAction<{ page: Message[] }>) {
@@ -55,12 +70,15 @@ export const timelinesSlice = createSlice({
       }));
     },
     recipientRead(state, { payload: { channel, sequence } }: ChannelAction<{ sequence: number }>) {
-      const timeline = state[channel];
-      if (timeline) timeline.recipientReadSequence = Math.max(timeline.recipientReadSequence, sequence);
+      advanceRecipientCursor(state, channel, sequence);
     }
   },
   extraReducers: (builder) =>
-    builder.addMatcher(chatApi.endpoints.deleteMessage.matchFulfilled, mergeMessage),
+    builder
+      .addMatcher(chatApi.endpoints.deleteMessage.matchFulfilled, mergeMessage)
+      .addMatcher(chatApi.endpoints.getChatSummary.matchFulfilled, (state, { payload }) =>
+        advanceRecipientCursor(state, payload.channel, payload.recipientReadSequence)
+      ),
   selectors: {
     selectTimeline: (state, channel: string) => state[channel] ?? emptyTimeline
   }

@@ -4,5 +4,5 @@ import { ChatScreen } from "../../../../src/screens/ChatScreen/ChatScreen";
 
 export default function ChatRoute() {
   const { eventId, tab } = useLocalSearchParams<{ eventId: string; tab?: string }>();
-  return <ChatScreen key={tab} eventId={eventId} initialTab={tab === "admin" ? "admin" : "event"} />;
+  return <ChatScreen eventId={eventId} tabName={tab} />;
 }

@@ -1,6 +1,9 @@
+import { useLocalSearchParams } from "expo-router";
+
 import { useHubEventId } from "../../../../../src/navigation/useHubEventId";
 import { ChatScreen } from "../../../../../src/screens/ChatScreen/ChatScreen";
 
 export default function HubChatRoute() {
-  return <ChatScreen eventId={useHubEventId()} variant="embedded" />;
+  const { tab } = useLocalSearchParams<{ tab?: string }>();
+  return <ChatScreen eventId={useHubEventId()} tabName={tab} variant="embedded" />;
 }
