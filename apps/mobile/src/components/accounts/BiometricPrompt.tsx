@@ -13,9 +13,9 @@ export function BiometricPrompt() {
   return (
     <ConfirmSheet
       isVisible={isAvailable && !isEnabled && !isAnswered}
-      title={t("offer.title")}
-      message={t("offer.message")}
-      confirmLabel={t("offer.accept")}
+      title={t("biometricPrompt.title")}
+      message={t("biometricPrompt.message")}
+      confirmLabel={t("biometricPrompt.accept")}
       cancelLabel={t("common:actions.notNow")}
       onConfirm={() => setBiometricEnabled(true)}
       onClose={markAnswered}

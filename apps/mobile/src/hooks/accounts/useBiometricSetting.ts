@@ -24,12 +24,12 @@ export function useBiometricSetting() {
   async function setBiometricEnabled(shouldEnable: boolean): Promise<void> {
     if (shouldEnable) {
       const result = await biometrics.authenticate({
-        message: t("offer.prompt"),
+        message: t("biometricPrompt.prompt"),
         cancelLabel: t("common:actions.cancel")
       });
       if (result !== "success") throw new BiometricCheckError(`Biometric prompt returned ${result}`);
     } else {
-      // Otherwise, disabling the setting would open the offer.
+      // Otherwise, disabling the setting would open `BiometricPrompt`.
       markAnswered();
     }
     dispatch(biometricUnlockChanged(shouldEnable));

@@ -4,6 +4,7 @@ import { runTransaction } from "../../../database/connection.ts";
 import type { JobDefinition } from "../../../jobs/jobQueue.ts";
 import { processEachRow } from "../../../jobs/processEachRow.ts";
 import { listIncompleteDeletions } from "../../accounts/index.ts";
+import { shortenLockTimeout } from "../infrastructure/shortenLockTimeout.ts";
 import { deletePersonalRecords } from "./deletePersonalRecords.ts";
 import { eraseContactIfSettled } from "./settleBookings.ts";
 
@@ -22,6 +23,7 @@ export const completeAccountDeletionsJob: JobDefinition = {
 
     await processEachRow(logger, JOB_NAME, deletedUsers, ({ id, isRecent }) =>
       runTransaction(database, async (transaction) => {
+        await shortenLockTimeout(transaction);
         await eraseContactIfSettled(transaction, id, now);
         if (isRecent) await deletePersonalRecords(transaction, dependencies, id);
       })
