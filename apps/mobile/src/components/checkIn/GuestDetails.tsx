@@ -8,7 +8,7 @@ import { useFormatters } from "../../i18n/useFormatters";
 import { ListGroup } from "../ui/ListGroup";
 import { ListRow } from "../ui/ListRow";
 
-/** The room option, the extras to hand over and the outstanding balance. */
+/** The room option, the booked extras and the outstanding balance. */
 export function GuestDetails({ guest }: { guest: Guest }) {
   const { t } = useTranslation(["entry", "events"]);
   const { formatMoney } = useFormatters();

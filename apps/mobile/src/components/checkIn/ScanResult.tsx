@@ -26,7 +26,7 @@ interface ScanResultProps {
   onDismiss: () => void;
 }
 
-/** Fills the screen. Only a valid result with nothing to hand over or collect dismisses itself. */
+/** Fills the screen. Only a valid result without extras or an outstanding balance dismisses itself. */
 export function ScanResult({ event, decision, dismissLabel, onDismiss }: ScanResultProps) {
   const { t } = useTranslation("entry");
   const styles = useStyles();

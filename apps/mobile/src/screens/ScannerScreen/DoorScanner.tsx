@@ -2,18 +2,15 @@ import type { Event } from "@rueda/shared/schemas/events";
 import { useRouter } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
 import UserSearch from "lucide-react-native/icons/user-search";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
-import { checkInApi } from "../../api/checkInApi";
 import { QueuedScansBanner } from "../../components/checkIn/QueuedScansBanner";
 import { ScanResult } from "../../components/checkIn/ScanResult";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Stack } from "../../components/ui/Stack";
 import { useGuestListQuery } from "../../hooks/checkIn/useGuestListQuery";
-import { useAppDispatch } from "../../hooks/useAppStore";
 import { useKeepAwake } from "../../hooks/useKeepAwake";
 import { createStyles } from "../../theme/createStyles";
 import { CameraPanel } from "./CameraPanel";
@@ -24,13 +21,9 @@ export function DoorScanner({ event }: { event: Event }) {
   const { t } = useTranslation("entry");
   const router = useRouter();
   const styles = useStyles();
-  const dispatch = useAppDispatch();
   const guestsQuery = useGuestListQuery(event.id);
   const { decision, isChecking, handleCode, resumeScanning } = useCodeScanning(event.id);
   useKeepAwake("scanner");
-
-  // The dashboard beneath this screen is refetched once on leaving, not after every scan.
-  useEffect(() => () => void dispatch(checkInApi.util.invalidateTags(["Booking"])), [dispatch]);
 
   if (guestsQuery.error?.code === "FORBIDDEN") {
     return (
