@@ -4,6 +4,7 @@ import { requireData, type ApiClient } from "@rueda/dev-api/client/ApiClient";
 import { UserClient } from "@rueda/dev-api/client/UserClient";
 import { testLogins } from "@rueda/dev-api/testLogins";
 import type { Booking } from "@rueda/shared/schemas/bookings";
+import type { EventDetail } from "@rueda/shared/schemas/events";
 
 import type { Scenario } from "../screenshots/Scenario.ts";
 import { fillField, pressButton } from "../support/pageSteps.ts";
@@ -27,6 +28,18 @@ function openEventTool(city: string, tool: string, email?: string) {
   const path = async (client: ApiClient) =>
     `/manage/events/${(await findBooking(client, city, email)).eventId}/${tool}`;
   return { role: "staff", path } as const;
+}
+
+async function createCashBooking(client: UserClient) {
+  const { eventId, roomOptionId } = await findBooking(client, "Cádiz");
+  const { collaborators } = await requireData(client.get<EventDetail>(`/events/${eventId}`));
+  const request = {
+    roomOptionId,
+    instalmentCount: 2,
+    method: "cash",
+    collaboratorId: collaborators[0]?.id
+  } as const;
+  return `/bookings/${(await requireData(client.createBooking(request))).id}`;
 }
 
 const FULL_OPTION_HOLDER = "elodie@rueda.test";
@@ -57,8 +70,20 @@ export const scenarios: Scenario[] = [
     role: "staff",
     path: async (client) => `/manage/bookings/${(await findBooking(client, "Cádiz")).id}/change`,
     steps: (page) => fillField(page, "Discount", "50"),
-    viewportHeight: 1_700
+    viewportHeight: 2_000
   },
+  {
+    name: "due-date",
+    role: "staff",
+    path: async (client) => `/manage/bookings/${(await findBooking(client, "Cádiz")).id}`,
+    steps: (page) => pressButton(page, "Move a due date")
+  },
+  {
+    name: "unpaid-bookings",
+    ...openEventTool("Cádiz", "unpaid-bookings"),
+    steps: (page) => page.getByRole("checkbox").last().click()
+  },
+  { name: "cash-booking", role: "newcomer", path: createCashBooking, viewportHeight: 1_100 },
   {
     name: "add-extras",
     ...openBooking("Cádiz", "/extras"),

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { sumBy } from "es-toolkit";
+import { sumBy, without } from "es-toolkit";
 import * as fc from "fast-check";
 
 import { auditDatabase } from "../../../src/audit/auditDatabase.ts";
@@ -16,10 +16,21 @@ import {
 } from "../../support/harness.ts";
 import * as commands from "./seasonCommands.ts";
 import { ModelBooking, SeasonModel, SHIRT_STOCK } from "./seasonModel.ts";
+import { seenOutcomes } from "./staleViews.ts";
 
 const STEP_COUNT = 200;
 const USER_COUNT = 8;
-const COMPARED_FIELDS = ["status", "totalCents", "paidCents", "outstandingCents", "refundDueCents"];
+const COMPARED_FIELDS = [
+  "userId",
+  "status",
+  "discountCents",
+  "totalCents",
+  "paidCents",
+  "refundedCents",
+  "retainedCents",
+  "outstandingCents",
+  "refundDueCents"
+];
 
 const paymentArbitraries = {
   cents: fc.integer({ min: 100, max: 20_000 }),
@@ -28,7 +39,15 @@ const paymentArbitraries = {
 
 const stepArbitrary = fc.record({
   ...paymentArbitraries,
-  commandName: fc.constantFrom("createBooking", "createBooking", "payInCash", ...Object.keys(commands)),
+  commandName: fc.constantFrom(
+    "createBooking",
+    "createBooking",
+    "payInCash",
+    "addShirts",
+    ...Object.keys(commands)
+  ),
+  clientIndex: fc.nat(1),
+  reloadsView: fc.boolean(),
   userIndex: fc.nat(USER_COUNT - 1),
   roomOptionIndex: fc.nat(1),
   bookingOffset: fc.integer({ min: 1, max: 3 }),
@@ -39,6 +58,16 @@ async function assertMatchesModel(modelBooking, stepLabel) {
   const booking = await modelBooking.owner.getBooking(modelBooking.id);
   for (const field of COMPARED_FIELDS)
     assert.equal(booking[field], modelBooking[field], `${field} after ${stepLabel}`);
+  const dueDates = booking.instalments.map((instalment) => instalment.dueDate);
+  assert.deepEqual(dueDates, dueDates.toSorted(), `due dates after ${stepLabel}`);
+}
+
+/** Mostly a booking to which the step's command applies; every fourth step takes any. */
+function chooseBooking(model, { commandName, bookingOffset }, stepIndex) {
+  if (stepIndex % 4 === 0) return model.bookings.at(-bookingOffset);
+  const isRefund = commandName === "recordRefund" || commandName === "retainAmount";
+  const refundableBooking = isRefund && model.bookings.find((booking) => booking.refundDueCents > 0);
+  return refundableBooking || model.activeBookings.at(-bookingOffset);
 }
 
 for (const seed of [1, 2]) {
@@ -52,18 +81,18 @@ for (const seed of [1, 2]) {
       ]
     });
     const users = await runConcurrently(USER_COUNT, () => createUser());
-    const model = new SeasonModel();
+    const model = new SeasonModel(event);
 
     const steps = await fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT });
 
     for (const [index, step] of steps.entries()) {
-      const candidates = index % 4 === 0 ? model.bookings : model.activeBookings;
-      const booking = candidates.at(-step.bookingOffset);
+      const booking = chooseBooking(model, step, index);
       const commandName = booking ? step.commandName : "createBooking";
       const stepLabel = `step ${index} (${commandName})`;
 
       await commands[commandName]({
         ...step,
+        commandName,
         model,
         booking,
         extra,
@@ -78,6 +107,20 @@ for (const seed of [1, 2]) {
     for (const booking of model.bookings) await assertMatchesModel(booking, "the last step");
   });
 }
+
+test("reaches every command's success and the stale-view conflicts in those steps", () => {
+  const expectedOutcomes = [
+    ...without(Object.keys(commands), "expireBookings").map((commandName) => `${commandName} accepted`),
+    "payByCard BALANCE_CHANGED",
+    "payInCash BALANCE_CHANGED",
+    "addShirts PRICE_CHANGED",
+    "setDiscount VERSION_CONFLICT",
+    "changeRoomOption VERSION_CONFLICT",
+    "postponeLastInstalment VERSION_CONFLICT"
+  ];
+
+  assert.deepEqual(without(expectedOutcomes, ...seenOutcomes), []);
+});
 
 test("keeps paidCents equal to the succeeded sum after any sequence of payments", async () => {
   const eventFixture = await createEventFixture();

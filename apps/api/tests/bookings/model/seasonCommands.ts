@@ -2,41 +2,48 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 
-import { advanceClock, requireData, runJob, staff } from "../../support/harness.ts";
+import { addDaysToDate, addMonthsToDate, getLocalDate } from "@rueda/shared/rules/eventTime";
+
+import { advanceClock, fakes, requireData, runJob, staff } from "../../support/harness.ts";
 import { ModelBooking } from "./seasonModel.ts";
+import { assertOutcome, loadView } from "./staleViews.ts";
 
-async function assertOutcome(isExpectedToSucceed, pendingResponse) {
-  const { status, error, data } = await pendingResponse;
-  assert.equal(
-    Math.floor(status / 100),
-    isExpectedToSucceed ? 2 : 4,
-    error?.message ?? "request was accepted"
-  );
-  return data;
+function getToday({ event }) {
+  return getLocalDate(fakes.clock.now(), event.timeZone);
 }
 
-/** Half of the payments are for the exact balance, so that bookings do reach `paid`. */
-function choosePayment({ booking, cents }) {
-  const amountCents = (cents % 2 === 0 && booking.outstandingCents) || cents;
-  return { amountCents, isPayable: amountCents <= booking.outstandingCents };
+/** Half of the amounts are the whole of the balance that the client sees, so that balances do reach 0. */
+async function chooseAmount(step, balanceName) {
+  const expectedCents = (await loadView(step))[balanceName];
+  const amountCents = (step.cents % 2 === 0 && expectedCents) || step.cents;
+  const isAllowed = expectedCents === step.booking[balanceName] && amountCents <= expectedCents;
+  return { amountCents, expectedCents, isAllowed };
 }
 
-export async function createBooking({ model, user, roomOption, count }) {
-  const isAllowed = !model.hasActiveBooking(user) && model.hasFreeBed(roomOption);
+export async function createBooking(step) {
+  const { model, user, roomOption, count } = step;
+  const fitsPlan = addMonthsToDate(getToday(model), count - 1) <= model.event.lastDueDate;
+  const response = user.createBooking({ roomOptionId: roomOption.id, instalmentCount: fitsPlan ? count : 1 });
   const data = await assertOutcome(
-    isAllowed,
-    user.createBooking({ roomOptionId: roomOption.id, instalmentCount: count })
+    step,
+    !model.hasActiveBooking(user) && model.hasFreeBed(roomOption),
+    response
   );
-  if (data) model.bookings.push(new ModelBooking(data.id, user, roomOption));
+  if (!data) return;
+
+  const booking = new ModelBooking(data.id, user, roomOption);
+  model.bookings.push(booking);
+  for (const clientIndex of [0, 1]) await loadView({ booking, clientIndex });
 }
 
 export async function payByCard(step) {
   const { booking, outcome } = step;
-  const { amountCents, isPayable } = choosePayment(step);
-  const payment = await assertOutcome(
-    isPayable,
-    booking.owner.createCardPayment(booking.id, { amountCents })
-  );
+  const { amountCents, expectedCents, isAllowed } = await chooseAmount(step, "outstandingCents");
+  const response = booking.owner.createCardPayment(booking.id, {
+    amountCents,
+    expectedOutstandingCents: expectedCents
+  });
+  const payment = await assertOutcome(step, isAllowed, response);
   if (!payment) return;
   await booking.owner.post(`/dev/payments/${payment.id}`, { outcome });
   await booking.owner.post(`/payments/${payment.id}/confirmation`);
@@ -46,68 +53,171 @@ export async function payByCard(step) {
 
 export async function payInCash(step) {
   const { booking, collaborator } = step;
-  const { amountCents, isPayable } = choosePayment(step);
-  const payment = await assertOutcome(isPayable, collaborator.createCashPayment(booking.id, { amountCents }));
+  const { amountCents, expectedCents, isAllowed } = await chooseAmount(step, "outstandingCents");
+  const response = collaborator.createCashPayment(booking.id, {
+    amountCents,
+    expectedOutstandingCents: expectedCents
+  });
+  const payment = await assertOutcome(step, isAllowed, response);
   if (payment) booking.payments.push(payment);
 }
 
-export async function voidLastPayment({ booking }) {
-  const payment = booking.payments.at(-1);
+export async function voidLastPayment(step) {
+  const { payments } = step.booking;
+  const payment = payments.at(-1);
   if (!payment) return;
   const response = staff.post(`/payments/${payment.id}/void`, { note: "Wrong entry" });
-  if (await assertOutcome(payment.method === "cash", response)) booking.payments.pop();
+  const isAllowed = payment.method === "cash" && payment.amountCents <= step.booking.netPaidCents;
+  if (await assertOutcome(step, isAllowed, response)) payments.pop();
 }
 
-export async function changeRoomOption({ model, booking, roomOption }) {
-  const isAllowed =
-    !booking.closedStatus && (booking.roomOption === roomOption || model.hasFreeBed(roomOption));
-  if (
-    !(await assertOutcome(isAllowed, staff.patch(`/bookings/${booking.id}`, { roomOptionId: roomOption.id })))
-  )
-    return;
-  booking.roomOption = roomOption;
-  booking.discountCents = Math.min(booking.discountCents, booking.subtotalCents);
+/** Returns the amount that was recorded. */
+async function recordRefundEntry(step, path) {
+  const { amountCents, expectedCents, isAllowed } = await chooseAmount(step, "refundDueCents");
+  const body = { id: randomUUID(), amountCents, expectedRefundDueCents: expectedCents, note: "As agreed" };
+  const data = await assertOutcome(step, isAllowed, staff.post(`/bookings/${step.booking.id}/${path}`, body));
+  return data ? amountCents : 0;
 }
 
-export async function setDiscount({ booking, cents }) {
-  const response = staff.patch(`/bookings/${booking.id}`, { discountCents: cents, note: "Volunteer" });
-  if (await assertOutcome(!booking.closedStatus && cents <= booking.subtotalCents, response))
-    booking.discountCents = cents;
+export async function recordRefund(step) {
+  step.booking.refundedCents += await recordRefundEntry(step, "refunds");
 }
 
-export async function addShirts({ model, booking, extra, count }) {
+export async function retainAmount(step) {
+  step.booking.retainedCents += await recordRefundEntry(step, "retained-amounts");
+}
+
+/** Applies `modelChanges` if the API accepts `body`. A request that changes nothing passes with any version. */
+async function changeBooking(step, { body, modelChanges, isUnchanged, isPossible }) {
+  const { booking } = step;
+  const view = await loadView(step);
+  const isAllowed = !booking.closedStatus && (isUnchanged || (view.isCurrentVersion && isPossible));
+  const response = staff.patch(`/bookings/${booking.id}`, { ...body, expectedVersion: view.version });
+  if ((await assertOutcome(step, isAllowed, response)) && !isUnchanged) {
+    Object.assign(booking, modelChanges, { revision: booking.revision + 1 });
+  }
+}
+
+export function changeRoomOption(step) {
+  const { model, booking, roomOption } = step;
+  return changeBooking(step, {
+    body: { roomOptionId: roomOption.id },
+    modelChanges: { roomOption },
+    isUnchanged: roomOption === booking.roomOption,
+    isPossible: model.hasFreeBed(roomOption)
+  });
+}
+
+export function setDiscount(step) {
+  const { booking, cents } = step;
+  const roomDiscountCents = Math.min(cents, booking.roomOption.priceCents);
+  return changeBooking(step, {
+    body: { discountCents: cents, note: "Volunteer" },
+    modelChanges: { roomDiscountCents, shirtDiscountCents: cents - roomDiscountCents },
+    isUnchanged: cents === booking.discountCents,
+    isPossible: cents <= booking.subtotalCents
+  });
+}
+
+export function removeShirts(step) {
+  return changeBooking(step, {
+    body: { extras: [] },
+    modelChanges: { shirtCount: 0 },
+    isUnchanged: step.booking.shirtCount === 0,
+    isPossible: true
+  });
+}
+
+export async function addShirts(step) {
+  const { model, booking, extra, count } = step;
+  const getNewTotal = (source) => source.copyWith({ shirtCount: source.shirtCount + count }).totalCents;
+  const expectedTotalCents = getNewTotal((await loadView(step)).model);
   const response = booking.owner.post(`/bookings/${booking.id}/extras`, {
     id: randomUUID(),
-    extras: [{ extraId: extra.id, size: "M", qty: count }]
+    extras: [{ extraId: extra.id, size: "M", qty: count }],
+    expectedTotalCents
   });
-  if (await assertOutcome(!booking.closedStatus && count <= model.remainingShirtCount, response))
-    booking.shirtCount += count;
+  const isAllowed =
+    !booking.closedStatus &&
+    count <= model.remainingShirtCount &&
+    expectedTotalCents === getNewTotal(booking);
+  if (!(await assertOutcome(step, isAllowed, response))) return;
+  booking.shirtCount += count;
+  booking.revision += 1;
 }
 
-export async function transferBooking({ model, booking, user }) {
+export async function postponeLastInstalment(step) {
+  const { model, booking } = step;
+  const view = await loadView(step);
+  const index = Math.max(0, view.instalments.length - 1);
+  const dueDate = model.event.endDate;
+  const isUnchanged = (await booking.owner.getBooking(booking.id)).instalments[index]?.dueDate === dueDate;
+  const isAllowed =
+    !booking.closedStatus && (isUnchanged || (view.isCurrentVersion && booking.outstandingCents > 0));
+  const response = staff.patch(`/bookings/${booking.id}/instalments/${index}`, {
+    dueDate,
+    expectedVersion: view.version
+  });
+  if ((await assertOutcome(step, isAllowed, response)) && !isUnchanged) booking.revision += 1;
+}
+
+/** The event stays on sale, but `lastDueDate` comes within one to three months. */
+export async function moveEvent(step) {
+  const { model, count, cents } = step;
+  const startDate = addDaysToDate("2029-01-01", cents % 300);
+  const lastDueDate = addDaysToDate(getToday(model), count * 30);
+  const dates = { startDate, endDate: addDaysToDate(startDate, 2), lastDueDate };
+  await assertOutcome(step, true, staff.patch(`/events/${model.event.id}`, dates));
+  const isEarlier = lastDueDate < model.event.lastDueDate;
+  model.event = { ...model.event, ...dates };
+  if (!isEarlier) return;
+
+  for (const { id, owner } of model.activeBookings) {
+    const { instalments } = await owner.getBooking(id);
+    assert.deepEqual(
+      instalments.filter(({ dueDate }) => dueDate > lastDueDate),
+      []
+    );
+  }
+}
+
+export async function transferBooking(step) {
+  const { model, booking, user } = step;
   const response = booking.owner.post(`/bookings/${booking.id}/transfers`, {
     id: randomUUID(),
     email: user.user.email
   });
-  const transfer = await assertOutcome(!booking.closedStatus && !model.hasActiveBooking(user), response);
+  const transfer = await assertOutcome(
+    step,
+    !booking.closedStatus && !model.hasActiveBooking(user),
+    response
+  );
   if (!transfer) return;
-  await requireData(user.patch(`/transfers/${transfer.id}`, { state: "accepted" }));
-  await requireData(staff.patch(`/transfers/${transfer.id}`, { state: "approved" }));
-  booking.owner = user;
+
+  const setState = (client, state) => client.patch(`/transfers/${transfer.id}`, { state });
+  await requireData(setState(user, "accepted"));
+  if (await assertOutcome(step, booking.refundDueCents === 0, setState(staff, "approved"))) {
+    Object.assign(booking, { owner: user, revision: booking.revision + 1 });
+  } else {
+    await requireData(setState(staff, "rejected"));
+  }
 }
 
-export async function cancelBooking({ booking }) {
+export async function cancelBooking(step) {
+  const { booking } = step;
   const response = booking.owner.post(`/bookings/${booking.id}/cancellation-request`);
-  if (!(await assertOutcome(!booking.closedStatus, response))) return;
+  if (!(await assertOutcome(step, !booking.closedStatus, response))) return;
   await requireData(staff.post(`/bookings/${booking.id}/cancellation-approval`));
   booking.closedStatus = "cancelled";
 }
 
-/** Advances the clock past every hold. */
+/** Advances the clock past every hold. Only a first due date that is still ahead keeps a booking pending. */
 export async function expireBookings({ model }) {
   advanceClock({ days: 8 });
   await runJob("expire-bookings");
   for (const booking of model.bookings) {
-    if (booking.status === "pending") booking.closedStatus = "expired";
+    if (booking.status !== "pending") continue;
+    const { instalments } = await booking.owner.getBooking(booking.id);
+    if (instalments[0].dueDate < getToday(model)) booking.closedStatus = "expired";
   }
 }
