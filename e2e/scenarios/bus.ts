@@ -31,5 +31,15 @@ export const scenarios: Scenario[] = [
       await pressButton(page, "Delete stop");
     }
   },
-  { name: "time-picker", ...editor, steps: openTimePicker }
+  { name: "time-picker", ...editor, steps: openTimePicker },
+  {
+    name: "stop-after-midnight",
+    ...editor,
+    async steps(page) {
+      await pressButton(page, /Hotel entrance.*11:00/);
+      await pressButton(page, /^Time/);
+      await page.locator("input[type=time]").fill("00:30");
+      await pressButton(page, "Done");
+    }
+  }
 ];

@@ -26,13 +26,21 @@ async function addFavourites(page: Page) {
   await pressButton(page, "Favourites");
 }
 
-async function chooseFile(page: Page, rows: string[]) {
-  const buffer = Buffer.from(["Título;Fecha;Inicio;Fin;Sala;Profesor;Nivel", ...rows].join("\r\n"));
+async function chooseFile(
+  page: Page,
+  rows: string[],
+  header = "Título;Fecha;Inicio;Fin;Sala;Profesor;Nivel"
+) {
+  const buffer = Buffer.from([header, ...rows].join("\r\n"));
   const [fileChooser] = await Promise.all([
     page.waitForEvent("filechooser"),
     pressButton(page, "Choose a file")
   ]);
   await fileChooser.setFiles({ name: "Programa.csv", mimeType: "text/csv", buffer });
+}
+
+function chooseFileWithUnknownHeader(page: Page) {
+  return chooseFile(page, ["Mambo;03/04/2027;18:30;19:30;Terraza"], "Taller;Fecha;Inicio;Hora final;Dónde");
 }
 
 export const scenarios: Scenario[] = [
@@ -67,6 +75,7 @@ export const scenarios: Scenario[] = [
   {
     name: "import-preview",
     ...importer,
+    viewportHeight: 1600,
     async steps(page, client) {
       const { startDate } = await getRunningEvent(client);
       await chooseFile(page, [
@@ -74,6 +83,29 @@ export const scenarios: Scenario[] = [
         `Timba musicality;${startDate};18.30;19.30;Sala Trinidad;Osmel Prado;Intermediate`,
         `Conga for dancers;${startDate};17.00;17.45;Terraza;Lázaro Soto;Beginner`
       ]);
+      await page.getByRole("radio", { name: /Replace the programme/ }).click();
+    }
+  },
+  {
+    name: "import-warnings",
+    ...importer,
+    viewportHeight: 1900,
+    async steps(page, client) {
+      const { startDate } = await getRunningEvent(client);
+      const rows = [
+        `${startDate};19:30 - 18:30;Mambo;Terraza;Bring water`,
+        ";00:30 - 05:00;Late social;Terraza;"
+      ];
+      await chooseFile(page, rows, "Día;Horario;Taller;Sala;Notas");
+    }
+  },
+  { name: "import-missing-column", ...importer, steps: chooseFileWithUnknownHeader },
+  {
+    name: "import-column",
+    ...importer,
+    async steps(page) {
+      await chooseFileWithUnknownHeader(page);
+      await pressButton(page, /^Dónde/);
     }
   },
   {
