@@ -62,6 +62,10 @@ export async function createHttpServer({ logger, settings }: Dependencies): Prom
   await registerCompression(app);
   await app.register(multipart);
   await app.register(helmet, {
+    // These three serve only Internet Explorer, Flash and link prefetching, at 100 bytes a response.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xDnsPrefetchControl: false,
     contentSecurityPolicy: {
       useDefaults: false,
       directives: { defaultSrc: "'none'", frameAncestors: "'none'" }

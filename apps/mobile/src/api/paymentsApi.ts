@@ -33,7 +33,8 @@ const paymentsApi = baseApi.injectEndpoints({
     }),
     confirmPayment: build.mutation<Payment, string>({
       query: (paymentId) => ({ url: `/payments/${paymentId}/confirmation`, method: "POST" }),
-      invalidatesTags: ["Booking"]
+      // A successful response reports the booking as changed, unless the webhook's signal already has.
+      invalidatesTags: (_payment, error) => (error ? ["Booking"] : [])
     }),
     resolvePayment: build.mutation<Payment, PaymentResolutionRequest & { paymentId: string }>({
       query: ({ paymentId, ...body }) => ({ url: `/payments/${paymentId}/resolution`, method: "POST", body }),

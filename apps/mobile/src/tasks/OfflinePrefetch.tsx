@@ -1,4 +1,6 @@
-import { isHubOpen } from "@rueda/shared/rules/eventTime";
+import { addDaysToDate, getLocalDate, isHubOpen } from "@rueda/shared/rules/eventTime";
+import type { Booking } from "@rueda/shared/schemas/bookings";
+import type { Event } from "@rueda/shared/schemas/events";
 import { uniq } from "es-toolkit";
 
 import { useGetMyBookingsQuery } from "../api/bookingsApi";
@@ -14,20 +16,25 @@ import { useCachedEntryBookings } from "../hooks/checkIn/useCachedEntryBookings"
 import { useStaffHubEvents } from "../hooks/events/useStaffHubEvents";
 import { useNow } from "../hooks/useNow";
 
+const HUB_PREFETCH_LEAD_DAYS = 60;
+
 /** The list is too large to follow each change. An open scanner polls for the admissions. */
 const GUEST_LIST_MAX_AGE_SECONDS = 60;
 
-function BookingPrefetch({ bookingId }: { bookingId: string }) {
-  useGetReceiptsQuery(bookingId);
-  useGetRoomAssignmentQuery(bookingId);
+function BookingPrefetch({ booking }: { booking: Booking }) {
+  useGetReceiptsQuery(booking.id, { skip: booking.paidCents === 0 });
+  useGetRoomAssignmentQuery(booking.id);
   return null;
 }
 
-function HubPrefetch({ eventId }: { eventId: string }) {
-  useGetEventQuery(eventId);
-  useGetProgrammeQuery(eventId);
-  useListBusRoutesQuery(eventId);
-  useListVenuePointsQuery(eventId);
+/** Of a distant event, only a programme or a bus timetable that already has entries is fetched. */
+function HubPrefetch({ event }: { event: Event }) {
+  const today = getLocalDate(useNow(), event.timeZone);
+  const isDistant = addDaysToDate(today, HUB_PREFETCH_LEAD_DAYS) < event.startDate;
+  useGetEventQuery(event.id);
+  useGetProgrammeQuery(event.id, { skip: isDistant && !event.programmeEndsAt });
+  useListBusRoutesQuery(event.id, { skip: isDistant && !event.busEndsAt });
+  useListVenuePointsQuery(event.id, { skip: isDistant });
   return null;
 }
 
@@ -59,12 +66,11 @@ export function OfflinePrefetch() {
 
   return (
     <>
-      {/* A change of `paidCents` remounts the subscription, which fetches the new receipt. */}
-      {bookings.map(({ id, paidCents }) => (
-        <BookingPrefetch key={`${id}:${paidCents}`} bookingId={id} />
+      {bookings.map((booking) => (
+        <BookingPrefetch key={booking.id} booking={booking} />
       ))}
-      {hubBookings.map(({ eventId }) => (
-        <HubPrefetch key={eventId} eventId={eventId} />
+      {hubBookings.map(({ event }) => (
+        <HubPrefetch key={event.id} event={event} />
       ))}
       {doorEventIds.map((eventId) => (
         <ScannerPrefetch key={eventId} eventId={eventId} />

@@ -1,6 +1,7 @@
 // A loopback proxy between the app and the test API. Fixtures bypass it, so they work while the app is offline.
 import NetInfo from "@react-native-community/netinfo";
 import { act } from "@testing-library/react-native";
+import { sumBy } from "es-toolkit";
 import { once } from "node:events";
 import { createServer, request as sendHttpRequest } from "node:http";
 import { connect } from "node:net";
@@ -15,6 +16,7 @@ type Interception =
 const interceptions = new Map<string, Interception>();
 const netInfoListeners = new Set<(state: unknown) => void>();
 const webSockets = new Set<{ destroy(): void }>();
+const clientSockets = [];
 const readySockets = new WeakSet();
 const state = { isOffline: false, isSocketDown: false };
 
@@ -58,7 +60,9 @@ function forwardUpgrade({ url, headers }, socket) {
   pipeline(socket, upstream, socket, () => webSockets.delete(socket));
 }
 
-const proxy = createServer({ keepAliveTimeout: 0 }, forwardRequest).on("upgrade", forwardUpgrade);
+const proxy = createServer({ keepAliveTimeout: 0 }, forwardRequest)
+  .on("upgrade", forwardUpgrade)
+  .on("connection", (socket) => clientSockets.push(socket));
 
 export const network = {
   /** The app's requests in this test, such as `GET /me`. */
@@ -67,6 +71,9 @@ export const network = {
   getUrl: () => `http://127.0.0.1:${proxy.address().port}`,
 
   countRequests: (route: string) => network.requests.filter((request) => request === route).length,
+
+  /** Every byte that the app has sent or received, headers and frames included. */
+  countBytes: () => sumBy(clientSockets, (socket) => socket.bytesRead + socket.bytesWritten),
 
   isSocketReady: () => [...webSockets].some((socket) => readySockets.has(socket)),
 
@@ -103,6 +110,7 @@ export function resetNetwork() {
   proxy.closeAllConnections();
   webSockets.forEach((socket) => socket.destroy());
   interceptions.clear();
+  clientSockets.length = 0;
   network.requests.length = 0;
   Object.assign(state, { isOffline: false, isSocketDown: false });
 }

@@ -35,7 +35,14 @@ export const CHANGED_TAGS_HEADER = "changed-tags";
 
 export const changesQuerySchema = z.object({ cursor: z.string().optional() });
 
-export const changesSchema = z.object({ tags: z.array(z.enum(resourceTags)), cursor: z.string() });
+const tagListSchema = z.array(z.enum(resourceTags));
+
+export const changesSchema = z.object({
+  tags: tagListSchema,
+  cursor: z.string(),
+  /** Accompanies a first cursor: the personal resources of which the user has no record. */
+  emptyTags: tagListSchema.optional()
+});
 export type Changes = z.infer<typeof changesSchema>;
 
 /** Answered with `changes`, and later with one `changes_available` when there are more. */

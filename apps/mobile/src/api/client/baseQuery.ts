@@ -1,14 +1,13 @@
-import type { BaseQueryFn } from "@reduxjs/toolkit/query/react";
+import type { BaseQueryApi, BaseQueryFn } from "@reduxjs/toolkit/query/react";
 import { CHANGE_CURSOR_HEADER } from "@rueda/shared/schemas/changes";
 
 import type { AppThunk } from "../../store/createStore";
 import type { ApiError } from "./ApiError";
 import { fetchFirstCursor, readChangeHeaders } from "./changeCursor";
 import { changesReceived, selectAccessToken, selectChangeCursor } from "./clientState";
+import { findEmptyResult } from "./emptyResults";
 import { sendAuthorizedRequest } from "./sendAuthorizedRequest";
 import type { ApiRequest, ApiResult } from "./sendRequest";
-
-export { sendAuthorizedRequest };
 
 export interface EndpointOptions {
   /** The endpoint's results survive restarts and are never evicted for being unused. */
@@ -16,17 +15,18 @@ export interface EndpointOptions {
 }
 
 /** A query waits for the session's first cursor, so that every later change to its result is reported. */
-function sendQuery(request: ApiRequest, signal: AbortSignal): AppThunk<Promise<ApiResult>> {
+function sendQuery(request: ApiRequest, { signal, forced }: BaseQueryApi): AppThunk<Promise<ApiResult>> {
   return async (dispatch, getState) => {
     if (selectAccessToken(getState()) && !selectChangeCursor(getState())) {
       const cursorResult = await dispatch(fetchFirstCursor());
       if (cursorResult.error || signal.aborted) return cursorResult;
     }
-    return dispatch(sendAuthorizedRequest(request, signal));
+    const emptyResult = forced ? undefined : findEmptyResult(request.url, getState().changes.emptyTags);
+    return emptyResult ?? dispatch(sendAuthorizedRequest(request, signal));
   };
 }
 
-function sendMutation(request: ApiRequest, signal: AbortSignal): AppThunk<Promise<ApiResult>> {
+function sendMutation(request: ApiRequest, { signal }: BaseQueryApi): AppThunk<Promise<ApiResult>> {
   return async (dispatch, getState) => {
     const cursor = selectChangeCursor(getState());
     const headers = cursor && request.method ? { [CHANGE_CURSOR_HEADER]: cursor } : undefined;
@@ -40,9 +40,9 @@ function sendMutation(request: ApiRequest, signal: AbortSignal): AppThunk<Promis
 type BaseQuery = BaseQueryFn<string | ApiRequest, unknown, ApiError, EndpointOptions, EndpointOptions>;
 
 /** Returns `extraOptions` as `meta`, which is where the offline cache middleware reads them. */
-export const baseQuery: BaseQuery = async (urlOrRequest, { dispatch, signal, type }, extraOptions) => {
+export const baseQuery: BaseQuery = async (urlOrRequest, api, extraOptions) => {
   const request = typeof urlOrRequest === "string" ? { url: urlOrRequest } : urlOrRequest;
-  const thunk = type === "mutation" ? sendMutation(request, signal) : sendQuery(request, signal);
-  const { data, error } = await dispatch<Promise<ApiResult>>(thunk);
+  const thunk = api.type === "mutation" ? sendMutation(request, api) : sendQuery(request, api);
+  const { data, error } = await api.dispatch<Promise<ApiResult>>(thunk);
   return error ? { error, meta: extraOptions } : { data, meta: extraOptions };
 };

@@ -1,5 +1,5 @@
 import type { AppThunk } from "../../store/createStore";
-import { sendAuthorizedRequest } from "./baseQuery";
+import { sendAuthorizedRequest } from "./sendAuthorizedRequest";
 
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 

@@ -13,7 +13,7 @@ import {
 import { refreshExpiringTokens, refreshTokens } from "./refreshTokens";
 import { sendRequest, type ApiRequest, type ApiResult } from "./sendRequest";
 
-export const MAX_BUSY_RETRY_COUNT = 40;
+const MAX_BUSY_RETRY_COUNT = 40;
 
 function sendWithValidToken(request: ApiRequest): AppThunk<Promise<ApiResult>> {
   return async (dispatch, getState) => {

@@ -13,7 +13,7 @@ import { useThrottledCallback } from "../useThrottledCallback";
 
 /** Coalesces a stream of changes, such as the bookings of a sales opening on a dashboard. */
 const MIN_READ_INTERVAL_MS = 1_000;
-export const RECOVERY_INTERVAL_MS = 30_000;
+const RECOVERY_INTERVAL_MS = 30_000;
 
 /** Reads the changes through the socket when it connects, and whenever the server reports more. */
 function useChangeFrames(): void {

@@ -4,6 +4,7 @@ import type { EventDetail } from "@rueda/shared/schemas/events";
 
 import { useGetEventQuery } from "../../api/eventsApi";
 import { useGetMyWaitlistEntriesQuery } from "../../api/waitlistApi";
+import { useRefetchOnReturn } from "../changes/useRefetchOnReturn";
 
 export function useWaitlistEntry(eventId: string) {
   return useGetMyWaitlistEntriesQuery().data?.find((entry) => entry.eventId === eventId);
@@ -20,7 +21,9 @@ function applyHold(event: EventDetail, heldOptionId: string): EventDetail {
 
 /** The event as this user can book it: a bed that the waiting list holds for them counts as available. */
 export function useBookableEventQuery(eventId: string) {
-  const { currentData: event, error, isFetching, refetch } = useGetEventQuery(eventId);
+  const eventQuery = useGetEventQuery(eventId);
+  useRefetchOnReturn(eventQuery);
+  const { currentData: event, error, isFetching, refetch } = eventQuery;
   const entry = useWaitlistEntry(eventId);
 
   const data = event && entry?.heldUntil ? applyHold(event, entry.roomOptionId) : event;

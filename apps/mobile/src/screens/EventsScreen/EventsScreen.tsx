@@ -10,6 +10,7 @@ import { useGetEventsQuery } from "../../api/eventsApi";
 import { QueuedScansBanner } from "../../components/checkIn/QueuedScansBanner";
 import { QueryList } from "../../components/ui/query/QueryList";
 import { Screen } from "../../components/ui/Screen";
+import { useRefetchOnReturn } from "../../hooks/changes/useRefetchOnReturn";
 import { useStaffHubEvents } from "../../hooks/events/useStaffHubEvents";
 import { useNow } from "../../hooks/useNow";
 import { CrewShortcuts } from "./CrewShortcuts";
@@ -20,6 +21,7 @@ export function EventsScreen() {
   const { t } = useTranslation("events");
   const now = useNow();
   const eventsQuery = useGetEventsQuery({ scope: "open" });
+  useRefetchOnReturn(eventsQuery);
   const { data: bookings = [] } = useGetMyBookingsQuery();
   const { data: assignments = [] } = useListCrewAssignmentsQuery();
   const staffHubEvents = useStaffHubEvents(now);

@@ -1,7 +1,7 @@
 import type { SessionRevocation, SignInResult } from "@rueda/shared/schemas/accounts";
 
 import { userReceived } from "../../api/accountsApi";
-import { sendAuthorizedRequest } from "../../api/client/baseQuery";
+import { sendAuthorizedRequest } from "../../api/client/sendAuthorizedRequest";
 import { selectAccessToken, signedOut, tokensReceived, selectApiUrl } from "../../api/client/clientState";
 import { readTokenClaims } from "../../api/client/readTokenClaims";
 import { sendRequest } from "../../api/client/sendRequest";

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { mapValues, omit, union } from "es-toolkit";
+import type { ResourceTag } from "@rueda/shared/schemas/changes";
+import { difference, mapValues, omit, union } from "es-toolkit";
 
 import { changesReceived } from "../../api/client/clientState";
 
@@ -7,9 +8,11 @@ interface ChangesState {
   cursor: string | null;
   /** By cache key, the tags reported since the query was last sent. A query without an entry is stale. */
   changedTags: Record<string, string[]>;
+  /** The resources that were empty at the first cursor and have not changed since. */
+  emptyTags: ResourceTag[];
 }
 
-const initialState: ChangesState = { cursor: null, changedTags: {} };
+const initialState: ChangesState = { cursor: null, changedTags: {}, emptyTags: [] };
 
 /** Never persisted, so a result that is restored at launch is fetched again when it is first used. */
 export const changesSlice = createSlice({
@@ -24,8 +27,9 @@ export const changesSlice = createSlice({
     }
   },
   extraReducers: (builder) =>
-    builder.addCase(changesReceived, (state, { payload: { cursor, tags } }) => ({
+    builder.addCase(changesReceived, (state, { payload: { cursor, tags, emptyTags } }) => ({
       cursor,
+      emptyTags: emptyTags ?? difference(state.emptyTags, tags),
       changedTags: mapValues(state.changedTags, (earlierTags) => union(earlierTags, tags))
     }))
 });

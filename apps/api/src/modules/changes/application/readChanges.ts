@@ -4,11 +4,20 @@ import { union } from "es-toolkit";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { formatCursor, parseCursor } from "../domain/changeCursor.ts";
+import { getAccountAudiences } from "../infrastructure/audienceRepository.ts";
 import { loadUserChanges } from "../infrastructure/changeRepository.ts";
+import { listEmptyTags } from "../infrastructure/listEmptyTags.ts";
 import { hasLocalDateChanged } from "./hasLocalDateChanged.ts";
 
 /** The resources with a value that is derived from the current date. */
 const dateDependentTags: ResourceTag[] = ["Booking", "Crew", "Event", "Transfer", "Waitlist"];
+
+interface ChangesInput {
+  user: User;
+  cursorText: string | undefined;
+  /** Also reports an event whose number of places left has changed. */
+  includesAvailability?: boolean;
+}
 
 /**
  * The resources that have changed for `user` since `cursorText` was issued. Without `cursorText`, it only
@@ -16,15 +25,20 @@ const dateDependentTags: ResourceTag[] = ["Booking", "Crew", "Event", "Transfer"
  */
 export async function readChanges(
   { database, clock }: Dependencies,
-  user: User,
-  cursorText: string | undefined
+  { user, cursorText, includesAvailability = false }: ChangesInput
 ): Promise<Changes> {
   const now = clock.now();
   const previous = parseCursor(cursorText ?? "", now);
-  const { tags, ...snapshot } = await loadUserChanges(database, user, previous);
+  const accountAudiences = [...getAccountAudiences(user), ...(includesAvailability ? ["availability"] : [])];
+  const { tags, ...snapshot } = await loadUserChanges(
+    database,
+    { userId: user.id, accountAudiences },
+    previous
+  );
   const cursor = formatCursor({ ...snapshot, issuedAtMs: now.getTime() });
 
-  if (cursorText === undefined) return { tags: [], cursor };
+  if (cursorText === undefined)
+    return { tags: [], cursor, emptyTags: await listEmptyTags(database, user.id) };
   if (
     previous?.installationId !== snapshot.installationId ||
     previous.nextTransactionId > snapshot.nextTransactionId

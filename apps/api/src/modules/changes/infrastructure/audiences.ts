@@ -7,6 +7,9 @@ export type RowSql = (row: string) => string;
 
 export const everyone: RowSql = () => "select 'everyone'";
 
+/** Everyone who calls `GET /me/changes`. No socket is notified. */
+export const availabilityReaders: RowSql = () => "select 'availability'";
+
 export const staff: RowSql = () => "select 'staff'";
 
 /** The holders of a confirmed booking for the row's event. */

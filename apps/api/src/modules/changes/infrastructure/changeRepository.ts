@@ -1,4 +1,3 @@
-import type { User } from "@rueda/shared/schemas/accounts";
 import type { ResourceTag } from "@rueda/shared/schemas/changes";
 import { and, lt, sql } from "drizzle-orm";
 
@@ -6,7 +5,7 @@ import { prepareQuery, type Executor } from "../../../database/connection.ts";
 import { getSingleRow } from "../../../database/rows.ts";
 import { events } from "../../events/index.ts";
 import type { ChangeCursor } from "../domain/changeCursor.ts";
-import { getAccountAudiences, selectEventAudiences } from "./audienceRepository.ts";
+import { selectEventAudiences } from "./audienceRepository.ts";
 import { TRIGGER_SCHEMA } from "./changeTriggers.ts";
 import { resourceChanges } from "./tables.ts";
 
@@ -49,8 +48,11 @@ const selectChangedAudiences = prepareQuery("select_changed_audiences", (executo
     .where(isAfterCursor)
 );
 
-export async function loadUserChanges(executor: Executor, user: User, cursor: ChangeCursor | undefined) {
-  const parameters = { userId: user.id, accountAudiences: getAccountAudiences(user) };
+export async function loadUserChanges(
+  executor: Executor,
+  parameters: { userId: string; accountAudiences: string[] },
+  cursor: ChangeCursor | undefined
+) {
   return getSingleRow(
     await selectUserChanges(executor).execute({ ...parameters, ...buildCursorParameters(cursor) })
   );

@@ -1,6 +1,7 @@
 import { resourceTags, type ResourceTag } from "@rueda/shared/schemas/changes";
 
 import {
+  availabilityReaders,
   everyone,
   isConfirmed,
   participants,
@@ -109,7 +110,7 @@ export const changeRules: Record<string, ChangeRule[]> = {
   ],
   room_options: [{ tags: ["Event"], audiences: [eventViewers, staff] }],
   extras: [{ tags: ["Event"], audiences: [eventViewers, staff] }],
-  // A sale is reported only when it sells out, or every phone would refetch the event for each booking.
+  // A sale is signalled only when it sells out, or every phone would refetch the event for each booking.
   room_inventory: [
     {
       tags: ["Event"],
@@ -155,7 +156,7 @@ export const changeRules: Record<string, ChangeRule[]> = {
     },
     {
       tags: ["Event"],
-      audiences: [staff],
+      audiences: [availabilityReaders, staff],
       watchedValue: watchColumns("room_option_id", "total_cents", "status")
     },
     {
@@ -171,7 +172,13 @@ export const changeRules: Record<string, ChangeRule[]> = {
       ],
       watchedValue: confirmedOwnerId
     },
-    { tags: ["Chat"], audiences: [user], watchedValue: watchColumns("user_id", "status") }
+    { tags: ["Chat"], audiences: [user], watchedValue: watchColumns("user_id", "status") },
+    {
+      tags: ["Receipt", "RoomAssignment"],
+      audiences: [user],
+      watchedValue: watchColumns("user_id"),
+      ignoresInserts: true
+    }
   ],
   booking_history: [{ tags: ["Booking"], audiences: [staff] }],
   booking_transfers: [{ tags: ["Transfer"], audiences: [...senderAndRecipient, staff] }],

@@ -13,6 +13,9 @@ export function registerChangeFrames(app: App, dependencies: Dependencies): void
   app.realtime.onFrame("read_changes", readChangesFrameSchema, async ({ cursor }, { user, connection }) => {
     // Watching starts first, so that a change that commits during the read is reported.
     notifier.watchConnection(connection);
-    connection.sendFrame({ type: "changes", ...(await readChanges(dependencies, user, cursor)) });
+    connection.sendFrame({
+      type: "changes",
+      ...(await readChanges(dependencies, { user, cursorText: cursor }))
+    });
   });
 }
