@@ -1,3 +1,5 @@
+import { upgradeToVersion2 } from "./version2/upgradeToVersion2";
+
 export interface PersistedState {
   persistence: { formatVersion: number };
   [sliceName: string]: unknown;
@@ -9,7 +11,7 @@ export type Migration = (state: PersistedState) => PersistedState;
  * The migration at index `n` upgrades format version `n + 1`. Append one whenever a persisted slice, or a
  * response that is cached offline, changes incompatibly.
  */
-const MIGRATIONS: Migration[] = [];
+const MIGRATIONS: Migration[] = [upgradeToVersion2];
 
 export const FORMAT_VERSION = MIGRATIONS.length + 1;
 

@@ -9,7 +9,7 @@ export function mapCachedResponses<StoredData>(
   endpointNames: string[],
   upgradeData: (data: StoredData) => unknown
 ): PersistedState {
-  const offlineCache = mapValues(state.offlineCache as OfflineCache, (entry) =>
+  const offlineCache = mapValues((state.offlineCache ?? {}) as OfflineCache, (entry) =>
     endpointNames.includes(entry.endpointName ?? "")
       ? { ...entry, data: upgradeData(entry.data as StoredData) }
       : entry

@@ -1,0 +1,21 @@
+import type { Migration, PersistedState } from "../migrations";
+import { addEventVersions } from "./addEventVersions";
+import { addPaymentFields } from "./addPaymentFields";
+import { addScheduleVersions } from "./addScheduleVersions";
+import { keepBiometricChoice } from "./keepBiometricChoice";
+import { queueFavourites } from "./queueFavourites";
+import { upgradeBookings } from "./upgradeBookings";
+
+/** The steps are independent of each other. */
+const steps: Migration[] = [
+  addEventVersions,
+  addPaymentFields,
+  addScheduleVersions,
+  keepBiometricChoice,
+  queueFavourites,
+  upgradeBookings
+];
+
+export function upgradeToVersion2(state: PersistedState): PersistedState {
+  return steps.reduce((currentState, applyStep) => applyStep(currentState), state);
+}
