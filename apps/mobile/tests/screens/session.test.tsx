@@ -9,7 +9,7 @@ import { createFakeDeviceServices } from "../support/fakeDeviceServices";
 import { pressLabel, pressText } from "../support/interactions";
 import { network } from "../support/network";
 import { renderApp } from "../support/renderApp";
-import { findTabBar, submitSignIn, submitSignOut, waitUntilIdle } from "../support/sessionSteps";
+import { submitSignIn, submitSignOut, waitUntilIdle } from "../support/sessionSteps";
 import { fixtures } from "../support/testApi";
 
 const { requestProfile } = baseApi.injectEndpoints({
