@@ -143,7 +143,7 @@ describe("inventory and collaborators", () => {
     await openEventTool(event, "/edit");
 
     await pressButton("Add a collaborator");
-    await fillField("Search by name or e-mail", "nunez");
+    await fillField("Name, phone or e-mail", "nunez");
     await pressText("Dayamí Núñez");
     await pressButton("Add");
 
@@ -228,7 +228,7 @@ describe("publication", () => {
 describe("roles", () => {
   async function saveRole(user, roleDescription: RegExp) {
     await renderApp({ user: fixtures.staff, path: "/manage/users" });
-    await fillField("Search by name or e-mail", user.email);
+    await fillField("Name, phone or e-mail", user.email);
     await pressText(user.email);
     await pressText(roleDescription);
     await pressButton("Save role");
