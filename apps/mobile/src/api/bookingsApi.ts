@@ -22,7 +22,8 @@ export const bookingsApi = baseApi.enhanceEndpoints({ addTagTypes: ["Booking", "
     ),
     createBooking: build.mutation<Booking, CreateBookingRequest>({
       query: (body) => ({ url: "/bookings", method: "POST", body }),
-      invalidatesTags: ["Booking", "Event"]
+      // A refusal can mean that a price or the availability has changed.
+      invalidatesTags: (_booking, error) => (error ? ["Booking", "Event"] : ["Booking"])
     }),
     requestCancellation: build.mutation<Booking, string>({
       query: (bookingId) => ({ url: `/bookings/${bookingId}/cancellation-request`, method: "POST" }),

@@ -1,6 +1,8 @@
-/** A server error, or one of the client codes `OFFLINE` and `TIMEOUT`. */
+import type { ErrorCode } from "@rueda/shared/errors";
+
 export interface ApiError {
-  code: string;
+  /** A code of the server, or one that the app raises itself. */
+  code: ErrorCode | "GUEST_LIST_MISSING" | "OFFLINE" | "TIMEOUT";
   message: string;
   details?: Record<string, unknown>;
   /** The HTTP status. Absent unless the API itself responded. */

@@ -7,7 +7,7 @@ export function useMyBookingQuery(bookingId: string) {
   const booking = bookings?.find(({ id }) => id === bookingId);
   const notFoundError: ApiError | undefined =
     bookings && !booking
-      ? { code: "NOT_FOUND", message: `bookingId ${bookingId} is not in /me/bookings` }
+      ? { code: "NOT_FOUND", status: 404, message: `bookingId ${bookingId} is not in /me/bookings` }
       : undefined;
 
   return { data: booking, currentData: booking, error: error ?? notFoundError, isFetching, refetch };

@@ -1,11 +1,11 @@
 import type { User } from "@rueda/shared/schemas/accounts";
 import type { Booking, CreateBookingRequest } from "@rueda/shared/schemas/bookings";
-import pLimit from "p-limit";
 
 import { runTransaction, type Executor } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { hashRequest, requireSameRequest } from "../../../idempotency.ts";
 import { requireExpectedTotal } from "../../../preconditions.ts";
+import { createWorkQueue } from "../../../workQueue.ts";
 import { requireActiveUser } from "../../accounts/index.ts";
 import { loadBookingView, requireBooking } from "../../bookings/index.ts";
 import { moveInventory } from "../../events/index.ts";
@@ -23,7 +23,7 @@ interface CreateBookingInput extends CreateBookingRequest {
 
 // Buyers wait here instead of in the connection pool. Each then sees current availability, so that a
 // sold-out item is refused without a transaction, and other routes still get a connection.
-const limitBookings = pLimit(6);
+const limitBookings = createWorkQueue({ name: "booking", concurrency: 6, maxWaitingCount: 2_000 });
 
 async function loadRepeatedBooking(
   executor: Executor,

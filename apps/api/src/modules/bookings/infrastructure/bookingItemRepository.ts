@@ -1,6 +1,6 @@
 import type { ScheduledInstalment } from "@rueda/shared/rules/instalments";
 import type { BookingExtra } from "@rueda/shared/schemas/bookings";
-import { and, eq, gte, inArray, sql } from "drizzle-orm";
+import { and, eq, gte, sql } from "drizzle-orm";
 
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
 import { bookingExtras, instalments, type InstalmentRow } from "./tables.ts";
@@ -29,12 +29,16 @@ export async function updateInstalment(
     .where(and(eq(instalments.bookingId, bookingId), eq(instalments.index, index)));
 }
 
-export function listBookingExtras(executor: Executor, bookingIds: string[]) {
-  return executor
+const selectBookingExtras = prepareQuery("select_booking_extras", (executor) =>
+  executor
     .select()
     .from(bookingExtras)
-    .where(inArray(bookingExtras.bookingId, bookingIds))
-    .orderBy(bookingExtras.index);
+    .where(sql`${bookingExtras.bookingId} = any(${sql.placeholder("bookingIds")})`)
+    .orderBy(bookingExtras.index)
+);
+
+export function listBookingExtras(executor: Executor, bookingIds: string[]) {
+  return selectBookingExtras(executor).execute({ bookingIds });
 }
 
 export async function replaceBookingExtras(

@@ -2,12 +2,12 @@ import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 import { getLocalDate } from "@rueda/shared/rules/eventTime";
 import { countOverdueDays, getInstalmentState, getUnpaidCents } from "@rueda/shared/rules/instalments";
 import type { Booking, BookingExtra } from "@rueda/shared/schemas/bookings";
-import { and, desc, eq, ne, type SQL } from "drizzle-orm";
+import { and, desc, eq, ne, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { sumBy } from "es-toolkit";
 
 import { createNotFoundError } from "../../../appError.ts";
-import type { Executor } from "../../../database/connection.ts";
+import { prepareQuery, type Executor } from "../../../database/connection.ts";
 import { users } from "../../accounts/index.ts";
 import { addEventStatus, eventDuties, events, type EventRow } from "../../events/index.ts";
 import { formatBookingReference } from "../domain/bookingIdentifiers.ts";
@@ -48,8 +48,8 @@ export function buildBookingView(
 const collaborators = alias(users, "collaborators");
 const contacts = alias(users, "contacts");
 
-async function listBookingViews(executor: Executor, condition: SQL, now: Date): Promise<Booking[]> {
-  const rows = await executor
+function selectViewRows(executor: Executor, condition: SQL) {
+  return executor
     .select({
       booking: bookings,
       event: events,
@@ -75,7 +75,20 @@ async function listBookingViews(executor: Executor, condition: SQL, now: Date): 
     )
     .where(condition)
     .orderBy(desc(bookings.serialNumber));
+}
 
+const selectViewById = prepareQuery("select_booking_view", (executor) =>
+  selectViewRows(executor, eq(bookings.id, sql.placeholder("bookingId")))
+);
+const selectViewsByUser = prepareQuery("select_user_booking_views", (executor) =>
+  selectViewRows(executor, eq(bookings.userId, sql.placeholder("userId")))
+);
+
+async function loadViewItems(
+  executor: Executor,
+  rows: Omit<BookingParts, "extras" | "instalments">[],
+  now: Date
+): Promise<Booking[]> {
   const bookingIds = rows.map((row) => row.booking.id);
   const extras = await listBookingExtras(executor, bookingIds);
   const instalments = await listInstalments(executor, bookingIds);
@@ -89,11 +102,15 @@ async function listBookingViews(executor: Executor, condition: SQL, now: Date): 
 }
 
 export async function loadBookingView(executor: Executor, bookingId: string, now: Date): Promise<Booking> {
-  const [booking] = await listBookingViews(executor, eq(bookings.id, bookingId), now);
+  const [booking] = await loadViewItems(executor, await selectViewById(executor).execute({ bookingId }), now);
   if (!booking) throw createNotFoundError("booking", bookingId);
   return booking;
 }
 
-export function listUserBookingViews(executor: Executor, userId: string, now: Date): Promise<Booking[]> {
-  return listBookingViews(executor, eq(bookings.userId, userId), now);
+export async function listUserBookingViews(
+  executor: Executor,
+  userId: string,
+  now: Date
+): Promise<Booking[]> {
+  return loadViewItems(executor, await selectViewsByUser(executor).execute({ userId }), now);
 }
