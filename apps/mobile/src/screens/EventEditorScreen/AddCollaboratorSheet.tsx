@@ -16,7 +16,7 @@ export function AddCollaboratorSheet({ eventId, onClose }: { eventId: string; on
   const [addCollaborator] = useAddCollaboratorMutation();
 
   async function assignUser({ id: userId, role }: User) {
-    if (role === "attendee") await setRole({ userId, role: "collaborator" }).unwrap();
+    if (role === "attendee") await setRole({ userId, role: "collaborator", expectedRole: role }).unwrap();
     await addCollaborator({ eventId, userId }).unwrap();
   }
 
