@@ -170,7 +170,7 @@ test("charges for extras while a cheaper bed leaves part of a discount unused", 
   assert.equal(changed.totalCents, 2_000);
 });
 
-test("keeps the discount on extras after a move to a dearer bed and back", () => {
+test("keeps the discount on extras after a move to a more expensive bed and back", () => {
   const free = applyChange(createBooking(30_000, 1), { extras: [shirt], discountCents: 32_000 });
 
   const reversed = applyChange(applyChange(free, { roomPriceCents: 43_000 }), { roomPriceCents: 30_000 });

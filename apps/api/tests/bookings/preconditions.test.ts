@@ -95,6 +95,15 @@ test("refuses a change from before the attendee added an extra", async () => {
   assert.deepEqual(await fixture.attendee.getBooking(fixture.booking.id), bookingWithShirt);
 });
 
+test("reports a conflict, not a missing note, for a discount that a colleague has changed", async () => {
+  const fixture = await createBookingFixture();
+  await requireData(changeBooking(fixture, { discountCents: 1_000, note: "Volunteer" }));
+
+  const { error } = await changeBooking(fixture, { discountCents: 0 });
+
+  assert.equal(error.code, "VERSION_CONFLICT");
+});
+
 test("leaves the attendee's checkout open when a change conflicts", async () => {
   const fixture = await createBookingFixture();
   await requireData(addShirt(fixture));

@@ -181,7 +181,7 @@ describe("waiting list", () => {
     expect(screen.getByRole("radio", { name: /Full/ })).toBeDisabled();
   });
 
-  test("the first in line books the bed that is held for them", async () => {
+  test("the first waiting-list entry books its held bed", async () => {
     const fixture = await createFullEvent();
     await fixture.waitingUser.post(`/room-options/${fixture.roomOption.id}/waitlist-entries`);
     await fixtures.cancelBooking(fixture);

@@ -34,7 +34,7 @@ describe("dashboard", () => {
     expect(screen.getByRole("button", { name: /Single room.*2 of 50/ })).toBeOnTheScreen();
   });
 
-  test("opens the list behind a figure", async () => {
+  test("opens the filtered list of a metric", async () => {
     const { event } = await createSalesFixture();
     await openEventTool(event);
 
@@ -43,7 +43,7 @@ describe("dashboard", () => {
     await waitForListedNames(["María Díaz"]);
   });
 
-  test("leads from a waiting cancellation request to its booking", async () => {
+  test("opens the booking of a pending cancellation request", async () => {
     const { event, attendee } = await createCancellationRequestFixture();
     await openEventTool(event);
 

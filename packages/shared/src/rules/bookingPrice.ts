@@ -27,7 +27,7 @@ export function splitDiscount(discountCents: number, roomPriceCents: number): Gr
 
 /**
  * Each part of a granted discount applies up to the current price of its items. What a cheaper bed
- * leaves unused therefore never pays for extras, and applies again to a dearer bed.
+ * leaves unused therefore never pays for extras, and applies again to a more expensive bed.
  */
 export function calculateBookingPrice({
   roomPriceCents,

@@ -13,7 +13,7 @@ export type PaymentTerms = Pick<
 >;
 export type ScheduledInstalment = Pick<Instalment, "index" | "amountCents" | "dueDate">;
 
-export interface ScheduleInput {
+interface ScheduleInput {
   totalCents: number;
   /** At most `getMaxInstalmentCount(terms, now)`. */
   instalmentCount: number;

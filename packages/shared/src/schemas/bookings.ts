@@ -13,7 +13,7 @@ export const paymentMethods = ["card", "cash"] as const;
 export const paymentMethodSchema = z.enum(paymentMethods);
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 
-export const instalmentSchema = z.object({
+const instalmentSchema = z.object({
   id: idSchema,
   bookingId: idSchema,
   /** Zero-based. */
@@ -107,7 +107,7 @@ export const bookingSchema = z.object({
 });
 export type Booking = z.infer<typeof bookingSchema>;
 
-export const extraSelectionSchema = z.object({
+const extraSelectionSchema = z.object({
   extraId: idSchema,
   size: createTextSchema(20).nullish(),
   qty: z.int().min(1).max(MAX_EXTRA_QUANTITY)

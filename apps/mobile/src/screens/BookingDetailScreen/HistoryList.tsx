@@ -13,7 +13,7 @@ export function HistoryList({ entries, timeZone }: { entries: BookingHistoryEntr
   const { t } = useTranslation("manage");
   const { formatDateTime, formatMoney } = useFormatters();
 
-  function describeEntry({ actorName, note, createdAt }: BookingHistoryEntry) {
+  function formatEntryDetails({ actorName, note, createdAt }: BookingHistoryEntry) {
     const actor = actorName === null ? t("history.automatic") : actorName || t("deletedAccount");
     return compact([note, `${actor} · ${formatDateTime(createdAt, timeZone)}`]).join("\n");
   }
@@ -30,7 +30,7 @@ export function HistoryList({ entries, timeZone }: { entries: BookingHistoryEntr
         <ListRow
           key={entry.id}
           title={t(`history.actions.${entry.action}`)}
-          subtitle={describeEntry(entry)}
+          subtitle={formatEntryDetails(entry)}
           value={formatAmount(entry)}
         />
       ))}

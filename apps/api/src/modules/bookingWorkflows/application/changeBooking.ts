@@ -45,13 +45,6 @@ async function findNewExtras(
   );
 }
 
-function findNewDiscount(booking: BookingRow, { discountCents, note }: ChangeBookingRequest) {
-  if (discountCents === undefined || discountCents === booking.discountCents) return undefined;
-  if (!note)
-    throw createValidationError([{ field: "note", message: "is required when discountCents changes" }]);
-  return discountCents;
-}
-
 /** A request that differs in nothing from the booking changes nothing, so a repeat is safe. */
 export async function changeBooking(
   dependencies: Dependencies,
@@ -65,9 +58,13 @@ export async function changeBooking(
     requireActiveStatus(booking);
     const roomOption = await findNewRoomOption(transaction, booking, request);
     const extras = await findNewExtras(transaction, booking, request);
-    const discountCents = findNewDiscount(booking, request);
+    const discountCents = request.discountCents === booking.discountCents ? undefined : request.discountCents;
     if (!roomOption && !extras && discountCents === undefined) return;
+
     requireExpectedVersion(booking.version, expectedVersion);
+    if (discountCents !== undefined && !request.note) {
+      throw createValidationError([{ field: "note", message: "is required when discountCents changes" }]);
+    }
 
     const { totalCents } = await applyBookingChange(transaction, dependencies, booking, {
       roomOption,

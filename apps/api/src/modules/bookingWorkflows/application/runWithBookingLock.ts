@@ -4,15 +4,15 @@ import { runTransaction, type Transaction } from "../../../database/connection.t
 import type { Dependencies } from "../../../dependencies.ts";
 import { loadBookingView, lockBooking, type BookingRow } from "../../bookings/index.ts";
 
-/** Runs `modify` in a transaction that holds the booking's lock, and returns the resulting booking. */
+/** Runs `work` in a transaction that holds the booking's lock, and returns the resulting booking. */
 export async function runWithBookingLock(
   { database, clock }: Dependencies,
   bookingId: string,
-  modify: (transaction: Transaction, booking: BookingRow, now: Date) => Promise<void>
+  work: (transaction: Transaction, booking: BookingRow, now: Date) => Promise<void>
 ): Promise<Booking> {
   const now = clock.now();
   await runTransaction(database, async (transaction) =>
-    modify(transaction, await lockBooking(transaction, bookingId), now)
+    work(transaction, await lockBooking(transaction, bookingId), now)
   );
   return loadBookingView(database, bookingId, now);
 }

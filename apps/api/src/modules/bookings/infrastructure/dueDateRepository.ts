@@ -1,4 +1,5 @@
 import { and, eq, gt, inArray, sql } from "drizzle-orm";
+import { uniq } from "es-toolkit";
 
 import type { Executor, Transaction } from "../../../database/connection.ts";
 import { isActiveBooking } from "./bookingRepository.ts";
@@ -34,14 +35,20 @@ export async function capDueDates(
   bookingIds: string[],
   maxDueDate: string
 ): Promise<void> {
-  await transaction
+  const movedRows = await transaction
     .update(instalments)
     .set({ dueDate: maxDueDate, lastReminderKind: null })
-    .where(and(inArray(instalments.bookingId, bookingIds), gt(instalments.dueDate, maxDueDate)));
+    .where(and(inArray(instalments.bookingId, bookingIds), gt(instalments.dueDate, maxDueDate)))
+    .returning({ bookingId: instalments.bookingId });
+
+  const { nextDueDate, version } = bookings;
   await transaction
     .update(bookings)
-    .set({ nextDueDate: maxDueDate, version: sql`${bookings.version} + 1` })
-    .where(and(inArray(bookings.id, bookingIds), gt(bookings.nextDueDate, maxDueDate)));
+    .set({
+      nextDueDate: sql`case when ${nextDueDate} > ${maxDueDate} then ${maxDueDate} else ${nextDueDate} end`,
+      version: sql`${version} + 1`
+    })
+    .where(inArray(bookings.id, uniq(movedRows.map((row) => row.bookingId))));
 }
 
 export async function capExpiries(

@@ -36,6 +36,7 @@ function buildJsonInsert(table: PgTable, parameterName: keyof NewRows): SQL {
     select item.* from json_to_recordset(${sql.placeholder(parameterName)}) as item (${sql.raw(definitions)})`;
 }
 
+// One statement, because four plain Drizzle inserts cost the route a third of its throughput.
 // After a conflict `booking` has no row, so the cross joins insert nothing either.
 const insertRows = prepareQuery("insert_booking_rows", (executor) => {
   const booking = executor
