@@ -1,8 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { addMinutes } from "date-fns/addMinutes";
 
 import { createFakeDeviceServices } from "../support/fakeDeviceServices";
 import { fillField, pressButton, pressText } from "../support/interactions";
 import { network } from "../support/network";
+import { openEventTool } from "../support/openEventTool";
 import { queueCheckoutOutcome } from "../support/paymentSteps";
 import { renderApp } from "../support/renderApp";
 import { submitSignIn, waitUntilIdle } from "../support/sessionSteps";
@@ -155,5 +157,15 @@ describe("staff", () => {
 
     await screen.findByText("€107.50 of €430 paid", { includeHiddenElements: true });
     expect(screen.getByRole("alert")).toHaveTextContent(/turned out to be charged/);
+  });
+
+  test("reach an unresolved payment from the dashboard", async () => {
+    const { event } = await createPaymentFixture("stay-processing");
+    await fixtures.setServerTime(addMinutes(await fixtures.getServerTime(), 31));
+    await openEventTool(event);
+
+    await pressText("Review");
+
+    expect(await screen.findByText(pendingTitle)).toBeOnTheScreen();
   });
 });
