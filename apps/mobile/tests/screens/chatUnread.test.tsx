@@ -1,4 +1,3 @@
-import { requireData } from "@rueda/dev-api/client/ApiClient";
 import { screen, waitFor } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 
@@ -159,16 +158,11 @@ describe("reconnection", () => {
 });
 
 test("replaces the lock screen with the event chat when the booking is confirmed", async () => {
-  const { attendee, booking, collaborator, event } = await fixtures.createBookingFixture();
+  const { attendee, booking, event } = await fixtures.createBookingFixture();
   await renderApp({ user: attendee, path: `/events/${event.id}/chat?tab=event` });
   await screen.findByText("This chat isn't open to you");
 
-  await requireData(
-    collaborator.post(`/bookings/${booking.id}/cash-payments`, {
-      id: crypto.randomUUID(),
-      amountCents: 10_000
-    })
-  );
+  await attendee.payByCard(booking.id, 100);
 
   expect(await screen.findByLabelText("Message")).toBeOnTheScreen();
 });

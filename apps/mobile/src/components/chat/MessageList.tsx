@@ -6,6 +6,7 @@ import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
 import { useMessageScrolling } from "../../hooks/chat/useMessageScrolling";
 import { isUnread, useReadReceipts } from "../../hooks/chat/useReadReceipts";
 import { useTranslationTargets } from "../../hooks/chat/useTranslationTargets";
+import { useViewedSequence } from "../../hooks/chat/useViewedSequence";
 import { useVisibleMessages } from "../../hooks/chat/useVisibleMessages";
 import type { ChatMessage } from "../../store/chat/outboxSlice";
 import type { Timeline } from "../../store/chat/timeline";
@@ -53,10 +54,11 @@ export function MessageList({
     firstSequence: timeline.firstSequence,
     unreadIndex: findUnreadIndex(summary?.readSequence ?? Infinity)
   });
-  const viewabilityProps = useReadReceipts(channel, {
+  const { viewedSequence, viewabilityProps } = useViewedSequence(listRef, messages);
+  useReadReceipts(channel, {
     messages,
     readSequence: summary?.readSequence ?? 0,
-    isEnabled: canMarkRead
+    viewedSequence: canMarkRead ? viewedSequence : 0
   });
   const { getTranslationProps, chooseTranslation } = useTranslationTargets(channel);
   // Ids, so that the sheets and the viewer follow an acknowledgement or a deletion.

@@ -1,6 +1,5 @@
 import { isEventChannel, isRecipient } from "@rueda/shared/rules/chatChannels";
-import type { ViewToken } from "@shopify/flash-list";
-import { useCallback, useEffect, useState } from "react";
+import { useCallback, useEffect } from "react";
 
 import { useRealtimeClient } from "../../realtime/RealtimeProvider";
 import type { ChatMessage } from "../../store/chat/outboxSlice";
@@ -12,9 +11,6 @@ import { useThrottledCallback } from "../useThrottledCallback";
 
 const EVENT_READ_INTERVAL_MS = 3_000;
 const ADMIN_READ_INTERVAL_MS = 300;
-
-/** About one line of a message must be on screen. */
-const viewabilityConfig = { viewAreaCoveragePercentThreshold: 4 };
 
 export function isUnread(
   { channel, senderId, sequence, deletedAt }: ChatMessage,
@@ -41,27 +37,19 @@ function useReadFrames(channel: string, readSequence: number): void {
   }, [isConnected, readSequence, sendRead]);
 }
 
-function getViewedSequence(messages: ChatMessage[], { key, index }: ViewToken<ChatMessage>): number {
-  // Messages that were inserted above the row after it was reported have not been on screen.
-  const viewedIndex = Math.min(
-    index ?? -1,
-    messages.findLastIndex(({ id }) => id === key)
-  );
-  return messages.slice(0, viewedIndex + 1).findLast(({ sequence }) => sequence !== null)?.sequence ?? 0;
-}
-
 interface ReadState {
   messages: ChatMessage[];
   readSequence: number;
-  isEnabled: boolean;
+  viewedSequence: number;
 }
 
-/** Marks the messages up to the last one on screen as read. Returns the list's viewability props. */
-export function useReadReceipts(channel: string, { messages, readSequence, isEnabled }: ReadState) {
+/** Marks the messages up to `viewedSequence` as read. */
+export function useReadReceipts(
+  channel: string,
+  { messages, readSequence, viewedSequence }: ReadState
+): void {
   const dispatch = useAppDispatch();
   const { id: userId } = useCurrentUser();
-  const [lastViewedRow, setLastViewedRow] = useState<ViewToken<ChatMessage>>();
-  const viewedSequence = isEnabled && lastViewedRow ? getViewedSequence(messages, lastViewedRow) : 0;
 
   useReadFrames(channel, readSequence);
 
@@ -70,10 +58,4 @@ export function useReadReceipts(channel: string, { messages, readSequence, isEna
     const unreadCount = messages.filter((message) => isUnread(message, userId, viewedSequence)).length;
     dispatch(messagesRead({ channel, readSequence: viewedSequence, unreadCount }));
   }, [channel, dispatch, messages, readSequence, userId, viewedSequence]);
-
-  function onViewableItemsChanged({ viewableItems }: { viewableItems: ViewToken<ChatMessage>[] }) {
-    setLastViewedRow(viewableItems.at(-1));
-  }
-
-  return { viewabilityConfig, onViewableItemsChanged };
 }
