@@ -5,7 +5,8 @@ import {
   getProgrammeDay,
   isSessionRunning,
   listNextSessions,
-  listOverlappingSessions
+  listOverlappingSessions,
+  normalizeLabel
 } from "../src/rules/programme.ts";
 
 function buildSession(id, startTime, endTime) {
@@ -53,3 +54,9 @@ test("lists an overlapping session but not a back-to-back one", () => {
     [overlapping]
   );
 });
+
+for (const label of ["INICIACIÓN", "Iniciación.", "Ｉｎｉｃｉａｃｉｏｎ"]) {
+  test(`normalises the label "${label}"`, () => {
+    assert.equal(normalizeLabel(label), "iniciacion");
+  });
+}

@@ -1,5 +1,5 @@
 import { requireData } from "@rueda/dev-api/client/ApiClient";
-import { addDaysToDate, getLocalDate } from "@rueda/shared/rules/eventTime";
+import { addDaysToDate, getEventEnd, getLocalDate } from "@rueda/shared/rules/eventTime";
 import { screen, waitFor } from "@testing-library/react-native";
 import { addMinutes } from "date-fns";
 
@@ -8,6 +8,7 @@ import { pressButton, pressLabel, pressText } from "../support/interactions";
 import { network } from "../support/network";
 import { renderApp, setAppState } from "../support/renderApp";
 import { findTabBar } from "../support/sessionSteps";
+import { setDeviceTime } from "../support/setDeviceTime";
 import { fixtures } from "../support/testApi";
 
 const PREFETCHED_ENDPOINTS = [
@@ -86,6 +87,19 @@ describe("hub", () => {
     await pressButton("Back");
 
     expect(await findTabBar()).toBeOnTheScreen();
+  });
+
+  test("shows a return bus that broadcasts after the event and its last stop", async () => {
+    const { event, attendee } = await createHubFixture();
+    const [route] = await requireData(attendee.get(`/events/${event.id}/bus-routes`));
+    const now = addMinutes(getEventEnd(event), 120).toISOString();
+    await fixtures.setServerTime(now);
+    setDeviceTime(now);
+    await requireData(fixtures.staff.put(`/bus-routes/${route.id}/broadcast`, { lat: 39, lng: -3 }));
+
+    await renderApp({ user: attendee, path: `/events/${event.id}/hub/bus` });
+
+    expect(await screen.findByText("Live")).toBeOnTheScreen();
   });
 
   test("opens for staff without a booking", async () => {

@@ -128,7 +128,7 @@ describe("programme", () => {
 });
 
 describe("favourites", () => {
-  test("warns on both favourites that clash", async () => {
+  test("warns on both favourites that overlap", async () => {
     const { openProgramme } = await createProgrammeFixture([sonClass, rumbaClass]);
     await openProgramme();
 

@@ -38,9 +38,9 @@ export function getProgrammeDay(instant: string | Date, timeZone: string): strin
   return isTimeAfterMidnight(getLocalTime(new Date(instant), timeZone)) ? addDaysToDate(date, -1) : date;
 }
 
-/** Titles, rooms and levels are compared without case or accents. */
+/** Titles, rooms and levels are compared without case, accents, character width or a final period. */
 export function normalizeLabel(label: string): string {
-  return deburr(label).toLowerCase();
+  return deburr(label.normalize("NFKC")).toLowerCase().replace(/\.$/, "");
 }
 
 /** An `endTime` before `startTime` is on the next day. */

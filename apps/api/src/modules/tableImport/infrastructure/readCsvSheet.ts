@@ -35,7 +35,7 @@ function parseRows(text: string, options: Pick<Papa.ParseConfig, "delimiter" | "
   return rows;
 }
 
-/** The delimiter that splits the header. A title row or a time such as `18,30` can mislead a frequency count. */
+/** The delimiter that splits the header. A title row or a time such as `18,30` can skew a frequency count. */
 function findDelimiter(text: string, readHeader: HeaderReader<string>): string | undefined {
   const candidates = DELIMITERS.map((delimiter) => {
     const header = findHeader(parseRows(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT }), readHeader);
