@@ -203,7 +203,7 @@ describe("Booking form", () => {
     await pressButton("Confirm booking");
 
     expect(await screen.findByText("Pending")).toBeOnTheScreen();
-    expect(screen.getByText(/^Pay by /)).toBeOnTheScreen();
+    expect(screen.getByText(/^Pay by .+, \d\d:\d\d$/)).toBeOnTheScreen();
     expect(screen.getByText("Hand your cash to Yoel Marrero")).toBeOnTheScreen();
   });
 

@@ -12,7 +12,7 @@ import type { CreateBookingRequest } from "@rueda/shared/schemas/bookings";
 import { AppError } from "../../../appError.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { findUser } from "../../accounts/index.ts";
-import { createRoomFullError, findCollaborator, priceExtras, requireOpenEvent } from "../../events/index.ts";
+import { createRoomFullError, priceExtras, requireOpenEvent } from "../../events/index.ts";
 import type { BookingContext } from "../infrastructure/requireBookingContext.ts";
 import { requireCollaborator } from "./collaborators.ts";
 
