@@ -23,6 +23,7 @@ const config: ExpoConfig = {
   scheme: "rueda",
   version: "1.0.0",
   platforms: ["ios", "android"],
+  experiments: { typedRoutes: true },
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/brand/icon.png",

@@ -1,9 +1,10 @@
 import type { NotificationTarget } from "@rueda/shared/schemas/notifications";
 import { parseChannel } from "@rueda/shared/schemas/realtime";
+import type { Href } from "expo-router";
 
 export const INBOX_PATH = "/inbox";
 
-function getChatPath(channel: string, userId: string): string {
+function getChatPath(channel: string, userId: string): Href {
   const { kind, eventId, attendeeId } = parseChannel(channel);
   const isStaffView = attendeeId !== undefined && attendeeId !== userId;
   return isStaffView
@@ -15,7 +16,7 @@ function getChatPath(channel: string, userId: string): string {
 export function getNotificationPath(
   { kind, eventId, bookingId, channel }: NotificationTarget,
   userId: string
-): string {
+): Href {
   switch (kind) {
     case "announcement":
       return INBOX_PATH;

@@ -1,5 +1,5 @@
 import { notificationTargetSchema } from "@rueda/shared/schemas/notifications";
-import { useRouter } from "expo-router";
+import { useRouter, type Href } from "expo-router";
 import { useEffect } from "react";
 import { z } from "zod";
 
@@ -19,7 +19,7 @@ export function useNotificationTaps(): void {
   useEffect(() => {
     return notifications.subscribeToTaps((data) => {
       const pushTarget = notificationTargetSchema.safeParse(data).data;
-      const localPath = localTargetSchema.safeParse(data).data?.path;
+      const localPath = localTargetSchema.safeParse(data).data?.path as Href | undefined;
       router.navigate(pushTarget ? getNotificationPath(pushTarget, userId) : (localPath ?? INBOX_PATH));
     });
   }, [notifications, router, userId]);

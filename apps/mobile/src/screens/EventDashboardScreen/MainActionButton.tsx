@@ -9,7 +9,7 @@ import { Button } from "../../components/ui/Button";
 
 export function MainActionButton({ event }: { event: Event }) {
   const { t } = useTranslation("manage");
-  const eventPath = `/manage/events/${event.id}`;
+  const eventPath = `/manage/events/${event.id}` as const;
 
   if (event.status === "draft") {
     return <Button label={t("dashboard.finishDraft")} onPress={() => router.push(`${eventPath}/edit`)} />;

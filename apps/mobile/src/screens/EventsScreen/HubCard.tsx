@@ -30,8 +30,12 @@ export function HubCard({ event, bookingId, now }: HubCardProps) {
 
   const hasStarted = getLocalDate(now, event.timeZone) >= event.startDate;
   const shortcut = bookingId
-    ? { icon: QrCode, label: t("booking:links.qr"), path: `/bookings/${bookingId}/qr` }
-    : { icon: ScanLine, label: t("entry:scanner.title"), path: `/manage/events/${event.id}/scanner` };
+    ? { icon: QrCode, label: t("booking:links.qr"), path: `/bookings/${bookingId}/qr` as const }
+    : {
+        icon: ScanLine,
+        label: t("entry:scanner.title"),
+        path: `/manage/events/${event.id}/scanner` as const
+      };
 
   return (
     <Row gap="none" style={styles.card}>

@@ -27,25 +27,29 @@ export function BookingLinks({ booking }: { booking: Booking }) {
   const now = useNow();
   const unreadCounts = useBookingUnreadCounts(booking);
 
-  const eventPath = `/events/${booking.eventId}`;
+  const eventPath = `/events/${booking.eventId}` as const;
   const isConfirmed = isBookingConfirmed(booking);
   const hasHub = isConfirmed && isHubOpen(booking.event, now);
   const links = compact([
-    isConfirmed && { icon: QrCode, label: t("links.qr"), path: `/bookings/${booking.id}/qr` },
-    isConfirmed && { icon: CalendarDays, label: t("links.programme"), path: `${eventPath}/programme` },
+    isConfirmed && { icon: QrCode, label: t("links.qr"), path: `/bookings/${booking.id}/qr` as const },
+    isConfirmed && {
+      icon: CalendarDays,
+      label: t("links.programme"),
+      path: `${eventPath}/programme` as const
+    },
     isConfirmed && {
       icon: MessagesSquare,
       label: t("links.eventChat"),
-      path: `${eventPath}/chat?tab=event`,
+      path: `${eventPath}/chat?tab=event` as const,
       unreadCount: unreadCounts.event
     },
     {
       icon: Headset,
       label: t("links.adminChat"),
-      path: `${eventPath}/chat?tab=admin`,
+      path: `${eventPath}/chat?tab=admin` as const,
       unreadCount: unreadCounts.admin
     },
-    hasHub && { icon: Compass, label: t("links.hub"), path: `${eventPath}/hub/map` }
+    hasHub && { icon: Compass, label: t("links.hub"), path: `${eventPath}/hub/map` as const }
   ]);
 
   return (
