@@ -40,6 +40,16 @@ export type User = z.infer<typeof userSchema>;
 export const publicProfileSchema = userSchema.pick({ id: true, name: true, photoUrl: true, city: true });
 export type PublicProfile = z.infer<typeof publicProfileSchema>;
 
+/** An attendee without an account. `email` only receives messages, and need not be unique. */
+export const attendeeDetailsSchema = z.object({
+  name: nameSchema,
+  phone: phoneSchema.nullish(),
+  email: emailSchema.nullish(),
+  city: createTextSchema(100).nullish(),
+  language: languageSchema.optional()
+});
+export type AttendeeDetails = z.infer<typeof attendeeDetailsSchema>;
+
 export const authResultSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),

@@ -18,8 +18,18 @@ export {
   listPushTokens,
   type Identity
 } from "./infrastructure/authSessionRepository.ts";
+export {
+  deliveryEmailColumn,
+  findContact,
+  listContactsByIds,
+  type Contact
+} from "./infrastructure/contactRepository.ts";
 export { users } from "./infrastructure/tables.ts";
 export { isAccessTokenValid } from "./infrastructure/tokens.ts";
+export {
+  insertUnregisteredUsers,
+  type NewUnregisteredUser
+} from "./infrastructure/unregisteredUserRepository.ts";
 export {
   eraseContactDetails,
   findUser,

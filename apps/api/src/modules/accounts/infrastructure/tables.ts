@@ -1,7 +1,7 @@
 import { pushPlatforms, roles } from "@rueda/shared/schemas/accounts";
 import { languages } from "@rueda/shared/schemas/fields";
 import { sql } from "drizzle-orm";
-import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { boolean, check, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 import { identity, instant, tsvector } from "../../../database/columns.ts";
 
@@ -21,7 +21,14 @@ export const users = pgTable(
     language: text({ enum: languages }).notNull().default("en"),
     listed: boolean().notNull().default(false),
     biometricEnabled: boolean().notNull().default(false),
-    termsAcceptedAt: instant().notNull(),
+    termsAcceptedAt: instant(),
+    /**
+     * False for an attendee that another user booked for. Such a row belongs to one booking. Its `email`
+     * and `passwordHash` are empty, and so is `phone` when unknown.
+     */
+    isRegistered: boolean().notNull().default(true),
+    /** Receives an unregistered attendee's e-mails. It is unverified, so it never identifies a user. */
+    contactEmail: text(),
     /**
      * A deleted account keeps its row, because financial records reference it. `name` and `phone` remain
      * until its bookings are settled; the other personal data is erased at once.
@@ -32,7 +39,11 @@ export const users = pgTable(
     // Updating a column of a full unique index locks the row against foreign key checks, which deadlocks.
     uniqueIndex("users_one_account_per_email")
       .on(table.email)
-      .where(sql`${table.deletedAt} is null`),
+      .where(sql`${table.deletedAt} is null and ${table.isRegistered}`),
+    check(
+      "users_unregistered_has_no_access",
+      sql`${table.isRegistered} or (${table.email} = '' and ${table.passwordHash} = '' and ${table.role} = 'attendee' and not ${table.listed})`
+    ),
     index()
       .on(table.deletedAt)
       .where(sql`${table.deletedAt} is not null`),

@@ -1,5 +1,5 @@
 import type { User, UserListQuery } from "@rueda/shared/schemas/accounts";
-import { and, desc, eq, gt, isNotNull, isNull, ne, or, sql } from "drizzle-orm";
+import { and, desc, eq, gt, isNotNull, ne, or, sql } from "drizzle-orm";
 
 import { AppError } from "../../../appError.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
@@ -26,7 +26,7 @@ export const userColumns = {
   biometricEnabled: users.biometricEnabled
 };
 
-const isNotDeleted = isNull(users.deletedAt);
+const isActiveAccount = sql`(${users.deletedAt} is null and ${users.isRegistered})`;
 const hasContactDetails = ne(users.name, "");
 
 /** Returns undefined when the e-mail address is taken. */
@@ -39,7 +39,7 @@ export async function insertUser(executor: Executor, values: UserValues): Promis
   return user;
 }
 
-/** Returns undefined when the user does not exist or is deleted. */
+/** Returns undefined when the user has no active account. */
 export async function updateUser(
   executor: Executor,
   userId: string,
@@ -49,7 +49,7 @@ export async function updateUser(
   const [user] = await executor
     .update(users)
     .set({ ...changes, searchVector })
-    .where(and(eq(users.id, userId), isNotDeleted))
+    .where(and(eq(users.id, userId), isActiveAccount))
     .returning(userColumns);
   return user;
 }
@@ -58,10 +58,10 @@ const selectUsers = prepareQuery("select_users", (executor) =>
   executor
     .select(userColumns)
     .from(users)
-    .where(and(sql`${users.id} = any(${sql.placeholder("userIds")})`, isNotDeleted))
+    .where(and(sql`${users.id} = any(${sql.placeholder("userIds")})`, isActiveAccount))
 );
 
-/** Omits deleted accounts. */
+/** Omits deleted accounts and unregistered attendees. */
 export function listUsersByIds(executor: Executor, userIds: string[]): Promise<User[]> {
   return selectUsers(executor).execute({ userIds });
 }
@@ -96,12 +96,12 @@ export async function eraseContactDetails(executor: Executor, userId: string): P
     .where(and(eq(users.id, userId), isNotNull(users.deletedAt), hasContactDetails));
 }
 
-/** Returns undefined when the user does not exist or is deleted. */
+/** Returns undefined when the user has no active account. */
 export async function lockUserForUpdate(transaction: Transaction, userId: string): Promise<User | undefined> {
   const [user] = await transaction
     .select(userColumns)
     .from(users)
-    .where(and(eq(users.id, userId), isNotDeleted))
+    .where(and(eq(users.id, userId), isActiveAccount))
     .for("no key update");
   return user;
 }
@@ -110,13 +110,13 @@ const selectUserForShare = prepareQuery("select_user_for_share", (executor) =>
   executor
     .select(userColumns)
     .from(users)
-    .where(and(eq(users.id, sql.placeholder("userId")), isNotDeleted))
+    .where(and(eq(users.id, sql.placeholder("userId")), isActiveAccount))
     .for("share")
 );
 
 /**
  * Delays the user's deletion until the transaction ends, so that the deletion sees its rows. Call it before
- * any other lock. Returns undefined when the user does not exist or is deleted.
+ * any other lock. Returns undefined when the user has no active account.
  */
 export async function lockActiveUser(transaction: Transaction, userId: string): Promise<User | undefined> {
   const [user] = await selectUserForShare(transaction).execute({ userId });
@@ -134,7 +134,7 @@ export async function findCredentials(executor: Executor, email: string) {
   const [credentials] = await executor
     .select({ user: userColumns, passwordHash: users.passwordHash })
     .from(users)
-    .where(and(eq(users.email, email), isNotDeleted));
+    .where(and(eq(users.email, email), isActiveAccount));
   return credentials;
 }
 
@@ -155,7 +155,7 @@ export async function searchUsers(executor: Executor, listQuery: UserListQuery):
     .from(users)
     .where(
       and(
-        isNotDeleted,
+        isActiveAccount,
         isBeforeCursor(users.serialNumber, listQuery),
         role && eq(users.role, role),
         query

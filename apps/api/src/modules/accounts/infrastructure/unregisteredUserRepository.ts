@@ -1,0 +1,34 @@
+import { randomUUID } from "node:crypto";
+
+import type { AttendeeDetails } from "@rueda/shared/schemas/accounts";
+import { chunk } from "es-toolkit";
+
+import type { Transaction } from "../../../database/connection.ts";
+import { buildSearchVector } from "../../../database/nameSearch.ts";
+import { users } from "./tables.ts";
+
+/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
+const INSERT_BATCH_SIZE = 500;
+
+export type NewUnregisteredUser = AttendeeDetails & Required<Pick<AttendeeDetails, "language">>;
+
+/** Returns the new user ids, in the order of `attendees`. */
+export async function insertUnregisteredUsers(
+  transaction: Transaction,
+  attendees: NewUnregisteredUser[]
+): Promise<string[]> {
+  const rows = attendees.map(({ name, phone, email, city, language }) => ({
+    id: randomUUID(),
+    isRegistered: false,
+    email: "",
+    passwordHash: "",
+    name,
+    searchVector: buildSearchVector(name),
+    phone: phone ?? "",
+    contactEmail: email,
+    city: city || null,
+    language
+  }));
+  for (const batch of chunk(rows, INSERT_BATCH_SIZE)) await transaction.insert(users).values(batch);
+  return rows.map((row) => row.id);
+}
