@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 export const MAX_IMPORT_COLUMNS = 100;
-export const MAX_HEADER_LENGTH = 80;
+const MAX_HEADER_LENGTH = 80;
 
 /** Overrides how headers are read. A null `column` leaves the header's cells out of the import. */
 export type ColumnMapping<Column extends string = string> = { header: string; column: Column | null }[];
