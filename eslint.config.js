@@ -25,7 +25,16 @@ const moduleTiers = [
   ["chat", "locations"],
   ["bookingTransfers"],
   ["bookingWorkflows"],
-  ["accountDeletion", "dataExport", "changes", "eventWorkflows", "photoCleanup", "reports"]
+  [
+    "accountDeletion",
+    "bankStatements",
+    "bookingImport",
+    "dataExport",
+    "changes",
+    "eventWorkflows",
+    "photoCleanup",
+    "reports"
+  ]
 ];
 
 const tierPolicies = moduleTiers.slice(1).map((names, index) => ({

@@ -4,6 +4,7 @@ import { z } from "zod";
 export const resourceTags = [
   "Announcement",
   "Attendee",
+  "BankCredit",
   "Block",
   "Booking",
   "BusRoutes",
