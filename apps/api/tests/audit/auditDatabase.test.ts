@@ -23,6 +23,22 @@ const { booking } = await createBookingFixture({
   paidCents: 15_000
 });
 
+const soldOutFixture = await createBookingFixture({
+  eventFixture: await createEventFixture({ capacity: 1 }),
+  paidCents: 100
+});
+const waitingUser = await createUser();
+await requireData(waitingUser.post(`/room-options/${soldOutFixture.roomOption.id}/waitlist-entries`));
+const transferRequest = { id: randomUUID(), email: waitingUser.user.email };
+await requireData(
+  soldOutFixture.attendee.post(`/bookings/${soldOutFixture.booking.id}/transfers`, transferRequest)
+);
+
+const deleteWaitingUser = {
+  apply: `update users set deleted_at = now() where id = '${waitingUser.id}'`,
+  revert: `update users set deleted_at = null where id = '${waitingUser.id}'`
+};
+
 function incrementColumn(qualifiedColumn) {
   const [table, column] = qualifiedColumn.split(".");
   return {
@@ -37,6 +53,9 @@ const corruptions = {
     apply: `update bookings set status = 'paid' where id = '${booking.id}'`,
     revert: `update bookings set status = 'confirmed' where id = '${booking.id}'`
   },
+  "bookings.pending_payment_id": incrementColumn("bookings.pending_payment_cents"),
+  "open transfers per deleted user": deleteWaitingUser,
+  "waitlist entries per deleted user": deleteWaitingUser,
   "receipts per payment": {
     apply: `update payments set state = 'failed' where booking_id = '${booking.id}'`,
     revert: `update payments set state = 'succeeded' where booking_id = '${booking.id}'`
@@ -59,7 +78,9 @@ for (const invariant of Object.keys(invariants)) {
 }
 
 test("reports the record with its actual and expected values", async (testContext) => {
-  await corruptDatabase(testContext, incrementColumn("room_inventory.booked"));
+  const { apply, revert } = incrementColumn("room_inventory.booked");
+  const condition = ` where room_option_id = '${eventFixture.roomOption.id}'`;
+  await corruptDatabase(testContext, { apply: apply + condition, revert: revert + condition });
 
   assert.deepEqual(await auditDatabase(database), [
     { invariant: "room_inventory.booked", recordId: eventFixture.roomOption.id, actual: "8", expected: "1" }
