@@ -4,6 +4,7 @@ export { authenticateAccessToken, startAuthSession } from "./application/authSes
 export { createAccount } from "./application/createAccount.ts";
 export { deleteExpiredCredentialsJob } from "./application/deleteExpiredCredentials.ts";
 export { eraseAccount } from "./application/eraseAccount.ts";
+export { throttleGuess } from "./application/throttleGuess.ts";
 export {
   requireCredentials,
   requireCurrentPassword,

@@ -1,16 +1,6 @@
-import { addMinutes } from "date-fns/addMinutes";
-import { differenceInHours } from "date-fns/differenceInHours";
-import { differenceInMinutes } from "date-fns/differenceInMinutes";
-import { maxBy } from "es-toolkit";
-
-import { AppError } from "../../../appError.ts";
 import type { Dependencies } from "../../../dependencies.ts";
-import {
-  deleteAttemptCounters,
-  incrementAttemptCounter,
-  listAttemptCounters
-} from "../infrastructure/attemptRepository.ts";
 import { hashSecret, isDeviceTokenValid } from "../infrastructure/tokens.ts";
+import { createLimiter } from "./createLimiter.ts";
 
 /**
  * Every limit is for one e-mail address. A client cannot exhaust `maxPerAccount` alone, so it cannot lock
@@ -52,40 +42,7 @@ function getLimitsByKey(secret: string, kind: AttemptKind, attempt: Attempt): Ma
   ]);
 }
 
-function createLimitError(kind: AttemptKind, expiresAt: string, now: Date): AppError {
-  return new AppError("RATE_LIMITED", `the ${kind} limit is reached until ${expiresAt}`, {
-    reason: kind,
-    retryAfterMinutes: differenceInMinutes(expiresAt, now, { roundingMethod: "ceil" }),
-    retryAfterHours: differenceInHours(expiresAt, now, { roundingMethod: "ceil" })
-  });
-}
-
-export function getAttemptLimiter(
-  { database, settings, clock }: Dependencies,
-  kind: AttemptKind,
-  attempt: Attempt
-) {
-  const limitsByKey = getLimitsByKey(settings.tokenSecret, kind, attempt);
-  const keyHashes = [...limitsByKey.keys()];
-
-  return {
-    async requireRemainingAttempt() {
-      const now = clock.now();
-      const counters = await listAttemptCounters(database, keyHashes, now);
-      const exhaustedCounter = maxBy(
-        counters.filter(({ keyHash, attemptCount }) => attemptCount >= (limitsByKey.get(keyHash) ?? 0)),
-        ({ expiresAt }) => Date.parse(expiresAt)
-      );
-      if (exhaustedCounter) throw createLimitError(kind, exhaustedCounter.expiresAt, now);
-    },
-    async recordAttempt() {
-      const now = clock.now();
-      const windowEnd = addMinutes(now, attemptLimits[kind].windowMinutes);
-      for (const [keyHash, maxAttemptCount] of limitsByKey) {
-        const { attemptCount, expiresAt } = await incrementAttemptCounter(database, keyHash, now, windowEnd);
-        if (attemptCount > maxAttemptCount) throw createLimitError(kind, expiresAt, now);
-      }
-    },
-    resetAttempts: () => deleteAttemptCounters(database, keyHashes)
-  };
+export function getAttemptLimiter(dependencies: Dependencies, kind: AttemptKind, attempt: Attempt) {
+  const limitsByKey = getLimitsByKey(dependencies.settings.tokenSecret, kind, attempt);
+  return createLimiter(dependencies, { kind, limitsByKey, windowMinutes: attemptLimits[kind].windowMinutes });
 }
