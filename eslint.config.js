@@ -10,6 +10,7 @@ const moduleTiers = [
   ["appErrors", "photos", "tableImport", "translations"],
   ["accounts"],
   ["events", "notifications"],
+  ["busSchedule", "discountCodes"],
   ["bookings"],
   [
     "payments",

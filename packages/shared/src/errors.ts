@@ -77,6 +77,27 @@ export const errorStatuses = {
   INSTALMENT_ALREADY_PAID: 409,
   /** `minDate`, `maxDate` */
   DUE_DATE_OUT_OF_RANGE: 400,
+  OPTION_NOT_ON_SALE: 409,
+  /** `name` */
+  EXTRA_REQUIRES_BED: 400,
+  CONDITIONS_NOT_ACCEPTED: 400,
+  CONDITIONS_CHANGED: 409,
+
+  // Discount codes
+  DISCOUNT_CODE_INVALID: 400,
+  DISCOUNT_CODE_EXPIRED: 409,
+  DISCOUNT_CODE_NOT_APPLICABLE: 409,
+  DISCOUNT_CODE_EXHAUSTED: 409,
+  DISCOUNT_CODE_TAKEN: 409,
+  /** `usedCount` */
+  MAX_USES_BELOW_USED: 409,
+
+  // Bus seats
+  /** `name` */
+  BUS_FULL: 409,
+  BUS_SEATS_NOT_SOLD: 409,
+  BUS_DEPARTED: 409,
+  BUS_SEAT_DUPLICATE: 409,
 
   // Booking changes, transfers, waiting list and rooms
   /** `subtotalCents` */
@@ -162,6 +183,7 @@ export const fieldErrorCodes = [
   "END_BEFORE_START",
   "END_NOT_AFTER_START",
   "LAST_DUE_DATE_AFTER_END",
+  "PRICE_STEP_DATE_REPEATED",
   "AMOUNT_INVALID",
   "AMOUNT_AMBIGUOUS"
 ] as const;

@@ -1,5 +1,6 @@
 import auth from "./de/auth.json";
 import booking from "./de/booking.json";
+import bookingErrors from "./de/bookingErrors.json";
 import bus from "./de/bus.json";
 import changes from "./de/changes.json";
 import chat from "./de/chat.json";
@@ -22,6 +23,7 @@ import tableImport from "./de/tableImport.json";
 export const de = {
   auth,
   booking,
+  bookingErrors,
   bus,
   changes,
   chat,

@@ -1,5 +1,6 @@
 import auth from "./en/auth.json";
 import booking from "./en/booking.json";
+import bookingErrors from "./en/bookingErrors.json";
 import bus from "./en/bus.json";
 import changes from "./en/changes.json";
 import chat from "./en/chat.json";
@@ -22,6 +23,7 @@ import tableImport from "./en/tableImport.json";
 export const en = {
   auth,
   booking,
+  bookingErrors,
   bus,
   changes,
   chat,

@@ -1,5 +1,6 @@
 import auth from "./es/auth.json";
 import booking from "./es/booking.json";
+import bookingErrors from "./es/bookingErrors.json";
 import bus from "./es/bus.json";
 import changes from "./es/changes.json";
 import chat from "./es/chat.json";
@@ -22,6 +23,7 @@ import tableImport from "./es/tableImport.json";
 export const es = {
   auth,
   booking,
+  bookingErrors,
   bus,
   changes,
   chat,

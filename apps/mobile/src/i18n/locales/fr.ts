@@ -1,5 +1,6 @@
 import auth from "./fr/auth.json";
 import booking from "./fr/booking.json";
+import bookingErrors from "./fr/bookingErrors.json";
 import bus from "./fr/bus.json";
 import changes from "./fr/changes.json";
 import chat from "./fr/chat.json";
@@ -22,6 +23,7 @@ import tableImport from "./fr/tableImport.json";
 export const fr = {
   auth,
   booking,
+  bookingErrors,
   bus,
   changes,
   chat,

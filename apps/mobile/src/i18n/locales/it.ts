@@ -1,5 +1,6 @@
 import auth from "./it/auth.json";
 import booking from "./it/booking.json";
+import bookingErrors from "./it/bookingErrors.json";
 import bus from "./it/bus.json";
 import changes from "./it/changes.json";
 import chat from "./it/chat.json";
@@ -22,6 +23,7 @@ import tableImport from "./it/tableImport.json";
 export const it = {
   auth,
   booking,
+  bookingErrors,
   bus,
   changes,
   chat,

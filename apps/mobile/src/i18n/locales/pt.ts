@@ -1,5 +1,6 @@
 import auth from "./pt/auth.json";
 import booking from "./pt/booking.json";
+import bookingErrors from "./pt/bookingErrors.json";
 import bus from "./pt/bus.json";
 import changes from "./pt/changes.json";
 import chat from "./pt/chat.json";
@@ -22,6 +23,7 @@ import tableImport from "./pt/tableImport.json";
 export const pt = {
   auth,
   booking,
+  bookingErrors,
   bus,
   changes,
   chat,
