@@ -7,7 +7,7 @@ import typescriptEslint from "typescript-eslint";
 
 /** A server module imports only modules of an earlier tier, through their index.ts. */
 const moduleTiers = [
-  ["appErrors", "photos", "tableImport", "translations"],
+  ["appErrors", "organiser", "photos", "tableImport", "translations"],
   ["accounts"],
   ["events", "notifications"],
   ["busSchedule", "discountCodes"],

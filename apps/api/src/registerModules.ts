@@ -32,6 +32,7 @@ import { registerCrewRoutes, registerEventRoutes, registerInventoryRoutes } from
 import { registerEventWorkflowRoutes } from "./modules/eventWorkflows/index.ts";
 import { deleteUserLocationShares, registerLocationRoutes } from "./modules/locations/index.ts";
 import { registerNotificationRoutes } from "./modules/notifications/index.ts";
+import { registerOrganiserRoutes } from "./modules/organiser/index.ts";
 import {
   registerCashLedgerRoutes,
   registerGatewayRoutes,
@@ -56,6 +57,7 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerChangeRoutes(app, dependencies);
   registerChangeFrames(app, dependencies);
   registerAppErrorRoutes(app, dependencies);
+  registerOrganiserRoutes(app, dependencies);
   registerPhotoRoutes(app, dependencies, canViewChatPhoto);
   registerAuthRoutes(app, dependencies, accountHooks);
   registerUserRoutes(app, dependencies, accountHooks);

@@ -153,6 +153,10 @@ export const errorStatuses = {
   AMOUNT_ABOVE_CASH_HELD: 400,
   /** `refundDueCents` */
   AMOUNT_ABOVE_REFUND_DUE: 400,
+  RECEIVED_DATE_IN_FUTURE: 400,
+  BOOKING_NOT_PENDING: 409,
+  IBAN_INVALID: 400,
+  ACCOUNT_HOLDER_REQUIRED: 400,
 
   // Bus and location sharing
   /** `name` */

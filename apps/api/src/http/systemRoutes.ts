@@ -1,8 +1,10 @@
+import { isBankMethodConfigured } from "@rueda/shared/rules/bankDetails";
 import { publicConfigSchema } from "@rueda/shared/schemas/config";
 import { sql } from "drizzle-orm";
 import { z } from "zod";
 
 import type { Dependencies } from "../dependencies.ts";
+import { getOrganiserSettings } from "../modules/organiser/index.ts";
 import {
   buildResponseSchema,
   priorityAccess,
@@ -33,8 +35,11 @@ export function registerSystemRoutes(app: App, dependencies: Dependencies): void
     { config: publicAccess, schema: { response: buildResponseSchema(publicConfigSchema) } },
     async () => {
       const { organiserName, termsUrl, privacyUrl } = dependencies.settings;
+      const accounts = await getOrganiserSettings(dependencies.database);
       const features = {
         cardPayments: dependencies.paymentGateway !== null,
+        bankTransfer: isBankMethodConfigured(accounts, "bank_transfer"),
+        bizum: isBankMethodConfigured(accounts, "bizum"),
         email: dependencies.mailer !== null,
         push: dependencies.pushSender !== null,
         translation: dependencies.translator !== null

@@ -31,6 +31,7 @@ const exemptColumns = {
   "password_resets.user_id": "holds only the hash of a credential",
   "payments.booking_id": "payments are exported to their payer",
   "payments.collected_by": STAFF_ACTION,
+  "payments.recorded_by": STAFF_ACTION,
   "refunds.booking_id": "refunds are exported to their recipient",
   "refunds.recorded_by": STAFF_ACTION,
   "replaced_codes.holder_id": "holds only the hash of a credential",

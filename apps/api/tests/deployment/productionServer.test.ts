@@ -37,7 +37,14 @@ test("reports every feature as unavailable without adapters", async (testContext
 
   const { features } = await requireData(attendee.get("/config"));
 
-  assert.deepEqual(features, { cardPayments: false, email: false, push: false, translation: false });
+  assert.deepEqual(features, {
+    cardPayments: false,
+    bankTransfer: false,
+    bizum: false,
+    email: false,
+    push: false,
+    translation: false
+  });
 });
 
 test("refuses a card payment without a gateway", async (testContext) => {

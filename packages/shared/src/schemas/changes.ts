@@ -17,6 +17,7 @@ export const resourceTags = [
   "Favourite",
   "LocationShares",
   "Notification",
+  "Organiser",
   "Profile",
   "Programme",
   "Receipt",

@@ -5,9 +5,11 @@ export const publicConfigSchema = z.object({
   organiserName: z.string(),
   termsUrl: z.string(),
   privacyUrl: z.string(),
-  /** False where the operator has not configured the adapter. The app hides those features. */
+  /** False where the adapter, or the organiser's account, is not configured. The app hides those features. */
   features: z.object({
     cardPayments: z.boolean(),
+    bankTransfer: z.boolean(),
+    bizum: z.boolean(),
     email: z.boolean(),
     push: z.boolean(),
     translation: z.boolean()

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { cancelBooking, fakes, requireData } from "../../support/harness.ts";
-import { everyone, ownerAndStaff, ownerOnly, staffOnly } from "../support/actors.ts";
+import { everyone, ownerAndStaff, ownerOnly, signedInUsers, staffOnly } from "../support/actors.ts";
 import { targetBooking, targetEvent, targetEventUser, targetRecord } from "../support/requests.ts";
 
 const buildPaymentBody = () => ({ id: randomUUID(), amountCents: 1_000 });
@@ -48,6 +48,13 @@ async function buildSignedWebhook(scenario) {
 }
 
 export const paymentCases = {
+  "GET /payment-accounts": { allowed: signedInUsers },
+  "GET /organiser-settings": { allowed: staffOnly },
+  "PATCH /organiser-settings": {
+    allowed: staffOnly,
+    buildRequest: () => ({ body: { accountHolder: "Rueda Eventos SL", iban: "ES9121000418450200051332" } })
+  },
+
   "GET /bookings/:id/payments": { allowed: ownerAndStaff, buildRequest: targetBooking() },
   "GET /bookings/:id/receipts": { allowed: ownerAndStaff, buildRequest: targetBooking() },
   "POST /bookings/:id/card-payments": { allowed: ownerOnly, buildRequest: targetBooking(buildPaymentBody) },

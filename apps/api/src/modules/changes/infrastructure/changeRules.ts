@@ -95,6 +95,7 @@ export const changeRules: Record<string, ChangeRule[]> = {
   ],
   connections: [{ tags: ["Connection"], audiences: senderAndRecipient }],
   notifications: [{ tags: ["Notification"], audiences: [user] }],
+  organiser_settings: [{ tags: ["Organiser"], audiences: [everyone] }],
   announcements: [{ tags: ["Announcement"], audiences: [staff] }],
 
   events: [

@@ -4,7 +4,7 @@ export type ExportSection =
   | { table: string; column: string; parent: ExportSection; parentColumn: string };
 
 const bookings = { table: "bookings", userColumns: ["user_id"] };
-const payments = { table: "payments", userColumns: ["payer_id"] };
+const payments = { table: "payments", userColumns: ["payer_id", "beneficiary_id"] };
 const messages = { table: "messages", userColumns: ["sender_id"] };
 const organiserChats = { table: "admin_chats", userColumns: ["attendee_id"] };
 const favourites = { table: "favourite_sessions", userColumns: ["user_id"] };

@@ -1,7 +1,18 @@
 import { paymentMethods } from "@rueda/shared/schemas/bookings";
 import { paymentStates, refundEntryKinds } from "@rueda/shared/schemas/payments";
 import { sql } from "drizzle-orm";
-import { boolean, check, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  numeric,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid
+} from "drizzle-orm/pg-core";
 
 import { identity, instant } from "../../../database/columns.ts";
 import { users } from "../../accounts/index.ts";
@@ -16,14 +27,24 @@ export const payments = pgTable(
     bookingId: uuid()
       .notNull()
       .references(() => bookings.id),
-    /** The booking's owner when the payment was created. */
+    /** The booking's attendee when the payment was created, or the booker who paid for them. */
     payerId: uuid()
       .notNull()
       .references(() => users.id),
+    /** That attendee, when they are not the payer. */
+    beneficiaryId: uuid().references(() => users.id),
     amountCents: integer().notNull(),
     method: text({ enum: paymentMethods }).notNull(),
     state: text({ enum: paymentStates }).notNull().default("pending"),
+    /** The collaborator in whose cash account the money is. */
     collectedBy: uuid().references(() => users.id),
+    /** Who entered a bank payment or an opening balance. */
+    recordedBy: uuid().references(() => users.id),
+    /** The day on which a bank payment arrived. */
+    receivedDate: date(),
+    note: text(),
+    /** Set on each payment of a checkout that covers several bookings, to the `id` of the first. */
+    checkoutId: uuid(),
     providerRef: text(),
     checkoutUrl: text(),
     /** The ids of the card requests that arrived while this payment was pending. */
@@ -45,6 +66,12 @@ export const payments = pgTable(
     index().on(table.payerId),
     index().on(table.collectedBy),
     index()
+      .on(table.beneficiaryId)
+      .where(sql`${table.beneficiaryId} is not null`),
+    index()
+      .on(table.checkoutId)
+      .where(sql`${table.checkoutId} is not null`),
+    index()
       .on(table.recheckUntil)
       .where(sql`${table.recheckUntil} is not null`)
   ]
@@ -61,8 +88,15 @@ export const receipts = pgTable("receipts", {
   bookingReference: text().notNull(),
   organiserName: text().notNull(),
   organiserTaxId: text().notNull(),
+  organiserAddress: text(),
+  vatPercent: numeric({ precision: 4, scale: 2, mode: "number" }),
   payerName: text().notNull(),
+  beneficiaryName: text(),
   eventName: text().notNull(),
+  optionName: text(),
+  discountCode: text(),
+  codeDiscountCents: integer().notNull().default(0),
+  busRouteNames: text().array().notNull().default([]),
   timeZone: text().notNull(),
   collectorName: text(),
   remainingCents: integer().notNull(),

@@ -2,12 +2,13 @@ import type { BookingStatus, PaymentMethod } from "@rueda/shared/schemas/booking
 import type { RoomType } from "@rueda/shared/schemas/events";
 import type { ExportTableName } from "@rueda/shared/schemas/exports";
 import type { Language } from "@rueda/shared/schemas/fields";
+import type { BankMethod } from "@rueda/shared/schemas/organiser";
 import type { RefundEntryKind } from "@rueda/shared/schemas/payments";
 
 import type { ColumnName } from "./exportColumns.ts";
 
 type Translations = [en: string, es: string, fr: string, de: string, it: string, pt: string];
-type Term = BookingStatus | RoomType | PaymentMethod | RefundEntryKind | "succeeded" | "voided";
+type Term = BookingStatus | RoomType | PaymentMethod | BankMethod | RefundEntryKind | "succeeded" | "voided";
 
 const languageIndexes = { en: 0, es: 1, fr: 2, de: 3, it: 4, pt: 5 } as const;
 
@@ -89,6 +90,8 @@ const terms: Record<string, Translations> = {
   pass: ["Pass only", "Solo pase", "Pass seul", "Nur Pass", "Solo pass", "Só passe"],
   card: ["Card", "Tarjeta", "Carte", "Karte", "Carta", "Cartão"],
   cash: ["Cash", "Efectivo", "Espèces", "Bar", "Contanti", "Dinheiro"],
+  bank_transfer: ["Bank transfer", "Transferencia", "Virement", "Überweisung", "Bonifico", "Transferência"],
+  bizum: ["Bizum", "Bizum", "Bizum", "Bizum", "Bizum", "Bizum"],
   succeeded: ["Payment", "Pago", "Paiement", "Zahlung", "Pagamento", "Pagamento"],
   voided: ["Void", "Anulado", "Annulé", "Storniert", "Stornato", "Anulado"],
   retained: ["Retained", "Retenido", "Retenu", "Einbehalten", "Trattenuto", "Retido"],

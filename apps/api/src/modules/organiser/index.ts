@@ -1,0 +1,3 @@
+export { requireConfiguredMethod } from "./application/requireConfiguredMethod.ts";
+export { registerOrganiserRoutes } from "./http/organiserRoutes.ts";
+export { getOrganiserSettings } from "./infrastructure/settingsRepository.ts";
