@@ -24,8 +24,8 @@ const moduleTiers = [
     "waitlist"
   ],
   ["chat", "locations"],
-  ["bookingTransfers"],
-  ["bookingWorkflows"],
+  ["bookingDocuments", "bookingTransfers"],
+  ["bookingLinks", "bookingWorkflows"],
   [
     "accountDeletion",
     "bankStatements",

@@ -119,6 +119,11 @@ export const errorStatuses = {
   /** `roomNumber`, `roommateRoomNumber` */
   ROOM_CHOICE_REQUIRED: 409,
 
+  // Access links and claims
+  ACCESS_CODE_INVALID: 404,
+  ATTENDEE_REGISTERED: 409,
+  EVENT_NOT_PUBLISHED: 409,
+
   // Programme
   SESSION_DUPLICATE: 409,
 

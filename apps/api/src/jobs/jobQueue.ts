@@ -47,11 +47,14 @@ export async function openJobQueue(
   return jobQueue;
 }
 
-/** Enqueues one job per payload. The jobs commit or roll back with `executor`. */
+/**
+ * Enqueues one job per payload. The jobs commit or roll back with `executor`. A module that cannot import
+ * the definition, which is in a higher tier, passes its name.
+ */
 export async function enqueueJobs<Payload extends object>(
   executor: Executor,
   jobQueue: JobQueue,
-  job: JobDefinition<Payload>,
+  job: JobDefinition<Payload> | Pick<JobDefinition, "name">,
   payloads: Payload[]
 ): Promise<void> {
   if (payloads.length === 0) return;

@@ -29,6 +29,7 @@ const exemptColumns = {
   "cash_handovers.received_by": STAFF_ACTION,
   "cash_handovers.voided_by": STAFF_ACTION,
   "password_resets.user_id": "holds only the hash of a credential",
+  "access_links.booking_id": "holds only the hash of a secret",
   "payments.booking_id": "payments are exported to their payer",
   "payments.collected_by": STAFF_ACTION,
   "payments.recorded_by": STAFF_ACTION,

@@ -13,6 +13,7 @@ export const notificationKinds = [
   "cancellation_rejected",
   "booking_expired",
   "booking_changed",
+  "booking_claimed",
   "transfer_offered",
   "transfer_updated",
   "waitlist_offer",
@@ -25,12 +26,16 @@ export const notificationKinds = [
 ] as const;
 export type NotificationKind = (typeof notificationKinds)[number];
 
+export const recipientRoles = ["collaborator", "staff"] as const;
+
 /** The data of a push, from which the app selects the screen that a tap opens. */
 export const notificationTargetSchema = z.object({
   kind: z.enum(notificationKinds),
   eventId: idSchema,
   bookingId: idSchema.nullish(),
   announcementId: idSchema.nullish(),
+  /** Set when the recipient manages the booking in that role, so that it is not among their own bookings. */
+  recipientRole: z.enum(recipientRoles).nullish(),
   /** Set for `chat_message`, which is pushed without an inbox item. */
   channel: z.string().nullish()
 });

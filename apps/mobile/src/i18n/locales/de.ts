@@ -8,6 +8,7 @@ import common from "./de/common.json";
 import entry from "./de/entry.json";
 import errors from "./de/errors.json";
 import events from "./de/events.json";
+import guests from "./de/guests.json";
 import hub from "./de/hub.json";
 import inbox from "./de/inbox.json";
 import ledger from "./de/ledger.json";
@@ -31,6 +32,7 @@ export const de = {
   entry,
   errors,
   events,
+  guests,
   hub,
   inbox,
   ledger,

@@ -8,6 +8,7 @@ import common from "./en/common.json";
 import entry from "./en/entry.json";
 import errors from "./en/errors.json";
 import events from "./en/events.json";
+import guests from "./en/guests.json";
 import hub from "./en/hub.json";
 import inbox from "./en/inbox.json";
 import ledger from "./en/ledger.json";
@@ -31,6 +32,7 @@ export const en = {
   entry,
   errors,
   events,
+  guests,
   hub,
   inbox,
   ledger,

@@ -8,6 +8,7 @@ import common from "./es/common.json";
 import entry from "./es/entry.json";
 import errors from "./es/errors.json";
 import events from "./es/events.json";
+import guests from "./es/guests.json";
 import hub from "./es/hub.json";
 import inbox from "./es/inbox.json";
 import ledger from "./es/ledger.json";
@@ -31,6 +32,7 @@ export const es = {
   entry,
   errors,
   events,
+  guests,
   hub,
   inbox,
   ledger,

@@ -8,6 +8,7 @@ import common from "./fr/common.json";
 import entry from "./fr/entry.json";
 import errors from "./fr/errors.json";
 import events from "./fr/events.json";
+import guests from "./fr/guests.json";
 import hub from "./fr/hub.json";
 import inbox from "./fr/inbox.json";
 import ledger from "./fr/ledger.json";
@@ -31,6 +32,7 @@ export const fr = {
   entry,
   errors,
   events,
+  guests,
   hub,
   inbox,
   ledger,

@@ -8,6 +8,7 @@ import common from "./it/common.json";
 import entry from "./it/entry.json";
 import errors from "./it/errors.json";
 import events from "./it/events.json";
+import guests from "./it/guests.json";
 import hub from "./it/hub.json";
 import inbox from "./it/inbox.json";
 import ledger from "./it/ledger.json";
@@ -31,6 +32,7 @@ export const it = {
   entry,
   errors,
   events,
+  guests,
   hub,
   inbox,
   ledger,

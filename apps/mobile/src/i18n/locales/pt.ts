@@ -8,6 +8,7 @@ import common from "./pt/common.json";
 import entry from "./pt/entry.json";
 import errors from "./pt/errors.json";
 import events from "./pt/events.json";
+import guests from "./pt/guests.json";
 import hub from "./pt/hub.json";
 import inbox from "./pt/inbox.json";
 import ledger from "./pt/ledger.json";
@@ -31,6 +32,7 @@ export const pt = {
   entry,
   errors,
   events,
+  guests,
   hub,
   inbox,
   ledger,

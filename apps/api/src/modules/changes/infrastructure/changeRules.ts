@@ -181,6 +181,7 @@ export const changeRules: Record<string, ChangeRule[]> = {
       ignoresInserts: true
     }
   ],
+  access_links: [{ tags: ["Booking"], audiences: [bookingOwner, staff] }],
   booking_history: [{ tags: ["Booking"], audiences: [staff] }],
   booking_transfers: [{ tags: ["Transfer"], audiences: [...senderAndRecipient, staff] }],
   room_assignments: [{ tags: ["RoomAssignment"], audiences: [bookingOwner, staff] }],

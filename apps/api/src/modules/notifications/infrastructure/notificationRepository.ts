@@ -20,7 +20,8 @@ export async function insertNotifications(
 ): Promise<void> {
   const bindColumn = (key: keyof NewNotification) => sql.param(rows.map((row) => row[key]));
   await executor.execute(sql`
-    insert into ${notifications} (created_at, user_id, kind, title, body, event_id, booking_id, announcement_id)
+    insert into ${notifications}
+      (created_at, user_id, kind, title, body, event_id, booking_id, announcement_id, recipient_role)
     select ${now.toISOString()}, * from unnest(
       ${bindColumn("userId")}::uuid[],
       ${bindColumn("kind")}::text[],
@@ -28,7 +29,8 @@ export async function insertNotifications(
       ${bindColumn("body")}::text[],
       ${bindColumn("eventId")}::uuid[],
       ${bindColumn("bookingId")}::uuid[],
-      ${bindColumn("announcementId")}::uuid[]
+      ${bindColumn("announcementId")}::uuid[],
+      ${bindColumn("recipientRole")}::text[]
     )`);
 }
 

@@ -1,4 +1,4 @@
-import { notificationKinds } from "@rueda/shared/schemas/notifications";
+import { notificationKinds, recipientRoles } from "@rueda/shared/schemas/notifications";
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { identity, instant } from "../../../database/columns.ts";
@@ -18,6 +18,7 @@ export const notifications = pgTable(
     eventId: uuid().notNull(),
     bookingId: uuid(),
     announcementId: uuid(),
+    recipientRole: text({ enum: recipientRoles }),
     createdAt: instant().notNull(),
     readAt: instant()
   },
