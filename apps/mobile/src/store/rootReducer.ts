@@ -18,6 +18,7 @@ import { guestListsSlice } from "./checkIn/guestListsSlice";
 import { guestUpdatesSlice } from "./checkIn/guestUpdatesSlice";
 import { scanQueueSlice } from "./checkIn/scanQueueSlice";
 import { locationSharingSlice } from "./locations/locationSharingSlice";
+import { pendingPathSlice } from "./navigation/pendingPathSlice";
 import { busyRetriesSlice } from "./network/busyRetriesSlice";
 import { networkSlice } from "./network/networkSlice";
 import { offlineCacheSlice } from "./persistence/offlineCacheSlice";
@@ -51,6 +52,7 @@ const combinedReducer = combineSlices(
   busyRetriesSlice,
   changesSlice,
   networkSlice,
+  pendingPathSlice,
   storageStatusSlice,
   summariesSlice,
   timelinesSlice,

@@ -4,6 +4,7 @@ import { useServerChanges } from "../hooks/changes/useServerChanges";
 import { useChatFrames } from "../hooks/chat/useChatFrames";
 import { useOutboxDelivery } from "../hooks/chat/useOutboxDelivery";
 import { useStoredPhotoCleanup } from "../hooks/chat/useStoredPhotoCleanup";
+import { usePendingPath } from "../hooks/navigation/usePendingPath";
 import { useNotificationTaps } from "../hooks/notifications/useNotificationTaps";
 import { usePushRegistration } from "../hooks/notifications/usePushRegistration";
 import { useCheckoutReturn } from "../hooks/payments/useCheckoutReturn";
@@ -23,6 +24,7 @@ export function BackgroundTasks() {
   useStoredPhotoCleanup();
   useServerChanges();
   useNotificationTaps();
+  usePendingPath();
   usePushRegistration();
   useCheckoutReturn();
   useSessionReminders();
