@@ -11,8 +11,8 @@ import { renderApp } from "../support/renderApp";
 import { findTabBar } from "../support/sessionSteps";
 import { fixtures } from "../support/testApi";
 
-// Under Jest, the library takes the app for Expo Go, which has no pushes.
-jest.mock("expo-notifications/build/warnOfExpoGoPushUsage");
+// The rest of the library needs native modules that jest-expo lacks.
+jest.mock("expo-notifications", () => jest.requireActual("expo-notifications/build/NotificationsEmitter"));
 jest.mock("expo-notifications/build/NotificationsEmitterModule", () => {
   const listeners = new Set();
   let lastResponse = null;

@@ -43,7 +43,7 @@ export function Input({
   const hasWindowFocus = use(WindowFocusContext);
   const input = useRef<ComponentRef<typeof TextInput>>(null);
 
-  useImperativeHandle(ref, () => input.current!, []);
+  useImperativeHandle(ref, () => input.current as ComponentRef<typeof TextInput>, []);
   useEffect(() => {
     if (autoFocus && hasWindowFocus) input.current?.focus();
   }, [autoFocus, hasWindowFocus]);

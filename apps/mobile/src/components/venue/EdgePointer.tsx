@@ -44,15 +44,17 @@ export function EdgePointer({ marker, bounds, onSelect }: EdgePointerProps) {
         onPress={() => onSelect?.(marker.id)}
         style={[styles.target, position]}
       >
-        <Row gap="xs" style={[styles.pill, { backgroundColor: colors[tones[tone].foreground] }]}>
-          <Icon icon={icon} color="surface" size={16} />
+        <View style={[styles.badge, { backgroundColor: colors[tones[tone].foreground] }]}>
+          <Row gap="none">
+            <Icon icon={icon} color="surface" size={16} />
+            <View style={{ transform: [{ rotate: `${bearingDegrees}deg` }] }}>
+              <Icon icon={ArrowUp} color="surface" size={16} />
+            </View>
+          </Row>
           <Text variant="label" color="surface" isTabular allowFontScaling={false}>
             {distance}
           </Text>
-          <View style={{ transform: [{ rotate: `${bearingDegrees}deg` }] }}>
-            <Icon icon={ArrowUp} color="surface" size={16} />
-          </View>
-        </Row>
+        </View>
       </Touchable>
     </View>
   );
@@ -62,17 +64,18 @@ const useStyles = createStyles(({ colors }) => ({
   // The bottom margin leaves Mapbox's logo and attribution uncovered.
   area: {
     position: "absolute",
-    top: 0,
-    right: spacing.sm,
-    bottom: spacing.xl,
-    left: spacing.sm,
+    top: spacing.xs,
+    right: spacing.xs,
+    bottom: spacing.xxl,
+    left: spacing.xs,
     pointerEvents: "box-none"
   },
   target: { alignSelf: "flex-start", minHeight: sizes.touchTarget, justifyContent: "center" },
-  pill: {
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
+  badge: {
+    alignItems: "center",
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.xs,
+    borderRadius: radii.sm,
     borderWidth: 2,
     borderColor: colors.surface
   }
