@@ -21,7 +21,7 @@ interface WorkQueueOptions {
  * the queue is full or too slow, and skips a task whose client has disconnected. The app repeats a request
  * that got `SERVER_BUSY`, so store nothing before calling it.
  */
-export function createWorkQueue({ name, concurrency, maxWaitingCount, maxWaitMs = 8_000 }: WorkQueueOptions) {
+export function createWorkQueue({ name, concurrency, maxWaitingCount, maxWaitMs = 5_000 }: WorkQueueOptions) {
   const limit = pLimit(concurrency);
 
   return async function runTask<Result>(task: () => Promise<Result>): Promise<Result> {

@@ -17,7 +17,7 @@ declare module "fastify" {
 }
 
 /** With a second queue's wait after it, a request is still answered within the app's timeout of 15 s. */
-const MAX_ADMISSION_WAIT_MS = 5_000;
+const MAX_ADMISSION_WAIT_MS = 3_000;
 const POOL_CHECK_INTERVAL_MS = 1;
 
 /**
@@ -28,7 +28,7 @@ export function registerAdmission(app: App, { database }: Dependencies): void {
   const runInTurn = createWorkQueue({
     name: "admission",
     concurrency: 2,
-    maxWaitingCount: 4_000,
+    maxWaitingCount: 2_500,
     maxWaitMs: MAX_ADMISSION_WAIT_MS
   });
 

@@ -114,7 +114,7 @@ describe("Event detail", () => {
     await screen.findByText("Accommodation");
     network.interceptRoute(`GET /events/${event.id}`, { status: 500 });
 
-    await setAppState("active");
+    await fixtures.staff.patch(`/events/${event.id}`, { city: "Jerez" });
 
     expect(await screen.findByText(/^Couldn't refresh/)).toBeOnTheScreen();
     expect(screen.getByText("Accommodation")).toBeOnTheScreen();

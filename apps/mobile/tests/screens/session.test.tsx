@@ -189,7 +189,7 @@ describe("sign-out", () => {
 
   test("A signs out, B signs in: B sees none of A's cached data", async () => {
     const { attendee: userA, event } = await fixtures.createBookingFixture({ paidCents: 100 });
-    const userB = await fixtures.createUser();
+    const { attendee: userB } = await fixtures.createBookingFixture();
     await renderApp({ user: userA, path: "/bookings" });
     await screen.findByText(event.name);
     await submitSignOut();

@@ -32,6 +32,18 @@ test.each([
   expect(await screen.findByText("Scan at the door")).toBeOnTheScreen();
 });
 
+test("says that it could not refresh when the request for the changes fails", async () => {
+  const { event } = await fixtures.createEventFixture();
+  network.setSocketDown(true);
+  await renderApp({ user: await fixtures.createUser() });
+  await screen.findAllByText(event.name);
+  network.interceptRoute("GET /me/changes", { status: 502 });
+
+  await returnToForeground();
+
+  expect(await screen.findByText(/^Couldn't refresh/)).toBeOnTheScreen();
+});
+
 test("shows a change that was made while the app was closed", async () => {
   const { attendee, booking, collaborator } = await fixtures.createBookingFixture();
   const path = `/bookings/${booking.id}`;

@@ -9,7 +9,7 @@ const API_DIRECTORY = join(__dirname, "../../src/api");
 
 const exemptQueriesByReason = {
   "the device answers": ["getExactAlarmPermission", "getPushPermission", "registerPushToken"],
-  "the result does not change while it is in use": ["getConfig", "translateAnnouncement", "translateMessage"],
+  "the result does not change while it is in use": ["translateAnnouncement", "translateMessage"],
   "chat frames update it": ["getChatSummary"],
   "the scanner polls it": ["downloadGuestList"]
 };

@@ -6,7 +6,7 @@ import {
 } from "@rueda/shared/schemas/changes";
 
 import type { AppThunk } from "../../store/createStore";
-import { changesReceived, selectChangeCursor } from "./clientState";
+import { changesReceived, changesRequestFailed, selectChangeCursor } from "./clientState";
 import { sendAuthorizedRequest } from "./sendAuthorizedRequest";
 import type { ApiResult } from "./sendRequest";
 
@@ -18,7 +18,7 @@ export function fetchChanges(): AppThunk<Promise<ApiResult>> {
   return async (dispatch, getState) => {
     const params = { cursor: selectChangeCursor(getState()) };
     const result = await dispatch(sendAuthorizedRequest({ url: "/me/changes", params }));
-    if (!result.error) dispatch(changesReceived(result.data as Changes));
+    dispatch(result.error ? changesRequestFailed() : changesReceived(result.data as Changes));
     return result;
   };
 }

@@ -12,6 +12,7 @@ export type AuthTokens = Omit<AuthResult, "user">;
 export const tokensReceived = createAction<AuthTokens>("auth/tokensReceived");
 export const signedOut = createAction<{ isSessionExpired: true } | undefined>("auth/signedOut");
 export const changesReceived = createAction<Changes>("changes/received");
+export const changesRequestFailed = createAction("changes/requestFailed");
 export const busyRetryStarted = createAction("busyRetries/started");
 export const busyRetryEnded = createAction("busyRetries/ended");
 export const stateRehydrated = createAction<{ offlineCache: object }>(REMEMBER_REHYDRATED);

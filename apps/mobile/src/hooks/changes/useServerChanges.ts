@@ -4,6 +4,7 @@ import { useStore } from "react-redux";
 
 import { changesReceived, selectChangeCursor } from "../../api/client/clientState";
 import { useRealtimeClient } from "../../realtime/RealtimeProvider";
+import { selectAreChangesUnknown } from "../../store/changes/changesSlice";
 import { refetchStaleQueries, refreshQueries, retryFailedQueries } from "../../store/changes/refetchThunks";
 import type { RootState } from "../../store/rootReducer";
 import { useAppDispatch, useAppSelector } from "../useAppStore";
@@ -45,11 +46,13 @@ function useQueryRecovery(): void {
   const dispatch = useAppDispatch();
   const client = useRealtimeClient();
   const isInBackground = useIsInBackground();
+  const areChangesUnknown = useAppSelector(selectAreChangesUnknown);
   const pathname = usePathname();
   const previousPathname = useRef(pathname);
 
   const recoverQueries = useEffectEvent(() => {
-    if (!isInBackground) void dispatch(client.isConnected ? retryFailedQueries() : refreshQueries());
+    if (isInBackground) return;
+    void dispatch(client.isConnected && !areChangesUnknown ? retryFailedQueries() : refreshQueries());
   });
 
   useEffect(() => {
