@@ -142,6 +142,25 @@ describe("reconnection", () => {
     expect(listChatRequests()).toHaveLength(2);
   });
 
+  test("sends the read cursor of a chat that was read and closed offline", async () => {
+    const { attendee, adminChannel, staffChat, renderChat } = await createChatFixture();
+    const { store } = await renderChat("admin");
+    await pressText("Event chat");
+    await staffChat.sendMessage({ text: "Welcome" });
+    await screen.findByRole("tab", { name: /Admin chat\s*1/ });
+    await network.setOffline(true);
+    await pressText("Admin chat");
+    await waitFor(() => expect(selectChatSummary(store.getState(), adminChannel).readSequence).toBe(1));
+    await pressText("Event chat");
+    await waitUntilRemoved("Welcome");
+
+    await network.setOffline(false);
+
+    await waitFor(async () =>
+      expect((await attendee.get(`/channels/${adminChannel}`)).data.unreadCount).toBe(0)
+    );
+  });
+
   test("shows a read tick that was missed", async () => {
     const { staffChat, renderChat } = await createChatFixture();
     await renderChat("admin");

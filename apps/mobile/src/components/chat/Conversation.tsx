@@ -31,7 +31,9 @@ export function Conversation({ channel }: { channel: string }) {
   const syncState = { error, isFetching: false, refetch: requestSync };
   const isFocused = useIsFocused();
   const isVisible = !useIsInBackground() && isFocused;
-  const unreadBoundary = useUnreadBoundary(summary, { isVisible, hasSynced });
+  // Offline, the summary and the messages in memory are the latest that can be read.
+  const isLoaded = summary !== undefined && (hasSynced || error !== undefined);
+  const unreadBoundary = useUnreadBoundary(summary, { isVisible, isLoaded });
   usePushSuppression(channel);
 
   const isMissingUnreadHistory =
@@ -65,7 +67,7 @@ export function Conversation({ channel }: { channel: string }) {
         timeZone={eventQuery.currentData.timeZone}
         summary={summary}
         unreadBoundary={unreadBoundary}
-        canMarkRead={isVisible && hasSynced && !isMissingUnreadHistory && !isMissingChanges}
+        canMarkRead={isVisible && isLoaded && !isMissingUnreadHistory && !isMissingChanges}
       />
       {summary?.isMuted ? (
         <Stack padding="md">

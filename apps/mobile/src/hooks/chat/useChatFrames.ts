@@ -4,11 +4,12 @@ import { parseChannel } from "@rueda/shared/schemas/realtime";
 import { useCallback } from "react";
 
 import { chatApi } from "../../api/chatApi";
-import { changeCounted, selectHasChatSummaries } from "../../store/chat/summariesSlice";
+import { useRealtimeClient } from "../../realtime/RealtimeProvider";
+import { changeCounted, selectChatSummary, selectHasChatSummaries } from "../../store/chat/summariesSlice";
 import { refreshOutdatedSummary } from "../../store/chat/summaryThunks";
 import { messageReceived, recipientRead } from "../../store/chat/timelinesSlice";
 import { useCurrentUser } from "../accounts/useCurrentUser";
-import { useAppDispatch, useAppSelector } from "../useAppStore";
+import { useAppSelector, useAppStore } from "../useAppStore";
 import { useFrameListener } from "../useRealtime";
 import { useThrottledCallback } from "../useThrottledCallback";
 import { useBlockedUserIds } from "./useBlockedUserIds";
@@ -17,7 +18,8 @@ const STAFF_REFETCH_INTERVAL_MS = 1_000;
 
 /** Applies the chat frames of every subscribed channel to the store. */
 export function useChatFrames(): void {
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
+  const client = useRealtimeClient();
   const { id: userId } = useCurrentUser();
   const blockedUserIds = useBlockedUserIds({ skip: !useAppSelector(selectHasChatSummaries) });
   const refetchStaffChats = useThrottledCallback(
@@ -45,6 +47,9 @@ export function useChatFrames(): void {
   // Frames that were sent before the subscription, or while the socket was down, are lost.
   useFrameListener("subscribed", ({ channel, revision }) => {
     if (parseChannel(channel).kind === "staff") refetchStaffChats();
+    // The user may have read, and closed, the chat while offline.
+    const sequence = selectChatSummary(getState(), channel)?.readSequence;
+    if (sequence) client.sendFrame({ type: "read", channel, sequence });
     if (revision) void dispatch(refreshOutdatedSummary(channel, revision));
   });
 }

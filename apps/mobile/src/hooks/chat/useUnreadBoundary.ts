@@ -7,12 +7,12 @@ import { useState } from "react";
  */
 export function useUnreadBoundary(
   summary: ChatSummary | undefined,
-  { isVisible, hasSynced }: { isVisible: boolean; hasSynced: boolean }
+  { isVisible, isLoaded }: { isVisible: boolean; isLoaded: boolean }
 ): number {
   const [boundary, setBoundary] = useState({ sequence: Infinity, isFixed: false });
   const sequence =
     isVisible && !boundary.isFixed && summary?.unreadCount ? summary.readSequence : boundary.sequence;
-  const isFixed = isVisible && hasSynced;
+  const isFixed = isVisible && isLoaded;
   if (sequence !== boundary.sequence || isFixed !== boundary.isFixed) setBoundary({ sequence, isFixed });
   return sequence;
 }

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { getEventChannel } from "@rueda/shared/rules/chatChannels";
 import { MAX_UNREAD_COUNT, type ChatSummary, type Message } from "@rueda/shared/schemas/chat";
+import { omit } from "es-toolkit";
 
 import { chatApi } from "../../api/chatApi";
 import { timelineCleared } from "./timelinesSlice";
@@ -10,12 +11,12 @@ type SummariesState = Record<string, ChatSummary>;
 const initialState: SummariesState = {};
 
 /** A response can be older than the frames and reads that were applied during its request. */
-function mergeSummary(state: SummariesState, fetched: ChatSummary): void {
+function mergeSummary(state: SummariesState, fetched: ChatSummary): SummariesState {
   const stored = state[fetched.channel] ?? fetched;
   const isOutdated =
     fetched.revision < stored.revision ||
     (fetched.revision === stored.revision && fetched.readSequence < stored.readSequence);
-  state[fetched.channel] = isOutdated ? { ...stored, isMuted: fetched.isMuted } : fetched;
+  return { ...state, [fetched.channel]: isOutdated ? { ...stored, isMuted: fetched.isMuted } : fetched };
 }
 
 /** Each channel's read cursor and unread count. Frames update them, so a busy chat causes no requests. */
@@ -47,14 +48,14 @@ export const summariesSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(timelineCleared, (state, { payload: channel }) => void delete state[channel])
+      .addCase(timelineCleared, (state, { payload: channel }) => omit(state, [channel]))
       .addMatcher(chatApi.endpoints.getChatSummary.matchFulfilled, (state, { payload }) =>
         mergeSummary(state, payload)
       )
       .addMatcher(chatApi.endpoints.listChats.matchFulfilled, (state, { payload: summaries, meta }) => {
         const eventChannel = getEventChannel(meta.arg.originalArgs);
-        if (!summaries.some(({ channel }) => channel === eventChannel)) delete state[eventChannel];
-        for (const summary of summaries) mergeSummary(state, summary);
+        const isMember = summaries.some(({ channel }) => channel === eventChannel);
+        return summaries.reduce(mergeSummary, isMember ? state : omit(state, [eventChannel]));
       }),
   selectors: {
     selectChatSummary: (state, channel: string) => state[channel],
