@@ -7,6 +7,7 @@ import { biometrics } from "./device/native/biometrics";
 import { brightness } from "./device/native/brightness";
 import { calendar } from "./device/native/calendar";
 import { checkoutBrowser } from "./device/native/checkoutBrowser";
+import { clipboard } from "./device/native/clipboard";
 import { documentPicker } from "./device/native/documentPicker";
 import { fileSharing } from "./device/native/fileSharing";
 import { haptics } from "./device/native/haptics";
@@ -27,6 +28,7 @@ export const nativeServices: DeviceServices = {
   biometrics,
   calendar,
   checkoutBrowser,
+  clipboard,
   pdfPrinter,
   fileSharing,
   documentPicker,

@@ -2,6 +2,7 @@ import type { DeviceServices } from "@rueda/mobile/src/device/DeviceServices";
 import { biometrics } from "@rueda/mobile/src/device/native/biometrics";
 import { brightness } from "@rueda/mobile/src/device/native/brightness";
 import { checkoutBrowser } from "@rueda/mobile/src/device/native/checkoutBrowser";
+import { clipboard } from "@rueda/mobile/src/device/native/clipboard";
 import { DateTimePicker } from "@rueda/mobile/src/components/native/DateTimePicker";
 import { documentPicker } from "@rueda/mobile/src/device/native/documentPicker";
 import { fileSharing } from "@rueda/mobile/src/device/native/fileSharing";
@@ -29,6 +30,7 @@ export const expoGoServices: DeviceServices = {
   biometrics,
   brightness,
   checkoutBrowser,
+  clipboard,
   DateTimePicker,
   documentPicker,
   fileSharing,

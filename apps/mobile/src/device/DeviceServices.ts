@@ -1,6 +1,7 @@
 import type { ComponentType, PropsWithChildren } from "react";
 import type { Biometrics, TokenStorage } from "./types/authentication";
 import type { Calendar } from "./types/calendar";
+import type { Clipboard } from "./types/clipboard";
 import type { DateTimePickerProps } from "./types/dateTimePicker";
 import type { DocumentPicker, FileSharing, PdfPrinter, PhotoPicker, PhotoStorage } from "./types/files";
 import type { LocationService } from "./types/location";
@@ -15,6 +16,7 @@ export interface DeviceServices {
   biometrics: Biometrics;
   calendar: Calendar;
   checkoutBrowser: CheckoutBrowser;
+  clipboard: Clipboard;
   pdfPrinter: PdfPrinter;
   fileSharing: FileSharing;
   documentPicker: DocumentPicker;

@@ -59,6 +59,7 @@ export function createFakeDeviceServices() {
     },
     brightness: { maximizeBrightness: jest.fn(async () => {}), restoreBrightness: jest.fn(async () => {}) },
     scanner: { ...createFakePermission(), View: FakeScannerView },
+    clipboard: { copyText: jest.fn(async () => {}) },
     haptics: { playFeedback: jest.fn<Haptics["playFeedback"]>() },
     keepAwake: {
       acquireLock: jest.fn(async (tag: string) => void keepAwakeTags.add(tag)),
