@@ -163,6 +163,9 @@ export const errorStatuses = {
   IBAN_INVALID: 400,
   ACCOUNT_HOLDER_REQUIRED: 400,
 
+  // Entry
+  CHECK_IN_CHANGED: 409,
+
   // Bus and location sharing
   /** `name` */
   BUS_ROUTE_HAS_BROADCASTER: 409,

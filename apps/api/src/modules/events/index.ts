@@ -1,4 +1,4 @@
-export { requireCrewAccess } from "./application/eventDuties.ts";
+export { requireCashDuty, requireCrewAccess } from "./application/eventDuties.ts";
 export { deleteRoomOption, updateRoomOption } from "./application/editInventory.ts";
 export { moveInventory, type InventoryItems } from "./application/moveInventory.ts";
 export { addEventStatus, loadEventDetail } from "./application/readEvents.ts";

@@ -1,3 +1,4 @@
 export { releaseRoomAssignment } from "./application/changeAssignment.ts";
 export { registerRoomAssignmentRoutes } from "./http/roomAssignmentRoutes.ts";
 export { listRoomGuests } from "./infrastructure/roomGuestViews.ts";
+export { roomAssignments } from "./infrastructure/tables.ts";

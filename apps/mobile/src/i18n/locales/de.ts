@@ -1,10 +1,12 @@
 import auth from "./de/auth.json";
+import boarding from "./de/boarding.json";
 import booking from "./de/booking.json";
 import bookingErrors from "./de/bookingErrors.json";
 import bus from "./de/bus.json";
 import changes from "./de/changes.json";
 import chat from "./de/chat.json";
 import common from "./de/common.json";
+import dancers from "./de/dancers.json";
 import entry from "./de/entry.json";
 import errors from "./de/errors.json";
 import events from "./de/events.json";
@@ -23,12 +25,14 @@ import tableImport from "./de/tableImport.json";
 
 export const de = {
   auth,
+  boarding,
   booking,
   bookingErrors,
   bus,
   changes,
   chat,
   common,
+  dancers,
   entry,
   errors,
   events,

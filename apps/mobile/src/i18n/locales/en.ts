@@ -1,10 +1,12 @@
 import auth from "./en/auth.json";
+import boarding from "./en/boarding.json";
 import booking from "./en/booking.json";
 import bookingErrors from "./en/bookingErrors.json";
 import bus from "./en/bus.json";
 import changes from "./en/changes.json";
 import chat from "./en/chat.json";
 import common from "./en/common.json";
+import dancers from "./en/dancers.json";
 import entry from "./en/entry.json";
 import errors from "./en/errors.json";
 import events from "./en/events.json";
@@ -23,12 +25,14 @@ import tableImport from "./en/tableImport.json";
 
 export const en = {
   auth,
+  boarding,
   booking,
   bookingErrors,
   bus,
   changes,
   chat,
   common,
+  dancers,
   entry,
   errors,
   events,

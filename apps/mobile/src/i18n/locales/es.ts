@@ -1,10 +1,12 @@
 import auth from "./es/auth.json";
+import boarding from "./es/boarding.json";
 import booking from "./es/booking.json";
 import bookingErrors from "./es/bookingErrors.json";
 import bus from "./es/bus.json";
 import changes from "./es/changes.json";
 import chat from "./es/chat.json";
 import common from "./es/common.json";
+import dancers from "./es/dancers.json";
 import entry from "./es/entry.json";
 import errors from "./es/errors.json";
 import events from "./es/events.json";
@@ -23,12 +25,14 @@ import tableImport from "./es/tableImport.json";
 
 export const es = {
   auth,
+  boarding,
   booking,
   bookingErrors,
   bus,
   changes,
   chat,
   common,
+  dancers,
   entry,
   errors,
   events,

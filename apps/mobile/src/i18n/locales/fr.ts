@@ -1,10 +1,12 @@
 import auth from "./fr/auth.json";
+import boarding from "./fr/boarding.json";
 import booking from "./fr/booking.json";
 import bookingErrors from "./fr/bookingErrors.json";
 import bus from "./fr/bus.json";
 import changes from "./fr/changes.json";
 import chat from "./fr/chat.json";
 import common from "./fr/common.json";
+import dancers from "./fr/dancers.json";
 import entry from "./fr/entry.json";
 import errors from "./fr/errors.json";
 import events from "./fr/events.json";
@@ -23,12 +25,14 @@ import tableImport from "./fr/tableImport.json";
 
 export const fr = {
   auth,
+  boarding,
   booking,
   bookingErrors,
   bus,
   changes,
   chat,
   common,
+  dancers,
   entry,
   errors,
   events,

@@ -1,10 +1,12 @@
 import auth from "./it/auth.json";
+import boarding from "./it/boarding.json";
 import booking from "./it/booking.json";
 import bookingErrors from "./it/bookingErrors.json";
 import bus from "./it/bus.json";
 import changes from "./it/changes.json";
 import chat from "./it/chat.json";
 import common from "./it/common.json";
+import dancers from "./it/dancers.json";
 import entry from "./it/entry.json";
 import errors from "./it/errors.json";
 import events from "./it/events.json";
@@ -23,12 +25,14 @@ import tableImport from "./it/tableImport.json";
 
 export const it = {
   auth,
+  boarding,
   booking,
   bookingErrors,
   bus,
   changes,
   chat,
   common,
+  dancers,
   entry,
   errors,
   events,

@@ -1,10 +1,12 @@
 import auth from "./pt/auth.json";
+import boarding from "./pt/boarding.json";
 import booking from "./pt/booking.json";
 import bookingErrors from "./pt/bookingErrors.json";
 import bus from "./pt/bus.json";
 import changes from "./pt/changes.json";
 import chat from "./pt/chat.json";
 import common from "./pt/common.json";
+import dancers from "./pt/dancers.json";
 import entry from "./pt/entry.json";
 import errors from "./pt/errors.json";
 import events from "./pt/events.json";
@@ -23,12 +25,14 @@ import tableImport from "./pt/tableImport.json";
 
 export const pt = {
   auth,
+  boarding,
   booking,
   bookingErrors,
   bus,
   changes,
   chat,
   common,
+  dancers,
   entry,
   errors,
   events,

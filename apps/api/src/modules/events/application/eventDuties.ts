@@ -5,7 +5,7 @@ import { AppError, createNotFoundError } from "../../../appError.ts";
 import type { Executor } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { findUser } from "../../accounts/index.ts";
-import { hasDuty, insertDuty } from "../infrastructure/dutyRepository.ts";
+import { findCollaborator, hasDuty, insertDuty } from "../infrastructure/dutyRepository.ts";
 import { requireEvent } from "../infrastructure/eventRepository.ts";
 import type { EventDuty } from "../infrastructure/tables.ts";
 
@@ -28,4 +28,10 @@ export async function requireCrewAccess(
 ): Promise<void> {
   if (user.role === "staff" || (await hasDuty(executor, { eventId, userId: user.id, duty }))) return;
   throw new AppError("FORBIDDEN", `user ${user.id} does not have duty ${duty} at event ${eventId}`);
+}
+
+/** Passes for a user who may record cash for the event. Staff must be assigned too. */
+export async function requireCashDuty(executor: Executor, user: User, eventId: string): Promise<void> {
+  if (await findCollaborator(executor, eventId, user.id)) return;
+  throw new AppError("FORBIDDEN", `user ${user.id} does not have duty cash at event ${eventId}`);
 }
