@@ -29,13 +29,13 @@ async function createPrivateMessageFixture() {
 
 /** Asserts that `getError(existingId)` is NOT_FOUND, and differs from an unknown id's error only in the id. */
 async function assertNothingRevealed(existingId, getError) {
-  async function describeError(id) {
+  async function getErrorResponse(id) {
     const { code, message } = await getError(id);
     return { code, message: message.replaceAll(id, "<id>") };
   }
-  const error = await describeError(existingId);
+  const error = await getErrorResponse(existingId);
   assert.equal(error.code, "NOT_FOUND");
-  assert.deepEqual(error, await describeError(randomUUID()));
+  assert.deepEqual(error, await getErrorResponse(randomUUID()));
 }
 
 test("refuses the event chat to a pending booking", async () => {
