@@ -129,6 +129,7 @@ export const errorStatuses = {
 
   // Imports and exports
   EXPORT_TOO_LARGE: 409,
+  /** `reason`, when it is `xls` or `pdf` */
   IMPORT_FILE_UNREADABLE: 400,
   IMPORT_WORKBOOK_TOO_LARGE: 413,
   /** `limitRows` */
@@ -138,6 +139,21 @@ export const errorStatuses = {
   IMPORT_EMPTY: 400,
   /** `issues`: `ImportIssue[]`, `issueCount` */
   IMPORT_ROWS_INVALID: 400,
+  /** `options`, `collaborators`: `string[]` */
+  IMPORT_VALUES_UNMAPPED: 400,
+
+  // Bank statements
+  /** `line` */
+  STATEMENT_RECORD_INVALID: 400,
+  /** `line` */
+  STATEMENT_TOTALS_MISMATCH: 400,
+  STATEMENT_TRUNCATED: 400,
+  /** `currency` */
+  STATEMENT_CURRENCY_UNSUPPORTED: 400,
+  /** `unassignedCents` */
+  AMOUNT_ABOVE_CREDIT: 400,
+  CREDIT_ALREADY_RESOLVED: 409,
+  PAYMENT_NOT_LINKABLE: 409,
 
   // Payments
   /** `outstandingCents` */

@@ -96,6 +96,18 @@ export const invariants = {
       case when state in ('succeeded', 'voided') then 1 else 0 end
     from payments`,
 
+  "bank_credits.amount_cents": sql`
+    select bank_credits.id, bank_credits.amount_cents,
+      greatest(bank_credits.amount_cents, sum(credit_assignments.amount_cents))
+    from bank_credits
+      join credit_assignments on credit_id = bank_credits.id
+      join payments on payments.id = payment_id and state = 'succeeded'
+    group by bank_credits.id`,
+
+  "credit_assignments.amount_cents": sql`
+    select payment_id, credit_assignments.amount_cents, payments.amount_cents
+    from credit_assignments join payments on payments.id = payment_id where not is_already_recorded`,
+
   "receipts.number": sql`
     select payment_id, number, lag(number, 1, 0) over (order by number) + 1 from receipts`,
 

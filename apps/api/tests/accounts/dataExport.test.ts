@@ -28,6 +28,7 @@ const exemptColumns = {
   "bookings.collaborator_id": STAFF_ACTION,
   "cash_handovers.received_by": STAFF_ACTION,
   "cash_handovers.voided_by": STAFF_ACTION,
+  "imported_rows.booking_id": "holds only hashes that recognise a row of an import file",
   "password_resets.user_id": "holds only the hash of a credential",
   "access_links.booking_id": "holds only the hash of a secret",
   "payments.booking_id": "payments are exported to their payer",

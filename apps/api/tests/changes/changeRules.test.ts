@@ -9,6 +9,7 @@ const exemptTablesByReason = {
     "attempt_counters",
     "auth_sessions",
     "extra_orders",
+    "imported_rows",
     "password_resets",
     "receipt_counter",
     "resource_changes",

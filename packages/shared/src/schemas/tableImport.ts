@@ -6,7 +6,8 @@ const MAX_HEADER_LENGTH = 80;
 /** Overrides how headers are read. A null `column` leaves the header's cells out of the import. */
 export type ColumnMapping<Column extends string = string> = { header: string; column: Column | null }[];
 
-const jsonTextSchema = z.string().transform((text, context): unknown => {
+/** A query parameter that holds JSON. */
+export const jsonTextSchema = z.string().transform((text, context): unknown => {
   try {
     return JSON.parse(text);
   } catch {
@@ -35,6 +36,11 @@ const importIssueSchema = z.object({
     "TIME_AMBIGUOUS",
     "TIME_RANGE_INVALID",
     "END_NOT_AFTER_START",
+    "AMOUNT_INVALID",
+    "AMOUNT_AMBIGUOUS",
+    "PAID_ABOVE_PRICE",
+    "PHONE_INVALID",
+    "EMAIL_INVALID",
     "ROW_MALFORMED",
     "ROW_CONFLICT"
   ]),

@@ -1,5 +1,16 @@
 export { parseTable } from "./application/parseTable.ts";
-export { parseDateCell, parseTextCell, parseTimeCell, parseTimeRangeCell } from "./domain/cellParsers.ts";
-export type { TableFormat } from "./domain/header.ts";
+export {
+  parseAmountCell,
+  parseDateCell,
+  parseOptionalCell,
+  parseTextCell,
+  parseTimeCell,
+  parseTimeRangeCell
+} from "./domain/cellParsers.ts";
+export { splitLabels, type TableFormat } from "./domain/header.ts";
+export { parseAmountText } from "./domain/parseAmountText.ts";
+export { parseDateText } from "./domain/parseDateText.ts";
+export { hasContent } from "./domain/sheet.ts";
 export { requireValidTable } from "./domain/tableReport.ts";
-export { fillMergedCells, type TableRow } from "./domain/tableRows.ts";
+export { fillMergedCells, requireRowLimit, type TableRow } from "./domain/tableRows.ts";
+export { decodeText } from "./infrastructure/decodeText.ts";

@@ -1,6 +1,8 @@
 import auth from "./de/auth.json";
 import boarding from "./de/boarding.json";
+import bankStatements from "./de/bankStatements.json";
 import booking from "./de/booking.json";
+import bookingImport from "./de/bookingImport.json";
 import bookingErrors from "./de/bookingErrors.json";
 import bus from "./de/bus.json";
 import changes from "./de/changes.json";
@@ -26,7 +28,9 @@ import tableImport from "./de/tableImport.json";
 export const de = {
   auth,
   boarding,
+  bankStatements,
   booking,
+  bookingImport,
   bookingErrors,
   bus,
   changes,

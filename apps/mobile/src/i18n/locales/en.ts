@@ -1,6 +1,8 @@
 import auth from "./en/auth.json";
 import boarding from "./en/boarding.json";
+import bankStatements from "./en/bankStatements.json";
 import booking from "./en/booking.json";
+import bookingImport from "./en/bookingImport.json";
 import bookingErrors from "./en/bookingErrors.json";
 import bus from "./en/bus.json";
 import changes from "./en/changes.json";
@@ -26,7 +28,9 @@ import tableImport from "./en/tableImport.json";
 export const en = {
   auth,
   boarding,
+  bankStatements,
   booking,
+  bookingImport,
   bookingErrors,
   bus,
   changes,

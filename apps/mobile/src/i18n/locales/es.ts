@@ -1,6 +1,8 @@
 import auth from "./es/auth.json";
 import boarding from "./es/boarding.json";
+import bankStatements from "./es/bankStatements.json";
 import booking from "./es/booking.json";
+import bookingImport from "./es/bookingImport.json";
 import bookingErrors from "./es/bookingErrors.json";
 import bus from "./es/bus.json";
 import changes from "./es/changes.json";
@@ -26,7 +28,9 @@ import tableImport from "./es/tableImport.json";
 export const es = {
   auth,
   boarding,
+  bankStatements,
   booking,
+  bookingImport,
   bookingErrors,
   bus,
   changes,

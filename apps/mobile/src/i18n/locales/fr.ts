@@ -1,6 +1,8 @@
 import auth from "./fr/auth.json";
 import boarding from "./fr/boarding.json";
+import bankStatements from "./fr/bankStatements.json";
 import booking from "./fr/booking.json";
+import bookingImport from "./fr/bookingImport.json";
 import bookingErrors from "./fr/bookingErrors.json";
 import bus from "./fr/bus.json";
 import changes from "./fr/changes.json";
@@ -26,7 +28,9 @@ import tableImport from "./fr/tableImport.json";
 export const fr = {
   auth,
   boarding,
+  bankStatements,
   booking,
+  bookingImport,
   bookingErrors,
   bus,
   changes,

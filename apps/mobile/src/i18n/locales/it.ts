@@ -1,6 +1,8 @@
 import auth from "./it/auth.json";
 import boarding from "./it/boarding.json";
+import bankStatements from "./it/bankStatements.json";
 import booking from "./it/booking.json";
+import bookingImport from "./it/bookingImport.json";
 import bookingErrors from "./it/bookingErrors.json";
 import bus from "./it/bus.json";
 import changes from "./it/changes.json";
@@ -26,7 +28,9 @@ import tableImport from "./it/tableImport.json";
 export const it = {
   auth,
   boarding,
+  bankStatements,
   booking,
+  bookingImport,
   bookingErrors,
   bus,
   changes,

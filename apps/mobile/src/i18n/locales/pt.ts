@@ -1,6 +1,8 @@
 import auth from "./pt/auth.json";
 import boarding from "./pt/boarding.json";
+import bankStatements from "./pt/bankStatements.json";
 import booking from "./pt/booking.json";
+import bookingImport from "./pt/bookingImport.json";
 import bookingErrors from "./pt/bookingErrors.json";
 import bus from "./pt/bus.json";
 import changes from "./pt/changes.json";
@@ -26,7 +28,9 @@ import tableImport from "./pt/tableImport.json";
 export const pt = {
   auth,
   boarding,
+  bankStatements,
   booking,
+  bookingImport,
   bookingErrors,
   bus,
   changes,

@@ -199,6 +199,8 @@ export const changeRules: Record<string, ChangeRule[]> = {
   ],
   refunds: [{ tags: ["Booking", "Receipt"], audiences: [bookingOwner, staff] }],
   cash_handovers: [{ tags: ["CashHandover"], audiences: [selectUser("collaborator_id"), staff] }],
+  bank_credits: [{ tags: ["BankCredit"], audiences: [staff] }],
+  credit_assignments: [{ tags: ["BankCredit"], audiences: [staff] }],
   scans: [{ tags: ["DoorActivity"], audiences: [selectCrew("door"), staff] }],
 
   programme_sessions: [{ tags: ["Programme"], audiences: [participants, staff] }],

@@ -1,8 +1,6 @@
 import type { ProgrammeColumn } from "@rueda/shared/schemas/programmeImport";
 
-import type { TableFormat } from "../../tableImport/index.ts";
-
-const splitLabels = (...lines: string[]) => lines.flatMap((line) => line.split(", "));
+import { splitLabels, type TableFormat } from "../../tableImport/index.ts";
 
 export const programmeFormat: TableFormat<ProgrammeColumn> = {
   labelsByColumn: {

@@ -1,4 +1,5 @@
 import type { ColumnMapping, TableReport } from "@rueda/shared/schemas/tableImport";
+import { partition } from "es-toolkit";
 
 import { AppError } from "../../../appError.ts";
 import { createHeaderReader, findHeader, isHeaderComplete, type TableFormat } from "../domain/header.ts";
@@ -10,8 +11,11 @@ interface TableInput<Column extends string, Result> {
   content: Buffer;
   format: TableFormat<Column>;
   columnMapping?: ColumnMapping<Column>;
-  /** The import's own rules. It appends to the `issues` of each invalid row. */
-  parseRows: (rows: TableRow<Column>[]) => Result;
+  /**
+   * The import's own rules. It appends to the `issues` of each invalid row. `headingLines` holds the text
+   * of each header and of the rows above it.
+   */
+  parseRows: (rows: TableRow<Column>[], headingLines: string[]) => Result;
 }
 
 /**
@@ -28,12 +32,17 @@ export async function parseTable<Column extends string, Result extends { items: 
   const sheets = await readSheets(content, readHeader);
   const tables = sheets.map(({ name, rows }) => {
     const header = findHeader(rows, readHeader);
-    return { name, header, rows: rows.filter((row) => row.rowNumber > header.rowNumber) };
+    const [bodyRows, headingRows] = partition(rows, (row) => row.rowNumber > header.rowNumber);
+    return { name, header, headingRows, rows: bodyRows };
   });
 
   const completeTables = tables.filter(({ header }) => isHeaderComplete(header));
-  const rows = listTableRows(completeTables, readHeader);
-  const result = parseRows(rows.filter((row) => row.issues.length === 0));
+  const rows = listTableRows(completeTables, readHeader, format.maxRowCount);
+  const headingLines = completeTables.flatMap(({ headingRows }) =>
+    headingRows.map(({ cells }) => cells.join(" "))
+  );
+  const wellFormedRows = rows.filter((row) => row.issues.length === 0);
+  const result = parseRows(wellFormedRows, headingLines);
 
   const table = buildTableReport(tables, rows);
   if (table.missingColumns.length > 0 || table.issueCount > 0) return { ...result, table, items: [] };

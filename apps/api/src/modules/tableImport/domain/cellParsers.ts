@@ -1,10 +1,12 @@
 import { addDaysToDate } from "@rueda/shared/rules/eventTime";
+import type { ImportIssue } from "@rueda/shared/schemas/tableImport";
 import type { z } from "zod";
 
+import { parseAmountText } from "./parseAmountText.ts";
 import { parseDateText } from "./parseDateText.ts";
 import { isAmbiguousTime, parseTimeRangeText, parseTimeText } from "./parseTimeText.ts";
 import { isWeekdayDate, type DatePeriod } from "./parseWeekdayDate.ts";
-import { truncateCellText } from "./sheet.ts";
+import { hasContent, truncateCellText } from "./sheet.ts";
 import type { TableRow } from "./tableRows.ts";
 
 // Each parser returns the cell's value, or appends an issue to the row and returns undefined.
@@ -16,7 +18,7 @@ function parseRequiredCell<Column extends string, Value>(
   { values, issues }: TableRow<Column>,
   column: Column,
   parseText: (text: string) => Value | undefined,
-  getIssueCode: (text: string) => TableRow<Column>["issues"][number]["code"]
+  getIssueCode: (text: string) => ImportIssue["code"]
 ): Value | undefined {
   const text = truncateCellText(values[column] ?? "");
   const value = text ? parseText(text) : undefined;
@@ -40,6 +42,34 @@ export function parseTextCell<Column extends string, Value>(
   if (issue?.code === "too_big")
     issues.push({ code: "TEXT_TOO_LONG", column, maxLength: Number(issue.maximum) });
   else issues.push({ code: text ? "TEXT_INVALID" : "VALUE_MISSING", column });
+  return undefined;
+}
+
+/** Returns null for an absent column, an empty cell or a placeholder such as `-`. */
+export function parseOptionalCell<Column extends string, Value>(
+  { values, issues }: TableRow<Column>,
+  column: Column,
+  schema: z.ZodType<Value>,
+  issueCode: ImportIssue["code"]
+): Value | null | undefined {
+  const text = values[column] ?? "";
+  if (!hasContent([text])) return null;
+  const { data, error } = schema.safeParse(text);
+  if (error) issues.push({ code: issueCode, column, value: truncateCellText(text) });
+  return data;
+}
+
+/** Returns cents, or null as `parseOptionalCell` does. `centsSchema` limits the range. */
+export function parseAmountCell<Column extends string>(
+  { values, issues }: TableRow<Column>,
+  column: Column,
+  centsSchema: z.ZodType<number>
+): number | null | undefined {
+  const text = truncateCellText(values[column] ?? "");
+  if (!hasContent([text])) return null;
+  const amount = parseAmountText(text);
+  if ("cents" in amount && centsSchema.safeParse(amount.cents).success) return amount.cents;
+  issues.push({ code: "error" in amount ? amount.error : "AMOUNT_INVALID", column, value: text });
   return undefined;
 }
 

@@ -15,6 +15,8 @@ export interface TableFormat<Column extends string> {
   /** Lower-case words without accents. Of several labels in one sheet, the earliest here is used. */
   labelsByColumn: Record<Column, string[]>;
   listMissingColumns(presentColumns: Set<Column>): Column[];
+  /** Defaults to `MAX_IMPORT_ROWS`. */
+  maxRowCount?: number;
 }
 
 export interface Header<Column extends string> {
@@ -26,6 +28,11 @@ export interface Header<Column extends string> {
 }
 
 export type HeaderReader<Column extends string> = (row: SheetRow) => Header<Column>;
+
+/** Splits lines of comma-separated labels, for `labelsByColumn`. */
+export function splitLabels(...lines: string[]): string[] {
+  return lines.flatMap((line) => line.split(", "));
+}
 
 function buildUniqueNames(cells: string[]): string[] {
   return cells.map((cell, index) =>

@@ -2,13 +2,15 @@ import { MAX_IMPORT_ROWS } from "@rueda/shared/limits";
 import { MAX_IMPORT_COLUMNS, type ImportIssue } from "@rueda/shared/schemas/tableImport";
 
 import { AppError } from "../../../appError.ts";
-import { isHeaderComplete, type Header, type HeaderReader } from "./header.ts";
+import { countHeaderMatches, isHeaderComplete, type Header, type HeaderReader } from "./header.ts";
 import type { Sheet, SheetRow } from "./sheet.ts";
 
 export interface TableRow<Column extends string> {
   location: Pick<ImportIssue, "row" | "sheet">;
   /** An empty cell is `""`. A column that the row's sheet lacks is undefined. */
   values: Partial<Record<Column, string>>;
+  /** Every cell, those of columns that are not imported included. */
+  cells: string[];
   /** The cell parsers and the import's own rules append to it. */
   issues: (Omit<ImportIssue, "row" | "sheet"> & { column?: Column })[];
 }
@@ -30,6 +32,7 @@ function buildTableRow<Column extends string>(
   return {
     location: { row: rowNumber, sheet: sheetName },
     values,
+    cells,
     issues: isMalformed || hasExtraCells ? [{ code: "ROW_MALFORMED" }] : []
   };
 }
@@ -42,24 +45,28 @@ function* iterateTableRows<Column extends string>(
   let { header } = table;
   for (const row of table.rows) {
     const repeatedHeader = readHeader(row);
-    if (isHeaderComplete(repeatedHeader)) header = repeatedHeader;
+    if (isHeaderComplete(repeatedHeader) && countHeaderMatches(repeatedHeader) > 0) header = repeatedHeader;
     else yield buildTableRow(row, header, table.name);
   }
 }
 
+export function requireRowLimit(rowCount: number, limitRows: number): void {
+  if (rowCount <= limitRows) return;
+  throw new AppError("IMPORT_TOO_MANY_ROWS", `file exceeds the limit of ${limitRows} rows`, { limitRows });
+}
+
 export function listTableRows<Column extends string>(
   tables: SheetTable<Column>[],
-  readHeader: HeaderReader<Column>
+  readHeader: HeaderReader<Column>,
+  maxRowCount = MAX_IMPORT_ROWS
 ): TableRow<Column>[] {
   const rows = tables
     .values()
     .flatMap((table) => iterateTableRows(table, readHeader))
-    .take(MAX_IMPORT_ROWS + 1)
+    .take(maxRowCount + 1)
     .toArray();
-  if (rows.length <= MAX_IMPORT_ROWS) return rows;
-  throw new AppError("IMPORT_TOO_MANY_ROWS", `file exceeds the limit of ${MAX_IMPORT_ROWS} rows`, {
-    limitRows: MAX_IMPORT_ROWS
-  });
+  requireRowLimit(rows.length, maxRowCount);
+  return rows;
 }
 
 /** Copies each value of `column` into the empty cells below it: only the first of merged cells has a value. */

@@ -1,6 +1,4 @@
 import { orderBy } from "es-toolkit";
-import iconv from "iconv-lite";
-import { detect } from "jschardet";
 import Papa from "papaparse";
 
 import {
@@ -10,15 +8,9 @@ import {
   type HeaderReader
 } from "../domain/header.ts";
 import { hasContent, normalizeCellText, type Sheet, type SheetRow } from "../domain/sheet.ts";
+import { decodeText } from "./decodeText.ts";
 
 const DELIMITERS = [",", ";", "\t", "|"];
-const ENCODINGS = ["UTF-8", "UTF-16LE", "UTF-16BE", "windows-1252"];
-
-function decodeText(content: Buffer): string {
-  const { encoding } = detect(content, { detectEncodings: ENCODINGS, minimumThreshold: 0 });
-  if (!encoding) throw new Error(`encoding is none of ${ENCODINGS.join(", ")}`);
-  return iconv.decode(content, encoding);
-}
 
 /** Discards empty rows while it parses, so that they take no memory. */
 function parseRows(text: string, options: Pick<Papa.ParseConfig, "delimiter" | "preview">): SheetRow[] {
