@@ -22,6 +22,7 @@ const STAFF_ACTION = "names who handled another person's record";
 
 /** The columns that reference a user or a booking and select no exported row, each with its reason. */
 const exemptColumns = {
+  "bank_credits.imported_by": STAFF_ACTION,
   "blocks.blocked_id": "would reveal who has blocked the user",
   "booking_history.actor_id": STAFF_ACTION,
   "booking_transfers.booking_id": "transfers are exported to their two parties",

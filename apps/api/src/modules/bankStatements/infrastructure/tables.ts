@@ -15,6 +15,7 @@ import {
 } from "drizzle-orm/pg-core";
 
 import { identity, instant, version } from "../../../database/columns.ts";
+import { users } from "../../accounts/index.ts";
 import { payments } from "../../payments/index.ts";
 
 /** Money that a statement shows as received. A row is never deleted, so that no later statement repeats it. */
@@ -37,6 +38,9 @@ export const bankCredits = pgTable(
     similarCreditId: uuid().references((): AnyPgColumn => bankCredits.id),
     dismissalReason: text({ enum: dismissalReasons }),
     version: version(),
+    importedBy: uuid()
+      .notNull()
+      .references(() => users.id),
     createdAt: instant().notNull()
   },
   (table) => [
