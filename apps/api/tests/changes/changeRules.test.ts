@@ -9,6 +9,7 @@ const exemptTablesByReason = {
     "attempt_counters",
     "auth_sessions",
     "extra_orders",
+    "import_mappings",
     "imported_rows",
     "password_resets",
     "receipt_counter",
