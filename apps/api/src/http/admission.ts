@@ -32,10 +32,22 @@ export function registerAdmission(app: App, { database }: Dependencies): void {
     maxWaitMs: MAX_ADMISSION_WAIT_MS
   });
 
+  let connectionCount = 0;
+  app.server.on("connection", () => connectionCount++);
+
+  /** Node accepts one connection per turn. Long turns would leave a burst to time out in the kernel's queue. */
+  async function acceptPendingConnections(deadlineMs: number): Promise<void> {
+    let previousCount;
+    do {
+      previousCount = connectionCount;
+      await setImmediate();
+    } while (connectionCount > previousCount && performance.now() < deadlineMs);
+  }
+
   app.decorate("waitForAdmission", () => {
     const deadlineMs = performance.now() + MAX_ADMISSION_WAIT_MS;
     return runInTurn(async () => {
-      await setImmediate();
+      await acceptPendingConnections(deadlineMs);
       while (database.$client.waitingCount > 0) {
         if (performance.now() > deadlineMs)
           throw new AppError("SERVER_BUSY", "no database connection is free");
