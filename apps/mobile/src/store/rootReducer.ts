@@ -17,6 +17,7 @@ import { translationChoicesSlice } from "./chat/translationChoicesSlice";
 import { guestListsSlice } from "./checkIn/guestListsSlice";
 import { guestUpdatesSlice } from "./checkIn/guestUpdatesSlice";
 import { scanQueueSlice } from "./checkIn/scanQueueSlice";
+import { linkCodesSlice } from "./events/linkCodesSlice";
 import { locationSharingSlice } from "./locations/locationSharingSlice";
 import { pendingPathSlice } from "./navigation/pendingPathSlice";
 import { busyRetriesSlice } from "./network/busyRetriesSlice";
@@ -51,6 +52,7 @@ const combinedReducer = combineSlices(
   busBroadcastSlice,
   busyRetriesSlice,
   changesSlice,
+  linkCodesSlice,
   networkSlice,
   pendingPathSlice,
   storageStatusSlice,

@@ -27,6 +27,7 @@ export const browserStandIns = {
   haptics: { playFeedback: () => {} },
   links: {
     openUrl: async (url) => void window.open(url, "_blank", "noopener"),
+    shareText: async (message) => void window.prompt("On a phone, this opens the share sheet.", message),
     openSettings: async () => window.alert("On a phone, this opens the system settings.")
   },
   uncaughtErrors: {

@@ -27,6 +27,8 @@ export interface KeepAwake {
 
 export interface Links {
   openUrl(url: string): Promise<void>;
+  /** Opens the system share sheet. It also resolves when the user dismisses the sheet. */
+  shareText(message: string): Promise<void>;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
 }

@@ -7,6 +7,7 @@ import bookingErrors from "./de/bookingErrors.json";
 import bus from "./de/bus.json";
 import changes from "./de/changes.json";
 import chat from "./de/chat.json";
+import codes from "./de/codes.json";
 import common from "./de/common.json";
 import dancers from "./de/dancers.json";
 import entry from "./de/entry.json";
@@ -35,6 +36,7 @@ export const de = {
   bus,
   changes,
   chat,
+  codes,
   common,
   dancers,
   entry,

@@ -7,6 +7,7 @@ import bookingErrors from "./en/bookingErrors.json";
 import bus from "./en/bus.json";
 import changes from "./en/changes.json";
 import chat from "./en/chat.json";
+import codes from "./en/codes.json";
 import common from "./en/common.json";
 import dancers from "./en/dancers.json";
 import entry from "./en/entry.json";
@@ -35,6 +36,7 @@ export const en = {
   bus,
   changes,
   chat,
+  codes,
   common,
   dancers,
   entry,

@@ -7,6 +7,7 @@ import bookingErrors from "./es/bookingErrors.json";
 import bus from "./es/bus.json";
 import changes from "./es/changes.json";
 import chat from "./es/chat.json";
+import codes from "./es/codes.json";
 import common from "./es/common.json";
 import dancers from "./es/dancers.json";
 import entry from "./es/entry.json";
@@ -35,6 +36,7 @@ export const es = {
   bus,
   changes,
   chat,
+  codes,
   common,
   dancers,
   entry,

@@ -7,6 +7,7 @@ import bookingErrors from "./fr/bookingErrors.json";
 import bus from "./fr/bus.json";
 import changes from "./fr/changes.json";
 import chat from "./fr/chat.json";
+import codes from "./fr/codes.json";
 import common from "./fr/common.json";
 import dancers from "./fr/dancers.json";
 import entry from "./fr/entry.json";
@@ -35,6 +36,7 @@ export const fr = {
   bus,
   changes,
   chat,
+  codes,
   common,
   dancers,
   entry,

@@ -7,6 +7,7 @@ import bookingErrors from "./it/bookingErrors.json";
 import bus from "./it/bus.json";
 import changes from "./it/changes.json";
 import chat from "./it/chat.json";
+import codes from "./it/codes.json";
 import common from "./it/common.json";
 import dancers from "./it/dancers.json";
 import entry from "./it/entry.json";
@@ -35,6 +36,7 @@ export const it = {
   bus,
   changes,
   chat,
+  codes,
   common,
   dancers,
   entry,

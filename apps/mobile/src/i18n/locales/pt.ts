@@ -7,6 +7,7 @@ import bookingErrors from "./pt/bookingErrors.json";
 import bus from "./pt/bus.json";
 import changes from "./pt/changes.json";
 import chat from "./pt/chat.json";
+import codes from "./pt/codes.json";
 import common from "./pt/common.json";
 import dancers from "./pt/dancers.json";
 import entry from "./pt/entry.json";
@@ -35,6 +36,7 @@ export const pt = {
   bus,
   changes,
   chat,
+  codes,
   common,
   dancers,
   entry,

@@ -67,6 +67,7 @@ export function createFakeDeviceServices() {
     },
     links: {
       openUrl: jest.fn<DeviceServices["links"]["openUrl"]>(async () => {}),
+      shareText: jest.fn<DeviceServices["links"]["shareText"]>(async () => {}),
       openSettings: jest.fn(async () => {})
     },
     uncaughtErrors: {
