@@ -1,11 +1,7 @@
 import { useController, type FieldValues } from "react-hook-form";
 
-import { sizes } from "../../theme/tokens";
-import { Row } from "../ui/Row";
-import { SelectionMark } from "../ui/SelectionMark";
+import { Checkbox } from "../ui/Checkbox";
 import { Stack } from "../ui/Stack";
-import { Text } from "../ui/Text";
-import { Touchable } from "../ui/Touchable";
 import { FieldError } from "./FieldError";
 import type { FieldProps } from "./FieldProps";
 
@@ -15,21 +11,10 @@ export function CheckboxField<Values extends FieldValues, Output>({
   label
 }: Pick<FieldProps<Values, Output>, "control" | "name" | "label">) {
   const { field, fieldState } = useController({ control, name });
-  const isChecked = field.value === true;
 
   return (
     <Stack gap="none">
-      <Touchable
-        role="checkbox"
-        aria-label={label}
-        aria-checked={isChecked}
-        onPress={() => field.onChange(!isChecked)}
-      >
-        <Row style={{ minHeight: sizes.touchTarget }}>
-          <SelectionMark shape="checkbox" isSelected={isChecked} />
-          <Text flex>{label}</Text>
-        </Row>
-      </Touchable>
+      <Checkbox label={label} isChecked={field.value === true} onChange={field.onChange} />
       <FieldError message={fieldState.error?.message} />
     </Stack>
   );
