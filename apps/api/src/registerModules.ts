@@ -28,8 +28,12 @@ import {
   registerModerationRoutes
 } from "./modules/chat/index.ts";
 import { registerDataExportRoutes } from "./modules/dataExport/index.ts";
+import { registerDiscountCodeRoutes } from "./modules/discountCodes/index.ts";
 import { registerCrewRoutes, registerEventRoutes, registerInventoryRoutes } from "./modules/events/index.ts";
-import { registerEventWorkflowRoutes } from "./modules/eventWorkflows/index.ts";
+import {
+  registerEventWorkflowRoutes,
+  registerInventoryChangeRoutes
+} from "./modules/eventWorkflows/index.ts";
 import { deleteUserLocationShares, registerLocationRoutes } from "./modules/locations/index.ts";
 import { registerNotificationRoutes } from "./modules/notifications/index.ts";
 import { registerOrganiserRoutes } from "./modules/organiser/index.ts";
@@ -65,6 +69,7 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerInventoryRoutes(app, dependencies);
   registerCrewRoutes(app, dependencies);
   registerNotificationRoutes(app, dependencies);
+  registerDiscountCodeRoutes(app, dependencies);
   registerBookingRoutes(app, dependencies);
   registerPaymentRoutes(app, dependencies);
   registerRefundRoutes(app, dependencies);
@@ -88,6 +93,7 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerBookingWorkflowRoutes(app, dependencies);
   registerBookingChangeRoutes(app, dependencies);
   registerEventWorkflowRoutes(app, dependencies);
+  registerInventoryChangeRoutes(app, dependencies);
   registerAccountDeletionRoutes(app, dependencies);
   registerDataExportRoutes(app, dependencies);
   registerDeletionPageRoutes(app, dependencies);

@@ -34,9 +34,47 @@ export const invariants = {
       where ${isActive} group by extra_id
     ) as booked_extras using (extra_id)`,
 
+  "extra_size_inventory.sold": sql`
+    select concat(extra_id, ' ', size), coalesce(sold, 0), coalesce(booked_qty, 0)
+    from extra_size_inventory full join (
+      select extra_id, size, sum(qty) as booked_qty
+      from booking_extras join bookings on bookings.id = booking_id join extra_inventory using (extra_id)
+      where ${isActive} and has_size_stocks and size is not null group by extra_id, size
+    ) as booked_sizes using (extra_id, size)`,
+
+  "seat_inventory.booked": sql`
+    select id, coalesce(booked, 0), (select count(*) from booking_bus_seats where route_id = bus_routes.id)
+    from bus_routes left join seat_inventory on seat_inventory.route_id = id`,
+
+  "booking_bus_seats.route_id": sql`
+    select seats.id, concat(seats.route_id),
+      case when ${isActive} then coalesce(bus_stops.route_id::text, 'the route of a stop') else '' end
+    from booking_bus_seats as seats join bookings on bookings.id = booking_id
+      left join bus_stops on bus_stops.id = stop_id`,
+
+  "discount_code_inventory.used_count": sql`
+    select code_id, used_count, coalesce(booking_count, 0)
+    from discount_code_inventory left join (
+      select discount_code_id as code_id, count(*) as booking_count from bookings where ${isActive} group by code_id
+    ) as code_uses using (code_id)`,
+
+  "bookings.is_attendee_registered": sql`
+    select bookings.id, is_attendee_registered, is_registered from bookings join users on users.id = user_id`,
+
+  "bookings.code_discount_cents": sql`
+    select id, code_discount_cents, coalesce(
+      round(room_price_cents * (discount_code ->> 'percent')::numeric / 100),
+      least(coalesce((discount_code ->> 'amountCents')::integer, 0), room_price_cents)
+    ) from bookings`,
+
+  "bookings.expires_at": sql`
+    select id, expires_at is not null, status = 'pending' and origin in ('self', 'companion') and ${netPaidCents} = 0
+    from bookings`,
+
   "bookings.total_cents": sql`
-    select id, total_cents, room_price_cents - discount_cents +
-      (select coalesce(sum(price_cents * qty), 0) from booking_extras where booking_id = bookings.id)
+    select id, total_cents, room_price_cents - code_discount_cents - discount_cents +
+      (select coalesce(sum(price_cents * qty), 0) from booking_extras where booking_id = bookings.id) +
+      (select coalesce(sum(price_cents), 0) from booking_bus_seats where booking_id = bookings.id)
     from bookings`,
 
   "bookings.paid_cents": sql`
@@ -74,7 +112,8 @@ export const invariants = {
     select id, status,
       case
         when ${netPaidCents} >= total_cents then 'paid'
-        when ${netPaidCents} > 0 or discount_cents >= room_price_cents then 'confirmed'
+        when ${netPaidCents} >= greatest(min_first_payment_cents, 1) then 'confirmed'
+        when code_discount_cents + discount_cents >= room_price_cents then 'confirmed'
         else 'pending'
       end
     from bookings where ${isActive}`,

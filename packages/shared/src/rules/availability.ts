@@ -1,18 +1,37 @@
 import { sumBy } from "es-toolkit";
 
-import type { RoomOption } from "../schemas/events.ts";
+import type { BookableBusRoute } from "../schemas/busSeats.ts";
+import type { Extra, RoomOption } from "../schemas/events.ts";
 
 export function getRemainingCapacity(roomOption: Pick<RoomOption, "capacity" | "booked">): number {
   return roomOption.capacity - roomOption.booked;
 }
 
-/** The "from" price, which ignores full options, and the remaining capacity across all options. */
+export function getRemainingSeats(route: Pick<BookableBusRoute, "seatCount" | "booked">): number {
+  return route.seatCount - route.booked;
+}
+
+/** The quantity that is left in `size`. */
+export function getExtraStock(
+  { stock, sizeStocks }: Pick<Extra, "stock" | "sizeStocks">,
+  size: string | null | undefined
+): number {
+  if (!sizeStocks) return stock;
+  return sizeStocks.find((sizeStock) => sizeStock.size === size)?.stock ?? 0;
+}
+
+export function isOptionOnSale(roomOption: Pick<RoomOption, "saleStatus">): boolean {
+  return roomOption.saleStatus === "on_sale";
+}
+
+/** The "from" price, which ignores full options, and the remaining capacity of the options on sale. */
 export function summariseAvailability(roomOptions: RoomOption[]) {
-  const prices = roomOptions
-    .filter((option) => getRemainingCapacity(option) > 0)
-    .map((option) => option.priceCents);
+  const availableOptions = roomOptions.filter(
+    (option) => isOptionOnSale(option) && getRemainingCapacity(option) > 0
+  );
+  const prices = availableOptions.map((option) => option.priceCents);
   return {
     fromPriceCents: prices.length > 0 ? Math.min(...prices) : null,
-    remainingPlaces: sumBy(roomOptions, getRemainingCapacity)
+    remainingPlaces: sumBy(availableOptions, getRemainingCapacity)
   };
 }

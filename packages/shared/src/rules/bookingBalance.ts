@@ -23,9 +23,20 @@ export function getNetPaidCents(booking: PaidAmounts): number {
   return booking.paidCents - booking.refundedCents - booking.retainedCents;
 }
 
+type BalanceInput = PaidAmounts &
+  Pick<
+    Booking,
+    | "status"
+    | "roomPriceCents"
+    | "codeDiscountCents"
+    | "discountCents"
+    | "totalCents"
+    | "minFirstPaymentCents"
+  >;
+
 /** A cancelled or expired booking keeps its status, and all of its money is due for refund. */
 export function deriveBalance(
-  booking: PaidAmounts & Pick<Booking, "status" | "roomPriceCents" | "discountCents" | "totalCents">
+  booking: BalanceInput
 ): Pick<Booking, "status" | "outstandingCents" | "refundDueCents"> {
   const netPaidCents = getNetPaidCents(booking);
   if (!isBookingActive(booking)) {
@@ -35,12 +46,28 @@ export function deriveBalance(
     return { status: "paid", outstandingCents: 0, refundDueCents: netPaidCents - booking.totalCents };
   }
   // A free pass stays valid when its holder adds an extra.
-  const isRoomFullyDiscounted = booking.discountCents >= booking.roomPriceCents;
+  const isRoomFullyDiscounted = booking.codeDiscountCents + booking.discountCents >= booking.roomPriceCents;
+  const hasFirstPayment = netPaidCents > 0 && netPaidCents >= booking.minFirstPaymentCents;
   return {
-    status: netPaidCents > 0 || isRoomFullyDiscounted ? "confirmed" : "pending",
+    status: hasFirstPayment || isRoomFullyDiscounted ? "confirmed" : "pending",
     outstandingCents: booking.totalCents - netPaidCents,
     refundDueCents: 0
   };
+}
+
+/** Staff decide about a `pending` booking that holds money, or that no dancer made. */
+export function canBookingExpire(booking: PaidAmounts & Pick<Booking, "status" | "origin">): boolean {
+  const isBookedByDancer = booking.origin === "self" || booking.origin === "companion";
+  return isBookedByDancer && booking.status === "pending" && getNetPaidCents(booking) === 0;
+}
+
+/** The smallest amount that the booking accepts by card or in cash. */
+export function getMinPaymentCents(
+  booking: PaidAmounts & Pick<Booking, "status" | "outstandingCents" | "minFirstPaymentCents">
+): number {
+  const missingCents =
+    booking.status === "pending" ? booking.minFirstPaymentCents - getNetPaidCents(booking) : 0;
+  return Math.min(Math.max(missingCents, MIN_PAYMENT_CENTS), booking.outstandingCents);
 }
 
 /** Returns the reason why `amountCents` is not payable, or null when it is. */

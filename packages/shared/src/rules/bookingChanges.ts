@@ -2,8 +2,15 @@ import { compact, groupBy, sumBy, union } from "es-toolkit";
 
 import type { Booking, BookingExtra, ExtraSelection } from "../schemas/bookings.ts";
 import type { Event, Extra } from "../schemas/events.ts";
+import { getExtraStock } from "./availability.ts";
 import { getNetPaidCents } from "./bookingBalance.ts";
-import { calculateBookingPrice, splitDiscount, type GrantedDiscount } from "./bookingPrice.ts";
+import {
+  calculateBookingPrice,
+  calculateCodeDiscountCents,
+  splitDiscount,
+  type GrantedDiscount,
+  type PricedSeat
+} from "./bookingPrice.ts";
 import { deriveInstalments, extendPlan, removeLapsedParts } from "./instalmentPlan.ts";
 import { getLaterDate, type ScheduledInstalment } from "./instalments.ts";
 
@@ -18,6 +25,8 @@ type ChangeableBooking = ScheduledBooking &
     Booking,
     | "roomPriceCents"
     | "extras"
+    | "busSeats"
+    | "discountCode"
     | "totalCents"
     | "paidCents"
     | "refundedCents"
@@ -29,16 +38,23 @@ type ChangeableBooking = ScheduledBooking &
 interface PriceChange {
   roomPriceCents?: number;
   extras?: BookingExtra[];
+  busSeats?: PricedSeat[];
   discountCents?: number;
   changedBy: "staff" | "attendee";
 }
 
 /** The price, plan and instalments of `booking` after `change`. The server stores them; the app previews them. */
 export function calculateBookingChange(booking: ChangeableBooking, change: PriceChange, today: string) {
-  const { roomPriceCents = booking.roomPriceCents, extras = booking.extras, discountCents } = change;
+  const {
+    roomPriceCents = booking.roomPriceCents,
+    extras = booking.extras,
+    busSeats = booking.busSeats
+  } = change;
+  const { discountCode } = booking;
+  const netRoomPriceCents = roomPriceCents - calculateCodeDiscountCents(roomPriceCents, discountCode);
   const grantedDiscount =
-    discountCents === undefined ? booking : splitDiscount(discountCents, roomPriceCents);
-  const price = calculateBookingPrice({ ...grantedDiscount, roomPriceCents, extras });
+    change.discountCents === undefined ? booking : splitDiscount(change.discountCents, netRoomPriceCents);
+  const price = calculateBookingPrice({ ...grantedDiscount, roomPriceCents, extras, busSeats, discountCode });
 
   // Only a correction, by staff on the same day and before any money has moved, restores past due dates.
   const plan = booking.instalmentPlan;
@@ -87,9 +103,13 @@ export function applySoldPrices(sold: BookingExtra[], requested: BookingExtra[])
 /** What the booking already holds stays available to it, even when sold out or no longer offered in that size. */
 export function addSoldUnits(extra: Extra, sold: BookingExtra[]): Extra {
   const lines = sold.filter((line) => line.extraId === extra.id);
+  const sizes = union(extra.sizes, compact(lines.map((line) => line.size)));
+  const getSizeStock = (size: string) =>
+    getExtraStock(extra, size) + sumBy(lines, (line) => (line.size === size ? line.qty : 0));
   return {
     ...extra,
+    sizes,
     stock: extra.stock + sumBy(lines, (line) => line.qty),
-    sizes: union(extra.sizes, compact(lines.map((line) => line.size)))
+    sizeStocks: extra.sizeStocks && sizes.map((size) => ({ size, stock: getSizeStock(size) }))
   };
 }

@@ -3,13 +3,20 @@ import { minutesInDay } from "date-fns/constants";
 import { subMilliseconds } from "date-fns/subMilliseconds";
 import { clamp, range } from "es-toolkit";
 
+import { MIN_PAYMENT_CENTS } from "../limits.ts";
 import type { Instalment, InstalmentState, PaymentMethod } from "../schemas/bookings.ts";
 import type { Event } from "../schemas/events.ts";
 import { addDaysToDate, addMonthsToDate, countDaysBetween, getInstant, getLocalDate } from "./eventTime.ts";
 
 export type PaymentTerms = Pick<
   Event,
-  "timeZone" | "startDate" | "maxInstalments" | "lastDueDate" | "cardHoldMinutes" | "cashHoldDays"
+  | "timeZone"
+  | "startDate"
+  | "maxInstalments"
+  | "lastDueDate"
+  | "minFirstPaymentCents"
+  | "cardHoldMinutes"
+  | "cashHoldDays"
 >;
 export type ScheduledInstalment = Pick<Instalment, "index" | "amountCents" | "dueDate">;
 
@@ -70,7 +77,7 @@ export function splitAmount(totalCents: number, partCount: number): number[] {
   return range(partCount).map((index) => (index === 0 ? partCents + (totalCents % partCount) : partCents));
 }
 
-/** When a new booking expires unpaid. In cash, that is also when its first instalment is due. */
+/** When a new booking expires unpaid. Except by card, that is also when its first instalment is due. */
 export function getPaymentDeadline({ instalmentCount, method, terms, now }: ScheduleInput): Date {
   const holdExpiry = getHoldExpiry(terms, method, now);
   if (method === "card") return holdExpiry;
@@ -84,9 +91,22 @@ function getFirstDueDate(input: ScheduleInput, today: string): string {
   return input.method === "card" ? today : getLocalDate(getPaymentDeadline(input), input.terms.timeZone);
 }
 
+/** Equal amounts, unless the event has raised its minimum first payment above the first of them. */
+function splitTotal({
+  totalCents,
+  instalmentCount,
+  terms: { minFirstPaymentCents }
+}: ScheduleInput): number[] {
+  const equalAmounts = splitAmount(totalCents, instalmentCount);
+  const isBelowMinimum = minFirstPaymentCents > Math.max(...equalAmounts, MIN_PAYMENT_CENTS);
+  if (!isBelowMinimum) return equalAmounts;
+  if (minFirstPaymentCents >= totalCents) return [totalCents];
+  return [minFirstPaymentCents, ...splitAmount(totalCents - minFirstPaymentCents, instalmentCount - 1)];
+}
+
 export function buildInstalmentSchedule(input: ScheduleInput): ScheduledInstalment[] {
   const today = getLocalDate(input.now, input.terms.timeZone);
-  return splitAmount(input.totalCents, input.instalmentCount).map((amountCents, index) => ({
+  return splitTotal(input).map((amountCents, index) => ({
     index,
     amountCents,
     dueDate: index === 0 ? getFirstDueDate(input, today) : addMonthsToDate(today, index)

@@ -13,7 +13,7 @@ export function hasBookableOption(roomOptions: Pick<RoomOption, "capacity">[]): 
 }
 
 export function listMissingRequirements(
-  event: Pick<EventDetail, "description" | "roomOptions">
+  event: Pick<EventDetail, "description"> & { roomOptions: Pick<RoomOption, "capacity">[] }
 ): PublicationRequirement[] {
   const missing: PublicationRequirement[] = [];
   if (event.description === "") missing.push("description");

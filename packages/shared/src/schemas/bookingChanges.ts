@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { MAX_AMOUNT_CENTS } from "../limits.ts";
 import { extraSelectionsSchema } from "./bookings.ts";
+import { busStopIdsSchema } from "./busSeats.ts";
 import { dateSchema, idSchema, noteSchema } from "./fields.ts";
 import { expectedTotalField, expectedVersionField } from "./preconditions.ts";
 
@@ -9,6 +10,7 @@ import { expectedTotalField, expectedVersionField } from "./preconditions.ts";
 export const changeBookingRequestSchema = z.object({
   roomOptionId: idSchema.optional(),
   extras: extraSelectionsSchema.optional(),
+  busStopIds: busStopIdsSchema.optional(),
   discountCents: z.int().min(0).max(MAX_AMOUNT_CENTS).optional(),
   /** Required when `discountCents` changes. */
   note: noteSchema.optional(),
@@ -17,7 +19,7 @@ export const changeBookingRequestSchema = z.object({
 });
 export type ChangeBookingRequest = z.infer<typeof changeBookingRequestSchema>;
 
-/** The body of the attendee's `POST /bookings/:id/extras`. */
+/** The body of the owner's `POST /bookings/:id/extras`. */
 export const addExtrasRequestSchema = z.object({
   id: idSchema,
   extras: extraSelectionsSchema.min(1),
@@ -47,7 +49,7 @@ export type ReleaseBookingsRequest = z.infer<typeof releaseBookingsRequestSchema
 export const releaseBookingsResultSchema = z.object({
   /** The bookings that hold no bed any more, including those that an earlier request released. */
   releasedCount: z.int(),
-  /** The bookings that have been paid meanwhile, or whose card payment is in progress. */
+  /** The bookings that have received money meanwhile, or whose card payment is in progress. */
   keptCount: z.int()
 });
 export type ReleaseBookingsResult = z.infer<typeof releaseBookingsResultSchema>;

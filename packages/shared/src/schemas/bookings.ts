@@ -1,15 +1,31 @@
 import { z } from "zod";
 
 import { MAX_EXTRA_LINES, MAX_EXTRA_QUANTITY, MAX_INSTALMENT_COUNT } from "../limits.ts";
-import { eventSchema, roomTypeSchema } from "./events.ts";
-import { createTextSchema, dateSchema, idSchema, instantSchema, searchQuerySchema } from "./fields.ts";
-import { expectedTotalField } from "./preconditions.ts";
+import { attendeeDetailsSchema } from "./accounts.ts";
+import { busSeatSchema, busStopIdsSchema } from "./busSeats.ts";
+import { discountCodeTextSchema, discountTermsSchema } from "./discountCodes.ts";
+import { eventSchema, MAX_CONDITIONS_LENGTH, roomTypeSchema } from "./events.ts";
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  priceCentsSchema,
+  searchQuerySchema
+} from "./fields.ts";
+import { expectedTotalField, expectedVersionField } from "./preconditions.ts";
 
 export const bookingStatuses = ["pending", "confirmed", "paid", "cancelled", "expired"] as const;
 export const bookingStatusSchema = z.enum(bookingStatuses);
 export type BookingStatus = z.infer<typeof bookingStatusSchema>;
 
-export const paymentMethods = ["card", "cash"] as const;
+/** How a booking was made. `assisted`: by staff or a collaborator, for another person. */
+export const bookingOrigins = ["self", "companion", "assisted", "import", "door"] as const;
+export type BookingOrigin = (typeof bookingOrigins)[number];
+
+export const MAX_COMPANION_COUNT = 5;
+
+export const paymentMethods = ["card", "cash", "bank_transfer", "bizum"] as const;
 export const paymentMethodSchema = z.enum(paymentMethods);
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 
@@ -60,14 +76,28 @@ export const bookingSchema = z.object({
   userId: idSchema,
   /** Empty after the account is deleted. */
   attendeeName: z.string(),
+  /** False while the attendee has no account. `rules/bookingOwnership.ts` says who controls the booking. */
+  isAttendeeRegistered: z.boolean(),
+  origin: z.enum(bookingOrigins),
+  /** The user who booked for the attendee. Null for `self` and `import`, and once staff have taken over. */
+  bookedBy: idSchema.nullable(),
   eventId: idSchema,
   event: eventSchema,
   roomOptionId: idSchema,
   roomType: roomTypeSchema,
+  roomOptionName: z.string().nullable(),
+  /** The option's price at the time of sale, or the agreed price. */
   roomPriceCents: z.int(),
   roommateName: z.string().nullable(),
   extras: z.array(bookingExtraSchema),
-  /** The part of the granted discount that applies to the current items. */
+  busSeats: z.array(busSeatSchema),
+  /** The terms of the code at the time of sale. */
+  discountCode: discountTermsSchema.nullable(),
+  /** What the code takes off `roomPriceCents`. It is not part of `discountCents`. */
+  codeDiscountCents: z.int(),
+  /** The collaborator of the code. */
+  referrerId: idSchema.nullable(),
+  /** The part of the staff's granted discount that applies to the current items. */
   discountCents: z.int(),
   grantedRoomDiscountCents: z.int(),
   grantedExtrasDiscountCents: z.int(),
@@ -88,7 +118,13 @@ export const bookingSchema = z.object({
   /** Null until the booking is first changed. */
   instalmentPlan: instalmentPlanSchema.nullable(),
   ...overdueFields,
+  /** The booking is `pending` until it has this much money, or its total if that is less. */
+  minFirstPaymentCents: z.int(),
   method: paymentMethodSchema,
+  /** Identifies the booking in a bank transfer or a Bizum (ISO 11649). */
+  paymentReference: z.string(),
+  /** When the owner reported a transfer that had not arrived yet. */
+  paymentReportedAt: instantSchema.nullable(),
   collaboratorId: idSchema.nullable(),
   collaboratorName: z.string().nullable(),
   /** Null unless the booking is active and `collaboratorId` still collects cash for the event. */
@@ -98,8 +134,11 @@ export const bookingSchema = z.object({
   status: bookingStatusSchema,
   qrToken: z.string(),
   checkedInAt: instantSchema.nullable(),
-  /** The payment deadline of a `pending` booking. */
+  /** The payment deadline of a booking that satisfies `canBookingExpire`. */
   expiresAt: instantSchema.nullable(),
+  /** The event's conditions as they were accepted. */
+  acceptedConditions: z.string().nullable(),
+  conditionsAcceptedAt: instantSchema.nullable(),
   cancellationRequestedAt: instantSchema.nullable(),
   createdAt: instantSchema,
   /** Incremented when the items, discount, due dates or holder change. */
@@ -116,18 +155,66 @@ export type ExtraSelection = z.infer<typeof extraSelectionSchema>;
 
 export const extraSelectionsSchema = z.array(extraSelectionSchema).max(MAX_EXTRA_LINES);
 
-export const createBookingRequestSchema = z.object({
+/** What each person in a booking request chooses. */
+const personalChoiceFields = {
+  /** The id of this person's booking. */
   id: idSchema,
   roomOptionId: idSchema,
   roommateName: createTextSchema(100).nullish(),
   extras: extraSelectionsSchema,
+  busStopIds: busStopIdsSchema.optional()
+};
+export type PersonalChoices = z.infer<z.ZodObject<typeof personalChoiceFields>>;
+
+const companionSchema = attendeeDetailsSchema
+  .pick({ name: true, phone: true, email: true })
+  .extend(personalChoiceFields);
+
+/** The text that the user was shown. Required when the event has conditions. */
+export const acceptedConditionsField = {
+  acceptedConditions: createTextSchema(MAX_CONDITIONS_LENGTH).nullish()
+};
+
+export const staffNoteTextSchema = createTextSchema(1_000);
+
+export const createBookingRequestSchema = z.object({
+  ...personalChoiceFields,
   instalmentCount: z.int().min(1).max(MAX_INSTALMENT_COUNT),
   method: paymentMethodSchema,
-  /** Required when `method` is `cash`. */
+  /** Required when `method` is `cash`. With `attendee` it is optional, and defaults to an assigned caller. */
   collaboratorId: idSchema.nullish(),
+  discountCode: discountCodeTextSchema.nullish(),
+  ...acceptedConditionsField,
+  /** Their bookings share the method, collaborator, instalment count and code. */
+  companions: z.array(companionSchema).max(MAX_COMPANION_COUNT).optional(),
+  /** Books for this person instead of the caller, who is staff or a collaborator of the event. */
+  attendee: attendeeDetailsSchema.optional(),
+  /** Staff only. Replaces the option's price, except for companions. */
+  agreedPriceCents: priceCentsSchema.optional(),
+  /** Staff only. */
+  staffNote: staffNoteTextSchema.optional(),
+  /** Includes the companions. */
   ...expectedTotalField
 });
 export type CreateBookingRequest = z.infer<typeof createBookingRequestSchema>;
+
+/** `includeCompanions` adds the unclaimed bookings that the user made for companions. */
+export const ownBookingsQuerySchema = z.object({ includeCompanions: z.stringbool().optional() });
+
+/** The query of `GET /events/:id/bookings/duplicates`. A collaborator's request compares only `name`. */
+export const duplicateBookingsQuerySchema = attendeeDetailsSchema.pick({
+  name: true,
+  phone: true,
+  email: true
+});
+export type DuplicateBookingsQuery = z.infer<typeof duplicateBookingsQuerySchema>;
+
+/** The staff's private note on a booking. A booking without one has an empty `text` and `version` 0. */
+export const staffNoteSchema = z.object({ text: z.string(), version: z.int() });
+export type StaffNote = z.infer<typeof staffNoteSchema>;
+
+export const staffNoteRequestSchema = z.object({ text: staffNoteTextSchema, ...expectedVersionField });
+export type StaffNoteRequest = z.infer<typeof staffNoteRequestSchema>;
 
 export const bookingFilters = [
   "active",
@@ -161,8 +248,10 @@ export type BookingBalance = z.infer<typeof bookingBalanceSchema>;
 /** An item of `GET /events/:id/bookings` as staff see it. */
 export const bookingListItemSchema = bookingBalanceSchema.extend({
   userId: idSchema,
+  isAttendeeRegistered: z.boolean(),
   status: bookingStatusSchema,
   roomType: roomTypeSchema,
+  roomOptionName: z.string().nullable(),
   totalCents: z.int(),
   paidCents: z.int(),
   refundedCents: z.int(),

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { coordinatesSchema, positionSchema, type Position } from "./coordinates.ts";
-import { createTextSchema, idSchema, instantSchema } from "./fields.ts";
+import { createTextSchema, idSchema, instantSchema, priceCentsSchema } from "./fields.ts";
 import { expectedVersionField } from "./preconditions.ts";
 import { utcInstantSchema } from "./utcInstant.ts";
 
@@ -23,7 +23,13 @@ export const busStopSchema = busStopFieldsSchema.extend({
 });
 export type BusStop = z.infer<typeof busStopSchema>;
 
-export const busRouteFieldsSchema = z.object({ name: nameSchema });
+export const busRouteFieldsSchema = z.object({
+  name: nameSchema,
+  /** Null makes the route a free shuttle. */
+  seatCount: z.int().min(0).max(10_000).nullish(),
+  /** The price of a seat. */
+  priceCents: priceCentsSchema.optional()
+});
 
 export const createBusRouteRequestSchema = busRouteFieldsSchema.extend({ id: idSchema.optional() });
 export type CreateBusRouteRequest = z.infer<typeof createBusRouteRequestSchema>;
@@ -34,6 +40,11 @@ export type UpdateBusRouteRequest = z.infer<typeof updateBusRouteRequestSchema>;
 export const busRouteSchema = busRouteFieldsSchema.extend({
   id: idSchema,
   eventId: idSchema,
+  /** Null for a free shuttle. */
+  seatCount: z.int().nullable(),
+  priceCents: z.int(),
+  /** The seats of active bookings. */
+  booked: z.int(),
   /** Covers the route's own fields, not its stops or its position. */
   version: z.int(),
   /** Ordered by `time`. */

@@ -12,6 +12,7 @@ export const resourceTags = [
   "Chat",
   "Connection",
   "Crew",
+  "DiscountCode",
   "DoorActivity",
   "Event",
   "Favourite",

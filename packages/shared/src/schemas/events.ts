@@ -1,8 +1,10 @@
+import { sortBy, uniqBy } from "es-toolkit";
 import { z } from "zod";
 
-import { MAX_INSTALMENT_COUNT } from "../limits.ts";
+import { MAX_INSTALMENT_COUNT, MIN_PAYMENT_CENTS } from "../limits.ts";
 import { isTimeZone } from "../rules/eventTime.ts";
 import { publicProfileSchema } from "./accounts.ts";
+import { bookableBusRouteSchema } from "./busSeats.ts";
 import {
   createFieldIssue,
   createNameSchema,
@@ -27,6 +29,12 @@ export const roomTypes = ["single", "shared_double", "pass"] as const;
 export const roomTypeSchema = z.enum(roomTypes);
 export type RoomType = z.infer<typeof roomTypeSchema>;
 
+export const saleStatuses = ["on_sale", "staff_only", "off_sale"] as const;
+
+export const MIN_BEDS_PER_ROOM = 2;
+export const MAX_BEDS_PER_ROOM = 4;
+export const MAX_PRICE_STEP_COUNT = 10;
+
 export const crewDuties = ["door", "bus"] as const;
 export type CrewDuty = (typeof crewDuties)[number];
 
@@ -35,11 +43,33 @@ export const DEFAULT_CASH_HOLD_DAYS = 7;
 
 const quantitySchema = z.int().min(0).max(1_000_000);
 
+/** An empty text is stored as null. */
+function createOptionalTextSchema(maxLength: number) {
+  return createTextSchema(maxLength)
+    .transform((text) => text || null)
+    .nullish();
+}
+
+/** The price from the midnight that starts `startDate` in the event's time zone. */
+const priceStepSchema = z.object({ startDate: dateSchema, priceCents: priceCentsSchema });
+export type PriceStep = z.infer<typeof priceStepSchema>;
+
 export const roomOptionSchema = z.object({
   id: idSchema,
   eventId: idSchema,
   type: roomTypeSchema,
+  name: z.string().nullable(),
+  description: z.string().nullable(),
+  /** Only staff receive an option that is not `on_sale`. */
+  saleStatus: z.enum(saleStatuses),
+  /** Applies to `shared_double` only. */
+  bedsPerRoom: z.int(),
+  /** The price at the time of the response. */
   priceCents: z.int(),
+  /** The price before the first step. A request sets it as `priceCents`. */
+  basePriceCents: z.int(),
+  /** Ordered by `startDate`. */
+  priceSteps: z.array(priceStepSchema),
   capacity: z.int(),
   /** Reserved beds: active bookings plus waiting-list holds. */
   booked: z.int(),
@@ -56,6 +86,10 @@ export const extraSchema = z.object({
   sizes: z.array(z.string()),
   /** The remaining quantity, across all sizes. */
   stock: z.int(),
+  /** The remaining quantity of each size. Null when the sizes share `stock`. */
+  sizeStocks: z.array(z.object({ size: z.string(), stock: z.int() })).nullable(),
+  /** True when it cannot be booked with a pass. */
+  requiresBed: z.boolean(),
   /** Counts edits, not sales. */
   version: z.int()
 });
@@ -65,7 +99,10 @@ export const eventSchema = z.object({
   id: idSchema,
   name: z.string(),
   city: z.string(),
+  venueAddress: z.string().nullable(),
   description: z.string(),
+  /** The text that a dancer accepts when booking, such as the cancellation policy. */
+  conditions: z.string().nullable(),
   coverPhotoUrl: z.string().nullable(),
   timeZone: z.string(),
   startDate: dateSchema,
@@ -75,6 +112,7 @@ export const eventSchema = z.object({
   publicationStatus: z.enum(publicationStatuses),
   maxInstalments: z.int(),
   lastDueDate: dateSchema,
+  minFirstPaymentCents: z.int(),
   cardHoldMinutes: z.int(),
   cashHoldDays: z.int(),
   whatsappNumber: z.string(),
@@ -89,7 +127,7 @@ export const eventSchema = z.object({
 export type Event = z.infer<typeof eventSchema>;
 
 export const eventListItemSchema = eventSchema.extend({
-  /** Null when every room option is full. */
+  /** Null when every room option on sale is full. */
   fromPriceCents: z.int().nullable(),
   remainingPlaces: z.int()
 });
@@ -98,6 +136,9 @@ export type EventListItem = z.infer<typeof eventListItemSchema>;
 export const eventDetailSchema = eventListItemSchema.extend({
   roomOptions: z.array(roomOptionSchema),
   extras: z.array(extraSchema),
+  /** The routes that have seats and a stop, ordered by departure. */
+  busRoutes: z.array(bookableBusRouteSchema),
+  hasDiscountCodes: z.boolean(),
   collaborators: z.array(publicProfileSchema)
 });
 export type EventDetail = z.infer<typeof eventDetailSchema>;
@@ -109,10 +150,14 @@ export type EventDetail = z.infer<typeof eventDetailSchema>;
 export const eventListQuerySchema = z.object({ scope: z.enum(["open", "assigned", "all"]).optional() });
 export type EventListQuery = z.infer<typeof eventListQuerySchema>;
 
+export const MAX_CONDITIONS_LENGTH = 5_000;
+
 export const eventFieldsSchema = z.object({
   name: createNameSchema(120),
   city: createNameSchema(100),
+  venueAddress: createOptionalTextSchema(300),
   description: createTextSchema(5_000),
+  conditions: createOptionalTextSchema(MAX_CONDITIONS_LENGTH),
   coverPhotoUrl: photoUrlSchema.nullable().optional(),
   timeZone: z
     .string()
@@ -122,6 +167,7 @@ export const eventFieldsSchema = z.object({
   endDate: dateSchema,
   maxInstalments: z.int().min(1).max(MAX_INSTALMENT_COUNT),
   lastDueDate: dateSchema,
+  minFirstPaymentCents: priceCentsSchema.min(MIN_PAYMENT_CENTS).optional(),
   cardHoldMinutes: z.int().min(1).max(10_080).optional(),
   cashHoldDays: z.int().min(1).max(90).optional(),
   whatsappNumber: phoneSchema
@@ -188,19 +234,43 @@ export type DuplicateEventRequest = z.infer<typeof duplicateEventRequestSchema>;
 
 export const roomOptionRequestSchema = z.object({
   type: roomTypeSchema,
+  name: createNameSchema(60).nullish(),
+  description: createOptionalTextSchema(500),
+  saleStatus: z.enum(saleStatuses).optional(),
+  bedsPerRoom: z.int().min(MIN_BEDS_PER_ROOM).max(MAX_BEDS_PER_ROOM).optional(),
+  /** The price before the first step. */
   priceCents: priceCentsSchema,
+  priceSteps: z
+    .array(priceStepSchema)
+    .max(MAX_PRICE_STEP_COUNT)
+    .refine(
+      (steps) => uniqBy(steps, (step) => step.startDate).length === steps.length,
+      createFieldIssue("PRICE_STEP_DATE_REPEATED", "must not contain a startDate twice")
+    )
+    .overwrite((steps) => sortBy(steps, ["startDate"]))
+    .optional(),
   capacity: quantitySchema
 });
 export type RoomOptionRequest = z.infer<typeof roomOptionRequestSchema>;
+
+const MAX_SIZE_COUNT = 20;
+const sizeSchema = createNameSchema(20);
 
 export const extraRequestSchema = z.object({
   name: createNameSchema(100),
   priceCents: priceCentsSchema,
   sizes: z
-    .array(createNameSchema(20))
-    .max(20)
+    .array(sizeSchema)
+    .max(MAX_SIZE_COUNT)
     .overwrite((sizes) => [...new Set(sizes)]),
-  stock: quantitySchema
+  /** Ignored when the request gives a list as `sizeStocks`. */
+  stock: quantitySchema,
+  /** A size that the list omits keeps its stock, or starts with none. Null makes the sizes share `stock`. */
+  sizeStocks: z
+    .array(z.object({ size: sizeSchema, stock: quantitySchema }))
+    .max(MAX_SIZE_COUNT)
+    .nullish(),
+  requiresBed: z.boolean().optional()
 });
 export type ExtraRequest = z.infer<typeof extraRequestSchema>;
 

@@ -7,6 +7,8 @@ export {
   requireParticipant,
   type BookingInput
 } from "./application/bookingAccess.ts";
+export { moveInventory } from "./application/moveInventory.ts";
+export { movePassengers } from "./application/movePassengers.ts";
 export { notifyBookingOwner } from "./application/notifyBookingOwner.ts";
 export {
   reassignCollaboratorBookings,
@@ -16,12 +18,20 @@ export { recalculateBooking } from "./application/recalculateBooking.ts";
 export { countBookingsToRefit, refitDueDates } from "./application/refitDueDates.ts";
 export { sendRemindersJob } from "./application/sendReminders.ts";
 export { formatBookingReference, generateQrToken } from "./domain/bookingIdentifiers.ts";
+export type { InventoryItems } from "./domain/netInventoryChanges.ts";
+export {
+  noAcceptance,
+  requireAcceptedConditions,
+  type ConditionsAcceptance
+} from "./domain/requireAcceptedConditions.ts";
 export { registerBookingRoutes } from "./http/bookingRoutes.ts";
+export { clearBooker } from "./infrastructure/bookerRepository.ts";
 export {
   listBookingExtras,
   listInstalments,
   replaceBookingExtras,
-  replaceInstalments
+  replaceInstalments,
+  sumSoldUnitsBySize
 } from "./infrastructure/bookingItemRepository.ts";
 export {
   clearRoommateNames,
@@ -37,8 +47,16 @@ export {
 } from "./infrastructure/bookingRepository.ts";
 export { lockAndCountAddressBookings } from "./infrastructure/addressRepository.ts";
 export { buildBookingView, loadBookingView } from "./infrastructure/bookingViews.ts";
+export { detachBusSeats, listBusSeats, replaceBusSeats } from "./infrastructure/busSeatRepository.ts";
 export { recordBookingHistory } from "./infrastructure/historyRepository.ts";
 export { clearHolderNameChanges, recordHolderNameChange } from "./infrastructure/holderNameRepository.ts";
-export { insertBooking, type NewBookingRow } from "./infrastructure/insertBooking.ts";
+export { insertBookings, type NewBooking } from "./infrastructure/insertBookings.ts";
 export { buildOverdueCentsColumn, getBookingFilterConditions } from "./infrastructure/searchBookings.ts";
-export { bookingExtras, bookings, instalments, type BookingRow } from "./infrastructure/tables.ts";
+export {
+  bookingBusSeats,
+  bookingExtras,
+  bookingNotes,
+  bookings,
+  instalments,
+  type BookingRow
+} from "./infrastructure/tables.ts";

@@ -1,5 +1,3 @@
 export { moveBusStops } from "./application/editStops.ts";
 export { registerBroadcastRoutes } from "./http/broadcastRoutes.ts";
 export { registerBusRoutes } from "./http/busRoutes.ts";
-export { endBroadcasts } from "./infrastructure/routeRepository.ts";
-export { countBusStops } from "./infrastructure/stopRepository.ts";

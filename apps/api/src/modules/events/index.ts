@@ -1,10 +1,19 @@
+export { copyEvent } from "./application/copyEvent.ts";
+export { createEvent } from "./application/createEvent.ts";
+export { updateExtra } from "./application/editExtras.ts";
+export { deleteRoomOption, updateRoomOption } from "./application/editRoomOptions.ts";
 export { requireCashDuty, requireCrewAccess } from "./application/eventDuties.ts";
-export { deleteRoomOption, updateRoomOption } from "./application/editInventory.ts";
-export { moveInventory, type InventoryItems } from "./application/moveInventory.ts";
-export { addEventStatus, loadEventDetail } from "./application/readEvents.ts";
+export { addCurrentPrice, addEventStatus } from "./application/readEvents.ts";
+export { throwDeletionError } from "./application/throwDeletionError.ts";
 export { updateEvent } from "./application/updateEvent.ts";
-export { createRoomFullError, requireOpenEvent } from "./domain/availabilityErrors.ts";
-export { priceExtras } from "./domain/priceExtras.ts";
+export {
+  createOutOfStockError,
+  createRoomFullError,
+  requireOpenEvent,
+  requireOptionOnSale
+} from "./domain/availabilityErrors.ts";
+export { moveCopiedDate, type EventCopy } from "./domain/eventCopy.ts";
+export { priceExtras, requireBedForExtras } from "./domain/priceExtras.ts";
 export { resolveEventDates } from "./domain/resolveEventDates.ts";
 export { registerCrewRoutes } from "./http/crewRoutes.ts";
 export { registerEventRoutes } from "./http/eventRoutes.ts";
@@ -14,8 +23,10 @@ export {
   deleteUserDuties,
   findCollaborator,
   hasDuty,
+  listCollaboratorContacts,
   listCollaborators,
-  listDutyHolderIds
+  listDutyHolderIds,
+  type CollaboratorContact
 } from "./infrastructure/dutyRepository.ts";
 export {
   cancelEventRow,
@@ -25,7 +36,7 @@ export {
   requireEvent,
   setEventScheduleEnd
 } from "./infrastructure/eventRepository.ts";
-export { listExtras } from "./infrastructure/extraRepository.ts";
+export { extraColumns, listExtras, lockExtra } from "./infrastructure/extraRepository.ts";
 export {
   addBookedBeds,
   cancelRoomOptions,
@@ -34,8 +45,10 @@ export {
   lockEventRoomOptions,
   lockRoomOption,
   requireRoomOption,
-  roomOptionColumns
+  roomOptionColumns,
+  type RoomOptionRow
 } from "./infrastructure/roomOptionRepository.ts";
+export { addSoldExtras, addSoldExtrasOfSize } from "./infrastructure/stockRepository.ts";
 export {
   eventDuties,
   events,

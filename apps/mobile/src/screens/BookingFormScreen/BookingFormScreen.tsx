@@ -27,7 +27,12 @@ export function BookingFormScreen({ eventId, initialRoomOptionId }: BookingFormS
     );
   }
 
-  const isMethodAvailable = { card: config.features.cardPayments, cash: event.collaborators.length > 0 };
+  const isMethodAvailable = {
+    card: config.features.cardPayments,
+    cash: event.collaborators.length > 0,
+    bank_transfer: config.features.bankTransfer,
+    bizum: config.features.bizum
+  };
   const methods = paymentMethods.filter((method) => isMethodAvailable[method]);
 
   return <BookingForm event={event} methods={methods} initialRoomOptionId={initialRoomOptionId} />;

@@ -2,7 +2,7 @@ import type { Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { deleteUserBlocks, deleteUserConnections } from "../../attendees/index.ts";
 import { clearRoommateNames } from "../../bookings/index.ts";
-import { endBroadcasts } from "../../bus/index.ts";
+import { endBroadcasts } from "../../busSchedule/index.ts";
 import { deleteUserChatData } from "../../chat/index.ts";
 import { deleteUserDuties } from "../../events/index.ts";
 import { deleteUserLocationShares } from "../../locations/index.ts";

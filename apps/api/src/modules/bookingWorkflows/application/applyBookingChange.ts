@@ -1,7 +1,9 @@
+import { getNetPaidCents } from "@rueda/shared/rules/bookingBalance";
 import { calculateBookingChange } from "@rueda/shared/rules/bookingChanges";
-import { calculateExtrasCents, calculateSubtotalCents } from "@rueda/shared/rules/bookingPrice";
+import { calculateExtrasCents, calculateSeatsCents } from "@rueda/shared/rules/bookingPrice";
 import { getLocalDate } from "@rueda/shared/rules/eventTime";
 import type { BookingAction, BookingExtra } from "@rueda/shared/schemas/bookings";
+import type { BusSeat } from "@rueda/shared/schemas/busSeats";
 import type { RoomOption } from "@rueda/shared/schemas/events";
 
 import { AppError } from "../../../appError.ts";
@@ -10,14 +12,17 @@ import type { Dependencies } from "../../../dependencies.ts";
 import { requireExpectedTotal } from "../../../preconditions.ts";
 import {
   listBookingExtras,
+  listBusSeats,
   listInstalments,
+  moveInventory,
   recalculateBooking,
   recordBookingHistory,
   replaceBookingExtras,
+  replaceBusSeats,
   replaceInstalments,
   type BookingRow
 } from "../../bookings/index.ts";
-import { moveInventory, requireEvent } from "../../events/index.ts";
+import { requireEvent } from "../../events/index.ts";
 import { releaseRoomAssignment } from "../../roomAssignments/index.ts";
 import { offerFreeBeds } from "../../waitlist/index.ts";
 
@@ -25,6 +30,7 @@ import { offerFreeBeds } from "../../waitlist/index.ts";
 interface BookingChange {
   roomOption?: RoomOption;
   extras?: BookingExtra[];
+  busSeats?: BusSeat[];
   discountCents?: number;
   changedBy: "staff" | "attendee";
   actorId: string;
@@ -42,6 +48,13 @@ function requireDiscountWithinSubtotal(discountCents: number, subtotalCents: num
   }
 }
 
+/** A booking that has paid a total below the minimum stays confirmed when its total rises. */
+function getMinimumAfterChange(booking: BookingRow): number {
+  const netPaidCents = getNetPaidCents(booking);
+  const hasPaidTotal = booking.status === "paid" && netPaidCents > 0;
+  return hasPaidTotal ? Math.min(booking.minFirstPaymentCents, netPaidCents) : booking.minFirstPaymentCents;
+}
+
 /** Changes a locked, active booking: its items, total, schedule, history and inventory. */
 export async function applyBookingChange(
   transaction: Transaction,
@@ -50,20 +63,18 @@ export async function applyBookingChange(
   change: BookingChange
 ): Promise<BookingRow> {
   const now = dependencies.clock.now();
-  const { roomOption, extras, discountCents, changedBy, actorId, note } = change;
+  const { roomOption, extras, busSeats, discountCents, changedBy, actorId, note } = change;
   const soldExtras = await listBookingExtras(transaction, [booking.id]);
+  const soldSeats = await listBusSeats(transaction, [booking.id]);
   const event = await requireEvent(transaction, booking.eventId);
   const storedInstalments = await listInstalments(transaction, [booking.id]);
 
   const { price, instalmentPlan, instalments } = calculateBookingChange(
-    { ...booking, event, extras: soldExtras, instalments: storedInstalments },
-    { roomPriceCents: roomOption?.priceCents, extras, discountCents, changedBy },
+    { ...booking, event, extras: soldExtras, busSeats: soldSeats, instalments: storedInstalments },
+    { roomPriceCents: roomOption?.priceCents, extras, busSeats, discountCents, changedBy },
     getLocalDate(now, event.timeZone)
   );
-  requireDiscountWithinSubtotal(
-    discountCents ?? 0,
-    calculateSubtotalCents(price.roomPriceCents, extras ?? soldExtras)
-  );
+  requireDiscountWithinSubtotal(discountCents ?? 0, price.totalCents + price.discountCents);
   requireExpectedTotal(price.totalCents, change.expectedTotalCents);
 
   // Each entry's amount is the new price of the part that changed.
@@ -77,6 +88,10 @@ export async function applyBookingChange(
     await recordChange("extras_changed", calculateExtrasCents(extras));
     await replaceBookingExtras(transaction, booking.id, extras);
   }
+  if (busSeats) {
+    await recordChange("bus_seats_changed", calculateSeatsCents(busSeats));
+    await replaceBusSeats(transaction, booking.id, busSeats);
+  }
   if (discountCents !== undefined) await recordChange("discount_changed", discountCents);
 
   await replaceInstalments(transaction, booking.id, instalments);
@@ -89,13 +104,25 @@ export async function applyBookingChange(
   const changedBooking = await recalculateBooking(
     transaction,
     booking,
-    { ...price, ...roomChanges, instalmentPlan, version: booking.version + 1 },
+    {
+      ...price,
+      ...roomChanges,
+      instalmentPlan,
+      minFirstPaymentCents: getMinimumAfterChange(booking),
+      version: booking.version + 1
+    },
     now
   );
 
   await moveInventory(transaction, {
-    reserve: { roomOptionId: changedBooking.roomOptionId, extras: extras ?? soldExtras },
-    release: { roomOptionId: booking.roomOptionId, extras: soldExtras }
+    reserve: [
+      {
+        roomOptionId: changedBooking.roomOptionId,
+        extras: extras ?? soldExtras,
+        busSeats: busSeats ?? soldSeats
+      }
+    ],
+    release: [{ roomOptionId: booking.roomOptionId, extras: soldExtras, busSeats: soldSeats }]
   });
   if (roomOption) await offerFreeBeds(transaction, dependencies, booking.roomOptionId);
   return changedBooking;

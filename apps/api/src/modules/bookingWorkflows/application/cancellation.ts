@@ -32,17 +32,18 @@ async function clearCancellationRequest(
   await recordBookingHistory(transaction, { bookingId, action, actorId: user.id }, now);
 }
 
-/** Requests the cancellation of a locked, active booking in its attendee's name, unless one is requested. */
+/** Requests the cancellation of a locked, active booking, unless one is requested. */
 export async function saveCancellationRequest(
   transaction: Transaction,
   booking: BookingRow,
-  now: Date
+  now: Date,
+  actorId = booking.userId
 ): Promise<void> {
   if (booking.cancellationRequestedAt) return;
   await updateBooking(transaction, booking.id, { cancellationRequestedAt: now.toISOString() });
   await recordBookingHistory(
     transaction,
-    { bookingId: booking.id, action: "cancellation_requested", actorId: booking.userId },
+    { bookingId: booking.id, action: "cancellation_requested", actorId },
     now
   );
 }
@@ -51,7 +52,7 @@ export function requestCancellation(dependencies: Dependencies, input: BookingIn
   return runWithBookingLock(dependencies, input.bookingId, async (transaction, booking, now) => {
     requireOwner(booking, input.user);
     requireActiveStatus(booking);
-    await saveCancellationRequest(transaction, booking, now);
+    await saveCancellationRequest(transaction, booking, now, input.user.id);
   });
 }
 

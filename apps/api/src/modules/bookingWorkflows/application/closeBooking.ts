@@ -1,14 +1,16 @@
 import type { Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import {
+  detachBusSeats,
   listBookingExtras,
+  listBusSeats,
+  moveInventory,
   notifyBookingOwner,
   recalculateBooking,
   recordBookingHistory,
   type BookingRow
 } from "../../bookings/index.ts";
 import { withdrawBookingTransfer } from "../../bookingTransfers/index.ts";
-import { moveInventory } from "../../events/index.ts";
 import { deleteLocationShare } from "../../locations/index.ts";
 import type { NotificationTemplates } from "../../notifications/index.ts";
 import { releaseRoomAssignment } from "../../roomAssignments/index.ts";
@@ -28,7 +30,7 @@ interface Closure {
   texts?: NotificationTemplates<string>;
 }
 
-/** Ends a booking: releases what it holds and notifies its attendee. */
+/** Ends a booking: releases what it holds and notifies its owner. */
 export async function closeBooking(
   transaction: Transaction,
   dependencies: Dependencies,
@@ -47,7 +49,10 @@ export async function closeBooking(
   await withdrawBookingTransfer(transaction, dependencies, booking.id);
   await releaseRoomAssignment(transaction, dependencies, booking, actorId);
 
+  const { roomOptionId, discountCodeId } = booking;
   const extras = await listBookingExtras(transaction, [booking.id]);
-  await moveInventory(transaction, { release: { roomOptionId: booking.roomOptionId, extras } });
-  await offerFreeBeds(transaction, dependencies, booking.roomOptionId);
+  const busSeats = await listBusSeats(transaction, [booking.id]);
+  if (busSeats.length > 0) await detachBusSeats(transaction, booking.id);
+  await moveInventory(transaction, { release: [{ roomOptionId, extras, busSeats, discountCodeId }] });
+  await offerFreeBeds(transaction, dependencies, roomOptionId);
 }

@@ -1,9 +1,7 @@
-import type { PublicProfile } from "@rueda/shared/schemas/accounts";
 import type { ChooseCollaboratorRequest } from "@rueda/shared/schemas/bookingChanges";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 
-import { AppError } from "../../../appError.ts";
-import { runTransaction, type Executor } from "../../../database/connection.ts";
+import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import {
   reassignCollaboratorBookings,
@@ -13,19 +11,8 @@ import {
   type BookingInput
 } from "../../bookings/index.ts";
 import { deleteDuty, findCollaborator } from "../../events/index.ts";
+import { createCollaboratorRequiredError } from "../domain/quoteEntry.ts";
 import { runWithBookingLock } from "./runWithBookingLock.ts";
-
-export async function requireCollaborator(
-  executor: Executor,
-  eventId: string,
-  collaboratorId: string | null | undefined
-): Promise<PublicProfile> {
-  const collaborator = collaboratorId && (await findCollaborator(executor, eventId, collaboratorId));
-  if (!collaborator) {
-    throw new AppError("COLLABORATOR_REQUIRED", `collaboratorId must be a collaborator of event ${eventId}`);
-  }
-  return collaborator;
-}
 
 export function chooseCollaborator(
   dependencies: Dependencies,
@@ -34,7 +21,8 @@ export function chooseCollaborator(
   return runWithBookingLock(dependencies, bookingId, async (transaction, booking, now) => {
     requireOwnerOrStaff(booking, user);
     requireActiveStatus(booking);
-    const collaborator = await requireCollaborator(transaction, booking.eventId, collaboratorId);
+    const collaborator = await findCollaborator(transaction, booking.eventId, collaboratorId);
+    if (!collaborator) throw createCollaboratorRequiredError(booking.eventId);
     if (collaboratorId === booking.collaboratorId) return;
     await saveBookingCollaborator(transaction, { bookingId, collaborator, actorId: user.id }, now);
   });

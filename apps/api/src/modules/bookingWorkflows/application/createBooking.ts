@@ -1,19 +1,21 @@
+import { getBookingOwnerId } from "@rueda/shared/rules/bookingOwnership";
 import type { User } from "@rueda/shared/schemas/accounts";
-import type { Booking, CreateBookingRequest } from "@rueda/shared/schemas/bookings";
+import type { Booking, CreateBookingRequest, PaymentMethod } from "@rueda/shared/schemas/bookings";
 
-import { runTransaction, type Executor } from "../../../database/connection.ts";
+import { AppError } from "../../../appError.ts";
+import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
-import { hashRequest, requireSameRequest } from "../../../idempotency.ts";
-import { requireExpectedTotal } from "../../../preconditions.ts";
+import { createIdempotencyError } from "../../../idempotency.ts";
 import { createWorkQueue } from "../../../workQueue.ts";
-import { requireActiveUser } from "../../accounts/index.ts";
-import { loadBookingView, requireBooking } from "../../bookings/index.ts";
-import { moveInventory } from "../../events/index.ts";
-import { deleteWaitlistEntry, offerFreeBeds } from "../../waitlist/index.ts";
-import { requireBookingContext } from "../infrastructure/requireBookingContext.ts";
-import { insertQuotedBooking, type BookingOrder } from "./insertQuotedBooking.ts";
-import { quoteBooking } from "./quoteBooking.ts";
-import { hashClientAddress, requireUnpaidBookingAllowance } from "./unpaidBookingLimit.ts";
+import { findBooking, loadBookingView } from "../../bookings/index.ts";
+import { requireUsableCode } from "../../discountCodes/index.ts";
+import { requireConfiguredMethod } from "../../organiser/index.ts";
+import { buildBookingOrder, type BookingOrder } from "../domain/bookingOrder.ts";
+import { quoteOrder } from "../domain/quoteOrder.ts";
+import { buildFirstBookingView } from "./insertQuotedBookings.ts";
+import { loadBookingOffer } from "./loadBookingOffer.ts";
+import { placeBookings } from "./placeBookings.ts";
+import { hashClientAddress } from "./unpaidBookingLimit.ts";
 
 interface CreateBookingInput extends CreateBookingRequest {
   user: User;
@@ -25,49 +27,57 @@ interface CreateBookingInput extends CreateBookingRequest {
 // sold-out item is refused without a transaction, and other routes still get a connection.
 const limitBookings = createWorkQueue({ name: "booking", concurrency: 6, maxWaitingCount: 2_000 });
 
+async function requireAvailableMethod(
+  { database, paymentGateway }: Dependencies,
+  method: PaymentMethod
+): Promise<void> {
+  if (method === "card" && !paymentGateway)
+    throw new AppError("FEATURE_UNAVAILABLE", "no payment gateway is configured");
+  await requireConfiguredMethod(database, method);
+}
+
+/** A booker who no longer owns the booking gets a conflict, because the response contains its `qrToken`. */
 async function loadRepeatedBooking(
-  executor: Executor,
-  { user, request }: BookingOrder,
-  now: Date
+  { database, clock }: Dependencies,
+  { booker, requestHash }: BookingOrder,
+  bookingId: string
 ): Promise<Booking> {
-  const storedBooking = await requireBooking(executor, request.id);
-  requireSameRequest(storedBooking, { userId: user.id, requestHash: hashRequest(request) });
-  return loadBookingView(executor, request.id, now);
+  const storedBooking = await findBooking(database, bookingId);
+  if (storedBooking?.requestHash !== requestHash) throw createIdempotencyError(bookingId);
+  const booking = await loadBookingView(database, bookingId, clock.now());
+  if (getBookingOwnerId(booking) !== booker.id) throw createIdempotencyError(bookingId);
+  return booking;
 }
 
 async function processBookingRequest(
   dependencies: Dependencies,
-  { user, clientAddress, expectedTotalCents, ...request }: CreateBookingInput
+  { user, clientAddress, ...request }: CreateBookingInput
 ): Promise<Booking> {
   const { database, clock, settings } = dependencies;
-  const now = clock.now();
-  const order = { user, request };
+  const order = buildBookingOrder(user, request);
+  const offer = await loadBookingOffer(database, order);
+  if (offer.isIdTaken) return loadRepeatedBooking(dependencies, order, request.id);
 
-  const context = await requireBookingContext(database, user.id, request);
-  const { event, waitlistEntry } = context;
-  if (context.isIdTaken) return loadRepeatedBooking(database, order, now);
+  const discountCode = request.discountCode
+    ? await requireUsableCode(dependencies, offer.event, { user, clientAddress, code: request.discountCode })
+    : undefined;
+  const quote = quoteOrder({ ...offer, discountCode }, order, clock.now());
+  await requireAvailableMethod(dependencies, order.method);
 
-  const quote = await quoteBooking(dependencies, context, request, now);
-  requireExpectedTotal(quote.price.totalCents, expectedTotalCents);
-
-  const isLimited =
-    user.role === "attendee" && request.method !== "card" && quote.balance.status === "pending";
-  const addressHash = isLimited ? hashClientAddress(settings, event.id, clientAddress) : null;
-
-  return runTransaction(database, async (transaction) => {
-    await requireActiveUser(transaction, user.id);
-    const booking = await insertQuotedBooking(transaction, { ...order, addressHash }, quote, now);
-    if (!booking) return loadRepeatedBooking(transaction, order, now);
-    if (addressHash) await requireUnpaidBookingAllowance(transaction, settings, addressHash);
-
-    const reserve = { roomOptionId: request.roomOptionId, extras: quote.extras };
-    const release = waitlistEntry
-      ? await deleteWaitlistEntry(transaction, waitlistEntry, reserve.roomOptionId)
-      : {};
-    await moveInventory(transaction, { reserve, release });
-    if (waitlistEntry) await offerFreeBeds(transaction, dependencies, waitlistEntry.roomOptionId);
-    return booking;
-  });
+  const isLimited = user.role === "attendee" && order.method !== "card";
+  const addressHash = isLimited ? hashClientAddress(settings, offer.event.id, clientAddress) : null;
+  try {
+    const insertedBookings = await runTransaction(database, (transaction) =>
+      placeBookings(transaction, dependencies, quote, { addressHash })
+    );
+    return buildFirstBookingView(quote, insertedBookings);
+  } catch (error) {
+    // A concurrent repeat may have taken the id since the offer was read.
+    if (error instanceof AppError && error.code === "IDEMPOTENCY_CONFLICT") {
+      return loadRepeatedBooking(dependencies, order, request.id);
+    }
+    throw error;
+  }
 }
 
 export function createBooking(dependencies: Dependencies, input: CreateBookingInput): Promise<Booking> {

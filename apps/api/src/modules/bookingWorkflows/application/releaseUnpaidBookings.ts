@@ -1,4 +1,4 @@
-import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
+import { getNetPaidCents, isBookingActive } from "@rueda/shared/rules/bookingBalance";
 import type { User } from "@rueda/shared/schemas/accounts";
 import type { ReleaseBookingsRequest, ReleaseBookingsResult } from "@rueda/shared/schemas/bookingChanges";
 import { uniq } from "es-toolkit";
@@ -36,7 +36,8 @@ async function releaseBooking(
   return runTransaction(dependencies.database, async (transaction) => {
     const booking = await lockBooking(transaction, id);
     if (!isBookingActive(booking)) return true;
-    if (booking.status !== "pending" || booking.pendingPaymentId !== null) return false;
+    const isUnpaid = booking.status === "pending" && getNetPaidCents(booking) === 0;
+    if (!isUnpaid || booking.pendingPaymentId !== null) return false;
     await closeBooking(transaction, dependencies, { booking, status: "expired", actorId });
     return true;
   });

@@ -5,14 +5,15 @@ import type { Dependencies } from "../../../dependencies.ts";
 import { loadBookingView, lockBooking, type BookingRow } from "../../bookings/index.ts";
 
 /** Runs `work` in a transaction that holds the booking's lock, and returns the resulting booking. */
-export async function runWithBookingLock(
+export function runWithBookingLock(
   { database, clock }: Dependencies,
   bookingId: string,
   work: (transaction: Transaction, booking: BookingRow, now: Date) => Promise<void>
 ): Promise<Booking> {
   const now = clock.now();
-  await runTransaction(database, async (transaction) =>
-    work(transaction, await lockBooking(transaction, bookingId), now)
-  );
-  return loadBookingView(database, bookingId, now);
+  return runTransaction(database, async (transaction) => {
+    await work(transaction, await lockBooking(transaction, bookingId), now);
+    // Read under the lock: after a concurrent claim or transfer, it would contain the new owner's `qrToken`.
+    return loadBookingView(transaction, bookingId, now);
+  });
 }

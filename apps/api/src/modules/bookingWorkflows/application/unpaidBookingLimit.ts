@@ -14,7 +14,7 @@ export function hashClientAddress({ tokenSecret }: Settings, eventId: string, cl
 
 /**
  * A booking that is not paid by card holds its bed for days, so one client could otherwise hold them all.
- * Call it after the insert: the count includes the new booking.
+ * Call it after the insert: the count includes the new bookings, companions too.
  */
 export async function requireUnpaidBookingAllowance(
   transaction: Transaction,

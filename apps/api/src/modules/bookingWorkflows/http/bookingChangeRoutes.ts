@@ -6,11 +6,13 @@ import {
   moveDueDateRequestSchema
 } from "@rueda/shared/schemas/bookingChanges";
 import { bookingSchema } from "@rueda/shared/schemas/bookings";
+import { addBusSeatRequestSchema } from "@rueda/shared/schemas/busSeats";
 import { eventUserParamsSchema } from "@rueda/shared/schemas/events";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { buildResponseSchema, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
+import { addBusSeat } from "../application/addBusSeat.ts";
 import { addExtras } from "../application/addExtras.ts";
 import { changeBooking } from "../application/changeBooking.ts";
 import { chooseCollaborator, removeCollaborator } from "../application/collaborators.ts";
@@ -32,6 +34,14 @@ export function registerBookingChangeRoutes(app: App, dependencies: Dependencies
     { schema: { ...bookingRouteSchema, body: addExtrasRequestSchema } },
     async ({ user, params, body }) => ({
       data: await addExtras(dependencies, { ...body, user, bookingId: params.id })
+    })
+  );
+
+  app.post(
+    "/bookings/:id/bus-seats",
+    { schema: { ...bookingRouteSchema, body: addBusSeatRequestSchema } },
+    async ({ user, params, body }) => ({
+      data: await addBusSeat(dependencies, { ...body, user, bookingId: params.id })
     })
   );
 

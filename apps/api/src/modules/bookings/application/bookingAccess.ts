@@ -1,4 +1,5 @@
 import { isBookingActive, isBookingConfirmed } from "@rueda/shared/rules/bookingBalance";
+import { canControlBooking, type BookingOwnership } from "@rueda/shared/rules/bookingOwnership";
 import type { User } from "@rueda/shared/schemas/accounts";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 
@@ -19,11 +20,13 @@ export async function requireBooking(executor: Executor, bookingId: string): Pro
   return booking;
 }
 
-export function requireOwner(booking: Pick<Booking, "id" | "userId">, user: User): void {
-  if (booking.userId !== user.id) throw createNotFoundError("booking", booking.id);
+type OwnedBooking = BookingOwnership & Pick<Booking, "id">;
+
+export function requireOwner(booking: OwnedBooking, user: User): void {
+  if (!canControlBooking(booking, user)) throw createNotFoundError("booking", booking.id);
 }
 
-export function requireOwnerOrStaff(booking: Pick<Booking, "id" | "userId">, user: User): void {
+export function requireOwnerOrStaff(booking: OwnedBooking, user: User): void {
   if (user.role !== "staff") requireOwner(booking, user);
 }
 

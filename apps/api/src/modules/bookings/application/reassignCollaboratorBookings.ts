@@ -2,9 +2,11 @@ import type { PublicProfile } from "@rueda/shared/schemas/accounts";
 
 import type { Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
-import { findUser } from "../../accounts/index.ts";
+import { findContact } from "../../accounts/index.ts";
+import { clearCodeCollaborator } from "../../discountCodes/index.ts";
 import { listCollaborators } from "../../events/index.ts";
 import { collaboratorRemovedTexts, collaboratorReplacedTexts } from "../domain/collaboratorTexts.ts";
+import { clearCollaboratorAsBooker } from "../infrastructure/bookerRepository.ts";
 import { lockActiveBookings, updateBooking } from "../infrastructure/bookingRepository.ts";
 import { recordBookingHistory } from "../infrastructure/historyRepository.ts";
 import type { BookingRow } from "../infrastructure/tables.ts";
@@ -33,7 +35,7 @@ async function findReplacement(
   booking: BookingRow
 ): Promise<PublicProfile | undefined> {
   const candidates = await listCollaborators(transaction, booking.eventId);
-  const attendeeCity = (await findUser(transaction, booking.userId))?.city;
+  const attendeeCity = (await findContact(transaction, booking.userId))?.city;
   const isInAttendeeCity = ({ city }: PublicProfile) =>
     city && attendeeCity && cityCollator.compare(city, attendeeCity) === 0;
   return candidates.find(isInAttendeeCity) ?? candidates[0];
@@ -41,7 +43,8 @@ async function findReplacement(
 
 /**
  * Gives the active bookings of a former collaborator to the remaining ones, and notifies the attendees
- * who still owe money. Call it after the duty is removed. Without `eventId`, it applies to every event.
+ * who still owe money. Staff take over the bookings that they made, and their codes lose their referrer.
+ * Call it after the duty is removed. Without `eventId`, it applies to every event.
  */
 export async function reassignCollaboratorBookings(
   transaction: Transaction,
@@ -49,6 +52,8 @@ export async function reassignCollaboratorBookings(
   { collaboratorId, eventId, actorId }: { collaboratorId: string; eventId?: string; actorId: string | null }
 ): Promise<void> {
   const now = dependencies.clock.now();
+  await clearCodeCollaborator(transaction, { collaboratorId, eventId });
+  await clearCollaboratorAsBooker(transaction, { collaboratorId, eventId });
   for (const booking of await lockActiveBookings(transaction, { collaboratorId, eventId })) {
     const collaborator = await findReplacement(transaction, booking);
     await saveBookingCollaborator(transaction, { bookingId: booking.id, collaborator, actorId }, now);

@@ -1,4 +1,5 @@
 import {
+  canBookingExpire,
   deriveBalance,
   getNetPaidCents,
   isBookingActive,
@@ -61,12 +62,12 @@ export async function recalculateBooking(
   const hasLostAccess = balance.status !== lockedBooking.status && !isBookingConfirmed(balance);
   if (hasLostAccess) await publishAccessChange(transaction, booking.userId);
 
-  const isPending = balance.status === "pending";
+  const canExpire = canBookingExpire({ ...booking, ...balance });
   return updateBooking(transaction, booking.id, {
     ...changes,
     ...balance,
     nextDueDate: isBookingActive(balance) ? nextDueDate : null,
-    addressHash: isPending ? booking.addressHash : null,
-    expiresAt: isPending ? await getPendingDeadline(transaction, { ...booking, nextDueDate }, now) : null
+    addressHash: canExpire ? booking.addressHash : null,
+    expiresAt: canExpire ? await getPendingDeadline(transaction, { ...booking, nextDueDate }, now) : null
   });
 }

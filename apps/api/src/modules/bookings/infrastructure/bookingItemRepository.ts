@@ -1,9 +1,13 @@
 import type { ScheduledInstalment } from "@rueda/shared/rules/instalments";
 import type { BookingExtra } from "@rueda/shared/schemas/bookings";
+import type { Extra } from "@rueda/shared/schemas/events";
 import { and, eq, gte, sql } from "drizzle-orm";
 
+import { sumIntegers } from "../../../database/aggregates.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
-import { bookingExtras, instalments, type InstalmentRow } from "./tables.ts";
+import { isActiveBooking } from "./bookingRepository.ts";
+import { bookingExtras, bookings, instalments, type InstalmentRow } from "./tables.ts";
+import { throwMissingItemError } from "./throwMissingItemError.ts";
 
 const selectInstalments = prepareQuery("select_instalments", (executor) =>
   executor
@@ -41,6 +45,20 @@ export function listBookingExtras(executor: Executor, bookingIds: string[]) {
   return selectBookingExtras(executor).execute({ bookingIds });
 }
 
+/** The units of `extra` in active bookings. Units without a size are omitted. */
+export async function sumSoldUnitsBySize(
+  executor: Executor,
+  extra: Pick<Extra, "id" | "eventId">
+): Promise<Map<string, number>> {
+  const rows = await executor
+    .select({ size: bookingExtras.size, qty: sumIntegers(bookingExtras.qty) })
+    .from(bookingExtras)
+    .innerJoin(bookings, eq(bookings.id, bookingExtras.bookingId))
+    .where(and(eq(bookings.eventId, extra.eventId), eq(bookingExtras.extraId, extra.id), isActiveBooking))
+    .groupBy(bookingExtras.size);
+  return new Map(rows.flatMap(({ size, qty }) => (size ? [[size, qty]] : [])));
+}
+
 export async function replaceBookingExtras(
   transaction: Transaction,
   bookingId: string,
@@ -50,7 +68,8 @@ export async function replaceBookingExtras(
   if (extras.length === 0) return;
   await transaction
     .insert(bookingExtras)
-    .values(extras.map((extra, index) => ({ ...extra, bookingId, index })));
+    .values(extras.map((extra, index) => ({ ...extra, bookingId, index })))
+    .catch(throwMissingItemError);
 }
 
 /** An instalment that keeps its index and due date is not reminded of again. */

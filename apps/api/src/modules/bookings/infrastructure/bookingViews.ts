@@ -1,27 +1,32 @@
 import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 import { getLocalDate } from "@rueda/shared/rules/eventTime";
 import { countOverdueDays, getInstalmentState, getUnpaidCents } from "@rueda/shared/rules/instalments";
+import { formatPaymentReference } from "@rueda/shared/rules/paymentReference";
 import type { Booking, BookingExtra } from "@rueda/shared/schemas/bookings";
-import { and, desc, eq, ne, sql, type SQL } from "drizzle-orm";
+import type { BusSeat } from "@rueda/shared/schemas/busSeats";
+import { and, desc, eq, ne, or, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { sumBy } from "es-toolkit";
 
 import { createNotFoundError } from "../../../appError.ts";
 import { prepareQuery, type Executor } from "../../../database/connection.ts";
 import { users } from "../../accounts/index.ts";
-import { addEventStatus, eventDuties, events, type EventRow } from "../../events/index.ts";
+import { addEventStatus, eventDuties, events, roomOptions, type EventRow } from "../../events/index.ts";
 import { formatBookingReference } from "../domain/bookingIdentifiers.ts";
 import { listBookingExtras, listInstalments } from "./bookingItemRepository.ts";
 import { isActiveBooking } from "./bookingRepository.ts";
+import { listBusSeats } from "./busSeatRepository.ts";
 import { bookings, type BookingRow, type InstalmentRow } from "./tables.ts";
 
 interface BookingParts {
   booking: BookingRow;
   event: EventRow;
   attendeeName: string;
+  roomOptionName: string | null;
   collaboratorName: string | null;
   collaboratorContact: Booking["collaboratorContact"];
   extras: BookingExtra[];
+  busSeats: BusSeat[];
   instalments: InstalmentRow[];
 }
 
@@ -35,6 +40,7 @@ export function buildBookingView(
     ...booking,
     ...parts,
     reference: formatBookingReference(booking.serialNumber),
+    paymentReference: formatPaymentReference(booking.serialNumber),
     event: addEventStatus(event, now),
     overdueCents: isBookingActive(booking) ? sumBy(pastInstalments, getUnpaidCents) : 0,
     overdueDays: countOverdueDays(booking.nextDueDate, today),
@@ -48,18 +54,20 @@ export function buildBookingView(
 const collaborators = alias(users, "collaborators");
 const contacts = alias(users, "contacts");
 
-function selectViewRows(executor: Executor, condition: SQL) {
+function selectViewRows(executor: Executor, condition: SQL | undefined) {
   return executor
     .select({
       booking: bookings,
       event: events,
       attendeeName: users.name,
+      roomOptionName: roomOptions.name,
       collaboratorName: collaborators.name,
       collaboratorContact: { name: contacts.name, city: contacts.city, phone: contacts.phone }
     })
     .from(bookings)
     .innerJoin(events, eq(events.id, bookings.eventId))
     .innerJoin(users, eq(users.id, bookings.userId))
+    .innerJoin(roomOptions, eq(roomOptions.id, bookings.roomOptionId))
     .leftJoin(collaborators, eq(collaborators.id, bookings.collaboratorId))
     .leftJoin(
       eventDuties,
@@ -80,22 +88,38 @@ function selectViewRows(executor: Executor, condition: SQL) {
 const selectViewById = prepareQuery("select_booking_view", (executor) =>
   selectViewRows(executor, eq(bookings.id, sql.placeholder("bookingId")))
 );
+
+const isOwnBooking = eq(bookings.userId, sql.placeholder("userId"));
+const isUnclaimedCompanion = and(
+  eq(bookings.bookedBy, sql.placeholder("userId")),
+  eq(bookings.origin, "companion"),
+  eq(bookings.isAttendeeRegistered, false)
+);
 const selectViewsByUser = prepareQuery("select_user_booking_views", (executor) =>
-  selectViewRows(executor, eq(bookings.userId, sql.placeholder("userId")))
+  selectViewRows(executor, isOwnBooking)
+);
+const selectViewsWithCompanions = prepareQuery("select_user_and_companion_booking_views", (executor) =>
+  selectViewRows(executor, or(isOwnBooking, isUnclaimedCompanion))
 );
 
 async function loadViewItems(
   executor: Executor,
-  rows: Omit<BookingParts, "extras" | "instalments">[],
+  rows: Omit<BookingParts, "extras" | "busSeats" | "instalments">[],
   now: Date
 ): Promise<Booking[]> {
   const bookingIds = rows.map((row) => row.booking.id);
   const extras = await listBookingExtras(executor, bookingIds);
+  const busSeats = await listBusSeats(executor, bookingIds);
   const instalments = await listInstalments(executor, bookingIds);
   return rows.map((row) => {
     const belongsToBooking = (item: { bookingId: string }) => item.bookingId === row.booking.id;
     return buildBookingView(
-      { ...row, extras: extras.filter(belongsToBooking), instalments: instalments.filter(belongsToBooking) },
+      {
+        ...row,
+        extras: extras.filter(belongsToBooking),
+        busSeats: busSeats.filter(belongsToBooking),
+        instalments: instalments.filter(belongsToBooking)
+      },
       now
     );
   });
@@ -109,8 +133,9 @@ export async function loadBookingView(executor: Executor, bookingId: string, now
 
 export async function listUserBookingViews(
   executor: Executor,
-  userId: string,
+  { userId, includeCompanions }: { userId: string; includeCompanions?: boolean },
   now: Date
 ): Promise<Booking[]> {
-  return loadViewItems(executor, await selectViewsByUser(executor).execute({ userId }), now);
+  const selectViews = includeCompanions ? selectViewsWithCompanions : selectViewsByUser;
+  return loadViewItems(executor, await selectViews(executor).execute({ userId }), now);
 }

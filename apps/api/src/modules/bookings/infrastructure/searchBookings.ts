@@ -6,6 +6,7 @@ import type { Executor } from "../../../database/connection.ts";
 import { matchesPersonQuery } from "../../../database/nameSearch.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
 import { users } from "../../accounts/index.ts";
+import { roomOptions } from "../../events/index.ts";
 import { formatBookingReference } from "../domain/bookingIdentifiers.ts";
 import { isActiveBooking } from "./bookingRepository.ts";
 import { bookings, instalments } from "./tables.ts";
@@ -47,6 +48,9 @@ export async function searchBookings(
       ...getTableColumns(bookings),
       name: users.name,
       city: users.city,
+      roomOptionName: sql<
+        string | null
+      >`(select ${roomOptions.name} from ${roomOptions} where ${roomOptions.id} = ${bookings.roomOptionId})`,
       overdueCents: buildOverdueCentsColumn(today)
     })
     .from(bookings)

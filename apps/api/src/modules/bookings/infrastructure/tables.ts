@@ -1,12 +1,15 @@
 import {
   bookingActions,
+  bookingOrigins,
   bookingStatuses,
   paymentMethods,
   type InstalmentPlan
 } from "@rueda/shared/schemas/bookings";
+import type { DiscountTerms } from "@rueda/shared/schemas/discountCodes";
 import { roomTypes } from "@rueda/shared/schemas/events";
 import { sql } from "drizzle-orm";
 import {
+  boolean,
   date,
   index,
   integer,
@@ -20,6 +23,8 @@ import {
 
 import { identity, instant, version } from "../../../database/columns.ts";
 import { users } from "../../accounts/index.ts";
+import { busRoutes, busStops } from "../../busSchedule/index.ts";
+import { discountCodes } from "../../discountCodes/index.ts";
 import { events, extras, roomOptions } from "../../events/index.ts";
 import { reminderKinds } from "../domain/reminderKind.ts";
 
@@ -33,6 +38,10 @@ export const bookings = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
+    /** Mirrors `users.isRegistered`, so that the access rule needs only this row. */
+    isAttendeeRegistered: boolean().notNull().default(true),
+    origin: text({ enum: bookingOrigins }).notNull().default("self"),
+    bookedBy: uuid().references(() => users.id),
     eventId: uuid()
       .notNull()
       .references(() => events.id),
@@ -42,6 +51,12 @@ export const bookings = pgTable(
     roomType: text({ enum: roomTypes }).notNull(),
     roomPriceCents: integer().notNull(),
     roommateName: text(),
+    discountCodeId: uuid().references(() => discountCodes.id),
+    discountCode: jsonb().$type<DiscountTerms>(),
+    codeDiscountCents: integer().notNull().default(0),
+    /** The code's collaborator and commission at the time of sale. */
+    referrerId: uuid().references(() => users.id),
+    commissionPercent: integer().notNull().default(0),
     discountCents: integer().notNull().default(0),
     grantedRoomDiscountCents: integer().notNull().default(0),
     grantedExtrasDiscountCents: integer().notNull().default(0),
@@ -52,11 +67,16 @@ export const bookings = pgTable(
     /** Mirrors the booking's `pending` payment, whose table belongs to a higher tier. */
     pendingPaymentId: uuid(),
     pendingPaymentCents: integer().notNull().default(0),
+    /** The event's minimum at the time of sale. With 0, any payment confirms the booking. */
+    minFirstPaymentCents: integer().notNull().default(0),
     method: text({ enum: paymentMethods }).notNull(),
+    paymentReportedAt: instant(),
     collaboratorId: uuid().references(() => users.id),
     qrToken: text().notNull().unique(),
     checkedInAt: instant(),
     cancellationRequestedAt: instant(),
+    acceptedConditions: text(),
+    conditionsAcceptedAt: instant(),
     /** Null until the total first changes. */
     instalmentPlan: jsonb().$type<InstalmentPlan>(),
     /** Identifies the client's network while the booking counts towards the limit of unpaid bookings. */
@@ -77,6 +97,9 @@ export const bookings = pgTable(
       .on(table.eventId, table.userId)
       .where(sql`${table.status} in ('pending', 'confirmed', 'paid')`),
     index().on(table.userId),
+    index()
+      .on(table.bookedBy)
+      .where(sql`${table.bookedBy} is not null`),
     index().on(table.eventId, table.serialNumber),
     index().on(table.eventId, table.status, table.serialNumber),
     index().on(table.eventId, table.nextDueDate),
@@ -120,6 +143,32 @@ export const bookingExtras = pgTable(
   },
   (table) => [primaryKey({ columns: [table.bookingId, table.index] })]
 );
+
+/** Closing a booking clears `routeId` and `stopId`, so their foreign keys protect exactly the passengers. */
+export const bookingBusSeats = pgTable(
+  "booking_bus_seats",
+  {
+    id: uuid().primaryKey(),
+    bookingId: bookingReference(),
+    routeId: uuid().references(() => busRoutes.id),
+    stopId: uuid().references(() => busStops.id),
+    /** The route's name at the time of sale, which is shown once `routeId` is cleared. */
+    routeName: text().notNull(),
+    priceCents: integer().notNull()
+  },
+  (table) => [
+    uniqueIndex("booking_bus_seats_one_per_route").on(table.bookingId, table.routeId),
+    index().on(table.routeId),
+    index().on(table.stopId)
+  ]
+);
+
+/** Apart from `bookings`, so that no response for an attendee can contain a note. */
+export const bookingNotes = pgTable("booking_notes", {
+  bookingId: bookingReference().primaryKey(),
+  text: text().notNull(),
+  version: version()
+});
 
 export const instalments = pgTable(
   "instalments",

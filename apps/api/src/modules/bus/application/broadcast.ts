@@ -8,10 +8,9 @@ import { runTransaction, type Transaction } from "../../../database/connection.t
 import type { Dependencies } from "../../../dependencies.ts";
 import { defineSignal, publishSignal } from "../../../realtime/signals.ts";
 import { findUser } from "../../accounts/index.ts";
+import { lockRoute, updateRouteRow, type BusRouteRow } from "../../busSchedule/index.ts";
 import { lockEvent, requireCrewAccess, requireEvent } from "../../events/index.ts";
 import { isHubAboutToClose } from "../domain/busEnd.ts";
-import { lockRoute, updateRouteRow } from "../infrastructure/routeRepository.ts";
-import type { BusRouteRow } from "../infrastructure/tables.ts";
 import { updateBusEnd } from "./changeBusSchedule.ts";
 
 export const busPositionSignal = defineSignal(

@@ -1,8 +1,7 @@
 import { runTransaction, type Database, type Transaction } from "../../../database/connection.ts";
+import { selectRoutes, selectStops } from "../../busSchedule/index.ts";
 import { lockEvent, setEventScheduleEnd } from "../../events/index.ts";
 import { calculateBusEnd } from "../domain/busEnd.ts";
-import { selectRoutes } from "../infrastructure/routeRepository.ts";
-import { selectStops } from "../infrastructure/stopRepository.ts";
 
 /** The caller holds the event's lock. */
 export async function updateBusEnd(transaction: Transaction, eventId: string): Promise<void> {

@@ -10,18 +10,21 @@ import {
   deleteRouteRow,
   insertRoute,
   lockRoute,
+  lockSeats,
   requireRoute,
+  saveSeatCount,
   updateRouteRow
-} from "../infrastructure/routeRepository.ts";
+} from "../../busSchedule/index.ts";
 import { changeBusSchedule } from "./changeBusSchedule.ts";
 
 export function createRoute(
   { database }: Dependencies,
-  { id = randomUUID(), ...fields }: CreateBusRouteRequest & { eventId: string }
+  { id = randomUUID(), seatCount = null, ...fields }: CreateBusRouteRequest & { eventId: string }
 ): Promise<BusRoute> {
   return changeBusSchedule(database, fields.eventId, async (transaction) => {
-    const route = await insertRoute(transaction, { ...fields, id });
-    requireSameRequest(route, fields);
+    if (await insertRoute(transaction, { ...fields, id })) await saveSeatCount(transaction, id, seatCount);
+    const route = { ...(await requireRoute(transaction, id)), ...(await lockSeats(transaction, id)) };
+    requireSameRequest(route, { ...fields, seatCount });
     return { ...route, stops: [], broadcaster: null };
   });
 }
@@ -31,8 +34,10 @@ export function updateRoute(
   { routeId, expectedVersion, ...fields }: UpdateBusRouteRequest & { routeId: string }
 ): Promise<void> {
   return runTransaction(database, async (transaction) => {
-    const stored = await lockRoute(transaction, routeId);
-    await updateRouteRow(transaction, routeId, applyVersionedEdit(stored, fields, expectedVersion));
+    const stored = { ...(await lockRoute(transaction, routeId)), ...(await lockSeats(transaction, routeId)) };
+    const { seatCount, booked, ...row } = applyVersionedEdit(stored, fields, expectedVersion);
+    await updateRouteRow(transaction, routeId, row);
+    await saveSeatCount(transaction, routeId, seatCount);
   });
 }
 

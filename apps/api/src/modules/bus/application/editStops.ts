@@ -7,14 +7,14 @@ import { applyVersionedEdit } from "../../../applyVersionedEdit.ts";
 import type { Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireSameRequest } from "../../../idempotency.ts";
-import { requireRoute } from "../infrastructure/routeRepository.ts";
 import {
   deleteStopRow,
   insertStop,
+  requireRoute,
   requireStop,
   selectStops,
   updateStopRow
-} from "../infrastructure/stopRepository.ts";
+} from "../../busSchedule/index.ts";
 import { changeBusSchedule, updateBusEnd } from "./changeBusSchedule.ts";
 
 export async function createStop(

@@ -5,9 +5,8 @@ import { sortBy } from "es-toolkit";
 import type { Executor } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireConfirmedBooking } from "../../bookings/index.ts";
+import { selectRoutes, selectStops } from "../../busSchedule/index.ts";
 import { hasDuty, requireEvent } from "../../events/index.ts";
-import { selectRoutes } from "../infrastructure/routeRepository.ts";
-import { selectStops } from "../infrastructure/stopRepository.ts";
 
 /** Passes for staff, the event's bus crew and the holder of a confirmed booking. */
 export async function requireBusAccess(

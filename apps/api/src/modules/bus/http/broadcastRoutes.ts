@@ -4,9 +4,9 @@ import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { buildResponseSchema, emptyResponse, type App } from "../../../http/routing.ts";
+import { endBroadcasts } from "../../busSchedule/index.ts";
 import { busPositionSignal, startBroadcast, updateBusPosition } from "../application/broadcast.ts";
 import { requireBusAccess } from "../application/readRoutes.ts";
-import { endBroadcasts } from "../infrastructure/routeRepository.ts";
 
 const positionRouteSchema = { params: idParamsSchema, response: buildResponseSchema(positionSchema) };
 

@@ -33,7 +33,10 @@ function watchAllExcept(column: string): RowSql {
 const wholeRow: RowSql = (row) => `to_jsonb(${row})`;
 
 const user = selectUser("user_id");
-const bookingOwner = selectRelated({ table: "bookings", column: "booking_id" }, user);
+/** For a row of `bookings`. It restates `getBookingOwnerId`. */
+const owner: RowSql = (row) =>
+  `select 'user:' || case when ${row}.is_attendee_registered then ${row}.user_id else ${row}.booked_by end`;
+const bookingOwner = selectRelated({ table: "bookings", column: "booking_id" }, owner);
 const bookingCollaborators = selectRelated({ table: "bookings", column: "booking_id" }, selectCrew("cash"));
 const senderAndRecipient = [selectUser("from_user_id"), selectUser("to_user_id")];
 
@@ -49,6 +52,28 @@ const userPeers: RowSql = (row) => `
 const isOwnerListed: RowSql = (row) => `(select listed from users where id = ${row}.user_id)`;
 const publicProfile = watchColumns("name", "city", "photo_url", "listed", "deleted_at");
 const confirmedOwnerId: RowSql = (row) => `case when ${isConfirmed(row)} then ${row}.user_id end`;
+
+/** A route with seats, and each of its stops, is part of the event and of its passengers' bookings. */
+function buildSeatRules(
+  { routeIdColumn, seatColumn }: { routeIdColumn: string; seatColumn: string },
+  watchedValue: RowSql
+): ChangeRule[] {
+  const hasSeats: RowSql = (row) =>
+    `exists (select from seat_inventory where route_id = ${row}.${routeIdColumn})`;
+  const seats = { table: "booking_bus_seats", relatedColumn: seatColumn, column: "id" };
+  return [
+    {
+      tags: ["Event"],
+      audiences: [eventViewers, staff].map((audience) => selectWhen(hasSeats, audience)),
+      watchedValue
+    },
+    {
+      tags: ["Booking"],
+      audiences: [bookingOwner, staff].map((audience) => selectRelated(seats, audience)),
+      watchedValue
+    }
+  ];
+}
 
 /** Which resources a write to each table changes, and for whom. The server installs these as triggers. */
 export const changeRules: Record<string, ChangeRule[]> = {
@@ -103,13 +128,25 @@ export const changeRules: Record<string, ChangeRule[]> = {
     { tags: ["Booking"], audiences: [staff], watchedValue: wholeRow },
     {
       tags: ["Booking", "Crew", "Waitlist"],
-      audiences: ["bookings", "event_duties", "waitlist_entries"].map((table) =>
-        selectRelated({ table, ...eventRows }, user)
-      ),
+      audiences: [
+        selectRelated({ table: "bookings", ...eventRows }, owner),
+        ...["event_duties", "waitlist_entries"].map((table) => selectRelated({ table, ...eventRows }, user))
+      ],
       watchedValue: wholeRow
     }
   ],
-  room_options: [{ tags: ["Event"], audiences: [eventViewers, staff] }],
+  room_options: [
+    { tags: ["Event"], audiences: [eventViewers, staff] },
+    {
+      tags: ["Booking"],
+      audiences: [
+        selectRelated({ table: "bookings", relatedColumn: "room_option_id", column: "id" }, owner),
+        staff
+      ],
+      watchedValue: watchColumns("name"),
+      ignoresInserts: true
+    }
+  ],
   extras: [{ tags: ["Event"], audiences: [eventViewers, staff] }],
   // A sale is signalled only when it sells out, or every phone would refetch the event for each booking.
   room_inventory: [
@@ -126,6 +163,26 @@ export const changeRules: Record<string, ChangeRule[]> = {
       watchedValue: (row) => `row(${row}.stock + ${row}.sold, ${row}.stock > 0)`
     }
   ],
+  extra_size_inventory: [
+    {
+      tags: ["Event"],
+      audiences: [selectRelated({ table: "extras", column: "extra_id" }, eventViewers), staff],
+      watchedValue: (row) => `${row}.stock > 0`
+    }
+  ],
+  seat_inventory: [
+    { tags: ["BusRoutes"], audiences: [staff] },
+    {
+      tags: ["Event"],
+      audiences: [selectRelated({ table: "bus_routes", column: "route_id" }, eventViewers), staff],
+      watchedValue: (row) => `row(${row}.seat_count, ${row}.booked < ${row}.seat_count)`
+    }
+  ],
+  discount_codes: [
+    { tags: ["DiscountCode"], audiences: [staff] },
+    { tags: ["Event"], audiences: [eventViewers, staff], watchedValue: watchColumns("is_enabled") }
+  ],
+  discount_code_inventory: [{ tags: ["DiscountCode"], audiences: [staff] }],
   event_duties: [
     { tags: ["Crew", "Booking", "BusRoutes", "DoorActivity", "Event"], audiences: [user] },
     { tags: ["Crew", "CashHandover", "Event"], audiences: [staff] },
@@ -144,7 +201,7 @@ export const changeRules: Record<string, ChangeRule[]> = {
   ],
 
   bookings: [
-    { tags: ["Booking"], audiences: [user, selectCrew("cash"), staff] },
+    { tags: ["Booking"], audiences: [owner, selectCrew("cash"), staff] },
     {
       tags: ["Transfer"],
       audiences: [
@@ -183,6 +240,8 @@ export const changeRules: Record<string, ChangeRule[]> = {
   ],
   access_links: [{ tags: ["Booking"], audiences: [bookingOwner, staff] }],
   booking_history: [{ tags: ["Booking"], audiences: [staff] }],
+  booking_notes: [{ tags: ["Booking"], audiences: [staff] }],
+  booking_bus_seats: [{ tags: ["Booking"], audiences: [bookingOwner, staff] }],
   booking_transfers: [{ tags: ["Transfer"], audiences: [...senderAndRecipient, staff] }],
   room_assignments: [{ tags: ["RoomAssignment"], audiences: [bookingOwner, staff] }],
   payments: [
@@ -212,9 +271,13 @@ export const changeRules: Record<string, ChangeRule[]> = {
       tags: ["BusRoutes"],
       audiences: [participants, selectCrew("bus"), staff],
       watchedValue: watchAllExcept("position")
-    }
+    },
+    ...buildSeatRules({ routeIdColumn: "id", seatColumn: "route_id" }, watchColumns("name", "price_cents"))
   ],
-  bus_stops: [{ tags: ["BusRoutes"], audiences: [participants, selectCrew("bus"), staff] }],
+  bus_stops: [
+    { tags: ["BusRoutes"], audiences: [participants, selectCrew("bus"), staff] },
+    ...buildSeatRules({ routeIdColumn: "route_id", seatColumn: "stop_id" }, wholeRow)
+  ],
   location_shares: [
     { tags: ["LocationShares"], audiences: [user], watchedValue: watchAllExcept("position") }
   ],

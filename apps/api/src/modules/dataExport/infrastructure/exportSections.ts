@@ -19,6 +19,7 @@ export const exportSections: Record<string, ExportSection> = {
 
   bookings,
   bookingExtras: { table: "booking_extras", ...ofBooking },
+  busSeats: { table: "booking_bus_seats", ...ofBooking },
   instalments: { table: "instalments", ...ofBooking },
   bookingHistory: { table: "booking_history", ...ofBooking },
   roomAssignments: { table: "room_assignments", ...ofBooking },
@@ -57,6 +58,7 @@ export const exportSections: Record<string, ExportSection> = {
 
   eventDuties: { table: "event_duties", userColumns: ["user_id"] },
   busBroadcasts: { table: "bus_routes", userColumns: ["broadcaster_id"] },
+  discountCodes: { table: "discount_codes", userColumns: ["collaborator_id"] },
   cashHandovers: { table: "cash_handovers", userColumns: ["collaborator_id"] },
   announcements: { table: "announcements", userColumns: ["sender_id"] }
 };

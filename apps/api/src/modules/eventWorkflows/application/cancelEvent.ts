@@ -16,15 +16,14 @@ import {
   cancelEventRow,
   cancelRoomOptions,
   listDutyHolderIds,
-  loadEventDetail,
   lockEvent,
-  lockEventRoomOptions,
-  requireEvent
+  lockEventRoomOptions
 } from "../../events/index.ts";
 import { notifyUsers } from "../../notifications/index.ts";
 import { closeWaitlist } from "../../waitlist/index.ts";
 import { buildCancellationTexts } from "../domain/cancellationTexts.ts";
 import { listBookingsToClose, type BookingToClose } from "../infrastructure/eventBookingViews.ts";
+import { getEvent } from "./loadEventDetail.ts";
 
 const JOB_NAME = "close-cancelled-event-bookings";
 
@@ -79,7 +78,7 @@ function closeEventBooking(
 }
 
 export async function cancelEvent(dependencies: Dependencies, input: CancelEventInput): Promise<EventDetail> {
-  const { database, clock, logger } = dependencies;
+  const { database, logger } = dependencies;
   await runTransaction(database, (transaction) => saveCancellation(transaction, dependencies, input));
 
   const timeoutSignal = AbortSignal.timeout(REQUEST_CLOSURE_TIMEOUT_MS);
@@ -91,7 +90,7 @@ export async function cancelEvent(dependencies: Dependencies, input: CancelEvent
       if (!timeoutSignal.aborted) await closeEventBooking(dependencies, booking, input.user.id);
     }
   );
-  return loadEventDetail(database, await requireEvent(database, input.eventId), clock.now());
+  return getEvent(dependencies, input);
 }
 
 /** Finishes a cancellation that timed out, or whose process stopped. */

@@ -4,16 +4,11 @@ import type { EventDetail, UpdateEventRequest } from "@rueda/shared/schemas/even
 import { AppError } from "../../../appError.ts";
 import { runTransaction, type Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
-import {
-  loadEventDetail,
-  lockEvent,
-  lockEventRoomOptions,
-  requireEvent,
-  updateEvent
-} from "../../events/index.ts";
+import { lockEvent, lockEventRoomOptions, requireEvent, updateEvent } from "../../events/index.ts";
 import { sumHeldCash } from "../../payments/index.ts";
 import { closeWaitlist } from "../../waitlist/index.ts";
 import { countUnsettledBookings } from "../infrastructure/eventBookingViews.ts";
+import { loadEventDetail } from "./loadEventDetail.ts";
 import { applyEventMove } from "./moveEvent.ts";
 
 /** Attendees and collaborators cannot open a draft, so it must have no money or waiting list of theirs. */
@@ -46,6 +41,7 @@ export function changeEvent(
     if (changes.status === "draft") await applyUnpublication(transaction, dependencies, eventId);
 
     // A move has changed `programmeEndsAt` and `busEndsAt` since `event` was read.
-    return loadEventDetail(transaction, await requireEvent(transaction, eventId), dependencies.clock.now());
+    const savedEvent = await requireEvent(transaction, eventId);
+    return loadEventDetail(transaction, savedEvent, { now: dependencies.clock.now(), isStaff: true });
   });
 }

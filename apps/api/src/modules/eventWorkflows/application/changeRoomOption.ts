@@ -1,8 +1,10 @@
+import { isOptionOnSale } from "@rueda/shared/rules/availability";
 import type { RoomOption, UpdateRoomOptionRequest } from "@rueda/shared/schemas/events";
 
 import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import {
+  addCurrentPrice,
   deleteRoomOption,
   findRoomOption,
   lockEvent,
@@ -11,7 +13,7 @@ import {
 } from "../../events/index.ts";
 import { closeWaitlist, offerFreeBeds } from "../../waitlist/index.ts";
 
-/** Added capacity goes to the waiting list first. */
+/** Added capacity goes to the waiting list first. An option that leaves the sale ends its waiting list. */
 export function changeRoomOption(
   dependencies: Dependencies,
   changes: UpdateRoomOptionRequest & { id: string }
@@ -19,8 +21,13 @@ export function changeRoomOption(
   return runTransaction(dependencies.database, async (transaction) => {
     const { event } = await requireRoomOption(transaction, changes.id);
     await updateRoomOption(transaction, await lockEvent(transaction, event.id), changes);
-    await offerFreeBeds(transaction, dependencies, changes.id);
-    return (await requireRoomOption(transaction, changes.id)).roomOption;
+    const { roomOption } = await requireRoomOption(transaction, changes.id);
+    if (isOptionOnSale(roomOption)) await offerFreeBeds(transaction, dependencies, changes.id);
+    else await closeWaitlist(transaction, dependencies, changes.id);
+
+    // The waiting list may have changed `booked`.
+    const saved = await requireRoomOption(transaction, changes.id);
+    return addCurrentPrice(saved.roomOption, saved.event, dependencies.clock.now());
   });
 }
 

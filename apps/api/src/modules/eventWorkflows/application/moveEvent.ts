@@ -11,7 +11,8 @@ import {
   refitDueDates,
   type BookingRow
 } from "../../bookings/index.ts";
-import { countBusStops, moveBusStops } from "../../bus/index.ts";
+import { moveBusStops } from "../../bus/index.ts";
+import { countBusStops } from "../../busSchedule/index.ts";
 import { listDutyHolderIds, requireEvent, resolveEventDates, type EventRow } from "../../events/index.ts";
 import { formatDayAndMonth, notifyUsers, type NotificationRequest } from "../../notifications/index.ts";
 import { countProgrammeSessions, moveProgrammeSessions } from "../../programme/index.ts";

@@ -1,26 +1,49 @@
 import {
   cancelEventRequestSchema,
+  createEventRequestSchema,
+  duplicateEventRequestSchema,
   eventDetailSchema,
   eventMovePreviewSchema,
   eventMoveQuerySchema,
-  roomOptionSchema,
-  updateEventRequestSchema,
-  updateRoomOptionRequestSchema
+  updateEventRequestSchema
 } from "@rueda/shared/schemas/events";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { buildResponseSchema, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
+import { createEvent } from "../../events/index.ts";
 import { cancelEvent } from "../application/cancelEvent.ts";
 import { changeEvent } from "../application/changeEvent.ts";
-import { changeRoomOption, removeRoomOption } from "../application/changeRoomOption.ts";
 import { deleteDraft } from "../application/deleteDraft.ts";
+import { duplicateEvent } from "../application/duplicateEvent.ts";
+import { getEvent } from "../application/loadEventDetail.ts";
 import { previewEventMove } from "../application/moveEvent.ts";
 
 const eventRouteSchema = { params: idParamsSchema, response: buildResponseSchema(eventDetailSchema) };
 const deletionOptions = { config: staffAccess, schema: { params: idParamsSchema, response: emptyResponse } };
 
 export function registerEventWorkflowRoutes(app: App, dependencies: Dependencies): void {
+  app.get("/events/:id", { schema: eventRouteSchema }, async ({ user, params }) => ({
+    data: await getEvent(dependencies, { user, eventId: params.id })
+  }));
+
+  app.post(
+    "/events",
+    { config: staffAccess, schema: { body: createEventRequestSchema, response: eventRouteSchema.response } },
+    async ({ user, body }) => {
+      const event = await createEvent(dependencies, { user, fields: body });
+      return { data: await getEvent(dependencies, { user, eventId: event.id }) };
+    }
+  );
+
+  app.post(
+    "/events/:id/duplicate",
+    { config: staffAccess, schema: { ...eventRouteSchema, body: duplicateEventRequestSchema } },
+    async ({ params, body }) => ({
+      data: await duplicateEvent(dependencies, { ...body, eventId: params.id })
+    })
+  );
+
   app.patch(
     "/events/:id",
     { config: staffAccess, schema: { ...eventRouteSchema, body: updateEventRequestSchema } },
@@ -54,24 +77,6 @@ export function registerEventWorkflowRoutes(app: App, dependencies: Dependencies
 
   app.delete("/events/:id", deletionOptions, async ({ params }) => {
     await deleteDraft(dependencies, params.id);
-    return { data: null };
-  });
-
-  app.patch(
-    "/room-options/:id",
-    {
-      config: staffAccess,
-      schema: {
-        params: idParamsSchema,
-        body: updateRoomOptionRequestSchema,
-        response: buildResponseSchema(roomOptionSchema)
-      }
-    },
-    async ({ params, body }) => ({ data: await changeRoomOption(dependencies, { ...body, id: params.id }) })
-  );
-
-  app.delete("/room-options/:id", deletionOptions, async ({ params }) => {
-    await removeRoomOption(dependencies, params.id);
     return { data: null };
   });
 }

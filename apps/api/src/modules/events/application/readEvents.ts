@@ -1,45 +1,25 @@
 import { summariseAvailability } from "@rueda/shared/rules/availability";
 import { getEventStatus, getLocalDate } from "@rueda/shared/rules/eventTime";
+import { getOptionPrice } from "@rueda/shared/rules/optionPrice";
 import type { User } from "@rueda/shared/schemas/accounts";
-import type { Event, EventDetail, EventListItem, EventListQuery } from "@rueda/shared/schemas/events";
+import type { Event, EventListItem, EventListQuery, RoomOption } from "@rueda/shared/schemas/events";
 
-import { AppError, createNotFoundError } from "../../../appError.ts";
-import type { Executor } from "../../../database/connection.ts";
+import { AppError } from "../../../appError.ts";
 import type { Dependencies } from "../../../dependencies.ts";
-import { listCollaborators } from "../infrastructure/dutyRepository.ts";
-import {
-  listAllEvents,
-  listCollaboratorEvents,
-  listOpenEvents,
-  requireEvent
-} from "../infrastructure/eventRepository.ts";
-import { listExtras } from "../infrastructure/extraRepository.ts";
-import { listRoomOptions } from "../infrastructure/roomOptionRepository.ts";
+import { listAllEvents, listCollaboratorEvents, listOpenEvents } from "../infrastructure/eventRepository.ts";
+import { listRoomOptions, type RoomOptionRow } from "../infrastructure/roomOptionRepository.ts";
 import type { EventRow } from "../infrastructure/tables.ts";
 
 export function addEventStatus(event: EventRow, now: Date): Event {
   return { ...event, status: getEventStatus(event, now) };
 }
 
-export async function loadEventDetail(executor: Executor, event: EventRow, now: Date): Promise<EventDetail> {
-  const roomOptions = await listRoomOptions(executor, [event.id]);
-  return {
-    ...addEventStatus(event, now),
-    ...summariseAvailability(roomOptions),
-    roomOptions,
-    extras: await listExtras(executor, event.id),
-    collaborators: await listCollaborators(executor, event.id)
-  };
-}
-
-export async function getEvent(
-  { database, clock }: Dependencies,
-  { user, eventId }: { user: User; eventId: string }
-): Promise<EventDetail> {
-  const event = await requireEvent(database, eventId);
-  if (event.publicationStatus === "draft" && user.role !== "staff")
-    throw createNotFoundError("event", eventId);
-  return loadEventDetail(database, event, clock.now());
+export function addCurrentPrice(
+  option: RoomOptionRow,
+  event: Pick<EventRow, "timeZone">,
+  now: Date
+): RoomOption {
+  return { ...option, priceCents: getOptionPrice(option, getLocalDate(now, event.timeZone)) };
 }
 
 async function listEventsInScope(
@@ -71,8 +51,11 @@ export async function listEvents(
     events.map((event) => event.id)
   );
   const roomOptionsByEventId = Map.groupBy(roomOptions, (option) => option.eventId);
-  return events.map((event) => ({
-    ...addEventStatus(event, dependencies.clock.now()),
-    ...summariseAvailability(roomOptionsByEventId.get(event.id) ?? [])
-  }));
+  const now = dependencies.clock.now();
+  return events.map((event) => {
+    const options = (roomOptionsByEventId.get(event.id) ?? []).map((option) =>
+      addCurrentPrice(option, event, now)
+    );
+    return { ...addEventStatus(event, now), ...summariseAvailability(options) };
+  });
 }

@@ -1,6 +1,6 @@
 import { listMissingRequirements } from "@rueda/shared/rules/publication";
 import type { User } from "@rueda/shared/schemas/accounts";
-import type { RoomOption, UpdateEventRequest } from "@rueda/shared/schemas/events";
+import type { UpdateEventRequest } from "@rueda/shared/schemas/events";
 import { isEqual } from "es-toolkit";
 
 import { AppError } from "../../../appError.ts";
@@ -9,10 +9,10 @@ import { requireExpectedVersion } from "../../../preconditions.ts";
 import { publishPhoto } from "../../photos/index.ts";
 import { resolveEventDates } from "../domain/resolveEventDates.ts";
 import { updateEventRow } from "../infrastructure/eventRepository.ts";
-import { listRoomOptions } from "../infrastructure/roomOptionRepository.ts";
+import { listRoomOptions, type RoomOptionRow } from "../infrastructure/roomOptionRepository.ts";
 import type { EventRow } from "../infrastructure/tables.ts";
 
-function requireValidPublicationStatus(event: EventRow, roomOptions: RoomOption[]): void {
+function requireValidPublicationStatus(event: EventRow, roomOptions: RoomOptionRow[]): void {
   if (event.publicationStatus === "draft") {
     if (roomOptions.some((option) => option.booked > 0)) {
       throw new AppError("EVENT_HAS_BOOKINGS", `event ${event.id} has bookings and cannot return to draft`);

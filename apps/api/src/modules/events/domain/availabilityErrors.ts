@@ -1,5 +1,6 @@
+import { getExtraStock, isOptionOnSale } from "@rueda/shared/rules/availability";
 import { getEventStatus } from "@rueda/shared/rules/eventTime";
-import type { Event, Extra } from "@rueda/shared/schemas/events";
+import type { Event, Extra, RoomOption } from "@rueda/shared/schemas/events";
 
 import { AppError, createNotFoundError } from "../../../appError.ts";
 
@@ -7,11 +8,17 @@ export function createRoomFullError(roomOptionId: string): AppError {
   return new AppError("ROOM_FULL", `room option ${roomOptionId} is full`);
 }
 
-export function createOutOfStockError({ id, name, stock }: Extra, qty: number): AppError {
-  return new AppError("EXTRA_OUT_OF_STOCK", `qty ${qty} exceeds stock ${stock} of extra ${id}`, {
-    name,
-    stock
-  });
+export function createOutOfStockError(extra: Extra, qty: number, size?: string | null): AppError {
+  const isSizeStock = extra.sizeStocks && size;
+  const name = isSizeStock ? `${extra.name} (${size})` : extra.name;
+  const stock = isSizeStock ? getExtraStock(extra, size) : extra.stock;
+  const message = `qty ${qty} exceeds stock ${stock} of extra ${extra.id}`;
+  return new AppError("EXTRA_OUT_OF_STOCK", message, { name, stock });
+}
+
+export function requireOptionOnSale(option: Pick<RoomOption, "id" | "saleStatus">): void {
+  if (isOptionOnSale(option)) return;
+  throw new AppError("OPTION_NOT_ON_SALE", `room option ${option.id} has saleStatus ${option.saleStatus}`);
 }
 
 export function requireOpenEvent(event: Omit<Event, "status">, now: Date): void {

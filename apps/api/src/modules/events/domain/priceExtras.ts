@@ -1,5 +1,6 @@
+import { getExtraStock } from "@rueda/shared/rules/availability";
 import type { BookingExtra, ExtraSelection } from "@rueda/shared/schemas/bookings";
-import type { Extra } from "@rueda/shared/schemas/events";
+import type { Extra, RoomType } from "@rueda/shared/schemas/events";
 
 import { AppError, createNotFoundError } from "../../../appError.ts";
 import { createOutOfStockError } from "./availabilityErrors.ts";
@@ -17,7 +18,23 @@ export function priceExtras(extras: Extra[], selections: ExtraSelection[]): Book
         name
       });
     }
-    if (qty > extra.stock) throw createOutOfStockError(extra, qty);
+    if (qty > getExtraStock(extra, size)) throw createOutOfStockError(extra, qty, size);
     return { extraId, name, size: size || null, qty, priceCents };
   });
+}
+
+export function requireBedForExtras(
+  extras: Extra[],
+  selections: Pick<ExtraSelection, "extraId">[],
+  roomType: RoomType
+): void {
+  if (roomType !== "pass") return;
+  const extra = extras.find(
+    ({ id, requiresBed }) => requiresBed && selections.some(({ extraId }) => extraId === id)
+  );
+  if (extra) {
+    throw new AppError("EXTRA_REQUIRES_BED", `extra ${extra.id} cannot be booked with roomType pass`, {
+      name: extra.name
+    });
+  }
 }

@@ -2,14 +2,14 @@ import {
   createExtraRequestSchema,
   createRoomOptionRequestSchema,
   extraSchema,
-  roomOptionSchema,
-  updateExtraRequestSchema
+  roomOptionSchema
 } from "@rueda/shared/schemas/events";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { buildResponseSchema, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
-import { createExtra, createRoomOption, deleteExtra, updateExtra } from "../application/editInventory.ts";
+import { createExtra, deleteExtra } from "../application/editExtras.ts";
+import { createRoomOption } from "../application/editRoomOptions.ts";
 
 const roomOptionRouteSchema = { params: idParamsSchema, response: buildResponseSchema(roomOptionSchema) };
 const extraRouteSchema = { params: idParamsSchema, response: buildResponseSchema(extraSchema) };
@@ -28,12 +28,6 @@ export function registerInventoryRoutes(app: App, dependencies: Dependencies): v
     "/events/:id/extras",
     { config: staffAccess, schema: { ...extraRouteSchema, body: createExtraRequestSchema } },
     async ({ params, body }) => ({ data: await createExtra(dependencies, { ...body, eventId: params.id }) })
-  );
-
-  app.patch(
-    "/extras/:id",
-    { config: staffAccess, schema: { ...extraRouteSchema, body: updateExtraRequestSchema } },
-    async ({ params, body }) => ({ data: await updateExtra(dependencies, { ...body, id: params.id }) })
   );
 
   app.delete("/extras/:id", deletionOptions, async ({ params }) => {

@@ -1,5 +1,6 @@
-import type { PublicProfile } from "@rueda/shared/schemas/accounts";
+import type { PublicProfile, User } from "@rueda/shared/schemas/accounts";
 import { and, eq, ne, sql } from "drizzle-orm";
+import { omit } from "es-toolkit";
 
 import { prepareQuery, type Executor } from "../../../database/connection.ts";
 import { publicProfileColumns, users } from "../../accounts/index.ts";
@@ -34,9 +35,11 @@ export async function deleteUserDuties(executor: Executor, userId: string): Prom
   await executor.delete(eventDuties).where(eq(eventDuties.userId, userId));
 }
 
+export type CollaboratorContact = PublicProfile & Pick<User, "phone">;
+
 const selectCollaborators = prepareQuery("select_collaborators", (executor) =>
   executor
-    .select(publicProfileColumns)
+    .select({ ...publicProfileColumns, phone: users.phone })
     .from(eventDuties)
     .innerJoin(users, eq(users.id, eventDuties.userId))
     .where(
@@ -50,8 +53,15 @@ const selectCollaborators = prepareQuery("select_collaborators", (executor) =>
 );
 
 /** Omits an assigned user who has since been demoted to attendee. */
-export function listCollaborators(executor: Executor, eventId: string): Promise<PublicProfile[]> {
+export function listCollaboratorContacts(
+  executor: Executor,
+  eventId: string
+): Promise<CollaboratorContact[]> {
   return selectCollaborators(executor).execute({ eventId });
+}
+
+export async function listCollaborators(executor: Executor, eventId: string): Promise<PublicProfile[]> {
+  return (await listCollaboratorContacts(executor, eventId)).map((contact) => omit(contact, ["phone"]));
 }
 
 export async function findCollaborator(

@@ -1,22 +1,38 @@
 import type { Extra } from "@rueda/shared/schemas/events";
-import { and, eq, gte, sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
-import { extraInventory, extras } from "./tables.ts";
+import type { ExtraStock, SizeCounter } from "../domain/resolveExtraStock.ts";
+import { saveExtraStock } from "./stockRepository.ts";
+import { extraInventory, extras, extraSizeInventory as sizeRows } from "./tables.ts";
+
+const fromOfferedSizes = sql`
+  from ${sizeRows} where ${sizeRows.extraId} = ${extras.id} and ${sizeRows.size} = any(${extras.sizes})`;
+
+/** For a query that joins `extras` and `extraInventory`. */
+export const extraColumns = {
+  id: extras.id,
+  eventId: extras.eventId,
+  name: extras.name,
+  priceCents: extras.priceCents,
+  sizes: extras.sizes,
+  requiresBed: extras.requiresBed,
+  // The counter also includes returned units of a size that is no longer offered.
+  stock: sql`coalesce((select sum(${sizeRows.stock}) ${fromOfferedSizes}), ${extraInventory.stock})`.mapWith(
+    Number
+  ),
+  sizeStocks: sql<SizeCounter[] | null>`(
+    select json_agg(
+      json_build_object('size', ${sizeRows.size}, 'stock', ${sizeRows.stock}, 'sold', ${sizeRows.sold})
+      order by array_position(${extras.sizes}, ${sizeRows.size})
+    ) ${fromOfferedSizes})`,
+  version: extras.version
+};
 
 function selectExtras(executor: Executor) {
   return executor
-    .select({
-      id: extras.id,
-      eventId: extras.eventId,
-      name: extras.name,
-      priceCents: extras.priceCents,
-      sizes: extras.sizes,
-      stock: extraInventory.stock,
-      sold: extraInventory.sold,
-      version: extras.version
-    })
+    .select({ ...extraColumns, sold: extraInventory.sold })
     .from(extras)
     .innerJoin(extraInventory, eq(extraInventory.extraId, extras.id));
 }
@@ -44,50 +60,24 @@ export async function lockExtra(transaction: Transaction, extraId: string): Prom
   return extra;
 }
 
-/** Returns undefined when `id` is taken. */
+/** Does nothing when `id` is taken. */
 export async function insertExtra(
   transaction: Transaction,
-  { id, eventId, name, priceCents, sizes, stock }: Omit<Extra, "version">
-): Promise<Extra | undefined> {
-  const [extra] = await transaction
-    .insert(extras)
-    .values({ id, eventId, name, priceCents, sizes })
-    .onConflictDoNothing()
-    .returning();
-  if (!extra) return undefined;
-  await transaction.insert(extraInventory).values({ extraId: id, stock });
-  return { ...extra, stock };
+  values: typeof extras.$inferInsert & { id: string },
+  stock: ExtraStock
+): Promise<void> {
+  const { rowCount } = await transaction.insert(extras).values(values).onConflictDoNothing();
+  if (rowCount === 1) await saveExtraStock(transaction, values.id, stock);
 }
 
-export async function saveExtra(
+export async function updateExtraRow(
   transaction: Transaction,
-  { id, name, priceCents, sizes, stock, version }: Extra
+  extraId: string,
+  changes: Partial<typeof extras.$inferInsert>
 ): Promise<void> {
-  await transaction.update(extras).set({ name, priceCents, sizes, version }).where(eq(extras.id, id));
-  await transaction.update(extraInventory).set({ stock }).where(eq(extraInventory.extraId, id));
+  await transaction.update(extras).set(changes).where(eq(extras.id, extraId));
 }
 
 export async function deleteExtraRow(executor: Executor, extraId: string): Promise<void> {
   await executor.delete(extras).where(eq(extras.id, extraId));
-}
-
-const updateSoldCount = prepareQuery("update_sold_count", (executor) => {
-  const quantity = sql.placeholder("quantity");
-  return executor
-    .update(extraInventory)
-    .set({
-      stock: sql`${extraInventory.stock} - ${quantity}`,
-      sold: sql`${extraInventory.sold} + ${quantity}`
-    })
-    .where(and(eq(extraInventory.extraId, sql.placeholder("extraId")), gte(extraInventory.stock, quantity)));
-});
-
-/** Adds `quantity`, which may be negative. Returns false, changing nothing, when it exceeds the stock. */
-export async function addSoldExtras(
-  transaction: Transaction,
-  extraId: string,
-  quantity: number
-): Promise<boolean> {
-  const { rowCount } = await updateSoldCount(transaction).execute({ extraId, quantity });
-  return rowCount === 1;
 }

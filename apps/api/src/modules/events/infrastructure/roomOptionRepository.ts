@@ -5,11 +5,19 @@ import { createNotFoundError } from "../../../appError.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
 import { events, roomInventory, roomOptions } from "./tables.ts";
 
+/** Without the price that depends on the date, which `addCurrentPrice` adds. */
+export type RoomOptionRow = Omit<RoomOption, "priceCents">;
+
 export const roomOptionColumns = {
   id: roomOptions.id,
   eventId: roomOptions.eventId,
   type: roomOptions.type,
-  priceCents: roomOptions.priceCents,
+  name: roomOptions.name,
+  description: roomOptions.description,
+  saleStatus: roomOptions.saleStatus,
+  bedsPerRoom: roomOptions.bedsPerRoom,
+  basePriceCents: roomOptions.basePriceCents,
+  priceSteps: roomOptions.priceSteps,
   capacity: roomInventory.capacity,
   booked: roomInventory.booked,
   version: roomOptions.version
@@ -26,7 +34,7 @@ const selectRoomOptions = prepareQuery("select_room_options", (executor) =>
     .orderBy(roomOptions.serialNumber)
 );
 
-export function listRoomOptions(executor: Executor, eventIds: string[]): Promise<RoomOption[]> {
+export function listRoomOptions(executor: Executor, eventIds: string[]): Promise<RoomOptionRow[]> {
   return selectRoomOptions(executor).execute({ eventIds });
 }
 
@@ -80,26 +88,20 @@ export async function cancelRoomOptions(transaction: Transaction, roomOptionIds:
     .where(inArray(roomInventory.roomOptionId, roomOptionIds));
 }
 
-/** Returns undefined when `id` is taken. */
+/** Does nothing when `id` is taken. */
 export async function insertRoomOption(
   transaction: Transaction,
-  { id, eventId, type, priceCents, capacity }: Omit<RoomOption, "booked" | "version">
-): Promise<RoomOption | undefined> {
-  const [option] = await transaction
-    .insert(roomOptions)
-    .values({ id, eventId, type, priceCents })
-    .onConflictDoNothing()
-    .returning();
-  if (!option) return undefined;
-  await transaction.insert(roomInventory).values({ roomOptionId: id, capacity });
-  return { ...option, capacity, booked: 0 };
+  { capacity, ...values }: typeof roomOptions.$inferInsert & Pick<RoomOptionRow, "id" | "capacity">
+): Promise<void> {
+  const { rowCount } = await transaction.insert(roomOptions).values(values).onConflictDoNothing();
+  if (rowCount === 1) await transaction.insert(roomInventory).values({ roomOptionId: values.id, capacity });
 }
 
 export async function saveRoomOption(
   transaction: Transaction,
-  { id, type, priceCents, capacity, version }: RoomOption
+  { id, capacity, booked, ...values }: RoomOptionRow
 ): Promise<void> {
-  await transaction.update(roomOptions).set({ type, priceCents, version }).where(eq(roomOptions.id, id));
+  await transaction.update(roomOptions).set(values).where(eq(roomOptions.id, id));
   await transaction.update(roomInventory).set({ capacity }).where(eq(roomInventory.roomOptionId, id));
 }
 

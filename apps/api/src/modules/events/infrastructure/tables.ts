@@ -1,12 +1,27 @@
+import { MIN_PAYMENT_CENTS } from "@rueda/shared/limits";
 import {
   crewDuties,
   DEFAULT_CARD_HOLD_MINUTES,
   DEFAULT_CASH_HOLD_DAYS,
+  MIN_BEDS_PER_ROOM,
   publicationStatuses,
-  roomTypes
+  roomTypes,
+  saleStatuses,
+  type PriceStep
 } from "@rueda/shared/schemas/events";
 import { sql } from "drizzle-orm";
-import { boolean, check, date, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid
+} from "drizzle-orm/pg-core";
 
 import { identity, instant, version } from "../../../database/columns.ts";
 import { users } from "../../accounts/index.ts";
@@ -15,7 +30,9 @@ export const events = pgTable("events", {
   id: uuid().primaryKey().defaultRandom(),
   name: text().notNull(),
   city: text().notNull(),
+  venueAddress: text(),
   description: text().notNull(),
+  conditions: text(),
   coverPhotoUrl: text(),
   timeZone: text().notNull(),
   startDate: date().notNull(),
@@ -23,6 +40,7 @@ export const events = pgTable("events", {
   publicationStatus: text({ enum: publicationStatuses }).notNull().default("draft"),
   maxInstalments: integer().notNull(),
   lastDueDate: date().notNull(),
+  minFirstPaymentCents: integer().notNull().default(MIN_PAYMENT_CENTS),
   cardHoldMinutes: integer().notNull().default(DEFAULT_CARD_HOLD_MINUTES),
   cashHoldDays: integer().notNull().default(DEFAULT_CASH_HOLD_DAYS),
   whatsappNumber: text().notNull(),
@@ -42,7 +60,12 @@ export const roomOptions = pgTable(
       .notNull()
       .references(() => events.id, { onDelete: "cascade" }),
     type: text({ enum: roomTypes }).notNull(),
-    priceCents: integer().notNull(),
+    name: text(),
+    description: text(),
+    saleStatus: text({ enum: saleStatuses }).notNull().default("on_sale"),
+    bedsPerRoom: integer().notNull().default(MIN_BEDS_PER_ROOM),
+    basePriceCents: integer("price_cents").notNull(),
+    priceSteps: jsonb().$type<PriceStep[]>().notNull().default([]),
     version: version()
   },
   (table) => [index().on(table.eventId)]
@@ -59,12 +82,13 @@ export const extras = pgTable(
     name: text().notNull(),
     priceCents: integer().notNull(),
     sizes: text().array().notNull(),
+    requiresBed: boolean().notNull().default(false),
     version: version()
   },
   (table) => [index().on(table.eventId)]
 );
 
-// No foreign key may reference the two counter tables. Under load, updating a row that concurrent
+// No foreign key may reference a counter table. Under load, updating a row that concurrent
 // inserts reference fails with "new multixact has more than one updating member".
 
 export const roomInventory = pgTable(
@@ -88,9 +112,28 @@ export const extraInventory = pgTable(
       .primaryKey()
       .references(() => extras.id, { onDelete: "cascade" }),
     stock: integer().notNull(),
-    sold: integer().notNull().default(0)
+    sold: integer().notNull().default(0),
+    /** Stored here, so that a sale that races the conversion reads it under this row's lock. */
+    hasSizeStocks: boolean().notNull().default(false)
   },
   (table) => [check("stock_not_negative", sql`${table.stock} >= 0 and ${table.sold} >= 0`)]
+);
+
+/** A row for each size that is offered or sold. The lock of the `extra_inventory` row covers these too. */
+export const extraSizeInventory = pgTable(
+  "extra_size_inventory",
+  {
+    extraId: uuid()
+      .notNull()
+      .references(() => extras.id, { onDelete: "cascade" }),
+    size: text().notNull(),
+    stock: integer().notNull(),
+    sold: integer().notNull()
+  },
+  (table) => [
+    primaryKey({ columns: [table.extraId, table.size] }),
+    check("size_stock_not_negative", sql`${table.stock} >= 0 and ${table.sold} >= 0`)
+  ]
 );
 
 /** A user's duties at one event. `cash` marks the event's collaborators. */

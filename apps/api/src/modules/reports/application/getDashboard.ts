@@ -2,7 +2,7 @@ import { getLocalDate } from "@rueda/shared/rules/eventTime";
 import type { Dashboard } from "@rueda/shared/schemas/reports";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { listRoomOptions, requireEvent } from "../../events/index.ts";
+import { addCurrentPrice, listRoomOptions, requireEvent } from "../../events/index.ts";
 import { listUnresolvedPaymentBookingIds } from "../../payments/index.ts";
 import { countSalesByRoomOption, sumBookings, sumOverdueCents } from "../infrastructure/dashboardQueries.ts";
 import { listDailySales } from "../infrastructure/listDailySales.ts";
@@ -19,6 +19,9 @@ export async function getDashboard({ database, clock }: Dependencies, eventId: s
       listDailySales(database, event),
       listUnresolvedPaymentBookingIds(database, eventId, clock.now())
     ]);
-  const roomSales = roomOptions.map((option) => ({ ...option, soldCount: soldCounts.get(option.id) ?? 0 }));
+  const roomSales = roomOptions.map((option) => ({
+    ...addCurrentPrice(option, event, clock.now()),
+    soldCount: soldCounts.get(option.id) ?? 0
+  }));
   return { ...totals, overdueCents, roomSales, dailySales, unresolvedPaymentBookingIds, today };
 }

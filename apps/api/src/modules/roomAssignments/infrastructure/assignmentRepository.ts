@@ -1,4 +1,5 @@
 import { and, eq, sql } from "drizzle-orm";
+import { chunk } from "es-toolkit";
 
 import type { Transaction } from "../../../database/connection.ts";
 import type { BookingRow } from "../../bookings/index.ts";
@@ -24,6 +25,19 @@ export async function saveAssignment(transaction: Transaction, assignment: RoomA
     .insert(roomAssignments)
     .values(row)
     .onConflictDoUpdate({ target: roomAssignments.bookingId, set: row });
+}
+
+/** Pairs new bookings, without a notification. Each group lists the booking ids of one room. */
+export async function insertRoommateGroups(
+  transaction: Transaction,
+  eventId: string,
+  groups: string[][]
+): Promise<void> {
+  const pairs = groups.flatMap((bookingIds) => chunk(bookingIds, 2)).filter((pair) => pair.length === 2);
+  const rows = pairs.flatMap((pair) =>
+    pair.map((bookingId, index) => ({ bookingId, eventId, roommateBookingId: pair[1 - index] }))
+  );
+  if (rows.length > 0) await transaction.insert(roomAssignments).values(rows);
 }
 
 export function countRoomOccupants(

@@ -10,7 +10,7 @@ import type { Dependencies } from "../../../dependencies.ts";
 import { createIdempotencyError } from "../../../idempotency.ts";
 import { requireActiveUser } from "../../accounts/index.ts";
 import { findActiveBooking } from "../../bookings/index.ts";
-import { lockRoomOption, requireOpenEvent } from "../../events/index.ts";
+import { lockRoomOption, requireOpenEvent, requireOptionOnSale } from "../../events/index.ts";
 import { insertWaitlistRow } from "../infrastructure/waitlistRepository.ts";
 import { listOwnEntries } from "../infrastructure/waitlistViews.ts";
 
@@ -31,6 +31,7 @@ export function joinWaitlist(
     if (existingEntry?.roomOptionId === roomOptionId) return existingEntry;
 
     requireOpenEvent(event, now);
+    requireOptionOnSale(roomOption);
     if (getRemainingCapacity(roomOption) > 0) {
       throw new AppError("ROOM_NOT_FULL", `room option ${roomOptionId} has remaining capacity`);
     }

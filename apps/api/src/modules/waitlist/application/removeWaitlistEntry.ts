@@ -1,22 +1,23 @@
-import { compact } from "es-toolkit";
+import { uniq } from "es-toolkit";
 
 import type { Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
-import { lockRoomOption, moveInventory, type InventoryItems } from "../../events/index.ts";
+import { moveInventory, type InventoryItems } from "../../bookings/index.ts";
+import { lockRoomOption } from "../../events/index.ts";
 import type { WaitlistRow } from "../infrastructure/tables.ts";
 import { deleteWaitlistRow, listUserWaitlistRows } from "../infrastructure/waitlistRepository.ts";
 import { offerFreeBeds } from "./offerFreeBeds.ts";
 
 /**
  * Deletes the entry and returns the bed that it held, if any, for the caller to release. A caller that
- * moves another option's counter too passes `otherRoomOptionId`, so that both are locked in id order.
+ * moves other options' counters too passes `otherRoomOptionIds`, so that all are locked in id order.
  */
 export async function deleteWaitlistEntry(
   transaction: Transaction,
   { id, roomOptionId }: Pick<WaitlistRow, "id" | "roomOptionId">,
-  otherRoomOptionId?: string
+  otherRoomOptionIds: string[] = []
 ): Promise<InventoryItems> {
-  for (const lockedId of compact([roomOptionId, otherRoomOptionId]).sort()) {
+  for (const lockedId of uniq([roomOptionId, ...otherRoomOptionIds]).sort()) {
     await lockRoomOption(transaction, lockedId);
   }
   const entry = await deleteWaitlistRow(transaction, id);
@@ -29,7 +30,7 @@ export async function removeWaitlistEntry(
   dependencies: Dependencies,
   entry: Pick<WaitlistRow, "id" | "roomOptionId">
 ): Promise<void> {
-  await moveInventory(transaction, { release: await deleteWaitlistEntry(transaction, entry) });
+  await moveInventory(transaction, { release: [await deleteWaitlistEntry(transaction, entry)] });
   await offerFreeBeds(transaction, dependencies, entry.roomOptionId);
 }
 

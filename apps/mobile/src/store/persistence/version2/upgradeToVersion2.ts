@@ -1,6 +1,7 @@
 import type { Migration, PersistedState } from "../migrations";
 import { addEventVersions } from "./addEventVersions";
 import { addPaymentFields } from "./addPaymentFields";
+import { addSalesFields } from "./addSalesFields";
 import { addScheduleVersions } from "./addScheduleVersions";
 import { keepBiometricChoice } from "./keepBiometricChoice";
 import { queueFavourites } from "./queueFavourites";
@@ -10,6 +11,7 @@ import { upgradeBookings } from "./upgradeBookings";
 const steps: Migration[] = [
   addEventVersions,
   addPaymentFields,
+  addSalesFields,
   addScheduleVersions,
   keepBiometricChoice,
   queueFavourites,

@@ -1,11 +1,12 @@
-import type { CreateBookingRequest } from "@rueda/shared/schemas/bookings";
 import { and, eq, exists, sql } from "drizzle-orm";
+import { compact } from "es-toolkit";
 
 import { createNotFoundError } from "../../../appError.ts";
 import { prepareQuery, type Executor } from "../../../database/connection.ts";
 import { bookings } from "../../bookings/index.ts";
 import {
   events,
+  extraColumns,
   extraInventory,
   extras,
   roomInventory,
@@ -14,7 +15,7 @@ import {
 } from "../../events/index.ts";
 import { waitlistEntries } from "../../waitlist/index.ts";
 
-const selectBookingContext = prepareQuery("select_booking_context", (executor) =>
+const selectOptionContext = prepareQuery("select_option_context", (executor) =>
   executor
     .select({
       roomOption: roomOptionColumns,
@@ -24,13 +25,12 @@ const selectBookingContext = prepareQuery("select_booking_context", (executor) =
         roomOptionId: waitlistEntries.roomOptionId,
         heldUntil: waitlistEntries.heldUntil
       },
-      extra: extras,
-      stock: extraInventory.stock,
+      extra: extraColumns,
       isIdTaken: exists(
         executor
           .select()
           .from(bookings)
-          .where(eq(bookings.id, sql.placeholder("id")))
+          .where(eq(bookings.id, sql.placeholder("bookingId")))
       ).mapWith(Boolean)
     })
     .from(roomOptions)
@@ -45,18 +45,14 @@ const selectBookingContext = prepareQuery("select_booking_context", (executor) =
     .where(eq(roomOptions.id, sql.placeholder("roomOptionId")))
 );
 
-/** Reads everything that decides a user's booking request, in one round trip and without a lock. */
-export async function requireBookingContext(
+/** Reads everything that decides one person's booking of an option, in one round trip and without a lock. */
+export async function requireOptionContext(
   executor: Executor,
-  userId: string,
-  { id, roomOptionId }: CreateBookingRequest
+  ids: { roomOptionId: string; userId: string; bookingId: string }
 ) {
-  const rows = await selectBookingContext(executor).execute({ id, roomOptionId, userId });
-  if (!rows[0]) throw createNotFoundError("room option", roomOptionId);
+  const rows = await selectOptionContext(executor).execute(ids);
+  if (!rows[0]) throw createNotFoundError("room option", ids.roomOptionId);
 
   const { roomOption, event, waitlistEntry, isIdTaken } = rows[0];
-  const eventExtras = rows.flatMap(({ extra, stock }) => (extra ? [{ ...extra, stock: stock ?? 0 }] : []));
-  return { roomOption, event, waitlistEntry, isIdTaken, eventExtras };
+  return { roomOption, event, waitlistEntry, isIdTaken, extras: compact(rows.map((row) => row.extra)) };
 }
-
-export type BookingContext = Awaited<ReturnType<typeof requireBookingContext>>;

@@ -1,5 +1,6 @@
 import type { Position } from "@rueda/shared/schemas/coordinates";
-import { doublePrecision, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import { check, doublePrecision, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { instant, version } from "../../../database/columns.ts";
 import { users } from "../../accounts/index.ts";
@@ -13,6 +14,7 @@ export const busRoutes = pgTable(
       .notNull()
       .references(() => events.id, { onDelete: "cascade" }),
     name: text().notNull(),
+    priceCents: integer().notNull().default(0),
     version: version(),
     // Only the latest position is stored.
     position: jsonb().$type<Position>(),
@@ -21,6 +23,19 @@ export const busRoutes = pgTable(
   (table) => [index().on(table.eventId)]
 );
 export type BusRouteRow = typeof busRoutes.$inferSelect;
+
+/** A counter table, which no foreign key may reference. A free shuttle has no row. */
+export const seatInventory = pgTable(
+  "seat_inventory",
+  {
+    routeId: uuid()
+      .primaryKey()
+      .references(() => busRoutes.id, { onDelete: "cascade" }),
+    seatCount: integer().notNull(),
+    booked: integer().notNull().default(0)
+  },
+  (table) => [check("booked_within_seat_count", sql`${table.booked} between 0 and ${table.seatCount}`)]
+);
 
 export const busStops = pgTable(
   "bus_stops",

@@ -3,12 +3,18 @@ import { and, eq, getTableColumns } from "drizzle-orm";
 import { createNotFoundError } from "../../../appError.ts";
 import type { Executor, Transaction } from "../../../database/connection.ts";
 import { users } from "../../accounts/index.ts";
-import { busRoutes, type BusRouteRow } from "./tables.ts";
+import { seatColumns } from "./seatRepository.ts";
+import { busRoutes, seatInventory, type BusRouteRow } from "./tables.ts";
 
 export function selectRoutes(executor: Executor, eventId: string) {
   return executor
-    .select({ ...getTableColumns(busRoutes), broadcaster: { id: users.id, name: users.name } })
+    .select({
+      ...getTableColumns(busRoutes),
+      ...seatColumns,
+      broadcaster: { id: users.id, name: users.name }
+    })
     .from(busRoutes)
+    .leftJoin(seatInventory, eq(seatInventory.routeId, busRoutes.id))
     .leftJoin(users, eq(users.id, busRoutes.broadcasterId))
     .where(eq(busRoutes.eventId, eventId))
     .orderBy(busRoutes.name);
@@ -30,13 +36,13 @@ export async function requireRoute(executor: Executor, routeId: string): Promise
   return route;
 }
 
-/** Returns the stored route when `id` exists. */
+/** Returns false when `id` is taken. */
 export async function insertRoute(
   executor: Executor,
-  values: Pick<BusRouteRow, "id" | "eventId" | "name">
-): Promise<BusRouteRow> {
-  const [route] = await executor.insert(busRoutes).values(values).onConflictDoNothing().returning();
-  return route ?? requireRoute(executor, values.id);
+  values: typeof busRoutes.$inferInsert & { id: string }
+): Promise<boolean> {
+  const { rowCount } = await executor.insert(busRoutes).values(values).onConflictDoNothing();
+  return rowCount === 1;
 }
 
 export async function updateRouteRow(

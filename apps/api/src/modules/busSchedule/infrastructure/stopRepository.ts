@@ -1,8 +1,8 @@
 import type { BusStop } from "@rueda/shared/schemas/bus";
-import { eq } from "drizzle-orm";
+import { eq, inArray } from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
-import type { Executor } from "../../../database/connection.ts";
+import type { Executor, Transaction } from "../../../database/connection.ts";
 import { busStops } from "./tables.ts";
 
 export function selectStops(executor: Executor, eventId: string): Promise<BusStop[]> {
@@ -21,6 +21,16 @@ export async function requireStop(executor: Executor, stopId: string): Promise<B
   const [stop] = await executor.select().from(busStops).where(eq(busStops.id, stopId));
   if (!stop) throw createNotFoundError("bus stop", stopId);
   return stop;
+}
+
+/** Waits for the sales that board at the stops, and blocks new ones until the transaction ends. */
+export async function lockStops(transaction: Transaction, stopIds: string[]): Promise<void> {
+  await transaction
+    .select()
+    .from(busStops)
+    .where(inArray(busStops.id, stopIds))
+    .orderBy(busStops.id)
+    .for("update");
 }
 
 /** Returns the stored stop when `id` exists. */
