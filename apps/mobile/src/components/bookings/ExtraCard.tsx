@@ -1,4 +1,5 @@
 import { MAX_EXTRA_QUANTITY } from "@rueda/shared/limits";
+import { getExtraStock } from "@rueda/shared/rules/availability";
 import type { ExtraSelection } from "@rueda/shared/schemas/bookings";
 import type { Extra } from "@rueda/shared/schemas/events";
 import { sumBy } from "es-toolkit";
@@ -29,6 +30,8 @@ export function ExtraCard({ extra, selections, onQuantityChange }: ExtraCardProp
   const hasSizes = extra.sizes.length > 0;
   const getQuantity = (size: string | null) =>
     selections.find((selection) => (selection.size ?? null) === size)?.qty ?? 0;
+  const getMaxQuantity = (size: string | null) =>
+    Math.min(MAX_EXTRA_QUANTITY, getExtraStock(extra, size), getQuantity(size) + remainingStock);
   const getLabel = (size: string | null) =>
     size ? t("extraWithSize", { name: extra.name, size }) : extra.name;
   const selectedSizes = extra.sizes.filter((size) => getQuantity(size) > 0);
@@ -37,7 +40,7 @@ export function ExtraCard({ extra, selections, onQuantityChange }: ExtraCardProp
     <Stepper
       label={getLabel(size)}
       value={getQuantity(size)}
-      max={Math.min(MAX_EXTRA_QUANTITY, getQuantity(size) + remainingStock)}
+      max={getMaxQuantity(size)}
       onChange={(qty) => onQuantityChange(size, qty)}
     />
   );
@@ -63,7 +66,7 @@ export function ExtraCard({ extra, selections, onQuantityChange }: ExtraCardProp
                 label={size}
                 accessibilityLabel={getLabel(size)}
                 isSelected={isSelected}
-                isDisabled={!isSelected && remainingStock <= 0}
+                isDisabled={!isSelected && getMaxQuantity(size) <= 0}
                 onPress={() => onQuantityChange(size, isSelected ? 0 : 1)}
               />
             );

@@ -5,7 +5,7 @@ import { Stack } from "../ui/Stack";
 import { ExtraCard } from "./ExtraCard";
 
 interface ExtrasPickerProps {
-  /** Each extra's `stock` limits its total quantity across sizes. */
+  /** Each extra's `stock` limits its total quantity across sizes, and `sizeStocks` that of each size. */
   extras: Extra[];
   selections: ExtraSelection[];
   onChange: (selections: ExtraSelection[]) => void;

@@ -5,6 +5,7 @@ import BedSingle from "lucide-react-native/icons/bed-single";
 import Ticket from "lucide-react-native/icons/ticket";
 import { useTranslation } from "react-i18next";
 
+import { useOptionFormatter } from "../../hooks/bookings/useOptionFormatter";
 import { useFormatters } from "../../i18n/useFormatters";
 import { AvailabilityBadge } from "../events/AvailabilityBadge";
 import { Card } from "../ui/Card";
@@ -13,18 +14,28 @@ import { Row } from "../ui/Row";
 import { SelectionMark } from "../ui/SelectionMark";
 import { Stack } from "../ui/Stack";
 import { Text } from "../ui/Text";
+import { PriceStepHint } from "./PriceStepHint";
 
 export const roomTypeIcons = { single: BedSingle, shared_double: BedDouble, pass: Ticket };
 
-interface RoomOptionPickerProps {
+export interface RoomOptionPickerProps {
   roomOptions: RoomOption[];
   selectedId: string | undefined;
   onChange: (roomOptionId: string) => void;
+  /** The event's time zone. With it, an option announces its next price step. */
+  timeZone?: string;
 }
 
-export function RoomOptionPicker({ roomOptions, selectedId, onChange }: RoomOptionPickerProps) {
-  const { t } = useTranslation("events");
+export function RoomOptionPicker({ roomOptions, selectedId, onChange, timeZone }: RoomOptionPickerProps) {
+  const { t } = useTranslation(["booking", "events"]);
   const { formatPrice } = useFormatters();
+  const formatOptionName = useOptionFormatter();
+
+  function getDescription({ description, type, bedsPerRoom }: RoomOption) {
+    if (description) return description;
+    if (type === "shared_double" && bedsPerRoom > 2) return t("options.sharedRoom", { bedsPerRoom });
+    return t(`events:roomDescriptions.${type}`);
+  }
 
   return (
     <Stack gap="sm" role="radiogroup">
@@ -47,11 +58,16 @@ export function RoomOptionPicker({ roomOptions, selectedId, onChange }: RoomOpti
                 <Row align="flex-start">
                   <Stack gap="none" flex>
                     <Text variant="bodyStrong" color={color}>
-                      {t(`roomTypes.${option.type}`)}
+                      {formatOptionName(option)}
                     </Text>
                     <Text variant="caption" color="textMuted">
-                      {t(`roomDescriptions.${option.type}`)}
+                      {getDescription(option)}
                     </Text>
+                    {option.saleStatus !== "on_sale" && (
+                      <Text variant="label" color="info">
+                        {t(`options.saleStatuses.${option.saleStatus}`)}
+                      </Text>
+                    )}
                   </Stack>
                   {!isFull && <SelectionMark isSelected={isSelected} />}
                 </Row>
@@ -61,6 +77,7 @@ export function RoomOptionPicker({ roomOptions, selectedId, onChange }: RoomOpti
                   </Text>
                   <AvailabilityBadge remainingCapacity={remainingCapacity} />
                 </Row>
+                {timeZone !== undefined && !isFull && <PriceStepHint option={option} timeZone={timeZone} />}
               </Stack>
             </Row>
           </Card>

@@ -1,10 +1,10 @@
 import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 
-import { useGetMyBookingsQuery } from "../../api/bookingsApi";
+import { useOwnBookingsQuery } from "./useOwnBookingsQuery";
 
 /** The user's pending, confirmed or paid booking for `eventId`. There is at most one. */
 export function useActiveBooking(eventId: string) {
-  return useGetMyBookingsQuery().data?.find(
+  return useOwnBookingsQuery().data?.find(
     (booking) => booking.eventId === eventId && isBookingActive(booking)
   );
 }

@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next";
 
 import { useAddExtrasMutation } from "../../api/bookingChangesApi";
 import { ExtrasPicker } from "../../components/bookings/ExtrasPicker";
+import { listEligibleExtras } from "../../components/bookings/listEligibleExtras";
 import { priceExtraSelections } from "../../components/bookings/priceExtraSelections";
 import { Button } from "../../components/ui/Button";
 import { DetailRow } from "../../components/ui/DetailRow";
@@ -28,7 +29,8 @@ export function AddExtrasForm({ booking, event }: { booking: Booking; event: Eve
   const [addExtras, { error }] = useAddExtrasMutation();
   const orderId = useRequestId();
   const [selections, setSelections] = useState<ExtraSelection[]>([]);
-  const addedExtras = priceExtraSelections(selections, event.extras);
+  const extras = listEligibleExtras(event.extras, booking.roomType);
+  const addedExtras = priceExtraSelections(selections, extras);
   const { totalCents } = calculateBookingPrice({ ...booking, extras: [...booking.extras, ...addedExtras] });
   const addedCents = totalCents - booking.totalCents;
 
@@ -57,11 +59,11 @@ export function AddExtrasForm({ booking, event }: { booking: Booking; event: Eve
   );
 
   return (
-    <Screen title={t("extras.title")} subtitle={event.name} footer={event.extras.length > 0 && footer}>
-      {event.extras.length > 0 ? (
-        <ExtrasPicker extras={event.extras} selections={selections} onChange={setSelections} />
+    <Screen title={t("extras.title")} subtitle={event.name} footer={extras.length > 0 && footer}>
+      {extras.length > 0 ? (
+        <ExtrasPicker extras={extras} selections={selections} onChange={setSelections} />
       ) : (
-        <EmptyState icon={Shirt} title={t("extras.empty")} />
+        <EmptyState icon={Shirt} title={t(event.extras.length > 0 ? "extras.requireBed" : "extras.empty")} />
       )}
     </Screen>
   );

@@ -20,6 +20,9 @@ export function buildPriceQuote(event: EventDetail, values: BookingFormValues, n
   return {
     ...price,
     roomType: roomOption.type,
+    roomOptionName: roomOption.name,
+    busSeats: [],
+    discountCode: null,
     extras,
     instalments: buildInstalmentSchedule({
       totalCents: price.totalCents,

@@ -7,6 +7,7 @@ import { Badge } from "../../components/ui/Badge";
 import { Card } from "../../components/ui/Card";
 import { Stack } from "../../components/ui/Stack";
 import { Text } from "../../components/ui/Text";
+import { useOptionFormatter } from "../../hooks/bookings/useOptionFormatter";
 import { useFormatters } from "../../i18n/useFormatters";
 import { createStyles } from "../../theme/createStyles";
 import { brandColors, spacing } from "../../theme/tokens";
@@ -14,8 +15,9 @@ import { QrCode } from "./QrCode";
 import { useMaximumBrightness } from "./useMaximumBrightness";
 
 export function EntryPass({ booking }: { booking: Booking }) {
-  const { t } = useTranslation(["entry", "events"]);
+  const { t } = useTranslation("entry");
   const { formatDateRange, formatDayTime } = useFormatters();
+  const formatOptionName = useOptionFormatter();
   const { width, height } = useWindowDimensions();
   const styles = useStyles();
   useMaximumBrightness();
@@ -42,7 +44,7 @@ export function EntryPass({ booking }: { booking: Booking }) {
             {booking.attendeeName}
           </Text>
           <Text color="textMuted" align="center">
-            {`${t(`events:roomTypes.${booking.roomType}`)} · ${booking.reference}`}
+            {`${formatOptionName(booking)} · ${booking.reference}`}
           </Text>
           {checkedInAt !== null && (
             <Badge
