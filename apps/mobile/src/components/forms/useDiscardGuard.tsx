@@ -7,12 +7,16 @@ import { ConfirmSheet } from "../sheets/ConfirmSheet";
 /**
  * Asks for confirmation before the screen is removed while `isDirty` is true.
  * Render `discardSheet`, and call `disableGuard` before navigating away after a successful save.
+ * While `onBack` is defined, the back button and gesture call it instead, for a form with steps.
  */
-export function useDiscardGuard(isDirty: boolean) {
+export function useDiscardGuard(isDirty: boolean, onBack?: () => void) {
   const { t } = useTranslation();
   const [isEnabled, setIsEnabled] = useState(true);
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void }>();
-  const disablePrevention = usePreventRemove(isDirty && isEnabled, setBlockedNavigation);
+  const disablePrevention = usePreventRemove((isDirty || onBack !== undefined) && isEnabled, (navigation) => {
+    if (onBack && ["GO_BACK", "POP"].includes(navigation.data.action.type)) onBack();
+    else setBlockedNavigation(navigation);
+  });
 
   function disableGuard() {
     setIsEnabled(false);
