@@ -1,7 +1,7 @@
 import { compact, groupBy, sumBy, union } from "es-toolkit";
 
 import type { Booking, BookingExtra, ExtraSelection } from "../schemas/bookings.ts";
-import type { Event, Extra } from "../schemas/events.ts";
+import type { Event, Extra, RoomOption } from "../schemas/events.ts";
 import { getExtraStock } from "./availability.ts";
 import { getNetPaidCents } from "./bookingBalance.ts";
 import {
@@ -73,6 +73,14 @@ export function calculateBookingChange(booking: ChangeableBooking, change: Price
     instalmentPlan: { parts, changedDate: today, netPaidCents },
     instalments: deriveInstalments(parts, totalCents)
   };
+}
+
+/** A booking that returns to an option gets its price back, such as an early or an agreed one. */
+export function getRoomPriceAfterChange(
+  booking: Pick<Booking, "roomOptionId" | "roomPriceCents" | "earlierRoomPrices">,
+  { id, priceCents }: Pick<RoomOption, "id" | "priceCents">
+): number {
+  return id === booking.roomOptionId ? booking.roomPriceCents : (booking.earlierRoomPrices[id] ?? priceCents);
 }
 
 /** The dates to which staff can move the instalment at `index`. */

@@ -88,6 +88,8 @@ export const bookingSchema = z.object({
   roomOptionName: z.string().nullable(),
   /** The option's price at the time of sale, or the agreed price. */
   roomPriceCents: z.int(),
+  /** The `roomPriceCents` of each option that the booking had before, by option id. */
+  earlierRoomPrices: z.record(z.string(), z.int()),
   roommateName: z.string().nullable(),
   extras: z.array(bookingExtraSchema),
   busSeats: z.array(busSeatSchema),

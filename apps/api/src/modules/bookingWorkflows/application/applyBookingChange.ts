@@ -1,5 +1,5 @@
 import { getNetPaidCents } from "@rueda/shared/rules/bookingBalance";
-import { calculateBookingChange } from "@rueda/shared/rules/bookingChanges";
+import { calculateBookingChange, getRoomPriceAfterChange } from "@rueda/shared/rules/bookingChanges";
 import { calculateExtrasCents, calculateSeatsCents } from "@rueda/shared/rules/bookingPrice";
 import { getLocalDate } from "@rueda/shared/rules/eventTime";
 import type { BookingAction, BookingExtra } from "@rueda/shared/schemas/bookings";
@@ -69,9 +69,10 @@ export async function applyBookingChange(
   const event = await requireEvent(transaction, booking.eventId);
   const storedInstalments = await listInstalments(transaction, [booking.id]);
 
+  const roomPriceCents = roomOption && getRoomPriceAfterChange(booking, roomOption);
   const { price, instalmentPlan, instalments } = calculateBookingChange(
     { ...booking, event, extras: soldExtras, busSeats: soldSeats, instalments: storedInstalments },
-    { roomPriceCents: roomOption?.priceCents, extras, busSeats, discountCents, changedBy },
+    { roomPriceCents, extras, busSeats, discountCents, changedBy },
     getLocalDate(now, event.timeZone)
   );
   requireDiscountWithinSubtotal(discountCents ?? 0, price.totalCents + price.discountCents);
@@ -81,7 +82,7 @@ export async function applyBookingChange(
   const recordChange = (action: BookingAction, amountCents: number) =>
     recordBookingHistory(transaction, { bookingId: booking.id, action, actorId, amountCents, note }, now);
   if (roomOption) {
-    await recordChange("room_changed", roomOption.priceCents);
+    await recordChange("room_changed", price.roomPriceCents);
     await releaseRoomAssignment(transaction, dependencies, booking, actorId);
   }
   if (extras) {
@@ -99,6 +100,7 @@ export async function applyBookingChange(
   const roomChanges = roomOption && {
     roomOptionId: roomOption.id,
     roomType: roomOption.type,
+    earlierRoomPrices: { ...booking.earlierRoomPrices, [booking.roomOptionId]: booking.roomPriceCents },
     roommateName: roomOption.type === "shared_double" ? booking.roommateName : null
   };
   const changedBooking = await recalculateBooking(

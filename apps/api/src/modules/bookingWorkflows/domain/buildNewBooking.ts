@@ -16,6 +16,7 @@ const initialState = {
   pendingPaymentId: null,
   pendingPaymentCents: 0,
   paymentReportedAt: null,
+  earlierRoomPrices: {},
   instalmentPlan: null,
   checkedInAt: null,
   cancellationRequestedAt: null,

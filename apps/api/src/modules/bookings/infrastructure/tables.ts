@@ -50,6 +50,7 @@ export const bookings = pgTable(
       .references(() => roomOptions.id),
     roomType: text({ enum: roomTypes }).notNull(),
     roomPriceCents: integer().notNull(),
+    earlierRoomPrices: jsonb().$type<Record<string, number>>().notNull().default({}),
     roommateName: text(),
     discountCodeId: uuid().references(() => discountCodes.id),
     discountCode: jsonb().$type<DiscountTerms>(),

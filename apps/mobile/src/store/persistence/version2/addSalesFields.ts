@@ -40,6 +40,7 @@ function upgradeBooking(booking: StoredBooking) {
     origin: "self",
     bookedBy: null,
     roomOptionName: null,
+    earlierRoomPrices: {},
     busSeats: [],
     discountCode: null,
     codeDiscountCents: 0,

@@ -1,0 +1,1 @@
+ALTER TABLE "bookings" ADD COLUMN "earlier_room_prices" jsonb DEFAULT '{}'::jsonb NOT NULL;
