@@ -2,27 +2,9 @@ import Ban from "lucide-react-native/icons/ban";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useDeviceServices } from "../../device/DeviceServicesProvider";
-import { useToast } from "../../hooks/useToast";
 import type { ChatMessage } from "../../store/chat/outboxSlice";
-import { createStyles } from "../../theme/createStyles";
 import { IconLabel } from "../ui/IconLabel";
-import { Text } from "../ui/Text";
-
-/** Captures a web address without its trailing punctuation, so `split` returns links at odd indexes. */
-const LINK_PATTERN = /(https?:\/\/\S*[^\s.,;:!?)"'»”])/i;
-
-function Link({ url }: { url: string }) {
-  const { links } = useDeviceServices();
-  const { showError } = useToast();
-  const styles = useStyles();
-
-  return (
-    <Text role="link" color="info" onPress={() => links.openUrl(url).catch(showError)} style={styles.link}>
-      {url}
-    </Text>
-  );
-}
+import { LinkedText } from "../ui/LinkedText";
 
 interface MessageTextProps {
   message: ChatMessage;
@@ -42,13 +24,8 @@ export function MessageText({ message: { text, deletedAt }, trailingWidth }: Mes
   if (!text) return null;
 
   return (
-    <Text>
-      {text
-        .split(LINK_PATTERN)
-        .map((part, index) => (index % 2 === 1 ? <Link key={index} url={part} /> : part))}
+    <LinkedText text={text}>
       <View style={{ width: trailingWidth, height: 1 }} />
-    </Text>
+    </LinkedText>
   );
 }
-
-const useStyles = createStyles(() => ({ link: { textDecorationLine: "underline" } }));
