@@ -119,7 +119,10 @@ test("does not limit /health", async (testContext) => {
 });
 
 test("ignores X-Forwarded-For from an untrusted peer", async (testContext) => {
-  const url = await startLimitedApi(testContext, { ADDRESS_REQUESTS_PER_MINUTE: "1" });
+  const url = await startLimitedApi(testContext, {
+    ADDRESS_REQUESTS_PER_MINUTE: "1",
+    TRUSTED_PROXIES: "192.0.2.200"
+  });
 
   assert.deepEqual(await countStatuses(3, (index) => fetchConfig(url, `192.0.2.${index}`)), {
     200: 1,
