@@ -19,7 +19,9 @@ function sendQuery(request: ApiRequest, { signal, forced }: BaseQueryApi): AppTh
   return async (dispatch, getState) => {
     if (selectAccessToken(getState()) && !selectChangeCursor(getState())) {
       const cursorResult = await dispatch(fetchFirstCursor());
-      if (cursorResult.error || signal.aborted) return cursorResult;
+      if (cursorResult.error) return cursorResult;
+      if (signal.aborted)
+        return { error: { code: "OFFLINE", message: `Request to ${request.url} was aborted` } };
     }
     const emptyResult = forced ? undefined : findEmptyResult(request.url, getState().changes.emptyTags);
     return emptyResult ?? dispatch(sendAuthorizedRequest(request, signal));
