@@ -28,7 +28,8 @@ const moduleTiers = [
     "eventWorkflows",
     "photoCleanup",
     "reports"
-  ]
+  ],
+  ["eventPages"]
 ];
 
 const tierPolicies = moduleTiers.slice(1).map((names, index) => ({

@@ -18,6 +18,12 @@ export const devSettings: Settings = {
   organiserTaxId: "B12345674",
   termsUrl: "https://rueda.test/terms",
   privacyUrl: "https://rueda.test/privacy",
+  iosApp: { appId: "A1B2C3D4E5.app.rueda.mobile", storeUrl: "https://rueda.test/app-store" },
+  androidApp: {
+    appId: "app.rueda.mobile",
+    certificateFingerprints: [Array(32).fill("AB").join(":")],
+    storeUrl: "https://rueda.test/google-play"
+  },
   trustedProxies: [],
   accountRequestsPerMinute: RATE_LIMIT,
   maxUnpaidBookingsPerAddress: 50,

@@ -26,6 +26,7 @@ function completeRouteSchema({ schema = {}, config }: RouteOptions): FastifySche
   return {
     ...schema,
     ...(config?.access === "public" && { security: [] }),
+    ...(config?.access === "optional" && { description: "Also answers without an access token." }),
     ...(config?.access === "staff" && { description: "Staff only." }),
     ...(schema.consumes && { body: z.object({ file: z.file() }) }),
     response: Object.assign({ "4xx": errorSchema }, schema.response ?? undescribedResponse)

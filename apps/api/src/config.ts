@@ -13,6 +13,9 @@ export interface Settings {
   organiserTaxId: string;
   termsUrl: string;
   privacyUrl: string;
+  /** The published apps that open event links. */
+  iosApp?: { appId: string; storeUrl?: string };
+  androidApp?: { appId: string; certificateFingerprints: string[]; storeUrl?: string };
   /** The peers whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string[];
   accountRequestsPerMinute: number;
@@ -50,12 +53,15 @@ export function loadDatabaseUrl(): string {
 
 export function loadConfig(environment: Environment = process.env) {
   const variables = unsetEmptyVariables(environment);
-  const { server, hyperswitch, gorush, smtp, libreTranslate } = parseConfig(environmentSchema, {
-    server: variables,
-    ...mapValues(adapterVariableSchemas, ({ shape }) =>
-      Object.keys(shape).some((name) => variables[name]) ? variables : undefined
-    )
-  });
+  const { server, hyperswitch, gorush, smtp, libreTranslate, iosApp, androidApp } = parseConfig(
+    environmentSchema,
+    {
+      server: variables,
+      ...mapValues(adapterVariableSchemas, ({ shape }) =>
+        Object.keys(shape).some((name) => variables[name]) ? variables : undefined
+      )
+    }
+  );
 
   const settings: Settings = {
     publicUrl: server.PUBLIC_URL,
@@ -64,6 +70,12 @@ export function loadConfig(environment: Environment = process.env) {
     organiserTaxId: server.ORGANISER_TAX_ID,
     termsUrl: server.TERMS_URL,
     privacyUrl: server.PRIVACY_URL,
+    iosApp: iosApp && { appId: iosApp.IOS_APP_ID, storeUrl: iosApp.IOS_STORE_URL },
+    androidApp: androidApp && {
+      appId: androidApp.ANDROID_APP_ID,
+      certificateFingerprints: androidApp.ANDROID_CERTIFICATE_FINGERPRINTS,
+      storeUrl: androidApp.ANDROID_STORE_URL
+    },
     trustedProxies: server.TRUSTED_PROXIES,
     accountRequestsPerMinute: server.ACCOUNT_REQUESTS_PER_MINUTE,
     maxUnpaidBookingsPerAddress: server.MAX_UNPAID_BOOKINGS_PER_ADDRESS,

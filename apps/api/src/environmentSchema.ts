@@ -33,6 +33,14 @@ const addressListSchema = z
     "must be IP addresses or CIDR ranges other than /0, separated by commas"
   );
 
+const fingerprintListSchema = z
+  .string()
+  .transform((list) => list.split(",").map((fingerprint) => fingerprint.trim().toUpperCase()))
+  .refine(
+    (fingerprints) => fingerprints.every((fingerprint) => /^[\dA-F]{2}(:[\dA-F]{2}){31}$/.test(fingerprint)),
+    "must be SHA-256 fingerprints of 32 bytes such as 14:6D:…:E5, separated by commas"
+  );
+
 export const databaseVariablesSchema = z.object({ DATABASE_URL: createUrlSchema("postgres", "postgresql") });
 
 export const serverVariablesSchema = databaseVariablesSchema.extend({
@@ -53,7 +61,7 @@ export const serverVariablesSchema = databaseVariablesSchema.extend({
   PHOTO_UPLOADS_PER_HOUR: limitSchema.default(60)
 });
 
-/** An adapter is configured once any of its variables is set. */
+/** An adapter, or the links to one platform's app, is configured once any of its variables is set. */
 export const adapterVariableSchemas = {
   hyperswitch: z.object({
     HYPERSWITCH_URL: baseUrlSchema,
@@ -69,6 +77,20 @@ export const adapterVariableSchemas = {
   libreTranslate: z.object({
     LIBRETRANSLATE_URL: baseUrlSchema,
     LIBRETRANSLATE_API_KEY: z.string().optional()
+  }),
+  iosApp: z.object({
+    IOS_APP_ID: z
+      .string()
+      .regex(
+        /^[\dA-Z]{10}(\.[\w-]+)+$/,
+        "must be the team id and the bundle id, such as A1B2C3D4E5.app.rueda.mobile"
+      ),
+    IOS_STORE_URL: webUrlSchema.optional()
+  }),
+  androidApp: z.object({
+    ANDROID_APP_ID: z.string().regex(/^\w+(\.\w+)+$/, "must be a package name, such as app.rueda.mobile"),
+    ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintListSchema,
+    ANDROID_STORE_URL: webUrlSchema.optional()
   })
 };
 

@@ -8,11 +8,13 @@ import type { App } from "./routing.ts";
 
 declare module "fastify" {
   interface FastifyContextConfig {
-    access?: "public" | "staff";
+    access?: "public" | "optional" | "staff";
   }
   interface FastifyRequest {
     /** Unset on a public route until it calls `app.authenticateRequest`. */
     user: User;
+    /** `user`, on a route with `optionalAccess`. Undefined when the request has no token. */
+    readonly optionalUser: User | undefined;
     authSessionId: string;
   }
   interface FastifyInstance {
@@ -22,6 +24,11 @@ declare module "fastify" {
 
 export function registerAuthentication(app: App, dependencies: Dependencies): void {
   app.decorateRequest("user");
+  app.decorateRequest("optionalUser", {
+    getter() {
+      return this.user;
+    }
+  });
   app.decorateRequest("authSessionId", "");
 
   app.decorate("authenticateRequest", async (request: FastifyRequest) => {
@@ -35,6 +42,8 @@ export function registerAuthentication(app: App, dependencies: Dependencies): vo
   app.addHook("onRequest", async (request) => {
     const { access } = request.routeOptions.config;
     if (access === "public" || request.is404 || request.method === "OPTIONS") return;
+    // An expired token is still refused, so that the app refreshes it instead of showing the signed-out view.
+    if (access === "optional" && request.headers.authorization === undefined) return;
 
     const user = await app.authenticateRequest(request);
     if (access === "staff" && user.role !== "staff") {

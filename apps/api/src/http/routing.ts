@@ -15,6 +15,7 @@ export type App = FastifyInstance<
 // Values for a route's `config`. A route without one requires a signed-in user.
 export const publicAccess = { access: "public" } as const;
 export const unlimitedPublicAccess = { ...publicAccess, rateLimit: false } as const;
+export const optionalAccess = { access: "optional" } as const;
 export const priorityAccess = { hasPriority: true } as const;
 export const staffAccess = { access: "staff" } as const;
 

@@ -8,50 +8,63 @@ import type { Settings } from "../config.ts";
 import { layoutTexts } from "./layoutTexts.ts";
 import { renderTemplate } from "./renderTemplate.ts";
 
-const stylesheet = readFileSync(new URL("assets/page.css", import.meta.url), "utf8");
-
-/** Allows no script, and no style but the layout's own. */
-const contentSecurityPolicy = [
-  "default-src 'none'",
-  `style-src 'sha256-${hash("sha256", stylesheet, "base64")}'`,
-  "font-src 'self'",
-  "img-src 'self'",
-  "form-action 'self'",
-  "base-uri 'none'",
-  "frame-ancestors 'none'"
-].join("; ");
-
-interface Page {
+export interface Page {
   templateName: string;
   language: Language;
   title: string;
   /** The template's `it`. */
   values: object;
+  /** From `readStylesheet`. It follows the layout's stylesheet. */
+  stylesheet?: string;
+  /** Open Graph properties, by their names without `og:`. */
+  openGraph?: Record<string, string>;
+  /** The query parameters that the language links keep. */
+  queryParameters?: Record<string, string>;
 }
 
-/** Sends a template inside the layout of every public page. */
-export function sendPage(
-  reply: FastifyReply,
-  { organiserName, termsUrl, privacyUrl }: Settings,
-  { templateName, language, title, values }: Page
-): FastifyReply {
-  const content = renderTemplate(templateName, values);
-  const html = renderTemplate("layout", {
-    language,
-    title,
-    content,
-    stylesheet,
+export function readStylesheet(fileName: string): string {
+  return readFileSync(new URL(`assets/${fileName}`, import.meta.url), "utf8");
+}
+
+const layoutStylesheet = readStylesheet("page.css");
+
+function getStylesheet({ stylesheet = "" }: Page): string {
+  return layoutStylesheet + stylesheet;
+}
+
+/** Allows no script, and no style but the page's own. */
+function buildContentSecurityPolicy(page: Page): string {
+  return [
+    "default-src 'none'",
+    `style-src 'sha256-${hash("sha256", getStylesheet(page), "base64")}'`,
+    "font-src 'self'",
+    "img-src 'self'",
+    "form-action 'self'",
+    "base-uri 'none'",
+    "frame-ancestors 'none'"
+  ].join("; ");
+}
+
+/** Renders a template inside the layout of every public page. */
+export function renderPage({ organiserName, termsUrl, privacyUrl }: Settings, page: Page): string {
+  return renderTemplate("layout", {
+    ...page,
+    content: renderTemplate(page.templateName, page.values),
+    stylesheet: getStylesheet(page),
     layoutTexts,
     organiserName,
     termsUrl,
     privacyUrl
   });
+}
+
+export function sendPage(reply: FastifyReply, settings: Settings, page: Page): FastifyReply {
   return reply
     .type("text/html; charset=utf-8")
     .headers({
-      "content-security-policy": contentSecurityPolicy,
-      "content-language": language,
+      "content-security-policy": buildContentSecurityPolicy(page),
+      "content-language": page.language,
       vary: "accept-language"
     })
-    .send(html);
+    .send(renderPage(settings, page));
 }

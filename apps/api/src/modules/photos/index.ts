@@ -5,6 +5,7 @@ export {
   copyPhoto,
   deletePhoto,
   deleteUnreferencedPhotos,
-  deleteUserPhotos
+  deleteUserPhotos,
+  findPhoto
 } from "./infrastructure/photoRepository.ts";
 export { photos } from "./infrastructure/tables.ts";
