@@ -5,6 +5,8 @@ import { useAppDispatch, useAppSelector } from "../hooks/useAppStore";
 import { selectAuthStatus } from "../store/accounts/authSlice";
 import { pendingPathChanged } from "../store/navigation/pendingPathSlice";
 
+const homePaths = { restoring: "/sign-in", signedOut: "/sign-in", locked: "/unlock", signedIn: "/" } as const;
+
 /** The body of a link's route: it opens `path` at once, or after the sign-in, sign-up or unlock. */
 export function RedirectAfterSignIn({ path }: { path: Extract<Href, string> }) {
   const router = useRouter();
@@ -12,9 +14,10 @@ export function RedirectAfterSignIn({ path }: { path: Extract<Href, string> }) {
   const status = useAppSelector(selectAuthStatus);
 
   const followLink = useEffectEvent(() => {
-    if (status === "signedIn") return router.replace(path, { withAnchor: true });
+    // Replacing this route in a running app would mount a second signed-in layout.
+    if (router.canGoBack()) router.back();
+    else router.replace(homePaths[status]);
     dispatch(pendingPathChanged(path));
-    router.dismissTo(status === "locked" ? "/unlock" : "/sign-in");
   });
   useEffect(() => followLink(), []);
 

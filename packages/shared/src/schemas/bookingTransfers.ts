@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { loginRequestSchema } from "./accounts.ts";
+import { acceptedConditionsField } from "./bookings.ts";
 import { roomTypeSchema } from "./events.ts";
 import { idSchema, instantSchema } from "./fields.ts";
 import { expectedOutstandingField } from "./preconditions.ts";
@@ -22,7 +23,10 @@ export const transferSchema = z.object({
   bookingId: idSchema,
   eventId: idSchema,
   eventName: z.string(),
+  /** The event's booking conditions, which the recipient must accept. */
+  conditions: z.string().nullable(),
   roomType: roomTypeSchema,
+  roomOptionName: z.string().nullable(),
   /** What the recipient takes over. */
   outstandingCents: z.int(),
   /** Owed to the sender. Staff can approve only when it is 0. */
@@ -43,6 +47,7 @@ export type OfferTransferRequest = z.infer<typeof offerTransferRequestSchema>;
 /** The recipient accepts or declines, the sender withdraws, and staff approve or reject. */
 export const updateTransferRequestSchema = z.object({
   state: transferStateSchema.exclude(["offered"]),
-  ...expectedOutstandingField
+  ...expectedOutstandingField,
+  ...acceptedConditionsField
 });
 export type UpdateTransferRequest = z.infer<typeof updateTransferRequestSchema>;

@@ -29,6 +29,7 @@ export { users } from "./infrastructure/tables.ts";
 export { isAccessTokenValid } from "./infrastructure/tokens.ts";
 export {
   insertUnregisteredUsers,
+  updateUnregisteredUser,
   type NewUnregisteredUser
 } from "./infrastructure/unregisteredUserRepository.ts";
 export {
@@ -36,6 +37,7 @@ export {
   findUser,
   findUserByEmail,
   listIncompleteDeletions,
+  listStaffIds,
   listUsersByIds,
   lockActiveUser,
   lockRoles,

@@ -4,8 +4,10 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { useUpdateTransferMutation } from "../../api/bookingTransfersApi";
+import { useConditionsAcceptance } from "../../hooks/bookings/useConditionsAcceptance";
 import { useSheet } from "../../hooks/sheets/useSheet";
 import { useToast } from "../../hooks/useToast";
+import { ConditionsAcceptance } from "../bookings/ConditionsAcceptance";
 import { ConfirmSheet } from "../sheets/ConfirmSheet";
 import { Button } from "../ui/Button";
 
@@ -33,6 +35,8 @@ export function TransferActionButton({ transfer, state }: TransferActionButtonPr
   const [updateTransfer] = useUpdateTransferMutation();
   const isSubmitted = useRef(false);
   const [expectedOutstandingCents, setExpectedOutstandingCents] = useState<number>();
+  const conditions = state === "accepted" ? transfer.conditions : null;
+  const { acceptedConditions, isAcceptanceMissing, acceptanceProps } = useConditionsAcceptance(conditions);
   const isDestructive = state !== "accepted" && state !== "approved";
 
   // A refetch unmounts the card of a transfer that another user has closed, and this sheet with it.
@@ -49,8 +53,15 @@ export function TransferActionButton({ transfer, state }: TransferActionButtonPr
 
   /** Shows the outcome in a toast, which outlives the card. */
   async function submitState() {
+    // A rejection keeps the sheet open.
+    if (isAcceptanceMissing) return Promise.reject({ code: "CONDITIONS_NOT_ACCEPTED" });
     isSubmitted.current = true;
-    const { error } = await updateTransfer({ transferId: transfer.id, state, expectedOutstandingCents });
+    const { error } = await updateTransfer({
+      transferId: transfer.id,
+      state,
+      expectedOutstandingCents,
+      acceptedConditions
+    });
     if (error) showError(refineError(error));
     else showToast(t(`transfer.outcomes.${isDestructive ? "ended" : state}`));
   }
@@ -73,7 +84,9 @@ export function TransferActionButton({ transfer, state }: TransferActionButtonPr
         isDestructive={isDestructive}
         onConfirm={submitState}
         {...sheetProps}
-      />
+      >
+        {conditions ? <ConditionsAcceptance conditions={conditions} {...acceptanceProps} /> : null}
+      </ConfirmSheet>
     </>
   );
 }

@@ -42,7 +42,7 @@ export function TransferCard({ transfer, viewer }: TransferCardProps) {
           <Text
             variant="caption"
             color="textMuted"
-          >{`${transfer.eventName} · ${t(`events:roomTypes.${transfer.roomType}`)}`}</Text>
+          >{`${transfer.eventName} · ${transfer.roomOptionName ?? t(`events:roomTypes.${transfer.roomType}`)}`}</Text>
         </Stack>
       </Row>
       {viewer !== "sender" && <DetailRow label={t("transfer.from")} value={transfer.fromName} />}

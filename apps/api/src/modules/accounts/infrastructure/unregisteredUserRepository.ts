@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import type { AttendeeDetails } from "@rueda/shared/schemas/accounts";
+import { and, eq } from "drizzle-orm";
 import { chunk } from "es-toolkit";
 
 import type { Transaction } from "../../../database/connection.ts";
@@ -31,4 +32,23 @@ export async function insertUnregisteredUsers(
   }));
   for (const batch of chunk(rows, INSERT_BATCH_SIZE)) await transaction.insert(users).values(batch);
   return rows.map((row) => row.id);
+}
+
+/** An undefined value is left unchanged, and null clears it. The lock of the user's booking must be held. */
+export async function updateUnregisteredUser(
+  transaction: Transaction,
+  userId: string,
+  { name, phone, email, city, language }: Partial<AttendeeDetails>
+): Promise<void> {
+  await transaction
+    .update(users)
+    .set({
+      name,
+      searchVector: name === undefined ? users.searchVector : buildSearchVector(name),
+      phone: phone === null ? "" : phone,
+      contactEmail: email,
+      city: city === "" ? null : city,
+      language
+    })
+    .where(and(eq(users.id, userId), eq(users.isRegistered, false)));
 }

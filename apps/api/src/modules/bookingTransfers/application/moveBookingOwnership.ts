@@ -3,18 +3,14 @@ import type { Transaction } from "../../../database/connection.ts";
 import { isUniqueViolation } from "../../../database/rows.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { publishAccessChange } from "../../../realtime/signals.ts";
-import {
-  findActiveBooking,
-  generateQrToken,
-  requireActiveStatus,
-  updateBooking,
-  type BookingRow
-} from "../../bookings/index.ts";
+import { updateUnregisteredUser } from "../../accounts/index.ts";
+import { findActiveBooking, requireActiveStatus, type BookingRow } from "../../bookings/index.ts";
 import { recordReplacedCode } from "../../checkIn/index.ts";
 import { deleteLocationShare } from "../../locations/index.ts";
 import { requireNoPendingPayment } from "../../payments/index.ts";
 import { releaseRoomAssignment } from "../../roomAssignments/index.ts";
-import { findUserWaitlistRow, removeWaitlistEntry } from "../../waitlist/index.ts";
+import type { StoredTransfer } from "../infrastructure/transferRepository.ts";
+import { replaceBookingHolder } from "./replaceBookingHolder.ts";
 
 function createRecipientBookedError(recipientId: string): AppError {
   return new AppError(
@@ -48,30 +44,40 @@ async function requireSettledBalance(
   await requireNoPendingPayment(transaction, id);
 }
 
-/** Gives a locked booking to `recipientId`, with a new QR token and without the previous holder's room. */
+interface OwnershipMove {
+  booking: BookingRow;
+  transfer: StoredTransfer;
+  actorId: string;
+}
+
+/** Gives a locked booking to the transfer's recipient, without the previous holder's room and requests. */
 export async function moveBookingOwnership(
   transaction: Transaction,
   dependencies: Dependencies,
-  { booking, recipientId, actorId }: { booking: BookingRow; recipientId: string; actorId: string }
+  { booking, transfer, actorId }: OwnershipMove
 ): Promise<void> {
-  await requireTransferable(transaction, booking, recipientId);
+  const { toUserId, acceptedConditions, conditionsAcceptedAt } = transfer;
+  await requireTransferable(transaction, booking, toUserId);
   await requireSettledBalance(transaction, booking);
   await recordReplacedCode(transaction, booking);
   await releaseRoomAssignment(transaction, dependencies, booking, actorId);
-  try {
-    await updateBooking(transaction, booking.id, {
-      userId: recipientId,
-      qrToken: generateQrToken(),
-      roommateName: null,
-      cancellationRequestedAt: null,
-      version: booking.version + 1
-    });
-  } catch (error) {
-    throw isUniqueViolation(error) ? createRecipientBookedError(recipientId) : error;
-  }
   await deleteLocationShare(transaction, booking);
   await publishAccessChange(transaction, booking.userId);
+  if (!booking.isAttendeeRegistered) {
+    // The name remains for that attendee's payments and replaced QR code.
+    await updateUnregisteredUser(transaction, booking.userId, { phone: null, email: null, city: null });
+  }
 
-  const waitlistEntry = await findUserWaitlistRow(transaction, booking.eventId, recipientId);
-  if (waitlistEntry) await removeWaitlistEntry(transaction, dependencies, waitlistEntry);
+  try {
+    await replaceBookingHolder(transaction, dependencies, booking, {
+      userId: toUserId,
+      acceptedConditions,
+      conditionsAcceptedAt,
+      roommateName: null,
+      cancellationRequestedAt: null,
+      paymentReportedAt: null
+    });
+  } catch (error) {
+    throw isUniqueViolation(error) ? createRecipientBookedError(toUserId) : error;
+  }
 }

@@ -6,7 +6,8 @@ import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireExpectedOutstanding } from "../../../preconditions.ts";
 import { lockActiveUser } from "../../accounts/index.ts";
-import { lockBooking, recordBookingHistory } from "../../bookings/index.ts";
+import { lockBooking, recordBookingHistory, requireAcceptedConditions } from "../../bookings/index.ts";
+import { requireEvent } from "../../events/index.ts";
 import { notifyUsers } from "../../notifications/index.ts";
 import { resolvePendingPayment } from "../../payments/index.ts";
 import { canSetTransferState } from "../domain/transferRules.ts";
@@ -29,7 +30,8 @@ export async function updateTransfer(
     user,
     transferId,
     state,
-    expectedOutstandingCents
+    expectedOutstandingCents,
+    acceptedConditions
   }: UpdateTransferRequest & { user: User; transferId: string }
 ): Promise<Transfer> {
   const { database, clock } = dependencies;
@@ -48,7 +50,7 @@ export async function updateTransfer(
     if (transfer.state === state) return transfer;
 
     const lacksAcceptance = state === "approved" && transfer.state !== "accepted";
-    if (lacksAcceptance || !(await updateOpenTransfer(transaction, transferId, state))) {
+    if (lacksAcceptance || !(await updateOpenTransfer(transaction, transferId, { state }))) {
       throw new AppError(
         "TRANSFER_STATE_INVALID",
         `transfer ${transferId} cannot go from ${transfer.state} to ${state}`,
@@ -58,13 +60,12 @@ export async function updateTransfer(
     if (state === "accepted") {
       await requireTransferable(transaction, booking, toUserId);
       requireExpectedOutstanding(booking.outstandingCents, expectedOutstandingCents);
+      const event = await requireEvent(transaction, eventId);
+      const acceptance = requireAcceptedConditions(event, acceptedConditions, clock.now());
+      await updateOpenTransfer(transaction, transferId, { state, ...acceptance });
     }
     if (state === "approved")
-      await moveBookingOwnership(transaction, dependencies, {
-        booking,
-        recipientId: toUserId,
-        actorId: user.id
-      });
+      await moveBookingOwnership(transaction, dependencies, { booking, transfer, actorId: user.id });
 
     const { action, texts } = outcomesByState[state];
     await recordBookingHistory(transaction, { bookingId, action, actorId: user.id }, clock.now());

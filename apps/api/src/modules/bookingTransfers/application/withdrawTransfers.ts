@@ -16,7 +16,7 @@ async function withdrawTransfer(
   transfer: Transfer,
   notice: { userId: string; texts: NotificationTemplates<Transfer> }
 ): Promise<void> {
-  if (!(await updateOpenTransfer(transaction, transfer.id, "withdrawn"))) return;
+  if (!(await updateOpenTransfer(transaction, transfer.id, { state: "withdrawn" }))) return;
   await notifyUsers(transaction, dependencies, {
     userIds: [notice.userId],
     target: { kind: "transfer_updated", eventId: transfer.eventId },

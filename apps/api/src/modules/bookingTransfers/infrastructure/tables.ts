@@ -21,6 +21,9 @@ export const bookingTransfers = pgTable(
       .notNull()
       .references(() => users.id),
     state: text({ enum: transferStates }).notNull().default("offered"),
+    /** What the recipient accepted. The approval copies it to the booking. */
+    acceptedConditions: text(),
+    conditionsAcceptedAt: instant(),
     createdAt: instant().notNull()
   },
   (table) => [

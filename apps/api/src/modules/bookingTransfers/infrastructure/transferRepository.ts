@@ -1,4 +1,4 @@
-import type { Transfer, TransferState } from "@rueda/shared/schemas/bookingTransfers";
+import type { Transfer } from "@rueda/shared/schemas/bookingTransfers";
 import type { PageQuery } from "@rueda/shared/schemas/fields";
 import { and, desc, eq, getTableColumns, inArray, or, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
@@ -8,9 +8,12 @@ import type { Executor, Transaction } from "../../../database/connection.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
 import { users } from "../../accounts/index.ts";
 import { bookings } from "../../bookings/index.ts";
-import { events } from "../../events/index.ts";
+import { events, roomOptions } from "../../events/index.ts";
 import { openTransferStates } from "../domain/transferRules.ts";
 import { bookingTransfers } from "./tables.ts";
+
+type TransferRow = typeof bookingTransfers.$inferSelect;
+export type StoredTransfer = Transfer & TransferRow;
 
 const senders = alias(users, "senders");
 const recipients = alias(users, "recipients");
@@ -26,7 +29,9 @@ function selectTransfers(executor: Executor, condition: SQL | undefined) {
       ...getTableColumns(bookingTransfers),
       eventId: events.id,
       eventName: events.name,
+      conditions: events.conditions,
       roomType: bookings.roomType,
+      roomOptionName: roomOptions.name,
       outstandingCents: bookings.outstandingCents,
       refundDueCents: bookings.refundDueCents,
       fromName: senders.name,
@@ -38,18 +43,22 @@ function selectTransfers(executor: Executor, condition: SQL | undefined) {
     .from(bookingTransfers)
     .innerJoin(bookings, eq(bookings.id, bookingTransfers.bookingId))
     .innerJoin(events, eq(events.id, bookings.eventId))
+    .innerJoin(roomOptions, eq(roomOptions.id, bookings.roomOptionId))
     .innerJoin(senders, eq(senders.id, bookingTransfers.fromUserId))
     .innerJoin(recipients, eq(recipients.id, bookingTransfers.toUserId))
     .where(condition)
     .orderBy(desc(bookingTransfers.serialNumber));
 }
 
-export async function findTransfer(executor: Executor, transferId: string): Promise<Transfer | undefined> {
+export async function findTransfer(
+  executor: Executor,
+  transferId: string
+): Promise<StoredTransfer | undefined> {
   const [transfer] = await selectTransfers(executor, eq(bookingTransfers.id, transferId));
   return transfer;
 }
 
-export async function requireTransfer(executor: Executor, transferId: string): Promise<Transfer> {
+export async function requireTransfer(executor: Executor, transferId: string): Promise<StoredTransfer> {
   const transfer = await findTransfer(executor, transferId);
   if (!transfer) throw createNotFoundError("transfer", transferId);
   return transfer;
@@ -89,11 +98,11 @@ export async function insertTransfer(
 export async function updateOpenTransfer(
   transaction: Transaction,
   transferId: string,
-  state: TransferState
+  changes: Pick<TransferRow, "state"> & Partial<TransferRow>
 ): Promise<boolean> {
   const { rowCount } = await transaction
     .update(bookingTransfers)
-    .set({ state })
+    .set(changes)
     .where(and(isOpen, eq(bookingTransfers.id, transferId)));
   return rowCount === 1;
 }
