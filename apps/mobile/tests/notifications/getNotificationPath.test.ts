@@ -3,6 +3,10 @@ import { getNotificationPath } from "../../src/hooks/notifications/getNotificati
 test.each([
   [{ kind: "reminder", bookingId: "b" }, "/bookings/b"],
   [{ kind: "reminder" }, "/inbox"],
+  [{ kind: "reminder", bookingId: "b", recipientRole: "staff" }, "/manage/bookings/b"],
+  [{ kind: "reminder", recipientRole: "staff" }, "/manage/events/e/bookings"],
+  [{ kind: "reminder", recipientRole: "collaborator" }, "/events/e/my-dancers"],
+  [{ kind: "booking_claimed", bookingId: "b" }, "/bookings/b/receipts"],
   [{ kind: "announcement", bookingId: "b" }, "/inbox"],
   [{ kind: "waitlist_offer" }, "/events/e"],
   [{ kind: "transfer_offered", bookingId: "b" }, "/bookings"],

@@ -12,9 +12,18 @@ function getChatPath(channel: string, userId: string): Href {
     : `/events/${eventId}/chat?tab=${kind}`;
 }
 
+/** Without `bookingId`, a notification for `recipientRole` is a summary of several bookings. */
+function getBookingPath({ eventId, bookingId, recipientRole }: Omit<NotificationTarget, "kind">): Href {
+  if (recipientRole === "staff") {
+    return bookingId ? `/manage/bookings/${bookingId}` : `/manage/events/${eventId}/bookings`;
+  }
+  if (bookingId) return `/bookings/${bookingId}`;
+  return recipientRole === "collaborator" ? `/events/${eventId}/my-dancers` : INBOX_PATH;
+}
+
 /** The route that a push or an inbox item opens for the user `userId`. */
 export function getNotificationPath(
-  { kind, eventId, bookingId, channel }: NotificationTarget,
+  { kind, eventId, bookingId, channel, recipientRole }: NotificationTarget,
   userId: string
 ): Href {
   switch (kind) {
@@ -31,7 +40,9 @@ export function getNotificationPath(
     case "transfer_updated":
       // The booking may belong to the other party.
       return "/bookings";
+    case "booking_claimed":
+      return bookingId ? `/bookings/${bookingId}/receipts` : INBOX_PATH;
     default:
-      return bookingId ? `/bookings/${bookingId}` : INBOX_PATH;
+      return getBookingPath({ eventId, bookingId, recipientRole });
   }
 }
