@@ -3,6 +3,7 @@ import { addEventVersions } from "./addEventVersions";
 import { addPaymentFields } from "./addPaymentFields";
 import { addSalesFields } from "./addSalesFields";
 import { addScheduleVersions } from "./addScheduleVersions";
+import { addTransferConditions } from "./addTransferConditions";
 import { keepBiometricChoice } from "./keepBiometricChoice";
 import { queueFavourites } from "./queueFavourites";
 import { upgradeBookings } from "./upgradeBookings";
@@ -13,6 +14,7 @@ const steps: Migration[] = [
   addPaymentFields,
   addSalesFields,
   addScheduleVersions,
+  addTransferConditions,
   keepBiometricChoice,
   queueFavourites,
   upgradeBookings
