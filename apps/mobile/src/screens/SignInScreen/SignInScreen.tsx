@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useSignInMutation } from "../../api/authApi";
 import { ForgotPasswordButton } from "../../components/accounts/ForgotPasswordButton";
 import { createNextKeyProps, emailInputProps } from "../../components/accounts/inputProps";
+import { PendingClaimBanner } from "../../components/bookingLinks/PendingClaimBanner";
 import { PasswordField } from "../../components/forms/PasswordField";
 import { TextField } from "../../components/forms/TextField";
 import { Banner } from "../../components/ui/Banner";
@@ -46,6 +47,7 @@ export function SignInScreen() {
         <LanguageButton />
         <BrandHeader />
       </Stack>
+      <PendingClaimBanner />
       {isSessionExpired && <Banner message={t("signIn.sessionExpired")} />}
       <Stack gap="lg">
         <TextField
