@@ -19,6 +19,8 @@ declare module "fastify" {
 /** With a second queue's wait after it, a request is still answered within the app's timeout of 15 s. */
 const MAX_ADMISSION_WAIT_MS = 3_000;
 const POOL_CHECK_INTERVAL_MS = 1;
+/** Keeps a steady stream of new connections from stopping every admission. */
+const MAX_ACCEPT_TURN_COUNT = 16;
 
 /**
  * Starts two requests per turn of the event loop, and none while a query waits for a connection. A burst
@@ -36,18 +38,18 @@ export function registerAdmission(app: App, { database }: Dependencies): void {
   app.server.on("connection", () => connectionCount++);
 
   /** Node accepts one connection per turn. Long turns would leave a burst to time out in the kernel's queue. */
-  async function acceptPendingConnections(deadlineMs: number): Promise<void> {
-    let previousCount;
-    do {
-      previousCount = connectionCount;
+  async function acceptPendingConnections(): Promise<void> {
+    for (let turnCount = 0; turnCount < MAX_ACCEPT_TURN_COUNT; turnCount++) {
+      const previousCount = connectionCount;
       await setImmediate();
-    } while (connectionCount > previousCount && performance.now() < deadlineMs);
+      if (connectionCount === previousCount) return;
+    }
   }
 
   app.decorate("waitForAdmission", () => {
     const deadlineMs = performance.now() + MAX_ADMISSION_WAIT_MS;
     return runInTurn(async () => {
-      await acceptPendingConnections(deadlineMs);
+      await acceptPendingConnections();
       while (database.$client.waitingCount > 0) {
         if (performance.now() > deadlineMs)
           throw new AppError("SERVER_BUSY", "no database connection is free");
