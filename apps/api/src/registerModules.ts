@@ -38,6 +38,7 @@ import { deleteUserLocationShares, registerLocationRoutes } from "./modules/loca
 import { registerNotificationRoutes } from "./modules/notifications/index.ts";
 import { registerOrganiserRoutes } from "./modules/organiser/index.ts";
 import {
+  registerBankPaymentRoutes,
   registerCashLedgerRoutes,
   registerGatewayRoutes,
   registerPaymentRoutes,
@@ -72,6 +73,7 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerDiscountCodeRoutes(app, dependencies);
   registerBookingRoutes(app, dependencies);
   registerPaymentRoutes(app, dependencies);
+  registerBankPaymentRoutes(app, dependencies);
   registerRefundRoutes(app, dependencies);
   registerGatewayRoutes(app, dependencies);
   registerCashLedgerRoutes(app, dependencies);

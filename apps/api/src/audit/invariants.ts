@@ -132,7 +132,7 @@ export const invariants = {
 
   "receipts per payment": sql`
     select id, (select count(*) from receipts where payment_id = payments.id),
-      case when state in ('succeeded', 'voided') then 1 else 0 end
+      case when state in ('succeeded', 'voided') and method <> 'opening_balance' then 1 else 0 end
     from payments`,
 
   "bank_credits.amount_cents": sql`
@@ -146,6 +146,10 @@ export const invariants = {
   "credit_assignments.amount_cents": sql`
     select payment_id, credit_assignments.amount_cents, payments.amount_cents
     from credit_assignments join payments on payments.id = payment_id where not is_already_recorded`,
+
+  "outcomes per checkout": sql`
+    select checkout_id, count(distinct replace(state, 'voided', 'succeeded')), 1
+    from payments where checkout_id is not null group by checkout_id`,
 
   "receipts.number": sql`
     select payment_id, number, lag(number, 1, 0) over (order by number) + 1 from receipts`,

@@ -7,12 +7,16 @@ import { amountEntryRequestSchema, receiptSchema } from "./payments.ts";
 /** One collaborator's cash for one event. */
 export const cashAccountSchema = z.object({
   collaborator: publicProfileSchema,
-  /** Every recorded cash payment, including those that were later voided. */
+  /** Cash, and Bizum to their own phone, including payments that were later voided. */
   collectedCents: z.int(),
   voidedCents: z.int(),
   handedOverCents: z.int(),
   /** Negative when a payment is voided after its cash was handed over. */
-  heldCents: z.int()
+  heldCents: z.int(),
+  /** The money received for the bookings that used their codes, less opening balances and refunds. */
+  referredCents: z.int(),
+  /** Their share of `referredCents`. It is not deducted from `heldCents`. */
+  commissionCents: z.int()
 });
 export type CashAccount = z.infer<typeof cashAccountSchema>;
 

@@ -6,6 +6,7 @@ export const notificationKinds = [
   "reminder",
   "announcement",
   "cash_received",
+  "bank_payment_received",
   "payment_voided",
   "card_payment_resolved",
   "refund_updated",

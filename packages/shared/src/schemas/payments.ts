@@ -1,7 +1,8 @@
 import { z } from "zod";
 
-import { paymentMethodSchema } from "./bookings.ts";
-import { amountCentsSchema, idSchema, instantSchema, noteSchema } from "./fields.ts";
+import { bookingSchema, MAX_COMPANION_COUNT, paymentMethods } from "./bookings.ts";
+import { amountCentsSchema, dateSchema, idSchema, instantSchema, noteSchema } from "./fields.ts";
+import { bankMethods } from "./organiser.ts";
 import { expectedOutstandingField } from "./preconditions.ts";
 
 /** The deep link that closes the checkout browser. */
@@ -9,6 +10,11 @@ export const PAYMENT_RETURN_URL = "rueda://payment-return";
 
 /** The query parameters of `PAYMENT_RETURN_URL`. They identify the payment and say nothing about its outcome. */
 export const checkoutReturnSchema = z.object({ bookingId: idSchema, paymentId: idSchema });
+
+/** `opening_balance` is what an imported booking had already paid. It has no receipt. */
+export const recordedMethods = [...paymentMethods, "opening_balance"] as const;
+const recordedMethodSchema = z.enum(recordedMethods);
+export type RecordedMethod = z.infer<typeof recordedMethodSchema>;
 
 export const paymentStates = ["pending", "succeeded", "failed", "voided"] as const;
 
@@ -19,8 +25,15 @@ export const paymentSchema = z.object({
   id: idSchema,
   bookingId: idSchema,
   amountCents: z.int(),
-  method: paymentMethodSchema,
+  /** The card's whole charge. It exceeds `amountCents` when the checkout also covers other bookings. */
+  checkoutCents: z.int(),
+  method: recordedMethodSchema,
+  /** The collaborator in whose cash account the money is. */
   collectedBy: idSchema.nullable(),
+  /** Set for `bank_transfer` and `bizum`. */
+  receivedDate: dateSchema.nullable(),
+  /** Written for staff. Null in an attendee's response. */
+  note: z.string().nullable(),
   providerRef: z.string().nullable(),
   state: z.enum(paymentStates),
   /** Set only while a card payment is `pending`. */
@@ -40,11 +53,21 @@ export const receiptSchema = z.object({
   bookingReference: z.string(),
   organiserName: z.string(),
   organiserTaxId: z.string(),
+  organiserAddress: z.string().nullable(),
+  /** The rate that `amountCents` includes. */
+  vatPercent: z.number().nullable(),
   payerName: z.string(),
+  /** The booking's attendee, when they are not the payer. */
+  beneficiaryName: z.string().nullable(),
   eventName: z.string(),
+  optionName: z.string().nullable(),
+  discountCode: z.string().nullable(),
+  codeDiscountCents: z.int(),
+  busRouteNames: z.array(z.string()),
   timeZone: z.string(),
   amountCents: z.int(),
-  method: paymentMethodSchema,
+  method: recordedMethodSchema,
+  receivedDate: dateSchema.nullable(),
   collectorName: z.string().nullable(),
   remainingCents: z.int(),
   issuedAt: instantSchema,
@@ -52,7 +75,7 @@ export const receiptSchema = z.object({
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 
-/** The response of `POST /bookings/:id/cash-payments`. */
+/** The response of `POST /bookings/:id/cash-payments` and `POST /bookings/:id/bank-payments`. */
 export const cashPaymentSchema = paymentSchema.extend({ receipt: receiptSchema });
 export type CashPayment = z.infer<typeof cashPaymentSchema>;
 
@@ -61,6 +84,58 @@ const expectedRefundDueField = { expectedRefundDueCents: z.int().min(0).optional
 
 export const paymentRequestSchema = amountRequestSchema.extend(expectedOutstandingField);
 export type PaymentRequest = z.infer<typeof paymentRequestSchema>;
+
+const bookingPaymentRequestSchema = paymentRequestSchema.extend({ bookingId: idSchema });
+export type BookingPaymentRequest = z.infer<typeof bookingPaymentRequestSchema>;
+
+/** The body of `POST /card-payments`: one checkout, which the gateway knows by the first payment's `id`. */
+export const checkoutRequestSchema = z.object({
+  payments: z
+    .array(bookingPaymentRequestSchema)
+    .min(1)
+    .max(MAX_COMPANION_COUNT + 1)
+    .refine(
+      (payments) => new Set(payments.map(({ bookingId }) => bookingId)).size === payments.length,
+      "must not repeat a bookingId"
+    )
+});
+
+export const bankPaymentRequestSchema = paymentRequestSchema
+  .extend({
+    method: z.enum(bankMethods),
+    receivedDate: dateSchema,
+    note: noteSchema.optional(),
+    /** The collaborator whose own phone received the Bizum. For a collaborator's request, it is the caller. */
+    collectedBy: idSchema.nullish()
+  })
+  .refine(({ method, collectedBy }) => method === "bizum" || !collectedBy, {
+    path: ["collectedBy"],
+    message: "requires method bizum"
+  });
+export type BankPaymentRequest = z.infer<typeof bankPaymentRequestSchema>;
+
+/** The body of `POST /bookings/:id/minimum-waiver`. */
+export const minimumWaiverRequestSchema = z.object(expectedOutstandingField);
+export type MinimumWaiverRequest = z.infer<typeof minimumWaiverRequestSchema>;
+
+/** An item of `GET /events/:id/payment-reviews`: a `pending` booking that is reported as paid or holds money. */
+export const paymentReviewSchema = bookingSchema.pick({
+  id: true,
+  attendeeName: true,
+  paymentReference: true,
+  paymentReportedAt: true,
+  paidCents: true,
+  refundedCents: true,
+  retainedCents: true,
+  expiresAt: true
+});
+export type PaymentReview = z.infer<typeof paymentReviewSchema>;
+
+/** An item of `GET /events/:id/refunds-due`. */
+export const refundDueSchema = bookingSchema
+  .pick({ id: true, reference: true, attendeeName: true, status: true, refundDueCents: true })
+  .extend({ payers: z.array(z.object({ id: idSchema, name: z.string(), paidCents: z.int() })) });
+export type RefundDue = z.infer<typeof refundDueSchema>;
 
 /** Voids a payment or a refund entry. */
 export const voidRequestSchema = z.object({

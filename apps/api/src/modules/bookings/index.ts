@@ -7,6 +7,7 @@ export {
   requireParticipant,
   type BookingInput
 } from "./application/bookingAccess.ts";
+export { creditBookings } from "./application/creditBookings.ts";
 export { moveInventory } from "./application/moveInventory.ts";
 export { movePassengers } from "./application/movePassengers.ts";
 export { notifyBookingOwner } from "./application/notifyBookingOwner.ts";
@@ -47,6 +48,7 @@ export {
 } from "./infrastructure/bookingRepository.ts";
 export { lockAndCountAddressBookings } from "./infrastructure/addressRepository.ts";
 export { buildBookingView, loadBookingView } from "./infrastructure/bookingViews.ts";
+export { lockBookings, recordBookingHistories } from "./infrastructure/bulkBookingRepository.ts";
 export { detachBusSeats, listBusSeats, replaceBusSeats } from "./infrastructure/busSeatRepository.ts";
 export { recordBookingHistory } from "./infrastructure/historyRepository.ts";
 export { clearHolderNameChanges, recordHolderNameChange } from "./infrastructure/holderNameRepository.ts";

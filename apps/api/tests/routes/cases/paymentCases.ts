@@ -1,6 +1,12 @@
 import { randomUUID } from "node:crypto";
 
-import { cancelBooking, fakes, requireData } from "../../support/harness.ts";
+import {
+  cancelBooking,
+  createBookingFixture,
+  createEventFixture,
+  fakes,
+  requireData
+} from "../../support/harness.ts";
 import { everyone, ownerAndStaff, ownerOnly, signedInUsers, staffOnly } from "../support/actors.ts";
 import { targetBooking, targetEvent, targetEventUser, targetRecord } from "../support/requests.ts";
 
@@ -25,6 +31,19 @@ async function createRefundEntry(scenario) {
   await createRefundDue(scenario);
   await requireData(scenario.staff.post(`/bookings/${scenario.booking.id}/refunds`, entry));
   return entry;
+}
+
+function buildBankPaymentBody(method) {
+  return { ...buildPaymentBody(), method, receivedDate: "2027-01-14", note: "From her mother" };
+}
+
+/** A `pending` booking of `owner` that holds less than its event's minimum first payment. */
+async function createShortTransfer({ owner, staff }) {
+  await requireData(staff.patch("/organiser-settings", { bizumPhone: "+34600100200" }));
+  const eventFixture = await createEventFixture({ minFirstPaymentCents: 5_000 });
+  const { booking } = await createBookingFixture({ eventFixture, attendee: owner });
+  await requireData(staff.post(`/bookings/${booking.id}/bank-payments`, buildBankPaymentBody("bizum")));
+  return booking;
 }
 
 const cashAccountReaders = ["assignedCollaborator", "staff"];
@@ -58,6 +77,13 @@ export const paymentCases = {
   "GET /bookings/:id/payments": { allowed: ownerAndStaff, buildRequest: targetBooking() },
   "GET /bookings/:id/receipts": { allowed: ownerAndStaff, buildRequest: targetBooking() },
   "POST /bookings/:id/card-payments": { allowed: ownerOnly, buildRequest: targetBooking(buildPaymentBody) },
+  "GET /me/receipts": { allowed: signedInUsers },
+  "POST /card-payments": {
+    allowed: ownerOnly,
+    buildRequest: ({ booking }) => ({
+      body: { payments: [{ ...buildPaymentBody(), bookingId: booking.id }] }
+    })
+  },
   "POST /payments/:id/confirmation": { allowed: ownerOnly, buildRequest: targetRecord(createChargedPayment) },
   "GET /payments/return": { allowed: everyone, expectedStatus: 302 },
   "POST /payments/webhook": { allowed: everyone, buildRequest: buildSignedWebhook },
@@ -66,6 +92,24 @@ export const paymentCases = {
     allowed: ["assignedCollaborator"],
     buildRequest: targetBooking(buildPaymentBody)
   },
+  "POST /bookings/:id/bank-payments": {
+    allowed: staffOnly,
+    buildRequest: targetBooking(() => buildBankPaymentBody("bank_transfer"))
+  },
+  "POST /bookings/:id/bank-payments (Bizum)": {
+    allowed: ["assignedCollaborator", "staff"],
+    buildRequest: targetBooking(() => buildBankPaymentBody("bizum"))
+  },
+  "POST /bookings/:id/payment-report": {
+    allowed: ownerOnly,
+    buildRequest: targetRecord(createShortTransfer)
+  },
+  "POST /bookings/:id/minimum-waiver": {
+    allowed: staffOnly,
+    buildRequest: targetRecord(createShortTransfer, () => ({ expectedOutstandingCents: 29_000 }))
+  },
+  "GET /events/:id/payment-reviews": { allowed: staffOnly, buildRequest: targetEvent() },
+  "GET /events/:id/refunds-due": { allowed: staffOnly, buildRequest: targetEvent() },
   "POST /payments/:id/void": {
     allowed: staffOnly,
     buildRequest: targetRecord(createCashPayment, () => ({ note: "Wrong booking" }))

@@ -12,7 +12,9 @@ export function CashFigures({
   collectedCents,
   voidedCents,
   handedOverCents,
-  heldCents
+  heldCents,
+  referredCents,
+  commissionCents
 }: Omit<CashAccount, "collaborator">) {
   const { t } = useTranslation("ledger");
   const { formatMoney } = useFormatters();
@@ -36,6 +38,16 @@ export function CashFigures({
       <DetailRow label={t("collected")} value={formatMoney(collectedCents)} />
       <DetailRow label={t("voided")} value={formatMoney(voidedCents)} />
       <DetailRow label={t("handedOver")} value={formatMoney(handedOverCents)} />
+      {referredCents > 0 && (
+        <>
+          <Divider />
+          <DetailRow label={t("commission.referred")} value={formatMoney(referredCents)} />
+          <DetailRow label={t("commission.title")} value={formatMoney(commissionCents)} isStrong />
+          <Text variant="caption" color="textMuted">
+            {t("commission.hint")}
+          </Text>
+        </>
+      )}
     </Card>
   );
 }

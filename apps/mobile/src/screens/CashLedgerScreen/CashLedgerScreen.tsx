@@ -38,19 +38,27 @@ export function CashLedgerScreen({ eventId }: { eventId: string }) {
                 voidedCents={sumBy(accounts, (account) => account.voidedCents)}
                 handedOverCents={sumBy(accounts, (account) => account.handedOverCents)}
                 heldCents={sumBy(accounts, (account) => account.heldCents)}
+                referredCents={sumBy(accounts, (account) => account.referredCents)}
+                commissionCents={sumBy(accounts, (account) => account.commissionCents)}
               />
               <Section title={t("heldBy")}>
                 <ListGroup>
-                  {orderBy(accounts, ["heldCents"], ["desc"]).map(({ collaborator, heldCents }) => (
-                    <ListRow
-                      key={collaborator.id}
-                      leading={<Avatar name={collaborator.name} photoUrl={collaborator.photoUrl} />}
-                      title={collaborator.name || t("manage:deletedAccount")}
-                      subtitle={collaborator.city}
-                      value={formatMoney(heldCents)}
-                      onPress={() => router.push(`/events/${eventId}/cash/${collaborator.id}`)}
-                    />
-                  ))}
+                  {orderBy(accounts, ["heldCents"], ["desc"]).map(
+                    ({ collaborator, heldCents, commissionCents }) => (
+                      <ListRow
+                        key={collaborator.id}
+                        leading={<Avatar name={collaborator.name} photoUrl={collaborator.photoUrl} />}
+                        title={collaborator.name || t("manage:deletedAccount")}
+                        subtitle={
+                          commissionCents > 0
+                            ? t("commission.amount", { amount: formatMoney(commissionCents) })
+                            : collaborator.city
+                        }
+                        value={formatMoney(heldCents)}
+                        onPress={() => router.push(`/events/${eventId}/cash/${collaborator.id}`)}
+                      />
+                    )
+                  )}
                 </ListGroup>
               </Section>
             </>

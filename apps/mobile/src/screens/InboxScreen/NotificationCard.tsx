@@ -23,6 +23,7 @@ const appearancesByKind: Partial<Record<NotificationKind, { icon: LucideIcon; to
   reminder: { icon: CalendarClock, tone: "accent" },
   announcement: { icon: Megaphone, tone: "info" },
   cash_received: { icon: Banknote, tone: "success" },
+  bank_payment_received: { icon: Banknote, tone: "success" },
   payment_voided: { icon: Banknote, tone: "danger" },
   booking_cancelled: { icon: TicketX, tone: "danger" },
   booking_expired: { icon: TicketX, tone: "danger" },

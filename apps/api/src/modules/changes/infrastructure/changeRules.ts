@@ -252,7 +252,7 @@ export const changeRules: Record<string, ChangeRule[]> = {
     },
     {
       tags: ["Receipt"],
-      audiences: [bookingOwner, selectUser("payer_id"), staff],
+      audiences: [bookingOwner, selectUser("payer_id"), selectUser("beneficiary_id"), staff],
       watchedValue: (row) => `(${row}.state = 'succeeded') is true`
     }
   ],

@@ -3,6 +3,7 @@ import type { Payment } from "@rueda/shared/schemas/payments";
 
 import { createNotFoundError } from "../../../appError.ts";
 import type { Dependencies } from "../../../dependencies.ts";
+import { hasParty, redactPayment } from "../domain/paymentParties.ts";
 import { findPayment } from "../infrastructure/paymentRepository.ts";
 import { syncCardPayment } from "./syncCardPayment.ts";
 
@@ -12,7 +13,7 @@ export async function confirmCardPayment(
   { user, paymentId }: { user: User; paymentId: string }
 ): Promise<Payment> {
   const payment = await findPayment(dependencies.database, paymentId);
-  if (payment?.payerId !== user.id) throw createNotFoundError("payment", paymentId);
+  if (!payment || !hasParty(payment, [user.id])) throw createNotFoundError("payment", paymentId);
   const canStillSucceed = payment.state === "pending" || payment.recheckUntil !== null;
-  return canStillSucceed ? syncCardPayment(dependencies, payment) : payment;
+  return redactPayment(canStillSucceed ? await syncCardPayment(dependencies, payment) : payment, user);
 }

@@ -1,10 +1,13 @@
-import { findPaymentAmountError } from "@rueda/shared/rules/bookingBalance";
+import { isBankMethod } from "@rueda/shared/rules/bankDetails";
+import { getMinPaymentCents } from "@rueda/shared/rules/bookingBalance";
+import { findPaymentAmountError, MIN_BANK_PAYMENT_CENTS } from "@rueda/shared/rules/payments";
 
 import { AppError } from "../../../appError.ts";
 import type { Executor, Transaction } from "../../../database/connection.ts";
 import { createIdempotencyError, requireSameRequest } from "../../../idempotency.ts";
 import { requireExpectedOutstanding } from "../../../preconditions.ts";
-import { lockBooking, requireActiveStatus } from "../../bookings/index.ts";
+import { lockBooking, requireActiveStatus, type BookingRow } from "../../bookings/index.ts";
+import { getPaymentParties } from "../domain/paymentParties.ts";
 import {
   findPayment,
   findPendingPayment,
@@ -13,10 +16,10 @@ import {
 } from "../infrastructure/paymentRepository.ts";
 import type { LockedPayment } from "./settlement.ts";
 
-export type PaymentIntent = Pick<
-  StoredPayment,
-  "id" | "bookingId" | "amountCents" | "method" | "collectedBy"
->;
+export type PaymentIntent = Pick<StoredPayment, "id" | "bookingId" | "amountCents" | "method"> &
+  Partial<
+    Pick<StoredPayment, "payerId" | "checkoutId" | "collectedBy" | "recordedBy" | "receivedDate" | "note">
+  >;
 
 /** Returns the payment that an earlier request with the same `id` and values created. */
 export async function findRepeatedPayment(
@@ -34,6 +37,22 @@ export async function requireNoPendingPayment(executor: Executor, bookingId: str
   }
 }
 
+/** Inserts the payment of a locked booking, without checking its amount. */
+export async function insertBookingPayment(
+  transaction: Transaction,
+  booking: BookingRow,
+  intent: PaymentIntent & Partial<Pick<StoredPayment, "state">>,
+  now: Date
+): Promise<LockedPayment> {
+  const payment = await insertPayment(transaction, {
+    ...intent,
+    ...getPaymentParties(booking, intent.payerId),
+    createdAt: now.toISOString()
+  });
+  if (!payment) throw createIdempotencyError(intent.id);
+  return { booking, payment };
+}
+
 /** Locks the booking and inserts a `pending` payment, or returns the payment of a repeated request. */
 export async function openPayment(
   transaction: Transaction,
@@ -47,15 +66,9 @@ export async function openPayment(
 
   requireActiveStatus(booking);
   requireExpectedOutstanding(booking.outstandingCents, expectedOutstandingCents);
-  const amountError = findPaymentAmountError(intent.amountCents, booking.outstandingCents);
+  const minimumCents = isBankMethod(intent.method) ? MIN_BANK_PAYMENT_CENTS : getMinPaymentCents(booking);
+  const amountError = findPaymentAmountError(intent.amountCents, booking.outstandingCents, minimumCents);
   if (amountError) throw new AppError(amountError.code, amountError.message, amountError.details);
   await requireNoPendingPayment(transaction, booking.id);
-
-  const payment = await insertPayment(transaction, {
-    ...intent,
-    payerId: booking.userId,
-    createdAt: now.toISOString()
-  });
-  if (!payment) throw createIdempotencyError(intent.id);
-  return { booking, payment };
+  return insertBookingPayment(transaction, booking, intent, now);
 }

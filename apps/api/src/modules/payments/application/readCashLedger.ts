@@ -8,7 +8,11 @@ import type { Executor } from "../../../database/connection.ts";
 import type { Page } from "../../../database/paging.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { findCollaborator, listCollaborators, requireEvent } from "../../events/index.ts";
-import { listCashAccounts, listCollectorIds } from "../infrastructure/cashAccountRepository.ts";
+import {
+  listCashAccounts,
+  listCollectorIds,
+  listCommissions
+} from "../infrastructure/cashAccountRepository.ts";
 import { listHandovers } from "../infrastructure/cashHandoverRepository.ts";
 import { listCollectedPayments } from "../infrastructure/receiptRepository.ts";
 
@@ -42,7 +46,8 @@ export async function getCashLedger({ database }: Dependencies, eventId: string)
   await requireEvent(database, eventId);
   const assignedIds = (await listCollaborators(database, eventId)).map((collaborator) => collaborator.id);
   const collectorIds = await listCollectorIds(database, eventId);
-  return listCashAccounts(database, eventId, [...assignedIds, ...collectorIds]);
+  const referrerIds = (await listCommissions(database, eventId)).map((row) => row.referrerId);
+  return listCashAccounts(database, eventId, [...assignedIds, ...collectorIds, ...referrerIds]);
 }
 
 export async function getCashAccount(

@@ -1,49 +1,46 @@
 import type { CashPayment, PaymentRequest } from "@rueda/shared/schemas/payments";
 
 import { AppError } from "../../../appError.ts";
-import { runTransaction } from "../../../database/connection.ts";
-import { getSingleRow } from "../../../database/rows.ts";
+import type { Executor, Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
-import { requireExpectedOutstanding } from "../../../preconditions.ts";
-import { findBooking, type BookingInput } from "../../bookings/index.ts";
+import { findBooking, type BookingInput, type BookingRow } from "../../bookings/index.ts";
 import { findCollaborator } from "../../events/index.ts";
-import { cashReceivedTexts } from "../domain/paymentTexts.ts";
-import { requirePayment } from "../infrastructure/paymentRepository.ts";
-import { listReceipts } from "../infrastructure/receiptRepository.ts";
-import { notifyAmount } from "./notifyAmount.ts";
-import { findRepeatedPayment, openPayment, type PaymentIntent } from "./openPayment.ts";
-import { settlePayment } from "./settlement.ts";
-import { resolvePendingPayment } from "./syncCardPayment.ts";
+import type { PaymentIntent } from "./openPayment.ts";
+import { loadPaymentWithReceipt, receivePayment, recordTypedPayment } from "./receivePayment.ts";
 
-export async function recordCashPayment(
+type CashInput = BookingInput & PaymentRequest;
+
+/** Returns the booking if `user` is an assigned collaborator of its event. */
+export async function requireCollectableBooking(
+  executor: Executor,
+  { user, bookingId }: BookingInput
+): Promise<BookingRow> {
+  const booking = await findBooking(executor, bookingId);
+  if (!booking || !(await findCollaborator(executor, booking.eventId, user.id))) {
+    throw new AppError("FORBIDDEN", `user ${user.id} cannot collect money for booking ${bookingId}`);
+  }
+  return booking;
+}
+
+function buildCashIntent({ user, bookingId, id, amountCents }: CashInput): PaymentIntent {
+  return { id, bookingId, amountCents, method: "cash", collectedBy: user.id };
+}
+
+export async function recordCashPayment(dependencies: Dependencies, input: CashInput): Promise<CashPayment> {
+  const booking = await requireCollectableBooking(dependencies.database, input);
+  return recordTypedPayment(dependencies, booking, buildCashIntent(input), input.expectedOutstandingCents);
+}
+
+/**
+ * `recordCashPayment` inside the caller's transaction. For a booking that can have an open card checkout,
+ * call `resolvePendingPayment` before the transaction.
+ */
+export async function collectCash(
+  transaction: Transaction,
   dependencies: Dependencies,
-  { user, bookingId, id, amountCents, expectedOutstandingCents }: BookingInput & PaymentRequest
+  input: CashInput
 ): Promise<CashPayment> {
-  const { database, clock } = dependencies;
-  const booking = await findBooking(database, bookingId);
-  if (!booking || !(await findCollaborator(database, booking.eventId, user.id))) {
-    throw new AppError("FORBIDDEN", `user ${user.id} cannot collect cash for booking ${bookingId}`);
-  }
-
-  const intent: PaymentIntent = { id, bookingId, amountCents, method: "cash", collectedBy: user.id };
-  if (!(await findRepeatedPayment(database, intent))) {
-    // Checked again under the lock. Here it keeps a stale request from cancelling the attendee's checkout.
-    requireExpectedOutstanding(booking.outstandingCents, expectedOutstandingCents);
-    await resolvePendingPayment(dependencies, bookingId, id);
-  }
-
-  await runTransaction(database, async (transaction) => {
-    const locked = await openPayment(transaction, intent, expectedOutstandingCents, clock.now());
-    if (locked.payment.state !== "pending") return;
-    await notifyAmount(transaction, dependencies, {
-      booking: locked.booking,
-      kind: "cash_received",
-      texts: cashReceivedTexts,
-      amountCents
-    });
-    await settlePayment(transaction, dependencies, locked);
-  });
-
-  const receipt = getSingleRow(await listReceipts(database, { paymentId: id }));
-  return { ...(await requirePayment(database, id)), receipt };
+  await requireCollectableBooking(transaction, input);
+  await receivePayment(transaction, dependencies, buildCashIntent(input), input.expectedOutstandingCents);
+  return loadPaymentWithReceipt(transaction, input.id);
 }

@@ -2,37 +2,31 @@ import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import type { CheckoutStatus } from "../../../ports/paymentGateway.ts";
 import { getRecheckDeadline, isCheckoutExpired } from "../domain/checkoutDeadlines.ts";
+import { getCheckoutId } from "../domain/getCheckoutId.ts";
 import { cardChargedTexts } from "../domain/paymentTexts.ts";
 import {
   listPaymentsToReconcile,
   requirePayment,
   type StoredPayment
 } from "../infrastructure/paymentRepository.ts";
-import { extendHold } from "./extendHold.ts";
-import { notifyAmount } from "./notifyAmount.ts";
-import { failPayment, lockPayment, settlePayment } from "./settlement.ts";
+import { extendHolds } from "./extendHolds.ts";
+import { notifyCardholder } from "./notifyCardholder.ts";
+import { failPayment, lockCheckout, settlePayment } from "./settlement.ts";
 
 /** A success replaces any other state, because the card was charged. */
 async function storeSuccess(dependencies: Dependencies, snapshot: StoredPayment): Promise<void> {
-  const isLateSuccess = await runTransaction(dependencies.database, async (transaction) => {
-    const locked = await lockPayment(transaction, snapshot);
-    const { state, payerId, amountCents } = locked.payment;
-    if (state === "succeeded") return false;
+  const latePayments = await runTransaction(dependencies.database, async (transaction) => {
+    const lockedPayments = await lockCheckout(transaction, snapshot);
+    const unsettledPayments = lockedPayments.filter(({ payment }) => payment.state !== "succeeded");
+    const reportedUnpaid = unsettledPayments.filter(({ payment }) => payment.state !== "pending");
 
-    const wasReportedUnpaid = state !== "pending";
-    if (wasReportedUnpaid) {
-      await notifyAmount(transaction, dependencies, {
-        booking: { ...locked.booking, userId: payerId },
-        kind: "card_payment_resolved",
-        texts: cardChargedTexts,
-        amountCents
-      });
-    }
-    await settlePayment(transaction, dependencies, locked);
-    return wasReportedUnpaid;
+    for (const locked of reportedUnpaid)
+      await notifyCardholder(transaction, dependencies, locked, cardChargedTexts);
+    for (const locked of unsettledPayments) await settlePayment(transaction, dependencies, locked);
+    return reportedUnpaid;
   });
   // The payer may have opened another checkout for the same money.
-  if (isLateSuccess) await resolvePendingPayment(dependencies, snapshot.bookingId);
+  for (const { booking } of latePayments) await resolvePendingPayment(dependencies, booking.id);
 }
 
 /** Stores the gateway's answer. `snapshot` is the payment as read before the gateway was asked. */
@@ -46,11 +40,12 @@ export async function applyCheckoutStatus(
   if (status === "succeeded") await storeSuccess(dependencies, snapshot);
   if (status === "failed" || status === "missing") {
     await runTransaction(database, async (transaction) => {
-      const locked = await lockPayment(transaction, snapshot);
-      // A concurrent request may have created the checkout since the snapshot.
-      const isStale = status === "missing" && locked.payment.providerRef !== snapshot.providerRef;
-      if (locked.payment.state === "pending" && !isStale) {
-        await failPayment(transaction, locked, clock.now(), recheckUntil);
+      for (const locked of await lockCheckout(transaction, snapshot)) {
+        // A concurrent request may have created the checkout since the snapshot.
+        const isStale = status === "missing" && locked.payment.providerRef !== snapshot.providerRef;
+        if (locked.payment.state === "pending" && !isStale) {
+          await failPayment(transaction, locked, clock.now(), recheckUntil);
+        }
       }
     });
   }
@@ -63,10 +58,10 @@ async function callGateway(
   operation: "getCheckoutStatus" | "cancelCheckout" | "cancelAuthentication"
 ): Promise<CheckoutStatus | "unknown"> {
   try {
-    return (await dependencies.paymentGateway?.[operation](payment.id)) ?? "unknown";
+    return (await dependencies.paymentGateway?.[operation](getCheckoutId(payment))) ?? "unknown";
   } catch (error) {
     dependencies.logger.warn({ err: error, paymentId: payment.id }, `gateway ${operation} failed`);
-    if (payment.state === "pending") await extendHold(dependencies, payment.bookingId);
+    if (payment.state === "pending") await extendHolds(dependencies, payment);
     return "unknown";
   }
 }
@@ -107,7 +102,7 @@ export async function resolvePendingPayment(
   requestId?: string
 ): Promise<void> {
   const payments = await listPaymentsToReconcile(dependencies.database, dependencies.clock.now(), bookingId);
-  for (const payment of payments.filter(({ id }) => id !== requestId)) {
+  for (const payment of payments.filter((other) => getCheckoutId(other) !== requestId)) {
     if (payment.state === "pending") await cancelCardPayment(dependencies, payment);
     else await syncCardPayment(dependencies, payment);
   }

@@ -1,6 +1,7 @@
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 import {
   cashPaymentSchema,
+  checkoutRequestSchema,
   paymentRequestSchema,
   paymentResolutionRequestSchema,
   paymentSchema,
@@ -12,7 +13,7 @@ import type { Dependencies } from "../../../dependencies.ts";
 import { buildResponseSchema, staffAccess, type App } from "../../../http/routing.ts";
 import { confirmCardPayment } from "../application/confirmCardPayment.ts";
 import { createCardPayment } from "../application/createCardPayment.ts";
-import { getBookingPayments, getBookingReceipts } from "../application/readPayments.ts";
+import { getBookingPayments, getBookingReceipts, getUserReceipts } from "../application/readPayments.ts";
 import { recordCashPayment } from "../application/recordCashPayment.ts";
 import { resolveCardPayment } from "../application/resolveCardPayment.ts";
 import { voidPayment } from "../application/voidPayment.ts";
@@ -36,11 +37,25 @@ export function registerPaymentRoutes(app: App, dependencies: Dependencies): voi
     })
   );
 
+  app.get(
+    "/me/receipts",
+    { schema: { response: buildResponseSchema(receiptSchema.array()) } },
+    async ({ user }) => ({
+      data: await getUserReceipts(dependencies, user.id)
+    })
+  );
+
+  app.post(
+    "/card-payments",
+    { schema: { body: checkoutRequestSchema, response: buildResponseSchema(paymentSchema) } },
+    async ({ user, body }) => ({ data: await createCardPayment(dependencies, { ...body, user }) })
+  );
+
   app.post(
     "/bookings/:id/card-payments",
     { schema: { ...paymentRouteSchema, body: paymentRequestSchema } },
     async ({ user, params, body }) => ({
-      data: await createCardPayment(dependencies, { ...body, user, bookingId: params.id })
+      data: await createCardPayment(dependencies, { user, payments: [{ ...body, bookingId: params.id }] })
     })
   );
 

@@ -1,6 +1,7 @@
 import { bookingSchema } from "@rueda/shared/schemas/bookings";
-import { idParamsSchema } from "@rueda/shared/schemas/fields";
+import { idParamsSchema, pageQuerySchema } from "@rueda/shared/schemas/fields";
 import {
+  refundDueSchema,
   refundEntrySchema,
   refundRequestSchema,
   retainedAmountRequestSchema,
@@ -8,12 +9,31 @@ import {
 } from "@rueda/shared/schemas/payments";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { buildResponseSchema, staffAccess, type App } from "../../../http/routing.ts";
+import {
+  buildPageResponseSchema,
+  buildResponseSchema,
+  staffAccess,
+  type App
+} from "../../../http/routing.ts";
+import { getRefundsDue } from "../application/readPayments.ts";
 import { getRefundEntries, recordRefundEntry, voidRefundEntry } from "../application/refundEntries.ts";
 
 const bookingRouteSchema = { params: idParamsSchema, response: buildResponseSchema(bookingSchema) };
 
 export function registerRefundRoutes(app: App, dependencies: Dependencies): void {
+  app.get(
+    "/events/:id/refunds-due",
+    {
+      config: staffAccess,
+      schema: {
+        params: idParamsSchema,
+        querystring: pageQuerySchema,
+        response: buildPageResponseSchema(refundDueSchema)
+      }
+    },
+    ({ params, query }) => getRefundsDue(dependencies, params.id, query)
+  );
+
   app.post(
     "/bookings/:id/refunds",
     { config: staffAccess, schema: { ...bookingRouteSchema, body: refundRequestSchema } },

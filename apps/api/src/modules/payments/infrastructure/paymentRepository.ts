@@ -7,6 +7,7 @@ import {
   eq,
   getTableColumns,
   gt,
+  inArray,
   lte,
   not,
   or,
@@ -14,27 +15,37 @@ import {
   sum,
   type SQL
 } from "drizzle-orm";
+import { chunk } from "es-toolkit";
 
 import { createNotFoundError } from "../../../appError.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
-import { getSingleRow } from "../../../database/rows.ts";
 import { bookings } from "../../bookings/index.ts";
 import { UNRESOLVED_PAYMENT_AGE_MINUTES } from "../domain/checkoutDeadlines.ts";
 import { formatReceiptNo } from "../domain/formatReceiptNo.ts";
-import { payments, receipts, type PaymentRow } from "./tables.ts";
+import { payments, receipts, refunds, type PaymentRow } from "./tables.ts";
 
 export type StoredPayment = PaymentRow & Payment;
 
+/** Keeps an insert below PostgreSQL's limit of 65,535 parameters. */
+const INSERT_BATCH_SIZE = 500;
+
+const checkoutCents = sql`coalesce(
+  (select sum(part.amount_cents) from ${payments} part where part.checkout_id = ${payments.checkoutId}),
+  ${payments.amountCents}
+)`.mapWith(Number);
+
 function selectPayments(executor: Executor, ...conditions: (SQL | undefined)[]) {
   return executor
-    .select({ ...getTableColumns(payments), receiptNumber: receipts.number })
+    .select({ ...getTableColumns(payments), checkoutCents, receiptNumber: receipts.number })
     .from(payments)
     .leftJoin(receipts, eq(receipts.paymentId, payments.id))
     .where(and(...conditions))
     .orderBy(desc(payments.createdAt));
 }
 
-function addReceiptNo(row: PaymentRow & { receiptNumber: number | null }): StoredPayment {
+function addReceiptNo(
+  row: Omit<StoredPayment, "receiptNo"> & { receiptNumber: number | null }
+): StoredPayment {
   return { ...row, receiptNo: row.receiptNumber === null ? null : formatReceiptNo(row.receiptNumber) };
 }
 
@@ -51,6 +62,16 @@ const selectPendingPayment = prepareQuery("select_pending_payment", (executor) =
 
 export async function listBookingPayments(executor: Executor, bookingId: string): Promise<StoredPayment[]> {
   return (await selectPayments(executor, eq(payments.bookingId, bookingId))).map(addReceiptNo);
+}
+
+/** `payment` and any others that share its checkout, in the lock order of their bookings. */
+export async function listCheckoutPayments(executor: Executor, payment: PaymentRow): Promise<PaymentRow[]> {
+  if (!payment.checkoutId) return [payment];
+  return executor
+    .select()
+    .from(payments)
+    .where(eq(payments.checkoutId, payment.checkoutId))
+    .orderBy(payments.bookingId);
 }
 
 /** The card payments that can still succeed, of one booking or of all. */
@@ -105,7 +126,27 @@ export async function insertPayment(
   values: typeof payments.$inferInsert
 ): Promise<StoredPayment | undefined> {
   const [payment] = await transaction.insert(payments).values(values).onConflictDoNothing().returning();
-  return payment && { ...payment, receiptNo: null };
+  return payment && { ...payment, checkoutCents: payment.amountCents, receiptNo: null };
+}
+
+export async function insertPayments(
+  transaction: Transaction,
+  rows: (typeof payments.$inferInsert)[]
+): Promise<void> {
+  for (const batch of chunk(rows, INSERT_BATCH_SIZE)) await transaction.insert(payments).values(batch);
+}
+
+/** Gives an unregistered attendee's payments and refund entries to the user who claims their booking. */
+export async function reassignPayments(
+  transaction: Transaction,
+  { fromUserId, toUserId }: { fromUserId: string; toUserId: string }
+): Promise<void> {
+  await transaction.update(payments).set({ payerId: toUserId }).where(eq(payments.payerId, fromUserId));
+  await transaction
+    .update(payments)
+    .set({ beneficiaryId: toUserId })
+    .where(eq(payments.beneficiaryId, fromUserId));
+  await transaction.update(refunds).set({ holderId: toUserId }).where(eq(refunds.holderId, fromUserId));
 }
 
 export async function updatePayment(
@@ -116,35 +157,54 @@ export async function updatePayment(
   await transaction.update(payments).set(changes).where(eq(payments.id, paymentId));
 }
 
-/** Marks `requestId` as a retry of the booking's pending payment, if it has one. */
-export async function recordRetry(executor: Executor, bookingId: string, requestId: string): Promise<void> {
-  await executor
-    .update(payments)
-    .set({ retryIds: sql`array_append(${payments.retryIds}, ${requestId})` })
-    .where(
-      and(eq(payments.bookingId, bookingId), isPending, not(arrayContains(payments.retryIds, [requestId])))
-    );
+interface CheckoutAttempt {
+  requestId: string;
+  payerId: string;
+  bookingIds: string[];
 }
 
-/** The succeeded payment of which `requestId` is a retry. */
+/** Marks `requestId` as a retry of the payer's pending payments for `bookingIds`. */
+export async function recordRetry(
+  executor: Executor,
+  { requestId, payerId, bookingIds }: CheckoutAttempt
+): Promise<void> {
+  const isUnmarked = and(
+    isPending,
+    eq(payments.payerId, payerId),
+    not(arrayContains(payments.retryIds, [requestId]))
+  );
+  // One row per statement: locking several in the planner's order could deadlock with their settlement.
+  for (const bookingId of bookingIds) {
+    await executor
+      .update(payments)
+      .set({ retryIds: sql`array_append(${payments.retryIds}, ${requestId})` })
+      .where(and(eq(payments.bookingId, bookingId), isUnmarked));
+  }
+}
+
+/** A succeeded payment of which `requestId` is a retry. */
 export async function findRetriedPayment(
   executor: Executor,
-  bookingId: string,
-  requestId: string
+  { requestId, bookingIds }: CheckoutAttempt
 ): Promise<StoredPayment | undefined> {
   const [row] = await selectPayments(
     executor,
-    eq(payments.bookingId, bookingId),
+    inArray(payments.bookingId, bookingIds),
     eq(payments.state, "succeeded"),
     arrayContains(payments.retryIds, [requestId])
   );
   return row && addReceiptNo(row);
 }
 
-export async function sumSucceededPayments(transaction: Transaction, bookingId: string): Promise<number> {
+/** The sums by booking id. A booking without a succeeded payment has no entry. */
+export async function sumSucceededPayments(
+  transaction: Transaction,
+  bookingIds: string[]
+): Promise<Map<string, number>> {
   const rows = await transaction
-    .select({ totalCents: sum(payments.amountCents) })
+    .select({ bookingId: payments.bookingId, totalCents: sum(payments.amountCents).mapWith(Number) })
     .from(payments)
-    .where(and(eq(payments.bookingId, bookingId), eq(payments.state, "succeeded")));
-  return Number(getSingleRow(rows).totalCents);
+    .where(and(inArray(payments.bookingId, bookingIds), eq(payments.state, "succeeded")))
+    .groupBy(payments.bookingId);
+  return new Map(rows.map((row) => [row.bookingId, row.totalCents]));
 }

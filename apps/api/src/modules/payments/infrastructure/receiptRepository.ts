@@ -1,7 +1,7 @@
 import type { CashAccountPayment } from "@rueda/shared/schemas/cashLedger";
 import type { PageQuery } from "@rueda/shared/schemas/fields";
 import type { Receipt } from "@rueda/shared/schemas/payments";
-import { and, desc, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, inArray, or, sql } from "drizzle-orm";
 
 import type { Executor, Transaction } from "../../../database/connection.ts";
 import { buildPage, type Page } from "../../../database/paging.ts";
@@ -27,9 +27,17 @@ export async function insertReceipt(
 }
 
 function selectReceipts(executor: Executor) {
-  const { bookingId, amountCents, method, voidNote, voidedAt } = payments;
+  const { bookingId, amountCents, method, receivedDate, voidNote, voidedAt } = payments;
   return executor
-    .select({ ...getTableColumns(receipts), bookingId, amountCents, method, voidNote, voidedAt })
+    .select({
+      ...getTableColumns(receipts),
+      bookingId,
+      amountCents,
+      method,
+      receivedDate,
+      voidNote,
+      voidedAt
+    })
     .from(receipts)
     .innerJoin(payments, eq(payments.id, receipts.paymentId));
 }
@@ -38,16 +46,16 @@ function addReceiptNo<Row extends { number: number }>(row: Row) {
   return { ...row, receiptNo: formatReceiptNo(row.number) };
 }
 
-/** The receipts that match every given filter, oldest first. */
+/** The receipts that match every given filter, oldest first. `partyIds` match the payer or the beneficiary. */
 export async function listReceipts(
   executor: Executor,
-  { bookingId, payerId, paymentId }: { bookingId?: string; payerId?: string; paymentId?: string }
+  { bookingId, partyIds, paymentId }: { bookingId?: string; partyIds?: string[]; paymentId?: string }
 ): Promise<Receipt[]> {
   const rows = await selectReceipts(executor)
     .where(
       and(
         bookingId ? eq(payments.bookingId, bookingId) : undefined,
-        payerId ? eq(payments.payerId, payerId) : undefined,
+        partyIds && or(inArray(payments.payerId, partyIds), inArray(payments.beneficiaryId, partyIds)),
         paymentId ? eq(payments.id, paymentId) : undefined
       )
     )

@@ -1,5 +1,4 @@
-import { paymentMethods } from "@rueda/shared/schemas/bookings";
-import { paymentStates, refundEntryKinds } from "@rueda/shared/schemas/payments";
+import { paymentStates, recordedMethods, refundEntryKinds } from "@rueda/shared/schemas/payments";
 import { sql } from "drizzle-orm";
 import {
   boolean,
@@ -34,7 +33,7 @@ export const payments = pgTable(
     /** That attendee, when they are not the payer. */
     beneficiaryId: uuid().references(() => users.id),
     amountCents: integer().notNull(),
-    method: text({ enum: paymentMethods }).notNull(),
+    method: text({ enum: recordedMethods }).notNull(),
     state: text({ enum: paymentStates }).notNull().default("pending"),
     /** The collaborator in whose cash account the money is. */
     collectedBy: uuid().references(() => users.id),
