@@ -1,3 +1,4 @@
+import { calculateIncludedVat } from "@rueda/shared/rules/payments";
 import type { Receipt } from "@rueda/shared/schemas/payments";
 import { escape } from "es-toolkit";
 import type { TFunction } from "i18next";
@@ -16,6 +17,7 @@ const styleSheet = `
   th { width: 40%; font-weight: normal; text-align: left; }
   th, .muted { color: #6A5C68; }
   td, .organiser { text-align: right; }
+  .address { white-space: pre-line; }
   .summary { margin: 36pt 0 28pt; }
   .amount { font-size: 34pt; font-weight: bold; line-height: 1.2; }
   .void { margin-top: 24pt; padding: 10pt 14pt; border: 2pt solid #BE2331; color: #BE2331; font-weight: bold; }
@@ -25,9 +27,28 @@ function buildRowHtml(label: string, value: string | null) {
   return value ? `<tr><th>${escape(label)}</th><td>${escape(value)}</td></tr>` : "";
 }
 
+function buildParagraphHtml(className: string, text: string | null) {
+  return text ? `<p class="${className}">${escape(text)}</p>` : "";
+}
+
+function describeVat(
+  { amountCents, vatPercent }: Receipt,
+  t: TFunction<"payments">,
+  { formatMoney, formatNumber }: Formatters
+) {
+  if (vatPercent === null) return null;
+  return t("receipt.vatIncluded", {
+    percent: formatNumber(vatPercent),
+    amount: formatMoney(calculateIncludedVat(amountCents, vatPercent))
+  });
+}
+
 /** Builds a self-contained A4 document. It loads no resource, so it prints offline. */
 export function buildReceiptHtml(receipt: Receipt, t: TFunction<"payments">, formatters: Formatters): string {
-  const { formatDateTime, formatMoney } = formatters;
+  const { formatDate, formatDateTime, formatMoney } = formatters;
+  const { discountCode, codeDiscountCents } = receipt;
+  const codeText =
+    codeDiscountCents > 0 ? `${discountCode} (${formatMoney(-codeDiscountCents)})` : discountCode;
   const voidNotice =
     receipt.voidedAt && t("receipt.voidNotice", { date: formatDateTime(receipt.voidedAt, receipt.timeZone) });
 
@@ -47,19 +68,26 @@ export function buildReceiptHtml(receipt: Receipt, t: TFunction<"payments">, for
       <div class="organiser">
         <p><strong>${escape(receipt.organiserName)}</strong></p>
         <p class="muted">${escape(t("receipt.taxId", { taxId: receipt.organiserTaxId }))}</p>
+        ${buildParagraphHtml("muted address", receipt.organiserAddress)}
       </div>
     </header>
-    ${voidNotice ? `<p class="void">${escape(voidNotice)}</p>` : ""}
+    ${buildParagraphHtml("void", voidNotice)}
     <div class="summary">
       <p class="muted">${escape(t("receipt.amount"))}</p>
       <p class="amount">${formatMoney(receipt.amountCents)}</p>
+      ${buildParagraphHtml("muted", describeVat(receipt, t, formatters))}
     </div>
     <table>
       ${buildRowHtml(t("receipt.payer"), receipt.payerName)}
+      ${buildRowHtml(t("receipt.beneficiary"), receipt.beneficiaryName)}
       ${buildRowHtml(t("receipt.event"), receipt.eventName)}
+      ${buildRowHtml(t("receipt.option"), receipt.optionName)}
+      ${buildRowHtml(t("receipt.busSeats"), receipt.busRouteNames.join(", "))}
+      ${buildRowHtml(t("receipt.discountCode"), codeText)}
       ${buildRowHtml(t("receipt.reference"), receipt.bookingReference)}
       ${buildRowHtml(t("receipt.date"), formatDateTime(receipt.issuedAt, receipt.timeZone))}
       ${buildRowHtml(t("receipt.method"), t(`methods.${receipt.method}`))}
+      ${buildRowHtml(t("receipt.receivedDate"), receipt.receivedDate && formatDate(receipt.receivedDate))}
       ${buildRowHtml(t("receipt.collector"), receipt.collectorName)}
       ${buildRowHtml(t("receipt.remaining"), formatMoney(receipt.remainingCents))}
     </table>

@@ -14,6 +14,7 @@ import { useGetRoomAssignmentQuery } from "../api/roomAssignmentsApi";
 import { useListVenuePointsQuery } from "../api/venueApi";
 import { useCachedEntryBookings } from "../hooks/checkIn/useCachedEntryBookings";
 import { useStaffHubEvents } from "../hooks/events/useStaffHubEvents";
+import { usePaymentAccountsQuery } from "../hooks/payments/usePaymentAccountsQuery";
 import { useNow } from "../hooks/useNow";
 
 const HUB_PREFETCH_LEAD_DAYS = 60;
@@ -63,6 +64,7 @@ export function OfflinePrefetch() {
   const { data: bookings = [] } = useGetMyBookingsQuery();
   const doorEventIds = useDoorEventIds();
   const hubBookings = useCachedEntryBookings();
+  usePaymentAccountsQuery(bookings);
 
   return (
     <>

@@ -9,13 +9,11 @@ import { useFormatters } from "../../i18n/useFormatters";
 import { FormSheet } from "../forms/FormSheet";
 import { MoneyField } from "../forms/MoneyField";
 import { TextField } from "../forms/TextField";
+import { optionalNoteSchema } from "./createAmountFormSchema";
 
 const entryFormSchema = z.object({
   amountCents: typedAmountSchema.pipe(amountCentsSchema),
-  note: z
-    .string()
-    .transform((text) => text.trim() || undefined)
-    .pipe(noteSchema.optional())
+  note: optionalNoteSchema
 });
 
 const explainedEntryFormSchema = entryFormSchema.extend({ note: noteSchema });

@@ -1,11 +1,19 @@
+import { MIN_PAYMENT_CENTS } from "@rueda/shared/limits";
 import type { BookingBalance } from "@rueda/shared/schemas/bookings";
+import type { Event } from "@rueda/shared/schemas/events";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useRecordCashPaymentMutation } from "../../api/paymentsApi";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
 import { useZodForm } from "../../hooks/forms/useZodForm";
+import {
+  collectedMethods,
+  useCollectPayment,
+  type CollectedMethod
+} from "../../hooks/payments/useCollectPayment";
 import { useExpectedAmounts } from "../../hooks/payments/useExpectedAmounts";
+import { useNeedsCashAssignment } from "../../hooks/payments/useNeedsCashAssignment";
+import { usePaymentMethods } from "../../hooks/payments/usePaymentMethods";
 import { useNetworkStatus } from "../../hooks/useNetworkStatus";
 import { useRequestId } from "../../hooks/useRequestId";
 import { useFormatters } from "../../i18n/useFormatters";
@@ -14,20 +22,23 @@ import { BottomSheet } from "../sheets/BottomSheet";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { DetailRow } from "../ui/DetailRow";
+import { SegmentedControl } from "../ui/SegmentedControl";
+import { CashAssignmentPrompt } from "./CashAssignmentPrompt";
 import { CashReceipt } from "./CashReceipt";
 import { CashReview } from "./CashReview";
 import { createAmountFormSchema } from "./createAmountFormSchema";
 
 interface CashPaymentSheetProps {
-  eventName: string;
+  event: Event;
   booking: Omit<BookingBalance, "city">;
+  defaultAmountCents?: number;
   onClose: () => void;
 }
 
 /** Three steps: enter the amount, confirm it, and show the receipt. */
-export function CashPaymentSheet({ eventName, booking, onClose }: CashPaymentSheetProps) {
+export function CashPaymentSheet({ event, booking, defaultAmountCents, onClose }: CashPaymentSheetProps) {
   const { t } = useTranslation(["payments", "common"]);
-  const { formatMoney } = useFormatters();
+  const { formatAmountInput, formatMoney, formatPrice } = useFormatters();
   const { isOffline } = useNetworkStatus();
   const { haptics } = useDeviceServices();
   const { expectedAmounts, handleConflict } = useExpectedAmounts({
@@ -35,22 +46,23 @@ export function CashPaymentSheet({ eventName, booking, onClose }: CashPaymentShe
   });
   const { outstandingCents } = expectedAmounts;
   const { control, handleSubmit } = useZodForm(createAmountFormSchema(outstandingCents), {
-    amountCents: ""
+    amountCents: defaultAmountCents ? formatAmountInput(defaultAmountCents) : ""
   });
-  const [recordCashPayment, { data: payment, error, isLoading }] = useRecordCashPaymentMutation();
+  const needsAssignment = useNeedsCashAssignment(event.id);
+  const acceptsBizum = usePaymentMethods().includes("bizum");
+  const [method, setMethod] = useState<CollectedMethod>("cash");
+  const { collectPayment, payment, error, isLoading } = useCollectPayment(method, event.timeZone);
   const [reviewedCents, setReviewedCents] = useState<number>();
   const paymentId = useRequestId();
 
   async function recordPayment(amountCents: number) {
     try {
-      await recordCashPayment({
+      await collectPayment({
         id: paymentId,
         bookingId: booking.id,
         amountCents,
         expectedOutstandingCents: outstandingCents
-      })
-        .unwrap()
-        .catch(handleConflict);
+      }).catch(handleConflict);
       haptics.playFeedback("success");
     } catch {
       haptics.playFeedback("error");
@@ -59,9 +71,11 @@ export function CashPaymentSheet({ eventName, booking, onClose }: CashPaymentShe
 
   function renderStep() {
     if (payment) return <CashReceipt receipt={payment.receipt} onDone={onClose} />;
+    if (needsAssignment) return <CashAssignmentPrompt eventId={event.id} />;
     if (reviewedCents !== undefined) {
       return (
         <CashReview
+          method={method}
           amountCents={reviewedCents}
           outstandingCents={outstandingCents}
           error={error}
@@ -73,7 +87,25 @@ export function CashPaymentSheet({ eventName, booking, onClose }: CashPaymentShe
     return (
       <>
         <DetailRow label={t("cash.outstanding")} value={formatMoney(outstandingCents)} />
-        <MoneyField control={control} name="amountCents" label={t("cash.amount")} isLarge autoFocus />
+        {acceptsBizum && (
+          <SegmentedControl
+            options={collectedMethods.map((value) => ({ value, label: t(`methods.${value}`) }))}
+            value={method}
+            onChange={setMethod}
+          />
+        )}
+        <MoneyField
+          control={control}
+          name="amountCents"
+          label={t(`${method}.amount`)}
+          hint={
+            event.minFirstPaymentCents > MIN_PAYMENT_CENTS
+              ? t("cash.minimumHint", { amount: formatPrice(event.minFirstPaymentCents) })
+              : undefined
+          }
+          isLarge
+          autoFocus
+        />
         {isOffline && <Banner tone="neutral" message={t("common:offline")} />}
         <Button
           label={t("common:actions.continue")}
@@ -88,7 +120,7 @@ export function CashPaymentSheet({ eventName, booking, onClose }: CashPaymentShe
     <BottomSheet
       isVisible
       title={booking.name}
-      subtitle={`${eventName} · ${booking.reference}`}
+      subtitle={`${event.name} · ${booking.reference}`}
       isDismissible={!isLoading}
       onClose={onClose}
     >

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import type { CollectedMethod } from "../../hooks/payments/useCollectPayment";
 import { useFormatters } from "../../i18n/useFormatters";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -9,6 +10,7 @@ import { Stack } from "../ui/Stack";
 import { Text } from "../ui/Text";
 
 interface CashReviewProps {
+  method: CollectedMethod;
   amountCents: number;
   outstandingCents: number;
   error: unknown;
@@ -16,7 +18,14 @@ interface CashReviewProps {
   onEdit: () => void;
 }
 
-export function CashReview({ amountCents, outstandingCents, error, onConfirm, onEdit }: CashReviewProps) {
+export function CashReview({
+  method,
+  amountCents,
+  outstandingCents,
+  error,
+  onConfirm,
+  onEdit
+}: CashReviewProps) {
   const { t } = useTranslation("payments");
   const { formatMoney } = useFormatters();
   // The balance can fall below the amount after it was entered.
@@ -25,12 +34,12 @@ export function CashReview({ amountCents, outstandingCents, error, onConfirm, on
   return (
     <>
       <Card>
-        <DetailRow label={t("cash.amount")} value={formatMoney(amountCents)} isStrong />
+        <DetailRow label={t(`${method}.amount`)} value={formatMoney(amountCents)} isStrong />
         {isPayable && (
           <DetailRow label={t("receipt.remaining")} value={formatMoney(outstandingCents - amountCents)} />
         )}
       </Card>
-      <Text color="textMuted">{t("cash.finalHint")}</Text>
+      <Text color="textMuted">{t(`${method}.finalHint`)}</Text>
       <ErrorBanner error={error} />
       <Stack gap="sm">
         <Button

@@ -24,7 +24,8 @@ export function PaymentResult({ confirmedPayment, cardPayment, onDone }: Payment
     skip: confirmedPayment.state !== "pending"
   });
   const payment = payments?.find(({ id }) => id === confirmedPayment.id) ?? confirmedPayment;
-  const amount = useFormatters().formatMoney(payment.amountCents);
+  const amount = useFormatters().formatMoney(payment.checkoutCents);
+  const hasSeveralReceipts = payment.checkoutCents > payment.amountCents;
 
   if (payment.state === "succeeded") {
     return (
@@ -33,7 +34,11 @@ export function PaymentResult({ confirmedPayment, cardPayment, onDone }: Payment
           icon={Check}
           tone="success"
           title={t("sheet.succeeded", { amount })}
-          message={t("sheet.succeededHint", { receiptNo: payment.receiptNo })}
+          message={
+            hasSeveralReceipts
+              ? t("sheet.groupSucceededHint")
+              : t("sheet.succeededHint", { receiptNo: payment.receiptNo })
+          }
         />
         <Button label={t("common:actions.done")} onPress={onDone} />
       </Stack>
@@ -61,10 +66,15 @@ export function PaymentResult({ confirmedPayment, cardPayment, onDone }: Payment
     );
   }
 
+  const retryParts = cardPayment.findRetryParts(payment);
   return (
     <Stack gap="sm">
       <EmptyState icon={X} tone="danger" title={t("sheet.failed")} message={t("sheet.failedHint")} />
-      <Button label={t("common:actions.retry")} onPress={() => cardPayment.repeatPayment(payment)} />
+      {retryParts ? (
+        <Button label={t("common:actions.retry")} onPress={() => cardPayment.startPayment(retryParts)} />
+      ) : (
+        <Button label={t("sheet.reviewBooking")} onPress={onDone} />
+      )}
     </Stack>
   );
 }

@@ -1,4 +1,5 @@
 import type { Receipt } from "@rueda/shared/schemas/payments";
+import { compact } from "es-toolkit";
 import Download from "lucide-react-native/icons/download";
 import { useTranslation } from "react-i18next";
 
@@ -9,17 +10,28 @@ import { IconButton } from "../ui/IconButton";
 import { ListRow } from "../ui/ListRow";
 import { paymentMethodIcons } from "./paymentMethodIcons";
 
-export function ReceiptRow({ receipt }: { receipt: Receipt }) {
+interface ReceiptRowProps {
+  receipt: Receipt;
+  /** Names the event and the beneficiary, for a list that spans bookings. */
+  showsBooking?: boolean;
+}
+
+export function ReceiptRow({ receipt, showsBooking }: ReceiptRowProps) {
   const { t } = useTranslation("payments");
   const { formatDateTime, formatMoney } = useFormatters();
   const shareReceipt = useShareReceipt();
+  const subtitleLines = [
+    showsBooking && compact([receipt.eventName, receipt.beneficiaryName]).join(" · "),
+    receipt.receiptNo,
+    formatDateTime(receipt.issuedAt, receipt.timeZone)
+  ];
 
   return (
     <ListRow
       icon={paymentMethodIcons[receipt.method]}
       tone="neutral"
       title={`${formatMoney(receipt.amountCents)} · ${t(`methods.${receipt.method}`)}`}
-      subtitle={`${receipt.receiptNo}\n${formatDateTime(receipt.issuedAt, receipt.timeZone)}`}
+      subtitle={compact(subtitleLines).join("\n")}
       trailing={
         <>
           {receipt.voidedAt !== null && <Badge label={t("receipt.void")} tone="danger" />}

@@ -1,16 +1,18 @@
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import type { Payment } from "@rueda/shared/schemas/payments";
+import { sumBy } from "es-toolkit";
 import { useState } from "react";
 
-import {
-  useConfirmPaymentMutation,
-  useCreateCardPaymentMutation,
-  type BookingPaymentRequest
-} from "../../api/paymentsApi";
+import { useConfirmPaymentMutation, useCreateCardPaymentMutation } from "../../api/paymentsApi";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
 
 /** The booking as the user saw it. */
 type DisplayedBooking = Pick<Booking, "id" | "outstandingCents">;
+
+interface PaymentPart {
+  booking: DisplayedBooking;
+  amountCents: number;
+}
 
 type CardPaymentState =
   | { step: "idle" }
@@ -29,7 +31,7 @@ export function useCardPayment() {
   const [confirmPayment] = useConfirmPaymentMutation();
   const [state, setState] = useState<CardPaymentState>({ step: "idle" });
   // The sheet covers the booking, so a retry from it expects the balance that was last visible.
-  const [expectedOutstandingCents, setExpectedOutstandingCents] = useState(0);
+  const [knownParts, setKnownParts] = useState<{ booking: DisplayedBooking; amountCents?: number }[]>([]);
 
   function showResult(payment: Payment): Payment {
     setState({ step: "result", payment });
@@ -57,21 +59,26 @@ export function useCardPayment() {
     }
   }
 
-  function startPayment(booking: DisplayedBooking, amountCents: number) {
-    // The server may have stored a request whose response was lost, so each retry has this `id`.
-    const request: BookingPaymentRequest = {
+  /** Opens one checkout for all of `parts`. */
+  function startPayment(parts: PaymentPart[]) {
+    // The server may have stored a request whose response was lost, so each retry has these ids.
+    const requests = parts.map(({ booking, amountCents }) => ({
       id: generateUuid(),
       bookingId: booking.id,
       amountCents,
       expectedOutstandingCents: booking.outstandingCents
-    };
-    setExpectedOutstandingCents(booking.outstandingCents);
-    return runCheckout(() => createCardPayment(request).unwrap());
+    }));
+    setKnownParts(parts);
+    return runCheckout(() => createCardPayment(requests).unwrap());
   }
 
-  /** Starts another attempt after `payment` has failed. */
-  function repeatPayment({ bookingId, amountCents }: Payment) {
-    return startPayment({ id: bookingId, outstandingCents: expectedOutstandingCents }, amountCents);
+  /** The parts for another attempt after `payment` has failed. Undefined when its other bookings are unknown. */
+  function findRetryParts(payment: Payment): PaymentPart[] | undefined {
+    const parts = knownParts.map(({ booking, amountCents = payment.amountCents }) => ({
+      booking,
+      amountCents
+    }));
+    return sumBy(parts, (part) => part.amountCents) === payment.checkoutCents ? parts : undefined;
   }
 
   /** Reopens the same checkout if it is still unused. One checkout cannot be charged twice. */
@@ -88,14 +95,14 @@ export function useCardPayment() {
 
   /** Shows the outcome of a payment that was started on another screen or before a restart. */
   function showPayment(booking: DisplayedBooking, paymentId: string) {
-    setExpectedOutstandingCents(booking.outstandingCents);
+    setKnownParts([{ booking }]);
     return checkPayment(paymentId);
   }
 
   return {
     state,
     startPayment,
-    repeatPayment,
+    findRetryParts,
     resumePayment,
     checkPayment,
     showPayment,

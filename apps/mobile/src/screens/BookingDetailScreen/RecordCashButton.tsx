@@ -23,7 +23,7 @@ export function RecordCashButton({ booking }: { booking: Booking }) {
       )}
       {sheetProps.isVisible && (
         <CashPaymentSheet
-          eventName={event.name}
+          event={event}
           booking={{ ...booking, name: booking.attendeeName }}
           onClose={closeSheet}
         />

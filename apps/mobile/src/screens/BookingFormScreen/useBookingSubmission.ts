@@ -37,7 +37,7 @@ export function useBookingSubmission(onBeforeLeave: () => void) {
     if (!booking) return;
 
     const dueNowCents = booking.method === "card" ? getNextPaymentCents(booking) : 0;
-    if (dueNowCents > 0) await cardPayment.startPayment(booking, dueNowCents);
+    if (dueNowCents > 0) await cardPayment.startPayment([{ booking, amountCents: dueNowCents }]);
     else openBooking();
   }
 

@@ -5,6 +5,7 @@ import Banknote from "lucide-react-native/icons/banknote";
 import { useTranslation } from "react-i18next";
 
 import { useGetCashAccountPaymentsInfiniteQuery } from "../../api/cashLedgerApi";
+import { paymentMethodIcons } from "../../components/payments/paymentMethodIcons";
 import { Badge } from "../../components/ui/Badge";
 import { ListRow } from "../../components/ui/ListRow";
 import { QueryList } from "../../components/ui/query/QueryList";
@@ -21,10 +22,14 @@ export function CollectedPaymentList({ accountKey, timeZone, isStaff, header }: 
     const receiptLine = `${payment.receiptNo} · ${formatDateTime(payment.issuedAt, timeZone)}`;
     return (
       <ListRow
-        icon={Banknote}
+        icon={paymentMethodIcons[payment.method]}
         tone={isVoided ? "neutral" : "success"}
         title={`${formatMoney(payment.amountCents)} · ${payment.payerName || payment.bookingReference}`}
-        subtitle={compact([payment.voidNote, receiptLine]).join("\n")}
+        subtitle={compact([
+          payment.method === "bizum" && t("payments:methods.bizum"),
+          payment.voidNote,
+          receiptLine
+        ]).join("\n")}
         trailing={isVoided && <Badge label={t("payments:receipt.void")} tone="danger" />}
         onPress={isStaff ? () => router.push(`/manage/bookings/${payment.bookingId}`) : undefined}
       />

@@ -52,7 +52,7 @@ export function BalanceList({ event, children }: BalanceListProps) {
       />
       {selectedBooking && (
         <CashPaymentSheet
-          eventName={event.name}
+          event={event}
           booking={selectedBooking}
           onClose={() => setSelectedBooking(undefined)}
         />

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import Landmark from "lucide-react-native/icons/landmark";
 import Plus from "lucide-react-native/icons/plus";
 import UserCog from "lucide-react-native/icons/user-cog";
 import { useTranslation } from "react-i18next";
@@ -15,7 +16,7 @@ import { Screen } from "../../components/ui/Screen";
 import { EventSections } from "./EventSections";
 
 export function ManageScreen() {
-  const { t } = useTranslation(["manage", "common"]);
+  const { t } = useTranslation(["manage", "common", "payments"]);
   const eventsQuery = useGetEventsQuery({ scope: "all" });
   const chatSummariesQuery = useListStaffChatSummariesQuery();
 
@@ -38,6 +39,12 @@ export function ManageScreen() {
         }
       </QueryView>
       <ListGroup>
+        <ListRow
+          icon={Landmark}
+          title={t("payments:organiser.title")}
+          subtitle={t("payments:organiser.hint")}
+          onPress={() => router.push("/manage/organiser")}
+        />
         <ListRow
           icon={UserCog}
           title={t("users.title")}

@@ -59,7 +59,7 @@ export function MyBookingScreen({ bookingId, returnedPaymentId }: MyBookingScree
                   <BookingNotices booking={booking} />
                   <BalanceCard
                     booking={booking}
-                    onPay={(amountCents) => cardPayment.startPayment(booking, amountCents)}
+                    onPay={(amountCents) => cardPayment.startPayment([{ booking, amountCents }])}
                   />
                 </>
               ) : (

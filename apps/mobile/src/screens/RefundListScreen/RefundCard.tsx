@@ -1,6 +1,5 @@
 import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
-import type { BookingListItem } from "@rueda/shared/schemas/bookings";
-import type { RefundEntryKind } from "@rueda/shared/schemas/payments";
+import type { RefundDue, RefundEntryKind } from "@rueda/shared/schemas/payments";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
@@ -15,12 +14,12 @@ import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 
 interface RefundCardProps {
-  booking: BookingListItem;
+  booking: RefundDue;
   onSelect: (kind: RefundEntryKind) => void;
 }
 
 export function RefundCard({ booking, onSelect }: RefundCardProps) {
-  const { t } = useTranslation(["manage", "booking"]);
+  const { t } = useTranslation(["manage", "booking", "payments"]);
   const { formatMoney } = useFormatters();
   const styles = useStyles();
   const reason = isBookingActive(booking) ? t("refunds.overpaid") : t(`booking:statuses.${booking.status}`);
@@ -28,8 +27,8 @@ export function RefundCard({ booking, onSelect }: RefundCardProps) {
   return (
     <ListGroup>
       <ListRow
-        leading={<Avatar name={booking.name} />}
-        title={booking.name || t("deletedAccount")}
+        leading={<Avatar name={booking.attendeeName} />}
+        title={booking.attendeeName || t("deletedAccount")}
         subtitle={`${booking.reference} · ${reason}`}
         onPress={() => router.push(`/manage/bookings/${booking.id}`)}
       />
@@ -37,6 +36,14 @@ export function RefundCard({ booking, onSelect }: RefundCardProps) {
         <Text variant="heading" isTabular>
           {formatMoney(booking.refundDueCents)}
         </Text>
+        {booking.payers.map((payer) => (
+          <Text key={payer.id} variant="caption" color="textMuted">
+            {t("payments:refunds.payer", {
+              name: payer.name || t("deletedAccount"),
+              amount: formatMoney(payer.paidCents)
+            })}
+          </Text>
+        ))}
         <RefundButtons onSelect={onSelect} />
       </Stack>
     </ListGroup>

@@ -1,11 +1,10 @@
-import type { BookingListItem } from "@rueda/shared/schemas/bookings";
-import type { RefundEntryKind } from "@rueda/shared/schemas/payments";
+import type { RefundDue, RefundEntryKind } from "@rueda/shared/schemas/payments";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGetEventQuery } from "../../api/eventsApi";
-import { useSearchBookingsInfiniteQuery } from "../../api/staffBookingsApi";
+import { useGetRefundsDueInfiniteQuery } from "../../api/refundsApi";
 import { RefundSheet } from "../../components/payments/RefundSheet";
 import { QueryList } from "../../components/ui/query/QueryList";
 import { Screen } from "../../components/ui/Screen";
@@ -14,8 +13,8 @@ import { RefundCard } from "./RefundCard";
 export function RefundListScreen({ eventId }: { eventId: string }) {
   const { t } = useTranslation("manage");
   const { currentData: event } = useGetEventQuery(eventId);
-  const refundsQuery = useSearchBookingsInfiniteQuery({ eventId, filter: "refund_due" });
-  const [selection, setSelection] = useState<{ booking: BookingListItem; kind: RefundEntryKind }>();
+  const refundsQuery = useGetRefundsDueInfiniteQuery(eventId);
+  const [selection, setSelection] = useState<{ booking: RefundDue; kind: RefundEntryKind }>();
 
   return (
     <Screen title={t("tools.refunds")} subtitle={event?.name} isScrollable={false}>
@@ -35,7 +34,7 @@ export function RefundListScreen({ eventId }: { eventId: string }) {
       {selection && (
         <RefundSheet
           {...selection}
-          attendeeName={selection.booking.name}
+          attendeeName={selection.booking.attendeeName}
           onClose={() => setSelection(undefined)}
         />
       )}

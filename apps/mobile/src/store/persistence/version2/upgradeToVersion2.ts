@@ -1,6 +1,7 @@
 import type { Migration, PersistedState } from "../migrations";
 import { addEventVersions } from "./addEventVersions";
 import { addPaymentFields } from "./addPaymentFields";
+import { addReceiptFields } from "./addReceiptFields";
 import { addSalesFields } from "./addSalesFields";
 import { addScheduleVersions } from "./addScheduleVersions";
 import { addTransferConditions } from "./addTransferConditions";
@@ -12,6 +13,7 @@ import { upgradeBookings } from "./upgradeBookings";
 const steps: Migration[] = [
   addEventVersions,
   addPaymentFields,
+  addReceiptFields,
   addSalesFields,
   addScheduleVersions,
   addTransferConditions,

@@ -1,0 +1,1 @@
+export { OrganiserSettingsScreen as default } from "../../../src/screens/OrganiserSettingsScreen/OrganiserSettingsScreen";

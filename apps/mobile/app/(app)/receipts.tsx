@@ -1,0 +1,1 @@
+export { MyReceiptsScreen as default } from "../../src/screens/MyReceiptsScreen/MyReceiptsScreen";
