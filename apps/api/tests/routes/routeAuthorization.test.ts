@@ -13,7 +13,8 @@ async function assertRefused(route, { scenario, request }, actorName) {
   const { result, changedTables } = await recordWrites(() =>
     sendRequest(scenario[actorName], route, request)
   );
-  const expectedStatuses = actorName === "anonymous" ? [401] : [403, 404];
+  const expectedStatuses =
+    actorName === "anonymous" ? [routeCases[route].anonymousStatus ?? 401] : [403, 404];
   assert.ok(expectedStatuses.includes(result.statusCode), `${actorName} was not refused: ${result.body}`);
   assert.deepEqual(changedTables, [], `the refused request of ${actorName} changed ${changedTables}`);
 }

@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit";
+import { minBy, sumBy } from "es-toolkit";
 
 import type { BookableBusRoute } from "../schemas/busSeats.ts";
 import type { Extra, RoomOption } from "../schemas/events.ts";
@@ -24,14 +24,17 @@ export function isOptionOnSale(roomOption: Pick<RoomOption, "saleStatus">): bool
   return roomOption.saleStatus === "on_sale";
 }
 
-/** The "from" price, which ignores full options, and the remaining capacity of the options on sale. */
-export function summariseAvailability(roomOptions: RoomOption[]) {
+/** The option of the "from" price, which ignores those that are full or not on sale. */
+export function findCheapestOption(roomOptions: RoomOption[]): RoomOption | undefined {
   const availableOptions = roomOptions.filter(
     (option) => isOptionOnSale(option) && getRemainingCapacity(option) > 0
   );
-  const prices = availableOptions.map((option) => option.priceCents);
+  return minBy(availableOptions, (option) => option.priceCents);
+}
+
+export function summariseAvailability(roomOptions: RoomOption[]) {
   return {
-    fromPriceCents: prices.length > 0 ? Math.min(...prices) : null,
-    remainingPlaces: sumBy(availableOptions, getRemainingCapacity)
+    fromPriceCents: findCheapestOption(roomOptions)?.priceCents ?? null,
+    remainingPlaces: sumBy(roomOptions.filter(isOptionOnSale), getRemainingCapacity)
   };
 }

@@ -129,11 +129,13 @@ export type Event = z.infer<typeof eventSchema>;
 export const eventListItemSchema = eventSchema.extend({
   /** Null when every room option on sale is full. */
   fromPriceCents: z.int().nullable(),
-  remainingPlaces: z.int()
+  remainingPlaces: z.int(),
+  /** The option of `fromPriceCents`. */
+  cheapestOption: roomOptionSchema.optional()
 });
 export type EventListItem = z.infer<typeof eventListItemSchema>;
 
-export const eventDetailSchema = eventListItemSchema.extend({
+export const eventDetailSchema = eventListItemSchema.omit({ cheapestOption: true }).extend({
   roomOptions: z.array(roomOptionSchema),
   extras: z.array(extraSchema),
   /** The routes that have seats and a stop, ordered by departure. */

@@ -3,7 +3,7 @@ export { createEvent } from "./application/createEvent.ts";
 export { updateExtra } from "./application/editExtras.ts";
 export { deleteRoomOption, updateRoomOption } from "./application/editRoomOptions.ts";
 export { requireCashDuty, requireCrewAccess } from "./application/eventDuties.ts";
-export { addCurrentPrice, addEventStatus } from "./application/readEvents.ts";
+export { addCurrentPrice, addEventStatus, requireVisibleEvent } from "./application/readEvents.ts";
 export { throwDeletionError } from "./application/throwDeletionError.ts";
 export { updateEvent } from "./application/updateEvent.ts";
 export {

@@ -1,5 +1,5 @@
 import { createEventFixture, requireData } from "../../support/harness.ts";
-import { attendeesAndStaff, signedInUsers, staffOnly } from "../support/actors.ts";
+import { attendeesAndStaff, everyone, signedInUsers, staffOnly } from "../support/actors.ts";
 import { targetEvent, targetEventUser, targetRecord } from "../support/requests.ts";
 
 const eventFields = {
@@ -34,9 +34,18 @@ export function createRoomOption({ staff, event }) {
 }
 
 export const eventCases = {
-  "GET /events": { allowed: signedInUsers },
-  "GET /events/:id": { allowed: signedInUsers, buildRequest: targetEvent() },
-  "GET /events/:id (draft)": { allowed: staffOnly, buildRequest: targetRecord(createDraft) },
+  "GET /events": { allowed: everyone },
+  "GET /events/:id": { allowed: everyone, buildRequest: targetEvent() },
+  "GET /events/:id (draft)": {
+    allowed: staffOnly,
+    anonymousStatus: 404,
+    buildRequest: targetRecord(createDraft)
+  },
+  "GET /events/:id/programme (draft)": {
+    allowed: staffOnly,
+    anonymousStatus: 404,
+    buildRequest: targetRecord(createDraft)
+  },
   "POST /events": { allowed: staffOnly, buildRequest: () => ({ body: eventFields }) },
   "PATCH /events/:id": { allowed: staffOnly, buildRequest: targetEvent(() => eventFields) },
   "DELETE /events/:id": { allowed: staffOnly, buildRequest: targetRecord(createDraft) },

@@ -1,5 +1,5 @@
 import { requireData } from "../../support/harness.ts";
-import { attendeesAndStaff, signedInUsers, staffOnly } from "../support/actors.ts";
+import { everyone, signedInUsers, staffOnly } from "../support/actors.ts";
 import { targetEvent, targetRecord } from "../support/requests.ts";
 
 function buildSessionBody({ event: { startDate } }) {
@@ -28,7 +28,7 @@ async function buildFavouriteRequest(scenario) {
 export const programmeCases = {
   "GET /me/favourites": { allowed: signedInUsers },
   "PATCH /me/favourites": { allowed: signedInUsers, buildRequest: buildFavouriteRequest },
-  "GET /events/:id/programme": { allowed: attendeesAndStaff, buildRequest: targetEvent() },
+  "GET /events/:id/programme": { allowed: everyone, buildRequest: targetEvent() },
   "POST /events/:id/programme": { allowed: staffOnly, buildRequest: targetEvent(buildSessionBody) },
   "PUT /programme-sessions/:id": {
     allowed: staffOnly,

@@ -15,6 +15,7 @@ import { roomCases } from "./roomCases.ts";
 /**
  * The authorization matrix. A key is a route, followed in parentheses by the name of any further case.
  * - `allowed`: the actors who get `expectedStatus` (200 by default). Every other actor must be refused.
+ * - `anonymousStatus`: the refusal of a request without a token, 401 by default.
  * - `buildRequest(scenario, client)`: a request that is valid for `client`, an allowed actor.
  * - `createScenario`: the records that the request needs, `createEventScenario` by default.
  */

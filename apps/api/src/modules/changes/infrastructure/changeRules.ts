@@ -262,7 +262,7 @@ export const changeRules: Record<string, ChangeRule[]> = {
   credit_assignments: [{ tags: ["BankCredit"], audiences: [staff] }],
   scans: [{ tags: ["DoorActivity"], audiences: [selectCrew("door"), staff] }],
 
-  programme_sessions: [{ tags: ["Programme"], audiences: [participants, staff] }],
+  programme_sessions: [{ tags: ["Programme"], audiences: [eventViewers, staff] }],
   favourite_sessions: [{ tags: ["Favourite"], audiences: [user] }],
   venue_points: [{ tags: ["VenuePoints"], audiences: [participants, staff] }],
   // Positions have their own frames and requests.

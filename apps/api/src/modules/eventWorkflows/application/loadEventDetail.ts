@@ -2,7 +2,6 @@ import { isOptionOnSale, summariseAvailability } from "@rueda/shared/rules/avail
 import type { User } from "@rueda/shared/schemas/accounts";
 import type { EventDetail } from "@rueda/shared/schemas/events";
 
-import { createNotFoundError } from "../../../appError.ts";
 import type { Executor } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { isRouteBookable, listSeatOffers } from "../../busSchedule/index.ts";
@@ -13,7 +12,7 @@ import {
   listCollaborators,
   listExtras,
   listRoomOptions,
-  requireEvent,
+  requireVisibleEvent,
   type EventRow
 } from "../../events/index.ts";
 
@@ -39,10 +38,12 @@ export async function loadEventDetail(
 
 export async function getEvent(
   { database, clock }: Dependencies,
-  { user, eventId }: { user: User; eventId: string }
+  { user, eventId }: { user: User | undefined; eventId: string }
 ): Promise<EventDetail> {
-  const event = await requireEvent(database, eventId);
-  const isStaff = user.role === "staff";
-  if (event.publicationStatus === "draft" && !isStaff) throw createNotFoundError("event", eventId);
-  return loadEventDetail(database, event, { now: clock.now(), isStaff });
+  const event = await requireVisibleEvent(database, eventId, user);
+  const detail = await loadEventDetail(database, event, {
+    now: clock.now(),
+    isStaff: user?.role === "staff"
+  });
+  return user ? detail : { ...detail, collaborators: [] };
 }

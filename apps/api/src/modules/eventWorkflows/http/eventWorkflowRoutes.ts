@@ -10,7 +10,13 @@ import {
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { buildResponseSchema, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
+import {
+  buildResponseSchema,
+  emptyResponse,
+  optionalAccess,
+  staffAccess,
+  type App
+} from "../../../http/routing.ts";
 import { createEvent } from "../../events/index.ts";
 import { cancelEvent } from "../application/cancelEvent.ts";
 import { changeEvent } from "../application/changeEvent.ts";
@@ -23,9 +29,13 @@ const eventRouteSchema = { params: idParamsSchema, response: buildResponseSchema
 const deletionOptions = { config: staffAccess, schema: { params: idParamsSchema, response: emptyResponse } };
 
 export function registerEventWorkflowRoutes(app: App, dependencies: Dependencies): void {
-  app.get("/events/:id", { schema: eventRouteSchema }, async ({ user, params }) => ({
-    data: await getEvent(dependencies, { user, eventId: params.id })
-  }));
+  app.get(
+    "/events/:id",
+    { config: optionalAccess, schema: eventRouteSchema },
+    async ({ optionalUser: user, params }) => ({
+      data: await getEvent(dependencies, { user, eventId: params.id })
+    })
+  );
 
   app.post(
     "/events",

@@ -5,7 +5,13 @@ import {
 } from "@rueda/shared/schemas/events";
 
 import type { Dependencies } from "../../../dependencies.ts";
-import { buildResponseSchema, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
+import {
+  buildResponseSchema,
+  emptyResponse,
+  optionalAccess,
+  staffAccess,
+  type App
+} from "../../../http/routing.ts";
 import { assignDuty } from "../application/eventDuties.ts";
 import { listEvents } from "../application/readEvents.ts";
 
@@ -13,12 +19,13 @@ export function registerEventRoutes(app: App, dependencies: Dependencies): void 
   app.get(
     "/events",
     {
+      config: optionalAccess,
       schema: {
         querystring: eventListQuerySchema,
         response: buildResponseSchema(eventListItemSchema.array())
       }
     },
-    async ({ user, query }) => ({ data: await listEvents(dependencies, { ...query, user }) })
+    async ({ optionalUser: user, query }) => ({ data: await listEvents(dependencies, { ...query, user }) })
   );
 
   const collaboratorOptions = {

@@ -19,6 +19,7 @@ import {
   buildResponseSchema,
   emptyResponse,
   fileUploadSchema,
+  optionalAccess,
   staffAccess,
   type App
 } from "../../../http/routing.ts";
@@ -34,8 +35,13 @@ export function registerProgrammeRoutes(app: App, dependencies: Dependencies): v
 
   app.get(
     "/events/:id/programme",
-    { schema: { params: idParamsSchema, response: buildResponseSchema(programmeSessionSchema.array()) } },
-    async ({ user, params }) => ({ data: await getProgramme(dependencies, { user, eventId: params.id }) })
+    {
+      config: optionalAccess,
+      schema: { params: idParamsSchema, response: buildResponseSchema(programmeSessionSchema.array()) }
+    },
+    async ({ optionalUser: user, params }) => ({
+      data: await getProgramme(dependencies, { user, eventId: params.id })
+    })
   );
 
   app.post(
