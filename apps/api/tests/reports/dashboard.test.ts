@@ -139,7 +139,8 @@ test("accepts a time zone alias that PostgreSQL does not know", async () => {
 
 test("keeps every total after an account is deleted", async () => {
   const { event, attendee } = await createBookingFixture({ paidCents: 10_000 });
-  const expected = await getDashboard(event);
+  // The deletion requests the cancellation of a booking that holds money.
+  const expected = { ...(await getDashboard(event)), cancellationRequestCount: 1 };
 
   await requireData(attendee.delete("/me", { password: TEST_PASSWORD }));
 

@@ -1,6 +1,6 @@
 import { deburr } from "es-toolkit";
 
-import type { ExportSelection } from "../schemas/exports.ts";
+import type { AccountingPeriod, ExportFormat, ExportSelection } from "../schemas/exports.ts";
 
 /** Keeps only the ASCII letters and digits of `eventName`, so the result is safe in a header or a path. */
 export function buildExportFileName(eventName: string, { table, format }: ExportSelection): string {
@@ -9,4 +9,11 @@ export function buildExportFileName(eventName: string, { table, format }: Export
       .toLowerCase()
       .match(/[a-z0-9]+/g) ?? [];
   return `${[...words, table].join("-")}.${format}`;
+}
+
+export function buildAccountingFileName(
+  { startDate, endDate }: AccountingPeriod,
+  format: ExportFormat
+): string {
+  return `accounting-${startDate}-${endDate}.${format}`;
 }

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { idParamsSchema } from "./fields.ts";
+import { createFieldIssue, dateSchema, idParamsSchema } from "./fields.ts";
 
 export const exportTableNames = ["bookings", "payments", "rooming-list", "extras", "door-list"] as const;
 export type ExportTableName = (typeof exportTableNames)[number];
@@ -19,3 +19,15 @@ export const exportParamsSchema = idParamsSchema.extend({
   format: z.enum(exportFormats)
 });
 export type ExportSelection = Omit<z.infer<typeof exportParamsSchema>, "id">;
+
+/** The parameters of `GET /exports/accounting.:format`. */
+export const accountingParamsSchema = exportParamsSchema.pick({ format: true });
+
+/** Its query. Both dates are included. */
+export const accountingPeriodSchema = z
+  .object({ startDate: dateSchema, endDate: dateSchema })
+  .refine(({ startDate, endDate }) => startDate <= endDate, {
+    path: ["endDate"],
+    ...createFieldIssue("END_BEFORE_START", "must not be before startDate")
+  });
+export type AccountingPeriod = z.infer<typeof accountingPeriodSchema>;

@@ -11,12 +11,32 @@ export type DailySales = z.infer<typeof dailySalesSchema>;
 export const roomSalesSchema = roomOptionSchema.extend({ soldCount: z.int() });
 export type RoomSales = z.infer<typeof roomSalesSchema>;
 
+/** The active bookings that used one discount code. */
+const codeSalesSchema = z.object({
+  id: idSchema,
+  code: z.string(),
+  referrerNames: z.array(z.string()),
+  bookingCount: z.int(),
+  discountCents: z.int()
+});
+
+/** A bus route that sells seats. */
+const seatSalesSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  priceCents: z.int(),
+  seatCount: z.int(),
+  booked: z.int()
+});
+
 /** The response of `GET /events/:id/dashboard`. */
 export const dashboardSchema = z.object({
   /** Succeeded payments minus recorded refunds. */
   collectedCents: z.int(),
   /** The part of `collectedCents` that the organiser keeps instead of refunding it. */
   retainedCents: z.int(),
+  /** The part of `collectedCents` that imported bookings had already paid. */
+  openingBalanceCents: z.int(),
   outstandingCents: z.int(),
   /** The part of `outstandingCents` whose due date has passed. */
   overdueCents: z.int(),
@@ -25,9 +45,13 @@ export const dashboardSchema = z.object({
   checkedInCount: z.int(),
   cancellationRequestCount: z.int(),
   refundDueCount: z.int(),
+  paymentReviewCount: z.int(),
   /** The bookings with a card payment that reconciliation cannot resolve, oldest payment first. */
   unresolvedPaymentBookingIds: z.array(idSchema),
   roomSales: z.array(roomSalesSchema),
+  seatSales: z.array(seatSalesSchema),
+  /** Most used first. */
+  codeSales: z.array(codeSalesSchema),
   /** Oldest first. A day without sales is omitted. */
   dailySales: z.array(dailySalesSchema),
   /** The current date in the event's time zone. */

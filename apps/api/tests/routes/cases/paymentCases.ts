@@ -135,6 +135,14 @@ export const paymentCases = {
     buildRequest: targetRecord(createRefundEntry, () => ({ note: "Wrong booking" }))
   },
 
+  "GET /exports/accounting.:format": {
+    allowed: staffOnly,
+    buildRequest: () => ({
+      params: { format: "csv" },
+      querystring: { startDate: "2027-01-01", endDate: "2027-03-31" }
+    })
+  },
+
   "GET /events/:id/cash-accounts": { allowed: staffOnly, buildRequest: targetEvent() },
   "GET /events/:id/cash-accounts/:userId": { allowed: cashAccountReaders, buildRequest: targetCashAccount },
   "GET /events/:id/cash-accounts/:userId/payments": {

@@ -67,6 +67,13 @@ export function MoneyFigures({ eventId, dashboard }: { eventId: string; dashboar
             max={expectedCents}
             color="success"
           />
+          {dashboard.openingBalanceCents > 0 && (
+            <Text variant="caption" color="textMuted">
+              {t("payments:dashboard.openingBalances", {
+                amount: formatPrice(dashboard.openingBalanceCents)
+              })}
+            </Text>
+          )}
           {retainedCents > 0 && (
             <Text variant="caption" color="textMuted">
               {t("payments:retention.included", { amount: formatPrice(retainedCents) })}

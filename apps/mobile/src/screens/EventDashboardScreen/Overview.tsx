@@ -5,11 +5,13 @@ import { useTranslation } from "react-i18next";
 import { ListGroup } from "../../components/ui/ListGroup";
 import { Section } from "../../components/ui/Section";
 import { Stack } from "../../components/ui/Stack";
+import { useOptionFormatter } from "../../hooks/bookings/useOptionFormatter";
 import { useFormatters } from "../../i18n/useFormatters";
 import { MoneyFigures } from "./MoneyFigures";
 import { openBookingList } from "./openBookingList";
 import { ProgressRow } from "./ProgressRow";
 import { SalesCard } from "./SalesCard";
+import { SeatAndCodeSales } from "./SeatAndCodeSales";
 import { TaskList } from "./TaskList";
 import type { ToolCounts } from "./ToolMenu";
 
@@ -20,8 +22,9 @@ interface OverviewProps {
 }
 
 export function Overview({ event, dashboard, toolCounts }: OverviewProps) {
-  const { t } = useTranslation(["manage", "events"]);
+  const { t } = useTranslation("manage");
   const { formatPrice } = useFormatters();
+  const formatOption = useOptionFormatter();
   const { checkedInCount } = dashboard;
 
   return (
@@ -45,7 +48,7 @@ export function Overview({ event, dashboard, toolCounts }: OverviewProps) {
           {dashboard.roomSales.map((option) => (
             <ProgressRow
               key={option.id}
-              title={t(`events:roomTypes.${option.type}`)}
+              title={formatOption(option)}
               subtitle={formatPrice(option.priceCents)}
               count={option.soldCount}
               total={option.capacity}
@@ -54,6 +57,7 @@ export function Overview({ event, dashboard, toolCounts }: OverviewProps) {
           ))}
         </ListGroup>
       </Section>
+      <SeatAndCodeSales eventId={event.id} dashboard={dashboard} />
       <Section title={t("dashboard.sales")}>
         <SalesCard dashboard={dashboard} onPress={() => openBookingList(event.id, { filter: "active" })} />
       </Section>

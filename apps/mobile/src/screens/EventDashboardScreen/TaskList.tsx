@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import Flag from "lucide-react-native/icons/flag";
+import Landmark from "lucide-react-native/icons/landmark";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useTranslation } from "react-i18next";
@@ -21,7 +22,7 @@ interface TaskListProps {
 
 /** Everything that awaits staff. Renders nothing when every count is 0. */
 export function TaskList({ eventId, dashboard, toolCounts }: TaskListProps) {
-  const { t } = useTranslation("manage");
+  const { t } = useTranslation(["manage", "payments"]);
   const { formatPrice } = useFormatters();
 
   const tasks = [
@@ -38,6 +39,12 @@ export function TaskList({ eventId, dashboard, toolCounts }: TaskListProps) {
       icon: ArrowLeftRight,
       title: t("dashboard.transfersToApprove"),
       count: toolCounts.transfers
+    },
+    {
+      path: "payment-reviews",
+      icon: Landmark,
+      title: t("payments:review.title"),
+      count: dashboard.paymentReviewCount
     },
     {
       path: "refunds",

@@ -1,12 +1,13 @@
-import { exportFormats, exportTableNames, type ExportFormat } from "@rueda/shared/schemas/exports";
+import { exportTableNames, type ExportFormat } from "@rueda/shared/schemas/exports";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGetEventQuery } from "../../api/eventsApi";
+import { AccountingExportRow } from "../../components/reports/AccountingExportRow";
+import { ExportFormatPicker } from "../../components/reports/ExportFormatPicker";
 import { ListGroup } from "../../components/ui/ListGroup";
 import { QueryView } from "../../components/ui/query/QueryView";
 import { Screen } from "../../components/ui/Screen";
-import { SegmentedControl } from "../../components/ui/SegmentedControl";
 import { Stack } from "../../components/ui/Stack";
 import { Text } from "../../components/ui/Text";
 import { ExportRow } from "./ExportRow";
@@ -21,15 +22,14 @@ export function ExportsScreen({ eventId }: { eventId: string }) {
       <QueryView query={eventQuery}>
         {(event) => (
           <Stack gap="lg">
-            <SegmentedControl
-              options={exportFormats.map((value) => ({ value, label: t(`exports.formats.${value}`) }))}
-              value={format}
-              onChange={setFormat}
-            />
+            <ExportFormatPicker value={format} onChange={setFormat} />
             <ListGroup>
               {exportTableNames.map((table) => (
                 <ExportRow key={table} event={event} table={table} format={format} />
               ))}
+            </ListGroup>
+            <ListGroup>
+              <AccountingExportRow />
             </ListGroup>
             <Text variant="caption" color="textMuted">
               {t("exports.privacy")}

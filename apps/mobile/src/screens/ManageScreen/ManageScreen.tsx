@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { useListStaffChatSummariesQuery } from "../../api/chatApi";
 import { useGetEventsQuery } from "../../api/eventsApi";
+import { AccountingExportRow } from "../../components/reports/AccountingExportRow";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { ListGroup } from "../../components/ui/ListGroup";
@@ -45,6 +46,7 @@ export function ManageScreen() {
           subtitle={t("payments:organiser.hint")}
           onPress={() => router.push("/manage/organiser")}
         />
+        <AccountingExportRow />
         <ListRow
           icon={UserCog}
           title={t("users.title")}

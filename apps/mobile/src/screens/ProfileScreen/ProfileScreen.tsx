@@ -1,8 +1,10 @@
 import { formatPhoneNumber } from "@rueda/shared/rules/phoneNumber";
 import { compact } from "es-toolkit";
+import { router } from "expo-router";
 import KeyRound from "lucide-react-native/icons/key-round";
 import LogOut from "lucide-react-native/icons/log-out";
 import Mail from "lucide-react-native/icons/mail";
+import ReceiptEuro from "lucide-react-native/icons/receipt-euro";
 import Trash from "lucide-react-native/icons/trash";
 import UserRoundPen from "lucide-react-native/icons/user-round-pen";
 import { useState } from "react";
@@ -29,7 +31,7 @@ import { Preferences } from "./Preferences";
 import { ProfilePhoto } from "./ProfilePhoto";
 
 export function ProfileScreen() {
-  const { t } = useTranslation(["profile", "common"]);
+  const { t } = useTranslation(["profile", "common", "payments"]);
   const user = useCurrentUser();
   const { refetch } = useGetProfileQuery();
   const [activeSheet, setActiveSheet] = useState<"details" | "email" | "password" | "signOut" | "deletion">();
@@ -60,6 +62,11 @@ export function ProfileScreen() {
         <LegalLinks />
       </Section>
       <ListGroup>
+        <ListRow
+          icon={ReceiptEuro}
+          title={t("payments:receipts.mine")}
+          onPress={() => router.push("/receipts")}
+        />
         <DataExportRow />
         <ListRow
           icon={LogOut}

@@ -1,9 +1,10 @@
 import { isBookingConfirmed } from "@rueda/shared/rules/bookingBalance";
 import type { ExportTableName } from "@rueda/shared/schemas/exports";
+import { keyBy } from "es-toolkit";
 
 import type { Executor } from "../../../database/connection.ts";
 import { listRoomGuests } from "../../roomAssignments/index.ts";
-import type { CellValue, ColumnName, ExportData } from "../domain/exportColumns.ts";
+import type { CellValue, ColumnName, ExportData, ExportRow } from "../domain/exportColumns.ts";
 import { compareText, sortRoomGuests } from "../domain/sortRoomGuests.ts";
 import { listBookingRows, listExtraRows } from "../infrastructure/bookingExportQueries.ts";
 import { listPaymentRows } from "../infrastructure/paymentExportQueries.ts";
@@ -13,7 +14,7 @@ type EventQuery<Result> = (executor: Executor, eventId: string, today: string) =
 /** Fails to compile when `listRows` omits one of `columnNames`. */
 function defineTable<Name extends ColumnName>(
   columnNames: Name[],
-  listRows: EventQuery<(ExportData["rows"][number] & Record<NoInfer<Name>, CellValue>)[]>
+  listRows: EventQuery<(ExportRow & Record<NoInfer<Name>, CellValue>)[]>
 ): EventQuery<ExportData> {
   return async (executor, eventId, today) => ({
     columnNames,
@@ -21,8 +22,12 @@ function defineTable<Name extends ColumnName>(
   });
 }
 
-async function listRoomingRows(executor: Executor, eventId: string) {
-  return sortRoomGuests(await listRoomGuests(executor, eventId));
+async function listRoomingRows(executor: Executor, eventId: string, today: string) {
+  const bookingRows = keyBy(await listBookingRows(executor, eventId, today), (row) => row.bookingId);
+  return sortRoomGuests(await listRoomGuests(executor, eventId)).map((guest) => {
+    const { optionName = null, bedExtras = null } = bookingRows[guest.bookingId] ?? {};
+    return { ...guest, optionName, bedExtras };
+  });
 }
 
 /** Only the bookings whose QR code is valid, by name. */
@@ -61,7 +66,15 @@ export const exportTables: Record<ExportTableName, EventQuery<ExportData>> = {
       "checkedInAt",
       "retained",
       "overdue",
-      "overdueDays"
+      "overdueDays",
+      "optionName",
+      "busSeats",
+      "discountCode",
+      "codeDiscount",
+      "referrerName",
+      "bookerName",
+      "openingBalance",
+      "paymentReference"
     ],
     listBookingRows
   ),
@@ -76,17 +89,19 @@ export const exportTables: Record<ExportTableName, EventQuery<ExportData>> = {
       "collaboratorName",
       "amount",
       "netAmount",
-      "note"
+      "note",
+      "valueDate",
+      "beneficiaryName"
     ],
     listPaymentRows
   ),
   "rooming-list": defineTable(
-    ["roomNumber", "roomType", "name", "roommateName", "reference", "status"],
+    ["roomNumber", "roomType", "name", "roommateName", "reference", "status", "optionName", "bedExtras"],
     listRoomingRows
   ),
   extras: defineTable(["extra", "size", "quantity", "confirmedQuantity"], listExtraRows),
   "door-list": defineTable(
-    ["name", "reference", "roomType", "roomNumber", "extras", "outstanding", "checkedInAt"],
+    ["name", "reference", "roomType", "roomNumber", "extras", "outstanding", "checkedInAt", "optionName"],
     listDoorRows
   )
 };

@@ -4,7 +4,13 @@ import type { Dashboard } from "@rueda/shared/schemas/reports";
 import type { Dependencies } from "../../../dependencies.ts";
 import { addCurrentPrice, listRoomOptions, requireEvent } from "../../events/index.ts";
 import { listUnresolvedPaymentBookingIds } from "../../payments/index.ts";
-import { countSalesByRoomOption, sumBookings, sumOverdueCents } from "../infrastructure/dashboardQueries.ts";
+import {
+  countSalesByRoomOption,
+  listCodeSales,
+  listSeatSales,
+  sumBookings,
+  sumOverdueCents
+} from "../infrastructure/dashboardQueries.ts";
 import { listDailySales } from "../infrastructure/listDailySales.ts";
 
 export async function getDashboard({ database, clock }: Dependencies, eventId: string): Promise<Dashboard> {
@@ -23,5 +29,16 @@ export async function getDashboard({ database, clock }: Dependencies, eventId: s
     ...addCurrentPrice(option, event, clock.now()),
     soldCount: soldCounts.get(option.id) ?? 0
   }));
-  return { ...totals, overdueCents, roomSales, dailySales, unresolvedPaymentBookingIds, today };
+  const seatSales = await listSeatSales(database, eventId);
+  const codeSales = await listCodeSales(database, eventId);
+  return {
+    ...totals,
+    overdueCents,
+    roomSales,
+    seatSales,
+    codeSales,
+    dailySales,
+    unresolvedPaymentBookingIds,
+    today
+  };
 }

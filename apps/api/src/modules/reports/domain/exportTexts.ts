@@ -1,24 +1,43 @@
-import type { BookingStatus, PaymentMethod } from "@rueda/shared/schemas/bookings";
+import type { BookingStatus } from "@rueda/shared/schemas/bookings";
 import type { RoomType } from "@rueda/shared/schemas/events";
 import type { ExportTableName } from "@rueda/shared/schemas/exports";
 import type { Language } from "@rueda/shared/schemas/fields";
-import type { BankMethod } from "@rueda/shared/schemas/organiser";
-import type { RefundEntryKind } from "@rueda/shared/schemas/payments";
+import type { RecordedMethod, RefundEntryKind } from "@rueda/shared/schemas/payments";
 
 import type { ColumnName } from "./exportColumns.ts";
 
 type Translations = [en: string, es: string, fr: string, de: string, it: string, pt: string];
-type Term = BookingStatus | RoomType | PaymentMethod | BankMethod | RefundEntryKind | "succeeded" | "voided";
+type Term = BookingStatus | RoomType | RecordedMethod | RefundEntryKind | "succeeded" | "voided";
+
+export type SheetName = ExportTableName | "accounting" | "totals";
 
 const languageIndexes = { en: 0, es: 1, fr: 2, de: 3, it: 4, pt: 5 } as const;
 
-const sheetNames: Record<ExportTableName, Translations> = {
+const sheetNames: Record<SheetName, Translations> = {
+  accounting: ["Entries", "Movimientos", "Écritures", "Vorgänge", "Movimenti", "Movimentos"],
+  totals: [
+    "Totals by method",
+    "Totales por forma de pago",
+    "Totaux par moyen",
+    "Summen je Zahlungsart",
+    "Totali per metodo",
+    "Totais por método"
+  ],
   bookings: ["Bookings", "Reservas", "Réservations", "Buchungen", "Prenotazioni", "Reservas"],
   payments: ["Payments", "Pagos", "Paiements", "Zahlungen", "Pagamenti", "Pagamentos"],
   "rooming-list": ["Rooming list", "Habitaciones", "Chambres", "Zimmerliste", "Camere", "Quartos"],
   extras: ["Extras", "Extras", "Extras", "Extras", "Extra", "Extras"],
   "door-list": ["Door list", "Lista de puerta", "Entrées", "Einlassliste", "Ingressi", "Lista de entrada"]
 };
+
+const openingBalanceTexts: Translations = [
+  "Opening balance",
+  "Saldo inicial",
+  "Solde initial",
+  "Anfangssaldo",
+  "Saldo iniziale",
+  "Saldo inicial"
+];
 
 const headers: Record<ColumnName, Translations> = {
   reference: ["Reference", "Referencia", "Référence", "Referenz", "Riferimento", "Referência"],
@@ -76,6 +95,48 @@ const headers: Record<ColumnName, Translations> = {
   extra: ["Extra", "Extra", "Extra", "Extra", "Extra", "Extra"],
   size: ["Size", "Talla", "Taille", "Größe", "Taglia", "Tamanho"],
   quantity: ["Quantity", "Cantidad", "Quantité", "Anzahl", "Quantità", "Quantidade"],
+  optionName: ["Option", "Opción", "Formule", "Option", "Opzione", "Opção"],
+  paymentReference: [
+    "Payment reference",
+    "Concepto de pago",
+    "Référence de paiement",
+    "Verwendungszweck",
+    "Causale",
+    "Referência de pagamento"
+  ],
+  discountCode: ["Code", "Código", "Code", "Code", "Codice", "Código"],
+  codeDiscount: [
+    "Code discount",
+    "Descuento del código",
+    "Remise du code",
+    "Code-Rabatt",
+    "Sconto del codice",
+    "Desconto do código"
+  ],
+  referrerName: [
+    "Referred by",
+    "Recomendado por",
+    "Recommandé par",
+    "Vermittelt von",
+    "Segnalato da",
+    "Indicado por"
+  ],
+  bookerName: ["Booked by", "Reservada por", "Réservée par", "Gebucht von", "Prenotata da", "Reservada por"],
+  busSeats: ["Bus", "Autobús", "Bus", "Bus", "Autobus", "Autocarro"],
+  bedExtras: [
+    "Room extras",
+    "Extras de habitación",
+    "Extras de chambre",
+    "Zimmer-Extras",
+    "Extra della camera",
+    "Extras do quarto"
+  ],
+  openingBalance: openingBalanceTexts,
+  beneficiaryName: ["On behalf of", "En nombre de", "Pour le compte de", "Für", "Per conto di", "Em nome de"],
+  valueDate: ["Value date", "Fecha valor", "Date de valeur", "Wertstellung", "Data valuta", "Data-valor"],
+  eventName: ["Event", "Evento", "Événement", "Event", "Evento", "Evento"],
+  vatPercent: ["VAT %", "% IVA", "TVA %", "MwSt. %", "IVA %", "IVA %"],
+  vat: ["VAT included", "IVA incluido", "TVA incluse", "Enthaltene MwSt.", "IVA inclusa", "IVA incluído"],
   confirmedQuantity: ["Confirmed", "Confirmados", "Confirmés", "Bestätigt", "Confermati", "Confirmados"]
 };
 
@@ -92,14 +153,15 @@ const terms: Record<string, Translations> = {
   cash: ["Cash", "Efectivo", "Espèces", "Bar", "Contanti", "Dinheiro"],
   bank_transfer: ["Bank transfer", "Transferencia", "Virement", "Überweisung", "Bonifico", "Transferência"],
   bizum: ["Bizum", "Bizum", "Bizum", "Bizum", "Bizum", "Bizum"],
+  opening_balance: openingBalanceTexts,
   succeeded: ["Payment", "Pago", "Paiement", "Zahlung", "Pagamento", "Pagamento"],
   voided: ["Void", "Anulado", "Annulé", "Storniert", "Stornato", "Anulado"],
   retained: ["Retained", "Retenido", "Retenu", "Einbehalten", "Trattenuto", "Retido"],
   refund: ["Refund", "Reembolso", "Remboursement", "Erstattung", "Rimborso", "Reembolso"]
 } satisfies Record<Term, Translations>;
 
-export function translateSheetName(table: ExportTableName, language: Language): string {
-  return sheetNames[table][languageIndexes[language]];
+export function translateSheetName(sheetName: SheetName, language: Language): string {
+  return sheetNames[sheetName][languageIndexes[language]];
 }
 
 export function translateHeader(columnName: ColumnName, language: Language): string {

@@ -1,11 +1,13 @@
 import { countOverdueDays } from "@rueda/shared/rules/instalments";
-import { and, eq, sql } from "drizzle-orm";
+import { formatPaymentReference } from "@rueda/shared/rules/paymentReference";
+import { and, eq, sql, type SQLWrapper } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
 import { sumIntegers } from "../../../database/aggregates.ts";
 import type { Executor } from "../../../database/connection.ts";
-import { users } from "../../accounts/index.ts";
+import { deliveryEmailColumn, users } from "../../accounts/index.ts";
 import {
+  bookingBusSeats,
   bookingExtras,
   bookings,
   buildOverdueCentsColumn,
@@ -13,17 +15,36 @@ import {
   isActiveBooking,
   isConfirmedBooking
 } from "../../bookings/index.ts";
-import { extras } from "../../events/index.ts";
+import { busRoutes, busStops } from "../../busSchedule/index.ts";
+import { extras, roomOptions } from "../../events/index.ts";
+import { openingBalanceCentsColumn } from "../../payments/index.ts";
 
 const collaborators = alias(users, "collaborators");
+const referrers = alias(users, "referrers");
+const bookers = alias(users, "bookers");
 
 /** For example, `2 × T-shirt (M); 1 × Gala dinner`. */
-const extrasSummary = sql<string | null>`(
+function buildExtrasSummary(condition: SQLWrapper = sql`true`) {
+  return sql<string | null>`(
+    select string_agg(
+      concat(${bookingExtras.qty}, ' × ', ${bookingExtras.name}, ' (' || ${bookingExtras.size} || ')'),
+      '; ' order by ${bookingExtras.index}
+    )
+    from ${bookingExtras} join ${extras} on ${extras.id} = ${bookingExtras.extraId}
+    where ${bookingExtras.bookingId} = ${bookings.id} and ${condition}
+  )`;
+}
+
+/** For example, `Madrid–Gandía (Atocha); Gandía–Madrid (Hotel)`. */
+const busSeatsSummary = sql<string | null>`(
   select string_agg(
-    concat(${bookingExtras.qty}, ' × ', ${bookingExtras.name}, ' (' || ${bookingExtras.size} || ')'),
-    '; ' order by ${bookingExtras.index}
+    concat(coalesce(${busRoutes.name}, ${bookingBusSeats.routeName}), ' (' || ${busStops.name} || ')'),
+    '; ' order by ${busStops.time}
   )
-  from ${bookingExtras} where ${bookingExtras.bookingId} = ${bookings.id}
+  from ${bookingBusSeats}
+  left join ${busRoutes} on ${busRoutes.id} = ${bookingBusSeats.routeId}
+  left join ${busStops} on ${busStops.id} = ${bookingBusSeats.stopId}
+  where ${bookingBusSeats.bookingId} = ${bookings.id}
 )`;
 
 /** Every booking of the event, oldest first. */
@@ -33,13 +54,21 @@ export async function listBookingRows(executor: Executor, eventId: string, today
       bookingId: bookings.id,
       serialNumber: bookings.serialNumber,
       name: users.name,
-      email: sql<string | null>`case when ${users.deletedAt} is null then ${users.email} end`,
+      email: deliveryEmailColumn,
       phone: users.phone,
       city: users.city,
       status: bookings.status,
       roomType: bookings.roomType,
       requestedRoommateName: bookings.roommateName,
-      extras: extrasSummary,
+      optionName: roomOptions.name,
+      extras: buildExtrasSummary(),
+      bedExtras: buildExtrasSummary(extras.requiresBed),
+      busSeats: busSeatsSummary,
+      discountCode: sql<string | null>`${bookings.discountCode} ->> 'code'`,
+      codeDiscount: bookings.codeDiscountCents,
+      referrerName: referrers.name,
+      bookerName: bookers.name,
+      openingBalance: openingBalanceCentsColumn,
       method: bookings.method,
       collaboratorName: collaborators.name,
       discount: bookings.discountCents,
@@ -56,12 +85,16 @@ export async function listBookingRows(executor: Executor, eventId: string, today
     })
     .from(bookings)
     .innerJoin(users, eq(users.id, bookings.userId))
+    .innerJoin(roomOptions, eq(roomOptions.id, bookings.roomOptionId))
+    .leftJoin(referrers, eq(referrers.id, bookings.referrerId))
+    .leftJoin(bookers, eq(bookers.id, bookings.bookedBy))
     .leftJoin(collaborators, eq(collaborators.id, bookings.collaboratorId))
     .where(eq(bookings.eventId, eventId))
     .orderBy(bookings.serialNumber);
   return rows.map((row) => ({
     ...row,
     reference: formatBookingReference(row.serialNumber),
+    paymentReference: formatPaymentReference(row.serialNumber),
     overdueDays: countOverdueDays(row.nextDueDate, today)
   }));
 }

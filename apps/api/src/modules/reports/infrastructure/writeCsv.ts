@@ -2,7 +2,7 @@ import { tz } from "@date-fns/tz";
 import { formatISO } from "date-fns/formatISO";
 import Papa from "papaparse";
 
-import { convertCells, type ExportData } from "../domain/exportColumns.ts";
+import { convertCells, listColumns, type ExportData } from "../domain/exportColumns.ts";
 
 /** Without it, Excel decodes the file as Windows-1252. */
 const BYTE_ORDER_MARK = "\uFEFF";
@@ -12,11 +12,11 @@ const FORMULA_PREFIX = /^[=+\-@\t\r]/;
 
 /** RFC 4180, identical in every language: amounts in euros, instants with the offset of `timeZone`. */
 export function writeCsv(data: ExportData, timeZone: string): Buffer {
-  const rows = convertCells(data, (value, type) => {
+  const columns = listColumns(data, (name) => name);
+  const headers = columns.map((column) => column.header);
+  const rows = convertCells(columns, (value, type) => {
     if (type === "money") return Number(value) / 100;
     return type === "instant" ? formatISO(value, { in: tz(timeZone) }) : value;
   });
-  return Buffer.from(
-    BYTE_ORDER_MARK + Papa.unparse([data.columnNames, ...rows], { escapeFormulae: FORMULA_PREFIX })
-  );
+  return Buffer.from(BYTE_ORDER_MARK + Papa.unparse([headers, ...rows], { escapeFormulae: FORMULA_PREFIX }));
 }

@@ -1,23 +1,26 @@
 import { getLocalDate, getLocalTime } from "@rueda/shared/rules/eventTime";
-import type { ExportTableName } from "@rueda/shared/schemas/exports";
 import type { Language } from "@rueda/shared/schemas/fields";
 import { clamp, maxBy } from "es-toolkit";
 import writeExcelFile, { type Cell } from "write-excel-file/node";
 
 import {
-  columnTypes,
   convertCells,
-  type ColumnName,
+  listColumns,
+  optionalColumnNames,
   type ColumnType,
+  type ExportColumn,
   type ExportData
 } from "../domain/exportColumns.ts";
-import { translateHeader, translateSheetName, translateTerm } from "../domain/exportTexts.ts";
+import { translateHeader, translateSheetName, translateTerm, type SheetName } from "../domain/exportTexts.ts";
 
 const MIN_COLUMN_WIDTH = 17;
 const MAX_COLUMN_WIDTH = 45;
 
+interface Sheet extends ExportData {
+  sheetName: SheetName;
+}
+
 interface XlsxOptions {
-  table: ExportTableName;
   language: Language;
   timeZone: string;
 }
@@ -34,7 +37,7 @@ function buildCell(value: string | number, type: ColumnType, { language, timeZon
       return { type: String, value: String(value), format: "@" };
     case "term":
       return translateTerm(String(value), language);
-    case "integer":
+    case "number":
       return value;
     case "money":
       return { type: Number, value: Number(value) / 100, format: '#,##0.00 "€"' };
@@ -46,21 +49,33 @@ function buildCell(value: string | number, type: ColumnType, { language, timeZon
 }
 
 /** In characters. */
-function measureColumn({ rows }: ExportData, name: ColumnName, header: string): number {
-  const texts = columnTypes[name] === "text" ? rows.map((row) => String(row[name] ?? "")) : [];
+function measureColumn({ header, type, values }: ExportColumn): number {
+  const texts = type === "text" ? values.map((value) => String(value ?? "")) : [];
   const longestText = maxBy([header, ...texts], (text) => text.length);
   return clamp(longestText.length + 2, MIN_COLUMN_WIDTH, MAX_COLUMN_WIDTH);
 }
 
-export function writeXlsx(data: ExportData, options: XlsxOptions): Promise<Buffer> {
-  const columns = data.columnNames.map((name) => ({ name, header: translateHeader(name, options.language) }));
-  const headerRow = columns.map(({ header }): Cell => ({ value: header, fontWeight: "bold" }));
-  const rows = convertCells(data, (value, type) => buildCell(value, type, options));
+function buildSheet({ sheetName, ...data }: Sheet, options: XlsxOptions) {
+  const columnNames = data.columnNames.filter(
+    (name) => !optionalColumnNames.includes(name) || data.rows.some((row) => row[name])
+  );
+  const columns = listColumns({ ...data, columnNames }, (name) => translateHeader(name, options.language));
+  const headerRow = columns.map(({ header }): Cell => ({
+    type: String,
+    value: header,
+    format: "@",
+    fontWeight: "bold"
+  }));
 
-  return writeExcelFile([headerRow, ...rows], {
-    sheet: translateSheetName(options.table, options.language),
-    columns: columns.map(({ name, header }) => ({ width: measureColumn(data, name, header) })),
-    orientation: "landscape",
+  return {
+    sheet: translateSheetName(sheetName, options.language),
+    data: [headerRow, ...convertCells(columns, (value, type) => buildCell(value, type, options))],
+    columns: columns.map((column) => ({ width: measureColumn(column) })),
+    orientation: "landscape" as const,
     stickyRowsCount: 1
-  }).toBuffer();
+  };
+}
+
+export function writeXlsx(sheets: Sheet[], options: XlsxOptions): Promise<Buffer> {
+  return writeExcelFile(sheets.map((sheet) => buildSheet(sheet, options))).toBuffer();
 }

@@ -1,0 +1,1 @@
+export { AccountingExportScreen as default } from "../../../src/screens/AccountingExportScreen/AccountingExportScreen";

@@ -1,0 +1,60 @@
+import { buildAccountingFileName } from "@rueda/shared/rules/exportFileName";
+import { accountingPeriodSchema, type ExportFormat } from "@rueda/shared/schemas/exports";
+import { isEqual } from "es-toolkit";
+import Share from "lucide-react-native/icons/share";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { DateTimeField } from "../../components/forms/DateTimeField";
+import { ExportFormatPicker } from "../../components/reports/ExportFormatPicker";
+import { Button } from "../../components/ui/Button";
+import { Chip } from "../../components/ui/Chip";
+import { Row } from "../../components/ui/Row";
+import { Screen } from "../../components/ui/Screen";
+import { Section } from "../../components/ui/Section";
+import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useShareExport } from "../../hooks/reports/useShareExport";
+import { useNow } from "../../hooks/useNow";
+import { getPresetPeriods, presetNames } from "./getPresetPeriods";
+
+export function AccountingExportScreen() {
+  const { t } = useTranslation("payments");
+  const presetPeriods = getPresetPeriods(useNow());
+  const { control, handleSubmit, reset } = useZodForm(accountingPeriodSchema, presetPeriods.thisQuarter);
+  const selectedPeriod = useWatch({ control });
+  const [format, setFormat] = useState<ExportFormat>("xlsx");
+  const shareExport = useShareExport(format);
+
+  const submitForm = handleSubmit((period) =>
+    shareExport(
+      `/exports/accounting.${format}?${new URLSearchParams(period)}`,
+      buildAccountingFileName(period, format)
+    )
+  );
+
+  return (
+    <Screen
+      title={t("accounting.title")}
+      footer={<Button label={t("accounting.submit")} icon={Share} onPress={submitForm} />}
+    >
+      <Section title={t("accounting.period")} description={t("accounting.description")}>
+        <Row gap="sm" wrap>
+          {presetNames.map((name) => (
+            <Chip
+              key={name}
+              label={t(`accounting.presets.${name}`)}
+              isSelected={isEqual(selectedPeriod, presetPeriods[name])}
+              onPress={() => reset(presetPeriods[name])}
+            />
+          ))}
+        </Row>
+        <DateTimeField control={control} name="startDate" mode="date" label={t("accounting.startDate")} />
+        <DateTimeField control={control} name="endDate" mode="date" label={t("accounting.endDate")} />
+      </Section>
+      <Section title={t("accounting.format")}>
+        <ExportFormatPicker value={format} onChange={setFormat} />
+      </Section>
+    </Screen>
+  );
+}
