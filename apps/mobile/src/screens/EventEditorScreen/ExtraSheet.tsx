@@ -1,4 +1,5 @@
-import type { Extra, ExtraRequest } from "@rueda/shared/schemas/events";
+import type { Extra } from "@rueda/shared/schemas/events";
+import { omit } from "es-toolkit";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -7,9 +8,11 @@ import {
   useDeleteExtraMutation,
   useUpdateExtraMutation
 } from "../../api/eventEditorApi";
+import { AdvancedSection } from "../../components/forms/AdvancedSection";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { IntegerField } from "../../components/forms/IntegerField";
 import { MoneyField } from "../../components/forms/MoneyField";
+import { SwitchField } from "../../components/forms/SwitchField";
 import { TextField } from "../../components/forms/TextField";
 import { Badge } from "../../components/ui/Badge";
 import { Row } from "../../components/ui/Row";
@@ -17,7 +20,9 @@ import { Stack } from "../../components/ui/Stack";
 import { useVersionedForm } from "../../hooks/forms/useVersionedForm";
 import { useRequestId } from "../../hooks/useRequestId";
 import { useFormatters } from "../../i18n/useFormatters";
-import { extraFormSchema, parseSizes } from "./inventoryFormSchemas";
+import { formatSizes } from "./formatSizes";
+import { extraFormSchema, parseSizes, type ExtraFormValues } from "./inventoryFormSchemas";
+import { SizeStockFields } from "./SizeStockFields";
 
 interface ExtraSheetProps {
   eventId: string;
@@ -27,7 +32,7 @@ interface ExtraSheetProps {
 }
 
 export function ExtraSheet({ eventId, extra, onClose }: ExtraSheetProps) {
-  const { t } = useTranslation("manage");
+  const { t } = useTranslation(["manage", "events"]);
   const { formatAmountInput, formatNumber, formatPrice } = useFormatters();
   const [createExtra] = useCreateExtraMutation();
   const requestId = useRequestId();
@@ -40,25 +45,35 @@ export function ExtraSheet({ eventId, extra, onClose }: ExtraSheetProps) {
       name: extra?.name ?? "",
       priceCents: extra ? formatAmountInput(extra.priceCents) : "",
       sizes: extra?.sizes.join(", ") ?? "",
-      stock: extra?.stock
+      stock: extra?.stock,
+      hasSizeStocks: Boolean(extra?.sizeStocks),
+      sizeStocks: [],
+      requiresBed: extra?.requiresBed ?? false
     },
     extra && {
       version: extra.version,
       displayValues: {
         [t("extras.name")]: extra.name,
         [t("extras.price")]: formatPrice(extra.priceCents),
-        [t("extras.sizes")]: extra.sizes.join(", "),
-        [t("extras.stock")]: formatNumber(extra.stock)
+        [t("extras.sizes")]: formatSizes(extra),
+        [t("extras.stock")]: formatNumber(extra.stock),
+        [t("events:extraForm.requiresBed")]: t(extra.requiresBed ? "events:yes" : "events:no")
       }
     }
   );
   const { control } = form;
   const sizes = parseSizes(useWatch({ control, name: "sizes" }));
+  const hasSizeStocks = useWatch({ control, name: "hasSizeStocks" }) && sizes.length > 0;
 
-  function saveExtra(values: ExtraRequest) {
+  function saveExtra(values: ExtraFormValues) {
+    const sizeStocks = hasSizeStocks
+      ? values.sizeStocks.filter(({ size }) => values.sizes.includes(size))
+      : null;
     return extra
-      ? saveChanges(values, (changes) => updateExtra({ ...changes, id: extra.id }).unwrap())
-      : createExtra({ ...values, id: requestId, eventId }).unwrap();
+      ? saveChanges(values, (changes) =>
+          updateExtra({ ...omit(changes, ["hasSizeStocks"]), sizeStocks, id: extra.id }).unwrap()
+        )
+      : createExtra({ ...omit(values, ["hasSizeStocks"]), sizeStocks, id: requestId, eventId }).unwrap();
   }
 
   return (
@@ -102,7 +117,25 @@ export function ExtraSheet({ eventId, extra, onClose }: ExtraSheetProps) {
           </Row>
         )}
       </Stack>
-      <IntegerField control={control} name="stock" label={t("extras.stock")} hint={t("extras.stockHint")} />
+      {hasSizeStocks ? (
+        <SizeStockFields control={control} sizes={sizes} extra={extra} />
+      ) : (
+        <IntegerField control={control} name="stock" label={t("extras.stock")} hint={t("extras.stockHint")} />
+      )}
+      <AdvancedSection
+        summary={t("events:extraForm.advancedSummary")}
+        isInitiallyExpanded={hasSizeStocks || extra?.requiresBed}
+      >
+        {sizes.length > 0 && (
+          <SwitchField control={control} name="hasSizeStocks" label={t("events:extraForm.hasSizeStocks")} />
+        )}
+        <SwitchField
+          control={control}
+          name="requiresBed"
+          label={t("events:extraForm.requiresBed")}
+          hint={t("events:extraForm.requiresBedHint")}
+        />
+      </AdvancedSection>
     </FormSheet>
   );
 }

@@ -9,6 +9,7 @@ import { ListRow } from "../../components/ui/ListRow";
 import { Section } from "../../components/ui/Section";
 import { useFormatters } from "../../i18n/useFormatters";
 import { ExtraSheet } from "./ExtraSheet";
+import { formatSizes } from "./formatSizes";
 
 export function ExtrasSection({ event }: { event: EventDetail }) {
   const { t } = useTranslation(["manage", "events"]);
@@ -23,9 +24,11 @@ export function ExtrasSection({ event }: { event: EventDetail }) {
           <ListRow
             key={extra.id}
             title={extra.name}
-            subtitle={compact([t("extras.inStock", { stock: extra.stock }), extra.sizes.join(", ")]).join(
-              " · "
-            )}
+            subtitle={compact([
+              t("extras.inStock", { stock: extra.stock }),
+              formatSizes(extra),
+              extra.requiresBed && t("events:extraForm.requiresBed")
+            ]).join(" · ")}
             value={formatPrice(extra.priceCents)}
             onPress={() => setSheet({ extra })}
           />

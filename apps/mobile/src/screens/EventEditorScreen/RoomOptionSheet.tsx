@@ -1,10 +1,6 @@
-import {
-  roomTypes,
-  type EventDetail,
-  type RoomOption,
-  type RoomOptionRequest
-} from "@rueda/shared/schemas/events";
-import { useState } from "react";
+import { roomTypes, type EventDetail, type RoomOption } from "@rueda/shared/schemas/events";
+import { compact } from "es-toolkit";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import {
@@ -16,10 +12,12 @@ import { FormSheet } from "../../components/forms/FormSheet";
 import { IntegerField } from "../../components/forms/IntegerField";
 import { MoneyField } from "../../components/forms/MoneyField";
 import { SelectField } from "../../components/forms/SelectField";
-import { useVersionedForm } from "../../hooks/forms/useVersionedForm";
+import { TextField } from "../../components/forms/TextField";
+import { useOptionFormatter } from "../../hooks/bookings/useOptionFormatter";
 import { useRequestId } from "../../hooks/useRequestId";
-import { useFormatters } from "../../i18n/useFormatters";
-import { roomOptionFormSchema } from "./inventoryFormSchemas";
+import type { RoomOptionFormValues } from "./inventoryFormSchemas";
+import { RoomOptionAdvancedFields } from "./RoomOptionAdvancedFields";
+import { useRoomOptionForm } from "./useRoomOptionForm";
 
 interface RoomOptionSheetProps {
   event: EventDetail;
@@ -30,33 +28,15 @@ interface RoomOptionSheetProps {
 
 export function RoomOptionSheet({ event, roomOption, onClose }: RoomOptionSheetProps) {
   const { t } = useTranslation(["manage", "events"]);
-  const { formatAmountInput, formatNumber, formatPrice } = useFormatters();
+  const formatOptionName = useOptionFormatter();
   const [createRoomOption] = useCreateRoomOptionMutation();
   const requestId = useRequestId();
   const [updateRoomOption] = useUpdateRoomOptionMutation();
   const [deleteRoomOption] = useDeleteRoomOptionMutation();
+  const { form, saveChanges, concurrentChanges } = useRoomOptionForm(event, roomOption);
 
-  // Fixed at mount: after a lost response, `event` gains the new option and the retry must keep its type.
-  const [firstUnusedType] = useState(() =>
-    roomTypes.find((type) => event.roomOptions.every((option) => option.type !== type))
-  );
-  const { form, saveChanges, concurrentChanges } = useVersionedForm(
-    roomOptionFormSchema,
-    {
-      type: roomOption?.type ?? firstUnusedType,
-      priceCents: roomOption ? formatAmountInput(roomOption.priceCents) : "",
-      capacity: roomOption?.capacity
-    },
-    roomOption && {
-      version: roomOption.version,
-      displayValues: {
-        [t("roomOptions.type")]: t(`events:roomTypes.${roomOption.type}`),
-        [t("roomOptions.price")]: formatPrice(roomOption.priceCents),
-        [t("roomOptions.capacity")]: formatNumber(roomOption.capacity)
-      }
-    }
-  );
   const { control } = form;
+  const hasPriceSteps = useWatch({ control, name: "priceSteps" }).length > 0;
   const hasSales = roomOption !== undefined && roomOption.booked > 0;
   const deletion = roomOption && {
     label: t("editor.deleteItem"),
@@ -65,7 +45,7 @@ export function RoomOptionSheet({ event, roomOption, onClose }: RoomOptionSheetP
     onDelete: () => deleteRoomOption(roomOption.id).unwrap()
   };
 
-  function saveRoomOption(values: RoomOptionRequest) {
+  function saveRoomOption(values: RoomOptionFormValues) {
     return roomOption
       ? saveChanges(values, (changes) => updateRoomOption({ ...changes, id: roomOption.id }).unwrap())
       : createRoomOption({ ...values, id: requestId, eventId: event.id }).unwrap();
@@ -74,7 +54,7 @@ export function RoomOptionSheet({ event, roomOption, onClose }: RoomOptionSheetP
   return (
     <FormSheet
       form={form}
-      title={roomOption ? t(`events:roomTypes.${roomOption.type}`) : t("roomOptions.new")}
+      title={roomOption ? formatOptionName(roomOption) : t("roomOptions.new")}
       concurrentChanges={concurrentChanges}
       onSubmit={saveRoomOption}
       deletion={hasSales ? undefined : deletion}
@@ -88,11 +68,21 @@ export function RoomOptionSheet({ event, roomOption, onClose }: RoomOptionSheetP
           options={roomTypes.map((value) => ({ value, label: t(`events:roomTypes.${value}`) }))}
         />
       )}
+      <TextField
+        control={control}
+        name="name"
+        label={t("events:optionForm.name")}
+        hint={t("events:optionForm.nameHint")}
+        isOptional
+      />
       <MoneyField
         control={control}
         name="priceCents"
         label={t("roomOptions.price")}
-        hint={hasSales ? t("editor.priceHint") : undefined}
+        hint={compact([
+          hasPriceSteps && t("events:priceSteps.baseHint"),
+          hasSales && t("editor.priceHint")
+        ]).join(" ")}
       />
       <IntegerField
         control={control}
@@ -100,6 +90,7 @@ export function RoomOptionSheet({ event, roomOption, onClose }: RoomOptionSheetP
         label={t("roomOptions.capacity")}
         hint={t("roomOptions.capacityHint")}
       />
+      <RoomOptionAdvancedFields control={control} roomOption={roomOption} />
     </FormSheet>
   );
 }

@@ -1,4 +1,7 @@
+import { getLocalDate } from "@rueda/shared/rules/eventTime";
+import { findNextPriceStep } from "@rueda/shared/rules/optionPrice";
 import type { EventDetail, RoomOption } from "@rueda/shared/schemas/events";
+import { compact } from "es-toolkit";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,23 +9,40 @@ import { useTranslation } from "react-i18next";
 import { ListGroup } from "../../components/ui/ListGroup";
 import { ListRow } from "../../components/ui/ListRow";
 import { Section } from "../../components/ui/Section";
+import { useOptionFormatter } from "../../hooks/bookings/useOptionFormatter";
+import { useNow } from "../../hooks/useNow";
 import { useFormatters } from "../../i18n/useFormatters";
 import { RoomOptionSheet } from "./RoomOptionSheet";
 
 export function RoomOptionsSection({ event }: { event: EventDetail }) {
   const { t } = useTranslation(["manage", "events"]);
-  const { formatPrice } = useFormatters();
+  const { formatDate, formatPrice } = useFormatters();
+  const formatOptionName = useOptionFormatter();
+  const today = getLocalDate(useNow(), event.timeZone);
   const [sheet, setSheet] = useState<{ roomOption?: RoomOption }>();
   const editedOption = event.roomOptions.find(({ id }) => id === sheet?.roomOption?.id) ?? sheet?.roomOption;
 
+  function describeOption(option: RoomOption) {
+    const nextStep = findNextPriceStep(option, today);
+    return compact([
+      option.saleStatus !== "on_sale" && t(`events:saleStatuses.${option.saleStatus}`),
+      t("roomOptions.booked", { booked: option.booked, capacity: option.capacity }),
+      nextStep &&
+        t("events:priceSteps.next", {
+          price: formatPrice(nextStep.priceCents),
+          date: formatDate(nextStep.startDate)
+        })
+    ]).join(" · ");
+  }
+
   return (
-    <Section title={t("events:accommodation")} description={t("roomOptions.hint")}>
+    <Section title={t("events:roomsAndPasses")} description={t("roomOptions.hint")}>
       <ListGroup>
         {event.roomOptions.map((roomOption) => (
           <ListRow
             key={roomOption.id}
-            title={t(`events:roomTypes.${roomOption.type}`)}
-            subtitle={t("roomOptions.booked", { booked: roomOption.booked, capacity: roomOption.capacity })}
+            title={formatOptionName(roomOption)}
+            subtitle={describeOption(roomOption)}
             value={formatPrice(roomOption.priceCents)}
             onPress={() => setSheet({ roomOption })}
           />

@@ -1,6 +1,7 @@
-import type { CreateEventRequest } from "@rueda/shared/schemas/events";
 import type { Control } from "react-hook-form";
 
+import type { EventFormInput, EventFormValues } from "./eventFormSchema";
+
 export interface EventFieldsProps {
-  control: Control<CreateEventRequest, unknown, CreateEventRequest>;
+  control: Control<EventFormInput, unknown, EventFormValues>;
 }

@@ -1,10 +1,4 @@
-import {
-  createEventRequestSchema,
-  type CreateEventRequest,
-  type Event,
-  type EventMovePreview,
-  type UpdateEventRequest
-} from "@rueda/shared/schemas/events";
+import type { Event, EventMovePreview, UpdateEventRequest } from "@rueda/shared/schemas/events";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -14,8 +8,10 @@ import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
 import { Screen } from "../../components/ui/Screen";
 import { useVersionedForm } from "../../hooks/forms/useVersionedForm";
+import { AdvancedFields } from "./AdvancedFields";
 import { DateFields } from "./DateFields";
 import { DetailFields } from "./DetailFields";
+import { eventFormSchema, type EventFormInput, type EventFormValues } from "./eventFormSchema";
 import { MovePreviewSheet } from "./MovePreviewSheet";
 import { PaymentFields } from "./PaymentFields";
 import { useDisplayValues } from "./useDisplayValues";
@@ -26,8 +22,8 @@ interface EventFormProps {
   submitLabel: string;
   /** The live record. Undefined for a new event. */
   event?: Event;
-  defaultValues: CreateEventRequest;
-  onSave: (submission: { values: CreateEventRequest; changes: UpdateEventRequest }) => Promise<Event>;
+  defaultValues: EventFormInput;
+  onSave: (submission: { values: EventFormValues; changes: UpdateEventRequest }) => Promise<Event>;
   /** Called after the discard guard is disabled, so that it can navigate. */
   onSaved: (eventId: string) => void;
 }
@@ -36,24 +32,24 @@ export function EventForm({ title, submitLabel, event, defaultValues, onSave, on
   const { t } = useTranslation("manage");
   const displayValues = useDisplayValues(event);
   const { form, saveChanges, concurrentChanges } = useVersionedForm(
-    createEventRequestSchema,
+    eventFormSchema,
     defaultValues,
     event && { version: event.version, displayValues }
   );
   const { control, formState } = form;
   const { discardSheet, disableGuard } = useDiscardGuard(formState.isDirty);
   const loadMovePreview = useMovePreview(event);
-  const [pendingMove, setPendingMove] = useState<{ values: CreateEventRequest; preview: EventMovePreview }>();
+  const [pendingMove, setPendingMove] = useState<{ values: EventFormValues; preview: EventMovePreview }>();
   const [error, setError] = useState<unknown>();
   const hasFieldErrors = Object.keys(formState.errors).length > 0;
 
-  async function saveEvent(values: CreateEventRequest) {
+  async function saveEvent(values: EventFormValues) {
     const savedEvent = await saveChanges(values, (changes) => onSave({ values, changes }));
     disableGuard();
     onSaved(savedEvent.id);
   }
 
-  async function previewOrSaveEvent(values: CreateEventRequest) {
+  async function previewOrSaveEvent(values: EventFormValues) {
     const preview = await loadMovePreview(values);
     if (preview) setPendingMove({ values, preview });
     else await saveEvent(values);
@@ -78,6 +74,7 @@ export function EventForm({ title, submitLabel, event, defaultValues, onSave, on
       <DetailFields control={control} />
       <DateFields control={control} />
       <PaymentFields control={control} />
+      <AdvancedFields control={control} />
       {pendingMove && (
         <MovePreviewSheet
           dates={pendingMove.values}

@@ -8,11 +8,13 @@ import { useGetEventQuery } from "../../api/eventsApi";
 import { QueryFallback } from "../../components/ui/query/QueryFallback";
 import { Screen } from "../../components/ui/Screen";
 import { useToast } from "../../hooks/useToast";
+import { useFormatters } from "../../i18n/useFormatters";
 import { EventForm } from "./EventForm";
 
 /** Edits the details of an existing event. */
 export function EventFormScreen({ eventId }: { eventId: string }) {
   const { t } = useTranslation(["manage", "common"]);
+  const { formatAmountInput } = useFormatters();
   const { showToast } = useToast();
   const eventQuery = useGetEventQuery(eventId);
   const [updateEvent] = useUpdateEventMutation();
@@ -35,7 +37,10 @@ export function EventFormScreen({ eventId }: { eventId: string }) {
       title={t("editor.details")}
       submitLabel={t("common:actions.save")}
       event={eventQuery.currentData}
-      defaultValues={pick(eventQuery.currentData, eventFieldsSchema.keyof().options)}
+      defaultValues={{
+        ...pick(eventQuery.currentData, eventFieldsSchema.keyof().options),
+        minFirstPaymentCents: formatAmountInput(eventQuery.currentData.minFirstPaymentCents)
+      }}
       onSave={({ changes }) => updateEvent({ ...changes, eventId }).unwrap()}
       onSaved={returnToEditor}
     />

@@ -1,3 +1,4 @@
+import { MIN_PAYMENT_CENTS } from "@rueda/shared/limits";
 import { DEFAULT_CARD_HOLD_MINUTES, DEFAULT_CASH_HOLD_DAYS } from "@rueda/shared/schemas/events";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
@@ -5,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useCreateEventMutation } from "../../api/eventEditorApi";
 import { useRequestId } from "../../hooks/useRequestId";
 import { useToast } from "../../hooks/useToast";
+import { useFormatters } from "../../i18n/useFormatters";
 import { EventForm } from "./EventForm";
 import { getDefaultTimeZone } from "./timeZones";
 
@@ -12,6 +14,7 @@ const DEFAULT_MAX_INSTALMENTS = 3;
 
 export function NewEventScreen() {
   const { t } = useTranslation("manage");
+  const { formatAmountInput } = useFormatters();
   const { showToast } = useToast();
   const [createEvent] = useCreateEventMutation();
   const id = useRequestId();
@@ -28,7 +31,9 @@ export function NewEventScreen() {
       defaultValues={{
         name: "",
         city: "",
+        venueAddress: "",
         description: "",
+        conditions: "",
         coverPhotoUrl: null,
         whatsappNumber: "",
         timeZone: getDefaultTimeZone(),
@@ -36,6 +41,7 @@ export function NewEventScreen() {
         endDate: "",
         lastDueDate: "",
         maxInstalments: DEFAULT_MAX_INSTALMENTS,
+        minFirstPaymentCents: formatAmountInput(MIN_PAYMENT_CENTS),
         cardHoldMinutes: DEFAULT_CARD_HOLD_MINUTES,
         cashHoldDays: DEFAULT_CASH_HOLD_DAYS
       }}

@@ -12,26 +12,18 @@ export function PaymentFields({ control }: EventFieldsProps) {
   const endDate = useWatch({ control, name: "endDate" });
 
   return (
-    <>
-      <Section title={t("booking:instalments.title")}>
-        <Stack gap="lg">
-          <IntegerField control={control} name="maxInstalments" label={t("eventForm.maxInstalments")} />
-          <DateTimeField
-            control={control}
-            name="lastDueDate"
-            mode="date"
-            label={t("eventForm.lastDueDate")}
-            hint={t("eventForm.lastDueDateHint")}
-            maximumDate={endDate || undefined}
-          />
-        </Stack>
-      </Section>
-      <Section title={t("eventForm.holds")} description={t("eventForm.holdsHint")}>
-        <Stack gap="lg">
-          <IntegerField control={control} name="cardHoldMinutes" label={t("eventForm.cardHoldMinutes")} />
-          <IntegerField control={control} name="cashHoldDays" label={t("eventForm.cashHoldDays")} />
-        </Stack>
-      </Section>
-    </>
+    <Section title={t("booking:instalments.title")}>
+      <Stack gap="lg">
+        <IntegerField control={control} name="maxInstalments" label={t("eventForm.maxInstalments")} />
+        <DateTimeField
+          control={control}
+          name="lastDueDate"
+          mode="date"
+          label={t("eventForm.lastDueDate")}
+          hint={t("eventForm.lastDueDateHint")}
+          maximumDate={endDate || undefined}
+        />
+      </Stack>
+    </Section>
   );
 }
