@@ -3,6 +3,10 @@ import { AndroidConfig, withGradleProperties } from "expo/config-plugins";
 import englishTexts from "./assets/permissionTexts/en.json";
 
 const APP_ID = process.env.APP_ID || "app.rueda.mobile";
+/** The API also serves the event links, and the association files that let this app open them. */
+const LINK_HOST = process.env.EXPO_PUBLIC_API_URL?.startsWith("https://")
+  ? new URL(process.env.EXPO_PUBLIC_API_URL).hostname
+  : undefined;
 const LANGUAGES = ["es", "en", "fr", "de", "it", "pt"];
 /** Equals the background of assets/brand/mark.svg. */
 const ICON_BACKGROUND = "#33193F";
@@ -33,6 +37,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: "1",
+    associatedDomains: LINK_HOST ? [`applinks:${LINK_HOST}`] : undefined,
     config: { usesNonExemptEncryption: false },
     // HTTPS only, except for a development API on the local network.
     infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } }
@@ -41,6 +46,16 @@ const config: ExpoConfig = {
     package: APP_ID,
     versionCode: 1,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
+    intentFilters: LINK_HOST
+      ? [
+          {
+            action: "VIEW",
+            autoVerify: true,
+            category: ["BROWSABLE", "DEFAULT"],
+            data: [{ scheme: "https", host: LINK_HOST, pathPrefix: "/e/" }]
+          }
+        ]
+      : undefined,
     // The offline cache contains QR tokens and receipts.
     allowBackup: false,
     adaptiveIcon: {

@@ -2,11 +2,13 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
+import { EVENT_LINK_PREFIX } from "@rueda/shared/rules/eventLink";
 import { languages } from "@rueda/shared/schemas/fields";
 import { ANDROID_CHANNEL_ID } from "@rueda/shared/schemas/notifications";
 
 import { APP_DIRECTORY, runAppCommand } from "../support/runAppCommand.ts";
 
+process.env.EXPO_PUBLIC_API_URL = "https://api.rueda.test";
 const config = runAppCommand("expo", "config", "--type", "introspect");
 const { infoPlist } = config._internal.modResults.ios;
 const { manifest } = config._internal.modResults.android.manifest;
@@ -89,6 +91,23 @@ test("delivers background pushes to the Android channel that the app creates", (
   );
 
   assert.equal(attributes["android:value"], ANDROID_CHANNEL_ID);
+});
+
+test("associates the iOS app with the API's host", () => {
+  const { entitlements } = config._internal.modResults.ios;
+
+  assert.deepEqual(entitlements["com.apple.developer.associated-domains"], ["applinks:api.rueda.test"]);
+});
+
+test("opens only the API's event links on Android", () => {
+  const verifiedFilters = manifest.application[0].activity[0]["intent-filter"].filter(
+    ({ $ }) => $?.["android:autoVerify"] === "true"
+  );
+
+  assert.deepEqual(
+    verifiedFilters.flatMap(({ data }) => data.map(({ $ }) => $)),
+    [{ "android:scheme": "https", "android:host": "api.rueda.test", "android:pathPrefix": EVENT_LINK_PREFIX }]
+  );
 });
 
 test("has no sitemap route", () => {

@@ -41,6 +41,9 @@ function RootStack() {
       <Stack.Protected guard={status === "signedOut"} redirectTo={homeRoute}>
         <Stack.Screen name="sign-in" />
         <Stack.Screen name="sign-up" />
+        <Stack.Screen name="browse/index" />
+        <Stack.Screen name="browse/[eventId]/index" />
+        <Stack.Screen name="browse/[eventId]/programme" />
       </Stack.Protected>
       <Stack.Protected guard={status !== "signedIn"} redirectTo={homeRoute}>
         <Stack.Screen name="reset-password" />

@@ -1,46 +1,39 @@
+import { getRemainingCapacity } from "@rueda/shared/rules/availability";
 import type { EventDetail } from "@rueda/shared/schemas/events";
-import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../components/ui/Button";
 import { Text } from "../../components/ui/Text";
-import { useActiveBooking } from "../../hooks/bookings/useActiveBooking";
+import { useAppSelector } from "../../hooks/useAppStore";
 import { useNetworkStatus } from "../../hooks/useNetworkStatus";
+import { selectLinkCode } from "../../store/events/linkCodesSlice";
 
-interface BookButtonProps {
-  event: EventDetail;
-  roomOptionId: string | undefined;
-}
-
-export function BookButton({ event, roomOptionId }: BookButtonProps) {
+export function BookButton({ event, onPress }: { event: EventDetail; onPress: () => void }) {
   const { t } = useTranslation(["events", "booking", "common"]);
-  const router = useRouter();
   const { isOffline } = useNetworkStatus();
-  const booking = useActiveBooking(event.id);
-
-  if (booking)
-    return (
-      <Button label={t("detail.viewBooking")} onPress={() => router.navigate(`/bookings/${booking.id}`)} />
-    );
+  const code = useAppSelector((state) => selectLinkCode(state, event.id));
 
   function getDisabledReason() {
     if (event.status !== "open") return t("booking:errors.EVENT_NOT_OPEN");
-    if (event.remainingPlaces === 0) return t("detail.allFull");
+    // `remainingPlaces` omits the options that only staff can book.
+    const hasCapacity = event.roomOptions.some(
+      (option) => option.saleStatus !== "off_sale" && getRemainingCapacity(option) > 0
+    );
+    if (!hasCapacity) return t("detail.allFull");
     return isOffline ? t("common:offline") : null;
   }
 
   const disabledReason = getDisabledReason();
-  const openForm = () =>
-    router.navigate({ pathname: "/events/[eventId]/book", params: { eventId: event.id, roomOptionId } });
+  const caption = disabledReason ?? (code && t("detail.linkCode", { code }));
 
   return (
     <>
-      {disabledReason !== null && (
+      {caption ? (
         <Text variant="caption" color="textMuted" align="center">
-          {disabledReason}
+          {caption}
         </Text>
-      )}
-      <Button label={t("detail.book")} isDisabled={disabledReason !== null} onPress={openForm} />
+      ) : null}
+      <Button label={t("detail.book")} isDisabled={disabledReason !== null} onPress={onPress} />
     </>
   );
 }

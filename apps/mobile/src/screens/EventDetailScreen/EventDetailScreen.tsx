@@ -1,54 +1,49 @@
+import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RoomOptionPicker } from "../../components/bookings/RoomOptionPicker";
-import { getDisplayableData } from "../../components/ui/query/QueryState";
-import { QueryView } from "../../components/ui/query/QueryView";
-import { Screen } from "../../components/ui/Screen";
-import { Section } from "../../components/ui/Section";
-import { WhatsAppButton } from "../../components/ui/WhatsAppButton";
+import { Button } from "../../components/ui/Button";
+import { useActiveBooking } from "../../hooks/bookings/useActiveBooking";
 import { useBookableEventQuery } from "../../hooks/events/useBookableEventQuery";
+import { useAppSelector } from "../../hooks/useAppStore";
+import { selectLinkCode } from "../../store/events/linkCodesSlice";
 import { BookButton } from "./BookButton";
-import { EventOverview } from "./EventOverview";
-import { ExtrasSection } from "./ExtrasSection";
+import { EventDetailLayout } from "./EventDetailLayout";
 import { WaitlistCards } from "./WaitlistCards";
 
-export function EventDetailScreen({ eventId }: { eventId: string }) {
+interface EventDetailScreenProps {
+  eventId: string;
+  initialRoomOptionId?: string;
+}
+
+export function EventDetailScreen({ eventId, initialRoomOptionId }: EventDetailScreenProps) {
   const { t } = useTranslation("events");
+  const router = useRouter();
   const eventQuery = useBookableEventQuery(eventId);
-  const loadedEvent = getDisplayableData(eventQuery);
-  const [roomOptionId, setRoomOptionId] = useState<string>();
+  const booking = useActiveBooking(eventId);
+  const code = useAppSelector((state) => selectLinkCode(state, eventId));
+  const [roomOptionId, setRoomOptionId] = useState(initialRoomOptionId);
+
+  const openForm = () =>
+    router.navigate({ pathname: "/events/[eventId]/book", params: { eventId, roomOptionId, code } });
 
   return (
-    <Screen
-      title={t("detail.title")}
-      onRefresh={eventQuery.refetch}
-      footer={
-        loadedEvent &&
-        loadedEvent.status !== "cancelled" && <BookButton event={loadedEvent} roomOptionId={roomOptionId} />
+    <EventDetailLayout
+      eventQuery={eventQuery}
+      programmePath={`/events/${eventId}/programme-preview`}
+      roomOptionId={roomOptionId}
+      onSelectOption={setRoomOptionId}
+      renderWaitlist={(event) => <WaitlistCards event={event} />}
+      renderFooter={(event) =>
+        booking ? (
+          <Button
+            label={t("detail.viewBooking")}
+            onPress={() => router.navigate(`/bookings/${booking.id}`)}
+          />
+        ) : (
+          <BookButton event={event} onPress={openForm} />
+        )
       }
-    >
-      <QueryView query={eventQuery}>
-        {(event) => (
-          <>
-            <EventOverview event={event} />
-            {event.status !== "cancelled" && (
-              <>
-                <Section title={t("accommodation")}>
-                  <RoomOptionPicker
-                    roomOptions={event.roomOptions}
-                    selectedId={roomOptionId}
-                    onChange={setRoomOptionId}
-                  />
-                  <WaitlistCards event={event} />
-                </Section>
-                <ExtrasSection extras={event.extras} />
-              </>
-            )}
-            <WhatsAppButton phoneNumber={event.whatsappNumber} />
-          </>
-        )}
-      </QueryView>
-    </Screen>
+    />
   );
 }

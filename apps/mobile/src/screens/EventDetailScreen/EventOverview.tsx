@@ -1,5 +1,8 @@
+import { MIN_PAYMENT_CENTS } from "@rueda/shared/limits";
 import { getMaxInstalmentCount } from "@rueda/shared/rules/instalments";
 import type { Event } from "@rueda/shared/schemas/events";
+import { compact } from "es-toolkit";
+import Banknote from "lucide-react-native/icons/banknote";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Wallet from "lucide-react-native/icons/wallet";
@@ -8,6 +11,7 @@ import { useTranslation } from "react-i18next";
 import { EventCancelledBanner } from "../../components/events/EventCancelledBanner";
 import { EventCover } from "../../components/events/EventCover";
 import { IconLabel } from "../../components/ui/IconLabel";
+import { LinkedText } from "../../components/ui/LinkedText";
 import { Stack } from "../../components/ui/Stack";
 import { Text } from "../../components/ui/Text";
 import { useNow } from "../../hooks/useNow";
@@ -15,7 +19,7 @@ import { useFormatters } from "../../i18n/useFormatters";
 
 export function EventOverview({ event }: { event: Event }) {
   const { t } = useTranslation("events");
-  const { formatDateRange } = useFormatters();
+  const { formatDateRange, formatPrice } = useFormatters();
   const maxInstalmentCount = getMaxInstalmentCount(event, useNow());
 
   return (
@@ -27,12 +31,18 @@ export function EventOverview({ event }: { event: Event }) {
           {event.name}
         </Text>
         <IconLabel icon={CalendarDays} label={formatDateRange(event.startDate, event.endDate)} />
-        <IconLabel icon={MapPin} label={event.city} />
+        <IconLabel icon={MapPin} label={compact([event.city, event.venueAddress]).join(" · ")} />
         {maxInstalmentCount > 1 && event.status !== "cancelled" && (
           <IconLabel icon={Wallet} label={t("detail.instalments", { maxInstalmentCount })} />
         )}
+        {event.minFirstPaymentCents > MIN_PAYMENT_CENTS && event.status !== "cancelled" && (
+          <IconLabel
+            icon={Banknote}
+            label={t("detail.minFirstPayment", { amount: formatPrice(event.minFirstPaymentCents) })}
+          />
+        )}
       </Stack>
-      {event.description ? <Text>{event.description}</Text> : null}
+      {event.description ? <LinkedText text={event.description} /> : null}
     </Stack>
   );
 }

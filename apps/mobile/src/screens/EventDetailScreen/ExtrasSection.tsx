@@ -1,4 +1,6 @@
+import { getExtraStock } from "@rueda/shared/rules/availability";
 import type { Extra } from "@rueda/shared/schemas/events";
+import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 
 import { Badge } from "../../components/ui/Badge";
@@ -12,6 +14,11 @@ export function ExtrasSection({ extras }: { extras: Extra[] }) {
   const { formatPrice } = useFormatters();
   if (extras.length === 0) return null;
 
+  function describeExtra(extra: Extra) {
+    const availableSizes = extra.sizes.filter((size) => getExtraStock(extra, size) > 0);
+    return compact([...availableSizes, extra.requiresBed && t("extraForm.requiresBed")]).join(" · ");
+  }
+
   return (
     <Section title={t("extras")} description={t("detail.extrasHint")}>
       <ListGroup>
@@ -19,7 +26,7 @@ export function ExtrasSection({ extras }: { extras: Extra[] }) {
           <ListRow
             key={extra.id}
             title={extra.name}
-            subtitle={extra.sizes.join(" · ")}
+            subtitle={describeExtra(extra)}
             value={formatPrice(extra.priceCents)}
             trailing={extra.stock === 0 && <Badge label={t("soldOut")} />}
           />

@@ -1,4 +1,4 @@
-import { getRemainingCapacity } from "@rueda/shared/rules/availability";
+import { getRemainingCapacity, isOptionOnSale } from "@rueda/shared/rules/availability";
 import type { EventDetail, RoomOption } from "@rueda/shared/schemas/events";
 import { WAITLIST_HOLD_HOURS } from "@rueda/shared/schemas/waitlist";
 import Hourglass from "lucide-react-native/icons/hourglass";
@@ -11,12 +11,14 @@ import { Stack } from "../../components/ui/Stack";
 import { Text } from "../../components/ui/Text";
 import { WaitlistEntryCard } from "../../components/waitlist/WaitlistEntryCard";
 import { useActiveBooking } from "../../hooks/bookings/useActiveBooking";
+import { useOptionFormatter } from "../../hooks/bookings/useOptionFormatter";
 import { useWaitlistEntry } from "../../hooks/events/useBookableEventQuery";
 import { useRequestId } from "../../hooks/useRequestId";
 import { useToast } from "../../hooks/useToast";
 
 function JoinWaitlistCard({ roomOption }: { roomOption: RoomOption }) {
-  const { t } = useTranslation(["changes", "events"]);
+  const { t } = useTranslation("changes");
+  const formatOptionName = useOptionFormatter();
   const { showError } = useToast();
   const [joinWaitlist] = useJoinWaitlistMutation();
   const id = useRequestId();
@@ -25,7 +27,7 @@ function JoinWaitlistCard({ roomOption }: { roomOption: RoomOption }) {
     <Card>
       <Stack gap="none">
         <Text variant="bodyStrong">
-          {t("waitlist.offerTitle", { roomName: t(`events:roomTypes.${roomOption.type}`) })}
+          {t("waitlist.offerTitle", { roomName: formatOptionName(roomOption) })}
         </Text>
         <Text variant="caption" color="textMuted">
           {t("waitlist.hint", { hours: WAITLIST_HOLD_HOURS })}
@@ -51,6 +53,6 @@ export function WaitlistCards({ event }: { event: EventDetail }) {
   if (entry) return <WaitlistEntryCard entry={entry} />;
 
   return event.roomOptions
-    .filter((option) => getRemainingCapacity(option) === 0)
+    .filter((option) => isOptionOnSale(option) && getRemainingCapacity(option) === 0)
     .map((option) => <JoinWaitlistCard key={option.id} roomOption={option} />);
 }

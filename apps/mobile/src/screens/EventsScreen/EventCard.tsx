@@ -1,9 +1,10 @@
 import type { EventListItem } from "@rueda/shared/schemas/events";
-import { useRouter } from "expo-router";
+import { compact } from "es-toolkit";
 import Check from "lucide-react-native/icons/check";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useTranslation } from "react-i18next";
 
+import { PriceStepHint } from "../../components/bookings/PriceStepHint";
 import { AvailabilityBadge } from "../../components/events/AvailabilityBadge";
 import { EventCover } from "../../components/events/EventCover";
 import { Badge } from "../../components/ui/Badge";
@@ -14,13 +15,20 @@ import { Stack } from "../../components/ui/Stack";
 import { Text } from "../../components/ui/Text";
 import { useFormatters } from "../../i18n/useFormatters";
 
-export function EventCard({ event, isBooked }: { event: EventListItem; isBooked: boolean }) {
+interface EventCardProps {
+  event: EventListItem;
+  isBooked: boolean;
+  onPress: () => void;
+}
+
+export function EventCard({ event, isBooked, onPress }: EventCardProps) {
   const { t } = useTranslation("events");
   const { formatDateRange, formatPrice } = useFormatters();
-  const router = useRouter();
+  const { cheapestOption } = event;
+  const optionSummary = compact([cheapestOption?.name, cheapestOption?.description]).join(" · ");
 
   return (
-    <Card gap="none" padding="none" onPress={() => router.navigate(`/events/${event.id}`)}>
+    <Card gap="none" padding="none" onPress={onPress}>
       <EventCover event={event} variant="card" />
       <Stack gap="sm" padding="lg">
         <Row gap="sm" justify="space-between" wrap>
@@ -41,6 +49,12 @@ export function EventCard({ event, isBooked }: { event: EventListItem; isBooked:
             <AvailabilityBadge remainingCapacity={event.remainingPlaces} />
           </Row>
         </Row>
+        {optionSummary !== "" && (
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
+            {optionSummary}
+          </Text>
+        )}
+        {cheapestOption && <PriceStepHint option={cheapestOption} timeZone={event.timeZone} />}
       </Stack>
     </Card>
   );

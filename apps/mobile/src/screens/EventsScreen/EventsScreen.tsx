@@ -1,28 +1,24 @@
 import { isBookingActive, isBookingConfirmed } from "@rueda/shared/rules/bookingBalance";
 import { isHubOpen } from "@rueda/shared/rules/eventTime";
 import { uniqBy } from "es-toolkit";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
+import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { useGetMyBookingsQuery } from "../../api/bookingsApi";
 import { useListCrewAssignmentsQuery } from "../../api/crewApi";
-import { useGetEventsQuery } from "../../api/eventsApi";
 import { QueuedScansBanner } from "../../components/checkIn/QueuedScansBanner";
-import { QueryList } from "../../components/ui/query/QueryList";
 import { Screen } from "../../components/ui/Screen";
-import { useRefetchOnReturn } from "../../hooks/changes/useRefetchOnReturn";
+import { useOwnBookingsQuery } from "../../hooks/bookings/useOwnBookingsQuery";
 import { useStaffHubEvents } from "../../hooks/events/useStaffHubEvents";
 import { useNow } from "../../hooks/useNow";
 import { CrewShortcuts } from "./CrewShortcuts";
-import { EventCard } from "./EventCard";
+import { EventList } from "./EventList";
 import { HubCard } from "./HubCard";
 
 export function EventsScreen() {
   const { t } = useTranslation("events");
   const now = useNow();
-  const eventsQuery = useGetEventsQuery({ scope: "open" });
-  useRefetchOnReturn(eventsQuery);
-  const { data: bookings = [] } = useGetMyBookingsQuery();
+  const router = useRouter();
+  const { data: bookings = [] } = useOwnBookingsQuery();
   const { data: assignments = [] } = useListCrewAssignmentsQuery();
   const staffHubEvents = useStaffHubEvents(now);
 
@@ -37,8 +33,7 @@ export function EventsScreen() {
 
   return (
     <Screen variant="tab" title={t("list.title")} isScrollable={false}>
-      <QueryList
-        query={eventsQuery}
+      <EventList
         header={
           <>
             {hubEvents.map((event) => (
@@ -53,9 +48,8 @@ export function EventsScreen() {
             <QueuedScansBanner />
           </>
         }
-        getKey={(event) => event.id}
-        renderItem={(event) => <EventCard event={event} isBooked={bookedEventIds.includes(event.id)} />}
-        empty={{ icon: CalendarDays, title: t("list.empty"), message: t("list.emptyHint") }}
+        bookedEventIds={bookedEventIds}
+        onOpenEvent={(eventId) => router.navigate(`/events/${eventId}`)}
       />
     </Screen>
   );

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 
 import { AppLanguageSheet } from "../../components/accounts/AppLanguageSheet";
 import { Button } from "../../components/ui/Button";
-import { Row } from "../../components/ui/Row";
 import { useSheet } from "../../hooks/sheets/useSheet";
 import { languageNames } from "../../i18n/languageNames";
 
@@ -15,7 +14,7 @@ export function LanguageButton() {
   const { openSheet, sheetProps } = useSheet();
 
   return (
-    <Row justify="flex-end" gap="none">
+    <>
       <Button
         variant="ghost"
         isCompact
@@ -28,6 +27,6 @@ export function LanguageButton() {
         onChange={(chosenLanguage) => void i18n.changeLanguage(chosenLanguage)}
         {...sheetProps}
       />
-    </Row>
+    </>
   );
 }

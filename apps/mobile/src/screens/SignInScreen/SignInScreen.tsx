@@ -1,5 +1,6 @@
 import { loginRequestSchema } from "@rueda/shared/schemas/accounts";
 import { useRouter } from "expo-router";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { useTranslation } from "react-i18next";
 
 import { useSignInMutation } from "../../api/authApi";
@@ -11,6 +12,7 @@ import { TextField } from "../../components/forms/TextField";
 import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
 import { ErrorBanner } from "../../components/ui/ErrorBanner";
+import { Row } from "../../components/ui/Row";
 import { Screen } from "../../components/ui/Screen";
 import { Stack } from "../../components/ui/Stack";
 import { useSessionForm } from "../../hooks/accounts/useSessionForm";
@@ -21,7 +23,7 @@ import { BrandHeader } from "./BrandHeader";
 import { LanguageButton } from "./LanguageButton";
 
 export function SignInScreen() {
-  const { t } = useTranslation("auth");
+  const { t } = useTranslation(["auth", "events"]);
   const router = useRouter();
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const form = useZodForm(loginRequestSchema, { email: "", password: "" });
@@ -44,7 +46,16 @@ export function SignInScreen() {
   return (
     <Screen variant="plain" footer={footer}>
       <Stack gap="xs">
-        <LanguageButton />
+        <Row gap="none" justify="space-between" wrap>
+          <Button
+            variant="ghost"
+            isCompact
+            icon={CalendarDays}
+            label={t("events:browse.open")}
+            onPress={() => router.navigate("/browse")}
+          />
+          <LanguageButton />
+        </Row>
         <BrandHeader />
       </Stack>
       <PendingClaimBanner />

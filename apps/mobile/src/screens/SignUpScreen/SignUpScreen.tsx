@@ -1,6 +1,7 @@
 import { MIN_PASSWORD_LENGTH } from "@rueda/shared/limits";
 import { registerRequestSchema } from "@rueda/shared/schemas/accounts";
 import { languageSchema } from "@rueda/shared/schemas/fields";
+import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useSignUpMutation } from "../../api/authApi";
@@ -15,15 +16,20 @@ import { CheckboxField } from "../../components/forms/CheckboxField";
 import { PasswordField } from "../../components/forms/PasswordField";
 import { TextField } from "../../components/forms/TextField";
 import { useDiscardGuard } from "../../components/forms/useDiscardGuard";
+import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
 import { ErrorBanner } from "../../components/ui/ErrorBanner";
 import { Screen } from "../../components/ui/Screen";
 import { Stack } from "../../components/ui/Stack";
 import { useSessionForm } from "../../hooks/accounts/useSessionForm";
 import { useZodForm } from "../../hooks/forms/useZodForm";
+import { useAppSelector } from "../../hooks/useAppStore";
+import { selectPendingPath } from "../../store/navigation/pendingPathSlice";
 
 export function SignUpScreen() {
-  const { t, i18n } = useTranslation("auth");
+  const { t, i18n } = useTranslation(["auth", "events"]);
+  const router = useRouter();
+  const hasPendingPath = useAppSelector(selectPendingPath) !== null;
   const language = languageSchema.parse(i18n.language);
   const form = useZodForm(registerRequestSchema, {
     name: "",
@@ -47,6 +53,12 @@ export function SignUpScreen() {
 
   return (
     <Screen title={t("signUp.title")} footer={footer}>
+      {hasPendingPath && (
+        <Banner
+          message={t("events:browse.signUpHint")}
+          action={{ label: t("events:browse.hasAccount"), onPress: () => router.dismissTo("/sign-in") }}
+        />
+      )}
       <Stack gap="lg">
         <TextField
           control={control}

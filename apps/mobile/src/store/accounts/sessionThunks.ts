@@ -1,6 +1,7 @@
 import type { SessionRevocation, SignInResult } from "@rueda/shared/schemas/accounts";
 
 import { userReceived } from "../../api/accountsApi";
+import { baseApi } from "../../api/client/baseApi";
 import { sendAuthorizedRequest } from "../../api/client/sendAuthorizedRequest";
 import { selectAccessToken, signedOut, tokensReceived, selectApiUrl } from "../../api/client/clientState";
 import { readTokenClaims } from "../../api/client/readTokenClaims";
@@ -81,5 +82,7 @@ export function startSession({ user, deviceToken, ...tokens }: SignInResult): Ap
     dispatch(deviceTokenReceived(deviceToken));
     dispatch(userReceived(user));
     dispatch(tokensReceived(tokens));
+    // The change log does not cover what was browsed without an account, and such an event lacks its collaborators.
+    if (!lockedUser) dispatch(baseApi.util.invalidateTags(["Event", "Programme"]));
   };
 }

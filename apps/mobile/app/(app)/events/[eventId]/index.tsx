@@ -3,6 +3,6 @@ import { useLocalSearchParams } from "expo-router";
 import { EventDetailScreen } from "../../../../src/screens/EventDetailScreen/EventDetailScreen";
 
 export default function EventDetailRoute() {
-  const { eventId } = useLocalSearchParams<{ eventId: string }>();
-  return <EventDetailScreen eventId={eventId} />;
+  const { eventId, roomOptionId } = useLocalSearchParams<{ eventId: string; roomOptionId?: string }>();
+  return <EventDetailScreen key={eventId} eventId={eventId} initialRoomOptionId={roomOptionId} />;
 }

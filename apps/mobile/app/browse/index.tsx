@@ -1,0 +1,1 @@
+export { SignedOutEventsScreen as default } from "../../src/screens/EventsScreen/SignedOutEventsScreen";
