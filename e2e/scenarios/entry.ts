@@ -7,13 +7,14 @@ import type { Page } from "playwright-core";
 import type { Scenario } from "../screenshots/Scenario.ts";
 import { fillField, pressButton } from "../support/pageSteps.ts";
 
-async function getRunningEventId(staff: UserClient) {
-  const events = await requireData(staff.get<Event[]>("/events"));
+async function getRunningEventId(client: UserClient) {
+  const scope = client.user.role === "staff" ? "all" : "assigned";
+  const events = await requireData(client.get<Event[]>(`/events?scope=${scope}`));
   return events.find((event) => event.status === "running")?.id;
 }
 
 function createToolPath(tool: string) {
-  return async (staff: UserClient) => `/manage/events/${await getRunningEventId(staff)}/${tool}`;
+  return async (client: UserClient) => `/manage/events/${await getRunningEventId(client)}/${tool}`;
 }
 
 function createBookingPath(eventStatus: Event["status"], formatPath: (booking: Booking) => string) {
@@ -31,22 +32,26 @@ async function scanCode(page: Page, code: string) {
   await page.getByRole("button", { name: "Scan next" }).waitFor();
 }
 
-async function scanGuest(page: Page, staff: UserClient, name: string) {
-  const searchPath = `/events/${await getRunningEventId(staff)}/bookings?query=${name}`;
-  const [match] = await requireData(staff.get<Booking[]>(searchPath));
+async function scanGuest(page: Page, client: UserClient, name: string) {
+  const searchPath = `/events/${await getRunningEventId(client)}/bookings?query=${name}`;
+  const [match] = await requireData(client.get<Booking[]>(searchPath));
   if (!match) throw new Error(`no booking matches name ${name}`);
-  await scanCode(page, (await staff.getBooking(match.id)).qrToken);
+  await scanCode(page, (await client.getBooking(match.id)).qrToken);
 }
 
-async function admitOffline(page: Page, staff: UserClient) {
+async function admitOffline(page: Page, client: UserClient) {
   await page.context().setOffline(true);
-  await scanGuest(page, staff, "Lucia");
+  await scanGuest(page, client, "Lucia");
   await pressButton(page, "Scan next");
 }
 
 const scanner = { role: "staff", path: createToolPath("scanner") } as const;
 const guestList = { role: "staff", path: createToolPath("guest-list") } as const;
 const crew = { role: "staff", path: createToolPath("crew") } as const;
+
+const boarding = { role: "staff", path: createToolPath("boarding") } as const;
+const sellerScanner = { role: "collaborator", path: createToolPath("scanner") } as const;
+const cashTab = { role: "collaborator", path: "/cash" } as const;
 
 export const scenarios: Scenario[] = [
   {
@@ -68,7 +73,7 @@ export const scenarios: Scenario[] = [
     name: "undo-scan",
     async steps(page, staff) {
       await scanGuest(page, staff, "Alvaro");
-      await pressButton(page, "Undo");
+      await pressButton(page, "Undo entry");
     }
   },
   { ...scanner, name: "used", steps: (page, staff) => scanGuest(page, staff, "Maria") },
@@ -82,6 +87,61 @@ export const scenarios: Scenario[] = [
       await pressButton(page, "Back");
       await page.getByLabel("Profile", { exact: true }).click();
       await pressButton(page, "Sign out");
+    }
+  },
+  { ...sellerScanner, name: "seller-scanner" },
+  { ...sellerScanner, name: "debt", steps: (page, seller) => scanGuest(page, seller, "Amparo") },
+  {
+    ...sellerScanner,
+    name: "collect",
+    async steps(page, seller) {
+      await scanGuest(page, seller, "Vicent");
+      await pressButton(page, /^Collect/);
+    }
+  },
+  {
+    ...sellerScanner,
+    name: "collected",
+    async steps(page, seller) {
+      await scanGuest(page, seller, "Neus");
+      await pressButton(page, /^Collect/);
+      await pressButton(page, /^Confirm/);
+      await page.getByText(/^Receipt/).waitFor();
+      await page.getByRole("checkbox").click();
+      await page.getByText("Handed over").waitFor();
+    }
+  },
+  {
+    ...sellerScanner,
+    name: "sell",
+    async steps(page) {
+      await pressButton(page, "Sell");
+      await fillField(page, "Full name", "Pau Roig");
+      await page.getByRole("radio").first().click();
+    }
+  },
+  { ...boarding, name: "boarding" },
+  { ...boarding, name: "boarding-scanner", steps: (page) => pressButton(page, "Scan codes") },
+  {
+    ...boarding,
+    name: "boarding-used",
+    async steps(page, staff) {
+      await pressButton(page, "Scan codes");
+      await scanGuest(page, staff, "Amparo");
+    }
+  },
+  { ...cashTab, name: "cash-links" },
+  { ...cashTab, name: "my-dancers", steps: (page) => pressButton(page, /My dancers/) },
+  {
+    ...cashTab,
+    name: "record-instalments",
+    async steps(page) {
+      await pressButton(page, "Record instalments");
+      await page.getByRole("checkbox", { name: /Rut/ }).click();
+      await pressButton(page, /^Record €/);
+      await pressButton(page, /^Confirm/);
+      await page.getByText(/^Receipt/).waitFor();
+      await page.getByRole("checkbox", { name: /Ximo/ }).click();
     }
   },
   { name: "conflicts", role: "staff", path: createToolPath("scan-conflicts") },

@@ -8,6 +8,7 @@ import { registerAuthRoutes, registerUserRoutes, type AccountHooks } from "./mod
 import { registerAnnouncementRoutes } from "./modules/announcements/index.ts";
 import { registerAppErrorRoutes } from "./modules/appErrors/index.ts";
 import { registerAttendeeRoutes, registerBlockRoutes } from "./modules/attendees/index.ts";
+import { registerBoardingRoutes } from "./modules/boarding/index.ts";
 import {
   reassignCollaboratorBookings,
   recordHolderNameChange,
@@ -27,8 +28,10 @@ import {
   registerChatRoutes,
   registerModerationRoutes
 } from "./modules/chat/index.ts";
+import { registerCollaboratorDancerRoutes } from "./modules/collaboratorDancers/index.ts";
 import { registerDataExportRoutes } from "./modules/dataExport/index.ts";
 import { registerDiscountCodeRoutes } from "./modules/discountCodes/index.ts";
+import { registerDoorSaleRoutes } from "./modules/doorSales/index.ts";
 import { registerCrewRoutes, registerEventRoutes, registerInventoryRoutes } from "./modules/events/index.ts";
 import {
   registerEventWorkflowRoutes,
@@ -86,6 +89,9 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerBroadcastRoutes(app, dependencies);
   registerLocationRoutes(app, dependencies);
   registerCheckInRoutes(app, dependencies);
+  registerBoardingRoutes(app, dependencies);
+  registerDoorSaleRoutes(app, dependencies);
+  registerCollaboratorDancerRoutes(app, dependencies);
   registerRoomAssignmentRoutes(app, dependencies);
   registerWaitlistRoutes(app, dependencies);
   registerChatFrames(app, dependencies);

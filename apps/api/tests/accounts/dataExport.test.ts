@@ -24,6 +24,7 @@ const STAFF_ACTION = "names who handled another person's record";
 const exemptColumns = {
   "bank_credits.imported_by": STAFF_ACTION,
   "blocks.blocked_id": "would reveal who has blocked the user",
+  "boardings.scanner_id": STAFF_ACTION,
   "booking_history.actor_id": STAFF_ACTION,
   "booking_notes.booking_id": "is a private note of the staff",
   "booking_transfers.booking_id": "transfers are exported to their two parties",

@@ -2,9 +2,9 @@ import { createAction } from "@reduxjs/toolkit";
 import { MAX_PAGE_SIZE } from "@rueda/shared/limits";
 import type {
   DoorActivity,
+  ExtraHandover,
   Guest,
-  GuestCheckInRequest,
-  OfflineScan,
+  OfflineDoorScan,
   ScanConflict,
   ScanOutcome,
   ScanRequest
@@ -23,7 +23,12 @@ export interface GuestList {
 export const guestListDownloaded = createAction<{ eventId: string; list: GuestList }>(
   "checkIn/guestListDownloaded"
 );
-export const guestsObserved = createAction<GuestList & { eventId: string }>("checkIn/guestsObserved");
+export const guestsObserved = createAction(
+  "checkIn/guestsObserved",
+  (eventId: string, guests: Guest[], observedAt: number = Date.now()) => ({
+    payload: { eventId, guests, observedAt }
+  })
+);
 /** The payload is the event id. */
 export const doorAccessRefused = createAction<string>("checkIn/doorAccessRefused");
 
@@ -56,7 +61,7 @@ export const checkInApi = baseApi.injectEndpoints({
       async onQueryStarted(eventId, { dispatch, queryFulfilled }) {
         const observedAt = Date.now();
         await queryFulfilled.then(
-          ({ data }) => dispatch(guestsObserved({ eventId, guests: data.guests, observedAt })),
+          ({ data }) => dispatch(guestsObserved(eventId, data.guests, observedAt)),
           noop
         );
       }
@@ -69,21 +74,33 @@ export const checkInApi = baseApi.injectEndpoints({
       }),
       providesTags: ["DoorActivity"]
     }),
-    recordScan: build.mutation<ScanOutcome, { eventId: string; body: ScanRequest | GuestCheckInRequest }>({
+    recordScan: build.mutation<ScanOutcome, { eventId: string; body: ScanRequest }>({
       query: ({ eventId, body }) => ({
         url: `/events/${eventId}/${"qrToken" in body ? "scans" : "check-ins"}`,
         method: "POST",
         body
       })
     }),
-    deleteCheckIn: build.mutation<Guest, { eventId: string; bookingId: string }>({
-      query: ({ eventId, bookingId }) => ({
-        url: `/events/${eventId}/check-ins/${bookingId}`,
-        method: "DELETE"
-      }),
-      invalidatesTags: ["Booking"]
+    recordExtraHandover: build.mutation<
+      ScanOutcome,
+      { eventId: string; body: ScanRequest & { handover: ExtraHandover } }
+    >({
+      query: ({ eventId, body }) => ({ url: `/events/${eventId}/extra-handovers`, method: "POST", body })
     }),
-    uploadScans: build.mutation<DoorActivity, { eventId: string; scans: OfflineScan[] }>({
+    deleteScan: build.mutation<Guest, { eventId: string; scanId: string }>({
+      query: ({ eventId, scanId }) => ({ url: `/events/${eventId}/scans/${scanId}`, method: "DELETE" })
+    }),
+    deleteCheckIn: build.mutation<Guest, { eventId: string; bookingId: string; expectedCheckedInAt: string }>(
+      {
+        query: ({ eventId, bookingId, ...params }) => ({
+          url: `/events/${eventId}/check-ins/${bookingId}`,
+          method: "DELETE",
+          params
+        }),
+        invalidatesTags: ["Booking"]
+      }
+    ),
+    uploadScans: build.mutation<DoorActivity, { eventId: string; scans: OfflineDoorScan[] }>({
       query: ({ eventId, scans }) => ({
         url: `/events/${eventId}/offline-scans`,
         method: "POST",

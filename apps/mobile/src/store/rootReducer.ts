@@ -5,6 +5,7 @@ import { signedOut } from "../api/client/clientState";
 import { accountSlice } from "./accounts/accountSlice";
 import { authSlice } from "./accounts/authSlice";
 import { deviceSlice } from "./accounts/deviceSlice";
+import { passengerListsSlice } from "./boarding/passengerListsSlice";
 import { busBroadcastSlice } from "./bus/busBroadcastSlice";
 import { changesSlice } from "./changes/changesSlice";
 import { autoTranslationSlice } from "./chat/autoTranslationSlice";
@@ -40,6 +41,7 @@ export const persistedSlices = [
   snapshotsSlice,
   guestListsSlice,
   guestUpdatesSlice,
+  passengerListsSlice,
   scanQueueSlice,
   locationSharingSlice,
   favouriteChangesSlice,

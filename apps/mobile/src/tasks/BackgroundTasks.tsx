@@ -13,6 +13,7 @@ import { BusBroadcastTask } from "./BusBroadcastTask";
 import { FavouriteSyncTask } from "./FavouriteSyncTask";
 import { LocationSharingTask } from "./LocationSharingTask";
 import { OfflinePrefetch } from "./OfflinePrefetch";
+import { PassengerListPrefetch } from "./PassengerListPrefetch";
 import { ScanUploadTask } from "./ScanUploadTask";
 
 /** Runs the hooks that must stay active on every screen while a user is signed in. */
@@ -35,6 +36,7 @@ export function BackgroundTasks() {
       <FavouriteSyncTask />
       <LocationSharingTask />
       <OfflinePrefetch />
+      <PassengerListPrefetch />
       <ScanUploadTask />
     </>
   );

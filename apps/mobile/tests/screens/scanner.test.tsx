@@ -114,7 +114,7 @@ describe("scanning", () => {
     const { booking, scanCode } = await openScanner(await createDoorFixture());
     await scanCode(booking.qrToken);
 
-    await pressButton("Undo");
+    await pressButton("Undo entry");
     await pressButton("Undo check-in");
 
     expect(await screen.findByText("0 of 1 checked in")).toBeOnTheScreen();

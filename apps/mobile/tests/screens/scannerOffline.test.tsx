@@ -217,7 +217,7 @@ describe("queue", () => {
   test("leaves no check-in after an offline undo", async () => {
     const { booking, scanCode, store } = await openScannerOffline(await createDoorFixture());
     await scanCode(booking.qrToken);
-    await pressButton("Undo");
+    await pressButton("Undo entry");
     await pressButton("Undo check-in");
     await screen.findByText("0 of 1 checked in");
 

@@ -2,14 +2,15 @@ import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 
 import type { BookingStatus } from "../schemas/bookings.ts";
-import type { Guest, InvalidReason, ScanOutcome } from "../schemas/checkIn.ts";
+import type { CodeInvalidReason, Guest, ScanOutcome } from "../schemas/checkIn.ts";
+import { getLocalDate, hasHubClosed, type HubPeriod } from "./eventTime.ts";
 
 const TOKEN_HASH_BYTES = 16;
 
 /** A scanned code, or an item of the guest list. */
 export type ScanCredential = { qrToken: string } | Pick<Guest, "bookingId" | "tokenHash">;
 
-const invalidReasonsByStatus: Partial<Record<BookingStatus, InvalidReason>> = {
+const invalidReasonsByStatus: Partial<Record<BookingStatus, CodeInvalidReason>> = {
   pending: "unpaid",
   expired: "expired",
   cancelled: "cancelled"
@@ -25,8 +26,14 @@ export function getTokenHash(credential: ScanCredential): string {
 }
 
 /** Undefined when the booking's status grants entry. */
-export function getInvalidReason(guest: Guest): InvalidReason | undefined {
-  return invalidReasonsByStatus[guest.status];
+export function getInvalidReason({ status }: { status: BookingStatus }): CodeInvalidReason | undefined {
+  return invalidReasonsByStatus[status];
+}
+
+/** True from `startDate` to `endDate`, and after that midnight until the last programme session ends. */
+export function isDuringEvent(event: HubPeriod, now: Date): boolean {
+  const hasStarted = getLocalDate(now, event.timeZone) >= event.startDate;
+  return hasStarted && !hasHubClosed({ ...event, busEndsAt: null }, now);
 }
 
 /** The entry rule of the server and of an offline phone. `guest` is undefined for an unrecognised code. */

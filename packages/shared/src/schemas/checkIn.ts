@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { MAX_EXTRA_LINES, MAX_EXTRA_QUANTITY } from "../limits.ts";
 import { bookingExtraSchema, bookingStatusSchema } from "./bookings.ts";
 import { roomTypeSchema } from "./events.ts";
 import { createTextSchema, idSchema, instantSchema } from "./fields.ts";
@@ -10,11 +11,30 @@ export const MAX_UPLOADED_SCANS = 100;
 const MAX_QR_CODE_LENGTH = 7_089;
 
 export const scanResults = ["valid", "used", "invalid"] as const;
-export const invalidReasons = ["unknown_code", "other_event", "unpaid", "expired", "cancelled"] as const;
+/** The reasons that apply at the door and on a bus alike. */
+export const codeInvalidReasons = ["unknown_code", "other_event", "unpaid", "expired", "cancelled"] as const;
+export const invalidReasons = [...codeInvalidReasons, "extra_not_booked"] as const;
 export type ScanResult = (typeof scanResults)[number];
-export type InvalidReason = (typeof invalidReasons)[number];
+export type CodeInvalidReason = (typeof codeInvalidReasons)[number];
 
 const tokenHashSchema = z.string().regex(/^[0-9a-f]{32}$/);
+
+const extraHandoverSchema = z.object({
+  extraId: idSchema,
+  size: createTextSchema(20).nullable(),
+  /** The guest's cumulative quantity of this size, so that two records of one handover count once. */
+  totalQty: z
+    .int()
+    .min(1)
+    .max(MAX_EXTRA_LINES * MAX_EXTRA_QUANTITY)
+});
+export type ExtraHandover = z.infer<typeof extraHandoverSchema>;
+
+const guestExtraSchema = bookingExtraSchema.pick({ name: true, size: true, qty: true }).extend({
+  /** Null only in a list that release 1 stored on a phone. */
+  extraId: idSchema.nullable()
+});
+export type GuestExtra = z.infer<typeof guestExtraSchema>;
 
 /** What the door knows about a booking. An item of `GET /events/:id/guests`. */
 export const guestSchema = z.object({
@@ -28,7 +48,12 @@ export const guestSchema = z.object({
   phone: z.string().optional(),
   status: bookingStatusSchema,
   roomType: roomTypeSchema,
-  extras: z.array(bookingExtraSchema.pick({ name: true, size: true, qty: true })),
+  roomOptionName: z.string().nullable(),
+  roomNumber: z.string().nullable(),
+  /** One item per extra and size. */
+  extras: z.array(guestExtraSchema),
+  /** `listHandoverLines` relates them to `extras`. */
+  handovers: z.array(extraHandoverSchema.extend({ scanId: idSchema })),
   outstandingCents: z.int(),
   checkedInAt: instantSchema.nullable()
 });
@@ -36,22 +61,25 @@ export type Guest = z.infer<typeof guestSchema>;
 
 const qrTokenSchema = createTextSchema(MAX_QR_CODE_LENGTH).min(1);
 
-export const scanRequestSchema = z.object({ id: idSchema, qrToken: qrTokenSchema });
-export type ScanRequest = z.infer<typeof scanRequestSchema>;
+export const codeScanRequestSchema = z.object({ id: idSchema, qrToken: qrTokenSchema });
 
-/** Checks in an item of the guest list, without its QR code. */
-export const guestCheckInRequestSchema = z.object({
+/** Identifies an item of a downloaded list, without its QR code. */
+export const manualScanRequestSchema = z.object({
   id: idSchema,
   bookingId: idSchema,
   tokenHash: tokenHashSchema
 });
-export type GuestCheckInRequest = z.infer<typeof guestCheckInRequestSchema>;
+
+export type ScanRequest = z.infer<typeof codeScanRequestSchema | typeof manualScanRequestSchema>;
+
+/** Records that the guest has received an extra. It does not check the guest in. */
+export const extraHandoverRequestSchema = manualScanRequestSchema.extend({ handover: extraHandoverSchema });
 
 export const scanOutcomeSchema = z.object({
   result: z.enum(scanResults),
   /** Present when `result` is `invalid`. */
   reason: z.enum(invalidReasons).optional(),
-  /** Present unless `result` is `invalid`. */
+  /** Absent when `result` is `invalid`, and for a handover. */
   checkedInAt: instantSchema.optional(),
   /** Absent when the code does not belong to the event. */
   guest: guestSchema.optional()
@@ -59,16 +87,20 @@ export const scanOutcomeSchema = z.object({
 export type ScanOutcome = z.infer<typeof scanOutcomeSchema>;
 
 /** An admission that a phone decided from its guest list. */
-export const offlineScanSchema = guestCheckInRequestSchema.extend({
+export const offlineScanSchema = manualScanRequestSchema.extend({
   scannedAt: instantSchema,
   isUndone: z.boolean().default(false)
 });
 export type OfflineScan = z.infer<typeof offlineScanSchema>;
 
+/** A check-in, unless it has `handover`. */
+const offlineDoorScanSchema = offlineScanSchema.extend({ handover: extraHandoverSchema.optional() });
+export type OfflineDoorScan = z.infer<typeof offlineDoorScanSchema>;
+
 export const scanUploadRequestSchema = z.object({
   /** Read from the same clock as each `scannedAt`. */
   sentAt: instantSchema,
-  scans: z.array(offlineScanSchema).min(1).max(MAX_UPLOADED_SCANS)
+  scans: z.array(offlineDoorScanSchema).min(1).max(MAX_UPLOADED_SCANS)
 });
 export type ScanUploadRequest = z.infer<typeof scanUploadRequestSchema>;
 
@@ -82,6 +114,8 @@ export const scanConflictSchema = z.object({
   reason: z.enum(["duplicate", ...invalidReasons]),
   scannedAt: instantSchema,
   scannerName: z.string(),
+  /** Null for a check-in. */
+  handover: extraHandoverSchema.nullable(),
   /** True when the booking has another QR code by now. */
   isCodeReplaced: z.boolean(),
   /** `name` is the holder of the scanned code, and empty when that is unknown. */
@@ -90,3 +124,8 @@ export const scanConflictSchema = z.object({
 export type ScanConflict = z.infer<typeof scanConflictSchema>;
 
 export const checkInParamsSchema = z.object({ id: idSchema, bookingId: idSchema });
+export const scanParamsSchema = z.object({ id: idSchema, scanId: idSchema });
+
+/** On a mismatch the server answers `CHECK_IN_CHANGED`. */
+export const undoCheckInQuerySchema = z.object({ expectedCheckedInAt: instantSchema.optional() });
+export type UndoCheckInQuery = z.infer<typeof undoCheckInQuerySchema>;

@@ -7,13 +7,13 @@ import { targetEvent } from "../support/requests.ts";
 
 const allowed = ["doorCrew", "staff"];
 
-const buildScanBody = ({ booking }) => ({ id: randomUUID(), qrToken: booking.qrToken });
+export const buildScanBody = ({ booking }) => ({ id: randomUUID(), qrToken: booking.qrToken });
 
-function buildCheckInBody({ booking }) {
+export function buildCheckInBody({ booking }) {
   return { id: randomUUID(), bookingId: booking.id, tokenHash: hashQrToken(booking.qrToken) };
 }
 
-function buildOfflineScansBody(scenario) {
+export function buildOfflineScansBody(scenario) {
   return { sentAt: START_TIME, scans: [{ ...buildCheckInBody(scenario), scannedAt: START_TIME }] };
 }
 
@@ -22,10 +22,24 @@ async function buildUndoRequest({ event, booking }, client) {
   return { params: { id: event.id, bookingId: booking.id } };
 }
 
+async function buildScanUndoRequest({ event, booking }, client) {
+  const body = buildScanBody({ booking });
+  await requireData(client.post(`/events/${event.id}/scans`, body));
+  return { params: { id: event.id, scanId: body.id } };
+}
+
+async function buildHandoverBody({ staff, booking, extra }) {
+  const shirt = { extraId: extra.id, size: "M" };
+  await requireData(staff.patch(`/bookings/${booking.id}`, { extras: [{ ...shirt, qty: 1 }] }));
+  return { ...buildCheckInBody({ booking }), handover: { ...shirt, totalQty: 1 } };
+}
+
 export const checkInCases = {
   "POST /events/:id/scans": { allowed, buildRequest: targetEvent(buildScanBody) },
   "POST /events/:id/check-ins": { allowed, buildRequest: targetEvent(buildCheckInBody) },
   "DELETE /events/:id/check-ins/:bookingId": { allowed, buildRequest: buildUndoRequest },
+  "DELETE /events/:id/scans/:scanId": { allowed, buildRequest: buildScanUndoRequest },
+  "POST /events/:id/extra-handovers": { allowed, buildRequest: targetEvent(buildHandoverBody) },
   "POST /events/:id/offline-scans": { allowed, buildRequest: targetEvent(buildOfflineScansBody) },
   "GET /events/:id/guests": { allowed, buildRequest: targetEvent() },
   "GET /events/:id/door-activity": { allowed, buildRequest: targetEvent() },

@@ -1,11 +1,14 @@
 import { accountCases } from "./accountCases.ts";
 import { appErrorCases } from "./appErrorCases.ts";
 import { attendeeCases } from "./attendeeCases.ts";
+import { boardingCases } from "./boardingCases.ts";
 import { bookingCases } from "./bookingCases.ts";
 import { bookingChangeCases } from "./bookingChangeCases.ts";
 import { changeCases } from "./changeCases.ts";
 import { chatCases } from "./chatCases.ts";
 import { checkInCases } from "./checkInCases.ts";
+import { collaboratorDancerCases } from "./collaboratorDancerCases.ts";
+import { doorSaleCases } from "./doorSaleCases.ts";
 import { eventCases } from "./eventCases.ts";
 import { mapCases } from "./mapCases.ts";
 import { paymentCases } from "./paymentCases.ts";
@@ -23,11 +26,14 @@ export const routeCases = {
   ...accountCases,
   ...appErrorCases,
   ...attendeeCases,
+  ...boardingCases,
   ...bookingCases,
   ...bookingChangeCases,
   ...changeCases,
   ...chatCases,
   ...checkInCases,
+  ...collaboratorDancerCases,
+  ...doorSaleCases,
   ...eventCases,
   ...mapCases,
   ...paymentCases,

@@ -1,4 +1,4 @@
-import type { Event } from "@rueda/shared/schemas/events";
+import type { EventDetail } from "@rueda/shared/schemas/events";
 import type { ReactNode } from "react";
 
 import { useGetEventQuery } from "../../api/eventsApi";
@@ -8,7 +8,7 @@ import { Screen } from "../ui/Screen";
 interface DoorScreenProps {
   eventId: string;
   title: string;
-  children: (event: Event) => ReactNode;
+  children: (event: EventDetail) => ReactNode;
 }
 
 /** A non-scrolling screen that is bound to one event, which it reads from the cache when offline. */

@@ -6,13 +6,15 @@ import { Banner } from "../ui/Banner";
 
 export function QueuedScansBanner() {
   const { t } = useTranslation("entry");
-  const { queuedCount, error } = useScanUpload();
+  const { queuedCount, doorError, busError } = useScanUpload();
   if (queuedCount === 0) return null;
 
   const summary = t("queue.waiting", { count: queuedCount });
-  return error?.code === "FORBIDDEN" ? (
-    <Banner tone="danger" title={summary} message={t("queue.refused")} />
-  ) : (
-    <Banner icon={CloudUpload} message={summary} />
-  );
+  if (doorError?.code === "FORBIDDEN") {
+    return <Banner tone="danger" title={summary} message={t("queue.refused")} />;
+  }
+  if (busError?.code === "FORBIDDEN") {
+    return <Banner tone="danger" title={summary} message={t("queue.refusedBus")} />;
+  }
+  return <Banner icon={CloudUpload} message={summary} />;
 }

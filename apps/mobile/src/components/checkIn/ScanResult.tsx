@@ -1,11 +1,7 @@
-import type { Event } from "@rueda/shared/schemas/events";
-import { useEffect, useEffectEvent, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useEffect, useEffectEvent, useState, type ComponentProps, type ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useUndoConfirmation } from "../../hooks/checkIn/useUndoConfirmation";
-import type { ScanDecision } from "../../store/checkIn/scanThunks";
 import { createStyles } from "../../theme/createStyles";
 import { radii, scanResultColors, sizes, spacing } from "../../theme/tokens";
 import { ConfirmPrompt } from "../sheets/ConfirmPrompt";
@@ -14,30 +10,38 @@ import { FullScreenModal } from "../ui/FullScreenModal";
 import { Stack } from "../ui/Stack";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
-import { GuestDetails } from "./GuestDetails";
-import { ScanVerdict } from "./ScanVerdict";
+import { ScanVerdict, type ScanVerdictProps } from "./ScanVerdict";
 
 const AUTO_DISMISS_MS = 4_000;
 
-interface ScanResultProps {
-  event: Event;
-  decision: ScanDecision;
+export interface DismissalProps {
   dismissLabel: string;
   onDismiss: () => void;
 }
 
-/** Fills the screen. Only a valid result without extras or an outstanding balance dismisses itself. */
-export function ScanResult({ event, decision, dismissLabel, onDismiss }: ScanResultProps) {
-  const { t } = useTranslation("entry");
+interface ScanResultProps extends ScanVerdictProps, DismissalProps {
+  /** Keeps a valid result open. Any other result always waits for a tap. */
+  needsAttention?: boolean;
+  undo?: { label: string; prompt: Omit<ComponentProps<typeof ConfirmPrompt>, "onCancel"> };
+  children: ReactNode;
+}
+
+/** Fills the screen with the colour of the result. */
+export function ScanResult({
+  needsAttention,
+  undo,
+  dismissLabel,
+  onDismiss,
+  children,
+  ...verdictProps
+}: ScanResultProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isUndoing, setIsUndoing] = useState(false);
-  const getUndoProps = useUndoConfirmation(event.id, onDismiss);
 
-  const { foreground, background } = scanResultColors[decision.result];
-  const admittedGuest = decision.result === "valid" ? decision.guest : undefined;
-  const isAutoDismissed =
-    admittedGuest?.extras.length === 0 && admittedGuest.outstandingCents === 0 && !isUndoing;
+  const { result } = verdictProps.decision;
+  const { foreground, background } = scanResultColors[result];
+  const isAutoDismissed = result === "valid" && !needsAttention && !isUndoing;
 
   const dismissResult = useEffectEvent(onDismiss);
   useEffect(() => {
@@ -54,19 +58,19 @@ export function ScanResult({ event, decision, dismissLabel, onDismiss }: ScanRes
         style={{ backgroundColor: background, paddingTop: insets.top, paddingBottom: insets.bottom }}
       >
         <ScrollView contentContainerStyle={styles.content}>
-          <ScanVerdict decision={decision} timeZone={event.timeZone} />
-          {admittedGuest && <GuestDetails guest={admittedGuest} />}
+          <ScanVerdict {...verdictProps} />
+          {children}
         </ScrollView>
         <Stack gap="sm" padding="lg">
-          {admittedGuest && isUndoing && (
+          {undo && isUndoing && (
             <Card>
-              <ConfirmPrompt {...getUndoProps(admittedGuest)} onCancel={() => setIsUndoing(false)} />
+              <ConfirmPrompt {...undo.prompt} onCancel={() => setIsUndoing(false)} />
             </Card>
           )}
-          {admittedGuest && !isUndoing && (
+          {undo && !isUndoing && (
             <Touchable onPress={() => setIsUndoing(true)} style={styles.button}>
               <Text variant="bodyStrong" align="center" style={{ color: foreground }}>
-                {t("undo.action")}
+                {undo.label}
               </Text>
             </Touchable>
           )}
@@ -82,7 +86,7 @@ export function ScanResult({ event, decision, dismissLabel, onDismiss }: ScanRes
 }
 
 const useStyles = createStyles(() => ({
-  content: { flexGrow: 1, justifyContent: "center", gap: spacing.xl, padding: spacing.lg },
+  content: { flexGrow: 1, justifyContent: "center", gap: spacing.md, padding: spacing.lg },
   button: {
     minHeight: sizes.primaryButton,
     justifyContent: "center",

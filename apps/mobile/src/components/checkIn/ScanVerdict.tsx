@@ -1,13 +1,10 @@
-import { getLocalDate } from "@rueda/shared/rules/eventTime";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import OctagonX from "lucide-react-native/icons/octagon-x";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { useNow } from "../../hooks/useNow";
-import { useFormatters } from "../../i18n/useFormatters";
-import type { ScanDecision } from "../../store/checkIn/scanThunks";
+import type { ScanDecision } from "../../store/checkIn/Checkpoint";
 import { createStyles } from "../../theme/createStyles";
 import { scanResultColors } from "../../theme/tokens";
 import { Stack } from "../ui/Stack";
@@ -15,30 +12,24 @@ import { Text } from "../ui/Text";
 
 const resultIcons = { valid: CircleCheck, used: TriangleAlert, invalid: OctagonX };
 
-export function ScanVerdict({ decision, timeZone }: { decision: ScanDecision; timeZone: string }) {
-  const { t } = useTranslation("entry");
-  const { formatAge, formatDay, formatTime } = useFormatters();
-  const styles = useStyles();
-  const now = useNow();
+export interface ScanVerdictProps {
+  decision: ScanDecision;
+  title: string;
+  explanation?: string;
+  name?: string;
+}
 
-  const { result, reason, checkedInAt, guest, isOffline } = decision;
+export function ScanVerdict({ decision: { result, isOffline }, title, explanation, name }: ScanVerdictProps) {
+  const { t } = useTranslation("entry");
+  const styles = useStyles();
+  useAnnouncement(title, explanation, name);
+
   const Glyph = resultIcons[result];
   const color = scanResultColors[result].foreground;
-  const title = t(`results.${result}`, { time: checkedInAt && formatTime(checkedInAt, timeZone) });
-
-  function getExplanation(): string | undefined {
-    // The list holds one event, so offline another event's code is unknown too.
-    if (reason === "unknown_code" && isOffline) return t("result.notListed");
-    if (reason) return t(`reasons.${reason}`);
-    if (result !== "used" || !checkedInAt) return undefined;
-    return `${formatDay(getLocalDate(new Date(checkedInAt), timeZone))} · ${formatAge(checkedInAt, now)}`;
-  }
-  const explanation = getExplanation();
-  useAnnouncement(title, explanation, guest?.name);
 
   return (
-    <Stack align="center" accessible role="alert">
-      <Glyph color={color} size={112} />
+    <Stack gap="sm" align="center" accessible role="alert">
+      <Glyph color={color} size={72} />
       <Text variant="title" align="center" maxFontSizeMultiplier={1.2} style={[styles.title, { color }]}>
         {title}
       </Text>
@@ -47,9 +38,9 @@ export function ScanVerdict({ decision, timeZone }: { decision: ScanDecision; ti
           {explanation}
         </Text>
       ) : null}
-      {guest?.name ? (
+      {name ? (
         <Text variant="title" align="center" style={{ color }}>
-          {guest.name}
+          {name}
         </Text>
       ) : null}
       {isOffline && (

@@ -1,7 +1,7 @@
 import type { Guest } from "@rueda/shared/schemas/checkIn";
 import { useTranslation } from "react-i18next";
 
-import { undoCheckIn } from "../../store/checkIn/scanThunks";
+import { undoCheckIn } from "../../store/checkIn/guestThunks";
 import { useAppDispatch } from "../useAppStore";
 import { useToast } from "../useToast";
 
@@ -11,14 +11,14 @@ export function useUndoConfirmation(eventId: string, onUndone?: () => void) {
   const { showToast } = useToast();
   const dispatch = useAppDispatch();
 
-  return (guest: Guest) => ({
+  return (guest: Guest, scanId?: string) => ({
     title: guest.name || t("manage:deletedAccount"),
     message: t("undo.message"),
     confirmLabel: t("undo.confirm"),
     cancelLabel: t("undo.cancel"),
     async onConfirm() {
-      await dispatch(undoCheckIn(eventId, guest.bookingId));
-      showToast(t("undo.done"));
+      const { isCheckedInElsewhere } = await dispatch(undoCheckIn(eventId, guest, scanId));
+      showToast(isCheckedInElsewhere ? t("undo.otherDoor") : t("undo.done"));
       onUndone?.();
     }
   });

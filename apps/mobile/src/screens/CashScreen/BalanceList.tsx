@@ -5,14 +5,12 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGetBookingBalancesInfiniteQuery } from "../../api/bookingsApi";
-import { useGetCashAccountQuery } from "../../api/cashLedgerApi";
 import { CashPaymentSheet } from "../../components/payments/CashPaymentSheet";
 import { QueryList } from "../../components/ui/query/QueryList";
 import { SearchField } from "../../components/ui/SearchField";
-import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { BalanceRow } from "./BalanceRow";
-import { HeldCashRow } from "./HeldCashRow";
+import { CollaboratorLinks } from "./CollaboratorLinks";
 
 interface BalanceListProps {
   event: Event;
@@ -26,7 +24,6 @@ export function BalanceList({ event, children }: BalanceListProps) {
   const [selectedBooking, setSelectedBooking] = useState<BookingBalance>();
   const query = useDebouncedValue(searchText.trim());
   const balancesQuery = useGetBookingBalancesInfiniteQuery({ eventId: event.id, query });
-  const accountQuery = useGetCashAccountQuery({ eventId: event.id, collaboratorId: useCurrentUser().id });
 
   return (
     <>
@@ -35,9 +32,7 @@ export function BalanceList({ event, children }: BalanceListProps) {
         header={
           <>
             {children}
-            {accountQuery.currentData && (
-              <HeldCashRow eventId={event.id} account={accountQuery.currentData} />
-            )}
+            <CollaboratorLinks eventId={event.id} />
             <SearchField value={searchText} onChangeText={setSearchText} placeholder={t("cash.search")} />
           </>
         }

@@ -1,26 +1,27 @@
 import type { Guest } from "@rueda/shared/schemas/checkIn";
-import type { Event } from "@rueda/shared/schemas/events";
+import type { EventDetail } from "@rueda/shared/schemas/events";
 import UserSearch from "lucide-react-native/icons/user-search";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { ScanResult } from "../../components/checkIn/ScanResult";
+import { EntryResult } from "../../components/checkIn/EntryResult";
 import { QueryList } from "../../components/ui/query/QueryList";
 import { SearchField } from "../../components/ui/SearchField";
 import { useGuestListQuery } from "../../hooks/checkIn/useGuestListQuery";
 import { useScanSubmission } from "../../hooks/checkIn/useScanSubmission";
+import { createDoorCheckpoint } from "../../store/checkIn/createDoorCheckpoint";
 import { GuestRow } from "./GuestRow";
 import { GuestSheet } from "./GuestSheet";
 import { useGuestSearch } from "./useGuestSearch";
 
-export function GuestList({ event }: { event: Event }) {
+export function GuestList({ event }: { event: EventDetail }) {
   const { t } = useTranslation(["entry", "common"]);
   const [searchText, setSearchText] = useState("");
   const [selectedGuest, setSelectedGuest] = useState<Guest>();
   const guestsQuery = useGuestListQuery(event.id);
   const matches = useGuestSearch(guestsQuery.data, searchText);
-  const { decision, submitCredential, dismissDecision } = useScanSubmission(event.id);
+  const { decision, submitCredential, dismissDecision } = useScanSubmission(createDoorCheckpoint(event.id));
 
   function selectGuest(guest: Guest) {
     Keyboard.dismiss();
@@ -47,14 +48,14 @@ export function GuestList({ event }: { event: Event }) {
       />
       {selectedGuest && (
         <GuestSheet
-          eventId={event.id}
+          event={event}
           guest={selectedGuest}
           onCheckIn={submitCredential}
           onClose={() => setSelectedGuest(undefined)}
         />
       )}
       {decision && !selectedGuest && (
-        <ScanResult
+        <EntryResult
           event={event}
           decision={decision}
           dismissLabel={t("common:actions.done")}

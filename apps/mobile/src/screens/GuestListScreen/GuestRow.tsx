@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { BookingStatusBadge } from "../../components/bookings/BookingStatusBadge";
 import { Badge } from "../../components/ui/Badge";
 import { ListRow } from "../../components/ui/ListRow";
+import { useOptionFormatter } from "../../hooks/bookings/useOptionFormatter";
 import { useFormatters } from "../../i18n/useFormatters";
 
 interface GuestRowProps {
@@ -15,17 +16,18 @@ interface GuestRowProps {
 }
 
 export function GuestRow({ guest, timeZone, onPress }: GuestRowProps) {
-  const { t } = useTranslation(["entry", "events", "manage"]);
+  const { t } = useTranslation(["entry", "manage"]);
+  const formatOptionName = useOptionFormatter();
   const { formatDayTime } = useFormatters();
 
-  const description = guest.checkedInAt
+  const detail = guest.checkedInAt
     ? t("checkedIn", { time: formatDayTime(guest.checkedInAt, timeZone) })
-    : `${t(`events:roomTypes.${guest.roomType}`)} · ${guest.reference}`;
+    : guest.reference;
 
   return (
     <ListRow
       title={guest.name || t("manage:deletedAccount")}
-      subtitle={description}
+      subtitle={`${formatOptionName(guest)} · ${detail}`}
       trailing={
         isBookingConfirmed(guest) ? (
           guest.checkedInAt !== null && <Badge tone="success" icon={Check} label={t("guestList.inside")} />

@@ -18,15 +18,19 @@ export function ConflictCard({ conflict, timeZone }: { conflict: ScanConflict; t
   const { role } = useCurrentUser();
   const router = useRouter();
 
-  const { guest, reason, scannedAt, scannerName, isCodeReplaced } = conflict;
-  const label =
-    isCodeReplaced && reason === "unknown_code" ? t("conflicts.replacedCode") : t(`reasons.${reason}`);
+  const { guest, reason, scannedAt, scannerName, isCodeReplaced, handover } = conflict;
+  const extra = guest?.extras.find(({ extraId }) => extraId === handover?.extraId);
   const openBooking =
     guest && role === "staff" ? () => router.navigate(`/manage/bookings/${guest.bookingId}`) : undefined;
 
+  function getLabel(): string {
+    if (isCodeReplaced && reason === "unknown_code") return t("conflicts.replacedCode");
+    return handover && reason === "duplicate" ? t("conflicts.handedOverTwice") : t(`reasons.${reason}`);
+  }
+
   return (
     <Card gap="sm" onPress={openBooking}>
-      <Badge tone={reason === "duplicate" ? "accent" : "danger"} label={label} />
+      <Badge tone={reason === "duplicate" ? "accent" : "danger"} label={getLabel()} />
       {guest && (
         <Row>
           <Text variant="heading" flex>
@@ -38,7 +42,8 @@ export function ConflictCard({ conflict, timeZone }: { conflict: ScanConflict; t
       {guest && isCodeReplaced && (
         <Text color="textMuted">{t("conflicts.replacedCodeHint", { reference: guest.reference })}</Text>
       )}
-      {guest?.checkedInAt && reason === "duplicate" && !isCodeReplaced ? (
+      {extra && <Text>{extra.name}</Text>}
+      {guest?.checkedInAt && reason === "duplicate" && !isCodeReplaced && !handover ? (
         <DetailRow label={t("conflicts.firstScan")} value={formatDayTime(guest.checkedInAt, timeZone)} />
       ) : null}
       <DetailRow label={t("conflicts.thisScan")} value={formatDayTime(scannedAt, timeZone)} />

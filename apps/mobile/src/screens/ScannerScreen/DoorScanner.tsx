@@ -1,29 +1,35 @@
-import type { Event } from "@rueda/shared/schemas/events";
+import type { DoorSale } from "@rueda/shared/schemas/doorSales";
+import type { EventDetail } from "@rueda/shared/schemas/events";
 import { useRouter } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
+import Ticket from "lucide-react-native/icons/ticket";
 import UserSearch from "lucide-react-native/icons/user-search";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView } from "react-native";
 
+import { CashDutyGate } from "../../components/checkIn/CashDutyGate";
+import { CodeScanner } from "../../components/checkIn/CodeScanner";
+import { EntryResult } from "../../components/checkIn/EntryResult";
+import { OutsideEventBanner } from "../../components/checkIn/OutsideEventBanner";
 import { QueuedScansBanner } from "../../components/checkIn/QueuedScansBanner";
-import { ScanResult } from "../../components/checkIn/ScanResult";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { Stack } from "../../components/ui/Stack";
+import { useDoorCashAccess } from "../../hooks/checkIn/useDoorCashAccess";
 import { useGuestListQuery } from "../../hooks/checkIn/useGuestListQuery";
-import { useKeepAwake } from "../../hooks/useKeepAwake";
-import { createStyles } from "../../theme/createStyles";
-import { CameraPanel } from "./CameraPanel";
+import { useNetworkStatus } from "../../hooks/useNetworkStatus";
+import { createDoorCheckpoint } from "../../store/checkIn/createDoorCheckpoint";
+import { DoorSaleSheet } from "./DoorSaleSheet";
 import { DoorStatus } from "./DoorStatus";
-import { useCodeScanning } from "./useCodeScanning";
 
-export function DoorScanner({ event }: { event: Event }) {
+export function DoorScanner({ event }: { event: EventDetail }) {
   const { t } = useTranslation("entry");
   const router = useRouter();
-  const styles = useStyles();
+  const { isOffline } = useNetworkStatus();
+  const { canSell } = useDoorCashAccess(event);
   const guestsQuery = useGuestListQuery(event.id);
-  const { decision, isChecking, handleCode, resumeScanning } = useCodeScanning(event.id);
-  useKeepAwake("scanner");
+  const [isSelling, setIsSelling] = useState(false);
+  const [sale, setSale] = useState<DoorSale>();
 
   if (guestsQuery.error?.code === "FORBIDDEN") {
     return (
@@ -36,30 +42,55 @@ export function DoorScanner({ event }: { event: Event }) {
     );
   }
 
+  const resultProps = { event, dismissLabel: t("scanner.next") };
+
   return (
     <>
-      <CameraPanel isChecking={isChecking} onScan={handleCode} />
-      <ScrollView alwaysBounceVertical={false} style={styles.panel}>
-        <Stack gap="lg" padding="lg">
-          <DoorStatus eventId={event.id} guestsQuery={guestsQuery} />
-          <QueuedScansBanner />
+      <CodeScanner
+        checkpoint={createDoorCheckpoint(event.id)}
+        isPaused={isSelling || sale !== undefined}
+        renderResult={(decision, onDismiss) => (
+          <EntryResult {...resultProps} decision={decision} onDismiss={onDismiss} />
+        )}
+      >
+        <DoorStatus eventId={event.id} guestsQuery={guestsQuery} />
+        <QueuedScansBanner />
+        <OutsideEventBanner event={event} />
+        <Stack gap="sm">
           <Button
             icon={UserSearch}
             label={t("scanner.findByName")}
             onPress={() => router.navigate(`/manage/events/${event.id}/guest-list`)}
           />
+          {canSell && (
+            <Button
+              variant="secondary"
+              icon={Ticket}
+              label={t("sale.open")}
+              isDisabled={isOffline}
+              onPress={() => setIsSelling(true)}
+            />
+          )}
         </Stack>
-      </ScrollView>
-      {decision && (
-        <ScanResult
-          event={event}
-          decision={decision}
-          dismissLabel={t("scanner.next")}
-          onDismiss={resumeScanning}
+      </CodeScanner>
+      {isSelling && (
+        <CashDutyGate eventId={event.id} onClose={() => setIsSelling(false)}>
+          <DoorSaleSheet
+            event={event}
+            guests={guestsQuery.data}
+            onSold={setSale}
+            onClose={() => setIsSelling(false)}
+          />
+        </CashDutyGate>
+      )}
+      {sale && (
+        <EntryResult
+          {...resultProps}
+          decision={{ result: "valid", guest: sale.guest, scanId: sale.id, isOffline: false }}
+          receipt={sale.receipt}
+          onDismiss={() => setSale(undefined)}
         />
       )}
     </>
   );
 }
-
-const useStyles = createStyles(() => ({ panel: { flexGrow: 0, flexShrink: 0, maxHeight: "60%" } }));

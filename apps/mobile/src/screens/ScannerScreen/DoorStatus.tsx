@@ -5,15 +5,11 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 
 import { useGetDoorActivityQuery } from "../../api/checkInApi";
+import { ScanProgress } from "../../components/checkIn/ScanProgress";
 import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
-import { ProgressBar } from "../../components/ui/ProgressBar";
 import type { QueryState } from "../../components/ui/query/QueryState";
-import { Row } from "../../components/ui/Row";
-import { Stack } from "../../components/ui/Stack";
-import { Text } from "../../components/ui/Text";
 import { useAppSelector } from "../../hooks/useAppStore";
-import { useNow } from "../../hooks/useNow";
 import { useFormatters } from "../../i18n/useFormatters";
 import { selectGuestList } from "../../store/checkIn/checkInSelectors";
 
@@ -27,9 +23,8 @@ interface DoorStatusProps {
 /** The running count of all doors, the age of the guest list and the link to conflicts. */
 export function DoorStatus({ eventId, guestsQuery }: DoorStatusProps) {
   const { t } = useTranslation(["entry", "common"]);
-  const { formatAge, formatNumber } = useFormatters();
+  const { formatNumber } = useFormatters();
   const router = useRouter();
-  const now = useNow();
   const list = useAppSelector((state) => selectGuestList(state, eventId));
   const { data: activity } = useGetDoorActivityQuery(eventId, {
     pollingInterval: ACTIVITY_INTERVAL_MS,
@@ -50,17 +45,14 @@ export function DoorStatus({ eventId, guestsQuery }: DoorStatusProps) {
   });
 
   return (
-    <Stack gap="sm">
-      <Row gap="sm" justify="space-between" wrap>
-        <Stack gap="none">
-          <Text variant="heading" isTabular>
-            {countLabel}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {t("scanner.listAge", { age: formatAge(new Date(list.observedAt).toISOString(), now) })}
-          </Text>
-        </Stack>
-        {activity && activity.conflictCount > 0 && (
+    <ScanProgress
+      label={countLabel}
+      admittedCount={checkedInCount}
+      expectedCount={expectedGuests.length}
+      listObservedAt={list.observedAt}
+      trailing={
+        activity &&
+        activity.conflictCount > 0 && (
           <Button
             variant="danger"
             isCompact
@@ -68,9 +60,8 @@ export function DoorStatus({ eventId, guestsQuery }: DoorStatusProps) {
             label={t("scanner.conflicts", { count: activity.conflictCount })}
             onPress={() => router.navigate(`/manage/events/${eventId}/scan-conflicts`)}
           />
-        )}
-      </Row>
-      <ProgressBar value={checkedInCount} max={expectedGuests.length} label={countLabel} color="success" />
-    </Stack>
+        )
+      }
+    />
   );
 }

@@ -3,6 +3,7 @@ import type { Guest } from "@rueda/shared/schemas/checkIn";
 
 import { selectUser } from "../accounts/accountSlice";
 import type { RootState } from "../rootReducer";
+import type { QueuedScan } from "./scanQueueSlice";
 
 const selectEventId = (_state: RootState, eventId: string) => eventId;
 
@@ -11,15 +12,26 @@ export const selectQueuedScans = createSelector(
   (scans, userId) => scans.filter((scan) => scan.scannerId === userId)
 );
 
-export const selectEventQueuedScans = createSelector([selectQueuedScans, selectEventId], (scans, eventId) =>
-  scans.filter((scan) => scan.eventId === eventId)
+/** The event's queued check-ins and handovers. */
+export const selectQueuedDoorScans = createSelector([selectQueuedScans, selectEventId], (scans, eventId) =>
+  scans.filter((scan) => scan.eventId === eventId && !scan.routeId)
 );
 
 export const selectGuestList = (state: RootState, eventId: string) => state.guestLists[eventId];
 
-/** The downloaded list with later updates and queued admissions applied. Undefined before the first download. */
+function applyQueuedScan(guest: Guest, { id, handover, scannedAt, isUndone }: QueuedScan): Guest {
+  if (!handover) return isUndone ? guest : { ...guest, checkedInAt: guest.checkedInAt ?? scannedAt };
+  // The server reports a queued scan already when only the response to its request was lost.
+  const otherHandovers = guest.handovers.filter(({ scanId }) => scanId !== id);
+  return {
+    ...guest,
+    handovers: isUndone ? otherHandovers : [...otherHandovers, { ...handover, scanId: id }]
+  };
+}
+
+/** The downloaded list with later updates and queued scans applied. Undefined before the first download. */
 export const selectGuests = createSelector(
-  [selectGuestList, (state: RootState) => state.guestUpdates, selectEventQueuedScans, selectEventId],
+  [selectGuestList, (state: RootState) => state.guestUpdates, selectQueuedDoorScans, selectEventId],
   (list, updates, queuedScans, eventId): Guest[] | undefined => {
     if (!list) return undefined;
 
@@ -29,11 +41,22 @@ export const selectGuests = createSelector(
       // An update has no `phone`.
       guests.set(update.guest.bookingId, { ...guests.get(update.guest.bookingId), ...update.guest });
     }
-    for (const { bookingId, scannedAt, isUndone } of queuedScans) {
-      const guest = guests.get(bookingId);
-      if (guest && !isUndone)
-        guests.set(bookingId, { ...guest, checkedInAt: guest.checkedInAt ?? scannedAt });
+    for (const scan of queuedScans) {
+      const guest = guests.get(scan.bookingId);
+      if (guest) guests.set(scan.bookingId, applyQueuedScan(guest, scan));
     }
     return [...guests.values()];
   }
 );
+
+/** The guest as the server last reported them, without queued scans. */
+export function selectServerGuest(state: RootState, eventId: string, bookingId: string): Guest | undefined {
+  const listedGuests = selectGuestList(state, eventId)?.guests;
+  return state.guestUpdates[bookingId]?.guest ?? listedGuests?.find((guest) => guest.bookingId === bookingId);
+}
+
+/** Also finds a guest who was scanned before the first download. */
+export function selectGuest(state: RootState, eventId: string, bookingId: string): Guest | undefined {
+  const listedGuest = selectGuests(state, eventId)?.find((guest) => guest.bookingId === bookingId);
+  return listedGuest ?? selectServerGuest(state, eventId, bookingId);
+}

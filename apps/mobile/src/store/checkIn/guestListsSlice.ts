@@ -3,7 +3,7 @@ import { omit } from "es-toolkit";
 
 import { doorAccessRefused, guestListDownloaded, type GuestList } from "../../api/checkInApi";
 
-/** Android limits AsyncStorage to 6 MB in total, and 2,000 guests take about 0.6 MB. */
+/** Android limits AsyncStorage to 6 MB in total, and 2,000 guests take about 0.8 MB. */
 const MAX_LIST_COUNT = 3;
 
 /** Keyed by event id. */

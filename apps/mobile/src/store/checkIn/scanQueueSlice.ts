@@ -1,15 +1,17 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { OfflineScan } from "@rueda/shared/schemas/checkIn";
+import type { OfflineDoorScan } from "@rueda/shared/schemas/checkIn";
 
-export interface QueuedScan extends OfflineScan {
+/** A boarding when it has `routeId`, a handover when it has `handover`, and otherwise a check-in. */
+export interface QueuedScan extends OfflineDoorScan {
   eventId: string;
+  routeId?: string;
   /** Only this user's session reads or uploads the scan. */
   scannerId: string;
 }
 
 const initialState: QueuedScan[] = [];
 
-/** Admissions that the server has not confirmed. They outlive an expired session and hold no name or token. */
+/** Scans that the server has not confirmed. They outlive an expired session and hold no name or token. */
 export const scanQueueSlice = createSlice({
   name: "scanQueue",
   initialState,

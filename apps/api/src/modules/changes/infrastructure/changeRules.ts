@@ -53,6 +53,11 @@ const isOwnerListed: RowSql = (row) => `(select listed from users where id = ${r
 const publicProfile = watchColumns("name", "city", "photo_url", "listed", "deleted_at");
 const confirmedOwnerId: RowSql = (row) => `case when ${isConfirmed(row)} then ${row}.user_id end`;
 
+const busCrewAndStaff = [selectCrew("bus"), staff];
+const hasBusSeat: RowSql = (booking) =>
+  `exists (select from booking_bus_seats where booking_id = ${booking}.id)`;
+const passengerReaders = busCrewAndStaff.map((audience) => selectWhen(hasBusSeat, audience));
+
 /** A route with seats, and each of its stops, is part of the event and of its passengers' bookings. */
 function buildSeatRules(
   { routeIdColumn, seatColumn }: { routeIdColumn: string; seatColumn: string },
@@ -70,6 +75,11 @@ function buildSeatRules(
     {
       tags: ["Booking"],
       audiences: [bookingOwner, staff].map((audience) => selectRelated(seats, audience)),
+      watchedValue
+    },
+    {
+      tags: ["Passenger"],
+      audiences: busCrewAndStaff.map((audience) => selectWhen(hasSeats, audience)),
       watchedValue
     }
   ];
@@ -110,6 +120,12 @@ export const changeRules: Record<string, ChangeRule[]> = {
         )
       ],
       watchedValue: watchColumns("name", "phone", "city", "deleted_at"),
+      ignoresInserts: true
+    },
+    {
+      tags: ["Passenger"],
+      audiences: passengerReaders.map((audience) => selectRelated(userBookings, audience)),
+      watchedValue: watchColumns("name", "phone"),
       ignoresInserts: true
     }
   ],
@@ -184,7 +200,7 @@ export const changeRules: Record<string, ChangeRule[]> = {
   ],
   discount_code_inventory: [{ tags: ["DiscountCode"], audiences: [staff] }],
   event_duties: [
-    { tags: ["Crew", "Booking", "BusRoutes", "DoorActivity", "Event"], audiences: [user] },
+    { tags: ["Crew", "Booking", "BusRoutes", "DoorActivity", "Event", "Passenger"], audiences: [user] },
     { tags: ["Crew", "CashHandover", "Event"], audiences: [staff] },
     { tags: ["Event"], audiences: [selectWhen((row) => `${row}.duty = 'cash'`, eventViewers)] }
   ],
@@ -202,6 +218,12 @@ export const changeRules: Record<string, ChangeRule[]> = {
 
   bookings: [
     { tags: ["Booking"], audiences: [owner, selectCrew("cash"), staff] },
+    {
+      tags: ["Passenger"],
+      audiences: passengerReaders,
+      watchedValue: watchColumns("status", "qr_token", "booked_by"),
+      ignoresInserts: true
+    },
     {
       tags: ["Transfer"],
       audiences: [
@@ -241,7 +263,13 @@ export const changeRules: Record<string, ChangeRule[]> = {
   access_links: [{ tags: ["Booking"], audiences: [bookingOwner, staff] }],
   booking_history: [{ tags: ["Booking"], audiences: [staff] }],
   booking_notes: [{ tags: ["Booking"], audiences: [staff] }],
-  booking_bus_seats: [{ tags: ["Booking"], audiences: [bookingOwner, staff] }],
+  booking_bus_seats: [
+    { tags: ["Booking"], audiences: [bookingOwner, staff] },
+    {
+      tags: ["Passenger"],
+      audiences: [selectRelated({ table: "bookings", column: "booking_id" }, selectCrew("bus")), staff]
+    }
+  ],
   booking_transfers: [{ tags: ["Transfer"], audiences: [...senderAndRecipient, staff] }],
   room_assignments: [{ tags: ["RoomAssignment"], audiences: [bookingOwner, staff] }],
   payments: [
@@ -260,6 +288,7 @@ export const changeRules: Record<string, ChangeRule[]> = {
   cash_handovers: [{ tags: ["CashHandover"], audiences: [selectUser("collaborator_id"), staff] }],
   bank_credits: [{ tags: ["BankCredit"], audiences: [staff] }],
   credit_assignments: [{ tags: ["BankCredit"], audiences: [staff] }],
+  boardings: [{ tags: ["Boarding"], audiences: busCrewAndStaff }],
   scans: [{ tags: ["DoorActivity"], audiences: [selectCrew("door"), staff] }],
 
   programme_sessions: [{ tags: ["Programme"], audiences: [eventViewers, staff] }],

@@ -1,39 +1,33 @@
-import type { DoorActivity, OfflineScan, ScanUploadRequest } from "@rueda/shared/schemas/checkIn";
+import type { DoorActivity, OfflineDoorScan, ScanUploadRequest } from "@rueda/shared/schemas/checkIn";
 
 import { runTransaction, type Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
-import { recordBookingHistory, setCheckedInAt } from "../../bookings/index.ts";
 import { requireEvent } from "../../events/index.ts";
 import { correctScanTime } from "../domain/correctScanTime.ts";
 import { evaluateEventScan } from "../domain/evaluateEventScan.ts";
-import { lockGuestByBookingId } from "../infrastructure/guestRepository.ts";
-import {
-  insertScan,
-  listAdmissions,
-  requireStoredScan,
-  updateScan
-} from "../infrastructure/scanRepository.ts";
+import { insertScan, requireStoredScan, updateScan } from "../infrastructure/scanRepository.ts";
 import type { ScanRow } from "../infrastructure/tables.ts";
 import type { DoorInput } from "./doorInput.ts";
+import { lockScannedGuest } from "./lockScannedGuest.ts";
 import { loadDoorActivity } from "./readDoorActivity.ts";
+import { reconcileAdmissions } from "./reconcileAdmissions.ts";
+import { markScanUndone } from "./undoScan.ts";
 
-/** The earliest admission of the locked booking is its check-in, and each later one is a duplicate. */
-async function reconcileAdmissions(transaction: Transaction, bookingId: string): Promise<void> {
-  const admissions = await listAdmissions(transaction, bookingId);
-  for (const [index, { id }] of admissions.entries()) {
-    await updateScan(transaction, id, { isConflict: index > 0 });
-  }
-  await setCheckedInAt(transaction, bookingId, admissions[0]?.scannedAt ?? null);
+async function markScanAdmitted(transaction: Transaction, scan: ScanRow, now: Date): Promise<void> {
+  // `reconcileAdmissions` decides which of two check-ins is the duplicate.
+  const isConflict = scan.handover ? scan.result !== "valid" : scan.result === "invalid";
+  await updateScan(transaction, scan.id, { admission: "admitted", isConflict, updatedAt: now.toISOString() });
+  if (scan.bookingId && !scan.handover) await reconcileAdmissions(transaction, scan.bookingId);
 }
 
 async function recordOfflineScan(
   transaction: Transaction,
-  { user, eventId, scan }: DoorInput & { scan: OfflineScan },
+  { user, eventId, scan }: DoorInput & { scan: OfflineDoorScan },
   now: Date
 ): Promise<ScanRow> {
-  const { id, tokenHash, scannedAt, isUndone } = scan;
-  const identity = { id, eventId, scannerId: user.id, tokenHash };
-  const guest = await lockGuestByBookingId(transaction, scan.bookingId);
+  const { id, tokenHash, scannedAt, isUndone, handover = null } = scan;
+  const identity = { id, eventId, scannerId: user.id, tokenHash, handover };
+  const guest = await lockScannedGuest(transaction, scan);
   const bookingId = guest?.eventId === eventId ? guest.bookingId : null;
 
   // The row exists already when this upload is a repeat, or when the online request arrived but timed out.
@@ -45,17 +39,8 @@ async function recordOfflineScan(
   const storedScan = await requireStoredScan(transaction, identity);
   if (storedScan.admission === "undone") return storedScan;
 
-  await updateScan(transaction, id, {
-    admission: isUndone ? "undone" : "admitted",
-    isConflict: !isUndone && storedScan.result === "invalid",
-    updatedAt: now.toISOString()
-  });
-  if (!bookingId) return storedScan;
-
-  await reconcileAdmissions(transaction, bookingId);
-  if (isUndone) {
-    await recordBookingHistory(transaction, { bookingId, action: "check_in_undone", actorId: user.id }, now);
-  }
+  if (isUndone) await markScanUndone(transaction, storedScan, user.id, now);
+  else await markScanAdmitted(transaction, storedScan, now);
   return storedScan;
 }
 

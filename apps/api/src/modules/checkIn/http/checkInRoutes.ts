@@ -1,13 +1,16 @@
 import type { User } from "@rueda/shared/schemas/accounts";
 import {
   checkInParamsSchema,
+  codeScanRequestSchema,
   doorActivitySchema,
-  guestCheckInRequestSchema,
+  extraHandoverRequestSchema,
   guestSchema,
+  manualScanRequestSchema,
   scanConflictSchema,
   scanOutcomeSchema,
-  scanRequestSchema,
-  scanUploadRequestSchema
+  scanParamsSchema,
+  scanUploadRequestSchema,
+  undoCheckInQuerySchema
 } from "@rueda/shared/schemas/checkIn";
 import { idParamsSchema, pageQuerySchema } from "@rueda/shared/schemas/fields";
 
@@ -23,12 +26,20 @@ import type { DoorInput } from "../application/doorInput.ts";
 import { getDoorActivity, listScanConflicts } from "../application/readDoorActivity.ts";
 import { recordScan } from "../application/recordScan.ts";
 import { undoCheckIn } from "../application/undoCheckIn.ts";
+import { undoScan } from "../application/undoScan.ts";
 import { uploadOfflineScans } from "../application/uploadOfflineScans.ts";
 import { listGuests } from "../infrastructure/guestRepository.ts";
 
 const params = idParamsSchema;
 const outcomeResponse = buildResponseSchema(scanOutcomeSchema);
 const activityResponse = buildResponseSchema(doorActivitySchema);
+const guestResponse = buildResponseSchema(guestSchema);
+
+const scanBodySchemasByUrl = {
+  "/events/:id/scans": codeScanRequestSchema,
+  "/events/:id/check-ins": manualScanRequestSchema,
+  "/events/:id/extra-handovers": extraHandoverRequestSchema
+};
 
 export function registerCheckInRoutes(app: App, dependencies: Dependencies): void {
   const { database } = dependencies;
@@ -38,33 +49,33 @@ export function registerCheckInRoutes(app: App, dependencies: Dependencies): voi
     return { user: request.user, eventId: request.params.id };
   }
 
-  app.post(
-    "/events/:id/scans",
-    { config: priorityAccess, schema: { params, body: scanRequestSchema, response: outcomeResponse } },
-    async (request) => {
-      const door = await requireDoorAccess(request);
-      return { data: await recordScan(dependencies, { ...door, request: request.body }) };
-    }
-  );
+  for (const [url, body] of Object.entries(scanBodySchemasByUrl)) {
+    app.post(
+      url,
+      { config: priorityAccess, schema: { params, body, response: outcomeResponse } },
+      async (request) => {
+        const door = await requireDoorAccess(request);
+        return { data: await recordScan(dependencies, { ...door, request: request.body }) };
+      }
+    );
+  }
 
-  app.post(
-    "/events/:id/check-ins",
-    {
-      config: priorityAccess,
-      schema: { params, body: guestCheckInRequestSchema, response: outcomeResponse }
-    },
+  app.delete(
+    "/events/:id/scans/:scanId",
+    { schema: { params: scanParamsSchema, response: guestResponse } },
     async (request) => {
       const door = await requireDoorAccess(request);
-      return { data: await recordScan(dependencies, { ...door, request: request.body }) };
+      return { data: await undoScan(dependencies, { ...door, scanId: request.params.scanId }) };
     }
   );
 
   app.delete(
     "/events/:id/check-ins/:bookingId",
-    { schema: { params: checkInParamsSchema, response: buildResponseSchema(guestSchema) } },
+    { schema: { params: checkInParamsSchema, querystring: undoCheckInQuerySchema, response: guestResponse } },
     async (request) => {
       const door = await requireDoorAccess(request);
-      return { data: await undoCheckIn(dependencies, { ...door, bookingId: request.params.bookingId }) };
+      const { bookingId } = request.params;
+      return { data: await undoCheckIn(dependencies, { ...door, ...request.query, bookingId }) };
     }
   );
 

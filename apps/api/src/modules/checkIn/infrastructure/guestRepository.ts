@@ -5,8 +5,12 @@ import { and, desc, eq, inArray, sql } from "drizzle-orm";
 
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
+import { getSingleRow } from "../../../database/rows.ts";
 import { users } from "../../accounts/index.ts";
 import { bookingExtras, bookings, formatBookingReference } from "../../bookings/index.ts";
+import { roomOptions } from "../../events/index.ts";
+import { roomAssignments } from "../../roomAssignments/index.ts";
+import { scans } from "./tables.ts";
 
 export interface GuestRecord extends Guest {
   eventId: string;
@@ -14,12 +18,30 @@ export interface GuestRecord extends Guest {
 }
 
 const extrasJson = sql<Guest["extras"]>`(
-  select coalesce(json_agg(
-    json_build_object('name', ${bookingExtras.name}, 'size', ${bookingExtras.size}, 'qty', ${bookingExtras.qty})
-    order by ${bookingExtras.index}
-  ), '[]')
-  from ${bookingExtras}
-  where ${bookingExtras.bookingId} = ${bookings.id}
+  select coalesce(json_agg(line order by first_index), '[]') from (
+    select min(${bookingExtras.index}) as first_index, json_build_object(
+      'extraId', ${bookingExtras.extraId}, 'size', ${bookingExtras.size},
+      'name', min(${bookingExtras.name}), 'qty', sum(${bookingExtras.qty})
+    ) as line
+    from ${bookingExtras}
+    where ${bookingExtras.bookingId} = ${bookings.id}
+    group by ${bookingExtras.extraId}, ${bookingExtras.size}
+  ) lines
+)`;
+
+const handoversJson = sql<Guest["handovers"]>`(
+  select coalesce(jsonb_agg(${scans.handover} || jsonb_build_object('scanId', ${scans.id})), '[]')
+  from ${scans}
+  where ${scans.bookingId} = ${bookings.id} and ${scans.handover} is not null and ${scans.admission} = 'admitted'
+)`;
+
+// A join would drop a booking whose option changes while a scan waits for its lock.
+const roomOptionName = sql<string | null>`(
+  select ${roomOptions.name} from ${roomOptions} where ${roomOptions.id} = ${bookings.roomOptionId}
+)`;
+
+const roomNumber = sql<string | null>`(
+  select ${roomAssignments.roomNumber} from ${roomAssignments} where ${roomAssignments.bookingId} = ${bookings.id}
 )`;
 
 function selectGuests(executor: Executor) {
@@ -33,7 +55,10 @@ function selectGuests(executor: Executor) {
       phone: users.phone,
       status: bookings.status,
       roomType: bookings.roomType,
+      roomOptionName,
+      roomNumber,
       extras: extrasJson,
+      handovers: handoversJson,
       outstandingCents: bookings.outstandingCents,
       checkedInAt: bookings.checkedInAt
     })
@@ -89,4 +114,8 @@ export async function listScannedGuests(
   const bookingIds = scans.flatMap((scan) => scan.bookingId ?? []);
   const rows = await selectGuests(executor).where(inArray(bookings.id, bookingIds));
   return rows.map(buildGuest);
+}
+
+export async function loadGuest(executor: Executor, bookingId: string): Promise<GuestRecord> {
+  return buildGuest(getSingleRow(await selectGuests(executor).where(eq(bookings.id, bookingId))));
 }

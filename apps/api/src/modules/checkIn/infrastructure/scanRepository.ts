@@ -1,6 +1,6 @@
 import type { ScanOutcome } from "@rueda/shared/schemas/checkIn";
 import type { PageQuery } from "@rueda/shared/schemas/fields";
-import { and, desc, eq, getTableColumns, ne, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, isNull, ne, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
@@ -10,7 +10,7 @@ import { requireSameRequest } from "../../../idempotency.ts";
 import { users } from "../../accounts/index.ts";
 import { replacedCodes, scans, type ScanRow } from "./tables.ts";
 
-export type ScanIdentity = Pick<ScanRow, "id" | "eventId" | "scannerId" | "tokenHash">;
+export type ScanIdentity = Pick<ScanRow, "id" | "eventId" | "scannerId" | "tokenHash" | "handover">;
 type ScanValues = Pick<ScanRow, "bookingId" | "scannedAt"> & ScanOutcome;
 
 const insertScanQuery = prepareQuery("insert_scan", (executor) =>
@@ -21,6 +21,8 @@ const insertScanQuery = prepareQuery("insert_scan", (executor) =>
       eventId: sql.placeholder("eventId"),
       scannerId: sql.placeholder("scannerId"),
       tokenHash: sql.placeholder("tokenHash"),
+      // A bare placeholder would store null as JSON's null.
+      handover: sql`${sql.placeholder("handover")}::jsonb`,
       bookingId: sql.placeholder("bookingId"),
       scannedAt: sql.placeholder("scannedAt"),
       result: sql.placeholder("result"),
@@ -48,10 +50,15 @@ export async function insertScan(
   return rowCount === 1;
 }
 
-/** Throws `IDEMPOTENCY_CONFLICT` when the stored scan has another event, scanner or code. */
+/** Throws `IDEMPOTENCY_CONFLICT` when the stored scan has another event, scanner, code or handover. */
 export async function requireStoredScan(executor: Executor, identity: ScanIdentity): Promise<ScanRow> {
   const scan = getSingleRow(await executor.select().from(scans).where(eq(scans.id, identity.id)));
   requireSameRequest(scan, identity);
+  return scan;
+}
+
+export async function findScan(executor: Executor, scanId: string): Promise<ScanRow | undefined> {
+  const [scan] = await executor.select().from(scans).where(eq(scans.id, scanId));
   return scan;
 }
 
@@ -64,7 +71,12 @@ export async function updateScan(
 }
 
 function isBookingAdmission(bookingId: string) {
-  return and(eq(scans.bookingId, bookingId), eq(scans.admission, "admitted"), ne(scans.result, "invalid"));
+  return and(
+    eq(scans.bookingId, bookingId),
+    isNull(scans.handover),
+    eq(scans.admission, "admitted"),
+    ne(scans.result, "invalid")
+  );
 }
 
 /** The scans that admitted someone while the booking granted entry, earliest first. */

@@ -23,6 +23,7 @@ export const exportSections: Record<string, ExportSection> = {
   instalments: { table: "instalments", ...ofBooking },
   bookingHistory: { table: "booking_history", ...ofBooking },
   roomAssignments: { table: "room_assignments", ...ofBooking },
+  boardings: { table: "boardings", ...ofBooking },
   entryScans: { table: "scans", ...ofBooking },
   bookingTransfers: { table: "booking_transfers", userColumns: ["from_user_id", "to_user_id"] },
   waitlistEntries: { table: "waitlist_entries", userColumns: ["user_id"] },

@@ -1,5 +1,6 @@
 import type { Migration, PersistedState } from "../migrations";
 import { addEventVersions } from "./addEventVersions";
+import { addGuestFields } from "./addGuestFields";
 import { addPaymentFields } from "./addPaymentFields";
 import { addReceiptFields } from "./addReceiptFields";
 import { addSalesFields } from "./addSalesFields";
@@ -12,6 +13,7 @@ import { upgradeBookings } from "./upgradeBookings";
 /** The steps are independent of each other. */
 const steps: Migration[] = [
   addEventVersions,
+  addGuestFields,
   addPaymentFields,
   addReceiptFields,
   addSalesFields,

@@ -5,13 +5,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
-import { EmptyState } from "../../components/ui/EmptyState";
-import { IconButton } from "../../components/ui/IconButton";
-import { LoadingState } from "../../components/ui/LoadingState";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
+import { useCameraPermission } from "../../hooks/checkIn/useCameraPermission";
 import { createStyles } from "../../theme/createStyles";
 import { brandColors, spacing } from "../../theme/tokens";
-import { useCameraPermission } from "./useCameraPermission";
+import { EmptyState } from "../ui/EmptyState";
+import { IconButton } from "../ui/IconButton";
+import { LoadingState } from "../ui/LoadingState";
 import { Viewfinder } from "./Viewfinder";
 
 interface CameraPanelProps {

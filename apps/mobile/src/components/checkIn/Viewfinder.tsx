@@ -1,11 +1,11 @@
 import Scan from "lucide-react-native/icons/scan";
 import { StyleSheet, View } from "react-native";
 
-import { Stack } from "../../components/ui/Stack";
-import { Text } from "../../components/ui/Text";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { createStyles } from "../../theme/createStyles";
 import { brandColors, darkColors, radii, spacing } from "../../theme/tokens";
+import { Stack } from "../ui/Stack";
+import { Text } from "../ui/Text";
 
 export function Viewfinder({ hint }: { hint: string }) {
   const styles = useStyles();

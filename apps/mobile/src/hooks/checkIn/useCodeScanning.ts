@@ -1,15 +1,16 @@
 import { useRef, useState } from "react";
 
-import { useScanSubmission } from "../../hooks/checkIn/useScanSubmission";
-import { useToast } from "../../hooks/useToast";
+import type { Checkpoint, CheckpointOutcome } from "../../store/checkIn/Checkpoint";
+import { useToast } from "../useToast";
+import { useScanSubmission } from "./useScanSubmission";
 
 /** A code has left the camera's view once it has not been reported for this long. */
 const OUT_OF_VIEW_MS = 1_500;
 
 /** Turns the camera's stream of detections into one scan per presented code. */
-export function useCodeScanning(eventId: string) {
+export function useCodeScanning<Outcome extends CheckpointOutcome>(checkpoint: Checkpoint<Outcome>) {
   const { showError } = useToast();
-  const { decision, submitCredential, dismissDecision } = useScanSubmission(eventId);
+  const { decision, submitCredential, dismissDecision } = useScanSubmission(checkpoint);
   const [isChecking, setIsChecking] = useState(false);
 
   // Refs, because the camera reports several frames before React renders again.

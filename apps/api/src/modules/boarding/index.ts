@@ -1,0 +1,1 @@
+export { registerBoardingRoutes } from "./http/boardingRoutes.ts";

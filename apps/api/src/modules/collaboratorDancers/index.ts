@@ -1,0 +1,1 @@
+export { registerCollaboratorDancerRoutes } from "./http/collaboratorDancerRoutes.ts";

@@ -1,0 +1,1 @@
+export { registerDoorSaleRoutes } from "./http/doorSaleRoutes.ts";
