@@ -2,6 +2,7 @@ import type { UserClient } from "@rueda/dev-api/client/UserClient";
 import type { Page } from "playwright-core";
 
 import type { Scenario } from "../screenshots/Scenario.ts";
+import { chooseCsvFile } from "../support/chooseCsvFile.ts";
 import { pressButton } from "../support/pageSteps.ts";
 import { getRunningEvent } from "../support/seededEvents.ts";
 
@@ -31,12 +32,7 @@ async function chooseFile(
   rows: string[],
   header = "Título;Fecha;Inicio;Fin;Sala;Profesor;Nivel"
 ) {
-  const buffer = Buffer.from([header, ...rows].join("\r\n"));
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent("filechooser"),
-    pressButton(page, "Choose a file")
-  ]);
-  await fileChooser.setFiles({ name: "Programa.csv", mimeType: "text/csv", buffer });
+  await chooseCsvFile(page, "Choose a file", "Programa.csv", [header, ...rows]);
 }
 
 function chooseFileWithUnknownHeader(page: Page) {

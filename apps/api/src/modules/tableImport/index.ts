@@ -8,7 +8,8 @@ export {
   parseTimeRangeCell
 } from "./domain/cellParsers.ts";
 export { splitLabels, type TableFormat } from "./domain/header.ts";
-export { parseAmountText } from "./domain/parseAmountText.ts";
+export { pairRows, type PairingRule } from "./domain/pairRows.ts";
+export { findAmountCents } from "./domain/parseAmountText.ts";
 export { parseDateText } from "./domain/parseDateText.ts";
 export { hasContent } from "./domain/sheet.ts";
 export { requireValidTable } from "./domain/tableReport.ts";

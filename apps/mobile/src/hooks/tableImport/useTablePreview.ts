@@ -26,7 +26,8 @@ interface PreviewRequest<Column extends string, Options> {
  * preview with the request that produced it, so an import always confirms what is on the screen.
  */
 export function useTablePreview<Column extends string, Options extends object, Preview>(
-  fetchPreview: (request: PreviewRequest<Column, Partial<Options>>) => Promise<Preview>
+  fetchPreview: (request: PreviewRequest<Column, Partial<Options>>) => Promise<Preview>,
+  mimeTypes = IMPORT_MIME_TYPES
 ) {
   type Request = PreviewRequest<Column, Partial<Options>>;
   const { documentPicker } = useDeviceServices();
@@ -45,10 +46,15 @@ export function useTablePreview<Column extends string, Options extends object, P
   }
 
   async function chooseFile() {
-    const file = await documentPicker.pickDocument(IMPORT_MIME_TYPES).catch(showError);
+    const file = await documentPicker.pickDocument(mimeTypes).catch(showError);
     if (!file) return;
     setCurrent(undefined);
     await loadPreview({ file, options: {} });
+  }
+
+  function clearFile() {
+    setCurrent(undefined);
+    setAttempt(undefined);
   }
 
   async function changeOptions(changes: Partial<Options> | { columnMapping: ColumnMapping<Column> }) {
@@ -70,6 +76,7 @@ export function useTablePreview<Column extends string, Options extends object, P
     isLoading: attempt?.isLoading ?? false,
     error: attempt?.error,
     chooseFile,
+    clearFile,
     changeOptions,
     mapColumn,
     retryPreview: () => attempt && loadPreview(attempt.request),

@@ -1,19 +1,14 @@
 import { useTranslation } from "react-i18next";
 
-import { isPermanentError } from "../../api/client/ApiError";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
-import { Button } from "../../components/ui/Button";
-import { ErrorBanner } from "../../components/ui/ErrorBanner";
+import { ImportButtons } from "../../components/tableImport/ImportButtons";
 import { useSheet } from "../../hooks/sheets/useSheet";
-import { useNetworkStatus } from "../../hooks/useNetworkStatus";
 import type { ProgrammeImport } from "./useProgrammeImport";
 
 export function ImportFooter({ programmeImport }: { programmeImport: ProgrammeImport }) {
-  const { t } = useTranslation(["programme", "tableImport"]);
-  const { isOffline } = useNetworkStatus();
+  const { t } = useTranslation("programme");
   const { openSheet, sheetProps } = useSheet();
-  const { current, fileName, isBusy, error, importError, chooseFile, retryPreview, confirmImport } =
-    programmeImport;
+  const { current, confirmImport } = programmeImport;
 
   const mode = current?.options.mode;
   const absentCount = current?.preview.absentSessions.length ?? 0;
@@ -27,20 +22,10 @@ export function ImportFooter({ programmeImport }: { programmeImport: ProgrammeIm
       return { label: t("import.confirm", { count: changeCount }), onPress: confirmImport };
     return undefined;
   }
-  const importAction = getImportAction();
 
   return (
     <>
-      <ErrorBanner error={error} onRetry={isPermanentError(error) ? undefined : retryPreview} />
-      {!error && <ErrorBanner error={importError} />}
-      {importAction && <Button isDisabled={isOffline} isLoading={isBusy} {...importAction} />}
-      <Button
-        label={t(fileName ? "tableImport:chooseAnother" : "tableImport:choose")}
-        variant={importAction ? "ghost" : "primary"}
-        isCompact={importAction !== undefined}
-        isDisabled={isOffline || isBusy}
-        onPress={chooseFile}
-      />
+      <ImportButtons tableImport={programmeImport} importAction={getImportAction()} />
       <ConfirmSheet
         {...sheetProps}
         title={t("import.deleteTitle", { count: absentCount })}

@@ -20,3 +20,9 @@ export function parseAmountText(text: string): ParsedAmount {
   const amount = parseUnsignedAmount(negatedText);
   return "cents" in amount && amount.cents > 0 ? { cents: -amount.cents } : amount;
 }
+
+/** Returns null for a text that is no amount. */
+export function findAmountCents(text = ""): number | null {
+  const amount = parseAmountText(text);
+  return "cents" in amount && Number.isSafeInteger(amount.cents) ? amount.cents : null;
+}

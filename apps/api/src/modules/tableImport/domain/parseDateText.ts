@@ -47,7 +47,10 @@ export function parseDateText(text: string, period: DatePeriod): string | undefi
   const isSerialNumber = /^\d{5}$/.test(text);
   if (isSerialNumber) return dateSchema.safeParse(addDaysToDate(EXCEL_EPOCH, Number(text))).data;
 
-  const dateText = text.replace(/[ T]\d{1,2}:\d{2}(:\d{2})?$/, "").replace(/(?<=\d)(st|nd|rd|th)\b/i, "");
+  const dateText = text
+    .replace(/^(20\d\d)(\d\d)(\d\d)$/, "$1-$2-$3")
+    .replace(/[ T]\d{1,2}:\d{2}(:\d{2})?$/, "")
+    .replace(/(?<=\d)(st|nd|rd|th)\b/i, "");
   const words = getSearchWords(dateText).filter((word) => !["de", "del", "of"].includes(word));
   const periodStart = parseISO(period.startDate);
   const mayStartWithWeekday = /^\p{L}/u.test(dateText);

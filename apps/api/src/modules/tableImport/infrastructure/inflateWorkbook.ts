@@ -1,6 +1,6 @@
 import { BYTES_PER_MEGABYTE } from "@rueda/shared/limits";
-import { sumBy } from "es-toolkit";
-import { strFromU8, unzipSync, zipSync } from "fflate";
+import { mapValues, sumBy } from "es-toolkit";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 
 import { AppError } from "../../../appError.ts";
 
@@ -8,6 +8,8 @@ const MAX_INFLATED_MEGABYTES = 20;
 const MAX_CELL_COUNT = 5_000_000;
 
 const ADDRESS_PATTERN = /<(?:\w+:)?(?:row|c)\s[^<>]*?\br\s*=\s*["'](?<letters>[A-Z]*)(?<row>[^"'<>]*)[^<>]*/g;
+
+const ERROR_CELL_TYPE = /(<(?:\w+:)?c\s[^<>]*?\bt=["'])e(?=["'])/g;
 
 function createTooLargeError(limit: string): AppError {
   return new AppError("IMPORT_WORKBOOK_TOO_LARGE", `file exceeds the limit of ${limit}`);
@@ -27,6 +29,11 @@ function estimateCellCount(xml: string): number {
   return lastUsedColumn === 0 ? lastRow : lastRow + lastUsedRow * lastUsedColumn;
 }
 
+/** The reader returns a `#REF!` cell as empty, which an import would read as an amount of zero. */
+function convertErrorCellsToText(entry: Uint8Array, path: string): Uint8Array {
+  return path.endsWith(".xml") ? strToU8(strFromU8(entry).replace(ERROR_CELL_TYPE, "$1str")) : entry;
+}
+
 /**
  * Returns the workbook as an uncompressed archive, or throws when reading it would take too much memory.
  * The worker's heap limit does not cover the inflated buffers.
@@ -44,5 +51,5 @@ export function inflateWorkbook(content: Buffer): Buffer {
 
   const cellCount = sumBy(Object.values(entries), (entry) => estimateCellCount(strFromU8(entry)));
   if (cellCount > MAX_CELL_COUNT) throw createTooLargeError(`${MAX_CELL_COUNT} cells`);
-  return Buffer.from(zipSync(entries, { level: 0 }));
+  return Buffer.from(zipSync(mapValues(entries, convertErrorCellsToText), { level: 0 }));
 }

@@ -1,0 +1,2 @@
+export { settleBankCreditsJob } from "./application/settleQueuedCredits.ts";
+export { registerBankStatementRoutes } from "./http/bankStatementRoutes.ts";

@@ -1,0 +1,78 @@
+import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
+import { desc, eq, gt, gte, or, sql } from "drizzle-orm";
+
+import type { Executor } from "../../../database/connection.ts";
+import { matchesPersonQuery } from "../../../database/nameSearch.ts";
+import { users } from "../../accounts/index.ts";
+import { bookings, formatBookingReference, instalments } from "../../bookings/index.ts";
+import { events } from "../../events/index.ts";
+import type { NamedBooking } from "../domain/createNameFinder.ts";
+import type { PayableBooking } from "../domain/payableBooking.ts";
+
+const SEARCH_RESULT_COUNT = 20;
+
+const isOwing = gt(bookings.outstandingCents, 0);
+
+function selectBookings(executor: Executor) {
+  const { amountCents, paidCents } = instalments;
+  return executor
+    .select({
+      id: bookings.id,
+      serialNumber: bookings.serialNumber,
+      status: bookings.status,
+      outstandingCents: bookings.outstandingCents,
+      attendeeName: users.name,
+      eventName: events.name,
+      unpaidInstalmentCents: sql<number[]>`array(
+        select ${amountCents} - ${paidCents} from ${instalments}
+        where ${instalments.bookingId} = ${bookings.id} and ${amountCents} > ${paidCents}
+        order by ${instalments.index})`
+    })
+    .from(bookings)
+    .innerJoin(users, eq(users.id, bookings.userId))
+    .innerJoin(events, eq(events.id, bookings.eventId));
+}
+
+function buildPayableBooking(row: Omit<PayableBooking, "reference" | "nextInstalmentCents">): PayableBooking {
+  const unpaidInstalmentCents = isBookingActive(row) ? row.unpaidInstalmentCents : [];
+  return {
+    ...row,
+    reference: formatBookingReference(row.serialNumber),
+    unpaidInstalmentCents,
+    nextInstalmentCents: unpaidInstalmentCents[0] ?? 0
+  };
+}
+
+export async function loadBookingsBySerialNumber(
+  executor: Executor,
+  serialNumbers: number[]
+): Promise<Map<number, PayableBooking>> {
+  const rows = await selectBookings(executor).where(
+    sql`${bookings.serialNumber} = any(${sql.param(serialNumbers)})`
+  );
+  return new Map(rows.map((row) => [row.serialNumber, buildPayableBooking(row)]));
+}
+
+/** The bookings that owe money, and those of events that end on or after `minEndDate`. */
+export function listBookingNames(executor: Executor, minEndDate: string): Promise<NamedBooking[]> {
+  return executor
+    .select({ serialNumber: bookings.serialNumber, attendeeName: users.name })
+    .from(bookings)
+    .innerJoin(users, eq(users.id, bookings.userId))
+    .innerJoin(events, eq(events.id, bookings.eventId))
+    .where(or(isOwing, gte(events.endDate, minEndDate)));
+}
+
+/** Searches every event. Bookings that owe money come first, and among them those that report a payment. */
+export async function searchPayableBookings(executor: Executor, query?: string): Promise<PayableBooking[]> {
+  const columns = {
+    searchVector: users.searchVector,
+    serialNumber: bookings.serialNumber,
+    phone: users.phone
+  };
+  const rows = await selectBookings(executor)
+    .where(query ? matchesPersonQuery(columns, query) : isOwing)
+    .orderBy(desc(isOwing), bookings.paymentReportedAt, desc(bookings.serialNumber))
+    .limit(SEARCH_RESULT_COUNT);
+  return rows.map(buildPayableBooking);
+}

@@ -1,0 +1,1 @@
+export { registerBookingImportRoutes } from "./http/bookingImportRoutes.ts";

@@ -1,0 +1,1 @@
+export { BankStatementsScreen as default } from "../../../src/screens/BankStatementsScreen/BankStatementsScreen";
