@@ -9,6 +9,8 @@ import { registerAnnouncementRoutes } from "./modules/announcements/index.ts";
 import { registerAppErrorRoutes } from "./modules/appErrors/index.ts";
 import { registerAttendeeRoutes, registerBlockRoutes } from "./modules/attendees/index.ts";
 import { registerBoardingRoutes } from "./modules/boarding/index.ts";
+import { registerBankStatementRoutes } from "./modules/bankStatements/index.ts";
+import { registerBookingImportRoutes } from "./modules/bookingImport/index.ts";
 import {
   reassignCollaboratorBookings,
   recordHolderNameChange,
@@ -106,5 +108,7 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerDataExportRoutes(app, dependencies);
   registerDeletionPageRoutes(app, dependencies);
   registerPageAssetRoutes(app);
+  registerBookingImportRoutes(app, dependencies);
+  registerBankStatementRoutes(app, dependencies);
   registerReportRoutes(app, dependencies);
 }

@@ -1,5 +1,6 @@
 import { completeAccountDeletionsJob } from "../modules/accountDeletion/index.ts";
 import { deleteExpiredCredentialsJob } from "../modules/accounts/index.ts";
+import { settleBankCreditsJob } from "../modules/bankStatements/index.ts";
 import { sendRemindersJob } from "../modules/bookings/index.ts";
 import { expireBookingsJob } from "../modules/bookingWorkflows/index.ts";
 import { deleteOldChangesJob } from "../modules/changes/index.ts";
@@ -25,5 +26,6 @@ export const jobDefinitions: JobDefinition[] = [
   expireBookingsJob,
   expireWaitlistHoldsJob,
   reconcilePaymentsJob,
+  settleBankCreditsJob,
   sendRemindersJob
 ];

@@ -10,6 +10,7 @@ import { checkInCases } from "./checkInCases.ts";
 import { collaboratorDancerCases } from "./collaboratorDancerCases.ts";
 import { doorSaleCases } from "./doorSaleCases.ts";
 import { eventCases } from "./eventCases.ts";
+import { importCases } from "./importCases.ts";
 import { mapCases } from "./mapCases.ts";
 import { paymentCases } from "./paymentCases.ts";
 import { programmeCases } from "./programmeCases.ts";
@@ -35,6 +36,7 @@ export const routeCases = {
   ...collaboratorDancerCases,
   ...doorSaleCases,
   ...eventCases,
+  ...importCases,
   ...mapCases,
   ...paymentCases,
   ...programmeCases,
