@@ -10,6 +10,7 @@ import { useGetDashboardQuery } from "../../api/reportsApi";
 import { EventCancelledBanner } from "../../components/events/EventCancelledBanner";
 import { EventStatusBadge } from "../../components/events/EventStatusBadge";
 import { PublishChecklist } from "../../components/events/PublishChecklist";
+import { ShareEventButton } from "../../components/events/ShareEventButton";
 import { Banner } from "../../components/ui/Banner";
 import { IconButton } from "../../components/ui/IconButton";
 import { QueryView } from "../../components/ui/query/QueryView";
@@ -50,11 +51,14 @@ export function EventDashboardScreen({ eventId }: { eventId: string }) {
     <Screen
       title={eventQuery.currentData?.name ?? t("dashboard.title")}
       actions={
-        <IconButton
-          icon={Pencil}
-          label={t("editor.title")}
-          onPress={() => router.push(`/manage/events/${eventId}/edit`)}
-        />
+        <>
+          <ShareEventButton event={eventQuery.currentData} />
+          <IconButton
+            icon={Pencil}
+            label={t("editor.title")}
+            onPress={() => router.push(`/manage/events/${eventId}/edit`)}
+          />
+        </>
       }
       footer={
         eventQuery.currentData && tab === "overview" && <MainActionButton event={eventQuery.currentData} />

@@ -13,6 +13,7 @@ import Megaphone from "lucide-react-native/icons/megaphone";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import Ticket from "lucide-react-native/icons/ticket";
+import TicketPercent from "lucide-react-native/icons/ticket-percent";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useTranslation } from "react-i18next";
 
@@ -48,6 +49,7 @@ const toolGroups = [
     tools: [
       { name: "cash-ledger", icon: Banknote },
       { name: "refunds", icon: Undo2 },
+      { name: "codes", icon: TicketPercent },
       { name: "exports", icon: FileSpreadsheet }
     ]
   },
