@@ -1,4 +1,3 @@
-import type { ErrorBody } from "../errors.ts";
 import { MIN_PAYMENT_CENTS } from "../limits.ts";
 import type { Booking, BookingStatus } from "../schemas/bookings.ts";
 
@@ -68,24 +67,4 @@ export function getMinPaymentCents(
   const missingCents =
     booking.status === "pending" ? booking.minFirstPaymentCents - getNetPaidCents(booking) : 0;
   return Math.min(Math.max(missingCents, MIN_PAYMENT_CENTS), booking.outstandingCents);
-}
-
-/** Returns the reason why `amountCents` is not payable, or null when it is. */
-export function findPaymentAmountError(amountCents: number, outstandingCents: number): ErrorBody | null {
-  if (amountCents > outstandingCents) {
-    return {
-      code: "AMOUNT_ABOVE_BALANCE",
-      message: `amountCents ${amountCents} exceeds outstandingCents ${outstandingCents}`,
-      details: { outstandingCents }
-    };
-  }
-  const minimumCents = Math.min(MIN_PAYMENT_CENTS, outstandingCents);
-  if (amountCents < minimumCents) {
-    return {
-      code: "AMOUNT_BELOW_MINIMUM",
-      message: `amountCents ${amountCents} is below minimumCents ${minimumCents}`,
-      details: { minimumCents }
-    };
-  }
-  return null;
 }
