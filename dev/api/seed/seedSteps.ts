@@ -1,3 +1,4 @@
+import { seedBankPayments, seedOrganiserSettings } from "./seedBankPayments.ts";
 import { seedRooms, seedTransfers, seedWaitlist } from "./seedBookingChanges.ts";
 import { seedBookings } from "./seedBookings.ts";
 import { seedBus } from "./seedBus.ts";
@@ -13,7 +14,9 @@ import { seedVenue } from "./seedVenue.ts";
 
 /** Run in this order, after the accounts and events exist. */
 export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
+  seedOrganiserSettings,
   seedBookings,
+  seedBankPayments,
   seedRooms,
   seedTransfers,
   seedWaitlist,
