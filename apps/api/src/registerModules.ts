@@ -16,6 +16,7 @@ import {
   recordHolderNameChange,
   registerBookingRoutes
 } from "./modules/bookings/index.ts";
+import { registerBookingLinkRoutes, registerBookingPageRoutes } from "./modules/bookingLinks/index.ts";
 import { registerTransferRoutes } from "./modules/bookingTransfers/index.ts";
 import {
   registerBookingChangeRoutes,
@@ -100,6 +101,8 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerChatRoutes(app, dependencies);
   registerModerationRoutes(app, dependencies);
   registerTransferRoutes(app, dependencies);
+  registerBookingLinkRoutes(app, dependencies);
+  registerBookingPageRoutes(app, dependencies);
   registerBookingWorkflowRoutes(app, dependencies);
   registerBookingChangeRoutes(app, dependencies);
   registerEventWorkflowRoutes(app, dependencies);

@@ -1,13 +1,14 @@
 import { completeAccountDeletionsJob } from "../modules/accountDeletion/index.ts";
 import { deleteExpiredCredentialsJob } from "../modules/accounts/index.ts";
 import { settleBankCreditsJob } from "../modules/bankStatements/index.ts";
+import { deliverEmailJob } from "../modules/bookingDocuments/index.ts";
 import { sendRemindersJob } from "../modules/bookings/index.ts";
 import { expireBookingsJob } from "../modules/bookingWorkflows/index.ts";
 import { deleteOldChangesJob } from "../modules/changes/index.ts";
 import { closeCancelledEventBookingsJob } from "../modules/eventWorkflows/index.ts";
 import { deleteExpiredReportCopiesJob } from "../modules/chat/index.ts";
 import { eraseExpiredLocationsJob } from "../modules/locations/index.ts";
-import { deliverEmailJob, deliverPushJob } from "../modules/notifications/index.ts";
+import { deliverPushJob } from "../modules/notifications/index.ts";
 import { reconcilePaymentsJob } from "../modules/payments/index.ts";
 import { deleteUnusedPhotosJob } from "../modules/photoCleanup/index.ts";
 import { expireWaitlistHoldsJob } from "../modules/waitlist/index.ts";

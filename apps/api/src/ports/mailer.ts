@@ -2,6 +2,8 @@ export interface Email {
   to: string;
   subject: string;
   text: string;
+  /** The same content as `text`. */
+  html?: string;
 }
 
 export interface Mailer {

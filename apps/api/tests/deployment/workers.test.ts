@@ -6,7 +6,7 @@ import { range } from "es-toolkit";
 import { enqueueJobs } from "../../src/jobs/jobQueue.ts";
 import { startWorkers } from "../../src/jobs/workers.ts";
 import { createLogger } from "../../src/logger.ts";
-import { deliverEmailJob } from "../../src/modules/notifications/index.ts";
+import { deliverEmailJob } from "../../src/modules/bookingDocuments/index.ts";
 import { EmailRefusedError } from "../../src/ports/mailer.ts";
 import { api, database, fakes, staff, waitUntil } from "../support/harness.ts";
 

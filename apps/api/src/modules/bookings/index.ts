@@ -10,7 +10,7 @@ export {
 export { creditBookings } from "./application/creditBookings.ts";
 export { moveInventory } from "./application/moveInventory.ts";
 export { movePassengers } from "./application/movePassengers.ts";
-export { notifyBookingOwner } from "./application/notifyBookingOwner.ts";
+export { notifyBookingOwner, notifyBookingOwners } from "./application/notifyBookingOwner.ts";
 export {
   reassignCollaboratorBookings,
   saveBookingCollaborator

@@ -1,9 +1,18 @@
-export { deliverEmailJob } from "./application/deliverEmail.ts";
 export { deliverPushJob } from "./application/deliverPush.ts";
+export {
+  EMAIL_JOB_NAME,
+  enqueueAnnouncementEmails,
+  enqueueConfirmationEmails,
+  enqueueReceiptEmails,
+  type EmailRequest
+} from "./application/enqueueEmails.ts";
 export { notifyUsers, pushToUsers, type NotificationRequest } from "./application/notifyUsers.ts";
+export { sendBookingNotice } from "./application/sendBookingNotice.ts";
+export type { BookingNotice, NoticeBooking } from "./domain/bookingNotice.ts";
 export {
   formatDayAndMonth,
   formatEuros,
+  formatEventDays,
   type NotificationTemplates,
   type NotificationText
 } from "./domain/notificationText.ts";

@@ -188,3 +188,135 @@ button.danger {
   background: var(--danger);
   color: var(--background);
 }
+
+/* The page of an access link */
+
+.entry-code {
+  display: grid;
+  justify-items: center;
+  gap: 12px;
+  text-align: center;
+}
+
+.entry-code div {
+  width: min(100%, 280px);
+}
+
+.entry-code svg {
+  display: block;
+  border-radius: 10px;
+}
+
+.warning {
+  color: var(--accent-text);
+  font-weight: 600;
+}
+
+.phone {
+  white-space: nowrap;
+}
+
+.document {
+  display: grid;
+  gap: 12px;
+}
+
+.document h2 {
+  font:
+    700 1.25rem/1.2 "Bricolage Grotesque",
+    system-ui,
+    sans-serif;
+}
+
+.document h3 {
+  font-size: 1rem;
+  font-weight: 600;
+}
+
+.document h3 + p,
+.document dt {
+  color: var(--text-muted);
+}
+
+.document .block + .block {
+  padding-top: 12px;
+  border-top: 1px solid var(--border);
+}
+
+.document dl div {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  column-gap: 16px;
+  padding: 2px 0;
+}
+
+.document dd,
+.document code {
+  font-variant-numeric: tabular-nums;
+  -webkit-user-select: all;
+  user-select: all;
+}
+
+.document code {
+  font-size: 1.125rem;
+}
+
+.document .strong dd,
+.document code {
+  font-weight: 700;
+}
+
+.document details + details {
+  border-top: 1px solid var(--border);
+}
+
+.document details[open] {
+  padding-bottom: 16px;
+}
+
+.document summary {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: 48px;
+  font-weight: 600;
+  list-style: none;
+  cursor: pointer;
+}
+
+.document summary::-webkit-details-marker {
+  display: none;
+}
+
+.document summary span {
+  flex: 1;
+}
+
+.document summary::after {
+  content: "";
+  margin-right: 4px;
+  padding: 3px;
+  border: solid var(--text-muted);
+  border-width: 0 2px 2px 0;
+  rotate: 45deg;
+}
+
+.document [open] > summary {
+  color: var(--accent-text);
+}
+
+.document [open] > summary::after {
+  rotate: 225deg;
+}
+
+.app-link {
+  display: grid;
+  place-items: center;
+  min-height: 56px;
+  border-radius: 16px;
+  background: var(--accent);
+  color: var(--on-accent);
+  font-weight: 600;
+  text-decoration: none;
+}

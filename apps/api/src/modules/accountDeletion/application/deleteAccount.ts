@@ -19,6 +19,7 @@ import { withdrawUserTransfers } from "../../bookingTransfers/index.ts";
 import { removeUserWaitlistEntries } from "../../waitlist/index.ts";
 import { shortenLockTimeout } from "../infrastructure/shortenLockTimeout.ts";
 import { deletePersonalRecords } from "./deletePersonalRecords.ts";
+import { reassignBookingsToStaff } from "./reassignBookingsToStaff.ts";
 import { eraseContactIfSettled, withdrawUserBookings } from "./settleBookings.ts";
 
 const MAX_ATTEMPT_COUNT = 10;
@@ -31,6 +32,7 @@ function runDeletionTransaction(dependencies: Dependencies, userId: string): Pro
     await shortenLockTimeout(transaction);
     // From here on, `lockActiveUser` makes other writes for this user wait, and then refuses them.
     await eraseAccount(transaction, userId, now);
+    await reassignBookingsToStaff(transaction, dependencies, userId);
     await reassignCollaboratorBookings(transaction, dependencies, { collaboratorId: userId, actorId: null });
     await withdrawUserBookings(transaction, dependencies, userId);
     await withdrawUserTransfers(transaction, dependencies, userId);

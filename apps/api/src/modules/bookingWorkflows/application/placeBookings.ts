@@ -2,6 +2,7 @@ import type { Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireActiveUser } from "../../accounts/index.ts";
 import { moveInventory, type BookingRow } from "../../bookings/index.ts";
+import { enqueueConfirmationEmails } from "../../notifications/index.ts";
 import { insertRoommateGroups } from "../../roomAssignments/index.ts";
 import { deleteWaitlistEntry, offerFreeBeds } from "../../waitlist/index.ts";
 import { groupRoommates } from "../domain/groupRoommates.ts";
@@ -51,6 +52,7 @@ export async function placeBookings(
   // The rows of an import did not book together.
   if (order.origin !== "import")
     await insertRoommateGroups(transaction, offer.event.id, groupRoommates(quote));
+  await enqueueConfirmationEmails(transaction, dependencies, bookings);
   await beforeReservation?.(bookings);
 
   if (addressHash && bookings.some((booking) => booking.addressHash)) {

@@ -1,19 +1,14 @@
 import { getUnpaidCents } from "@rueda/shared/rules/instalments";
 import { isEventScheduled } from "@rueda/shared/rules/publication";
 import type { Event } from "@rueda/shared/schemas/events";
-import { chunk, sumBy, uniqBy } from "es-toolkit";
+import { chunk, sumBy } from "es-toolkit";
 
 import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import type { JobDefinition } from "../../../jobs/jobQueue.ts";
 import { processEachRow } from "../../../jobs/processEachRow.ts";
 import { listAllEvents } from "../../events/index.ts";
-import {
-  formatDayAndMonth,
-  formatEuros,
-  notifyUsers,
-  type NotificationRequest
-} from "../../notifications/index.ts";
+import { formatDayAndMonth, formatEuros } from "../../notifications/index.ts";
 import { getReminderKind, getReminderWindow } from "../domain/reminderKind.ts";
 import { dueReminderTexts, overdueReminderTexts } from "../domain/reminderTexts.ts";
 import {
@@ -21,6 +16,7 @@ import {
   listReminderCandidates,
   type ReminderBatch
 } from "../infrastructure/reminderRepository.ts";
+import { notifyBookingOwners } from "./notifyBookingOwner.ts";
 
 const JOB_NAME = "send-reminders";
 
@@ -59,18 +55,17 @@ function sendReminderBatch(
         reminders.filter((reminder) => reminder.bookingId === bookingId),
         getUnpaidCents
       );
-    const recipients = uniqBy(reminders, (reminder) => reminder.bookingId);
-    const requests = recipients.map(({ userId, bookingId }): NotificationRequest => ({
-      userIds: [userId],
-      target: { kind: "reminder", eventId: event.id, bookingId },
-      getText: (language) =>
+    await notifyBookingOwners(transaction, dependencies, {
+      event,
+      kind: "reminder",
+      bookingIds: reminders.map((reminder) => reminder.bookingId),
+      getText: (language, bookingId) =>
         texts[language]({
           eventName: event.name,
           amount: formatEuros(sumUnpaidCents(bookingId), language),
           date: formatDayAndMonth(batch.dueDate, language)
         })
-    }));
-    await notifyUsers(transaction, dependencies, ...requests);
+    });
   });
 }
 

@@ -56,7 +56,6 @@ export function claimReminders(transaction: Transaction, { bookingIds, dueDate, 
     )
     .returning({
       bookingId: bookings.id,
-      userId: bookings.userId,
       amountCents: instalments.amountCents,
       paidCents: instalments.paidCents
     });

@@ -1,6 +1,7 @@
 import { getLocalDate } from "@rueda/shared/rules/eventTime";
 import { getMaxDueDate } from "@rueda/shared/rules/instalments";
 import type { EventMovePreview, EventMoveQuery } from "@rueda/shared/schemas/events";
+import type { Language } from "@rueda/shared/schemas/fields";
 import { difference, memoize } from "es-toolkit";
 
 import type { Transaction } from "../../../database/connection.ts";
@@ -8,16 +9,17 @@ import type { Dependencies } from "../../../dependencies.ts";
 import {
   countBookingsToRefit,
   lockActiveBookings,
+  notifyBookingOwners,
   refitDueDates,
   type BookingRow
 } from "../../bookings/index.ts";
 import { moveBusStops } from "../../bus/index.ts";
 import { countBusStops } from "../../busSchedule/index.ts";
 import { listDutyHolderIds, requireEvent, resolveEventDates, type EventRow } from "../../events/index.ts";
-import { formatDayAndMonth, notifyUsers, type NotificationRequest } from "../../notifications/index.ts";
+import { formatDayAndMonth, formatEventDays, notifyUsers } from "../../notifications/index.ts";
 import { countProgrammeSessions, moveProgrammeSessions } from "../../programme/index.ts";
 import { listWaitlistUserIds } from "../../waitlist/index.ts";
-import { dueDatesMovedTexts, eventMovedTexts, formatEventDays } from "../domain/moveTexts.ts";
+import { dueDatesMovedTexts, eventMovedTexts } from "../domain/moveTexts.ts";
 import { planEventMove } from "../domain/planEventMove.ts";
 import { countActiveBookings } from "../infrastructure/eventBookingViews.ts";
 
@@ -41,21 +43,6 @@ export async function previewEventMove(
   };
 }
 
-/** One request per booking, so that each notification opens its recipient's booking. */
-function buildBookingNotifications(
-  bookings: BookingRow[],
-  kind: "event_moved" | "booking_changed",
-  getText: NotificationRequest["getText"]
-): NotificationRequest[] {
-  // Formatting a date is too slow to repeat for thousands of bookings.
-  const getCachedText = memoize(getText);
-  return bookings.map(({ id, eventId, userId }) => ({
-    userIds: [userId],
-    target: { kind, eventId, bookingId: id },
-    getText: getCachedText
-  }));
-}
-
 /** Notifies the attendees, the waiting list, the collaborators and the crew. */
 async function announceNewDays(
   transaction: Transaction,
@@ -63,8 +50,10 @@ async function announceNewDays(
   event: EventRow,
   bookings: BookingRow[]
 ): Promise<void> {
-  const getText: NotificationRequest["getText"] = (language) =>
-    eventMovedTexts[language]({ eventName: event.name, days: formatEventDays(event, language) });
+  // Formatting a date is too slow to repeat for thousands of bookings.
+  const getText = memoize((language: Language) =>
+    eventMovedTexts[language]({ eventName: event.name, days: formatEventDays(event, language) })
+  );
   const otherUserIds = difference(
     [
       ...(await listWaitlistUserIds(transaction, event.id)),
@@ -72,34 +61,32 @@ async function announceNewDays(
     ],
     bookings.map((booking) => booking.userId)
   );
-  await notifyUsers(
-    transaction,
-    dependencies,
-    ...buildBookingNotifications(bookings, "event_moved", getText),
-    {
-      userIds: otherUserIds,
-      target: { kind: "event_moved", eventId: event.id },
-      getText
-    }
-  );
+  const bookingIds = bookings.map((booking) => booking.id);
+  await notifyBookingOwners(transaction, dependencies, { event, kind: "event_moved", bookingIds, getText });
+  await notifyUsers(transaction, dependencies, {
+    userIds: otherUserIds,
+    target: { kind: "event_moved", eventId: event.id },
+    getText
+  });
 }
 
 async function moveDueDates(
   transaction: Transaction,
   dependencies: Dependencies,
-  event: EventRow,
-  bookings: BookingRow[]
+  event: EventRow
 ): Promise<void> {
   const now = dependencies.clock.now();
-  const refittedIds = new Set(await refitDueDates(transaction, event, now));
+  const bookingIds = await refitDueDates(transaction, event, now);
   const maxDueDate = getMaxDueDate(event, getLocalDate(now, event.timeZone));
-  const notifications = buildBookingNotifications(
-    bookings.filter((booking) => refittedIds.has(booking.id)),
-    "booking_changed",
-    (language) =>
-      dueDatesMovedTexts[language]({ eventName: event.name, date: formatDayAndMonth(maxDueDate, language) })
+  const getText = memoize((language: Language) =>
+    dueDatesMovedTexts[language]({ eventName: event.name, date: formatDayAndMonth(maxDueDate, language) })
   );
-  await notifyUsers(transaction, dependencies, ...notifications);
+  await notifyBookingOwners(transaction, dependencies, {
+    event,
+    kind: "booking_changed",
+    bookingIds,
+    getText
+  });
 }
 
 /** Applies the difference between the locked `previous` row and the saved `event` to the other modules. */
@@ -117,7 +104,7 @@ export async function applyEventMove(
   if (!shouldRefitDueDates && !hasNewDays) return;
 
   const bookings = await lockActiveBookings(transaction, { eventId: event.id });
-  if (shouldRefitDueDates) await moveDueDates(transaction, dependencies, event, bookings);
+  if (shouldRefitDueDates) await moveDueDates(transaction, dependencies, event);
   if (hasNewDays && previous.publicationStatus !== "draft") {
     await announceNewDays(transaction, dependencies, event, bookings);
   }

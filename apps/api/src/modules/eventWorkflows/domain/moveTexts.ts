@@ -1,13 +1,4 @@
-import { localesByLanguage } from "@rueda/shared/rules/locales";
-import type { EventDates } from "@rueda/shared/schemas/events";
-import type { Language } from "@rueda/shared/schemas/fields";
-
 import type { NotificationTemplates } from "../../notifications/index.ts";
-
-export function formatEventDays({ startDate, endDate }: EventDates, language: Language): string {
-  const format = new Intl.DateTimeFormat(localesByLanguage[language], { dateStyle: "long", timeZone: "UTC" });
-  return format.formatRange(new Date(startDate), new Date(endDate));
-}
 
 export const eventMovedTexts: NotificationTemplates<{ eventName: string; days: string }> = {
   en: ({ eventName, days }) => ({

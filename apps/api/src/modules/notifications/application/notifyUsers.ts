@@ -1,6 +1,6 @@
 import type { Language } from "@rueda/shared/schemas/fields";
 import { notificationKinds, type NotificationTarget } from "@rueda/shared/schemas/notifications";
-import { chunk, keyBy, pick, uniq } from "es-toolkit";
+import { chunk, keyBy, uniq } from "es-toolkit";
 import { z } from "zod";
 
 import type { Transaction } from "../../../database/connection.ts";
@@ -11,8 +11,8 @@ import { listUsersByIds } from "../../accounts/index.ts";
 import type { NotificationText } from "../domain/notificationText.ts";
 import { getPushDeadline } from "../domain/pushDeadline.ts";
 import { insertNotifications } from "../infrastructure/notificationRepository.ts";
-import { deliverEmailJob } from "./deliverEmail.ts";
 import { deliverPushJob } from "./deliverPush.ts";
+import { enqueueEmails } from "./enqueueEmails.ts";
 
 /** The ids of one batch fit in a NOTIFY payload. */
 const RECIPIENT_BATCH_SIZE = 100;
@@ -26,19 +26,21 @@ export interface NotificationRequest {
   userIds: string[];
   target: NotificationTarget;
   getText: (language: Language) => NotificationText;
+  isEmailed?: boolean;
 }
 
-/** Groups each request's recipients by language. Deleted accounts are omitted. */
+/** Groups each request's recipients by language. Users without an active account are omitted. */
 async function buildBatches(transaction: Transaction, requests: NotificationRequest[], now: Date) {
   const recipientIds = requests.flatMap((request) => request.userIds);
   const usersById = keyBy(await listUsersByIds(transaction, recipientIds), (user) => user.id);
 
-  return requests.flatMap(({ userIds, target, getText }) => {
+  return requests.flatMap(({ userIds, target, getText, isEmailed }) => {
     const recipients = uniq(userIds).flatMap((userId) => usersById[userId] ?? []);
     return [...Map.groupBy(recipients, (user) => user.language)].flatMap(([language, users]) =>
       chunk(users, RECIPIENT_BATCH_SIZE).map((batch) => ({
         ...getText(language),
         target,
+        isEmailed,
         deadline: getPushDeadline(target.kind, now),
         userIds: batch.map((user) => user.id)
       }))
@@ -56,12 +58,13 @@ export async function pushToUsers(
   await enqueueJobs(transaction, jobQueue, deliverPushJob, batches);
 }
 
-/** Stores the inbox items and enqueues their pushes. A reminder is also e-mailed. */
+/** Stores the inbox items and enqueues their pushes and e-mails. */
 export async function notifyUsers(
   transaction: Transaction,
-  { jobQueue, clock }: Dependencies,
+  dependencies: Dependencies,
   ...requests: NotificationRequest[]
 ): Promise<void> {
+  const { jobQueue, clock } = dependencies;
   const now = clock.now();
   const batches = await buildBatches(transaction, requests, now);
   const items = batches.flatMap(({ userIds, target, title, body }) =>
@@ -76,9 +79,11 @@ export async function notifyUsers(
     }
   }
 
-  const emails = items
-    .filter((item) => item.kind === "reminder")
-    .map((item) => pick(item, ["userId", "title", "body"]));
-  await enqueueJobs(transaction, jobQueue, deliverEmailJob, emails);
+  const emails = batches
+    .filter((batch) => batch.isEmailed)
+    .flatMap(({ userIds, target: { bookingId }, title, body }) =>
+      userIds.map((userId) => (bookingId ? { userId, title, body, bookingId } : { userId, title, body }))
+    );
+  await enqueueEmails(transaction, dependencies, emails);
   await enqueueJobs(transaction, jobQueue, deliverPushJob, batches);
 }

@@ -1,4 +1,5 @@
 import { localesByLanguage } from "@rueda/shared/rules/locales";
+import type { EventDates } from "@rueda/shared/schemas/events";
 import type { Language } from "@rueda/shared/schemas/fields";
 
 export interface NotificationText {
@@ -20,4 +21,9 @@ export function formatDayAndMonth(date: string, language: Language): string {
     month: "long",
     timeZone: "UTC"
   });
+}
+
+export function formatEventDays({ startDate, endDate }: EventDates, language: Language): string {
+  const format = new Intl.DateTimeFormat(localesByLanguage[language], { dateStyle: "long", timeZone: "UTC" });
+  return format.formatRange(new Date(startDate), new Date(endDate));
 }

@@ -1,9 +1,11 @@
 import type { PageQuery } from "@rueda/shared/schemas/fields";
 import type { Notification } from "@rueda/shared/schemas/notifications";
-import { and, desc, eq, isNull, sql } from "drizzle-orm";
+import { and, desc, eq, gt, isNotNull, isNull, sql } from "drizzle-orm";
 
+import { countWhere } from "../../../database/aggregates.ts";
 import type { Executor } from "../../../database/connection.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
+import { getSingleRow } from "../../../database/rows.ts";
 import { notifications } from "./tables.ts";
 
 type NewNotification = Omit<typeof notifications.$inferInsert, "createdAt">;
@@ -74,4 +76,27 @@ export async function hasReceivedAnnouncement(
 ): Promise<boolean> {
   const isReceived = and(eq(notifications.userId, userId), eq(notifications.announcementId, announcementId));
   return (await executor.$count(notifications, isReceived)) > 0;
+}
+
+/** Counts the user's unread items with this `title`: those about one booking, and those about none. */
+export async function countSimilarUnread(
+  executor: Executor,
+  { userId, eventId, title }: Pick<NewNotification, "userId" | "eventId" | "title">,
+  createdAfter: Date
+) {
+  const rows = await executor
+    .select({
+      bookingItemCount: countWhere(isNotNull(notifications.bookingId)),
+      summaryCount: countWhere(isNull(notifications.bookingId))
+    })
+    .from(notifications)
+    .where(
+      and(
+        isUnreadBy(userId),
+        eq(notifications.eventId, eventId),
+        eq(notifications.title, title),
+        gt(notifications.createdAt, createdAfter.toISOString())
+      )
+    );
+  return getSingleRow(rows);
 }

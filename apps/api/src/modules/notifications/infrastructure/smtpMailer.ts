@@ -30,8 +30,8 @@ export function createSmtpMailer({ url, from, timeoutMs = DEFAULT_TIMEOUT_MS }: 
   });
 
   return {
-    async sendEmail({ to, subject, text }) {
-      await transport.sendMail({ from, to, subject, text }).catch(throwDeliveryError);
+    async sendEmail(email) {
+      await transport.sendMail({ ...email, from }).catch(throwDeliveryError);
     }
   };
 }

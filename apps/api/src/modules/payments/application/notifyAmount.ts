@@ -12,17 +12,19 @@ interface AmountNotice {
   texts: AmountTexts;
   amountCents: number;
   note?: string;
+  actorId?: string | null;
 }
 
 /** Tells the booking's owner what happened to `amountCents`. */
 export function notifyAmount(
   transaction: Transaction,
   dependencies: Dependencies,
-  { booking, kind, texts, amountCents, note = "" }: AmountNotice
+  { booking, kind, texts, amountCents, note = "", actorId }: AmountNotice
 ): Promise<void> {
   return notifyBookingOwner(transaction, dependencies, {
     booking,
     kind,
+    actorId,
     getText: (language, eventName) =>
       texts[language]({ eventName, note, amount: formatEuros(amountCents, language) })
   });

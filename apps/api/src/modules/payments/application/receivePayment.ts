@@ -24,9 +24,14 @@ export async function settleReceivedPayment(
   dependencies: Dependencies,
   locked: LockedPayment
 ): Promise<void> {
-  const { method, amountCents } = locked.payment;
+  const { method, amountCents, recordedBy, collectedBy } = locked.payment;
   const notice = method === "cash" ? cashNotice : bankNotice;
-  await notifyAmount(transaction, dependencies, { ...notice, booking: locked.booking, amountCents });
+  await notifyAmount(transaction, dependencies, {
+    ...notice,
+    booking: locked.booking,
+    amountCents,
+    actorId: recordedBy ?? collectedBy
+  });
   await settlePayment(transaction, dependencies, locked);
 }
 

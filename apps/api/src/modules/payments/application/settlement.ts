@@ -11,6 +11,7 @@ import {
   recordBookingHistory,
   type BookingRow
 } from "../../bookings/index.ts";
+import { enqueueReceiptEmails } from "../../notifications/index.ts";
 import {
   insertPayments,
   listCheckoutPayments,
@@ -113,7 +114,10 @@ export async function settlePayment(
     now
   );
   // The gateway can confirm a manual settlement that staff have voided. Its receipt is valid again.
-  if (!receiptNo) await issueReceipt(transaction, dependencies, locked.payment);
+  if (receiptNo) return;
+
+  await enqueueReceiptEmails(transaction, dependencies, booking, locked.payment);
+  await issueReceipt(transaction, dependencies, locked.payment);
 }
 
 interface OpeningBalances {

@@ -1,0 +1,102 @@
+import type { Language } from "@rueda/shared/schemas/fields";
+
+const en = {
+  title: (receiptNo: string) => `Receipt ${receiptNo}`,
+  voidedTitle: (receiptNo: string) => `Receipt ${receiptNo} (void)`,
+  amount: "Amount",
+  vat: "VAT included",
+  date: "Date",
+  method: "Method",
+  payer: "Paid by",
+  beneficiary: "For",
+  receivedDate: "Received on",
+  collector: "Collected by",
+  booking: "Booking",
+  organiser: "Issued by",
+  taxId: "Tax ID",
+  address: "Address"
+};
+
+export const receiptTexts: Record<Language, typeof en> = {
+  en,
+  es: {
+    title: (receiptNo) => `Recibo ${receiptNo}`,
+    voidedTitle: (receiptNo) => `Recibo ${receiptNo} (anulado)`,
+    amount: "Importe",
+    vat: "IVA incluido",
+    date: "Fecha",
+    method: "Forma de pago",
+    payer: "Pagado por",
+    beneficiary: "Para",
+    receivedDate: "Recibido el",
+    collector: "Cobrado por",
+    booking: "Reserva",
+    organiser: "Emitido por",
+    taxId: "NIF",
+    address: "Dirección"
+  },
+  fr: {
+    title: (receiptNo) => `Reçu ${receiptNo}`,
+    voidedTitle: (receiptNo) => `Reçu ${receiptNo} (annulé)`,
+    amount: "Montant",
+    vat: "TVA incluse",
+    date: "Date",
+    method: "Moyen de paiement",
+    payer: "Payé par",
+    beneficiary: "Pour",
+    receivedDate: "Reçu le",
+    collector: "Encaissé par",
+    booking: "Réservation",
+    organiser: "Émis par",
+    taxId: "N° fiscal",
+    address: "Adresse"
+  },
+  de: {
+    title: (receiptNo) => `Quittung ${receiptNo}`,
+    voidedTitle: (receiptNo) => `Quittung ${receiptNo} (storniert)`,
+    amount: "Betrag",
+    vat: "Inkl. MwSt.",
+    date: "Datum",
+    method: "Zahlungsart",
+    payer: "Bezahlt von",
+    beneficiary: "Für",
+    receivedDate: "Eingegangen am",
+    collector: "Kassiert von",
+    booking: "Buchung",
+    organiser: "Ausgestellt von",
+    taxId: "Steuernummer",
+    address: "Anschrift"
+  },
+  it: {
+    title: (receiptNo) => `Ricevuta ${receiptNo}`,
+    voidedTitle: (receiptNo) => `Ricevuta ${receiptNo} (annullata)`,
+    amount: "Importo",
+    vat: "IVA inclusa",
+    date: "Data",
+    method: "Metodo",
+    payer: "Pagato da",
+    beneficiary: "Per",
+    receivedDate: "Ricevuto il",
+    collector: "Incassato da",
+    booking: "Prenotazione",
+    organiser: "Emessa da",
+    taxId: "Codice fiscale",
+    address: "Indirizzo"
+  },
+  pt: {
+    title: (receiptNo) => `Recibo ${receiptNo}`,
+    voidedTitle: (receiptNo) => `Recibo ${receiptNo} (anulado)`,
+    amount: "Valor",
+    vat: "IVA incluído",
+    date: "Data",
+    method: "Método",
+    payer: "Pago por",
+    beneficiary: "Para",
+    receivedDate: "Recebido a",
+    collector: "Recebido por",
+    booking: "Reserva",
+    organiser: "Emitido por",
+    taxId: "NIF",
+    address: "Morada"
+  }
+};
