@@ -25,6 +25,8 @@ export const paymentSchema = z.object({
   id: idSchema,
   bookingId: idSchema,
   amountCents: z.int(),
+  /** The id by which the gateway knows a checkout of several bookings. Otherwise null, and it knows `id`. */
+  checkoutId: idSchema.nullable(),
   /** The card's whole charge. It exceeds `amountCents` when the checkout also covers other bookings. */
   checkoutCents: z.int(),
   method: recordedMethodSchema,

@@ -20,24 +20,26 @@ const stateTones = { pending: "accent", failed: "neutral", voided: "danger" } as
 
 interface PaymentRowProps {
   payment: Payment;
-  /** Undefined for a payment that never succeeded. */
+  /** Undefined for an opening balance, and for a payment that never succeeded. */
   receipt: Receipt | undefined;
   booking: Booking;
 }
 
 export function PaymentRow({ payment, receipt, booking }: PaymentRowProps) {
   const { t } = useTranslation(["manage", "payments"]);
-  const { formatDateTime, formatMoney } = useFormatters();
+  const { formatDate, formatDateTime, formatMoney } = useFormatters();
   const shareReceipt = useShareReceipt();
   const actionSheet = useSheet();
   const voidSheet = useSheet();
   const [voidPayment] = useVoidPaymentMutation();
 
-  const { method, state } = payment;
+  const { method, state, receivedDate } = payment;
+  const hasActions = receipt !== undefined || isPaymentVoidable(payment);
   const title = `${formatMoney(payment.amountCents)} · ${t(`payments:methods.${method}`)}`;
   const subtitleLines = [
     compact([payment.receiptNo, receipt?.collectorName]).join(" · "),
-    formatDateTime(payment.createdAt, booking.event.timeZone)
+    receivedDate ? formatDate(receivedDate) : formatDateTime(payment.createdAt, booking.event.timeZone),
+    payment.note
   ];
 
   return (
@@ -50,13 +52,17 @@ export function PaymentRow({ payment, receipt, booking }: PaymentRowProps) {
         trailing={
           state !== "succeeded" && <Badge label={t(`payments.states.${state}`)} tone={stateTones[state]} />
         }
-        onPress={receipt && actionSheet.openSheet}
+        onPress={hasActions ? actionSheet.openSheet : undefined}
       />
-      {receipt && (
+      {hasActions && (
         <ActionSheet
           title={title}
           actions={[
-            { icon: Download, label: t("payments:cash.shareReceipt"), onPress: () => shareReceipt(receipt) },
+            receipt !== undefined && {
+              icon: Download,
+              label: t("payments:cash.shareReceipt"),
+              onPress: () => shareReceipt(receipt)
+            },
             isPaymentVoidable(payment) && {
               icon: Ban,
               label: t("void.open"),
@@ -71,7 +77,11 @@ export function PaymentRow({ payment, receipt, booking }: PaymentRowProps) {
         <VoidSheet
           booking={booking}
           title={t("void.title")}
-          message={t("void.message", { receiptNo: payment.receiptNo })}
+          message={
+            payment.receiptNo
+              ? t("void.message", { receiptNo: payment.receiptNo })
+              : t("payments:openingBalance.voidMessage")
+          }
           amountCents={payment.amountCents}
           onVoid={(request) => voidPayment({ ...request, paymentId: payment.id }).unwrap()}
           onClose={voidSheet.closeSheet}

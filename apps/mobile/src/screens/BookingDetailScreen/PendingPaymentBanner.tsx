@@ -21,7 +21,10 @@ export function PendingPaymentBanner({ booking }: { booking: Booking }) {
           icon={Hourglass}
           title={t("pending.title", { amount: formatMoney(amountCents) })}
           message={t("resolution.hint")}
-          action={{ label: t("resolution.open"), onPress: () => setPaymentToResolve({ id, amountCents }) }}
+          action={{
+            label: t("resolution.open"),
+            onPress: () => setPaymentToResolve({ id, amountCents, bookingId: booking.id })
+          }}
         />
       ) : null}
       {paymentToResolve && (

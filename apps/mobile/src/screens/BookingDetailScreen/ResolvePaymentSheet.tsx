@@ -6,7 +6,7 @@ import {
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { useResolvePaymentMutation } from "../../api/paymentsApi";
+import { useGetBookingPaymentsQuery, useResolvePaymentMutation } from "../../api/paymentsApi";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { TextField } from "../../components/forms/TextField";
 import { OptionCard } from "../../components/ui/OptionCard";
@@ -16,13 +16,15 @@ import { useZodForm } from "../../hooks/forms/useZodForm";
 import { useToast } from "../../hooks/useToast";
 import { useFormatters } from "../../i18n/useFormatters";
 
-export type PendingPayment = Pick<Payment, "id" | "amountCents">;
+export type PendingPayment = Pick<Payment, "id" | "bookingId" | "amountCents">;
 
 export function ResolvePaymentSheet({ payment, onClose }: { payment: PendingPayment; onClose: () => void }) {
   const { t } = useTranslation("payments");
   const { formatMoney } = useFormatters();
   const { showToast } = useToast();
   const [resolvePayment] = useResolvePaymentMutation();
+  const { checkoutId, checkoutCents = payment.amountCents } =
+    useGetBookingPaymentsQuery(payment.bookingId).currentData?.find(({ id }) => id === payment.id) ?? {};
   const form = useZodForm(paymentResolutionRequestSchema, { state: "failed", note: "" });
   const { field: stateField } = useController({ control: form.control, name: "state" });
 
@@ -35,13 +37,15 @@ export function ResolvePaymentSheet({ payment, onClose }: { payment: PendingPaym
     <FormSheet
       form={form}
       title={t("resolution.open")}
-      subtitle={`${formatMoney(payment.amountCents)} · ${t("methods.card")}`}
+      subtitle={`${formatMoney(checkoutCents)} · ${t("methods.card")}`}
       submitLabel={t("resolution.submit")}
       onSubmit={submitResolution}
       onClose={onClose}
     >
       <Text color="textMuted" selectable>
-        {t("resolution.message", { paymentId: payment.id })}
+        {t(checkoutId ? "resolution.groupMessage" : "resolution.message", {
+          paymentId: checkoutId ?? payment.id
+        })}
       </Text>
       <Stack gap="sm" role="radiogroup">
         {paymentResolutionRequestSchema.shape.state.options.map((state) => (
