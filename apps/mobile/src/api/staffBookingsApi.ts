@@ -3,7 +3,9 @@ import type {
   Booking,
   BookingHistoryEntry,
   BookingListItem,
-  BookingListQuery
+  BookingListQuery,
+  StaffNote,
+  StaffNoteRequest
 } from "@rueda/shared/schemas/bookings";
 
 import { baseApi } from "./client/baseApi";
@@ -32,6 +34,14 @@ export const staffBookingsApi = baseApi
         query: (bookingId) => `/bookings/${bookingId}/history`,
         providesTags: ["Booking"]
       }),
+      getStaffNote: build.query<StaffNote, string>({
+        query: (bookingId) => `/bookings/${bookingId}/note`,
+        providesTags: ["Booking"]
+      }),
+      setStaffNote: build.mutation<StaffNote, StaffNoteRequest & { bookingId: string }>({
+        query: ({ bookingId, ...body }) => ({ url: `/bookings/${bookingId}/note`, method: "PUT", body }),
+        invalidatesTags: ["Booking"]
+      }),
       approveCancellation: build.mutation<Booking, string>({
         query: (bookingId) => ({ url: `/bookings/${bookingId}/cancellation-approval`, method: "POST" }),
         invalidatesTags: ["Booking", "Event"]
@@ -59,6 +69,8 @@ export const {
   useSearchBookingsInfiniteQuery,
   useGetBookingQuery,
   useGetBookingHistoryQuery,
+  useGetStaffNoteQuery,
+  useSetStaffNoteMutation,
   useApproveCancellationMutation,
   useReleaseBookingsMutation,
   useCancelBookingMutation,

@@ -1,3 +1,4 @@
+import { findNextDueAmount } from "@rueda/shared/rules/nextPayment";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
@@ -5,7 +6,6 @@ import { useTranslation } from "react-i18next";
 
 import { useFormatters } from "../../i18n/useFormatters";
 import { IconLabel } from "../ui/IconLabel";
-import { findNextDueAmount } from "./nextPayment";
 
 /** Everything that is overdue, or else what falls due next. Renders nothing for a paid booking. */
 export function AmountDue({ booking, isCompact }: { booking: Booking; isCompact?: boolean }) {

@@ -21,11 +21,15 @@ import { useToast } from "../../hooks/useToast";
 import { languageNames } from "../../i18n/languageNames";
 
 export function AttendeeHeader({ booking }: { booking: Booking }) {
-  const { t } = useTranslation("manage");
+  const { t } = useTranslation(["manage", "booking"]);
   const { links } = useDeviceServices();
   const { showError } = useToast();
   const isDeleted = booking.attendeeName === "";
-  const { currentData: user, error, refetch } = useGetUserQuery(booking.userId, { skip: isDeleted });
+  const {
+    currentData: user,
+    error,
+    refetch
+  } = useGetUserQuery(booking.userId, { skip: isDeleted || !booking.isAttendeeRegistered });
 
   if (isDeleted)
     return (
@@ -35,7 +39,7 @@ export function AttendeeHeader({ booking }: { booking: Booking }) {
     );
 
   // A deleted account keeps its name and phone number until its bookings are settled.
-  const hasAccount = user?.email !== "";
+  const hasAccount = booking.isAttendeeRegistered && user?.email !== "";
 
   return (
     <>
@@ -43,6 +47,11 @@ export function AttendeeHeader({ booking }: { booking: Booking }) {
         <Avatar name={booking.attendeeName} photoUrl={user?.photoUrl} size={56} />
         <Stack gap="none" flex>
           <Text variant="heading">{booking.attendeeName}</Text>
+          {!booking.isAttendeeRegistered && (
+            <Text variant="caption" color="textMuted">
+              {t("booking:detail.unregistered")}
+            </Text>
+          )}
           {user && (
             <Text variant="caption" color="textMuted">
               {compact([hasAccount ? user.city : t("deletedAccount"), languageNames[user.language]]).join(

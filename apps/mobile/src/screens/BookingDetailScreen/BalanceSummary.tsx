@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { BookingStatusBadge } from "../../components/bookings/BookingStatusBadge";
 import { PaymentProgress } from "../../components/bookings/PaymentProgress";
+import { BookingPaymentActions } from "../../components/payments/BookingPaymentActions";
 import { RefundButtons } from "../../components/payments/RefundButtons";
 import { RefundLines } from "../../components/payments/RefundLines";
 import { RefundSheet } from "../../components/payments/RefundSheet";
@@ -14,7 +15,6 @@ import { DetailRow } from "../../components/ui/DetailRow";
 import { Row } from "../../components/ui/Row";
 import { useFormatters } from "../../i18n/useFormatters";
 import { PendingPaymentBanner } from "./PendingPaymentBanner";
-import { RecordCashButton } from "./RecordCashButton";
 
 export function BalanceSummary({ booking }: { booking: Booking }) {
   const { t } = useTranslation("manage");
@@ -47,7 +47,7 @@ export function BalanceSummary({ booking }: { booking: Booking }) {
       )}
       {refundDueCents > 0 && <RefundButtons onSelect={setRefundKind} />}
       <PendingPaymentBanner booking={booking} />
-      <RecordCashButton booking={booking} />
+      <BookingPaymentActions booking={booking} />
       {refundKind && (
         <RefundSheet
           kind={refundKind}

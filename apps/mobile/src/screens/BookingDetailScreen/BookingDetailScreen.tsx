@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next";
 import { useGetBookingPaymentsQuery, useGetReceiptsQuery } from "../../api/paymentsApi";
 import { useGetRefundEntriesQuery } from "../../api/refundsApi";
 import { useGetBookingHistoryQuery, useGetBookingQuery } from "../../api/staffBookingsApi";
+import { UnregisteredAttendeeSection } from "../../components/bookingLinks/UnregisteredAttendeeSection";
+import { AcceptedConditionsRow } from "../../components/bookings/AcceptedConditionsRow";
 import { BookingItems } from "../../components/bookings/BookingItems";
 import { RefundEntrySection } from "../../components/payments/RefundEntrySection";
 import { RoomAssignmentCard } from "../../components/roomAssignments/RoomAssignmentCard";
@@ -13,10 +15,12 @@ import { Stack } from "../../components/ui/Stack";
 import { AttendeeHeader } from "./AttendeeHeader";
 import { BalanceSummary } from "./BalanceSummary";
 import { BookingActions } from "./BookingActions";
+import { BookingOrigin } from "./BookingOrigin";
 import { CancellationRequestCard } from "./CancellationRequestCard";
 import { HistoryList } from "./HistoryList";
 import { InstalmentSection } from "./InstalmentSection";
 import { PaymentList } from "./PaymentList";
+import { StaffNoteRow } from "./StaffNoteRow";
 
 export function BookingDetailScreen({ bookingId }: { bookingId: string }) {
   const { t } = useTranslation(["manage", "booking"]);
@@ -38,12 +42,16 @@ export function BookingDetailScreen({ bookingId }: { bookingId: string }) {
           <>
             <Stack gap="lg">
               <AttendeeHeader booking={booking} />
+              <BookingOrigin booking={booking} />
               <CancellationRequestCard booking={booking} />
               <BalanceSummary booking={booking} />
+              <StaffNoteRow bookingId={bookingId} />
             </Stack>
+            <UnregisteredAttendeeSection booking={booking} />
             <Section title={t("booking:items.title")}>
               <BookingItems booking={booking} />
               <RoomAssignmentCard bookingId={bookingId} />
+              <AcceptedConditionsRow booking={booking} />
               <BookingActions booking={booking} />
             </Section>
             <InstalmentSection booking={booking} />

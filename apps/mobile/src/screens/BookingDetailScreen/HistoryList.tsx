@@ -7,7 +7,12 @@ import { ListRow } from "../../components/ui/ListRow";
 import { useFormatters } from "../../i18n/useFormatters";
 
 /** For these actions, `amountCents` is the new price of the changed part, not a payment. */
-const repricingActions: BookingAction[] = ["room_changed", "extras_changed", "discount_changed"];
+const repricingActions: BookingAction[] = [
+  "room_changed",
+  "extras_changed",
+  "bus_seats_changed",
+  "discount_changed"
+];
 
 export function HistoryList({ entries, timeZone }: { entries: BookingHistoryEntry[]; timeZone: string }) {
   const { t } = useTranslation("manage");

@@ -1,4 +1,4 @@
-import type { PaymentMethod } from "@rueda/shared/schemas/bookings";
+import { sumBy } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../components/ui/Button";
@@ -7,12 +7,13 @@ import { ErrorBanner } from "../../components/ui/ErrorBanner";
 import { Text } from "../../components/ui/Text";
 import { useNetworkStatus } from "../../hooks/useNetworkStatus";
 import { useFormatters } from "../../i18n/useFormatters";
-import type { PriceQuote } from "./buildPriceQuote";
+import type { OrderQuote } from "./buildOrderQuote";
 
 interface BookingFooterProps {
-  quote: PriceQuote | null;
-  /** Undefined when the selected method is unavailable. */
-  method: PaymentMethod | undefined;
+  quote: OrderQuote | null;
+  isFirstStep: boolean;
+  isLastStep: boolean;
+  isMethodAvailable: boolean;
   requestError: unknown;
   /** Repeated here because the invalid field can be scrolled out of view. */
   fieldErrorMessage: string | undefined;
@@ -21,15 +22,25 @@ interface BookingFooterProps {
 
 export function BookingFooter({
   quote,
-  method,
+  isFirstStep,
+  isLastStep,
+  isMethodAvailable,
   requestError,
   fieldErrorMessage,
   onSubmit
 }: BookingFooterProps) {
-  const { t } = useTranslation("booking");
+  const { t } = useTranslation(["booking", "common"]);
   const { formatMoney } = useFormatters();
   const { isOffline } = useNetworkStatus();
-  const dueNowCents = method === "card" ? quote?.instalments[0]?.amountCents : 0;
+  const personCount = 1 + (quote?.companionQuotes.length ?? 0);
+
+  function getButtonLabel() {
+    if (!isLastStep) return t("common:actions.continue");
+    const dueNowCents = sumBy(quote?.checkoutParts ?? [], (part) => part.amountCents);
+    return dueNowCents > 0
+      ? t("form.confirmAndPay", { amount: formatMoney(dueNowCents) })
+      : t("form.confirm");
+  }
 
   return (
     <>
@@ -40,17 +51,19 @@ export function BookingFooter({
         </Text>
       ) : null}
       {quote ? (
-        <DetailRow label={t("items.total")} value={formatMoney(quote.totalCents)} isStrong />
+        <DetailRow
+          label={personCount > 1 ? t("companions.total", { personCount }) : t("items.total")}
+          value={formatMoney(quote.totalCents)}
+          isStrong
+        />
       ) : (
         <Text variant="caption" color="textMuted" align="center">
-          {t("form.chooseRoom")}
+          {t(isFirstStep ? "form.chooseRoom" : "steps.optionUnavailable")}
         </Text>
       )}
       <Button
-        label={
-          dueNowCents ? t("form.confirmAndPay", { amount: formatMoney(dueNowCents) }) : t("form.confirm")
-        }
-        isDisabled={!quote || !method || isOffline}
+        label={getButtonLabel()}
+        isDisabled={!quote || (isLastStep && (!isMethodAvailable || isOffline))}
         onPress={onSubmit}
       />
     </>

@@ -1,82 +1,73 @@
-import { getMaxInstalmentCount } from "@rueda/shared/rules/instalments";
-import type { PaymentMethod } from "@rueda/shared/schemas/bookings";
-import type { EventDetail } from "@rueda/shared/schemas/events";
-import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { BookingItems } from "../../components/bookings/BookingItems";
-import { useDiscardGuard } from "../../components/forms/useDiscardGuard";
+import { ConditionsAcceptance } from "../../components/bookings/ConditionsAcceptance";
 import { PaySheet } from "../../components/payments/PaySheet";
+import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
 import { Screen } from "../../components/ui/Screen";
-import { Section } from "../../components/ui/Section";
-import { useZodForm } from "../../hooks/forms/useZodForm";
-import { useNow } from "../../hooks/useNow";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useErrorMessage } from "../../i18n/useErrorMessage";
 import { BookingFooter } from "./BookingFooter";
-import { bookingFormSchema, type BookingFormValues } from "./bookingFormSchema";
-import { buildPriceQuote } from "./buildPriceQuote";
-import { InstalmentPlanSection } from "./InstalmentPlanSection";
-import { ItemSections } from "./ItemSections";
-import { PaymentMethodSection } from "./PaymentMethodSection";
-import { useBookingSubmission } from "./useBookingSubmission";
+import { BusStep } from "./BusStep";
+import { ItemsStep } from "./ItemsStep";
+import { OrderSummary } from "./OrderSummary";
+import { PaymentStep } from "./PaymentStep";
+import { StepProgress } from "./StepProgress";
+import { useBookingForm, type BookingFormProps } from "./useBookingForm";
 
-interface BookingFormProps {
-  event: EventDetail;
-  methods: PaymentMethod[];
-  initialRoomOptionId?: string;
-}
+export function BookingForm(props: BookingFormProps) {
+  const { t } = useTranslation(["booking", "events", "bookingErrors"]);
+  const getErrorMessage = useErrorMessage();
+  const form = useBookingForm(props);
+  const { event, methods } = props;
+  const { step, stepIndex, stepCount, values, quote, discountCode, conditions, submission } = form;
+  const stepProps = { event, values, control: form.control };
+  const isLastStep = stepIndex === stepCount - 1;
 
-export function BookingForm({ event, methods, initialRoomOptionId = "" }: BookingFormProps) {
-  const { t } = useTranslation(["booking", "events"]);
-  const now = useNow();
-  const { control, formState, handleSubmit } = useZodForm(bookingFormSchema, {
-    roomOptionId: initialRoomOptionId,
-    roommateName: "",
-    extras: [],
-    instalmentCount: 1,
-    method: methods[0] ?? "card",
-    collaboratorId: null
-  });
-  const { discardSheet, disableGuard } = useDiscardGuard(formState.isDirty);
-  const { submitBooking, error, isResponseLost, cardPayment, openBooking } =
-    useBookingSubmission(disableGuard);
+  const isAcceptanceErrorVisible = isLastStep && form.isStepSubmitted && conditions.isAcceptanceMissing;
+  useAnnouncement(isAcceptanceErrorVisible && t("bookingErrors:errors.CONDITIONS_NOT_ACCEPTED"));
 
-  const currentValues = useWatch({ control, compute: (values: BookingFormValues) => values });
-  const quote = buildPriceQuote(event, currentValues, now);
-  const submitForm = handleSubmit((values) => quote && submitBooking(values, quote));
+  function findFieldErrorMessage() {
+    if (submission.error) return undefined;
+    if (isAcceptanceErrorVisible) return t("bookingErrors:errors.CONDITIONS_NOT_ACCEPTED");
+    if (discountCode.error) return getErrorMessage(discountCode.error);
+    return values.method === "cash" ? form.fieldErrors.collaboratorId?.message : undefined;
+  }
+
+  const footer = submission.isResponseLost ? (
+    <Button label={t("events:detail.viewBooking")} onPress={submission.openBooking} />
+  ) : (
+    <BookingFooter
+      quote={quote}
+      isFirstStep={stepIndex === 0}
+      isLastStep={isLastStep}
+      isMethodAvailable={methods.includes(values.method)}
+      requestError={submission.error}
+      fieldErrorMessage={findFieldErrorMessage()}
+      onSubmit={form.submitStep}
+    />
+  );
 
   return (
-    <Screen
-      title={t("form.title")}
-      subtitle={event.name}
-      footer={
-        isResponseLost ? (
-          <Button label={t("events:detail.viewBooking")} onPress={openBooking} />
-        ) : (
-          <BookingFooter
-            quote={quote}
-            method={methods.find((method) => method === currentValues.method)}
-            requestError={error}
-            fieldErrorMessage={Object.values(formState.errors)[0]?.message}
-            onSubmit={submitForm}
-          />
-        )
-      }
-    >
-      <ItemSections control={control} event={event} hasRoommate={quote?.roomType === "shared_double"} />
-      <PaymentMethodSection control={control} methods={methods} collaborators={event.collaborators} />
-      <InstalmentPlanSection
-        control={control}
-        maxInstalmentCount={getMaxInstalmentCount(event, now)}
-        instalments={quote?.instalments}
-      />
-      {quote && (
-        <Section title={t("items.title")}>
-          <BookingItems booking={quote} />
-        </Section>
-      )}
-      <PaySheet cardPayment={cardPayment} onClose={openBooking} />
-      {discardSheet}
-    </Screen>
+    <>
+      {/* The key starts each step at the top of its content. */}
+      <Screen key={stepIndex} title={t("form.title")} subtitle={event.name} footer={footer}>
+        {stepCount > 1 && <StepProgress stepNumber={stepIndex + 1} stepCount={stepCount} />}
+        {step === "items" && quote?.appliedCode !== undefined && (
+          <Banner tone="success" message={t("code.included", { code: quote.appliedCode })} />
+        )}
+        {(step === "all" || step === "items") && <ItemsStep {...stepProps} />}
+        {step === "bus" && <BusStep {...stepProps} />}
+        {(step === "all" || step === "payment") && (
+          <PaymentStep {...stepProps} methods={methods} discountCode={discountCode} quote={quote} />
+        )}
+        {isLastStep && quote && <OrderSummary quote={quote} />}
+        {isLastStep && event.conditions !== null && (
+          <ConditionsAcceptance conditions={event.conditions} {...conditions.acceptanceProps} />
+        )}
+      </Screen>
+      <PaySheet cardPayment={submission.cardPayment} onClose={submission.openBooking} />
+      {form.discardSheet}
+    </>
   );
 }

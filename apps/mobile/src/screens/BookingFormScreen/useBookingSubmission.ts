@@ -1,19 +1,22 @@
-import { getExtraSelection } from "@rueda/shared/rules/bookingChanges";
 import { useRouter } from "expo-router";
 
 import { useCreateBookingMutation, useGetMyBookingsQuery } from "../../api/bookingsApi";
-import { getNextPaymentCents } from "../../components/bookings/nextPayment";
 import { useCardPayment } from "../../hooks/payments/useCardPayment";
-import { useRequestId } from "../../hooks/useRequestId";
 import type { BookingFormValues } from "./bookingFormSchema";
-import type { PriceQuote } from "./buildPriceQuote";
+import type { OrderQuote } from "./buildOrderQuote";
 
-/** Creates the booking, then starts the first card payment or opens My booking. */
-export function useBookingSubmission(onBeforeLeave: () => void) {
+interface SubmissionOptions {
+  /** The id of the user's own booking. */
+  bookingId: string;
+  onError: (error: unknown) => void;
+  onBeforeLeave: () => void;
+}
+
+/** Creates the bookings, then starts the first card payment or opens My booking. */
+export function useBookingSubmission({ bookingId, onError, onBeforeLeave }: SubmissionOptions) {
   const router = useRouter();
   const cardPayment = useCardPayment();
-  const [createBooking, { error }] = useCreateBookingMutation();
-  const bookingId = useRequestId();
+  const [createBooking, { error, reset: clearError }] = useCreateBookingMutation();
 
   const { data: bookings = [] } = useGetMyBookingsQuery();
   const isResponseLost = error !== undefined && bookings.some(({ id }) => id === bookingId);
@@ -23,23 +26,26 @@ export function useBookingSubmission(onBeforeLeave: () => void) {
     router.replace(`/bookings/${bookingId}`);
   }
 
-  async function submitBooking(values: BookingFormValues, quote: PriceQuote) {
-    const { data: booking } = await createBooking({
-      id: bookingId,
-      roomOptionId: values.roomOptionId,
-      roommateName: quote.roomType === "shared_double" && values.roommateName ? values.roommateName : null,
-      extras: quote.extras.map(getExtraSelection),
-      instalmentCount: quote.instalments.length,
+  async function submitBooking(
+    values: BookingFormValues,
+    quote: OrderQuote,
+    acceptedConditions: string | undefined
+  ) {
+    const result = await createBooking({
+      ...quote.ownQuote.requestChoices,
+      companions: quote.companionQuotes.map(({ name, requestChoices }) => ({ ...requestChoices, name })),
+      instalmentCount: quote.ownQuote.instalmentCount,
       method: values.method,
       collaboratorId: values.method === "cash" ? values.collaboratorId : null,
+      discountCode: quote.appliedCode,
+      acceptedConditions,
       expectedTotalCents: quote.totalCents
     });
-    if (!booking) return;
 
-    const dueNowCents = booking.method === "card" ? getNextPaymentCents(booking) : 0;
-    if (dueNowCents > 0) await cardPayment.startPayment([{ booking, amountCents: dueNowCents }]);
+    if (result.error) onError(result.error);
+    else if (quote.checkoutParts.length > 0) await cardPayment.startPayment(quote.checkoutParts);
     else openBooking();
   }
 
-  return { submitBooking, error, isResponseLost, cardPayment, openBooking };
+  return { submitBooking, error, clearError, isResponseLost, cardPayment, openBooking };
 }

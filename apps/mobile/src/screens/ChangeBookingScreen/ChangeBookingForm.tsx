@@ -9,9 +9,11 @@ import { useTranslation } from "react-i18next";
 
 import { useChangeBookingMutation } from "../../api/bookingChangesApi";
 import { BookingItems } from "../../components/bookings/BookingItems";
+import { BusStopPicker } from "../../components/bookings/BusStopPicker";
 import { ExtrasPicker } from "../../components/bookings/ExtrasPicker";
 import { InstalmentTimeline } from "../../components/bookings/InstalmentTimeline";
-import { RoomOptionPicker } from "../../components/bookings/RoomOptionPicker";
+import { listEligibleExtras } from "../../components/bookings/listEligibleExtras";
+import { RoomOptionSections } from "../../components/bookings/RoomOptionSections";
 import { FormErrorBanner } from "../../components/forms/FormErrorBanner";
 import { MoneyField } from "../../components/forms/MoneyField";
 import { TextField } from "../../components/forms/TextField";
@@ -58,11 +60,20 @@ export function ChangeBookingForm({ booking, event }: { booking: Booking; event:
   const items = listAvailableItems(event, booking);
   const preview = previewChange(booking, items, values, getLocalDate(now, event.timeZone));
 
+  // A selected extra that no longer fits the option stays listed, so that staff remove it themselves.
+  const eligibleExtras = listEligibleExtras(items.extras, preview.roomType);
+  const listedExtras = items.extras.filter(
+    (extra) => eligibleExtras.includes(extra) || values.extras.some(({ extraId }) => extraId === extra.id)
+  );
+
   const submitForm = handleSubmit(async (output) => {
     const request = {
       ...output,
       bookingId: booking.id,
       extras: isEqual(values.extras, serverValues.extras) ? undefined : preview.extras.map(getExtraSelection),
+      busStopIds: isEqual(values.busStopIds, serverValues.busStopIds)
+        ? undefined
+        : preview.busSeats.map((seat) => seat.stop.id),
       note: output.note || undefined
     };
     try {
@@ -92,19 +103,27 @@ export function ChangeBookingForm({ booking, event }: { booking: Booking; event:
 
   return (
     <Screen title={t("change.title")} subtitle={booking.attendeeName} footer={footer}>
-      <Section title={t("events:accommodation")}>
-        <RoomOptionPicker
-          roomOptions={items.roomOptions}
-          selectedId={values.roomOptionId}
-          onChange={(id) => setValue("roomOptionId", id, { shouldDirty: true })}
-        />
-      </Section>
-      {items.extras.length > 0 && (
+      <RoomOptionSections
+        roomOptions={items.roomOptions}
+        selectedId={values.roomOptionId}
+        onChange={(id) => setValue("roomOptionId", id, { shouldDirty: true })}
+      />
+      {listedExtras.length > 0 && (
         <Section title={t("events:extras")}>
           <ExtrasPicker
-            extras={items.extras}
+            extras={listedExtras}
             selections={values.extras}
             onChange={(extras) => setValue("extras", extras, { shouldDirty: true })}
+          />
+        </Section>
+      )}
+      {items.busRoutes.length > 0 && (
+        <Section title={t("booking:steps.bus")}>
+          <BusStopPicker
+            routes={items.busRoutes}
+            timeZone={event.timeZone}
+            stopIds={values.busStopIds}
+            onChange={(stopIds) => setValue("busStopIds", stopIds, { shouldDirty: true })}
           />
         </Section>
       )}

@@ -5,12 +5,12 @@ import QrCode from "lucide-react-native/icons/qr-code";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useGetMyBookingsQuery } from "../../api/bookingsApi";
 import { useGetEventQuery } from "../../api/eventsApi";
 import { IconButton } from "../../components/ui/IconButton";
 import { QueryView } from "../../components/ui/query/QueryView";
 import { Screen } from "../../components/ui/Screen";
 import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
+import { useOwnBookingsQuery } from "../../hooks/bookings/useOwnBookingsQuery";
 import { useNow } from "../../hooks/useNow";
 import { HubUnavailable } from "./HubUnavailable";
 
@@ -20,7 +20,7 @@ export function HubScreen({ eventId, children }: { eventId: string; children: Re
   const router = useRouter();
   const now = useNow();
   const { role } = useCurrentUser();
-  const bookingsQuery = useGetMyBookingsQuery();
+  const bookingsQuery = useOwnBookingsQuery();
   const { currentData: event } = useGetEventQuery(eventId);
 
   const booking = bookingsQuery.data?.find((item) => item.eventId === eventId && isBookingActive(item));

@@ -29,21 +29,24 @@ export function BookingLinks({ booking }: { booking: Booking }) {
 
   const eventPath = `/events/${booking.eventId}` as const;
   const isConfirmed = isBookingConfirmed(booking);
-  const hasHub = isConfirmed && isHubOpen(booking.event, now);
+  // The booking of another person gives its booker no access to the hub or the chats.
+  const isOwnBooking = booking.isAttendeeRegistered;
+  const isParticipant = isConfirmed && isOwnBooking;
+  const hasHub = isParticipant && isHubOpen(booking.event, now);
   const links = compact([
     isConfirmed && { icon: QrCode, label: t("links.qr"), path: `/bookings/${booking.id}/qr` as const },
-    isConfirmed && {
+    isParticipant && {
       icon: CalendarDays,
       label: t("links.programme"),
       path: `${eventPath}/programme` as const
     },
-    isConfirmed && {
+    isParticipant && {
       icon: MessagesSquare,
       label: t("links.eventChat"),
       path: `${eventPath}/chat?tab=event` as const,
       unreadCount: unreadCounts.event
     },
-    {
+    isOwnBooking && {
       icon: Headset,
       label: t("links.adminChat"),
       path: `${eventPath}/chat?tab=admin` as const,
@@ -51,6 +54,7 @@ export function BookingLinks({ booking }: { booking: Booking }) {
     },
     hasHub && { icon: Compass, label: t("links.hub"), path: `${eventPath}/hub/map` as const }
   ]);
+  if (links.length === 0) return null;
 
   return (
     <Row gap="sm" align="stretch" wrap>

@@ -6,6 +6,7 @@ import { useWithdrawCancellationMutation } from "../../api/bookingsApi";
 import { Banner } from "../../components/ui/Banner";
 import { useToast } from "../../hooks/useToast";
 import { useFormatters } from "../../i18n/useFormatters";
+import { getAttendeeTextOptions } from "./getAttendeeTextOptions";
 
 /** The payment deadline and the open cancellation request of an active booking. */
 export function BookingNotices({ booking }: { booking: Booking }) {
@@ -27,13 +28,13 @@ export function BookingNotices({ booking }: { booking: Booking }) {
           tone="accent"
           icon={Timer}
           title={t("detail.deadline", { deadline: formatDayTime(booking.expiresAt, booking.event.timeZone) })}
-          message={t("detail.deadlineHint", { city: booking.event.city })}
+          message={t("detail.deadlineHint", { ...getAttendeeTextOptions(booking), city: booking.event.city })}
         />
       )}
       {booking.cancellationRequestedAt !== null && (
         <Banner
           title={t("cancellation.requested")}
-          message={t("cancellation.requestedHint")}
+          message={t("cancellation.requestedHint", getAttendeeTextOptions(booking))}
           action={{ label: t("cancellation.withdraw"), onPress: withdrawRequest }}
         />
       )}

@@ -1,14 +1,17 @@
 import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 import type { Booking } from "@rueda/shared/schemas/bookings";
+import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 
 import { useRequestCancellationMutation } from "../../api/bookingsApi";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { Button } from "../../components/ui/Button";
 import { ListRow } from "../../components/ui/ListRow";
+import { useGroupBookings } from "../../hooks/bookings/useGroupBookings";
 import { useSheet } from "../../hooks/sheets/useSheet";
 import { useNetworkStatus } from "../../hooks/useNetworkStatus";
 import { useToast } from "../../hooks/useToast";
+import { getAttendeeTextOptions } from "./getAttendeeTextOptions";
 
 export function CancellationRow({ booking }: { booking: Booking }) {
   const { t } = useTranslation("booking");
@@ -16,6 +19,10 @@ export function CancellationRow({ booking }: { booking: Booking }) {
   const { showToast } = useToast();
   const { openSheet, sheetProps } = useSheet();
   const [requestCancellation] = useRequestCancellationMutation();
+  const hasOtherBookings = useGroupBookings(booking).some(
+    (other) => other.id !== booking.id && isBookingActive(other)
+  );
+  const textOptions = getAttendeeTextOptions(booking);
 
   const canRequest =
     isBookingActive(booking) &&
@@ -31,7 +38,7 @@ export function CancellationRow({ booking }: { booking: Booking }) {
     <>
       {canRequest && (
         <ListRow
-          title={t("cancellation.question")}
+          title={t("cancellation.question", textOptions)}
           subtitle={t("cancellation.questionHint")}
           trailing={
             <Button
@@ -45,9 +52,12 @@ export function CancellationRow({ booking }: { booking: Booking }) {
       )}
       <ConfirmSheet
         title={t("cancellation.title")}
-        message={t("cancellation.message")}
+        message={compact([
+          t("cancellation.message", textOptions),
+          hasOtherBookings && t("cancellation.othersStay")
+        ]).join("\n\n")}
         confirmLabel={t("cancellation.confirm")}
-        cancelLabel={t("cancellation.keep")}
+        cancelLabel={t("cancellation.keep", textOptions)}
         isDestructive
         onConfirm={sendRequest}
         {...sheetProps}

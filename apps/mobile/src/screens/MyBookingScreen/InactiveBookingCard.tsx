@@ -9,6 +9,7 @@ import { Card } from "../../components/ui/Card";
 import { DetailRow } from "../../components/ui/DetailRow";
 import { Text } from "../../components/ui/Text";
 import { useFormatters } from "../../i18n/useFormatters";
+import { getAttendeeTextOptions } from "./getAttendeeTextOptions";
 
 export function InactiveBookingCard({ booking }: { booking: Booking }) {
   const { t } = useTranslation("booking");
@@ -18,7 +19,12 @@ export function InactiveBookingCard({ booking }: { booking: Booking }) {
   return (
     <Card>
       <BookingStatusBadge status={booking.status} />
-      <Text>{booking.status === "expired" ? t("inactive.expired") : t("inactive.cancelled")}</Text>
+      <Text>
+        {t(
+          booking.status === "expired" ? "inactive.expired" : "inactive.cancelled",
+          getAttendeeTextOptions(booking)
+        )}
+      </Text>
       {booking.paidCents > 0 && (
         <DetailRow label={t("inactive.paid")} value={formatMoney(booking.paidCents)} />
       )}
@@ -28,7 +34,7 @@ export function InactiveBookingCard({ booking }: { booking: Booking }) {
           {t("inactive.refundHint")}
         </Text>
       )}
-      {booking.event.status === "open" && (
+      {booking.isAttendeeRegistered && booking.event.status === "open" && (
         <Button
           label={t("inactive.bookAgain")}
           onPress={() => router.navigate(`/events/${booking.eventId}`)}

@@ -2,6 +2,8 @@ import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 import { useTranslation } from "react-i18next";
 
 import { useGetReceiptsQuery } from "../../api/paymentsApi";
+import { UnregisteredAttendeeSection } from "../../components/bookingLinks/UnregisteredAttendeeSection";
+import { AcceptedConditionsRow } from "../../components/bookings/AcceptedConditionsRow";
 import { BookingItems } from "../../components/bookings/BookingItems";
 import { InstalmentTimeline } from "../../components/bookings/InstalmentTimeline";
 import { EventCancelledBanner } from "../../components/events/EventCancelledBanner";
@@ -19,12 +21,13 @@ import { Stack } from "../../components/ui/Stack";
 import { WhatsAppButton } from "../../components/ui/WhatsAppButton";
 import { useMyBookingQuery } from "../../hooks/bookings/useMyBookingQuery";
 import { useCardPayment } from "../../hooks/payments/useCardPayment";
-import { BalanceCard } from "./BalanceCard";
 import { BookingChangeLinks } from "./BookingChangeLinks";
 import { BookingLinks } from "./BookingLinks";
 import { BookingNotices } from "./BookingNotices";
 import { CancellationRow } from "./CancellationRow";
+import { CompanionList } from "./CompanionList";
 import { InactiveBookingCard } from "./InactiveBookingCard";
+import { PaymentCards } from "./PaymentCards";
 
 interface MyBookingScreenProps {
   bookingId: string;
@@ -39,7 +42,9 @@ export function MyBookingScreen({ bookingId, returnedPaymentId }: MyBookingScree
 
   return (
     <Screen
-      title={t("detail.title")}
+      title={
+        bookingQuery.data?.isAttendeeRegistered === false ? bookingQuery.data.attendeeName : t("detail.title")
+      }
       subtitle={bookingQuery.data && t("detail.reference", { reference: bookingQuery.data.reference })}
       onRefresh={() => Promise.all([bookingQuery.refetch(), receiptsQuery.refetch()])}
     >
@@ -57,10 +62,7 @@ export function MyBookingScreen({ bookingId, returnedPaymentId }: MyBookingScree
               {isBookingActive(booking) ? (
                 <>
                   <BookingNotices booking={booking} />
-                  <BalanceCard
-                    booking={booking}
-                    onPay={(amountCents) => cardPayment.startPayment([{ booking, amountCents }])}
-                  />
+                  <PaymentCards booking={booking} cardPayment={cardPayment} />
                 </>
               ) : (
                 <InactiveBookingCard booking={booking} />
@@ -69,6 +71,8 @@ export function MyBookingScreen({ bookingId, returnedPaymentId }: MyBookingScree
               <BookingLinks booking={booking} />
               {isBookingActive(booking) && <NotificationPrompt />}
             </Stack>
+            <CompanionList booking={booking} />
+            <UnregisteredAttendeeSection booking={booking} />
             {isBookingActive(booking) && (
               <Section title={t("instalments.title")}>
                 <InstalmentTimeline instalments={booking.instalments} />
@@ -77,10 +81,13 @@ export function MyBookingScreen({ bookingId, returnedPaymentId }: MyBookingScree
             <Section title={t("items.title")}>
               <BookingItems booking={booking} />
               <BookingChangeLinks booking={booking} />
+              <AcceptedConditionsRow booking={booking} />
             </Section>
             <ReceiptsSection query={receiptsQuery} />
             <Stack gap="sm">
-              {isBookingActive(booking) && <CalendarButton event={booking.event} />}
+              {isBookingActive(booking) && booking.isAttendeeRegistered && (
+                <CalendarButton event={booking.event} />
+              )}
               <WhatsAppButton phoneNumber={booking.event.whatsappNumber} />
               <CancellationRow booking={booking} />
             </Stack>

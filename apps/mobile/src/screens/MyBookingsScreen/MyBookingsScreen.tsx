@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useGetMyBookingsQuery } from "../../api/bookingsApi";
 import { useGetMyTransfersQuery } from "../../api/bookingTransfersApi";
 import { useGetMyWaitlistEntriesQuery } from "../../api/waitlistApi";
+import { ClaimBookingButton } from "../../components/bookingLinks/ClaimBookingButton";
 import { QueryList } from "../../components/ui/query/QueryList";
 import { Screen } from "../../components/ui/Screen";
 import { BookingCard } from "./BookingCard";
@@ -23,6 +24,7 @@ export function MyBookingsScreen() {
       <QueryList
         query={{ ...bookingsQuery, refetch }}
         header={<TransfersAndWaitlists transfers={transfers} entries={entries} />}
+        footer={<ClaimBookingButton />}
         getKey={(booking) => booking.id}
         renderItem={(booking) => <BookingCard booking={booking} />}
         empty={{

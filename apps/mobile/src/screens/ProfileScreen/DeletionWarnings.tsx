@@ -3,16 +3,16 @@ import { getNetPaidCents } from "@rueda/shared/rules/bookingBalance";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import { useTranslation } from "react-i18next";
 
-import { useGetMyBookingsQuery } from "../../api/bookingsApi";
 import { Banner } from "../../components/ui/Banner";
 import { QueryView } from "../../components/ui/query/QueryView";
+import { useOwnBookingsQuery } from "../../hooks/bookings/useOwnBookingsQuery";
 import { useFormatters } from "../../i18n/useFormatters";
 
 /** States what deleting the account does to each booking that is not settled. */
 export function DeletionWarnings() {
   const { t } = useTranslation("profile");
   const { formatMoney } = useFormatters();
-  const bookingsQuery = useGetMyBookingsQuery();
+  const bookingsQuery = useOwnBookingsQuery();
 
   function findWarning(booking: Booking): string | null {
     const effect = getDeletionEffect(booking, booking.event.status);

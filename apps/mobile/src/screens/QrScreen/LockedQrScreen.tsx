@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Screen } from "../../components/ui/Screen";
 import { useCachedEntryBookings } from "../../hooks/checkIn/useCachedEntryBookings";
-import { EntryPass } from "./EntryPass";
+import { GroupEntryPasses } from "./GroupEntryPasses";
 
 /** The QR screen of a locked session, which has no token to fetch with. */
 export function LockedQrScreen({ bookingId }: { bookingId: string }) {
@@ -13,7 +13,7 @@ export function LockedQrScreen({ bookingId }: { bookingId: string }) {
 
   return (
     <Screen title={t("links.qr")}>
-      <EntryPass booking={booking} />
+      <GroupEntryPasses booking={booking} />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { EmptyState } from "../../components/ui/EmptyState";
 import { QueryFallback } from "../../components/ui/query/QueryFallback";
 import { Screen } from "../../components/ui/Screen";
 import { useMyBookingQuery } from "../../hooks/bookings/useMyBookingQuery";
-import { EntryPass } from "./EntryPass";
+import { GroupEntryPasses } from "./GroupEntryPasses";
 
 /** Omits `QueryView`'s refetch banner, which would move the code while it is being scanned. */
 function QrContent({ bookingId }: { bookingId: string }) {
@@ -15,7 +15,7 @@ function QrContent({ bookingId }: { bookingId: string }) {
   const booking = bookingQuery.data;
 
   if (!booking) return <QueryFallback query={bookingQuery} />;
-  if (isBookingConfirmed(booking)) return <EntryPass booking={booking} />;
+  if (isBookingConfirmed(booking)) return <GroupEntryPasses booking={booking} />;
   return (
     <EmptyState
       icon={QrCodeIcon}

@@ -29,6 +29,8 @@ interface QueryListProps<Item> {
   empty: EmptyStateProps;
   /** Scrolls with the list, and stays mounted in the loading, empty and error states. */
   header?: ReactNode;
+  /** Follows the items, or the state that replaces them. */
+  footer?: ReactElement;
   /** `gap` suits cards and `divider` suits `ListRow`s. */
   separator?: "gap" | "divider";
 }
@@ -43,6 +45,7 @@ export function QueryList<Item>({
   getKey,
   empty,
   header,
+  footer,
   separator = "gap"
 }: QueryListProps<Item>) {
   const styles = useStyles();
@@ -78,7 +81,7 @@ export function QueryList<Item>({
           {items ? <EmptyState {...empty} /> : <QueryFallback query={query} />}
         </View>
       }
-      ListFooterComponent={query.isFetchingNextPage ? <LoadingState /> : null}
+      ListFooterComponent={query.isFetchingNextPage ? <LoadingState /> : footer}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
