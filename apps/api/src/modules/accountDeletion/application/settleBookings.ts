@@ -12,6 +12,7 @@ import {
 } from "../../bookings/index.ts";
 import { closeBooking, saveCancellationRequest } from "../../bookingWorkflows/index.ts";
 import { recordReplacedCode } from "../../checkIn/index.ts";
+import { isRefundDueToPayer } from "../infrastructure/isRefundDueToPayer.ts";
 import { listUserBookings } from "../infrastructure/listUserBookings.ts";
 
 /** Cancels the user's unpaid bookings. One with money loses its QR code and waits for staff. */
@@ -43,6 +44,7 @@ export async function eraseContactIfSettled(
 ): Promise<void> {
   const rows = await listUserBookings(transaction, userId);
   if (!rows.every(({ booking, event }) => isBookingSettled(booking, getEventStatus(event, now)))) return;
+  if (await isRefundDueToPayer(transaction, userId)) return;
   await eraseContactDetails(transaction, userId);
   await clearHolderNameChanges(transaction, userId);
 }

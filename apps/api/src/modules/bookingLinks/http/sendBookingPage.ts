@@ -7,6 +7,7 @@ import QRCode from "qrcode";
 import { AppError } from "../../../appError.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { getPageLanguage } from "../../../pages/getPageLanguage.ts";
+import { listStoreLinks } from "../../../pages/listStoreLinks.ts";
 import { sendPage } from "../../../pages/sendPage.ts";
 import { findContact } from "../../accounts/index.ts";
 import { buildOrganiserContact } from "../../bookingDocuments/index.ts";
@@ -45,6 +46,7 @@ export async function sendBookingPage(
       sections,
       code,
       appUrl: `rueda:/${LINK_PATH_PREFIX}${encodeURIComponent(code)}`,
+      stores: listStoreLinks(dependencies.settings),
       contact: buildOrganiserContact(event, language)
     }
   });
