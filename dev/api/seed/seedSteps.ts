@@ -6,6 +6,7 @@ import { seedChats } from "./seedChats.ts";
 import { seedConnections } from "./seedConnections.ts";
 import type { SeedContext } from "./seedContext.ts";
 import { seedEntry } from "./seedEntry.ts";
+import { seedImports } from "./seedImports.ts";
 import { seedLocations } from "./seedLocations.ts";
 import { seedProgramme } from "./seedProgramme.ts";
 import { seedAnnouncements, seedCashHandovers, seedDraftEvent } from "./seedOrganiserActivity.ts";
@@ -28,6 +29,7 @@ export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
   seedDraftEvent,
   seedAnnouncements,
   seedReminders,
+  seedImports,
   seedVenue,
   seedBus,
   seedLocations

@@ -10,7 +10,7 @@ import { FileGuide } from "./FileGuide";
 import { useBookingImport } from "./useBookingImport";
 
 export function BookingImportScreen({ eventId }: { eventId: string }) {
-  const { t } = useTranslation(["bookingImport", "tableImport"]);
+  const { t } = useTranslation(["bookingImport", "tableImport", "manage"]);
   const eventQuery = useGetEventQuery(eventId);
   const bookingImport = useBookingImport(eventId);
   const { current, fileName, isBusy, confirmImport } = bookingImport;
@@ -38,7 +38,7 @@ export function BookingImportScreen({ eventId }: { eventId: string }) {
 
   return (
     <Screen
-      title={t("title")}
+      title={t("manage:tools.booking-import")}
       subtitle={fileName ?? eventQuery.currentData?.name}
       isScrollable={!current}
       footer={<ImportButtons tableImport={bookingImport} importAction={getImportAction()} />}

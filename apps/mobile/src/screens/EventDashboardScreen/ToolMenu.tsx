@@ -5,6 +5,7 @@ import BedDouble from "lucide-react-native/icons/bed-double";
 import Bus from "lucide-react-native/icons/bus";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
+import FileUp from "lucide-react-native/icons/file-up";
 import Flag from "lucide-react-native/icons/flag";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import IdCard from "lucide-react-native/icons/id-card";
@@ -31,7 +32,8 @@ const toolGroups = [
       { name: "bookings", icon: Ticket },
       { name: "rooms", icon: BedDouble },
       { name: "waitlist", icon: Hourglass },
-      { name: "transfers", icon: ArrowLeftRight }
+      { name: "transfers", icon: ArrowLeftRight },
+      { name: "booking-import", icon: FileUp }
     ]
   },
   {

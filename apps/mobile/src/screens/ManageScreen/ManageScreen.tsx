@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { useListStaffChatSummariesQuery } from "../../api/chatApi";
 import { useGetEventsQuery } from "../../api/eventsApi";
+import { BankStatementsRow } from "../../components/bankStatements/BankStatementsRow";
 import { AccountingExportRow } from "../../components/reports/AccountingExportRow";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
@@ -40,6 +41,7 @@ export function ManageScreen() {
         }
       </QueryView>
       <ListGroup>
+        <BankStatementsRow />
         <ListRow
           icon={Landmark}
           title={t("payments:organiser.title")}
