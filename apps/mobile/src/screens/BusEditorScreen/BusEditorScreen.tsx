@@ -4,6 +4,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useGetEventQuery } from "../../api/eventsApi";
+import { BoardingLink } from "../../components/boarding/BoardingLink";
 import { Button } from "../../components/ui/Button";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { QueryFallback } from "../../components/ui/query/QueryFallback";
@@ -46,6 +47,7 @@ export function BusEditorScreen({ eventId }: { eventId: string }) {
         )
       }
     >
+      <BoardingLink eventId={eventId} />
       {event ? (
         <QueryView query={routesQuery}>
           {(routes) =>

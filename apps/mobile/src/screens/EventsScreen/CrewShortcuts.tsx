@@ -4,6 +4,7 @@ import Bus from "lucide-react-native/icons/bus";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import { useTranslation } from "react-i18next";
 
+import { BoardingLink } from "../../components/boarding/BoardingLink";
 import { ListGroup } from "../../components/ui/ListGroup";
 import { ListRow } from "../../components/ui/ListRow";
 import { useFormatters } from "../../i18n/useFormatters";
@@ -18,16 +19,22 @@ export function CrewShortcuts({ assignments }: { assignments: CrewAssignment[] }
   if (assignments.length === 0) return null;
 
   return (
-    <ListGroup>
-      {assignments.map(({ event, duty }) => (
-        <ListRow
-          key={`${event.id}:${duty}`}
-          icon={toolsByDuty[duty].icon}
-          title={t(`crew.${duty}.open`)}
-          subtitle={`${event.name} · ${formatDateRange(event.startDate, event.endDate)}`}
-          onPress={() => router.navigate(`/manage/events/${event.id}/${toolsByDuty[duty].route}`)}
-        />
-      ))}
-    </ListGroup>
+    <>
+      <ListGroup>
+        {assignments.map(({ event, duty }) => (
+          <ListRow
+            key={`${event.id}:${duty}`}
+            icon={toolsByDuty[duty].icon}
+            title={t(`crew.${duty}.open`)}
+            subtitle={`${event.name} · ${formatDateRange(event.startDate, event.endDate)}`}
+            onPress={() => router.navigate(`/manage/events/${event.id}/${toolsByDuty[duty].route}`)}
+          />
+        ))}
+      </ListGroup>
+      {assignments.map(
+        ({ event, duty }) =>
+          duty === "bus" && event.busEndsAt !== null && <BoardingLink key={event.id} eventId={event.id} />
+      )}
+    </>
   );
 }
