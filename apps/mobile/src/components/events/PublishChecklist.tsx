@@ -5,7 +5,7 @@ import Check from "lucide-react-native/icons/check";
 import CircleDashed from "lucide-react-native/icons/circle-dashed";
 import { useTranslation } from "react-i18next";
 
-import { useGetConfigQuery } from "../../api/configApi";
+import { usePaymentMethods } from "../../hooks/payments/usePaymentMethods";
 import { useNow } from "../../hooks/useNow";
 import { Badge } from "../ui/Badge";
 import { Banner } from "../ui/Banner";
@@ -15,9 +15,9 @@ import { Stack } from "../ui/Stack";
 
 export function PublishChecklist({ event }: { event: EventDetail }) {
   const { t } = useTranslation(["manage", "events"]);
-  const { data: config } = useGetConfigQuery();
+  const isCashOnly = usePaymentMethods().every((method) => method === "cash");
   const missingRequirements = listMissingRequirements(event);
-  const lacksPaymentMethod = config?.features.cardPayments === false && event.collaborators.length === 0;
+  const lacksPaymentMethod = isCashOnly && event.collaborators.length === 0;
   const lacksCapacity = event.roomOptions.length > 0 && missingRequirements.includes("roomOption");
   const hasStarted = event.startDate <= getLocalDate(useNow(), event.timeZone);
 
