@@ -19,7 +19,9 @@ export function ImportSummary({ preview: { rows, shortages }, roomOptions }: Imp
   const { formatMoney, formatNumber } = useFormatters();
   const countsByState = countBy(rows, (row) => row.state);
   const newRows = rows.filter((row) => row.state === "new");
-  if (countsByState.existing === rows.length) return <Banner tone="success" message={t("upToDate")} />;
+  const uncertainCount = rows.filter((row) => row.isUncertain).length;
+  if (countsByState.existing === rows.length && uncertainCount === 0)
+    return <Banner tone="success" message={t("upToDate")} />;
 
   return (
     <Stack>
@@ -31,6 +33,7 @@ export function ImportSummary({ preview: { rows, shortages }, roomOptions }: Imp
           message={t("shortage.message", counts)}
         />
       ))}
+      {uncertainCount > 0 && <Banner tone="accent" message={t("uncertain", { count: uncertainCount })} />}
       <Card gap="sm">
         {rowStates
           .filter((state) => countsByState[state] > 0)

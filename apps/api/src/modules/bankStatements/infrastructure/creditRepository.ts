@@ -1,17 +1,14 @@
 import type { CreditListQuery, CreditSummary } from "@rueda/shared/schemas/bankStatements";
 import { and, between, desc, eq, max, not, sql } from "drizzle-orm";
-import { chunk } from "es-toolkit";
 
 import { createNotFoundError } from "../../../appError.ts";
 import { countWhere } from "../../../database/aggregates.ts";
+import { splitIntoBatches } from "../../../database/batches.ts";
 import type { Executor, Transaction } from "../../../database/connection.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
 import { getSingleRow } from "../../../database/rows.ts";
 import type { Period } from "../domain/movement.ts";
 import { bankCredits, type CreditRow } from "./tables.ts";
-
-/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 500;
 
 // Derived, because a payment is voided in a lower tier. The credit then waits again.
 const isWaiting = sql`(
@@ -30,7 +27,7 @@ export async function insertCredits(
   transaction: Transaction,
   rows: (typeof bankCredits.$inferInsert)[]
 ): Promise<void> {
-  for (const batch of chunk(rows, INSERT_BATCH_SIZE)) await transaction.insert(bankCredits).values(batch);
+  for (const batch of splitIntoBatches(rows)) await transaction.insert(bankCredits).values(batch);
 }
 
 /** Lock a credit before its bookings. */

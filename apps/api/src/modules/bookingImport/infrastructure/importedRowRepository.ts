@@ -1,15 +1,12 @@
 import { and, desc, eq, isNotNull, ne, or, sql } from "drizzle-orm";
-import { chunk } from "es-toolkit";
 
+import { splitIntoBatches } from "../../../database/batches.ts";
 import type { Executor, Transaction } from "../../../database/connection.ts";
 import { deliveryEmailColumn, users } from "../../accounts/index.ts";
 import { bookings, formatBookingReference, isActiveBooking } from "../../bookings/index.ts";
 import type { KnownBooking } from "../domain/findKnownBookings.ts";
 import { buildRowIdentity } from "../domain/rowIdentity.ts";
 import { importedRows } from "./tables.ts";
-
-/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 500;
 
 /** Serialises the event's imports, so that each sees the rows of those before it. It delays no other request. */
 export async function lockEventImports(transaction: Transaction, eventId: string): Promise<void> {
@@ -21,7 +18,7 @@ export async function insertImportedRows(
   transaction: Transaction,
   rows: (typeof importedRows.$inferInsert)[]
 ): Promise<void> {
-  for (const batch of chunk(rows, INSERT_BATCH_SIZE)) {
+  for (const batch of splitIntoBatches(rows)) {
     await transaction.insert(importedRows).values(batch).onConflictDoNothing();
   }
 }
