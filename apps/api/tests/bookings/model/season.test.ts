@@ -10,19 +10,36 @@ import {
   createEventFixture,
   createUser,
   database,
+  fakes,
   requireData,
   runConcurrently,
   staff
 } from "../../support/harness.ts";
-import * as commands from "./seasonCommands.ts";
-import { ModelBooking, SeasonModel, SHIRT_STOCK } from "./seasonModel.ts";
+import { createCode, createSeatRoute } from "../salesFixtures.ts";
+import * as bookingCommands from "./bookingCommands.ts";
+import * as seasonCommands from "./seasonCommands.ts";
+import {
+  CODE_PERCENT,
+  MAX_CODE_USES,
+  MIN_FIRST_PAYMENT_CENTS,
+  ModelBooking,
+  SeasonModel,
+  SEAT_CENTS,
+  SEAT_COUNT,
+  SHIRT_CENTS,
+  SHIRT_STOCK
+} from "./seasonModel.ts";
 import { seenOutcomes } from "./staleViews.ts";
+
+const commands = { ...bookingCommands, ...seasonCommands };
 
 const STEP_COUNT = 200;
 const USER_COUNT = 8;
 const COMPARED_FIELDS = [
   "userId",
+  "isAttendeeRegistered",
   "status",
+  "codeDiscountCents",
   "discountCents",
   "totalCents",
   "paidCents",
@@ -41,13 +58,14 @@ const stepArbitrary = fc.record({
   ...paymentArbitraries,
   commandName: fc.constantFrom(
     "createBooking",
-    "createBooking",
+    "cancelBooking",
     "payInCash",
     "addShirts",
     ...Object.keys(commands)
   ),
   clientIndex: fc.nat(1),
   reloadsView: fc.boolean(),
+  hasCode: fc.boolean(),
   userIndex: fc.nat(USER_COUNT - 1),
   roomOptionIndex: fc.nat(1),
   bookingOffset: fc.integer({ min: 1, max: 3 }),
@@ -65,23 +83,42 @@ async function assertMatchesModel(modelBooking, stepLabel) {
 /** Mostly a booking to which the step's command applies; every fourth step takes any. */
 function chooseBooking(model, { commandName, bookingOffset }, stepIndex) {
   if (stepIndex % 4 === 0) return model.bookings.at(-bookingOffset);
+  if (commandName === "claimBooking")
+    return model.activeBookings.find((booking) => !booking.isAttendeeRegistered);
   const isRefund = commandName === "recordRefund" || commandName === "retainAmount";
   const refundableBooking = isRefund && model.bookings.find((booking) => booking.refundDueCents > 0);
   return refundableBooking || model.activeBookings.at(-bookingOffset);
 }
 
+async function createSeasonFixture() {
+  const sizeStocks = [
+    { size: "M", stock: SHIRT_STOCK },
+    { size: "L", stock: 50 }
+  ];
+  const fixture = await createEventFixture({
+    startDate: "2029-06-01",
+    minFirstPaymentCents: MIN_FIRST_PAYMENT_CENTS,
+    extras: [{ name: "T-shirt", priceCents: SHIRT_CENTS, sizes: ["M", "L"], stock: 0, sizeStocks }],
+    roomOptions: [
+      { type: "shared_double", priceCents: 30_000, capacity: 3 },
+      {
+        type: "pass",
+        priceCents: 9_999,
+        priceSteps: [{ startDate: "2027-02-15", priceCents: 12_345 }],
+        capacity: 5
+      }
+    ]
+  });
+  await createCode(fixture.event, { percent: CODE_PERCENT, maxUses: MAX_CODE_USES });
+  const { stops } = await createSeatRoute(fixture.event, { seatCount: SEAT_COUNT, priceCents: SEAT_CENTS });
+  return { ...fixture, stop: stops[0] };
+}
+
 for (const seed of [1, 2]) {
   test(`matches the model and passes the audit after each of ${STEP_COUNT} random steps, seed ${seed}`, async () => {
-    const { event, extra, collaborator } = await createEventFixture({
-      startDate: "2029-06-01",
-      stock: SHIRT_STOCK,
-      roomOptions: [
-        { type: "single", priceCents: 30_000, capacity: 2 },
-        { type: "pass", priceCents: 9_999, capacity: 4 }
-      ]
-    });
+    const { event, extra, collaborator, stop } = await createSeasonFixture();
     const users = await runConcurrently(USER_COUNT, () => createUser());
-    const model = new SeasonModel(event);
+    const model = new SeasonModel(event, fakes.clock);
 
     const steps = await fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT });
 
@@ -97,6 +134,7 @@ for (const seed of [1, 2]) {
         booking,
         extra,
         collaborator,
+        stop,
         user: users[step.userIndex],
         roomOption: event.roomOptions[step.roomOptionIndex]
       });
@@ -111,6 +149,8 @@ for (const seed of [1, 2]) {
 test("reaches every command's success and the stale-view conflicts in those steps", () => {
   const expectedOutcomes = [
     ...without(Object.keys(commands), "expireBookings").map((commandName) => `${commandName} accepted`),
+    "addSeat BUS_FULL",
+    "bookWithCompanion DISCOUNT_CODE_EXHAUSTED",
     "payByCard BALANCE_CHANGED",
     "payInCash BALANCE_CHANGED",
     "addShirts PRICE_CHANGED",
@@ -132,9 +172,11 @@ test("keeps paidCents equal to the succeeded sum after any sequence of payments"
   const property = fc.asyncProperty(fc.array(paymentStep, { minLength: 1, maxLength: 8 }), async (steps) => {
     const {
       attendee,
+      roomOption,
       booking: { id }
     } = await createBookingFixture({ eventFixture, instalmentCount: 3 });
-    const booking = new ModelBooking(id, attendee, eventFixture.roomOption);
+    const roomPrices = { [roomOption.id]: roomOption.priceCents };
+    const booking = new ModelBooking({ id, owner: attendee, roomOption, roomPrices, minimumCents: 100 });
     for (const step of steps) await commands[step.commandName]({ ...eventFixture, ...step, booking });
 
     const payments = await requireData(staff.get(`/bookings/${id}/payments`));

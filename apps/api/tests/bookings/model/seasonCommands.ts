@@ -2,15 +2,10 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 
-import { addDaysToDate, addMonthsToDate, getLocalDate } from "@rueda/shared/rules/eventTime";
+import { addDaysToDate } from "@rueda/shared/rules/eventTime";
 
-import { advanceClock, fakes, requireData, runJob, staff } from "../../support/harness.ts";
-import { ModelBooking } from "./seasonModel.ts";
+import { advanceClock, requireData, runJob, staff } from "../../support/harness.ts";
 import { assertOutcome, loadView } from "./staleViews.ts";
-
-function getToday({ event }) {
-  return getLocalDate(fakes.clock.now(), event.timeZone);
-}
 
 /** Half of the amounts are the whole of the balance that the client sees, so that balances do reach 0. */
 async function chooseAmount(step, balanceName) {
@@ -20,25 +15,14 @@ async function chooseAmount(step, balanceName) {
   return { amountCents, expectedCents, isAllowed };
 }
 
-export async function createBooking(step) {
-  const { model, user, roomOption, count } = step;
-  const fitsPlan = addMonthsToDate(getToday(model), count - 1) <= model.event.lastDueDate;
-  const response = user.createBooking({ roomOptionId: roomOption.id, instalmentCount: fitsPlan ? count : 1 });
-  const data = await assertOutcome(
-    step,
-    !model.hasActiveBooking(user) && model.hasFreeBed(roomOption),
-    response
-  );
-  if (!data) return;
-
-  const booking = new ModelBooking(data.id, user, roomOption);
-  model.bookings.push(booking);
-  for (const clientIndex of [0, 1]) await loadView({ booking, clientIndex });
+async function choosePaymentAmount(step) {
+  const choice = await chooseAmount(step, "outstandingCents");
+  return { ...choice, isAllowed: choice.isAllowed && choice.amountCents >= step.booking.minPaymentCents };
 }
 
 export async function payByCard(step) {
   const { booking, outcome } = step;
-  const { amountCents, expectedCents, isAllowed } = await chooseAmount(step, "outstandingCents");
+  const { amountCents, expectedCents, isAllowed } = await choosePaymentAmount(step);
   const response = booking.owner.createCardPayment(booking.id, {
     amountCents,
     expectedOutstandingCents: expectedCents
@@ -53,9 +37,28 @@ export async function payByCard(step) {
 
 export async function payInCash(step) {
   const { booking, collaborator } = step;
-  const { amountCents, expectedCents, isAllowed } = await chooseAmount(step, "outstandingCents");
+  const { amountCents, expectedCents, isAllowed } = await choosePaymentAmount(step);
   const response = collaborator.createCashPayment(booking.id, {
     amountCents,
+    expectedOutstandingCents: expectedCents
+  });
+  const payment = await assertOutcome(step, isAllowed, response);
+  if (payment) booking.payments.push(payment);
+}
+
+/** Sends a fifth of the other commands' amounts, which is below the minimum first payment. */
+export async function payByTransfer(step) {
+  const { model, booking } = step;
+  const cents = 100 + Math.floor(step.cents / 5);
+  const { amountCents, expectedCents, isAllowed } = await chooseAmount(
+    { ...step, cents },
+    "outstandingCents"
+  );
+  const response = staff.post(`/bookings/${booking.id}/bank-payments`, {
+    id: randomUUID(),
+    amountCents,
+    method: "bank_transfer",
+    receivedDate: model.today,
     expectedOutstandingCents: expectedCents
   });
   const payment = await assertOutcome(step, isAllowed, response);
@@ -67,7 +70,7 @@ export async function voidLastPayment(step) {
   const payment = payments.at(-1);
   if (!payment) return;
   const response = staff.post(`/payments/${payment.id}/void`, { note: "Wrong entry" });
-  const isAllowed = payment.method === "cash" && payment.amountCents <= step.booking.netPaidCents;
+  const isAllowed = payment.method !== "card" && payment.amountCents <= step.booking.netPaidCents;
   if (await assertOutcome(step, isAllowed, response)) payments.pop();
 }
 
@@ -93,27 +96,28 @@ async function changeBooking(step, { body, modelChanges, isUnchanged, isPossible
   const view = await loadView(step);
   const isAllowed = !booking.closedStatus && (isUnchanged || (view.isCurrentVersion && isPossible));
   const response = staff.patch(`/bookings/${booking.id}`, { ...body, expectedVersion: view.version });
-  if ((await assertOutcome(step, isAllowed, response)) && !isUnchanged) {
-    Object.assign(booking, modelChanges, { revision: booking.revision + 1 });
-  }
+  if ((await assertOutcome(step, isAllowed, response)) && !isUnchanged) booking.applyChange(modelChanges);
 }
 
 export function changeRoomOption(step) {
   const { model, booking, roomOption } = step;
   return changeBooking(step, {
     body: { roomOptionId: roomOption.id },
-    modelChanges: { roomOption },
+    modelChanges: {
+      roomOption,
+      roomPrices: { [roomOption.id]: model.getCurrentPrice(roomOption), ...booking.roomPrices }
+    },
     isUnchanged: roomOption === booking.roomOption,
-    isPossible: model.hasFreeBed(roomOption)
+    isPossible: model.countFreeBeds(roomOption) > 0
   });
 }
 
 export function setDiscount(step) {
   const { booking, cents } = step;
-  const roomDiscountCents = Math.min(cents, booking.roomOption.priceCents);
+  const roomDiscountCents = Math.min(cents, booking.netRoomCents);
   return changeBooking(step, {
     body: { discountCents: cents, note: "Volunteer" },
-    modelChanges: { roomDiscountCents, shirtDiscountCents: cents - roomDiscountCents },
+    modelChanges: { roomDiscountCents, extrasDiscountCents: cents - roomDiscountCents },
     isUnchanged: cents === booking.discountCents,
     isPossible: cents <= booking.subtotalCents
   });
@@ -126,6 +130,26 @@ export function removeShirts(step) {
     isUnchanged: step.booking.shirtCount === 0,
     isPossible: true
   });
+}
+
+export function removeSeat(step) {
+  return changeBooking(step, {
+    body: { busStopIds: [] },
+    modelChanges: { hasSeat: false },
+    isUnchanged: !step.booking.hasSeat,
+    isPossible: true
+  });
+}
+
+export async function addSeat(step) {
+  const { model, booking, stop } = step;
+  const response = booking.owner.post(`/bookings/${booking.id}/bus-seats`, {
+    id: randomUUID(),
+    stopId: stop.id
+  });
+  const isAllowed = !booking.closedStatus && (booking.hasSeat || model.hasFreeSeat);
+  if ((await assertOutcome(step, isAllowed, response)) && !booking.hasSeat)
+    booking.applyChange({ hasSeat: true });
 }
 
 export async function addShirts(step) {
@@ -142,8 +166,7 @@ export async function addShirts(step) {
     count <= model.remainingShirtCount &&
     expectedTotalCents === getNewTotal(booking);
   if (!(await assertOutcome(step, isAllowed, response))) return;
-  booking.shirtCount += count;
-  booking.revision += 1;
+  booking.applyChange({ shirtCount: booking.shirtCount + count });
 }
 
 export async function postponeLastInstalment(step) {
@@ -165,7 +188,7 @@ export async function postponeLastInstalment(step) {
 export async function moveEvent(step) {
   const { model, count, cents } = step;
   const startDate = addDaysToDate("2029-01-01", cents % 300);
-  const lastDueDate = addDaysToDate(getToday(model), count * 30);
+  const lastDueDate = addDaysToDate(model.today, count * 30);
   const dates = { startDate, endDate: addDaysToDate(startDate, 2), lastDueDate };
   await assertOutcome(step, true, staff.patch(`/events/${model.event.id}`, dates));
   const isEarlier = lastDueDate < model.event.lastDueDate;
@@ -183,6 +206,7 @@ export async function moveEvent(step) {
 
 export async function transferBooking(step) {
   const { model, booking, user } = step;
+  if (!booking.isAttendeeRegistered) return;
   const response = booking.owner.post(`/bookings/${booking.id}/transfers`, {
     id: randomUUID(),
     email: user.user.email
@@ -197,7 +221,7 @@ export async function transferBooking(step) {
   const setState = (client, state) => client.patch(`/transfers/${transfer.id}`, { state });
   await requireData(setState(user, "accepted"));
   if (await assertOutcome(step, booking.refundDueCents === 0, setState(staff, "approved"))) {
-    Object.assign(booking, { owner: user, revision: booking.revision + 1 });
+    Object.assign(booking, { owner: user, userId: user.id, revision: booking.revision + 1 });
   } else {
     await requireData(setState(staff, "rejected"));
   }
@@ -216,8 +240,8 @@ export async function expireBookings({ model }) {
   advanceClock({ days: 8 });
   await runJob("expire-bookings");
   for (const booking of model.bookings) {
-    if (booking.status !== "pending") continue;
+    if (booking.status !== "pending" || booking.netPaidCents > 0 || !booking.canExpire) continue;
     const { instalments } = await booking.owner.getBooking(booking.id);
-    if (instalments[0].dueDate < getToday(model)) booking.closedStatus = "expired";
+    if (instalments[0].dueDate < model.today) booking.closedStatus = "expired";
   }
 }

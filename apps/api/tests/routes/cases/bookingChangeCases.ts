@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 
+import { createSeatRoute } from "../../bookings/salesFixtures.ts";
 import { requireData } from "../../support/harness.ts";
-import { ownerOnly, signedInUsers, staffOnly } from "../support/actors.ts";
+import { ownerAndStaff, ownerOnly, signedInUsers, staffOnly } from "../support/actors.ts";
 import { targetBooking, targetEvent, targetRecord } from "../support/requests.ts";
 import { createRoomOption } from "./eventCases.ts";
 
@@ -13,6 +14,11 @@ const selectExtras = ({ extra }) => [{ extraId: extra.id, size: "M", qty: 1 }];
 async function buildChangeBody(scenario) {
   const roomOption = await createRoomOption(scenario);
   return { roomOptionId: roomOption.id, extras: selectExtras(scenario), discountCents: 500, note: "Teacher" };
+}
+
+async function buildSeatBody({ event }) {
+  const { stops } = await createSeatRoute(event);
+  return { id: randomUUID(), stopId: stops[0].id };
 }
 
 function buildTransferBody(scenario) {
@@ -35,6 +41,7 @@ export const bookingChangeCases = {
     allowed: ownerOnly,
     buildRequest: targetBooking((scenario) => ({ id: randomUUID(), extras: selectExtras(scenario) }))
   },
+  "POST /bookings/:id/bus-seats": { allowed: ownerAndStaff, buildRequest: targetBooking(buildSeatBody) },
   "PATCH /bookings/:id/instalments/:index": {
     allowed: staffOnly,
     buildRequest: ({ booking, event }) => ({
@@ -43,7 +50,7 @@ export const bookingChangeCases = {
     })
   },
   "PUT /bookings/:id/collaborator": {
-    allowed: [...ownerOnly, ...staffOnly],
+    allowed: ownerAndStaff,
     buildRequest: targetBooking(({ collaborator }) => ({ collaboratorId: collaborator.id }))
   },
   "POST /events/:id/bookings/release": {

@@ -5,7 +5,7 @@ import type { BookingRow } from "../../bookings/index.ts";
 import { requireEvent, requireOpenEvent } from "../../events/index.ts";
 import { requireOngoingEvent } from "../domain/requireSalesAccess.ts";
 
-/** The user who controls a booking can add items to it for as long as they could have made it. */
+/** `user` controls `booking`. A dancer adds items while sales are open; staff and collaborators, until the end. */
 export async function requireOpenAdditions(
   executor: Executor,
   booking: BookingRow,
@@ -13,7 +13,7 @@ export async function requireOpenAdditions(
   now: Date
 ): Promise<void> {
   const event = await requireEvent(executor, booking.eventId);
-  const isOrganiser = user.role === "staff" || booking.origin !== "companion";
-  if (user.id !== booking.userId && isOrganiser) requireOngoingEvent(event, now);
+  const isCollaboratorSale = !booking.isAttendeeRegistered && booking.origin !== "companion";
+  if (user.role === "staff" || isCollaboratorSale) requireOngoingEvent(event, now);
   else requireOpenEvent(event, now);
 }
