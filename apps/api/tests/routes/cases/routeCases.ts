@@ -9,6 +9,8 @@ import { chatCases } from "./chatCases.ts";
 import { checkInCases } from "./checkInCases.ts";
 import { collaboratorDancerCases } from "./collaboratorDancerCases.ts";
 import { doorSaleCases } from "./doorSaleCases.ts";
+import { companionCases } from "./companionCases.ts";
+import { discountCodeCases } from "./discountCodeCases.ts";
 import { eventCases } from "./eventCases.ts";
 import { importCases } from "./importCases.ts";
 import { mapCases } from "./mapCases.ts";
@@ -35,6 +37,8 @@ export const routeCases = {
   ...checkInCases,
   ...collaboratorDancerCases,
   ...doorSaleCases,
+  ...companionCases,
+  ...discountCodeCases,
   ...eventCases,
   ...importCases,
   ...mapCases,
