@@ -12,6 +12,8 @@ import type { App } from "./routing.ts";
 
 /** Long enough to receive the largest photo over a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 120_000;
+/** Closes a connection without traffic, such as a download whose client has stopped reading. */
+const CONNECTION_IDLE_TIMEOUT_MS = 120_000;
 
 /** Many clients send `Content-Type: application/json` with every request, even one without a body. */
 function acceptEmptyJsonBody(app: App): void {
@@ -40,6 +42,7 @@ export async function createHttpServer({ logger, settings }: Dependencies): Prom
     loggerInstance,
     logController: new RequestLogController(),
     bodyLimit: MAX_JSON_BODY_BYTES,
+    connectionTimeout: CONNECTION_IDLE_TIMEOUT_MS,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustedProxies,
     return503OnClosing: false,

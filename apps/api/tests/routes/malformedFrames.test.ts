@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { errorStatuses } from "@rueda/shared/errors";
+import * as changeSchemas from "@rueda/shared/schemas/changes";
 import * as chatSchemas from "@rueda/shared/schemas/chat";
 import * as realtimeSchemas from "@rueda/shared/schemas/realtime";
 import { without } from "es-toolkit";
@@ -12,7 +13,7 @@ import { exchangeFrame } from "./support/exchangeFrame.ts";
 import { checkMutations, listSchemaFields } from "./support/mutations.ts";
 import { recordWrites } from "./support/writeLog.ts";
 
-const schemas = { ...realtimeSchemas, ...chatSchemas };
+const schemas = { ...realtimeSchemas, ...changeSchemas, ...chatSchemas };
 
 for (const [name, { buildFrame }] of Object.entries(frameCases)) {
   test(`${name} answers malformed fields without a server error and stores nothing that it refuses`, async () => {

@@ -18,9 +18,6 @@ import { createPhotoStream } from "../infrastructure/createPhotoStream.ts";
 import { findPhoto } from "../infrastructure/photoRepository.ts";
 import { UploadBudget } from "./UploadBudget.ts";
 
-/** Closes a download whose client has stopped reading. */
-const DOWNLOAD_IDLE_TIMEOUT_MS = 60_000;
-
 /** Decides whether `user` may see another user's private photo. */
 type PhotoAuthorizer = (executor: Executor, user: User, photoId: string) => Promise<boolean>;
 
@@ -62,7 +59,6 @@ export function registerPhotoRoutes(
       }
       const { size } = request.query;
       const byteCount = photo.byteCounts[size];
-      reply.raw.setTimeout(DOWNLOAD_IDLE_TIMEOUT_MS);
       return reply
         .type("image/jpeg")
         .header("content-length", byteCount)
