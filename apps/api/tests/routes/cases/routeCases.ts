@@ -4,6 +4,7 @@ import { attendeeCases } from "./attendeeCases.ts";
 import { boardingCases } from "./boardingCases.ts";
 import { bookingCases } from "./bookingCases.ts";
 import { bookingChangeCases } from "./bookingChangeCases.ts";
+import { bookingLinkCases } from "./bookingLinkCases.ts";
 import { changeCases } from "./changeCases.ts";
 import { chatCases } from "./chatCases.ts";
 import { checkInCases } from "./checkInCases.ts";
@@ -32,6 +33,7 @@ export const routeCases = {
   ...boardingCases,
   ...bookingCases,
   ...bookingChangeCases,
+  ...bookingLinkCases,
   ...changeCases,
   ...chatCases,
   ...checkInCases,
