@@ -1,5 +1,4 @@
 import type { Booking } from "@rueda/shared/schemas/bookings";
-import FileCheck from "lucide-react-native/icons/file-check";
 import { useTranslation } from "react-i18next";
 
 import { useSheet } from "../../hooks/sheets/useSheet";
@@ -24,7 +23,7 @@ export function AcceptedConditionsRow({ booking }: { booking: Booking }) {
   return (
     <>
       <ListGroup>
-        <ListRow icon={FileCheck} tone="neutral" title={title} subtitle={subtitle} onPress={openSheet} />
+        <ListRow title={title} subtitle={subtitle} onPress={openSheet} />
       </ListGroup>
       <BottomSheet title={title} subtitle={subtitle} {...sheetProps}>
         <LinkedText text={acceptedConditions} />

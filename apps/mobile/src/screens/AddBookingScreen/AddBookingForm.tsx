@@ -8,6 +8,7 @@ import { InstalmentPlanSection } from "../../components/bookingForm/InstalmentPl
 import { ItemSections } from "../../components/bookingForm/ItemSections";
 import { getRemainingOffer } from "../../components/bookingForm/personalChoices";
 import { BusStopPicker } from "../../components/bookings/BusStopPicker";
+import { AdvancedSection } from "../../components/forms/AdvancedSection";
 import { TextField } from "../../components/forms/TextField";
 import { useDiscardGuard } from "../../components/forms/useDiscardGuard";
 import { Button } from "../../components/ui/Button";
@@ -27,6 +28,7 @@ import { useFormatters } from "../../i18n/useFormatters";
 import { addBookingSchema, getDefaultValues, type AddBookingValues } from "./addBookingSchema";
 import { AttendeeFields } from "./AttendeeFields";
 import { CashFailureScreen } from "./CashFailureScreen";
+import { MethodFields } from "./MethodFields";
 import { PaymentFields } from "./PaymentFields";
 import { useAssistedBooking } from "./useAssistedBooking";
 
@@ -130,6 +132,9 @@ export function AddBookingForm({ event }: { event: EventDetail }) {
           multiline
         />
       )}
+      <AdvancedSection summary={t("form.method")}>
+        <MethodFields control={control} collaborators={event.collaborators} />
+      </AdvancedSection>
       {discardSheet}
     </Screen>
   );

@@ -24,7 +24,7 @@ export function BookingOrigin({ booking: { origin, bookedBy } }: { booking: Book
         icon={UserPlus}
         tone="neutral"
         title={booker ? t("origin.bookedBy", { name: booker.name }) : t(`origin.${origin}`)}
-        subtitle={booker && `${t(`origin.${origin}`)} · ${formatPhoneNumber(booker.phone)}`}
+        subtitle={booker && `${t(`origin.${origin}`)}\n${formatPhoneNumber(booker.phone)}`}
         hasChevron={false}
         onPress={booker && (() => links.openUrl(`tel:${booker.phone}`).catch(showError))}
       />

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { useGetEventQuery } from "../../api/eventsApi";
 import { useSearchBookingsInfiniteQuery, type BookingFilters } from "../../api/staffBookingsApi";
+import { AddBookingButton } from "../../components/bookings/AddBookingButton";
 import { Button } from "../../components/ui/Button";
 import { QueryList } from "../../components/ui/query/QueryList";
 import { Screen } from "../../components/ui/Screen";
@@ -38,7 +39,12 @@ export function BookingListScreen({ eventId, initialFilters }: BookingListScreen
   }
 
   return (
-    <Screen title={t("tools.bookings")} subtitle={event?.name} isScrollable={false}>
+    <Screen
+      title={t("tools.bookings")}
+      subtitle={event?.name}
+      actions={event && <AddBookingButton event={event} />}
+      isScrollable={false}
+    >
       <QueryList
         query={bookingsQuery}
         header={
