@@ -35,6 +35,7 @@ import { registerCollaboratorDancerRoutes } from "./modules/collaboratorDancers/
 import { registerDataExportRoutes } from "./modules/dataExport/index.ts";
 import { registerDiscountCodeRoutes } from "./modules/discountCodes/index.ts";
 import { registerDoorSaleRoutes } from "./modules/doorSales/index.ts";
+import { registerAppLinkRoutes, registerEventPageRoutes } from "./modules/eventPages/index.ts";
 import { registerCrewRoutes, registerEventRoutes, registerInventoryRoutes } from "./modules/events/index.ts";
 import {
   registerEventWorkflowRoutes,
@@ -110,6 +111,8 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerAccountDeletionRoutes(app, dependencies);
   registerDataExportRoutes(app, dependencies);
   registerDeletionPageRoutes(app, dependencies);
+  registerEventPageRoutes(app, dependencies);
+  registerAppLinkRoutes(app, dependencies);
   registerPageAssetRoutes(app);
   registerBookingImportRoutes(app, dependencies);
   registerBankStatementRoutes(app, dependencies);

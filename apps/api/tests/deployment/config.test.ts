@@ -34,6 +34,8 @@ for (const [name, value] of [
   ["DATABASE_URL", "database.test:5432"],
   ["SMTP_URL", "mail.rueda.test"],
   ["PORT", "70000"],
+  ["IOS_APP_ID", "es.sabordelsur.rueda"],
+  ["ANDROID_CERTIFICATE_FINGERPRINTS", "AB:CD:EF"],
   ["TRUSTED_PROXIES", "true"],
   ["TRUSTED_PROXIES", "0.0.0.0/0"],
   ["ACCOUNT_REQUESTS_PER_MINUTE", "many"]
@@ -49,6 +51,7 @@ for (const [name, value] of [
 for (const [presentName, value, missingName] of [
   ["HYPERSWITCH_URL", "https://pay.rueda.test", "HYPERSWITCH_WEBHOOK_SECRET"],
   ["GORUSH_URL", "http://push.rueda.test", "GORUSH_IOS_BUNDLE_ID"],
+  ["ANDROID_APP_ID", "app.rueda.mobile", "ANDROID_CERTIFICATE_FINGERPRINTS"],
   ["SMTP_FROM", "hola@rueda.test", "SMTP_URL"],
   ["LIBRETRANSLATE_API_KEY", "0f3a9c71be", "LIBRETRANSLATE_URL"]
 ]) {

@@ -14,6 +14,7 @@ import { companionCases } from "./companionCases.ts";
 import { discountCodeCases } from "./discountCodeCases.ts";
 import { eventCases } from "./eventCases.ts";
 import { importCases } from "./importCases.ts";
+import { eventPageCases } from "./eventPageCases.ts";
 import { mapCases } from "./mapCases.ts";
 import { paymentCases } from "./paymentCases.ts";
 import { programmeCases } from "./programmeCases.ts";
@@ -43,6 +44,7 @@ export const routeCases = {
   ...discountCodeCases,
   ...eventCases,
   ...importCases,
+  ...eventPageCases,
   ...mapCases,
   ...paymentCases,
   ...programmeCases,

@@ -1,0 +1,2 @@
+export { registerAppLinkRoutes } from "./http/appLinkRoutes.ts";
+export { registerEventPageRoutes } from "./http/eventPageRoutes.ts";
