@@ -1,4 +1,5 @@
 import { seedBankPayments, seedOrganiserSettings } from "./seedBankPayments.ts";
+import { seedAdvancedEvent } from "./seedAdvancedEvent.ts";
 import { seedRooms, seedTransfers, seedWaitlist } from "./seedBookingChanges.ts";
 import { seedBookings } from "./seedBookings.ts";
 import { seedBus } from "./seedBus.ts";
@@ -27,6 +28,7 @@ export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
   seedProgramme,
   seedCashHandovers,
   seedDraftEvent,
+  seedAdvancedEvent,
   seedAnnouncements,
   seedReminders,
   seedImports,
