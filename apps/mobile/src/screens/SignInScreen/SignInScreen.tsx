@@ -1,6 +1,5 @@
 import { loginRequestSchema } from "@rueda/shared/schemas/accounts";
 import { useRouter } from "expo-router";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { useTranslation } from "react-i18next";
 
 import { useSignInMutation } from "../../api/authApi";
@@ -50,7 +49,6 @@ export function SignInScreen() {
           <Button
             variant="ghost"
             isCompact
-            icon={CalendarDays}
             label={t("events:browse.open")}
             onPress={() => router.navigate("/browse")}
           />
