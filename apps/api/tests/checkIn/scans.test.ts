@@ -233,7 +233,7 @@ test("refuses to undo the check-in of another event's booking", async () => {
 });
 
 test("lists a guest with the hash of qrToken, never the token", async () => {
-  const { event, booking } = await createGuestFixture();
+  const { event, booking, attendee } = await createGuestFixture();
 
   const { data } = await staff.get(`/events/${event.id}/guests`);
 
@@ -243,9 +243,13 @@ test("lists a guest with the hash of qrToken, never the token", async () => {
       tokenHash: hashQrToken(booking.qrToken),
       reference: booking.reference,
       name: "Ana García",
+      phone: attendee.user.phone,
       status: "confirmed",
       roomType: "single",
+      roomOptionName: null,
+      roomNumber: null,
       extras: [],
+      handovers: [],
       outstandingCents: 20_000,
       checkedInAt: null
     }

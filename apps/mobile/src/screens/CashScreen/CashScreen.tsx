@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useGetEventsQuery } from "../../api/eventsApi";
-import { AddBookingButton } from "../../components/collaboratorDancers/AddBookingButton";
+import { AddBookingButton } from "../../components/bookings/AddBookingButton";
 import { ChipRow } from "../../components/ui/ChipRow";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { QueryView } from "../../components/ui/query/QueryView";
@@ -36,7 +36,7 @@ export function CashScreen() {
       variant="tab"
       title={t("cash.title")}
       subtitle={events.length === 1 ? event.name : undefined}
-      actions={<AddBookingButton eventId={event.id} />}
+      actions={<AddBookingButton event={event} />}
       isScrollable={false}
     >
       <BalanceList event={event}>

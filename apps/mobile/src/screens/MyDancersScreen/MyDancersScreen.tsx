@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next";
 
 import { useListMyDancersQuery } from "../../api/collaboratorDancersApi";
 import { useGetEventQuery } from "../../api/eventsApi";
-import { AddBookingButton } from "../../components/collaboratorDancers/AddBookingButton";
+import { AddBookingButton } from "../../components/bookings/AddBookingButton";
 import { CashPaymentSheet } from "../../components/payments/CashPaymentSheet";
 import { ActionSheet } from "../../components/sheets/ActionSheet";
 import { Button } from "../../components/ui/Button";
@@ -41,7 +41,7 @@ export function MyDancersScreen({ eventId }: { eventId: string }) {
       title={t("title")}
       subtitle={event?.name}
       isScrollable={false}
-      actions={<AddBookingButton eventId={eventId} />}
+      actions={event && <AddBookingButton event={event} />}
       footer={
         hasBalances && (
           <Button
