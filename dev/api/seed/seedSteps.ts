@@ -6,6 +6,7 @@ import { seedBus } from "./seedBus.ts";
 import { seedChats } from "./seedChats.ts";
 import { seedConnections } from "./seedConnections.ts";
 import type { SeedContext } from "./seedContext.ts";
+import { seedDoorAndBoarding } from "./seedDoorAndBoarding.ts";
 import { seedEntry } from "./seedEntry.ts";
 import { seedImports } from "./seedImports.ts";
 import { seedLocations } from "./seedLocations.ts";
@@ -34,5 +35,6 @@ export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
   seedImports,
   seedVenue,
   seedBus,
+  seedDoorAndBoarding,
   seedLocations
 ];
