@@ -2,14 +2,11 @@ import { randomUUID } from "node:crypto";
 
 import type { AttendeeDetails } from "@rueda/shared/schemas/accounts";
 import { and, eq } from "drizzle-orm";
-import { chunk } from "es-toolkit";
 
+import { splitIntoBatches } from "../../../database/batches.ts";
 import type { Transaction } from "../../../database/connection.ts";
 import { buildSearchVector } from "../../../database/nameSearch.ts";
 import { users } from "./tables.ts";
-
-/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 500;
 
 export type NewUnregisteredUser = AttendeeDetails & Required<Pick<AttendeeDetails, "language">>;
 
@@ -30,7 +27,7 @@ export async function insertUnregisteredUsers(
     city: city || null,
     language
   }));
-  for (const batch of chunk(rows, INSERT_BATCH_SIZE)) await transaction.insert(users).values(batch);
+  for (const batch of splitIntoBatches(rows)) await transaction.insert(users).values(batch);
   return rows.map((row) => row.id);
 }
 

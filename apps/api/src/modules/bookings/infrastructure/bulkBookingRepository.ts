@@ -1,11 +1,8 @@
 import { inArray, sql } from "drizzle-orm";
-import { chunk } from "es-toolkit";
 
+import { splitIntoBatches } from "../../../database/batches.ts";
 import type { Transaction } from "../../../database/connection.ts";
 import { bookingHistory, bookings, instalments, type BookingRow, type InstalmentRow } from "./tables.ts";
-
-/** Keeps an insert below PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 500;
 
 /** Locks in id order, which prevents deadlocks. */
 export function lockBookings(transaction: Transaction, bookingIds: string[]): Promise<BookingRow[]> {
@@ -23,7 +20,7 @@ export async function recordBookingHistories(
   now: Date
 ): Promise<void> {
   const rows = entries.map((entry) => ({ ...entry, createdAt: now.toISOString() }));
-  for (const batch of chunk(rows, INSERT_BATCH_SIZE)) await transaction.insert(bookingHistory).values(batch);
+  for (const batch of splitIntoBatches(rows)) await transaction.insert(bookingHistory).values(batch);
 }
 
 type CreditedBalance = Pick<

@@ -3,9 +3,10 @@ import type { BusSeat } from "@rueda/shared/schemas/busSeats";
 import { getTableColumns, sql, type SQL } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgTable } from "drizzle-orm/pg-core";
-import { chunk, mapValues } from "es-toolkit";
+import { mapValues } from "es-toolkit";
 
 import { AppError } from "../../../appError.ts";
+import { splitIntoBatches } from "../../../database/batches.ts";
 import { prepareQuery, type Transaction } from "../../../database/connection.ts";
 import { createIdempotencyError } from "../../../idempotency.ts";
 import { findBooking } from "./bookingRepository.ts";
@@ -20,9 +21,6 @@ import {
   type InstalmentRow
 } from "./tables.ts";
 import { throwMissingItemError } from "./throwMissingItemError.ts";
-
-/** Keeps each statement far below the statement timeout. */
-const INSERT_BATCH_SIZE = 250;
 
 export interface NewBooking {
   booking: Omit<BookingRow, "serialNumber">;
@@ -137,7 +135,7 @@ export async function insertBookings(
   actorId: string
 ): Promise<BookingRow[]> {
   const storedBookings: BookingRow[] = [];
-  for (const batch of chunk(newBookings, INSERT_BATCH_SIZE)) {
+  for (const batch of splitIntoBatches(newBookings)) {
     storedBookings.push(...(await insertBatch(transaction, batch, actorId)));
   }
   return storedBookings;

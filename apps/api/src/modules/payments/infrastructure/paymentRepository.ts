@@ -15,9 +15,9 @@ import {
   sum,
   type SQL
 } from "drizzle-orm";
-import { chunk } from "es-toolkit";
 
 import { createNotFoundError } from "../../../appError.ts";
+import { splitIntoBatches } from "../../../database/batches.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
 import { bookings } from "../../bookings/index.ts";
 import { UNRESOLVED_PAYMENT_AGE_MINUTES } from "../domain/checkoutDeadlines.ts";
@@ -25,9 +25,6 @@ import { formatReceiptNo } from "../domain/formatReceiptNo.ts";
 import { payments, receipts, refunds, type PaymentRow } from "./tables.ts";
 
 export type StoredPayment = PaymentRow & Payment;
-
-/** Keeps an insert below PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 500;
 
 const checkoutCents = sql`coalesce(
   (select sum(part.amount_cents) from ${payments} part where part.checkout_id = ${payments.checkoutId}),
@@ -133,7 +130,7 @@ export async function insertPayments(
   transaction: Transaction,
   rows: (typeof payments.$inferInsert)[]
 ): Promise<void> {
-  for (const batch of chunk(rows, INSERT_BATCH_SIZE)) await transaction.insert(payments).values(batch);
+  for (const batch of splitIntoBatches(rows)) await transaction.insert(payments).values(batch);
 }
 
 /** Gives an unregistered attendee's payments and refund entries to the user who claims their booking. */
