@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { pressText } from "../support/interactions";
+import { pressButton, pressText } from "../support/interactions";
 import { network } from "../support/network";
 import { openEventTool } from "../support/openEventTool";
 import { createSalesFixture } from "../support/salesFixture";
@@ -35,6 +35,18 @@ test("shares a table as CSV", async () => {
     fileName: "cadiz-salsa-weekend-bookings.csv",
     text: expect.stringContaining("María Díaz")
   });
+});
+
+test("shares this year's accounting entries", async () => {
+  const { event } = await createSalesFixture();
+  const { services } = await openEventTool(event, "/exports");
+  const year = new Date().getFullYear();
+
+  await pressText("Accountant's export");
+  await pressText("This year");
+  await pressButton("Share the file");
+
+  expect((await waitForSharedFile(services)).fileName).toBe(`accounting-${year}-01-01-${year}-12-31.xlsx`);
 });
 
 test("reports a failed export and shares nothing", async () => {
