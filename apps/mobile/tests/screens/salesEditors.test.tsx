@@ -69,6 +69,17 @@ describe("options and extras", () => {
     });
   });
 
+  test("shows an option's name in the booking list", async () => {
+    const roomOptions = [{ type: "pass", name: "Party pass", priceCents: 4_500, capacity: 5 }];
+    const { event, booking } = await fixtures.createBookingFixture({
+      eventFixture: await fixtures.createEventFixture({ roomOptions })
+    });
+
+    await openEventTool(event, "/bookings");
+
+    expect(await screen.findByText(`${booking.reference} · Party pass`)).toBeOnTheScreen();
+  });
+
   test("reports two price steps on one date, even when Advanced is collapsed", async () => {
     const priceSteps = [{ startDate: "2099-02-01", priceCents: 19_900 }];
     const { event } = await fixtures.createEventFixture({

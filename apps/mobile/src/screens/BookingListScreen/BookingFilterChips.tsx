@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import type { BookingFilters } from "../../api/staffBookingsApi";
 import { Row } from "../../components/ui/Row";
+import { useOptionFormatter } from "../../hooks/bookings/useOptionFormatter";
 import { useFormatters } from "../../i18n/useFormatters";
 import { FilterChip } from "./FilterChip";
 
@@ -14,7 +15,8 @@ interface BookingFilterChipsProps {
 }
 
 export function BookingFilterChips({ roomOptions, filters, onChange }: BookingFilterChipsProps) {
-  const { t } = useTranslation(["manage", "booking", "events"]);
+  const { t } = useTranslation(["manage", "booking"]);
+  const formatOptionName = useOptionFormatter();
   const { formatPrice } = useFormatters();
 
   return (
@@ -33,10 +35,10 @@ export function BookingFilterChips({ roomOptions, filters, onChange }: BookingFi
       />
       <FilterChip
         label={t("bookingList.room")}
-        options={roomOptions.map(({ id, type, priceCents }) => ({
-          value: id,
-          label: t(`events:roomTypes.${type}`),
-          description: formatPrice(priceCents)
+        options={roomOptions.map((option) => ({
+          value: option.id,
+          label: formatOptionName(option),
+          description: formatPrice(option.priceCents)
         }))}
         value={filters.roomOptionId}
         onChange={(roomOptionId) => onChange({ ...filters, roomOptionId })}

@@ -10,12 +10,14 @@ import { Row } from "../../components/ui/Row";
 import { Stack } from "../../components/ui/Stack";
 import { Text } from "../../components/ui/Text";
 import { Touchable } from "../../components/ui/Touchable";
+import { useOptionFormatter } from "../../hooks/bookings/useOptionFormatter";
 import { useFormatters } from "../../i18n/useFormatters";
 import { createStyles } from "../../theme/createStyles";
 import { spacing } from "../../theme/tokens";
 
 export function BookingRow({ booking }: { booking: BookingListItem }) {
-  const { t } = useTranslation(["manage", "events", "booking"]);
+  const { t } = useTranslation(["manage", "booking"]);
+  const formatOptionName = useOptionFormatter();
   const { formatPrice } = useFormatters();
   const styles = useStyles();
 
@@ -27,7 +29,7 @@ export function BookingRow({ booking }: { booking: BookingListItem }) {
           <Stack gap="none" flex>
             <Text variant="bodyStrong">{booking.name || t("deletedAccount")}</Text>
             <Text variant="caption" color="textMuted">
-              {booking.reference} · {t(`events:roomTypes.${booking.roomType}`)}
+              {booking.reference} · {formatOptionName(booking)}
             </Text>
           </Stack>
           <Stack gap="none" align="flex-end">

@@ -9,6 +9,7 @@ import { Button } from "../../components/ui/Button";
 import { QueryList } from "../../components/ui/query/QueryList";
 import { Screen } from "../../components/ui/Screen";
 import { Text } from "../../components/ui/Text";
+import { useOptionFormatter } from "../../hooks/bookings/useOptionFormatter";
 import { useNetworkStatus } from "../../hooks/useNetworkStatus";
 import { useFormatters } from "../../i18n/useFormatters";
 import { CheckboxRow } from "./CheckboxRow";
@@ -16,7 +17,8 @@ import { ReleaseSheet } from "./ReleaseSheet";
 import { useUnpaidBookingsQuery } from "./useUnpaidBookingsQuery";
 
 export function UnpaidBookingsScreen({ eventId }: { eventId: string }) {
-  const { t } = useTranslation(["changes", "events", "payments", "manage"]);
+  const { t } = useTranslation(["changes", "payments", "manage"]);
+  const formatOptionName = useOptionFormatter();
   const { formatDayTime } = useFormatters();
   const { isOffline } = useNetworkStatus();
   const { currentData: event } = useGetEventQuery(eventId);
@@ -29,10 +31,11 @@ export function UnpaidBookingsScreen({ eventId }: { eventId: string }) {
   const hasBookings = listedIds.length > 0;
   const areAllSelected = selectedIds.length === listedIds.length;
 
-  function formatDetails({ reference, roomType, method, createdAt }: BookingListItem) {
+  function formatDetails(booking: BookingListItem) {
+    const { reference, method, createdAt } = booking;
     const bookedAt = event && formatDayTime(createdAt, event.timeZone);
     const lines = [
-      [reference, t(`events:roomTypes.${roomType}`)],
+      [reference, formatOptionName(booking)],
       [t(`payments:methods.${method}`), bookedAt]
     ];
     return lines.map((values) => compact(values).join(" · ")).join("\n");
