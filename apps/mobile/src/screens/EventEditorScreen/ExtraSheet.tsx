@@ -63,7 +63,7 @@ export function ExtraSheet({ eventId, extra, onClose }: ExtraSheetProps) {
   );
   const { control } = form;
   const sizes = parseSizes(useWatch({ control, name: "sizes" }));
-  const hasSizeStocks = useWatch({ control, name: "hasSizeStocks" }) && sizes.length > 0;
+  const hasSizeStocks = useWatch({ control, name: "hasSizeStocks" });
 
   function saveExtra(values: ExtraFormValues) {
     const sizeStocks = hasSizeStocks
@@ -126,7 +126,7 @@ export function ExtraSheet({ eventId, extra, onClose }: ExtraSheetProps) {
         summary={t("events:extraForm.advancedSummary")}
         isInitiallyExpanded={hasSizeStocks || extra?.requiresBed}
       >
-        {sizes.length > 0 && (
+        {(sizes.length > 0 || hasSizeStocks) && (
           <SwitchField control={control} name="hasSizeStocks" label={t("events:extraForm.hasSizeStocks")} />
         )}
         <SwitchField

@@ -45,9 +45,13 @@ const sharedStockFormSchema = extraRequestSchema.extend({
 
 export const extraFormSchema = z.discriminatedUnion("hasSizeStocks", [
   sharedStockFormSchema,
-  // The `stock` field is hidden, and the server ignores its value.
   sharedStockFormSchema.extend({
     hasSizeStocks: z.literal(true),
+    sizes: z
+      .string()
+      .refine((text) => parseSizes(text).length > 0)
+      .pipe(typedSizesSchema),
+    // This field is hidden, and the server ignores its value.
     stock: extraRequestSchema.shape.stock.catch(0)
   })
 ]);
