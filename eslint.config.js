@@ -10,10 +10,20 @@ const moduleTiers = [
   ["appErrors", "organiser", "photos", "tableImport", "translations"],
   ["accounts"],
   ["events", "notifications"],
-  ["busSchedule", "discountCodes"],
+  ["busSchedule", "discountCodes", "questions"],
   ["bookings"],
-  ["payments", "announcements", "programme", "venue", "bus", "attendees", "roomAssignments", "waitlist"],
-  ["chat", "checkIn", "locations"],
+  [
+    "payments",
+    "announcements",
+    "answers",
+    "programme",
+    "venue",
+    "bus",
+    "attendees",
+    "roomAssignments",
+    "waitlist"
+  ],
+  ["chat", "checkIn", "danceRoles", "locations"],
   ["bookingDocuments", "bookingTransfers"],
   ["bookingLinks", "bookingWorkflows"],
   [

@@ -112,12 +112,29 @@ export const errorStatuses = {
   TRANSFER_REFUND_DUE: 409,
   ROOM_NOT_FULL: 409,
   ALREADY_WAITING: 409,
+  /** `reason`, when it is `option` */
   ROOM_ASSIGNMENT_INVALID: 409,
   ALREADY_PAIRED: 409,
   /** `roomNumber` */
   ROOM_NUMBER_TAKEN: 409,
   /** `roomNumber`, `roommateRoomNumber` */
   ROOM_CHOICE_REQUIRED: 409,
+  ROOM_RANGE_TAKEN: 409,
+  /** `occupantCount` */
+  BEDS_BELOW_OCCUPANCY: 409,
+
+  // Questions and dance roles
+  QUESTION_PRESET_TAKEN: 409,
+  /** `limit` */
+  TOO_MANY_QUESTIONS: 409,
+  /** `questionId` */
+  ANSWER_REQUIRED: 400,
+  /** `questionId` */
+  ANSWER_INVALID: 400,
+  ANSWERS_CLOSED: 409,
+  DANCE_ROLE_REQUIRED: 400,
+  /** `reason`: the role */
+  DANCE_ROLE_FULL: 409,
 
   // Access links and claims
   ACCESS_CODE_INVALID: 404,
@@ -212,6 +229,7 @@ export const fieldErrorCodes = [
   "END_NOT_AFTER_START",
   "LAST_DUE_DATE_AFTER_END",
   "PRICE_STEP_DATE_REPEATED",
+  "CHOICE_COUNT_INVALID",
   "AMOUNT_INVALID",
   "AMOUNT_AMBIGUOUS"
 ] as const;

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { MAX_EXTRA_LINES, MAX_EXTRA_QUANTITY, MAX_INSTALMENT_COUNT } from "../limits.ts";
 import { attendeeDetailsSchema } from "./accounts.ts";
 import { busSeatSchema, busStopIdsSchema } from "./busSeats.ts";
+import { danceRoleSchema } from "./danceRoles.ts";
 import { discountCodeTextSchema, discountTermsSchema } from "./discountCodes.ts";
 import { eventSchema, MAX_CONDITIONS_LENGTH, roomTypeSchema } from "./events.ts";
 import {
@@ -14,6 +15,7 @@ import {
   searchQuerySchema
 } from "./fields.ts";
 import { expectedTotalField, expectedVersionField } from "./preconditions.ts";
+import { answersSchema } from "./questions.ts";
 
 export const bookingStatuses = ["pending", "confirmed", "paid", "cancelled", "expired"] as const;
 export const bookingStatusSchema = z.enum(bookingStatuses);
@@ -164,7 +166,11 @@ const personalChoiceFields = {
   roomOptionId: idSchema,
   roommateName: createTextSchema(100).nullish(),
   extras: extraSelectionsSchema,
-  busStopIds: busStopIdsSchema.optional()
+  busStopIds: busStopIdsSchema.optional(),
+  /** Required when the event asks for it, unless the request has `attendee`. */
+  danceRole: danceRoleSchema.nullish(),
+  /** Required questions need an answer only in the caller's own booking. */
+  answers: answersSchema.optional()
 };
 export type PersonalChoices = z.infer<z.ZodObject<typeof personalChoiceFields>>;
 

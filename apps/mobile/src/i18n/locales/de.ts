@@ -23,6 +23,7 @@ import payments from "./de/payments.json";
 import people from "./de/people.json";
 import profile from "./de/profile.json";
 import programme from "./de/programme.json";
+import questions from "./de/questions.json";
 import rooms from "./de/rooms.json";
 import tableImport from "./de/tableImport.json";
 
@@ -52,6 +53,7 @@ export const de = {
   people,
   profile,
   programme,
+  questions,
   rooms,
   tableImport
 };

@@ -23,6 +23,7 @@ import payments from "./en/payments.json";
 import people from "./en/people.json";
 import profile from "./en/profile.json";
 import programme from "./en/programme.json";
+import questions from "./en/questions.json";
 import rooms from "./en/rooms.json";
 import tableImport from "./en/tableImport.json";
 
@@ -52,6 +53,7 @@ export const en = {
   people,
   profile,
   programme,
+  questions,
   rooms,
   tableImport
 };

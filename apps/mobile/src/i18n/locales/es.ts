@@ -23,6 +23,7 @@ import payments from "./es/payments.json";
 import people from "./es/people.json";
 import profile from "./es/profile.json";
 import programme from "./es/programme.json";
+import questions from "./es/questions.json";
 import rooms from "./es/rooms.json";
 import tableImport from "./es/tableImport.json";
 
@@ -52,6 +53,7 @@ export const es = {
   people,
   profile,
   programme,
+  questions,
   rooms,
   tableImport
 };

@@ -23,6 +23,7 @@ import payments from "./fr/payments.json";
 import people from "./fr/people.json";
 import profile from "./fr/profile.json";
 import programme from "./fr/programme.json";
+import questions from "./fr/questions.json";
 import rooms from "./fr/rooms.json";
 import tableImport from "./fr/tableImport.json";
 
@@ -52,6 +53,7 @@ export const fr = {
   people,
   profile,
   programme,
+  questions,
   rooms,
   tableImport
 };

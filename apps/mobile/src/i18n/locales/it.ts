@@ -23,6 +23,7 @@ import payments from "./it/payments.json";
 import people from "./it/people.json";
 import profile from "./it/profile.json";
 import programme from "./it/programme.json";
+import questions from "./it/questions.json";
 import rooms from "./it/rooms.json";
 import tableImport from "./it/tableImport.json";
 
@@ -52,6 +53,7 @@ export const it = {
   people,
   profile,
   programme,
+  questions,
   rooms,
   tableImport
 };

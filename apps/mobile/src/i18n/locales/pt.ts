@@ -23,6 +23,7 @@ import payments from "./pt/payments.json";
 import people from "./pt/people.json";
 import profile from "./pt/profile.json";
 import programme from "./pt/programme.json";
+import questions from "./pt/questions.json";
 import rooms from "./pt/rooms.json";
 import tableImport from "./pt/tableImport.json";
 
@@ -52,6 +53,7 @@ export const pt = {
   people,
   profile,
   programme,
+  questions,
   rooms,
   tableImport
 };

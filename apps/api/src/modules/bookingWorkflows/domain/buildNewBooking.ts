@@ -81,6 +81,7 @@ export function buildNewBooking(
       roomOptionId: roomOption.id,
       roomType: roomOption.type,
       roommateName: (roomOption.type === "shared_double" && entry.roommateName) || null,
+      danceRole: (event.asksDanceRole && entry.danceRole) || null,
       method,
       collaboratorId: collaborator?.id ?? null,
       qrToken: generateQrToken(),

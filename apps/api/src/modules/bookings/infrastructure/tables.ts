@@ -5,6 +5,7 @@ import {
   paymentMethods,
   type InstalmentPlan
 } from "@rueda/shared/schemas/bookings";
+import { danceRoles } from "@rueda/shared/schemas/danceRoles";
 import type { DiscountTerms } from "@rueda/shared/schemas/discountCodes";
 import { roomTypes } from "@rueda/shared/schemas/events";
 import { sql } from "drizzle-orm";
@@ -26,6 +27,7 @@ import { users } from "../../accounts/index.ts";
 import { busRoutes, busStops } from "../../busSchedule/index.ts";
 import { discountCodes } from "../../discountCodes/index.ts";
 import { events, extras, roomOptions } from "../../events/index.ts";
+import { questions } from "../../questions/index.ts";
 import { reminderKinds } from "../domain/reminderKind.ts";
 
 export const bookings = pgTable(
@@ -52,6 +54,7 @@ export const bookings = pgTable(
     roomPriceCents: integer().notNull(),
     earlierRoomPrices: jsonb().$type<Record<string, number>>().notNull().default({}),
     roommateName: text(),
+    danceRole: text({ enum: danceRoles }),
     discountCodeId: uuid().references(() => discountCodes.id),
     discountCode: jsonb().$type<DiscountTerms>(),
     codeDiscountCents: integer().notNull().default(0),
@@ -170,6 +173,19 @@ export const bookingNotes = pgTable("booking_notes", {
   text: text().notNull(),
   version: version()
 });
+
+/** Apart from `bookings`, so that only the routes for answers can return them. `value` is never empty. */
+export const bookingAnswers = pgTable(
+  "booking_answers",
+  {
+    bookingId: bookingReference(),
+    questionId: uuid()
+      .notNull()
+      .references(() => questions.id, { onDelete: "cascade" }),
+    value: text().notNull()
+  },
+  (table) => [primaryKey({ columns: [table.bookingId, table.questionId] }), index().on(table.questionId)]
+);
 
 export const instalments = pgTable(
   "instalments",

@@ -159,7 +159,7 @@ export const changeRules: Record<string, ChangeRule[]> = {
         selectRelated({ table: "bookings", relatedColumn: "room_option_id", column: "id" }, owner),
         staff
       ],
-      watchedValue: watchColumns("name"),
+      watchedValue: watchColumns("name", "beds_per_room"),
       ignoresInserts: true
     }
   ],
@@ -199,6 +199,16 @@ export const changeRules: Record<string, ChangeRule[]> = {
     { tags: ["Event"], audiences: [eventViewers, staff], watchedValue: watchColumns("is_enabled") }
   ],
   discount_code_inventory: [{ tags: ["DiscountCode"], audiences: [staff] }],
+  questions: [
+    { tags: ["Event"], audiences: [eventViewers, staff] },
+    {
+      tags: ["Booking"],
+      audiences: [
+        selectRelated({ table: "bookings", relatedColumn: "event_id", column: "event_id" }, owner),
+        staff
+      ]
+    }
+  ],
   event_duties: [
     { tags: ["Crew", "Booking", "BusRoutes", "DoorActivity", "Event", "Passenger"], audiences: [user] },
     { tags: ["Crew", "CashHandover", "Event"], audiences: [staff] },
@@ -237,7 +247,13 @@ export const changeRules: Record<string, ChangeRule[]> = {
     {
       tags: ["Event"],
       audiences: [availabilityReaders, staff],
-      watchedValue: watchColumns("room_option_id", "total_cents", "status")
+      watchedValue: watchColumns("room_option_id", "total_cents", "status", "dance_role")
+    },
+    {
+      tags: ["Attendee"],
+      audiences: [selectWhen(isOwnerListed, selectWhen(isConfirmed, participants))],
+      watchedValue: watchColumns("dance_role"),
+      ignoresInserts: true
     },
     {
       tags: ["Attendee", "BusRoutes", "Chat", "Connection", "Favourite", "Programme", "VenuePoints"],
@@ -261,6 +277,7 @@ export const changeRules: Record<string, ChangeRule[]> = {
     }
   ],
   access_links: [{ tags: ["Booking"], audiences: [bookingOwner, staff] }],
+  booking_answers: [{ tags: ["Booking"], audiences: [bookingOwner, staff] }],
   booking_history: [{ tags: ["Booking"], audiences: [staff] }],
   booking_notes: [{ tags: ["Booking"], audiences: [staff] }],
   booking_bus_seats: [

@@ -10,6 +10,7 @@ const organiserChats = { table: "admin_chats", userColumns: ["attendee_id"] };
 const favourites = { table: "favourite_sessions", userColumns: ["user_id"] };
 
 const ofBooking = { column: "booking_id", parent: bookings, parentColumn: "id" };
+const answers = { table: "booking_answers", ...ofBooking };
 
 /** A test fails when a column that references a user or a booking is neither here nor exempt. */
 export const exportSections: Record<string, ExportSection> = {
@@ -20,6 +21,8 @@ export const exportSections: Record<string, ExportSection> = {
   bookings,
   bookingExtras: { table: "booking_extras", ...ofBooking },
   busSeats: { table: "booking_bus_seats", ...ofBooking },
+  answers,
+  questions: { table: "questions", column: "id", parent: answers, parentColumn: "question_id" },
   instalments: { table: "instalments", ...ofBooking },
   bookingHistory: { table: "booking_history", ...ofBooking },
   roomAssignments: { table: "room_assignments", ...ofBooking },

@@ -15,7 +15,16 @@ export async function lockAssignment(
     .select()
     .from(roomAssignments)
     .where(eq(roomAssignments.bookingId, id));
-  return assignment ?? { bookingId: id, eventId, roommateBookingId: null, roomNumber: null, version: 0 };
+  return (
+    assignment ?? {
+      bookingId: id,
+      eventId,
+      roommateBookingId: null,
+      roomId: null,
+      roomNumber: null,
+      version: 0
+    }
+  );
 }
 
 /** Increments `version`. */

@@ -20,9 +20,10 @@ export const roomAssignments = pgTable(
     roommateBookingId: uuid()
       .unique()
       .references(() => bookings.id),
+    roomId: uuid(),
     roomNumber: text(),
     version: version()
   },
-  (table) => [index().on(table.eventId, table.roomNumber)]
+  (table) => [index().on(table.eventId, table.roomNumber), index().on(table.roomId)]
 );
 export type RoomAssignmentRow = typeof roomAssignments.$inferSelect;

@@ -1,4 +1,5 @@
-import { index, pgTable, unique, uuid } from "drizzle-orm/pg-core";
+import { danceRoles } from "@rueda/shared/schemas/danceRoles";
+import { index, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 
 import { identity, instant } from "../../../database/columns.ts";
 import { users } from "../../accounts/index.ts";
@@ -19,6 +20,7 @@ export const waitlistEntries = pgTable(
     roomOptionId: uuid()
       .notNull()
       .references(() => roomOptions.id, { onDelete: "cascade" }),
+    danceRole: text({ enum: danceRoles }),
     /** While set, the entry counts in the room option's `booked`. */
     heldUntil: instant(),
     createdAt: instant().notNull()

@@ -1,0 +1,1 @@
+export { questions } from "./infrastructure/tables.ts";
