@@ -13,6 +13,7 @@ import {
   requireData,
   staff
 } from "../support/harness.ts";
+import { salesCorruptions } from "./salesCorruptions.ts";
 
 const eventFixture = await createEventFixture();
 const extras = [{ extraId: eventFixture.extra.id, size: "M", qty: 2 }];
@@ -49,6 +50,7 @@ function incrementColumn(qualifiedColumn) {
 
 /** Any other invariant is named after a numeric column, which `incrementColumn` corrupts. */
 const corruptions = {
+  ...salesCorruptions,
   "bookings.status": {
     apply: `update bookings set status = 'paid' where id = '${booking.id}'`,
     revert: `update bookings set status = 'confirmed' where id = '${booking.id}'`
