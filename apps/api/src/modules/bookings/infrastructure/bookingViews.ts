@@ -82,7 +82,7 @@ function selectViewRows(executor: Executor, condition: SQL | undefined) {
       and(eq(contacts.id, eventDuties.userId), ne(contacts.role, "attendee"), isActiveBooking)
     )
     .where(condition)
-    .orderBy(desc(bookings.serialNumber));
+    .orderBy(desc(bookings.createdAt), desc(bookings.isAttendeeRegistered), desc(bookings.serialNumber));
 }
 
 const selectViewById = prepareQuery("select_booking_view", (executor) =>
