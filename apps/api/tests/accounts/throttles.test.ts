@@ -43,7 +43,7 @@ async function resetPassword(client, fields) {
 }
 
 describe("passwords", () => {
-  test("refuses the stranger's eleventh attempt and reports the remaining time", async () => {
+  test("refuses another client's eleventh attempt and reports the remaining time", async () => {
     const { email } = await createAccount();
     await guessPasswords(stranger, email);
     advanceClock({ minutes: 5 });
@@ -53,7 +53,7 @@ describe("passwords", () => {
     assert.partialDeepStrictEqual(error, { code: "RATE_LIMITED", details: { retryAfterMinutes: 10 } });
   });
 
-  test("signs the owner in from another address, however often the stranger tries", async () => {
+  test("signs the owner in from another address, however often another client tries", async () => {
     const { email } = await createAccount();
     await runConcurrently(4, () => guessPasswords(stranger, email));
 
@@ -120,7 +120,7 @@ describe("passwords", () => {
 });
 
 describe("reset codes", () => {
-  test("accepts the owner's code after the stranger's five wrong ones", async () => {
+  test("accepts the owner's code after another client's five wrong ones", async () => {
     const { email } = await createAccount();
     await guessCodes(stranger, email);
 

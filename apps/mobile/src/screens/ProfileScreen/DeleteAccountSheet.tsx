@@ -8,6 +8,7 @@ import { useZodForm } from "../../hooks/forms/useZodForm";
 import { useAppDispatch } from "../../hooks/useAppStore";
 import { useToast } from "../../hooks/useToast";
 import { deleteAccount } from "../../store/accounts/sessionThunks";
+import { CompanionDeletionWarning } from "./CompanionDeletionWarning";
 import { DeletionWarnings } from "./DeletionWarnings";
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
@@ -32,6 +33,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
     >
       <Text color="textMuted">{t("deletion.message")}</Text>
       <DeletionWarnings />
+      <CompanionDeletionWarning />
       <PasswordField control={form.control} name="password" label={t("auth:fields.password")} />
     </FormSheet>
   );

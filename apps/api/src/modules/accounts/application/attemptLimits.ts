@@ -26,7 +26,7 @@ interface Attempt extends ClientInput {
   deviceToken?: string;
 }
 
-/** A phone that has signed in before has its own counter, even on a network that it shares with a stranger. */
+/** A phone that has signed in before has its own counter, even on a network that it shares with others. */
 function getLimitsByKey(secret: string, kind: AttemptKind, attempt: Attempt): Map<string, number> {
   const { email, userId, clientAddress, deviceToken } = attempt;
   const { maxPerClient, maxPerAccount } = attemptLimits[kind];

@@ -8,7 +8,7 @@ import type { Dependencies } from "../../../dependencies.ts";
 import { listStaffIds, listUsersByIds, type Contact } from "../../accounts/index.ts";
 import { bookerTexts } from "../domain/bookerTexts.ts";
 import type { BookingNotice, NoticeBooking } from "../domain/bookingNotice.ts";
-import { countSimilarUnread } from "../infrastructure/notificationRepository.ts";
+import { countSimilarUnreadItems } from "../infrastructure/notificationRepository.ts";
 import { notifyUsers, type NotificationRequest } from "./notifyUsers.ts";
 
 /** The unread items with one title that a booker can receive in the window, before a summary replaces them. */
@@ -68,7 +68,7 @@ async function buildBookerRequests(
   if (!firstBooking || booker.id === notice.actorId) return [];
 
   const { title } = notice.getText(booker.language, firstBooking.id);
-  const { bookingItemCount, summaryCount } = await countSimilarUnread(
+  const { bookingItemCount, summaryCount } = await countSimilarUnreadItems(
     transaction,
     { userId: booker.id, eventId: notice.event.id, title },
     subHours(now, WINDOW_HOURS)

@@ -79,7 +79,7 @@ export async function hasReceivedAnnouncement(
 }
 
 /** Counts the user's unread items with this `title`: those about one booking, and those about none. */
-export async function countSimilarUnread(
+export async function countSimilarUnreadItems(
   executor: Executor,
   { userId, eventId, title }: Pick<NewNotification, "userId" | "eventId" | "title">,
   createdAfter: Date
