@@ -13,6 +13,7 @@ import { seedLocations } from "./seedLocations.ts";
 import { seedProgramme } from "./seedProgramme.ts";
 import { seedAnnouncements, seedCashHandovers, seedDraftEvent } from "./seedOrganiserActivity.ts";
 import { seedReminders } from "./seedReminders.ts";
+import { seedUnregisteredAttendees } from "./seedUnregisteredAttendees.ts";
 import { seedVenue } from "./seedVenue.ts";
 
 /** Run in this order, after the accounts and events exist. */
@@ -23,6 +24,7 @@ export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
   seedRooms,
   seedTransfers,
   seedWaitlist,
+  seedUnregisteredAttendees,
   seedEntry,
   seedConnections,
   seedChats,
