@@ -178,6 +178,19 @@ describe("Booking form", () => {
     expect(screen.getByRole("button", { name: "T-shirt, size L" })).toBeDisabled();
   });
 
+  test("disables only the size that is out of stock", async () => {
+    const sizeStocks = [
+      { size: "S", stock: 0 },
+      { size: "M", stock: 2 }
+    ];
+    await openBookingForm({
+      extras: [{ name: "T-shirt", priceCents: 2_000, sizes: ["S", "M"], stock: 2, sizeStocks }]
+    });
+
+    expect(screen.getByRole("button", { name: "T-shirt, size S" })).toBeDisabled();
+    expect(screen.getByRole("button", { name: "T-shirt, size M" })).toBeEnabled();
+  });
+
   test("offers one instalment only after lastDueDate", async () => {
     await openBookingForm({ lastDueDate: "2020-01-01" });
 

@@ -40,6 +40,24 @@ test("stores the last bed and its cash once when the response is lost and retrie
   expect(await fetchEventBookings(event)).toMatchObject([{ name: "Marta Ruiz", paidCents: 5_000 }]);
 });
 
+test("reports a stored booking whose cash request failed, and records the cash on retry", async () => {
+  const { event, collaborator } = await fixtures.createEventFixture();
+  await openAddBooking(collaborator, event);
+  await fillField("Cash received now", "50");
+  let restoreRoute;
+  network.delayResponse("POST /bookings", async () => {
+    const [booking] = await fetchEventBookings(event);
+    restoreRoute ??= network.interceptRoute(`POST /bookings/${booking.id}/cash-payments`, { status: 500 });
+  });
+  await pressButton("Add and record €50.00");
+  await screen.findByText("The booking was added, but its cash has no receipt yet");
+
+  restoreRoute();
+  await pressButton("Try again");
+
+  expect(await screen.findByText("€50 of €300 paid")).toBeOnTheScreen();
+});
+
 test("stores no booking when the cash exceeds the total", async () => {
   const { event, collaborator } = await fixtures.createEventFixture();
   await openAddBooking(collaborator, event);
