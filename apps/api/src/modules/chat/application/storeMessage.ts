@@ -5,13 +5,13 @@ import { AppError } from "../../../appError.ts";
 import { runTransaction, type Executor } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { publishSignal } from "../../../realtime/signals.ts";
-import { findUser } from "../../accounts/index.ts";
+import { findUser, listStaffIds } from "../../accounts/index.ts";
 import { pushToUsers } from "../../notifications/index.ts";
 import { photoLabels, replyTitles } from "../domain/pushTexts.ts";
 import { SEND_LIMIT } from "../domain/sendLimit.ts";
 import { recordLastMessage } from "../infrastructure/adminChatRepository.ts";
 import { appendMessage, type UnnumberedMessage } from "../infrastructure/appendMessage.ts";
-import { listBlockedIds, listStaffIds } from "../infrastructure/memberRepository.ts";
+import { listBlockedIds } from "../infrastructure/memberRepository.ts";
 import { chatsChangedSignal } from "../infrastructure/signals.ts";
 import { isChannelMember } from "./channelAccess.ts";
 

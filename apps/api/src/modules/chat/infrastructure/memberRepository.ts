@@ -1,7 +1,6 @@
 import { and, desc, eq } from "drizzle-orm";
 
 import type { Executor } from "../../../database/connection.ts";
-import { users } from "../../accounts/index.ts";
 import { listBlockedUsers } from "../../attendees/index.ts";
 import { bookings, isActiveBooking } from "../../bookings/index.ts";
 import { events } from "../../events/index.ts";
@@ -19,11 +18,6 @@ export async function findLatestBooking(executor: Executor, eventId: string, use
     .orderBy(desc(isActiveBooking), desc(bookings.serialNumber))
     .limit(1);
   return booking;
-}
-
-export async function listStaffIds(executor: Executor): Promise<string[]> {
-  const rows = await executor.select({ id: users.id }).from(users).where(eq(users.role, "staff"));
-  return rows.map((row) => row.id);
 }
 
 export async function listBlockedIds(executor: Executor, blockerId: string): Promise<string[]> {
