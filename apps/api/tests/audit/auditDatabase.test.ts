@@ -14,6 +14,7 @@ import {
   staff
 } from "../support/harness.ts";
 import { salesCorruptions } from "./salesCorruptions.ts";
+import { statementCorruptions } from "./statementCorruptions.ts";
 
 const eventFixture = await createEventFixture();
 const extras = [{ extraId: eventFixture.extra.id, size: "M", qty: 2 }];
@@ -51,6 +52,7 @@ function incrementColumn(qualifiedColumn) {
 /** Any other invariant is named after a numeric column, which `incrementColumn` corrupts. */
 const corruptions = {
   ...salesCorruptions,
+  ...statementCorruptions,
   "bookings.status": {
     apply: `update bookings set status = 'paid' where id = '${booking.id}'`,
     revert: `update bookings set status = 'confirmed' where id = '${booking.id}'`

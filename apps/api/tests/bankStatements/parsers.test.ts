@@ -105,6 +105,12 @@ describe("CSV and XLSX", () => {
     assert.deepEqual(await parseLines(content), [credit]);
   });
 
+  test("keeps a transfer whose description is a balance label", async () => {
+    const line = { ...credit, description: "Saldo final" };
+
+    assert.deepEqual(await parseLines(buildCsv([{ ...line, balanceCents: 200_000 }])), [line]);
+  });
+
   function buildWorkbook() {
     const dateCell = { value: new Date(credit.date), type: Date, format: "dd/mm/yyyy" };
     return writeXlsxFile([

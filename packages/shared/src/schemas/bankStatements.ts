@@ -70,7 +70,6 @@ const creditLineSchema = z.object({ date: dateSchema, amountCents: z.int(), desc
 export type CreditLine = z.infer<typeof creditLineSchema>;
 
 export const creditStates = ["matched", "suggested", "unmatched", "duplicate"] as const;
-export type CreditState = (typeof creditStates)[number];
 
 export const statementCreditSchema = creditLineSchema.extend({
   state: z.enum(creditStates),
@@ -108,7 +107,7 @@ export const bankCreditSchema = creditLineSchema.extend({
 });
 export type BankCredit = z.infer<typeof bankCreditSchema>;
 
-export const creditStatuses = ["waiting", "resolved"] as const;
+const creditStatuses = ["waiting", "resolved"] as const;
 export type CreditStatus = (typeof creditStatuses)[number];
 
 export const creditListQuerySchema = pageQuerySchema.extend({

@@ -17,7 +17,7 @@ import { createNearbyFinder, getDatedAmountKey, getPeriod, isCredit, type Moveme
 /** One format can date a transfer on the day it was sent, and another on the next working day. */
 export const MAX_DATE_SHIFT_DAYS = 4;
 
-export interface StoredCredit extends Movement {
+interface StoredCredit extends Movement {
   id: string;
   dismissalReason: string | null;
 }

@@ -21,15 +21,20 @@ const amountColumns = ["amount", "credit", "debit"] as const;
 const signedCentsSchema = z.int().min(-MAX_AMOUNT_CENTS).max(MAX_AMOUNT_CENTS);
 
 const TOTAL_LABEL = /^(?:(?:sub)?total|suma|saldo|balance|(?:opening|closing) balance)/i;
-/** The description of a transfer can start with `Saldo`, so this must be the whole cell. */
 const BALANCE_LABEL = /^(?:saldo (?:inicial|anterior|final|actual)|(?:opening|closing) balance):?$/i;
 const DEBIT_MARK = /^(?:d|debe|debit|d[eé]bito|cargo|-)$/i;
+
+function readDescription(values: StatementRow["values"]): string {
+  return buildDescription(uniq(textColumns.map((column) => values[column] ?? "")));
+}
 
 /** False for a total, a balance and a note. A damaged movement counts, so that it is reported. */
 function isMovementRow({ cells, values }: StatementRow, hasValidDate: boolean): boolean {
   const hasValue = (columns: readonly StatementColumn[]) =>
     hasContent(columns.map((column) => values[column] ?? ""));
-  if (TOTAL_LABEL.test(values.date ?? "") || cells.some((cell) => BALANCE_LABEL.test(cell))) return false;
+  // A dancer can also write `Saldo final`, but that row has a running balance or more text.
+  const isBalanceRow = BALANCE_LABEL.test(readDescription(values)) && !values.balance;
+  if (isBalanceRow || TOTAL_LABEL.test(values.date ?? "")) return false;
   if (hasValidDate && hasValue(amountColumns)) return true;
 
   if (cells.some((cell) => TOTAL_LABEL.test(cell))) return false;
@@ -76,7 +81,7 @@ export function parseMovementRows(rows: StatementRow[], headingLines: string[], 
       date,
       valueDate: findDate(values.valueDate ?? ""),
       amountCents,
-      description: buildDescription(uniq(textColumns.map((column) => values[column] ?? ""))),
+      description: readDescription(values),
       balanceCents: findAmountCents(values.balance),
       account: null
     };

@@ -6,7 +6,7 @@ const NAME_SEPARATOR = /[,;/+&]| (?:y|e|and|et|und) /i;
 /** A name that more guests share identifies none of them. */
 const MAX_NAMESAKE_COUNT = 100;
 
-export interface SharingGuest {
+interface SharingGuest {
   name: string;
   roommateName: string | null;
 }
