@@ -29,8 +29,7 @@ export { users } from "./infrastructure/tables.ts";
 export { isAccessTokenValid } from "./infrastructure/tokens.ts";
 export {
   insertUnregisteredUsers,
-  updateUnregisteredUser,
-  type NewUnregisteredUser
+  updateUnregisteredUser
 } from "./infrastructure/unregisteredUserRepository.ts";
 export {
   eraseContactDetails,

@@ -8,7 +8,7 @@ import type { Transaction } from "../../../database/connection.ts";
 import { buildSearchVector } from "../../../database/nameSearch.ts";
 import { users } from "./tables.ts";
 
-export type NewUnregisteredUser = AttendeeDetails & Required<Pick<AttendeeDetails, "language">>;
+type NewUnregisteredUser = AttendeeDetails & Required<Pick<AttendeeDetails, "language">>;
 
 /** Returns the new user ids, in the order of `attendees`. */
 export async function insertUnregisteredUsers(
