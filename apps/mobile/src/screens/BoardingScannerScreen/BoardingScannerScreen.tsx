@@ -8,8 +8,8 @@ import type { RouteKey } from "../../api/boardingApi";
 import { BoardingResult } from "../../components/boarding/BoardingResult";
 import { BoardingStatus } from "../../components/boarding/BoardingStatus";
 import { PassengersView } from "../../components/boarding/PassengersView";
+import { CheckpointScreen } from "../../components/checkIn/CheckpointScreen";
 import { CodeScanner } from "../../components/checkIn/CodeScanner";
-import { DoorScreen } from "../../components/checkIn/DoorScreen";
 import { Button } from "../../components/ui/Button";
 import { IconLabel } from "../../components/ui/IconLabel";
 import { createBusCheckpoint } from "../../store/boarding/createBusCheckpoint";
@@ -22,7 +22,7 @@ export function BoardingScannerScreen({ eventId, routeId }: RouteKey) {
   const { t } = useTranslation(["boarding", "entry"]);
 
   return (
-    <DoorScreen eventId={eventId} title={t("title")}>
+    <CheckpointScreen eventId={eventId} title={t("title")}>
       {(event) => (
         <PassengersView eventId={eventId}>
           {(passengers) => (
@@ -49,6 +49,6 @@ export function BoardingScannerScreen({ eventId, routeId }: RouteKey) {
           )}
         </PassengersView>
       )}
-    </DoorScreen>
+    </CheckpointScreen>
   );
 }

@@ -1,19 +1,19 @@
 import { useTranslation } from "react-i18next";
 
 import { PassengersView } from "../../components/boarding/PassengersView";
-import { DoorScreen } from "../../components/checkIn/DoorScreen";
+import { CheckpointScreen } from "../../components/checkIn/CheckpointScreen";
 import { RouteBoarding } from "./RouteBoarding";
 
 export function BoardingScreen({ eventId, routeId }: { eventId: string; routeId?: string }) {
   const { t } = useTranslation("boarding");
 
   return (
-    <DoorScreen eventId={eventId} title={t("title")}>
+    <CheckpointScreen eventId={eventId} title={t("title")}>
       {(event) => (
         <PassengersView eventId={eventId}>
           {(passengers) => <RouteBoarding event={event} passengers={passengers} initialRouteId={routeId} />}
         </PassengersView>
       )}
-    </DoorScreen>
+    </CheckpointScreen>
   );
 }

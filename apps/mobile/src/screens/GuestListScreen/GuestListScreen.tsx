@@ -1,14 +1,14 @@
 import { useTranslation } from "react-i18next";
 
-import { DoorScreen } from "../../components/checkIn/DoorScreen";
+import { CheckpointScreen } from "../../components/checkIn/CheckpointScreen";
 import { GuestList } from "./GuestList";
 
 export function GuestListScreen({ eventId }: { eventId: string }) {
   const { t } = useTranslation("entry");
 
   return (
-    <DoorScreen eventId={eventId} title={t("guestList.title")}>
+    <CheckpointScreen eventId={eventId} title={t("guestList.title")}>
       {(event) => <GuestList event={event} />}
-    </DoorScreen>
+    </CheckpointScreen>
   );
 }

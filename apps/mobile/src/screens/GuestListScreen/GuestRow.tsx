@@ -20,9 +20,7 @@ export function GuestRow({ guest, timeZone, onPress }: GuestRowProps) {
   const formatOptionName = useOptionFormatter();
   const { formatDayTime } = useFormatters();
 
-  const detail = guest.checkedInAt
-    ? t("checkedIn", { time: formatDayTime(guest.checkedInAt, timeZone) })
-    : guest.reference;
+  const detail = guest.checkedInAt ? formatDayTime(guest.checkedInAt, timeZone) : guest.reference;
 
   return (
     <ListRow

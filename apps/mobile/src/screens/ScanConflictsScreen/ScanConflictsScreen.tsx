@@ -2,7 +2,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useTranslation } from "react-i18next";
 
 import { useListScanConflictsInfiniteQuery } from "../../api/checkInApi";
-import { DoorScreen } from "../../components/checkIn/DoorScreen";
+import { CheckpointScreen } from "../../components/checkIn/CheckpointScreen";
 import { QueryList } from "../../components/ui/query/QueryList";
 import { Text } from "../../components/ui/Text";
 import { ConflictCard } from "./ConflictCard";
@@ -12,7 +12,7 @@ export function ScanConflictsScreen({ eventId }: { eventId: string }) {
   const conflictsQuery = useListScanConflictsInfiniteQuery(eventId);
 
   return (
-    <DoorScreen eventId={eventId} title={t("conflicts.title")}>
+    <CheckpointScreen eventId={eventId} title={t("conflicts.title")}>
       {({ timeZone }) => (
         <QueryList
           query={conflictsQuery}
@@ -22,6 +22,6 @@ export function ScanConflictsScreen({ eventId }: { eventId: string }) {
           empty={{ icon: ShieldCheck, tone: "success", title: t("conflicts.empty") }}
         />
       )}
-    </DoorScreen>
+    </CheckpointScreen>
   );
 }

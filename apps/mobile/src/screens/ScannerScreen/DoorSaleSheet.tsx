@@ -76,7 +76,7 @@ export function DoorSaleSheet({ event, guests, onSold, onClose }: DoorSaleSheetP
     <FormSheet
       form={form}
       title={t("sale.title")}
-      submitLabel={t("sale.submit", { amount: formatPrice(totalCents) })}
+      submitLabel={option ? t("sale.submit", { amount: formatPrice(totalCents) }) : t("sale.open")}
       onSubmit={submitSale}
       onClose={onClose}
     >

@@ -5,14 +5,14 @@ import { useGetEventQuery } from "../../api/eventsApi";
 import { QueryFallback } from "../ui/query/QueryFallback";
 import { Screen } from "../ui/Screen";
 
-interface DoorScreenProps {
+interface CheckpointScreenProps {
   eventId: string;
   title: string;
   children: (event: EventDetail) => ReactNode;
 }
 
 /** A non-scrolling screen that is bound to one event, which it reads from the cache when offline. */
-export function DoorScreen({ eventId, title, children }: DoorScreenProps) {
+export function CheckpointScreen({ eventId, title, children }: CheckpointScreenProps) {
   const eventQuery = useGetEventQuery(eventId);
   const event = eventQuery.currentData;
 
