@@ -146,12 +146,12 @@ test("omits companions from GET /me/bookings by default", async () => {
   assert.deepEqual(await listOwnBookingIds(attendee), [booking.id]);
 });
 
-test("lists companions with includeCompanions", async () => {
+test("lists companions after the booker with includeCompanions", async () => {
   const { attendee, booking, companionBooking } = await createCompanionFixture();
 
   assert.deepEqual(await listOwnBookingIds(attendee, "?includeCompanions=true"), [
-    companionBooking.id,
-    booking.id
+    booking.id,
+    companionBooking.id
   ]);
 });
 

@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { sql } from "drizzle-orm";
 
 import { runTransaction } from "../../src/database/connection.ts";
-import { moveInventory } from "../../src/modules/events/index.ts";
+import { moveInventory } from "../../src/modules/bookings/index.ts";
 import {
   advanceClock,
   createBookingFixture,
@@ -133,7 +133,7 @@ test("refuses the bed of a booking that read the event before its cancellation",
   await requireData(cancelEvent(fixture));
 
   const reservation = runTransaction(database, (transaction) =>
-    moveInventory(transaction, { reserve: { roomOptionId: fixture.roomOption.id } })
+    moveInventory(transaction, { reserve: [{ roomOptionId: fixture.roomOption.id }] })
   );
 
   await assert.rejects(reservation, { code: "ROOM_FULL" });

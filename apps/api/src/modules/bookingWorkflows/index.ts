@@ -1,5 +1,5 @@
 export { addExtrasToBooking } from "./application/addExtras.ts";
-export { bookAttendees, type AttendeeEntry } from "./application/bookAttendees.ts";
+export { bookAttendees } from "./application/bookAttendees.ts";
 export { saveCancellationRequest } from "./application/cancellation.ts";
 export { closeBooking } from "./application/closeBooking.ts";
 export { expireBookingsJob } from "./application/expireBookings.ts";

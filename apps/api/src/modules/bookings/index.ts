@@ -57,7 +57,6 @@ export { buildOverdueCentsColumn, getBookingFilterConditions } from "./infrastru
 export {
   bookingBusSeats,
   bookingExtras,
-  bookingNotes,
   bookings,
   instalments,
   type BookingRow

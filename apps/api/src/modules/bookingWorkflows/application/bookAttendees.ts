@@ -9,7 +9,7 @@ import { quoteOrder } from "../domain/quoteOrder.ts";
 import { loadBookingOffer } from "./loadBookingOffer.ts";
 import { placeBookings, type PlacementOptions } from "./placeBookings.ts";
 
-export type AttendeeEntry = BookingEntry & { attendee: AttendeeDetails };
+type AttendeeEntry = BookingEntry & { attendee: AttendeeDetails };
 
 interface AttendeeOrder extends BookingOrder {
   eventId: string;
