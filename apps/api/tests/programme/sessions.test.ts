@@ -28,11 +28,12 @@ test("lists sessions by start for a confirmed attendee", async () => {
   assert.partialDeepStrictEqual(data, [sonWorkshop, farewellParty]);
 });
 
-test("refuses the programme to a pending booking", async () => {
-  const { eventFixture, programmePath } = await createProgrammeFixture();
+test("returns the programme to a pending booking", async () => {
+  const { eventFixture, programmePath, createSession } = await createProgrammeFixture();
   const { attendee } = await createBookingFixture({ eventFixture });
+  await createSession();
 
-  assert.equal((await attendee.get(programmePath)).error.code, "BOOKING_REQUIRED");
+  assert.partialDeepStrictEqual((await attendee.get(programmePath)).data, [sonWorkshop]);
 });
 
 test("refuses a new session from an attendee", async () => {
