@@ -131,7 +131,9 @@ export const eventListItemSchema = eventSchema.extend({
   fromPriceCents: z.int().nullable(),
   remainingPlaces: z.int(),
   /** The option of `fromPriceCents`. */
-  cheapestOption: roomOptionSchema.optional()
+  cheapestOption: roomOptionSchema
+    .pick({ name: true, description: true, priceCents: true, basePriceCents: true, priceSteps: true })
+    .nullable()
 });
 export type EventListItem = z.infer<typeof eventListItemSchema>;
 

@@ -7,8 +7,13 @@ import { useNow } from "../../hooks/useNow";
 import { useFormatters } from "../../i18n/useFormatters";
 import { Text } from "../ui/Text";
 
+interface PriceStepHintProps {
+  option: Pick<RoomOption, "priceCents" | "basePriceCents" | "priceSteps">;
+  timeZone: string;
+}
+
 /** The last day of the current price, and the next price. Renders nothing without a later step. */
-export function PriceStepHint({ option, timeZone }: { option: RoomOption; timeZone: string }) {
+export function PriceStepHint({ option, timeZone }: PriceStepHintProps) {
   const { t } = useTranslation("booking");
   const { formatCalendarDate, formatPrice } = useFormatters();
   const today = getLocalDate(useNow(), timeZone);

@@ -78,7 +78,7 @@ export async function listEvents(
     return {
       ...addEventStatus(event, now),
       ...summariseAvailability(options),
-      cheapestOption: findCheapestOption(options)
+      cheapestOption: findCheapestOption(options) ?? null
     };
   });
 }

@@ -1,4 +1,5 @@
 import type { Migration, PersistedState } from "../migrations";
+import { addCheapestOptions } from "./addCheapestOptions";
 import { addEventVersions } from "./addEventVersions";
 import { addGuestFields } from "./addGuestFields";
 import { addPaymentFields } from "./addPaymentFields";
@@ -17,6 +18,7 @@ const steps: Migration[] = [
   addPaymentFields,
   addReceiptFields,
   addSalesFields,
+  addCheapestOptions,
   addScheduleVersions,
   addTransferConditions,
   keepBiometricChoice,
