@@ -1,4 +1,3 @@
-import type { CollaboratorDancer } from "@rueda/shared/schemas/collaboratorDancers";
 import { deburr, keyBy, sortBy, unionBy } from "es-toolkit";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import ListChecks from "lucide-react-native/icons/list-checks";

@@ -1,6 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 import type { Passenger } from "@rueda/shared/schemas/boarding";
-import { pickBy, sortBy } from "es-toolkit";
+import { omit, pickBy, sortBy } from "es-toolkit";
 
 import { busAccessRefused, passengerListDownloaded, passengersObserved } from "../../api/boardingApi";
 
@@ -35,16 +35,15 @@ export const passengerListsSlice = createSlice({
         const newerEntries = pickBy(state[eventId]?.entries ?? {}, (entry) => entry.observedAt > observedAt);
         const list = { observedAt, entries: newerEntries as PassengerList["entries"] };
         mergePassengers(list, passengers, observedAt);
-        state[eventId] = list;
 
-        const oldestFirst = sortBy(Object.entries(state), [([, storedList]) => storedList.observedAt]);
-        for (const [evictedId] of oldestFirst.slice(0, -MAX_LIST_COUNT)) delete state[evictedId];
+        const oldestFirst = sortBy(Object.entries({ ...state, [eventId]: list }), [
+          ([, entry]) => entry.observedAt
+        ]);
+        return Object.fromEntries(oldestFirst.slice(-MAX_LIST_COUNT));
       })
       .addCase(passengersObserved, (state, { payload: { eventId, passengers, observedAt } }) => {
         const list = state[eventId];
         if (list) mergePassengers(list, passengers, observedAt);
       })
-      .addCase(busAccessRefused, (state, { payload: eventId }) => {
-        delete state[eventId];
-      })
+      .addCase(busAccessRefused, (state, { payload: eventId }) => omit(state, [eventId]))
 });
