@@ -1,8 +1,10 @@
 import { requireData } from "@rueda/dev-api/client/ApiClient";
 import { publishEvent } from "@rueda/dev-api/client/publishEvent";
 import { UserClient } from "@rueda/dev-api/client/UserClient";
+import { testLogins } from "@rueda/dev-api/testLogins";
 import { addDaysToDate, getLocalDate } from "@rueda/shared/rules/eventTime";
 import type { Booking, PaymentMethod } from "@rueda/shared/schemas/bookings";
+import type { BusRoute, BusStop } from "@rueda/shared/schemas/bus";
 import type { Page } from "playwright-core";
 
 import type { Scenario } from "../screenshots/Scenario.ts";
@@ -11,9 +13,10 @@ import { pressButton, signIn } from "../support/pageSteps.ts";
 const TIME_ZONE = "Europe/Madrid";
 const today = getLocalDate(new Date(), TIME_ZONE);
 
-/** A booking with a companion, at a new event whose minimum first payment is €50. */
+/** A booking with a companion, a code and a seat, at a new event whose minimum first payment is €50. */
 async function createGroupBooking(staff: UserClient, method: PaymentMethod) {
   const startDate = addDaysToDate(today, 120);
+  const collaborator = await UserClient.signIn(staff.baseUrl, testLogins.collaborator);
   const event = await publishEvent(staff, {
     name: "Tarifa Salsa Weekend",
     city: "Tarifa",
@@ -27,16 +30,41 @@ async function createGroupBooking(staff: UserClient, method: PaymentMethod) {
     whatsappNumber: "+34600100200",
     roomOptions: [{ type: "shared_double", priceCents: 19_900, capacity: 20 }],
     extras: [],
-    collaboratorIds: []
+    collaboratorIds: [collaborator.id]
   });
+  const code = { code: "YOEL10", percent: 10, collaboratorId: collaborator.id, commissionPercent: 15 };
+  await requireData(staff.post(`/events/${event.id}/discount-codes`, code));
+  const route = await requireData(
+    staff.post<BusRoute>(`/events/${event.id}/bus-routes`, {
+      name: "Madrid",
+      seatCount: 46,
+      priceCents: 4_000
+    })
+  );
+  const stop = await requireData(
+    staff.post<BusStop>(`/bus-routes/${route.id}/stops`, {
+      name: "Atocha",
+      lat: 40.4,
+      lng: -3.7,
+      time: `${startDate}T08:00:00Z`
+    })
+  );
   const roomOptionId = event.roomOptions[0]?.id ?? "";
   const email = `${crypto.randomUUID()}@rueda.test`;
   const attendee = await UserClient.signUp(staff.baseUrl, { name: "Rocío Vidal", email, language: "en" });
-  const companions = [{ id: crypto.randomUUID(), name: "Bea Soler", roomOptionId, extras: [] }];
+  const companionId = crypto.randomUUID();
+  const companions = [{ id: companionId, name: "Bea Soler", roomOptionId, extras: [] }];
   const booking = await requireData(
-    attendee.createBooking({ roomOptionId, method, companions, instalmentCount: 3 })
+    attendee.createBooking({
+      roomOptionId,
+      method,
+      companions,
+      instalmentCount: 3,
+      discountCode: code.code,
+      busStopIds: [stop.id]
+    })
   );
-  return { attendee, booking };
+  return { attendee, booking, companionId };
 }
 
 function openAsAttendee(method: PaymentMethod) {
@@ -66,6 +94,18 @@ function openShortTransfer(getPath = (booking: Booking) => `/manage/bookings/${b
   return { role: "staff", path: createPath } as const;
 }
 
+/** Opens `toolPath` below the dashboard, after the booker has paid for a companion whose booking is then cancelled. */
+function openEventTool(toolPath: string) {
+  async function createPath(staff: UserClient) {
+    const { attendee, booking, companionId } = await createGroupBooking(staff, "card");
+    await attendee.payByCard(companionId, 10_000);
+    await staff.post(`/bookings/${companionId}/cancellation`);
+    await attendee.post(`/bookings/${booking.id}/payment-report`);
+    return `/manage/events/${booking.eventId}${toolPath}`;
+  }
+  return { role: "staff", path: createPath } as const;
+}
+
 export const scenarios: Scenario[] = [
   { name: "transfer", ...openAsAttendee("bank_transfer") },
   { name: "bizum", ...openAsAttendee("bizum") },
@@ -80,5 +120,9 @@ export const scenarios: Scenario[] = [
   { name: "self-assignment", ...openShortTransfer(), steps: (page) => pressButton(page, "Record cash") },
   { name: "reviews", ...openShortTransfer(({ eventId }) => `/manage/events/${eventId}/payment-reviews`) },
   { name: "accounting", role: "staff", path: "/manage/accounting" },
-  { name: "my-receipts", role: "attendee", path: "/receipts" }
+  { name: "my-receipts", role: "attendee", path: "/receipts" },
+  { name: "dashboard", ...openEventTool(""), viewportHeight: 1300 },
+  { name: "commission", ...openEventTool("/cash-ledger") },
+  { name: "refund-payer", ...openEventTool("/refunds") },
+  { name: "exports", ...openEventTool("/exports") }
 ];

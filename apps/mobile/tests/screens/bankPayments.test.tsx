@@ -71,7 +71,7 @@ describe("an attendee", () => {
     const fixture = await createCompanionFixture("bank_transfer");
     const { services } = await openAsAttendee(fixture);
 
-    await pressButton("Copy: Reference");
+    await pressButton("Copy: Payment reference");
 
     const expectedText = `${fixture.booking.paymentReference} ${fixture.companionBooking.paymentReference}`;
     expect(services.clipboard.copyText).toHaveBeenCalledWith(expectedText);
@@ -88,6 +88,7 @@ describe("an attendee", () => {
   test("cannot pay less than the minimum first payment by card", async () => {
     await openAsAttendee(await createTransferFixture());
 
+    await pressButton("Pay by card instead");
     await fillField("Pay amount", "20");
     await pressButton("Pay by card");
 
@@ -154,6 +155,21 @@ describe("staff", () => {
     await pressButton("Confirm the booking");
 
     expect(await screen.findByText("Confirmed")).toBeOnTheScreen();
+  });
+
+  test("void an opening balance, which has no receipt", async () => {
+    const { event } = await fixtures.createEventFixture();
+    const table = "Name,Option,Already paid\nAna García,Single,60";
+    await fixtures.staff.uploadFile(`/events/${event.id}/bookings/import`, table, "bookings.csv");
+    const [booking] = (await fixtures.staff.get(`/events/${event.id}/bookings`)).data;
+    await openAsStaff({ booking });
+
+    await pressText("€60.00 · Opening balance");
+    await pressText("Void payment");
+    await fillField("Reason", "Never paid");
+    await pressButton("Void €60.00");
+
+    expect(await screen.findByText("€0 of €300 paid")).toBeOnTheScreen();
   });
 
   test("assign themselves from the cash sheet in one tap", async () => {

@@ -1,6 +1,7 @@
 import { isBankMethod } from "@rueda/shared/rules/bankDetails";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import CreditCard from "lucide-react-native/icons/credit-card";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { CardPayment } from "../../hooks/payments/useCardPayment";
@@ -22,14 +23,22 @@ interface CardPayFormProps {
   cardPayment: CardPayment;
 }
 
-/** The last part of a card, with its divider. Renders nothing without a gateway or a balance. */
+/**
+ * The last part of a `Card`, with its divider. It starts collapsed for a booking by transfer or Bizum, and
+ * renders nothing without a gateway or a balance.
+ */
 export function CardPayForm({ booking, companions, cardPayment }: CardPayFormProps) {
   const { t } = useTranslation("payments");
   const { formatMoney } = useFormatters();
   const { isOffline } = useNetworkStatus();
   const acceptsCards = usePaymentMethods().includes("card");
   const selection = usePaymentSelection(booking, companions);
+  const [isExpanded, setIsExpanded] = useState(!isBankMethod(booking.method));
   if (!acceptsCards || selection.parts.length === 0) return null;
+  if (!isExpanded)
+    return (
+      <Button label={t("pay.byCardInstead")} variant="ghost" isCompact onPress={() => setIsExpanded(true)} />
+    );
 
   const buttonVariant = booking.pendingPaymentId || isBankMethod(booking.method) ? "secondary" : "primary";
   return (

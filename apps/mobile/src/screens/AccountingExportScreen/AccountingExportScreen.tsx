@@ -9,8 +9,7 @@ import { useTranslation } from "react-i18next";
 import { DateTimeField } from "../../components/forms/DateTimeField";
 import { ExportFormatPicker } from "../../components/reports/ExportFormatPicker";
 import { Button } from "../../components/ui/Button";
-import { Chip } from "../../components/ui/Chip";
-import { Row } from "../../components/ui/Row";
+import { ChipRow } from "../../components/ui/ChipRow";
 import { Screen } from "../../components/ui/Screen";
 import { Section } from "../../components/ui/Section";
 import { useZodForm } from "../../hooks/forms/useZodForm";
@@ -39,16 +38,11 @@ export function AccountingExportScreen() {
       footer={<Button label={t("accounting.submit")} icon={Share} onPress={submitForm} />}
     >
       <Section title={t("accounting.period")} description={t("accounting.description")}>
-        <Row gap="sm" wrap>
-          {presetNames.map((name) => (
-            <Chip
-              key={name}
-              label={t(`accounting.presets.${name}`)}
-              isSelected={isEqual(selectedPeriod, presetPeriods[name])}
-              onPress={() => reset(presetPeriods[name])}
-            />
-          ))}
-        </Row>
+        <ChipRow
+          options={presetNames.map((name) => ({ value: name, label: t(`accounting.presets.${name}`) }))}
+          value={presetNames.find((name) => isEqual(presetPeriods[name], selectedPeriod))}
+          onChange={(name) => name && reset(presetPeriods[name])}
+        />
         <DateTimeField control={control} name="startDate" mode="date" label={t("accounting.startDate")} />
         <DateTimeField control={control} name="endDate" mode="date" label={t("accounting.endDate")} />
       </Section>
