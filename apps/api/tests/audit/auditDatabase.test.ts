@@ -4,6 +4,7 @@ import { test } from "node:test";
 
 import { auditDatabase } from "../../src/audit/auditDatabase.ts";
 import { invariants } from "../../src/audit/invariants.ts";
+import { checkoutCorruptions } from "../payments/checkoutCorruptions.ts";
 import {
   cancelBooking,
   createBookingFixture,
@@ -51,6 +52,7 @@ function incrementColumn(qualifiedColumn) {
 
 /** Any other invariant is named after a numeric column, which `incrementColumn` corrupts. */
 const corruptions = {
+  ...checkoutCorruptions,
   ...salesCorruptions,
   ...statementCorruptions,
   "bookings.status": {
