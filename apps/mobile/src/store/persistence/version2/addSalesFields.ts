@@ -62,6 +62,9 @@ function upgradeBusRoute(route: object) {
 export function addSalesFields(storedState: PersistedState): PersistedState {
   let state = mapCachedResponses(storedState, ["getEvent"], upgradeEventDetail);
   state = mapCachedResponses(state, ["getEvents"], (events: object[]) => events.map(upgradeEvent));
+  state = mapCachedResponses(state, ["listCrewAssignments"], (assignments: { event: object }[]) =>
+    assignments.map((assignment) => ({ ...assignment, event: upgradeEvent(assignment.event) }))
+  );
   state = mapCachedResponses(state, ["listBusRoutes"], (routes: object[]) => routes.map(upgradeBusRoute));
   return mapCachedResponses(state, ["getMyBookings"], (bookings: StoredBooking[]) =>
     bookings.map(upgradeBooking)
