@@ -24,12 +24,11 @@ const moduleTiers = [
     "waitlist"
   ],
   ["chat", "checkIn", "danceRoles", "locations"],
-  ["bookingDocuments", "bookingTransfers"],
+  ["boarding", "bookingDocuments", "bookingTransfers"],
   ["bookingLinks", "bookingWorkflows"],
   [
     "accountDeletion",
     "bankStatements",
-    "boarding",
     "bookingImport",
     "collaboratorDancers",
     "doorSales",

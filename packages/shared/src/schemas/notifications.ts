@@ -20,6 +20,8 @@ export const notificationKinds = [
   "waitlist_offer",
   "waitlist_ended",
   "room_changed",
+  "bus_reminder",
+  "bus_changed",
   "event_moved",
   "event_cancelled",
   "connection_request",

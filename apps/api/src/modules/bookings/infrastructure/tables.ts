@@ -158,7 +158,9 @@ export const bookingBusSeats = pgTable(
     stopId: uuid().references(() => busStops.id),
     /** The route's name at the time of sale, which is shown once `routeId` is cleared. */
     routeName: text().notNull(),
-    priceCents: integer().notNull()
+    priceCents: integer().notNull(),
+    /** The day, in the event's time zone, on which the passenger was last reminded of the departure. */
+    reminderDate: date()
   },
   (table) => [
     uniqueIndex("booking_bus_seats_one_per_route").on(table.bookingId, table.routeId),

@@ -281,10 +281,11 @@ export const changeRules: Record<string, ChangeRule[]> = {
   booking_history: [{ tags: ["Booking"], audiences: [staff] }],
   booking_notes: [{ tags: ["Booking"], audiences: [staff] }],
   booking_bus_seats: [
-    { tags: ["Booking"], audiences: [bookingOwner, staff] },
+    { tags: ["Booking"], audiences: [bookingOwner, staff], watchedValue: watchAllExcept("reminder_date") },
     {
       tags: ["Passenger"],
-      audiences: [selectRelated({ table: "bookings", column: "booking_id" }, selectCrew("bus")), staff]
+      audiences: [selectRelated({ table: "bookings", column: "booking_id" }, selectCrew("bus")), staff],
+      watchedValue: watchAllExcept("reminder_date")
     }
   ],
   booking_transfers: [{ tags: ["Transfer"], audiences: [...senderAndRecipient, staff] }],

@@ -1,0 +1,1 @@
+ALTER TABLE "booking_bus_seats" ADD COLUMN "reminder_date" date;
