@@ -6,6 +6,7 @@ import {
 } from "./modules/accountDeletion/index.ts";
 import { registerAuthRoutes, registerUserRoutes, type AccountHooks } from "./modules/accounts/index.ts";
 import { registerAnnouncementRoutes } from "./modules/announcements/index.ts";
+import { registerAnswerRoutes } from "./modules/answers/index.ts";
 import { registerAppErrorRoutes } from "./modules/appErrors/index.ts";
 import { registerAttendeeRoutes, registerBlockRoutes } from "./modules/attendees/index.ts";
 import { registerBoardingRoutes } from "./modules/boarding/index.ts";
@@ -32,6 +33,7 @@ import {
   registerModerationRoutes
 } from "./modules/chat/index.ts";
 import { registerCollaboratorDancerRoutes } from "./modules/collaboratorDancers/index.ts";
+import { registerDanceRoleRoutes } from "./modules/danceRoles/index.ts";
 import { registerDataExportRoutes } from "./modules/dataExport/index.ts";
 import { registerDiscountCodeRoutes } from "./modules/discountCodes/index.ts";
 import { registerDoorSaleRoutes } from "./modules/doorSales/index.ts";
@@ -53,9 +55,10 @@ import {
 } from "./modules/payments/index.ts";
 import { registerPhotoRoutes } from "./modules/photos/index.ts";
 import { registerProgrammeRoutes } from "./modules/programme/index.ts";
+import { registerQuestionRoutes } from "./modules/questions/index.ts";
 import { registerReportRoutes } from "./modules/reports/index.ts";
 import { registerVenueRoutes } from "./modules/venue/index.ts";
-import { registerRoomAssignmentRoutes } from "./modules/roomAssignments/index.ts";
+import { registerBulkRoomRoutes, registerRoomAssignmentRoutes } from "./modules/roomAssignments/index.ts";
 import { registerWaitlistRoutes } from "./modules/waitlist/index.ts";
 import { registerPageAssetRoutes } from "./pages/pageAssetRoutes.ts";
 
@@ -97,7 +100,11 @@ export function registerModules(app: App, dependencies: Dependencies): void {
   registerDoorSaleRoutes(app, dependencies);
   registerCollaboratorDancerRoutes(app, dependencies);
   registerRoomAssignmentRoutes(app, dependencies);
+  registerBulkRoomRoutes(app, dependencies);
   registerWaitlistRoutes(app, dependencies);
+  registerQuestionRoutes(app, dependencies);
+  registerAnswerRoutes(app, dependencies);
+  registerDanceRoleRoutes(app, dependencies);
   registerChatFrames(app, dependencies);
   registerChatRoutes(app, dependencies);
   registerModerationRoutes(app, dependencies);

@@ -58,6 +58,15 @@ export const invariants = {
       select discount_code_id as code_id, count(*) as booking_count from bookings where ${isActive} group by code_id
     ) as code_uses using (code_id)`,
 
+  "events.has_questions": sql`
+    select id, has_questions, exists (select from questions where event_id = events.id) from events`,
+
+  "guests per room": sql`
+    select room_id, count(*), greatest(least(count(*) filter (where ${isActive}), min(beds_per_room)), 2)
+    from room_assignments join bookings on bookings.id = booking_id
+      join room_options on room_options.id = room_option_id
+    where room_id is not null group by room_id`,
+
   "bookings.is_attendee_registered": sql`
     select bookings.id, is_attendee_registered, is_registered from bookings join users on users.id = user_id`,
 

@@ -1,5 +1,6 @@
 import { completeAccountDeletionsJob } from "../modules/accountDeletion/index.ts";
 import { deleteExpiredCredentialsJob } from "../modules/accounts/index.ts";
+import { eraseExpiredAnswersJob } from "../modules/answers/index.ts";
 import { settleBankCreditsJob } from "../modules/bankStatements/index.ts";
 import { deliverEmailJob } from "../modules/bookingDocuments/index.ts";
 import { sendRemindersJob } from "../modules/bookings/index.ts";
@@ -23,6 +24,7 @@ export const jobDefinitions: JobDefinition[] = [
   deleteUnusedPhotosJob,
   deliverEmailJob,
   deliverPushJob,
+  eraseExpiredAnswersJob,
   eraseExpiredLocationsJob,
   expireBookingsJob,
   expireWaitlistHoldsJob,

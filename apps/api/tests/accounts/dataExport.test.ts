@@ -42,7 +42,6 @@ const exemptColumns = {
   "refunds.booking_id": "refunds are exported to their recipient",
   "refunds.recorded_by": STAFF_ACTION,
   "replaced_codes.holder_id": "holds only the hash of a credential",
-  "room_assignments.roommate_booking_id": "belongs to the roommate",
   "scans.scanner_id": STAFF_ACTION
 };
 

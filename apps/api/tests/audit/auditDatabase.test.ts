@@ -60,6 +60,15 @@ const corruptions = {
     revert: `update bookings set status = 'confirmed' where id = '${booking.id}'`
   },
   "bookings.pending_payment_id": incrementColumn("bookings.pending_payment_cents"),
+  "events.has_questions": {
+    apply: "update events set has_questions = not has_questions",
+    revert: "update events set has_questions = not has_questions"
+  },
+  "guests per room": {
+    apply: `insert into room_assignments (booking_id, event_id, room_id)
+      values ('${booking.id}', '${booking.eventId}', '${randomUUID()}')`,
+    revert: `delete from room_assignments where booking_id = '${booking.id}'`
+  },
   "open transfers per deleted user": deleteWaitingUser,
   "waitlist entries per deleted user": deleteWaitingUser,
   "receipts per payment": {

@@ -49,9 +49,24 @@ test("the released migration is unchanged", () => {
 for (const [name, releasedRows] of Object.entries(releasedTables)) {
   test(`keeps every row and value of ${name}`, () => {
     assert.equal(upgradedTables[name].length, releasedRows.length);
-    for (const row of releasedRows) assert.partialDeepStrictEqual(upgradedTables[name], [row]);
+    // `room_id` replaces `roommate_booking_id`.
+    for (const { roommate_booking_id, ...row } of releasedRows) {
+      assert.partialDeepStrictEqual(upgradedTables[name], [row]);
+    }
   });
 }
+
+test("gives each released pair its own room_id", () => {
+  const rows = upgradedTables.room_assignments;
+  const findRoommateId = ({ booking_id, room_id }) =>
+    rows.find((row) => room_id && row.room_id === room_id && row.booking_id !== booking_id)?.booking_id ??
+    null;
+
+  assert.deepEqual(
+    new Map(rows.map((row) => [row.booking_id, findRoommateId(row)])),
+    new Map(releasedTables.room_assignments.map((row) => [row.booking_id, row.roommate_booking_id]))
+  );
+});
 
 test("passes the audit", async () => {
   assert.deepEqual(await auditDatabase(api.dependencies.database), []);

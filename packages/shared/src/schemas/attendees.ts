@@ -1,7 +1,15 @@
 import { z } from "zod";
 
 import { publicProfileSchema } from "./accounts.ts";
-import { createTextSchema, idSchema } from "./fields.ts";
+import { danceRoleSchema } from "./danceRoles.ts";
+import { createTextSchema, idSchema, searchQuerySchema } from "./fields.ts";
+
+/** The query of `GET /events/:id/attendees`. A dancer of both roles matches every `danceRole`. */
+export const attendeeQuerySchema = searchQuerySchema.extend({ danceRole: danceRoleSchema.optional() });
+export type AttendeeQuery = z.infer<typeof attendeeQuerySchema>;
+
+export const listedAttendeeSchema = publicProfileSchema.extend({ danceRole: danceRoleSchema.nullable() });
+export type ListedAttendee = z.infer<typeof listedAttendeeSchema>;
 
 export const connectionStates = ["requested", "accepted", "declined"] as const;
 

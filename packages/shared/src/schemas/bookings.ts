@@ -93,6 +93,7 @@ export const bookingSchema = z.object({
   /** The `roomPriceCents` of each option that the booking had before, by option id. */
   earlierRoomPrices: z.record(z.string(), z.int()),
   roommateName: z.string().nullable(),
+  danceRole: danceRoleSchema.nullable(),
   extras: z.array(bookingExtraSchema),
   busSeats: z.array(busSeatSchema),
   /** The terms of the code at the time of sale. */
@@ -145,7 +146,7 @@ export const bookingSchema = z.object({
   conditionsAcceptedAt: instantSchema.nullable(),
   cancellationRequestedAt: instantSchema.nullable(),
   createdAt: instantSchema,
-  /** Incremented when the items, discount, due dates or holder change. */
+  /** Incremented when the items, discount, due dates, holder or the holder's own details change. */
   version: z.int()
 });
 export type Booking = z.infer<typeof bookingSchema>;
@@ -231,6 +232,7 @@ export const bookingFilters = [
   "overdue",
   "cancellation_requested",
   "refund_due",
+  "missing_answers",
   "checked_in"
 ] as const;
 export type BookingFilter = (typeof bookingFilters)[number];
@@ -308,6 +310,9 @@ export const bookingActions = [
   "access_link_created",
   "access_link_revoked",
   "claimed",
+  "answers_changed",
+  "dance_role_changed",
+  "roommate_request_changed",
   "room_assigned",
   "room_unassigned",
   "check_in_undone"

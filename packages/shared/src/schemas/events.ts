@@ -18,6 +18,7 @@ import {
   priceCentsSchema
 } from "./fields.ts";
 import { expectedVersionField } from "./preconditions.ts";
+import { questionSchema } from "./questions.ts";
 
 const editableStatuses = ["draft", "open", "closed"] as const;
 export const publicationStatuses = [...editableStatuses, "cancelled"] as const;
@@ -116,6 +117,12 @@ export const eventSchema = z.object({
   cardHoldMinutes: z.int(),
   cashHoldDays: z.int(),
   whatsappNumber: z.string(),
+  hasQuestions: z.boolean(),
+  /** Attendees can change their answers until the end of the day this many days before `startDate`. */
+  answerLeadDays: z.int(),
+  asksDanceRole: z.boolean(),
+  /** The most by which leaders may outnumber followers, or the reverse. It applies only with `asksDanceRole`. */
+  maxRoleImbalance: z.int().nullable(),
   /** The end of the last programme session. */
   programmeEndsAt: instantSchema.nullable(),
   /** The time of the last bus stop. */
@@ -143,6 +150,9 @@ export const eventDetailSchema = eventListItemSchema.omit({ cheapestOption: true
   /** The routes that have seats and a stop, ordered by departure. */
   busRoutes: z.array(bookableBusRouteSchema),
   hasDiscountCodes: z.boolean(),
+  questions: z.array(questionSchema),
+  /** How many more dancers of each role can book without a partner. Null without a maximum imbalance. */
+  roleAllowance: z.object({ leader: z.int(), follower: z.int() }).nullable(),
   collaborators: z.array(publicProfileSchema)
 });
 export type EventDetail = z.infer<typeof eventDetailSchema>;
@@ -155,6 +165,7 @@ export const eventListQuerySchema = z.object({ scope: z.enum(["open", "assigned"
 export type EventListQuery = z.infer<typeof eventListQuerySchema>;
 
 export const MAX_CONDITIONS_LENGTH = 5_000;
+export const MAX_ANSWER_LEAD_DAYS = 365;
 
 export const eventFieldsSchema = z.object({
   name: createNameSchema(120),
@@ -174,7 +185,10 @@ export const eventFieldsSchema = z.object({
   minFirstPaymentCents: priceCentsSchema.min(MIN_PAYMENT_CENTS).optional(),
   cardHoldMinutes: z.int().min(1).max(10_080).optional(),
   cashHoldDays: z.int().min(1).max(90).optional(),
-  whatsappNumber: phoneSchema
+  whatsappNumber: phoneSchema,
+  answerLeadDays: z.int().min(0).max(MAX_ANSWER_LEAD_DAYS).optional(),
+  asksDanceRole: z.boolean().optional(),
+  maxRoleImbalance: z.int().min(1).max(1_000).nullish()
 });
 
 export type EventDates = Pick<Event, "startDate" | "endDate" | "lastDueDate">;

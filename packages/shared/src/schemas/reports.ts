@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { danceRoleSchema } from "./danceRoles.ts";
 import { roomOptionSchema } from "./events.ts";
 import { dateSchema, idSchema } from "./fields.ts";
 
@@ -29,6 +30,13 @@ const seatSalesSchema = z.object({
   booked: z.int()
 });
 
+/** Active bookings, held beds, and waiting-list entries without a hold. */
+const roleCountsSchema = z.record(
+  danceRoleSchema,
+  z.object({ bookedCount: z.int(), heldCount: z.int(), waitingCount: z.int() })
+);
+export type RoleCounts = z.infer<typeof roleCountsSchema>;
+
 /** The response of `GET /events/:id/dashboard`. */
 export const dashboardSchema = z.object({
   /** Succeeded payments minus recorded refunds. */
@@ -46,6 +54,9 @@ export const dashboardSchema = z.object({
   cancellationRequestCount: z.int(),
   refundDueCount: z.int(),
   paymentReviewCount: z.int(),
+  missingAnswerCount: z.int(),
+  /** Null unless the event asks for dance roles. */
+  roleCounts: roleCountsSchema.nullable(),
   /** The bookings with a card payment that reconciliation cannot resolve, oldest payment first. */
   unresolvedPaymentBookingIds: z.array(idSchema),
   roomSales: z.array(roomSalesSchema),

@@ -8,6 +8,11 @@ export {
   type BookingInput
 } from "./application/bookingAccess.ts";
 export { creditBookings } from "./application/creditBookings.ts";
+export {
+  lockEditableBooking,
+  saveDetailsEdit,
+  type DetailsEditor
+} from "./application/editBookingDetails.ts";
 export { moveInventory } from "./application/moveInventory.ts";
 export { movePassengers } from "./application/movePassengers.ts";
 export { notifyBookingOwner, notifyBookingOwners } from "./application/notifyBookingOwner.ts";
@@ -26,6 +31,14 @@ export {
   type ConditionsAcceptance
 } from "./domain/requireAcceptedConditions.ts";
 export { registerBookingRoutes } from "./http/bookingRoutes.ts";
+export {
+  deleteBookingAnswers,
+  deleteEventAnswers,
+  deleteUserAnswers,
+  insertAnswers,
+  loadAnswers,
+  replaceAnswers
+} from "./infrastructure/answerRepository.ts";
 export { clearBooker } from "./infrastructure/bookerRepository.ts";
 export {
   listBookingExtras,
@@ -55,6 +68,7 @@ export { clearHolderNameChanges, recordHolderNameChange } from "./infrastructure
 export { insertBookings, type NewBooking } from "./infrastructure/insertBookings.ts";
 export { buildOverdueCentsColumn, getBookingFilterConditions } from "./infrastructure/searchBookings.ts";
 export {
+  bookingAnswers,
   bookingBusSeats,
   bookingExtras,
   bookings,

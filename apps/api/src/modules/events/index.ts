@@ -34,6 +34,7 @@ export {
   listAllEvents,
   lockEvent,
   requireEvent,
+  setEventHasQuestions,
   setEventScheduleEnd
 } from "./infrastructure/eventRepository.ts";
 export { extraColumns, listExtras, lockExtra } from "./infrastructure/extraRepository.ts";

@@ -1,5 +1,6 @@
 export { closeWaitlist } from "./application/endWaitlistEntries.ts";
 export { expireWaitlistHoldsJob } from "./application/expireWaitlistHolds.ts";
+export { loadRoleAllowance } from "./application/loadRoleAllowance.ts";
 export { offerFreeBeds } from "./application/offerFreeBeds.ts";
 export {
   deleteWaitlistEntry,
@@ -7,5 +8,6 @@ export {
   removeWaitlistEntry
 } from "./application/removeWaitlistEntry.ts";
 export { registerWaitlistRoutes } from "./http/waitlistRoutes.ts";
+export { countDanceRoles } from "./infrastructure/countDanceRoles.ts";
 export { waitlistEntries } from "./infrastructure/tables.ts";
 export { findUserWaitlistRow, listWaitlistUserIds } from "./infrastructure/waitlistRepository.ts";

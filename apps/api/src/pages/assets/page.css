@@ -144,7 +144,8 @@ li + li {
   font-weight: 600;
 }
 
-.field input {
+.field input,
+.field select {
   width: 100%;
   min-height: 48px;
   padding: 0 12px;

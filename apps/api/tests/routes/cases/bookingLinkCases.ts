@@ -59,6 +59,12 @@ export const bookingLinkCases = {
     createScenario: createLinkScenario,
     buildRequest: ({ link }) => ({ params: { code: link.code } })
   },
+  "POST /b/:code": {
+    allowed: everyone,
+    createScenario: createLinkScenario,
+    buildRequest: ({ link }) => ({ params: { code: link.code }, body: {} })
+  },
+  "GET /bookings/:id/answers (link holder)": buildCompanionCase(),
   "GET /bookings/:id (link holder)": buildCompanionCase(),
   "GET /bookings/:id/receipts (link holder)": buildCompanionCase(),
   "POST /bookings/:id/cancellation-request (link holder)": buildCompanionCase(),

@@ -12,6 +12,20 @@ async function buildPairingBody({ staff, event, booking, otherBooking }) {
   return { roommateBookingId: otherBooking.id };
 }
 
+async function buildRoommateRequestBody(scenario) {
+  await buildPairingBody(scenario);
+  return { roommateName: "Bea Soler" };
+}
+
+const rangeCase = {
+  allowed: staffOnly,
+  buildRequest: targetEvent(({ booking }) => ({
+    roomOptionId: booking.roomOptionId,
+    firstNumber: 101,
+    lastNumber: 110
+  }))
+};
+
 async function createFullRoomOption({ assignedCollaborator }) {
   const eventFixture = await createEventFixture({ capacity: 1, collaborator: assignedCollaborator });
   return (await createBookingFixture({ eventFixture })).roomOption;
@@ -28,6 +42,16 @@ export const roomCases = {
   "GET /bookings/:id/room-assignment": { allowed: ownerAndStaff, buildRequest: targetBooking() },
   "DELETE /bookings/:id/room-assignment": { allowed: staffOnly, buildRequest: targetBooking() },
   "PUT /bookings/:id/roommate": { allowed: staffOnly, buildRequest: targetBooking(buildPairingBody) },
+  "PUT /bookings/:id/roommate-request": {
+    allowed: ownerAndStaff,
+    buildRequest: targetBooking(buildRoommateRequestBody)
+  },
+  "POST /events/:id/room-suggestions/confirmation": {
+    allowed: staffOnly,
+    buildRequest: targetEvent(({ booking, otherBooking }) => ({ groups: [[booking.id, otherBooking.id]] }))
+  },
+  "POST /events/:id/room-numbers": rangeCase,
+  "POST /events/:id/room-numbers/removal": rangeCase,
   "PUT /bookings/:id/room-number": {
     allowed: staffOnly,
     buildRequest: targetBooking(() => ({ roomNumber: "214" }))

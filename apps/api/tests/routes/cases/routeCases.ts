@@ -18,6 +18,7 @@ import { eventPageCases } from "./eventPageCases.ts";
 import { mapCases } from "./mapCases.ts";
 import { paymentCases } from "./paymentCases.ts";
 import { programmeCases } from "./programmeCases.ts";
+import { questionCases } from "./questionCases.ts";
 import { roomCases } from "./roomCases.ts";
 
 /**
@@ -48,5 +49,6 @@ export const routeCases = {
   ...mapCases,
   ...paymentCases,
   ...programmeCases,
+  ...questionCases,
   ...roomCases
 };

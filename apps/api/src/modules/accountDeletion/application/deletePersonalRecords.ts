@@ -1,7 +1,7 @@
 import type { Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { deleteUserBlocks, deleteUserConnections } from "../../attendees/index.ts";
-import { clearRoommateNames } from "../../bookings/index.ts";
+import { clearRoommateNames, deleteUserAnswers } from "../../bookings/index.ts";
 import { endBroadcasts } from "../../busSchedule/index.ts";
 import { deleteUserChatData } from "../../chat/index.ts";
 import { deleteUserDuties } from "../../events/index.ts";
@@ -17,6 +17,7 @@ export async function deletePersonalRecords(
   userId: string
 ): Promise<void> {
   await clearRoommateNames(transaction, userId);
+  await deleteUserAnswers(transaction, userId);
   await deleteUserBlocks(transaction, userId);
   await deleteUserConnections(transaction, userId);
   await deleteUserDuties(transaction, userId);

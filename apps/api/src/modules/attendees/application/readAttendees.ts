@@ -1,6 +1,10 @@
-import type { PublicProfile, User } from "@rueda/shared/schemas/accounts";
-import type { AttendeeProfile, ConnectionListItem } from "@rueda/shared/schemas/attendees";
-import type { SearchQuery } from "@rueda/shared/schemas/fields";
+import type { User } from "@rueda/shared/schemas/accounts";
+import type {
+  AttendeeProfile,
+  AttendeeQuery,
+  ConnectionListItem,
+  ListedAttendee
+} from "@rueda/shared/schemas/attendees";
 
 import { createNotFoundError } from "../../../appError.ts";
 import type { Page } from "../../../database/paging.ts";
@@ -19,8 +23,8 @@ interface EventInput {
 
 export async function listAttendees(
   { database }: Dependencies,
-  { user, ...search }: SearchQuery & EventInput
-): Promise<Page<PublicProfile>> {
+  { user, ...search }: AttendeeQuery & EventInput
+): Promise<Page<ListedAttendee>> {
   await requireParticipant(database, search.eventId, user);
   return searchListedAttendees(database, { ...search, viewerId: user.id });
 }

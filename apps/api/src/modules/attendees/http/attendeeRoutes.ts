@@ -1,14 +1,15 @@
-import { publicProfileSchema } from "@rueda/shared/schemas/accounts";
 import {
   answerConnectionRequestSchema,
   attendeeProfileSchema,
+  attendeeQuerySchema,
   connectionListItemSchema,
   connectionPreconditionSchema,
   connectionSchema,
-  createConnectionRequestSchema
+  createConnectionRequestSchema,
+  listedAttendeeSchema
 } from "@rueda/shared/schemas/attendees";
 import { eventUserParamsSchema } from "@rueda/shared/schemas/events";
-import { idParamsSchema, searchQuerySchema } from "@rueda/shared/schemas/fields";
+import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import {
@@ -29,8 +30,8 @@ export function registerAttendeeRoutes(app: App, dependencies: Dependencies): vo
     {
       schema: {
         params: idParamsSchema,
-        querystring: searchQuerySchema,
-        response: buildPageResponseSchema(publicProfileSchema)
+        querystring: attendeeQuerySchema,
+        response: buildPageResponseSchema(listedAttendeeSchema)
       }
     },
     ({ user, params, query }) => listAttendees(dependencies, { ...query, user, eventId: params.id })

@@ -1,7 +1,5 @@
-import type { PublicProfile } from "@rueda/shared/schemas/accounts";
-import type { ConnectionListItem } from "@rueda/shared/schemas/attendees";
-import type { SearchQuery } from "@rueda/shared/schemas/fields";
-import { and, desc, eq, getTableColumns, isNull, ne, notInArray, sql, type SQL } from "drizzle-orm";
+import type { AttendeeQuery, ConnectionListItem, ListedAttendee } from "@rueda/shared/schemas/attendees";
+import { and, desc, eq, getTableColumns, inArray, isNull, ne, notInArray, sql, type SQL } from "drizzle-orm";
 
 import type { Executor } from "../../../database/connection.ts";
 import { matchesSearchQuery } from "../../../database/nameSearch.ts";
@@ -39,16 +37,17 @@ const isProfileVisible = sql<boolean>`(${users.listed} or ${connections.fromUser
 /** Newest booking first. */
 export async function searchListedAttendees(
   executor: Executor,
-  search: SearchQuery & ViewScope
-): Promise<Page<PublicProfile>> {
+  search: AttendeeQuery & ViewScope
+): Promise<Page<ListedAttendee>> {
   const rows = await executor
-    .select({ ...publicProfileColumns, serialNumber: bookings.serialNumber })
+    .select({ ...publicProfileColumns, danceRole: bookings.danceRole, serialNumber: bookings.serialNumber })
     .from(users)
     .innerJoin(bookings, isReachableAttendee(executor, search))
     .where(
       and(
         eq(users.listed, true),
         isBeforeCursor(bookings.serialNumber, search),
+        search.danceRole && inArray(bookings.danceRole, [search.danceRole, "both"]),
         search.query ? matchesSearchQuery(users.searchVector, search.query) : undefined
       )
     )

@@ -1,7 +1,6 @@
 import { getSearchWords } from "@rueda/shared/rules/nameSearch";
+import { joinLinks, splitRoommateNames } from "@rueda/shared/rules/roommates";
 import { isSubset, memoize, minBy, uniq } from "es-toolkit";
-
-const NAME_SEPARATOR = /[,;/+&]| (?:y|e|and|et|und) /i;
 
 /** A name that more guests share identifies none of them. */
 const MAX_NAMESAKE_COUNT = 100;
@@ -49,7 +48,7 @@ function resolveRequests<Guest extends SharingGuest>(guests: Guest[]): Map<Guest
   /** One list of namesakes per name in the cell. `Ruiz, Ana` is a single name. */
   const listNamesakes = memoize((guest: Guest): Guest[][] => {
     const text = guest.roommateName ?? "";
-    const names = findGuests(text).length > 0 ? [text] : text.split(NAME_SEPARATOR);
+    const names = findGuests(text).length > 0 ? [text] : splitRoommateNames(text);
     return names.map((name) => findGuestsByLongerName(name).filter((candidate) => candidate !== guest));
   });
 
@@ -65,16 +64,6 @@ function resolveRequests<Guest extends SharingGuest>(guests: Guest[]): Map<Guest
       listNamesakes(guest).flatMap((namesakes) => selectRoommate(guest, namesakes))
     ])
   );
-}
-
-/** The connected components of `links`. */
-function joinLinks<Guest>(links: [Guest, Guest][]): Guest[][] {
-  const groupsByGuest = new Map<Guest, Guest[]>();
-  for (const link of links) {
-    const group = uniq(link.flatMap((guest) => groupsByGuest.get(guest) ?? [guest]));
-    for (const guest of group) groupsByGuest.set(guest, group);
-  }
-  return uniq([...groupsByGuest.values()]);
 }
 
 /**

@@ -10,10 +10,13 @@ import { listReceipts } from "../../payments/index.ts";
 import { listSessions } from "../../programme/index.ts";
 import { buildProgrammeDays } from "../domain/buildProgrammeDays.ts";
 import { pageTexts } from "../domain/pageTexts.ts";
+import { renderAnswerForm, type FormResult } from "./answerForm.ts";
 
 interface PageContext {
   booking: Booking;
   language: Language;
+  /** Set in the response to the answer form. */
+  formResult?: FormResult;
 }
 
 /** Returns the HTML of one part of the booking page, or an empty string when it does not apply. */
@@ -43,4 +46,4 @@ async function renderProgramme({ database }: Dependencies, { booking, language }
 }
 
 /** Shown in this order, below the QR code. */
-export const pageSections: PageSection[] = [renderBalance, renderReceipts, renderProgramme];
+export const pageSections: PageSection[] = [renderBalance, renderAnswerForm, renderReceipts, renderProgramme];

@@ -14,12 +14,13 @@ import { buildOrganiserContact } from "../../bookingDocuments/index.ts";
 import { formatEventDays } from "../../notifications/index.ts";
 import { LINK_PATH_PREFIX } from "../domain/accessCode.ts";
 import { pageTexts } from "../domain/pageTexts.ts";
+import type { FormResult } from "./answerForm.ts";
 import { pageSections } from "./pageSections.ts";
 
 export async function sendBookingPage(
   reply: FastifyReply,
   dependencies: Dependencies,
-  { booking, code }: { booking: Booking; code: string }
+  { booking, code, formResult }: { booking: Booking; code: string; formResult?: FormResult }
 ): Promise<FastifyReply> {
   const { event } = booking;
   const attendee = await findContact(dependencies.database, booking.userId);
@@ -31,7 +32,7 @@ export async function sendBookingPage(
 
   const sections: string[] = [];
   for (const renderSection of pageSections)
-    sections.push(await renderSection(dependencies, { booking, language }));
+    sections.push(await renderSection(dependencies, { booking, language, formResult }));
 
   return sendPage(reply, dependencies.settings, {
     templateName: "booking",

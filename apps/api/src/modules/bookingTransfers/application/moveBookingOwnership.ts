@@ -1,11 +1,19 @@
+import { getMaxRoleImbalance } from "@rueda/shared/rules/danceRoles";
+
 import { AppError } from "../../../appError.ts";
 import type { Transaction } from "../../../database/connection.ts";
 import { isUniqueViolation } from "../../../database/rows.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { publishAccessChange } from "../../../realtime/signals.ts";
 import { updateUnregisteredUser } from "../../accounts/index.ts";
-import { findActiveBooking, requireActiveStatus, type BookingRow } from "../../bookings/index.ts";
+import {
+  deleteBookingAnswers,
+  findActiveBooking,
+  requireActiveStatus,
+  type BookingRow
+} from "../../bookings/index.ts";
 import { recordReplacedCode } from "../../checkIn/index.ts";
+import { requireEvent } from "../../events/index.ts";
 import { deleteLocationShare } from "../../locations/index.ts";
 import { requireNoPendingPayment } from "../../payments/index.ts";
 import { releaseRoomAssignment } from "../../roomAssignments/index.ts";
@@ -50,7 +58,7 @@ interface OwnershipMove {
   actorId: string;
 }
 
-/** Gives a locked booking to the transfer's recipient, without the previous holder's room and requests. */
+/** Gives a locked booking to the transfer's recipient, without the previous holder's room and answers. */
 export async function moveBookingOwnership(
   transaction: Transaction,
   dependencies: Dependencies,
@@ -62,18 +70,22 @@ export async function moveBookingOwnership(
   await recordReplacedCode(transaction, booking);
   await releaseRoomAssignment(transaction, dependencies, booking, actorId);
   await deleteLocationShare(transaction, booking);
+  await deleteBookingAnswers(transaction, booking.id);
   await publishAccessChange(transaction, booking.userId);
   if (!booking.isAttendeeRegistered) {
     // The name remains for that attendee's payments and replaced QR code.
     await updateUnregisteredUser(transaction, booking.userId, { phone: null, email: null, city: null });
   }
 
+  // Where roles are balanced, the bed was sold to this role. Clearing it would let the role oversell.
+  const isRoleKept = getMaxRoleImbalance(await requireEvent(transaction, booking.eventId)) !== null;
   try {
     await replaceBookingHolder(transaction, dependencies, booking, {
       userId: toUserId,
       acceptedConditions,
       conditionsAcceptedAt,
       roommateName: null,
+      danceRole: isRoleKept ? booking.danceRole : null,
       cancellationRequestedAt: null,
       paymentReportedAt: null
     });

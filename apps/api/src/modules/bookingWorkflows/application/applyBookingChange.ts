@@ -22,7 +22,7 @@ import {
   replaceInstalments,
   type BookingRow
 } from "../../bookings/index.ts";
-import { requireEvent } from "../../events/index.ts";
+import { lockEventRoomOptions, requireEvent } from "../../events/index.ts";
 import { releaseRoomAssignment } from "../../roomAssignments/index.ts";
 import { offerFreeBeds } from "../../waitlist/index.ts";
 
@@ -116,6 +116,7 @@ export async function applyBookingChange(
     now
   );
 
+  if (roomOption) await lockEventRoomOptions(transaction, event.id);
   await moveInventory(transaction, {
     reserve: [
       {
@@ -126,6 +127,6 @@ export async function applyBookingChange(
     ],
     release: [{ roomOptionId: booking.roomOptionId, extras: soldExtras, busSeats: soldSeats }]
   });
-  if (roomOption) await offerFreeBeds(transaction, dependencies, booking.roomOptionId);
+  if (roomOption) await offerFreeBeds(transaction, dependencies, event.id);
   return changedBooking;
 }

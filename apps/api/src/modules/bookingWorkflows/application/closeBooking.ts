@@ -11,6 +11,7 @@ import {
   type BookingRow
 } from "../../bookings/index.ts";
 import { withdrawBookingTransfer } from "../../bookingTransfers/index.ts";
+import { lockEventRoomOptions } from "../../events/index.ts";
 import { deleteLocationShare } from "../../locations/index.ts";
 import type { NotificationTemplates } from "../../notifications/index.ts";
 import { releaseRoomAssignment } from "../../roomAssignments/index.ts";
@@ -53,6 +54,7 @@ export async function closeBooking(
   const extras = await listBookingExtras(transaction, [booking.id]);
   const busSeats = await listBusSeats(transaction, [booking.id]);
   if (busSeats.length > 0) await detachBusSeats(transaction, booking.id);
+  await lockEventRoomOptions(transaction, booking.eventId);
   await moveInventory(transaction, { release: [{ roomOptionId, extras, busSeats, discountCodeId }] });
-  await offerFreeBeds(transaction, dependencies, roomOptionId);
+  await offerFreeBeds(transaction, dependencies, booking.eventId);
 }

@@ -1,7 +1,12 @@
+import { getMaxRoleImbalance } from "@rueda/shared/rules/danceRoles";
+
 import type { Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireActiveUser } from "../../accounts/index.ts";
+import { insertFirstAnswers } from "../../answers/index.ts";
 import { moveInventory, type BookingRow } from "../../bookings/index.ts";
+import { requireRoleBalance } from "../../danceRoles/index.ts";
+import { lockEventRoomOptions } from "../../events/index.ts";
 import { enqueueConfirmationEmails } from "../../notifications/index.ts";
 import { insertRoommateGroups } from "../../roomAssignments/index.ts";
 import { deleteWaitlistEntry, offerFreeBeds } from "../../waitlist/index.ts";
@@ -21,7 +26,8 @@ export interface PlacementOptions {
 async function reserveInventory(
   transaction: Transaction,
   dependencies: Dependencies,
-  { offer: { waitlistEntry }, entryQuotes }: OrderQuote
+  { offer: { event, waitlistEntry }, order, entryQuotes }: OrderQuote,
+  bookings: BookingRow[]
 ): Promise<void> {
   const reserve = entryQuotes.map(({ roomOption, extras, busSeats, discountCode }) => ({
     roomOptionId: roomOption.id,
@@ -29,12 +35,14 @@ async function reserveInventory(
     busSeats,
     discountCodeId: discountCode?.id
   }));
-  if (!waitlistEntry) return moveInventory(transaction, { reserve });
+  if (!waitlistEntry && getMaxRoleImbalance(event) === null) return moveInventory(transaction, { reserve });
 
-  const roomOptionIds = reserve.map((items) => items.roomOptionId);
-  const heldBed = await deleteWaitlistEntry(transaction, waitlistEntry, roomOptionIds);
+  await lockEventRoomOptions(transaction, event.id);
+  // The roles that staff and collaborators book count towards the balance, but it never refuses them.
+  if (order.origin === "self") await requireRoleBalance(transaction, event, bookings);
+  const heldBed = waitlistEntry ? await deleteWaitlistEntry(transaction, waitlistEntry.id) : {};
   await moveInventory(transaction, { reserve, release: [heldBed] });
-  await offerFreeBeds(transaction, dependencies, waitlistEntry.roomOptionId);
+  await offerFreeBeds(transaction, dependencies, event.id);
 }
 
 /** Stores a quoted order and reserves what it needs. Every booking is created here. */
@@ -48,6 +56,7 @@ export async function placeBookings(
   await requireActiveUser(transaction, order.booker.id);
   const insertedBookings = await insertQuotedBookings(transaction, quote, addressHash);
   const bookings = insertedBookings.map(({ booking }) => booking);
+  await insertFirstAnswers(transaction, offer.event, bookings, order.entries);
 
   // The rows of an import did not book together.
   if (order.origin !== "import")
@@ -58,6 +67,6 @@ export async function placeBookings(
   if (addressHash && bookings.some((booking) => booking.addressHash)) {
     await requireUnpaidBookingAllowance(transaction, dependencies.settings, addressHash);
   }
-  await reserveInventory(transaction, dependencies, quote);
+  await reserveInventory(transaction, dependencies, quote, bookings);
   return insertedBookings;
 }

@@ -27,6 +27,17 @@ export interface BookingOrder extends Pick<
   entries: BookingEntry[];
 }
 
+/**
+ * Omits the preconditions, which differ in a repeat if its user has seen newer data since. It omits answers
+ * too, because an ID number could be recovered from the hash by brute force after its erasure.
+ */
+function hashBookingRequest(request: CreateBookingRequest): string {
+  return hashRequest({
+    ...omit(request, ["expectedTotalCents", "acceptedConditions", "answers"]),
+    companions: request.companions?.map((companion) => omit(companion, ["answers"]))
+  });
+}
+
 export function buildBookingOrder(booker: User, request: CreateBookingRequest): BookingOrder {
   const {
     method,
@@ -45,8 +56,7 @@ export function buildBookingOrder(booker: User, request: CreateBookingRequest): 
   return {
     booker,
     origin: mainEntry.attendee ? "assisted" : "self",
-    // A repeat may carry other preconditions, if its user has seen newer data since.
-    requestHash: hashRequest(omit(request, ["expectedTotalCents", "acceptedConditions"])),
+    requestHash: hashBookingRequest(request),
     method,
     instalmentCount,
     acceptedConditions,

@@ -48,6 +48,12 @@ function requireInstalmentCount({ event }: BookingOffer, { instalmentCount }: Bo
   }
 }
 
+function requireDanceRoles({ event }: BookingOffer, { origin, entries }: BookingOrder): void {
+  if (event.asksDanceRole && origin === "self" && entries.some((entry) => !entry.danceRole)) {
+    throw new AppError("DANCE_ROLE_REQUIRED", `event ${event.id} requires a danceRole for each person`);
+  }
+}
+
 function requireCodeUse({ discountCode }: BookingOffer, entryQuotes: EntryQuote[]): void {
   if (discountCode && !entryQuotes.some((quote) => quote.discountCode)) {
     throw new AppError(
@@ -63,6 +69,7 @@ export function quoteOrder(offer: BookingOffer, order: BookingOrder, now: Date):
   requireSalesAccess(offer, order, now);
   requireFreeBeds(offer, order);
   requireInstalmentCount(offer, order, now);
+  requireDanceRoles(offer, order);
 
   const entryQuotes = order.entries.map((entry) => quoteEntry(offer, order, entry, now));
   requireCodeUse(offer, entryQuotes);

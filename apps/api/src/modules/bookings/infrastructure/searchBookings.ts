@@ -8,6 +8,7 @@ import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.t
 import { users } from "../../accounts/index.ts";
 import { roomOptions } from "../../events/index.ts";
 import { formatBookingReference } from "../domain/bookingIdentifiers.ts";
+import { buildMissingAnswersCondition } from "./answerRepository.ts";
 import { isActiveBooking } from "./bookingRepository.ts";
 import { bookings, instalments } from "./tables.ts";
 
@@ -20,6 +21,7 @@ export function getBookingFilterConditions(today: string): Record<BookingFilter,
     overdue: lt(bookings.nextDueDate, today),
     cancellation_requested: isNotNull(bookings.cancellationRequestedAt),
     refund_due: gt(bookings.refundDueCents, 0),
+    missing_answers: buildMissingAnswersCondition(today),
     checked_in: isNotNull(bookings.checkedInAt)
   };
 }

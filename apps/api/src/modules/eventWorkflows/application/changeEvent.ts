@@ -1,3 +1,4 @@
+import { getMaxRoleImbalance } from "@rueda/shared/rules/danceRoles";
 import type { User } from "@rueda/shared/schemas/accounts";
 import type { EventDetail, UpdateEventRequest } from "@rueda/shared/schemas/events";
 
@@ -6,7 +7,7 @@ import { runTransaction, type Transaction } from "../../../database/connection.t
 import type { Dependencies } from "../../../dependencies.ts";
 import { lockEvent, lockEventRoomOptions, requireEvent, updateEvent } from "../../events/index.ts";
 import { sumHeldCash } from "../../payments/index.ts";
-import { closeWaitlist } from "../../waitlist/index.ts";
+import { closeWaitlist, offerFreeBeds } from "../../waitlist/index.ts";
 import { countUnsettledBookings } from "../infrastructure/eventBookingViews.ts";
 import { loadEventDetail } from "./loadEventDetail.ts";
 import { applyEventMove } from "./moveEvent.ts";
@@ -39,6 +40,9 @@ export function changeEvent(
     const event = await updateEvent(transaction, previous, { user, changes });
     await applyEventMove(transaction, dependencies, previous, event);
     if (changes.status === "draft") await applyUnpublication(transaction, dependencies, eventId);
+    if (getMaxRoleImbalance(event) !== getMaxRoleImbalance(previous)) {
+      await offerFreeBeds(transaction, dependencies, eventId);
+    }
 
     // A move has changed `programmeEndsAt` and `busEndsAt` since `event` was read.
     const savedEvent = await requireEvent(transaction, eventId);

@@ -8,9 +8,11 @@ import {
   deleteRoomOption,
   findRoomOption,
   lockEvent,
+  lockEventRoomOptions,
   requireRoomOption,
   updateRoomOption
 } from "../../events/index.ts";
+import { requireBedsForOccupants } from "../../roomAssignments/index.ts";
 import { closeWaitlist, offerFreeBeds } from "../../waitlist/index.ts";
 
 /** Added capacity goes to the waiting list first. An option that leaves the sale ends its waiting list. */
@@ -20,10 +22,15 @@ export function changeRoomOption(
 ): Promise<RoomOption> {
   return runTransaction(dependencies.database, async (transaction) => {
     const { event } = await requireRoomOption(transaction, changes.id);
-    await updateRoomOption(transaction, await lockEvent(transaction, event.id), changes);
+    const lockedEvent = await lockEvent(transaction, event.id);
+    const { id, bedsPerRoom } = changes;
+    if (bedsPerRoom) await requireBedsForOccupants(transaction, { id, eventId: event.id, bedsPerRoom });
+    await lockEventRoomOptions(transaction, event.id);
+    await updateRoomOption(transaction, lockedEvent, changes);
+
     const { roomOption } = await requireRoomOption(transaction, changes.id);
-    if (isOptionOnSale(roomOption)) await offerFreeBeds(transaction, dependencies, changes.id);
-    else await closeWaitlist(transaction, dependencies, changes.id);
+    if (!isOptionOnSale(roomOption)) await closeWaitlist(transaction, dependencies, changes.id);
+    await offerFreeBeds(transaction, dependencies, event.id);
 
     // The waiting list may have changed `booked`.
     const saved = await requireRoomOption(transaction, changes.id);
@@ -37,7 +44,10 @@ export function removeRoomOption(dependencies: Dependencies, roomOptionId: strin
     const row = await findRoomOption(transaction, roomOptionId);
     if (!row) return;
     const event = await lockEvent(transaction, row.event.id);
+    await lockEventRoomOptions(transaction, event.id);
     await closeWaitlist(transaction, dependencies, roomOptionId);
     await deleteRoomOption(transaction, event, roomOptionId);
+    // The option's holds no longer use their roles' allowance.
+    await offerFreeBeds(transaction, dependencies, event.id);
   });
 }

@@ -7,10 +7,12 @@ import type { Dependencies } from "../../../dependencies.ts";
 import { createIdempotencyError, requireSameRequest } from "../../../idempotency.ts";
 import { copyDiscountCodes } from "../../discountCodes/index.ts";
 import { copyEvent, requireEvent, type EventCopy } from "../../events/index.ts";
+import { copyQuestions } from "../../questions/index.ts";
 import { loadEventDetail } from "./loadEventDetail.ts";
 
 async function copyModuleRows(transaction: Transaction, copy: EventCopy): Promise<void> {
   await copyDiscountCodes(transaction, copy);
+  await copyQuestions(transaction, copy);
 }
 
 /** Creates the next edition as a draft, with everything that the source offers and nothing sold. */

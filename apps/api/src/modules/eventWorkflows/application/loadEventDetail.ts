@@ -15,6 +15,8 @@ import {
   requireVisibleEvent,
   type EventRow
 } from "../../events/index.ts";
+import { listQuestions } from "../../questions/index.ts";
+import { loadRoleAllowance } from "../../waitlist/index.ts";
 
 /** Everything that the booking form needs, so that it makes one request. */
 export async function loadEventDetail(
@@ -32,6 +34,8 @@ export async function loadEventDetail(
     extras: await listExtras(executor, event.id),
     busRoutes: (await listSeatOffers(executor, event.id)).filter(isRouteBookable),
     hasDiscountCodes: await hasEnabledCodes(executor, event.id),
+    questions: event.hasQuestions ? await listQuestions(executor, event.id) : [],
+    roleAllowance: await loadRoleAllowance(executor, event),
     collaborators: await listCollaborators(executor, event.id)
   };
 }

@@ -85,6 +85,15 @@ export async function deleteEventRow(transaction: Transaction, eventId: string):
   await transaction.delete(events).where(eq(events.id, eventId));
 }
 
+/** The questions module reports this, so that an event without questions costs no query or request for them. */
+export async function setEventHasQuestions(
+  executor: Executor,
+  eventId: string,
+  hasQuestions: boolean
+): Promise<void> {
+  await updateEventRow(executor, eventId, { hasQuestions });
+}
+
 /** The programme and bus modules report their last time here, which keeps the hub open until then. */
 export async function setEventScheduleEnd(
   executor: Executor,

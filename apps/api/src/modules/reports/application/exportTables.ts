@@ -1,25 +1,37 @@
 import { isBookingConfirmed } from "@rueda/shared/rules/bookingBalance";
 import type { ExportTableName } from "@rueda/shared/schemas/exports";
+import type { Language } from "@rueda/shared/schemas/fields";
 import { keyBy } from "es-toolkit";
 
 import type { Executor } from "../../../database/connection.ts";
 import { listRoomGuests } from "../../roomAssignments/index.ts";
-import type { CellValue, ColumnName, ExportData, ExportRow } from "../domain/exportColumns.ts";
+import type { CellValue, ColumnName, ExportColumn, ExportData, ExportRow } from "../domain/exportColumns.ts";
 import { compareText, sortRoomGuests } from "../domain/sortRoomGuests.ts";
 import { listBookingRows, listExtraRows } from "../infrastructure/bookingExportQueries.ts";
 import { listPaymentRows } from "../infrastructure/paymentExportQueries.ts";
+import { listAnswerColumns, listPresetColumns, type ColumnScope } from "./answerColumns.ts";
 
-type EventQuery<Result> = (executor: Executor, eventId: string, today: string) => Promise<Result>;
+type TableQuery = (
+  executor: Executor,
+  eventId: string,
+  today: string,
+  language: Language
+) => Promise<ExportData>;
 
 /** Fails to compile when `listRows` omits one of `columnNames`. */
-function defineTable<Name extends ColumnName>(
+function defineTable<Name extends ColumnName, Row extends ExportRow & Record<Name, CellValue>>(
   columnNames: Name[],
-  listRows: EventQuery<(ExportRow & Record<NoInfer<Name>, CellValue>)[]>
-): EventQuery<ExportData> {
-  return async (executor, eventId, today) => ({
-    columnNames,
-    rows: await listRows(executor, eventId, today)
-  });
+  listRows: (executor: Executor, eventId: string, today: string) => Promise<Row[]>,
+  listCustomColumns?: (executor: Executor, scope: ColumnScope<NoInfer<Row>>) => Promise<ExportColumn[]>
+): TableQuery {
+  return async (executor, eventId, today, language) => {
+    const rows = await listRows(executor, eventId, today);
+    return {
+      columnNames,
+      rows,
+      customColumns: await listCustomColumns?.(executor, { eventId, language, rows })
+    };
+  };
 }
 
 async function listRoomingRows(executor: Executor, eventId: string, today: string) {
@@ -41,7 +53,7 @@ async function listDoorRows(executor: Executor, eventId: string, today: string) 
 }
 
 /** The rooming and door lists are given to third parties, so they have no contact details. */
-export const exportTables: Record<ExportTableName, EventQuery<ExportData>> = {
+export const exportTables: Record<ExportTableName, TableQuery> = {
   bookings: defineTable(
     [
       "reference",
@@ -76,7 +88,8 @@ export const exportTables: Record<ExportTableName, EventQuery<ExportData>> = {
       "openingBalance",
       "paymentReference"
     ],
-    listBookingRows
+    listBookingRows,
+    listAnswerColumns
   ),
   payments: defineTable(
     [
@@ -97,7 +110,8 @@ export const exportTables: Record<ExportTableName, EventQuery<ExportData>> = {
   ),
   "rooming-list": defineTable(
     ["roomNumber", "roomType", "name", "roommateName", "reference", "status", "optionName", "bedExtras"],
-    listRoomingRows
+    listRoomingRows,
+    listPresetColumns
   ),
   extras: defineTable(["extra", "size", "quantity", "confirmedQuantity"], listExtraRows),
   "door-list": defineTable(

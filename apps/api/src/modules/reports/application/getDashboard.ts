@@ -4,6 +4,7 @@ import type { Dashboard } from "@rueda/shared/schemas/reports";
 import type { Dependencies } from "../../../dependencies.ts";
 import { addCurrentPrice, listRoomOptions, requireEvent } from "../../events/index.ts";
 import { listUnresolvedPaymentBookingIds } from "../../payments/index.ts";
+import { countDanceRoles } from "../../waitlist/index.ts";
 import {
   countSalesByRoomOption,
   listCodeSales,
@@ -37,6 +38,7 @@ export async function getDashboard({ database, clock }: Dependencies, eventId: s
     roomSales,
     seatSales,
     codeSales,
+    roleCounts: event.asksDanceRole ? await countDanceRoles(database, eventId) : null,
     dailySales,
     unresolvedPaymentBookingIds,
     today

@@ -25,7 +25,9 @@ async function writeExport({
   timeZone,
   today
 }: ExportInput): Promise<Buffer> {
-  const data = await queryInWorker(databaseUrl, (executor) => exportTables[table](executor, eventId, today));
+  const data = await queryInWorker(databaseUrl, (executor) =>
+    exportTables[table](executor, eventId, today, language)
+  );
   return format === "csv"
     ? writeCsv(data, timeZone)
     : writeXlsx([{ ...data, sheetName: table }], { language, timeZone });

@@ -3,11 +3,12 @@ import type { RoomGuest } from "@rueda/shared/schemas/roomAssignments";
 /** Sorts "Álvaro" before "Bea", and room "9" before room "10". */
 export const { compare: compareText } = new Intl.Collator("es", { numeric: true });
 
-/** Equal for the two guests of a pair. */
-function getRoomKey({ name, bookingId, roommateName, roommateBookingId }: RoomGuest): string {
-  const ownKey = `${name} ${bookingId}`;
-  const roommateKey = roommateBookingId ? `${roommateName} ${roommateBookingId}` : ownKey;
-  return compareText(ownKey, roommateKey) < 0 ? ownKey : roommateKey;
+/** Equal for the guests of one room. */
+function getRoomKey(guest: RoomGuest): string {
+  return [guest, ...guest.roommates]
+    .map(({ name, bookingId }) => `${name} ${bookingId}`)
+    .sort(compareText)
+    .join();
 }
 
 /** Numbered rooms come first, and roommates are adjacent with or without a number. */

@@ -59,6 +59,8 @@ export async function listBookingRows(executor: Executor, eventId: string, today
       city: users.city,
       status: bookings.status,
       roomType: bookings.roomType,
+      roomOptionId: bookings.roomOptionId,
+      danceRole: bookings.danceRole,
       requestedRoommateName: bookings.roommateName,
       optionName: roomOptions.name,
       extras: buildExtrasSummary(),

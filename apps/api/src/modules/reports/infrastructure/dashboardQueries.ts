@@ -23,6 +23,7 @@ export async function sumBookings(executor: Executor, eventId: string, today: st
       checkedInCount: countWhere(conditions.checked_in),
       cancellationRequestCount: countWhere(conditions.cancellation_requested),
       refundDueCount: countWhere(conditions.refund_due),
+      missingAnswerCount: countWhere(conditions.missing_answers),
       paymentReviewCount: countWhere(needsPaymentReview)
     })
     .from(bookings)

@@ -2,20 +2,22 @@ import type { RoomAssignment, RoomSuggestion } from "@rueda/shared/schemas/roomA
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireBooking, requireOwnerOrStaff, type BookingInput } from "../../bookings/index.ts";
-import { suggestPairs } from "../domain/suggestPairs.ts";
-import { findRoomGuest, listRoomGuests } from "../infrastructure/roomGuestViews.ts";
+import { suggestRooms } from "../domain/suggestRooms.ts";
+import { listGuestsByIds, listRoomGuests } from "../infrastructure/roomGuestViews.ts";
 
 export async function getRoomAssignment(
   { database }: Dependencies,
   { user, bookingId }: BookingInput
 ): Promise<RoomAssignment> {
   requireOwnerOrStaff(await requireBooking(database, bookingId), user);
-  return (await findRoomGuest(database, bookingId)) ?? { roomNumber: null, roommateName: null, version: 0 };
+  const [guest] = await listGuestsByIds(database, [bookingId]);
+  return guest ?? { roomNumber: null, roommateName: null, version: 0 };
 }
 
 export async function listRoomSuggestions(
   { database }: Dependencies,
   eventId: string
 ): Promise<RoomSuggestion[]> {
-  return suggestPairs(await listRoomGuests(database, eventId, "unmatched"));
+  const groups = suggestRooms(await listRoomGuests(database, eventId, { filter: "unmatched" }));
+  return groups.flatMap(([first, second, ...others]) => (first && second ? { first, second, others } : []));
 }

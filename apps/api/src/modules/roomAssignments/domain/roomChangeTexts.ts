@@ -60,17 +60,16 @@ const phrasesByLanguage: Record<Language, RoomPhrases> = {
 interface RoomChange {
   eventName: string;
   roomType: RoomType;
-  roomNumber: string | null;
-  roommateBookingId: string | null;
+  roomNumber?: string | null;
+  roomId?: string | null;
 }
 
 export function buildRoomChangeText(
   language: Language,
-  { eventName, roomType, roomNumber, roommateBookingId }: RoomChange
+  { eventName, roomType, roomNumber, roomId }: RoomChange
 ): NotificationText {
   const phrases = phrasesByLanguage[language];
   const sentences = [roomNumber ? phrases.getRoomSentence(roomNumber) : phrases.noRoom];
-  if (roomType === "shared_double")
-    sentences.push(roommateBookingId ? phrases.hasRoommate : phrases.noRoommate);
+  if (roomType === "shared_double") sentences.push(roomId ? phrases.hasRoommate : phrases.noRoommate);
   return { title: phrases.getTitle(eventName), body: sentences.join(" ") };
 }

@@ -1,6 +1,6 @@
 import { AppError } from "../../../appError.ts";
 
-/** The room of a new pair. When each guest has one, `selectedRoomNumber` must be one of the two. */
+/** The room of new roommates. When each has one, `selectedRoomNumber` must be one of the two. */
 export function selectSharedRoomNumber(
   roomNumber: string | null,
   roommateRoomNumber: string | null,

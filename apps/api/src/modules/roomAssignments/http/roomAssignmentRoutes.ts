@@ -4,6 +4,7 @@ import {
   roomAssignmentSchema,
   roomGuestQuerySchema,
   roomGuestSchema,
+  roommateRequestSchema,
   roomNumberRequestSchema,
   roomRemovalQuerySchema,
   roomSuggestionSchema
@@ -18,6 +19,7 @@ import {
   type App
 } from "../../../http/routing.ts";
 import { pairRoommates, removeFromRoom, setRoomNumber } from "../application/assignRooms.ts";
+import { changeRoommateRequest } from "../application/changeRoommateRequest.ts";
 import { getRoomAssignment, listRoomSuggestions } from "../application/readAssignments.ts";
 import { searchRoomGuests } from "../infrastructure/roomGuestViews.ts";
 
@@ -59,6 +61,15 @@ export function registerRoomAssignmentRoutes(app: App, dependencies: Dependencie
     { config: staffAccess, schema: { ...commandSchema, body: pairRoommatesRequestSchema } },
     async ({ user, params, body }) => {
       await pairRoommates(dependencies, { ...body, user, bookingId: params.id });
+      return { data: null };
+    }
+  );
+
+  app.put(
+    "/bookings/:id/roommate-request",
+    { schema: { ...commandSchema, body: roommateRequestSchema } },
+    async ({ user, params, body }) => {
+      await changeRoommateRequest(dependencies, { ...body, user, bookingId: params.id });
       return { data: null };
     }
   );

@@ -1,61 +1,68 @@
-import { and, eq, sql } from "drizzle-orm";
-import { chunk } from "es-toolkit";
+import { and, eq, isNotNull, sql } from "drizzle-orm";
+import { compact } from "es-toolkit";
 
+import { splitIntoBatches } from "../../../database/batches.ts";
 import type { Transaction } from "../../../database/connection.ts";
-import type { BookingRow } from "../../bookings/index.ts";
 import { roomAssignments, type RoomAssignmentRow } from "./tables.ts";
 
-/** Locks all of the event's assignments, after the booking's own lock, and returns the booking's. */
-export async function lockAssignment(
-  transaction: Transaction,
-  { id, eventId }: Pick<BookingRow, "id" | "eventId">
-): Promise<RoomAssignmentRow> {
+export type Assignment = Omit<RoomAssignmentRow, "eventId">;
+
+/**
+ * Locks all of the event's assignments. It follows a booking's lock and precedes the counters'. A booking
+ * cannot close, change its option or be transferred without this lock.
+ */
+export async function lockAssignments(transaction: Transaction, eventId: string): Promise<void> {
   await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${`room-assignments:${eventId}`}))`);
+}
+
+/** Calls `lockAssignments`. Returns the booking's assignment, followed by those of its roommates. */
+export async function lockRoom(
+  transaction: Transaction,
+  { id: bookingId, eventId }: { id: string; eventId: string }
+): Promise<[Assignment, ...Assignment[]]> {
+  await lockAssignments(transaction, eventId);
   const [assignment] = await transaction
     .select()
     .from(roomAssignments)
-    .where(eq(roomAssignments.bookingId, id));
-  return (
-    assignment ?? {
-      bookingId: id,
-      eventId,
-      roommateBookingId: null,
-      roomId: null,
-      roomNumber: null,
-      version: 0
-    }
-  );
+    .where(eq(roomAssignments.bookingId, bookingId));
+  if (!assignment?.roomId) return [assignment ?? { bookingId, roomId: null, roomNumber: null, version: 0 }];
+
+  const occupants = await transaction
+    .select()
+    .from(roomAssignments)
+    .where(eq(roomAssignments.roomId, assignment.roomId));
+  return [assignment, ...occupants.filter((occupant) => occupant.bookingId !== bookingId)];
 }
 
-/** Increments `version`. */
-export async function saveAssignment(transaction: Transaction, assignment: RoomAssignmentRow): Promise<void> {
-  const row = { ...assignment, version: assignment.version + 1 };
-  await transaction
-    .insert(roomAssignments)
-    .values(row)
-    .onConflictDoUpdate({ target: roomAssignments.bookingId, set: row });
-}
-
-/** Pairs new bookings, without a notification. Each group lists the booking ids of one room. */
-export async function insertRoommateGroups(
+/** Increments each `version`. */
+export async function saveAssignments(
   transaction: Transaction,
   eventId: string,
-  groups: string[][]
+  assignments: Omit<Assignment, "version">[]
 ): Promise<void> {
-  const pairs = groups.flatMap((bookingIds) => chunk(bookingIds, 2)).filter((pair) => pair.length === 2);
-  const rows = pairs.flatMap((pair) =>
-    pair.map((bookingId, index) => ({ bookingId, eventId, roommateBookingId: pair[1 - index] }))
-  );
-  if (rows.length > 0) await transaction.insert(roomAssignments).values(rows);
+  const rows = assignments.map(({ bookingId, roomId, roomNumber }) => ({
+    bookingId,
+    eventId,
+    roomId,
+    roomNumber
+  }));
+  const set = {
+    roomId: sql`excluded.room_id`,
+    roomNumber: sql`excluded.room_number`,
+    version: sql`${roomAssignments.version} + 1`
+  };
+  for (const batch of splitIntoBatches(rows)) {
+    await transaction
+      .insert(roomAssignments)
+      .values(batch)
+      .onConflictDoUpdate({ target: roomAssignments.bookingId, set });
+  }
 }
 
-export function countRoomOccupants(
-  transaction: Transaction,
-  eventId: string,
-  roomNumber: string
-): Promise<number> {
-  return transaction.$count(
-    roomAssignments,
-    and(eq(roomAssignments.eventId, eventId), eq(roomAssignments.roomNumber, roomNumber))
-  );
+export async function listRoomNumbers(transaction: Transaction, eventId: string): Promise<string[]> {
+  const rows = await transaction
+    .selectDistinct({ roomNumber: roomAssignments.roomNumber })
+    .from(roomAssignments)
+    .where(and(eq(roomAssignments.eventId, eventId), isNotNull(roomAssignments.roomNumber)));
+  return compact(rows.map((row) => row.roomNumber));
 }

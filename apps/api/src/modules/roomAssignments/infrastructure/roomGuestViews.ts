@@ -1,56 +1,81 @@
 import type { RoomGuest, RoomGuestQuery } from "@rueda/shared/schemas/roomAssignments";
-import {
-  and,
-  desc,
-  eq,
-  gt,
-  inArray,
-  isNotNull,
-  isNull,
-  ne,
-  notInArray,
-  or,
-  sql,
-  type SQL
-} from "drizzle-orm";
-import { alias, unionAll, type PgColumn } from "drizzle-orm/pg-core";
+import { and, desc, eq, gt, inArray, isNotNull, ne, notExists, or, sql, type SQL } from "drizzle-orm";
+import { alias, unionAll, type SelectedFields } from "drizzle-orm/pg-core";
+import { compact } from "es-toolkit";
 
 import type { Executor } from "../../../database/connection.ts";
 import { matchesPersonQuery } from "../../../database/nameSearch.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
 import { users } from "../../accounts/index.ts";
 import { bookings, formatBookingReference, isActiveBooking } from "../../bookings/index.ts";
+import { roomOptions } from "../../events/index.ts";
 import { roomAssignments } from "./tables.ts";
 
+export type StoredGuest = RoomGuest & { roomId: string | null };
+type GuestFilter = Pick<RoomGuestQuery, "filter" | "roomOptionId">;
+
+const roommateAssignments = alias(roomAssignments, "roommate_assignments");
 const roommateBookings = alias(bookings, "roommate_bookings");
 const roommates = alias(users, "roommates");
 
-const hasNoRoommate = isNull(roomAssignments.roommateBookingId);
-const isCompleteRoom = or(eq(bookings.roomType, "single"), isNotNull(roomAssignments.roommateBookingId));
-const isNewestInRoom = or(hasNoRoommate, gt(bookings.serialNumber, roommateBookings.serialNumber));
-
-/** An anti-join. With `is null` on the left join, the planner can expect one row and read every booking. */
-function isUnassigned(column: PgColumn): SQL {
-  return sql`not exists (
-    select from ${roomAssignments} where ${roomAssignments.bookingId} = ${bookings.id} and ${column} is not null
-  )`;
+/** A subquery over the roommates of the outer query's guest. */
+function selectRoommates(executor: Executor, fields: SelectedFields, ...conditions: (SQL | undefined)[]) {
+  return executor
+    .select(fields)
+    .from(roommateAssignments)
+    .innerJoin(roommateBookings, eq(roommateBookings.id, roommateAssignments.bookingId))
+    .innerJoin(roommates, eq(roommates.id, roommateBookings.userId))
+    .where(
+      and(
+        eq(roommateAssignments.roomId, roomAssignments.roomId),
+        ne(roommateBookings.id, bookings.id),
+        ...conditions
+      )
+    );
 }
 
+const roommateList = sql`coalesce(
+  json_agg(
+    json_build_object('bookingId', ${roommateBookings.id}, 'name', ${roommates.name}, 'version', ${roommateAssignments.version})
+    order by ${roommateBookings.serialNumber}
+  ),
+  '[]'
+)`;
+
+const hasFreeBed = sql`${roomOptions.bedsPerRoom} > (
+  select count(*) from ${roomAssignments} as occupants where occupants.room_id = ${roomAssignments.roomId}
+)`;
+
+/** An anti-join. With `is null` on the left join, the planner can expect one row and read every booking. */
+const hasNoNumber = sql`not exists (
+  select from ${roomAssignments}
+  where ${roomAssignments.bookingId} = ${bookings.id} and ${roomAssignments.roomNumber} is not null
+)`;
+
+const isSingleOrMatched = or(eq(bookings.roomType, "single"), isNotNull(roomAssignments.roomId));
+
 const filterConditions = {
-  unmatched: and(eq(bookings.roomType, "shared_double"), isUnassigned(roomAssignments.roommateBookingId)),
-  unnumbered: and(isCompleteRoom, isUnassigned(roomAssignments.roomNumber)),
-  numbered: and(isCompleteRoom, isNotNull(roomAssignments.roomNumber))
+  unmatched: and(eq(bookings.roomType, "shared_double"), hasFreeBed),
+  unnumbered: and(isSingleOrMatched, hasNoNumber),
+  numbered: and(isSingleOrMatched, isNotNull(roomAssignments.roomNumber))
 };
 
-/** Selects a pair once: by the guest who matches `query`, or by the newer booking when both do. */
-function buildSearchCondition(executor: Executor, eventId: string, query: string): SQL | undefined {
+function buildFilterCondition(eventId: string, { filter, roomOptionId }: GuestFilter): SQL | undefined {
+  return and(
+    eq(bookings.eventId, eventId),
+    filter && filterConditions[filter],
+    roomOptionId ? eq(bookings.roomOptionId, roomOptionId) : undefined
+  );
+}
+
+/** Each branch of a union can use its own index, which an `or` across two tables cannot. */
+function selectMatchingIds(executor: Executor, eventId: string, query: string) {
   const personColumns = {
     searchVector: users.searchVector,
     serialNumber: bookings.serialNumber,
     phone: users.phone
   };
-  // Each branch of a union can use its own index, which an `or` across two tables cannot.
-  const matchingIds = unionAll(
+  return unionAll(
     executor
       .select({ id: bookings.id })
       .from(bookings)
@@ -66,10 +91,22 @@ function buildSearchCondition(executor: Executor, eventId: string, query: string
         )
       )
   );
-  return and(
-    inArray(bookings.id, matchingIds),
-    or(isNewestInRoom, notInArray(roomAssignments.roommateBookingId, matchingIds))
+}
+
+/** Selects a room once: by its newest booking among those that match `query`. */
+function buildSearchCondition(
+  executor: Executor,
+  eventId: string,
+  query: string | undefined
+): SQL | undefined {
+  const matchingIds = query ? selectMatchingIds(executor, eventId, query) : undefined;
+  const newerMatches = selectRoommates(
+    executor,
+    { id: roommateBookings.id },
+    gt(roommateBookings.serialNumber, bookings.serialNumber),
+    matchingIds && inArray(roommateBookings.id, matchingIds)
   );
+  return and(matchingIds && inArray(bookings.id, matchingIds), notExists(newerMatches));
 }
 
 function selectGuests(executor: Executor, ...conditions: (SQL | undefined)[]) {
@@ -81,41 +118,45 @@ function selectGuests(executor: Executor, ...conditions: (SQL | undefined)[]) {
       city: users.city,
       status: bookings.status,
       roomType: bookings.roomType,
+      roomOptionId: bookings.roomOptionId,
+      roomOptionName: roomOptions.name,
+      bedsPerRoom: roomOptions.bedsPerRoom,
       requestedRoommateName: bookings.roommateName,
+      roomId: roomAssignments.roomId,
       roomNumber: roomAssignments.roomNumber,
-      roommateBookingId: roomAssignments.roommateBookingId,
-      roommateName: roommates.name,
+      roommates: sql<RoomGuest["roommates"]>`${selectRoommates(executor, { roommateList })}`,
       version: sql<number>`coalesce(${roomAssignments.version}, 0)`
     })
     .from(bookings)
     .innerJoin(users, eq(users.id, bookings.userId))
+    .innerJoin(roomOptions, eq(roomOptions.id, bookings.roomOptionId))
     .leftJoin(roomAssignments, eq(roomAssignments.bookingId, bookings.id))
-    .leftJoin(roommateBookings, eq(roommateBookings.id, roomAssignments.roommateBookingId))
-    .leftJoin(roommates, eq(roommates.id, roommateBookings.userId))
     .where(and(isActiveBooking, ne(bookings.roomType, "pass"), ...conditions))
     .orderBy(desc(bookings.serialNumber));
 }
 
-function addReference<Row extends { serialNumber: number }>(row: Row) {
-  return { ...row, reference: formatBookingReference(row.serialNumber) };
+function addDerivedFields<Row extends Pick<RoomGuest, "roommates"> & { serialNumber: number }>(row: Row) {
+  // A deleted account has an empty name.
+  const roommateNames = row.roommates.map((roommate) => roommate.name);
+  return {
+    ...row,
+    reference: formatBookingReference(row.serialNumber),
+    roommateBookingId: row.roommates[0]?.bookingId ?? null,
+    roommateName: roommateNames.length > 0 ? compact(roommateNames).join(", ") : null
+  };
 }
 
-export async function findRoomGuest(executor: Executor, bookingId: string): Promise<RoomGuest | undefined> {
-  const [row] = await selectGuests(executor, eq(bookings.id, bookingId));
-  return row && addReference(row);
+export async function listGuestsByIds(executor: Executor, bookingIds: string[]): Promise<StoredGuest[]> {
+  return (await selectGuests(executor, inArray(bookings.id, bookingIds))).map(addDerivedFields);
 }
 
+/** Newest booking first, with every guest of a room. */
 export async function listRoomGuests(
   executor: Executor,
   eventId: string,
-  filter?: RoomGuestQuery["filter"]
-): Promise<RoomGuest[]> {
-  const rows = await selectGuests(
-    executor,
-    eq(bookings.eventId, eventId),
-    filter && filterConditions[filter]
-  );
-  return rows.map(addReference);
+  guestFilter: GuestFilter = {}
+): Promise<StoredGuest[]> {
+  return (await selectGuests(executor, buildFilterCondition(eventId, guestFilter))).map(addDerivedFields);
 }
 
 export async function searchRoomGuests(
@@ -123,13 +164,11 @@ export async function searchRoomGuests(
   eventId: string,
   search: RoomGuestQuery
 ): Promise<Page<RoomGuest>> {
-  const { filter, query, limit } = search;
   const rows = await selectGuests(
     executor,
-    eq(bookings.eventId, eventId),
+    buildFilterCondition(eventId, search),
     isBeforeCursor(bookings.serialNumber, search),
-    filter && filterConditions[filter],
-    query ? buildSearchCondition(executor, eventId, query) : isNewestInRoom
-  ).limit(limit + 1);
-  return buildPage(rows.map(addReference), search, (row) => row.serialNumber);
+    buildSearchCondition(executor, eventId, search.query)
+  ).limit(search.limit + 1);
+  return buildPage(rows.map(addDerivedFields), search, (row) => row.serialNumber);
 }

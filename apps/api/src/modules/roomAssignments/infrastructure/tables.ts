@@ -4,10 +4,7 @@ import { version } from "../../../database/columns.ts";
 import { bookings } from "../../bookings/index.ts";
 import { events } from "../../events/index.ts";
 
-/**
- * The two rows of a pair reference each other and have the same `roomNumber`. A row is cleared, never
- * deleted, so that its `version` cannot repeat.
- */
+/** A row is cleared, never deleted, so that its `version` cannot repeat. */
 export const roomAssignments = pgTable(
   "room_assignments",
   {
@@ -17,9 +14,7 @@ export const roomAssignments = pgTable(
     eventId: uuid()
       .notNull()
       .references(() => events.id),
-    roommateBookingId: uuid()
-      .unique()
-      .references(() => bookings.id),
+    /** Equal for roommates, who also have the same `roomNumber`. Null for a guest without a roommate. */
     roomId: uuid(),
     roomNumber: text(),
     version: version()

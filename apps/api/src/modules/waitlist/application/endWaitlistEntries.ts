@@ -3,7 +3,13 @@ import type { User } from "@rueda/shared/schemas/accounts";
 import { createNotFoundError } from "../../../appError.ts";
 import { runTransaction, type Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
-import { addBookedBeds, lockRoomOption, type EventRow } from "../../events/index.ts";
+import {
+  addBookedBeds,
+  lockEventRoomOptions,
+  lockRoomOption,
+  requireEvent,
+  type EventRow
+} from "../../events/index.ts";
 import {
   notifyUsers,
   type NotificationRequest,
@@ -36,9 +42,10 @@ export async function endWaitlistEntry(
   entry: WaitlistRow,
   texts: EntryEndTexts
 ): Promise<void> {
-  const { event } = await lockRoomOption(transaction, entry.roomOptionId);
+  await lockEventRoomOptions(transaction, entry.eventId);
   if (!(await findWaitlistRow(transaction, entry.id))) return;
   await removeWaitlistEntry(transaction, dependencies, entry);
+  const event = await requireEvent(transaction, entry.eventId);
   await notifyUsers(transaction, dependencies, buildNotification([entry], event, texts));
 }
 

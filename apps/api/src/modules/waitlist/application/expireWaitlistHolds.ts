@@ -2,7 +2,7 @@ import { runTransaction } from "../../../database/connection.ts";
 import type { JobDefinition } from "../../../jobs/jobQueue.ts";
 import { processEachRow } from "../../../jobs/processEachRow.ts";
 import { holdExpiredTexts, waitlistClosedTexts } from "../domain/entryEndTexts.ts";
-import { listAwaitedRoomOptions, listObsoleteEntries } from "../infrastructure/waitlistRepository.ts";
+import { listAwaitedEvents, listObsoleteEntries } from "../infrastructure/waitlistRepository.ts";
 import { endWaitlistEntry } from "./endWaitlistEntries.ts";
 import { offerFreeBeds } from "./offerFreeBeds.ts";
 
@@ -20,7 +20,7 @@ export const expireWaitlistHoldsJob: JobDefinition = {
       );
     });
     // Offers the beds that were released while the event's sales were closed.
-    await processEachRow(logger, JOB_NAME, await listAwaitedRoomOptions(database), ({ id }) =>
+    await processEachRow(logger, JOB_NAME, await listAwaitedEvents(database), ({ id }) =>
       runTransaction(database, (transaction) => offerFreeBeds(transaction, dependencies, id))
     );
   }

@@ -1,8 +1,10 @@
 import { randomUUID } from "node:crypto";
 
 import { getRemainingCapacity } from "@rueda/shared/rules/availability";
+import { findSurplusRole, getMaxRoleImbalance } from "@rueda/shared/rules/danceRoles";
 import type { User } from "@rueda/shared/schemas/accounts";
-import type { OwnWaitlistEntry } from "@rueda/shared/schemas/waitlist";
+import type { DanceRole } from "@rueda/shared/schemas/danceRoles";
+import type { JoinWaitlistRequest, OwnWaitlistEntry } from "@rueda/shared/schemas/waitlist";
 
 import { AppError } from "../../../appError.ts";
 import { runTransaction, type Transaction } from "../../../database/connection.ts";
@@ -10,31 +12,64 @@ import type { Dependencies } from "../../../dependencies.ts";
 import { createIdempotencyError } from "../../../idempotency.ts";
 import { requireActiveUser } from "../../accounts/index.ts";
 import { findActiveBooking } from "../../bookings/index.ts";
-import { lockRoomOption, requireOpenEvent, requireOptionOnSale } from "../../events/index.ts";
+import {
+  lockEventRoomOptions,
+  lockRoomOption,
+  requireOpenEvent,
+  requireOptionOnSale,
+  requireRoomOption,
+  type EventRow,
+  type RoomOptionRow
+} from "../../events/index.ts";
 import { insertWaitlistRow } from "../infrastructure/waitlistRepository.ts";
 import { listOwnEntries } from "../infrastructure/waitlistViews.ts";
+import { loadRoleAllowance } from "./loadRoleAllowance.ts";
 
 async function findOwnEntry(transaction: Transaction, userId: string, eventId: string) {
   return (await listOwnEntries(transaction, userId)).find((entry) => entry.eventId === eventId);
 }
 
+/** Locks the option's counter, and those of the other options when the role balance depends on them. */
+async function lockAvailability(transaction: Transaction, roomOptionId: string) {
+  const { event } = await requireRoomOption(transaction, roomOptionId);
+  if (getMaxRoleImbalance(event) !== null) await lockEventRoomOptions(transaction, event.id);
+  return lockRoomOption(transaction, roomOptionId);
+}
+
+async function requireUnbookableOption(
+  transaction: Transaction,
+  event: EventRow,
+  roomOption: RoomOptionRow,
+  danceRole: DanceRole | undefined
+): Promise<void> {
+  const allowance = await loadRoleAllowance(transaction, event);
+  if (allowance && !danceRole)
+    throw new AppError("DANCE_ROLE_REQUIRED", `event ${event.id} requires danceRole`);
+  if (getRemainingCapacity(roomOption) > 0 && !findSurplusRole(allowance, [danceRole])) {
+    throw new AppError("ROOM_NOT_FULL", `room option ${roomOption.id} has remaining capacity`);
+  }
+}
+
 /** Joining the same list again returns the existing entry, which keeps its position. */
 export function joinWaitlist(
   { database, clock }: Dependencies,
-  { id = randomUUID(), user, roomOptionId }: { id?: string; user: User; roomOptionId: string }
+  {
+    id = randomUUID(),
+    user,
+    roomOptionId,
+    danceRole
+  }: JoinWaitlistRequest & { user: User; roomOptionId: string }
 ): Promise<OwnWaitlistEntry> {
   const now = clock.now();
   return runTransaction(database, async (transaction) => {
     await requireActiveUser(transaction, user.id);
-    const { roomOption, event } = await lockRoomOption(transaction, roomOptionId);
+    const { roomOption, event } = await lockAvailability(transaction, roomOptionId);
     const existingEntry = await findOwnEntry(transaction, user.id, event.id);
     if (existingEntry?.roomOptionId === roomOptionId) return existingEntry;
 
     requireOpenEvent(event, now);
     requireOptionOnSale(roomOption);
-    if (getRemainingCapacity(roomOption) > 0) {
-      throw new AppError("ROOM_NOT_FULL", `room option ${roomOptionId} has remaining capacity`);
-    }
+    await requireUnbookableOption(transaction, event, roomOption, danceRole);
     if (await findActiveBooking(transaction, event.id, user.id)) {
       throw new AppError(
         "ALREADY_BOOKED",
@@ -47,6 +82,7 @@ export function joinWaitlist(
       userId: user.id,
       eventId: event.id,
       roomOptionId,
+      danceRole: event.asksDanceRole ? danceRole : null,
       createdAt: now.toISOString()
     });
     const entry = await findOwnEntry(transaction, user.id, event.id);

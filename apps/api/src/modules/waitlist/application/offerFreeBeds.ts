@@ -1,37 +1,42 @@
-import { getRemainingCapacity } from "@rueda/shared/rules/availability";
 import { getEventStatus } from "@rueda/shared/rules/eventTime";
 import { WAITLIST_HOLD_HOURS } from "@rueda/shared/schemas/waitlist";
 import { addHours } from "date-fns/addHours";
 
 import type { Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
-import { addBookedBeds, lockRoomOption } from "../../events/index.ts";
+import { moveInventory } from "../../bookings/index.ts";
+import { listRoomOptions, lockEventRoomOptions, requireEvent } from "../../events/index.ts";
 import { notifyUsers } from "../../notifications/index.ts";
 import { offerTexts } from "../domain/offerTexts.ts";
-import { holdFirstEntries } from "../infrastructure/waitlistRepository.ts";
+import { selectOffers } from "../domain/selectOffers.ts";
+import { holdEntries, listWaitingEntries } from "../infrastructure/waitlistRepository.ts";
+import { loadRoleAllowance } from "./loadRoleAllowance.ts";
 
-/** Call it in the transaction that frees a bed, so that no other buyer ever sees that bed as free. */
+/**
+ * Call it in the transaction that frees a bed or changes the roles, so that no other buyer takes that bed.
+ * Roles span all options, so a caller that first moves a counter must precede that with `lockEventRoomOptions`.
+ */
 export async function offerFreeBeds(
   transaction: Transaction,
   dependencies: Dependencies,
-  roomOptionId: string
+  eventId: string
 ): Promise<void> {
   const now = dependencies.clock.now();
-  const { roomOption, event } = await lockRoomOption(transaction, roomOptionId);
+  await lockEventRoomOptions(transaction, eventId);
+  const waitingEntries = await listWaitingEntries(transaction, eventId);
+  if (waitingEntries.length === 0) return;
+  const event = await requireEvent(transaction, eventId);
   if (getEventStatus(event, now) !== "open") return;
 
-  const entries = await holdFirstEntries(
-    transaction,
-    roomOptionId,
-    getRemainingCapacity(roomOption),
-    addHours(now, WAITLIST_HOLD_HOURS)
-  );
+  const roomOptions = await listRoomOptions(transaction, [eventId]);
+  const entries = selectOffers(waitingEntries, roomOptions, await loadRoleAllowance(transaction, event));
   if (entries.length === 0) return;
 
-  await addBookedBeds(transaction, roomOptionId, entries.length);
+  await holdEntries(transaction, entries, addHours(now, WAITLIST_HOLD_HOURS));
+  await moveInventory(transaction, { reserve: entries });
   await notifyUsers(transaction, dependencies, {
     userIds: entries.map((entry) => entry.userId),
-    target: { kind: "waitlist_offer", eventId: event.id },
+    target: { kind: "waitlist_offer", eventId },
     getText: (language) => offerTexts[language]({ eventName: event.name, hours: WAITLIST_HOLD_HOURS })
   });
 }

@@ -69,24 +69,25 @@ export async function listWaitlistUserIds(executor: Executor, eventId: string): 
   return rows.map((row) => row.userId);
 }
 
-/** Starts a hold for the first `entryCount` waiting entries and returns them. */
-export function holdFirstEntries(
-  transaction: Transaction,
-  roomOptionId: string,
-  entryCount: number,
-  heldUntil: Date
-): Promise<WaitlistRow[]> {
-  const firstIds = transaction
-    .select({ id: waitlistEntries.id })
+/** The entries without a hold, oldest first. */
+export function listWaitingEntries(executor: Executor, eventId: string): Promise<WaitlistRow[]> {
+  return executor
+    .select()
     .from(waitlistEntries)
-    .where(and(eq(waitlistEntries.roomOptionId, roomOptionId), isWaiting))
-    .orderBy(waitlistEntries.serialNumber)
-    .limit(entryCount);
-  return transaction
+    .where(and(eq(waitlistEntries.eventId, eventId), isWaiting))
+    .orderBy(waitlistEntries.serialNumber);
+}
+
+export async function holdEntries(
+  transaction: Transaction,
+  entries: WaitlistRow[],
+  heldUntil: Date
+): Promise<void> {
+  const entryIds = entries.map((entry) => entry.id);
+  await transaction
     .update(waitlistEntries)
     .set({ heldUntil: heldUntil.toISOString() })
-    .where(inArray(waitlistEntries.id, firstIds))
-    .returning();
+    .where(inArray(waitlistEntries.id, entryIds));
 }
 
 /** Entries whose hold has expired, and entries without a hold whose event has started. */
@@ -103,6 +104,6 @@ export function listObsoleteEntries(executor: Executor, now: Date): Promise<Wait
     );
 }
 
-export function listAwaitedRoomOptions(executor: Executor) {
-  return executor.selectDistinct({ id: waitlistEntries.roomOptionId }).from(waitlistEntries).where(isWaiting);
+export function listAwaitedEvents(executor: Executor) {
+  return executor.selectDistinct({ id: waitlistEntries.eventId }).from(waitlistEntries).where(isWaiting);
 }

@@ -15,7 +15,8 @@ function selectEntries(executor: Executor) {
       name: users.name,
       eventName: events.name,
       timeZone: events.timeZone,
-      roomType: roomOptions.type
+      roomType: roomOptions.type,
+      roomOptionName: roomOptions.name
     })
     .from(waitlistEntries)
     .innerJoin(users, eq(users.id, waitlistEntries.userId))

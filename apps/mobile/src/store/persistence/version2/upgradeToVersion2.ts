@@ -3,6 +3,7 @@ import { addCheapestOptions } from "./addCheapestOptions";
 import { addEventVersions } from "./addEventVersions";
 import { addGuestFields } from "./addGuestFields";
 import { addPaymentFields } from "./addPaymentFields";
+import { addQuestionFields } from "./addQuestionFields";
 import { addReceiptFields } from "./addReceiptFields";
 import { addSalesFields } from "./addSalesFields";
 import { addScheduleVersions } from "./addScheduleVersions";
@@ -16,6 +17,7 @@ const steps: Migration[] = [
   addEventVersions,
   addGuestFields,
   addPaymentFields,
+  addQuestionFields,
   addReceiptFields,
   addSalesFields,
   addCheapestOptions,
