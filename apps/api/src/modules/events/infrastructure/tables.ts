@@ -104,7 +104,9 @@ export const roomInventory = pgTable(
     capacity: integer().notNull(),
     booked: integer().notNull().default(0),
     /** Copied from the event, so that a booking that races the cancellation fails under this row's lock. */
-    isCancelled: boolean().notNull().default(false)
+    isCancelled: boolean().notNull().default(false),
+    /** A booking that was quoted from an earlier `events.version` fails under this row's lock. */
+    minEventVersion: integer().notNull().default(1)
   },
   (table) => [check("booked_within_capacity", sql`${table.booked} between 0 and ${table.capacity}`)]
 );
