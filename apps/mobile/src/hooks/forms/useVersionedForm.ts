@@ -61,13 +61,12 @@ export function useVersionedForm<Input extends FieldValues, Output extends objec
     ? pickBy(record.displayValues, (text, label) => text !== baseRecord?.displayValues[label])
     : {};
 
-  /** Calls `sendRequest` with the edited fields of `values` and `expectedVersion`, and rethrows its error. */
-  async function saveChanges<Result>(
-    values: Output,
-    sendRequest: (changes: Partial<Output> & { expectedVersion?: number }) => Promise<Result>
+  /** Calls `sendRequest`, such as a deletion, with `expectedVersion`, and rethrows its error. */
+  async function sendWithVersion<Result>(
+    sendRequest: (precondition: { expectedVersion?: number }) => Promise<Result>
   ): Promise<Result> {
     try {
-      return await sendRequest({ ...pickBy(values, (_value, name) => name in dirtyFields), expectedVersion });
+      return await sendRequest({ expectedVersion });
     } catch (error) {
       const conflict = versionConflictSchema.safeParse(error).data;
       if (conflict) setConflictVersion(conflict.details.version);
@@ -75,5 +74,14 @@ export function useVersionedForm<Input extends FieldValues, Output extends objec
     }
   }
 
-  return { form, saveChanges, concurrentChanges };
+  /** `sendWithVersion` with the edited fields of `values`. */
+  function saveChanges<Result>(
+    values: Output,
+    sendRequest: (changes: Partial<Output> & { expectedVersion?: number }) => Promise<Result>
+  ): Promise<Result> {
+    const changes = pickBy(values, (_value, name) => name in dirtyFields);
+    return sendWithVersion((precondition) => sendRequest({ ...changes, ...precondition }));
+  }
+
+  return { form, saveChanges, sendWithVersion, concurrentChanges };
 }
