@@ -23,6 +23,8 @@ export const errorStatuses = {
   BALANCE_CHANGED: 409,
   /** `version` */
   VERSION_CONFLICT: 409,
+  /** `recipientCount`, `expectedRecipientCount` */
+  RECIPIENT_COUNT_CHANGED: 409,
 
   // Accounts
   EMAIL_TAKEN: 409,
@@ -34,6 +36,7 @@ export const errorStatuses = {
 
   // People
   CONNECTION_ALREADY_ANSWERED: 409,
+  PEOPLE_CLOSED: 403,
 
   // Photos
   PHOTO_INVALID: 400,

@@ -233,16 +233,24 @@ export const bookingFilters = [
   "cancellation_requested",
   "refund_due",
   "missing_answers",
-  "checked_in"
+  "checked_in",
+  "not_checked_in"
 ] as const;
 export type BookingFilter = (typeof bookingFilters)[number];
 
-/** `query` matches a name or a reference. A collaborator's request ignores the other filters. */
-export const bookingListQuerySchema = searchQuerySchema.extend({
+/** A booking must match every given field. `query` matches a name or a reference. */
+export const bookingCriteriaSchema = searchQuerySchema.pick({ query: true }).extend({
   status: bookingStatusSchema.optional(),
   filter: z.enum(bookingFilters).optional(),
-  roomOptionId: idSchema.optional()
+  roomOptionId: idSchema.optional(),
+  extraId: idSchema.optional(),
+  busRouteId: idSchema.optional(),
+  collaboratorId: idSchema.optional()
 });
+export type BookingCriteria = z.infer<typeof bookingCriteriaSchema>;
+
+/** A collaborator's request ignores every criterion except `query`. */
+export const bookingListQuerySchema = searchQuerySchema.extend(bookingCriteriaSchema.shape);
 export type BookingListQuery = z.infer<typeof bookingListQuerySchema>;
 
 /** An item of `GET /events/:id/bookings` as a collaborator sees it. */

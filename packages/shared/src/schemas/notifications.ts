@@ -24,6 +24,10 @@ export const notificationKinds = [
   "bus_changed",
   "event_moved",
   "event_cancelled",
+  "sales_opened",
+  "programme_changed",
+  "cancellation_requested",
+  "transfer_approval_requested",
   "connection_request",
   "chat_message"
 ] as const;

@@ -19,6 +19,7 @@ import inbox from "./de/inbox.json";
 import ledger from "./de/ledger.json";
 import manage from "./de/manage.json";
 import map from "./de/map.json";
+import messages from "./de/messages.json";
 import payments from "./de/payments.json";
 import people from "./de/people.json";
 import profile from "./de/profile.json";
@@ -49,6 +50,7 @@ export const de = {
   ledger,
   manage,
   map,
+  messages,
   payments,
   people,
   profile,

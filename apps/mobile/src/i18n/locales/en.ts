@@ -19,6 +19,7 @@ import inbox from "./en/inbox.json";
 import ledger from "./en/ledger.json";
 import manage from "./en/manage.json";
 import map from "./en/map.json";
+import messages from "./en/messages.json";
 import payments from "./en/payments.json";
 import people from "./en/people.json";
 import profile from "./en/profile.json";
@@ -49,6 +50,7 @@ export const en = {
   ledger,
   manage,
   map,
+  messages,
   payments,
   people,
   profile,

@@ -19,6 +19,7 @@ import inbox from "./es/inbox.json";
 import ledger from "./es/ledger.json";
 import manage from "./es/manage.json";
 import map from "./es/map.json";
+import messages from "./es/messages.json";
 import payments from "./es/payments.json";
 import people from "./es/people.json";
 import profile from "./es/profile.json";
@@ -49,6 +50,7 @@ export const es = {
   ledger,
   manage,
   map,
+  messages,
   payments,
   people,
   profile,

@@ -19,6 +19,7 @@ import inbox from "./fr/inbox.json";
 import ledger from "./fr/ledger.json";
 import manage from "./fr/manage.json";
 import map from "./fr/map.json";
+import messages from "./fr/messages.json";
 import payments from "./fr/payments.json";
 import people from "./fr/people.json";
 import profile from "./fr/profile.json";
@@ -49,6 +50,7 @@ export const fr = {
   ledger,
   manage,
   map,
+  messages,
   payments,
   people,
   profile,

@@ -19,6 +19,7 @@ import inbox from "./it/inbox.json";
 import ledger from "./it/ledger.json";
 import manage from "./it/manage.json";
 import map from "./it/map.json";
+import messages from "./it/messages.json";
 import payments from "./it/payments.json";
 import people from "./it/people.json";
 import profile from "./it/profile.json";
@@ -49,6 +50,7 @@ export const it = {
   ledger,
   manage,
   map,
+  messages,
   payments,
   people,
   profile,

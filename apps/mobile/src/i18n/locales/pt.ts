@@ -19,6 +19,7 @@ import inbox from "./pt/inbox.json";
 import ledger from "./pt/ledger.json";
 import manage from "./pt/manage.json";
 import map from "./pt/map.json";
+import messages from "./pt/messages.json";
 import payments from "./pt/payments.json";
 import people from "./pt/people.json";
 import profile from "./pt/profile.json";
@@ -49,6 +50,7 @@ export const pt = {
   ledger,
   manage,
   map,
+  messages,
   payments,
   people,
   profile,

@@ -21,6 +21,7 @@ export const users = pgTable(
     language: text({ enum: languages }).notNull().default("en"),
     listed: boolean().notNull().default(false),
     biometricEnabled: boolean().notNull().default(false),
+    isSubscribedToNewEvents: boolean().notNull().default(false),
     termsAcceptedAt: instant(),
     /**
      * False for an attendee that another user booked for. Such a row belongs to one booking. Its `email`

@@ -1,4 +1,5 @@
-import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import type { BookingCriteria } from "@rueda/shared/schemas/bookings";
+import { boolean, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { identity, instant } from "../../../database/columns.ts";
 import { users } from "../../accounts/index.ts";
@@ -17,9 +18,19 @@ export const announcements = pgTable(
       .references(() => users.id),
     title: text().notNull(),
     body: text().notNull(),
+    /** Describes the recipients. It is never evaluated again: their inbox items grant access. */
+    audience: jsonb().$type<BookingCriteria>().notNull().default({}),
+    isEmailed: boolean().notNull().default(false),
     recipientCount: integer().notNull(),
     sentAt: instant().notNull()
   },
   (table) => [index().on(table.eventId, table.serialNumber)]
 );
 export type AnnouncementRow = typeof announcements.$inferSelect;
+
+/** One row per event whose subscribers have been notified that its sales are open. */
+export const salesNotices = pgTable("sales_notices", {
+  eventId: uuid()
+    .primaryKey()
+    .references(() => events.id, { onDelete: "cascade" })
+});

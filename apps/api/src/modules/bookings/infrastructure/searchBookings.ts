@@ -1,6 +1,11 @@
 import { countOverdueDays } from "@rueda/shared/rules/instalments";
-import type { BookingFilter, BookingListItem, BookingListQuery } from "@rueda/shared/schemas/bookings";
-import { and, desc, eq, getTableColumns, gt, isNotNull, lt, sql, type SQL } from "drizzle-orm";
+import type {
+  BookingCriteria,
+  BookingFilter,
+  BookingListItem,
+  BookingListQuery
+} from "@rueda/shared/schemas/bookings";
+import { and, desc, eq, getTableColumns, gt, isNotNull, isNull, lt, sql, type SQL } from "drizzle-orm";
 
 import type { Executor } from "../../../database/connection.ts";
 import { matchesPersonQuery } from "../../../database/nameSearch.ts";
@@ -10,7 +15,7 @@ import { roomOptions } from "../../events/index.ts";
 import { formatBookingReference } from "../domain/bookingIdentifiers.ts";
 import { buildMissingAnswersCondition } from "./answerRepository.ts";
 import { isActiveBooking } from "./bookingRepository.ts";
-import { bookings, instalments } from "./tables.ts";
+import { bookingBusSeats, bookingExtras, bookings, instalments } from "./tables.ts";
 
 /** `today` is the date in the event's time zone. */
 export function getBookingFilterConditions(today: string): Record<BookingFilter, SQL> {
@@ -22,13 +27,47 @@ export function getBookingFilterConditions(today: string): Record<BookingFilter,
     cancellation_requested: isNotNull(bookings.cancellationRequestedAt),
     refund_due: gt(bookings.refundDueCents, 0),
     missing_answers: buildMissingAnswersCondition(today),
-    checked_in: isNotNull(bookings.checkedInAt)
+    checked_in: isNotNull(bookings.checkedInAt),
+    not_checked_in: sql`(${isActiveBooking} and ${isNull(bookings.checkedInAt)})`
   };
 }
 
 function matchesQuery(query: string, canSearchPhone: boolean): SQL {
   const columns = { searchVector: users.searchVector, serialNumber: bookings.serialNumber };
   return matchesPersonQuery(canSearchPhone ? { ...columns, phone: users.phone } : columns, query);
+}
+
+function hasExtra(extraId: string): SQL {
+  return sql`exists (
+    select from ${bookingExtras}
+    where ${bookingExtras.bookingId} = ${bookings.id} and ${bookingExtras.extraId} = ${extraId})`;
+}
+
+function hasBusSeat(routeId: string): SQL {
+  return sql`exists (
+    select from ${bookingBusSeats}
+    where ${bookingBusSeats.bookingId} = ${bookings.id} and ${bookingBusSeats.routeId} = ${routeId})`;
+}
+
+export interface BookingSearch extends BookingCriteria {
+  eventId: string;
+  today: string;
+  canSearchPhone?: boolean;
+}
+
+/** A condition for a query on `bookings` that joins each attendee's row of `users`. */
+export function buildBookingSearchCondition(search: BookingSearch): SQL | undefined {
+  const { eventId, today, query, status, filter, roomOptionId, extraId, busRouteId, collaboratorId } = search;
+  return and(
+    eq(bookings.eventId, eventId),
+    status && eq(bookings.status, status),
+    filter && getBookingFilterConditions(today)[filter],
+    roomOptionId ? eq(bookings.roomOptionId, roomOptionId) : undefined,
+    extraId ? hasExtra(extraId) : undefined,
+    busRouteId ? hasBusSeat(busRouteId) : undefined,
+    collaboratorId ? eq(bookings.collaboratorId, collaboratorId) : undefined,
+    query ? matchesQuery(query, search.canSearchPhone ?? false) : undefined
+  );
 }
 
 /** A column for a query on `bookings`: the unpaid part of its instalments that were due before `today`. */
@@ -42,9 +81,9 @@ export function buildOverdueCentsColumn(today: string): SQL<number> {
 /** Newest first. */
 export async function searchBookings(
   executor: Executor,
-  search: BookingListQuery & { eventId: string; today: string; canSearchPhone?: boolean }
+  search: BookingListQuery & BookingSearch
 ): Promise<Page<BookingListItem>> {
-  const { eventId, today, query, status, filter, roomOptionId, limit } = search;
+  const { today, limit } = search;
   const rows = await executor
     .select({
       ...getTableColumns(bookings),
@@ -57,16 +96,7 @@ export async function searchBookings(
     })
     .from(bookings)
     .innerJoin(users, eq(users.id, bookings.userId))
-    .where(
-      and(
-        eq(bookings.eventId, eventId),
-        isBeforeCursor(bookings.serialNumber, search),
-        status && eq(bookings.status, status),
-        filter && getBookingFilterConditions(today)[filter],
-        roomOptionId ? eq(bookings.roomOptionId, roomOptionId) : undefined,
-        query ? matchesQuery(query, search.canSearchPhone ?? false) : undefined
-      )
-    )
+    .where(and(buildBookingSearchCondition(search), isBeforeCursor(bookings.serialNumber, search)))
     .orderBy(desc(bookings.serialNumber))
     .limit(limit + 1);
 
