@@ -117,6 +117,8 @@ export const refunds = pgTable(
       .notNull()
       .references(() => bookings.id),
     kind: text({ enum: refundEntryKinds }).notNull().default("refund"),
+    /** How a refund was returned, or how a retained amount had arrived. Null when unknown. */
+    method: text({ enum: recordedMethods }),
     /** The booking's owner when the entry was recorded. */
     holderId: uuid()
       .notNull()
