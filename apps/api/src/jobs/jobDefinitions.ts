@@ -5,6 +5,7 @@ import { settleBankCreditsJob } from "../modules/bankStatements/index.ts";
 import { deliverEmailJob } from "../modules/bookingDocuments/index.ts";
 import { sendRemindersJob } from "../modules/bookings/index.ts";
 import { expireBookingsJob } from "../modules/bookingWorkflows/index.ts";
+import { remindPassengersJob } from "../modules/bus/index.ts";
 import { deleteOldChangesJob } from "../modules/changes/index.ts";
 import { closeCancelledEventBookingsJob } from "../modules/eventWorkflows/index.ts";
 import { deleteExpiredReportCopiesJob } from "../modules/chat/index.ts";
@@ -29,6 +30,7 @@ export const jobDefinitions: JobDefinition[] = [
   expireBookingsJob,
   expireWaitlistHoldsJob,
   reconcilePaymentsJob,
+  remindPassengersJob,
   settleBankCreditsJob,
   sendRemindersJob
 ];

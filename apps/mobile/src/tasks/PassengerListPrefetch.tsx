@@ -1,4 +1,4 @@
-import { isHubOpen } from "@rueda/shared/rules/eventTime";
+import { isBoardingPeriod } from "@rueda/shared/rules/busStops";
 import { uniq } from "es-toolkit";
 
 import { useDownloadPassengerListQuery } from "../api/boardingApi";
@@ -8,20 +8,19 @@ import { useStaffHubEvents } from "../hooks/events/useStaffHubEvents";
 import { useNow } from "../hooks/useNow";
 
 function EventPassengersPrefetch({ eventId }: { eventId: string }) {
+  const now = useNow();
   const { currentData: event } = useGetEventQuery(eventId);
-  useDownloadPassengerListQuery(eventId, { skip: !event?.busRoutes.length });
+  useDownloadPassengerListQuery(eventId, { skip: !event || !isBoardingPeriod(event, now) });
   return null;
 }
 
-/** Keeps the passenger lists of staff and bus crew on the phone while the hub of an event with seats is open. */
+/** Keeps the passenger lists on the phone: for bus crew in the boarding period, for staff while the hub is open. */
 export function PassengerListPrefetch() {
   const now = useNow();
   const staffEvents = useStaffHubEvents(now);
   const { data: assignments = [] } = useListCrewAssignmentsQuery();
   const crewEvents = assignments.filter(({ duty }) => duty === "bus").map(({ event }) => event);
-  const busEvents = [...staffEvents, ...crewEvents].filter(
-    (event) => event.busEndsAt && isHubOpen(event, now)
-  );
+  const busEvents = [...staffEvents, ...crewEvents].filter((event) => event.busEndsAt !== null);
 
   return uniq(busEvents.map(({ id }) => id)).map((eventId) => (
     <EventPassengersPrefetch key={eventId} eventId={eventId} />

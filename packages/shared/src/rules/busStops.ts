@@ -1,6 +1,13 @@
 import type { BusStop } from "../schemas/bus.ts";
-import type { Event } from "../schemas/events.ts";
-import { addDaysToDate, getInstant, getLocalTime } from "./eventTime.ts";
+import type { Event, EventDetail } from "../schemas/events.ts";
+import {
+  addDaysToDate,
+  getInstant,
+  getLocalDate,
+  getLocalTime,
+  isHubOpen,
+  type HubPeriod
+} from "./eventTime.ts";
 import { isTimeAfterMidnight } from "./programme.ts";
 
 /** A bus can leave the day before the event and return the day after it. */
@@ -34,4 +41,13 @@ export function isOutsideTravelDays(date: string, event: Pick<Event, "startDate"
     date < addDaysToDate(event.startDate, -TRAVEL_DAY_COUNT) ||
     date > addDaysToDate(event.endDate, TRAVEL_DAY_COUNT)
   );
+}
+
+/** The hub's period for an event that sells seats. It begins earlier when a bus leaves before `startDate`. */
+export function isBoardingPeriod(event: HubPeriod & Pick<EventDetail, "busRoutes">, now: Date): boolean {
+  const stopDates = event.busRoutes
+    .flatMap((route) => route.stops)
+    .map((stop) => getLocalDate(new Date(stop.time), event.timeZone));
+  if (stopDates.length === 0) return false;
+  return [event.startDate, ...stopDates].some((startDate) => isHubOpen({ ...event, startDate }, now));
 }

@@ -34,8 +34,24 @@ export const busRouteFieldsSchema = z.object({
 export const createBusRouteRequestSchema = busRouteFieldsSchema.extend({ id: idSchema.optional() });
 export type CreateBusRouteRequest = z.infer<typeof createBusRouteRequestSchema>;
 
-export const updateBusRouteRequestSchema = busRouteFieldsSchema.extend(expectedVersionField);
+export const updateBusRouteRequestSchema = busRouteFieldsSchema.partial().extend(expectedVersionField);
 export type UpdateBusRouteRequest = z.infer<typeof updateBusRouteRequestSchema>;
+
+/** The body of `POST /bus-routes/:id/return-route`. */
+export const createReturnRouteRequestSchema = z.object({
+  id: idSchema.optional(),
+  name: nameSchema,
+  /** The time at the outbound route's last stop, where the return begins. */
+  departureTime: utcInstantSchema
+});
+export type CreateReturnRouteRequest = z.infer<typeof createReturnRouteRequestSchema>;
+
+/** The query of `DELETE /bus-routes/:id` and `DELETE /bus-stops/:id`. */
+export const busDeletionQuerySchema = z.object({
+  /** The passengers' new stop. Required when there are passengers. */
+  replacementStopId: idSchema.optional()
+});
+export type BusDeletionQuery = z.infer<typeof busDeletionQuerySchema>;
 
 export const busRouteSchema = busRouteFieldsSchema.extend({
   id: idSchema,

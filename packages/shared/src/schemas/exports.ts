@@ -1,8 +1,15 @@
 import { z } from "zod";
 
-import { createFieldIssue, dateSchema, idParamsSchema } from "./fields.ts";
+import { createFieldIssue, dateSchema, idParamsSchema, idSchema } from "./fields.ts";
 
-export const exportTableNames = ["bookings", "payments", "rooming-list", "extras", "door-list"] as const;
+export const exportTableNames = [
+  "bookings",
+  "payments",
+  "rooming-list",
+  "extras",
+  "door-list",
+  "passengers"
+] as const;
 export type ExportTableName = (typeof exportTableNames)[number];
 
 export const exportFormats = ["xlsx", "csv"] as const;
@@ -19,6 +26,10 @@ export const exportParamsSchema = idParamsSchema.extend({
   format: z.enum(exportFormats)
 });
 export type ExportSelection = Omit<z.infer<typeof exportParamsSchema>, "id">;
+
+/** Its query. `routeId` limits the `passengers` table to one bus route. */
+export const exportFilterSchema = z.object({ routeId: idSchema.optional() });
+export type ExportFilter = z.infer<typeof exportFilterSchema>;
 
 /** The parameters of `GET /exports/accounting.:format`. */
 export const accountingParamsSchema = exportParamsSchema.pick({ format: true });

@@ -1,1 +1,2 @@
 export { registerBoardingRoutes } from "./http/boardingRoutes.ts";
+export { listEventPassengers } from "./infrastructure/passengerRepository.ts";

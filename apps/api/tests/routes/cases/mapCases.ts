@@ -47,6 +47,10 @@ export const mapCases = {
   "POST /events/:id/bus-routes": { allowed: staffOnly, buildRequest: targetEvent(buildRouteBody) },
   "PATCH /bus-routes/:id": { allowed: staffOnly, buildRequest: targetRecord(createBusRoute, buildRouteBody) },
   "DELETE /bus-routes/:id": { allowed: staffOnly, buildRequest: targetRecord(createBusRoute) },
+  "POST /bus-routes/:id/return-route": {
+    allowed: staffOnly,
+    buildRequest: targetRecord(createBusRoute, () => ({ name: "Return", departureTime: START_TIME }))
+  },
   "POST /bus-routes/:id/stops": {
     allowed: staffOnly,
     buildRequest: targetRecord(createBusRoute, buildStopBody)

@@ -12,13 +12,16 @@ import { QueryView } from "../../components/ui/query/QueryView";
 import { Screen } from "../../components/ui/Screen";
 import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
 import { useLiveBusRoutes } from "../../hooks/bus/useLiveBusRoutes";
+import { MovePassengersSheet } from "./MovePassengersSheet";
+import { ReturnRouteSheet } from "./ReturnRouteSheet";
 import { RouteSection } from "./RouteSection";
 import { RouteSheet } from "./RouteSheet";
 import { StopSheet } from "./StopSheet";
+import { useBusDeletion } from "./useBusDeletion";
 
 /** The records as they were when the sheet opened, which keep it open after their deletion. */
 interface OpenSheet {
-  kind: "route" | "stop";
+  kind: "route" | "returnRoute" | "stop";
   route?: BusRoute;
   stop?: BusStop;
 }
@@ -31,6 +34,7 @@ export function BusEditorScreen({ eventId }: { eventId: string }) {
   const routesQuery = useLiveBusRoutes(eventId);
   const [openSheet, setOpenSheet] = useState<OpenSheet>();
   const closeSheet = () => setOpenSheet(undefined);
+  const { requestDeletion, deleteTarget, blockedDeletion, clearBlockedDeletion } = useBusDeletion();
 
   const event = eventQuery.currentData;
   const editedRoute =
@@ -61,10 +65,11 @@ export function BusEditorScreen({ eventId }: { eventId: string }) {
               routes.map((route) => (
                 <RouteSection
                   key={route.id}
+                  event={event}
                   route={route}
-                  timeZone={event.timeZone}
                   isEditable={isEditable}
                   onEditRoute={() => setOpenSheet({ kind: "route", route })}
+                  onCreateReturnRoute={() => setOpenSheet({ kind: "returnRoute", route })}
                   onEditStop={(stop) => setOpenSheet({ kind: "stop", route, stop })}
                 />
               ))
@@ -75,10 +80,28 @@ export function BusEditorScreen({ eventId }: { eventId: string }) {
         <QueryFallback query={eventQuery} />
       )}
       {openSheet?.kind === "route" && (
-        <RouteSheet eventId={eventId} route={editedRoute} onClose={closeSheet} />
+        <RouteSheet eventId={eventId} route={editedRoute} onDelete={requestDeletion} onClose={closeSheet} />
       )}
       {openSheet?.kind === "stop" && event && editedRoute && (
-        <StopSheet event={event} route={editedRoute} stop={editedStop} onClose={closeSheet} />
+        <StopSheet
+          event={event}
+          route={editedRoute}
+          stop={editedStop}
+          onDelete={requestDeletion}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet?.kind === "returnRoute" && event && editedRoute && (
+        <ReturnRouteSheet event={event} outboundRoute={editedRoute} onClose={closeSheet} />
+      )}
+      {blockedDeletion && event && (
+        <MovePassengersSheet
+          deletion={blockedDeletion}
+          routes={routesQuery.currentData ?? []}
+          timeZone={event.timeZone}
+          onDelete={(query) => deleteTarget(blockedDeletion, query)}
+          onClose={clearBlockedDeletion}
+        />
       )}
     </Screen>
   );

@@ -1,39 +1,49 @@
-import { busRouteFieldsSchema, type BusRoute } from "@rueda/shared/schemas/bus";
+import type { BusRoute } from "@rueda/shared/schemas/bus";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import {
-  useCreateBusRouteMutation,
-  useDeleteBusRouteMutation,
-  useRenameBusRouteMutation
-} from "../../api/busApi";
+import { useCreateBusRouteMutation, useUpdateBusRouteMutation } from "../../api/busApi";
 import { FormSheet } from "../../components/forms/FormSheet";
+import { IntegerField } from "../../components/forms/IntegerField";
+import { MoneyField } from "../../components/forms/MoneyField";
 import { TextField } from "../../components/forms/TextField";
 import { useVersionedForm } from "../../hooks/forms/useVersionedForm";
 import { useRequestId } from "../../hooks/useRequestId";
+import { useFormatters } from "../../i18n/useFormatters";
+import { routeFormSchema, type RouteFormValues } from "./routeForm";
+import type { DeletionTarget } from "./useBusDeletion";
 
 interface RouteSheetProps {
   eventId: string;
   /** Undefined for a new route. */
   route?: BusRoute;
+  onDelete: (target: DeletionTarget) => Promise<void>;
   onClose: () => void;
 }
 
-export function RouteSheet({ eventId, route, onClose }: RouteSheetProps) {
+export function RouteSheet({ eventId, route, onDelete, onClose }: RouteSheetProps) {
   const { t } = useTranslation("bus");
+  const { formatAmountInput, formatPrice } = useFormatters();
   const id = useRequestId();
   const [createRoute] = useCreateBusRouteMutation();
-  const [renameRoute] = useRenameBusRouteMutation();
-  const [deleteRoute] = useDeleteBusRouteMutation();
+  const [updateRoute] = useUpdateBusRouteMutation();
+  const { name = "", seatCount = null, priceCents = 0, booked = 0 } = route ?? {};
   const { form, saveChanges, concurrentChanges } = useVersionedForm(
-    busRouteFieldsSchema,
-    { name: route?.name ?? "" },
-    route && { version: route.version, displayValues: { [t("editor.routeName")]: route.name } }
+    routeFormSchema,
+    { name, seatCount, priceCents: seatCount === null ? "" : formatAmountInput(priceCents) },
+    route && {
+      version: route.version,
+      displayValues: {
+        [t("editor.routeName")]: name,
+        [t("editor.seatCount")]: seatCount?.toString() ?? t("editor.freeShuttle"),
+        [t("editor.price")]: formatPrice(priceCents)
+      }
+    }
   );
+  const hasSeats = useWatch({ control: form.control, name: "seatCount" }) !== null;
 
-  function saveRoute(fields: Pick<BusRoute, "name">) {
-    if (!route) return createRoute({ eventId, body: { ...fields, id } }).unwrap();
-    return saveChanges(fields, ({ expectedVersion }) =>
-      renameRoute({ routeId: route.id, body: { ...fields, expectedVersion } }).unwrap()
-    );
+  function saveRoute(values: RouteFormValues) {
+    if (!route) return createRoute({ eventId, body: { ...values, id } }).unwrap();
+    return saveChanges(values, (body) => updateRoute({ routeId: route.id, body }).unwrap());
   }
 
   return (
@@ -45,9 +55,9 @@ export function RouteSheet({ eventId, route, onClose }: RouteSheetProps) {
       deletion={
         route && {
           label: t("editor.deleteRoute"),
-          title: t("editor.deleteTitle", { name: route.name }),
+          title: t("editor.deleteTitle", { name }),
           message: t("editor.deleteRouteMessage"),
-          onDelete: () => deleteRoute(route.id).unwrap()
+          onDelete: () => onDelete({ route })
         }
       }
       onClose={onClose}
@@ -58,6 +68,21 @@ export function RouteSheet({ eventId, route, onClose }: RouteSheetProps) {
         label={t("editor.routeName")}
         hint={t("editor.routeNameHint")}
       />
+      <IntegerField
+        control={form.control}
+        name="seatCount"
+        label={t("editor.seatCount")}
+        hint={booked > 0 ? t("editor.soldHint", { booked }) : t("editor.seatCountHint")}
+        isOptional={booked === 0}
+      />
+      {hasSeats && (
+        <MoneyField
+          control={form.control}
+          name="priceCents"
+          label={t("editor.price")}
+          hint={booked > 0 ? t("editor.priceHint") : undefined}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -3,40 +3,36 @@ import type { BusRoute, BusStop } from "@rueda/shared/schemas/bus";
 import type { Event } from "@rueda/shared/schemas/events";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import {
-  useCreateBusStopMutation,
-  useDeleteBusStopMutation,
-  useUpdateBusStopMutation
-} from "../../api/busApi";
-import { DateTimeField } from "../../components/forms/DateTimeField";
+import { useCreateBusStopMutation, useUpdateBusStopMutation } from "../../api/busApi";
 import { FormSheet } from "../../components/forms/FormSheet";
 import { TextField } from "../../components/forms/TextField";
-import { Row } from "../../components/ui/Row";
-import { Stack } from "../../components/ui/Stack";
+import { Banner } from "../../components/ui/Banner";
 import { buildMarker } from "../../components/venue/buildMarker";
 import { CoordinatesField } from "../../components/venue/CoordinatesField";
 import { useVersionedForm } from "../../hooks/forms/useVersionedForm";
 import { useRequestId } from "../../hooks/useRequestId";
 import { formatCoordinates } from "../../i18n/formatCoordinates";
 import { useFormatters } from "../../i18n/useFormatters";
+import { DepartureFields } from "./DepartureFields";
 import { stopFormSchema, type StopFormValues } from "./stopForm";
 import { StopTimeWarning } from "./StopTimeWarning";
+import type { DeletionTarget } from "./useBusDeletion";
 
 interface StopSheetProps {
   event: Event;
   route: BusRoute;
   /** Undefined for a new stop. */
   stop?: BusStop;
+  onDelete: (target: DeletionTarget) => Promise<void>;
   onClose: () => void;
 }
 
-export function StopSheet({ event, route, stop, onClose }: StopSheetProps) {
+export function StopSheet({ event, route, stop, onDelete, onClose }: StopSheetProps) {
   const { t } = useTranslation(["bus", "map"]);
   const { formatDayTime } = useFormatters();
   const requestId = useRequestId();
   const [createStop] = useCreateBusStopMutation();
   const [updateStop] = useUpdateBusStopMutation();
-  const [deleteStop] = useDeleteBusStopMutation();
   const { startDate, timeZone } = event;
   const otherStops = route.stops.filter(({ id }) => id !== stop?.id);
   const referenceStop = stop ?? route.stops.at(-1);
@@ -80,20 +76,14 @@ export function StopSheet({ event, route, stop, onClose }: StopSheetProps) {
           label: t("editor.deleteStop"),
           title: t("editor.deleteTitle", { name: stop.name }),
           message: t("editor.deleteStopMessage"),
-          onDelete: () => deleteStop(stop.id).unwrap()
+          onDelete: () => onDelete({ route, stop })
         }
       }
       onClose={onClose}
     >
+      {stop && route.booked > 0 && <Banner tone="info" message={t("editor.passengerNotice")} />}
       <TextField control={form.control} name="name" label={t("editor.stopName")} />
-      <Row align="flex-start">
-        <Stack flex>
-          <DateTimeField control={form.control} name="date" mode="date" label={t("editor.date")} />
-        </Stack>
-        <Stack flex>
-          <DateTimeField control={form.control} name="time" mode="time" label={t("editor.time")} />
-        </Stack>
-      </Row>
+      <DepartureFields control={form.control} dateName="date" timeName="time" />
       {time ? (
         <StopTimeWarning
           event={event}

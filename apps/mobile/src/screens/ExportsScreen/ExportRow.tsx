@@ -2,6 +2,7 @@ import { buildExportFileName } from "@rueda/shared/rules/exportFileName";
 import type { Event } from "@rueda/shared/schemas/events";
 import type { ExportSelection } from "@rueda/shared/schemas/exports";
 import BedDouble from "lucide-react-native/icons/bed-double";
+import Bus from "lucide-react-native/icons/bus";
 import DoorOpen from "lucide-react-native/icons/door-open";
 import ReceiptEuro from "lucide-react-native/icons/receipt-euro";
 import Share from "lucide-react-native/icons/share";
@@ -21,6 +22,7 @@ const tableIcons = {
   payments: ReceiptEuro,
   "rooming-list": BedDouble,
   extras: Shirt,
+  passengers: Bus,
   "door-list": DoorOpen
 };
 

@@ -24,9 +24,11 @@ export function ExportsScreen({ eventId }: { eventId: string }) {
           <Stack gap="lg">
             <ExportFormatPicker value={format} onChange={setFormat} />
             <ListGroup>
-              {exportTableNames.map((table) => (
-                <ExportRow key={table} event={event} table={table} format={format} />
-              ))}
+              {exportTableNames
+                .filter((table) => table !== "passengers" || event.busRoutes.length > 0)
+                .map((table) => (
+                  <ExportRow key={table} event={event} table={table} format={format} />
+                ))}
             </ListGroup>
             <ListGroup>
               <AccountingExportRow />

@@ -1,6 +1,7 @@
 import type { Notification, NotificationKind } from "@rueda/shared/schemas/notifications";
 import type { LucideIcon } from "lucide-react-native";
 import Banknote from "lucide-react-native/icons/banknote";
+import Bus from "lucide-react-native/icons/bus";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import Ticket from "lucide-react-native/icons/ticket";
@@ -27,6 +28,8 @@ const appearancesByKind: Partial<Record<NotificationKind, { icon: LucideIcon; to
   payment_voided: { icon: Banknote, tone: "danger" },
   booking_cancelled: { icon: TicketX, tone: "danger" },
   booking_expired: { icon: TicketX, tone: "danger" },
+  bus_reminder: { icon: Bus, tone: "info" },
+  bus_changed: { icon: Bus, tone: "accent" },
   event_moved: { icon: CalendarClock, tone: "accent" },
   event_cancelled: { icon: TicketX, tone: "danger" },
   waitlist_offer: { icon: Ticket, tone: "success" },

@@ -9,7 +9,7 @@ import { useGetMyTransfersQuery } from "../../api/bookingTransfersApi";
 import { TransferCard } from "../../components/bookingTransfers/TransferCard";
 import { ListGroup } from "../../components/ui/ListGroup";
 import { ListRow } from "../../components/ui/ListRow";
-import { isManagedByOrganiser } from "./isManagedByOrganiser";
+import { canAddItems } from "./canAddItems";
 
 export function BookingChangeLinks({ booking }: { booking: Booking }) {
   const { t } = useTranslation("changes");
@@ -19,7 +19,7 @@ export function BookingChangeLinks({ booking }: { booking: Booking }) {
   const openTransfer = transfers?.find(
     ({ bookingId, state }) => bookingId === booking.id && state !== "approved"
   );
-  const canAddExtras = booking.event.status === "open" || isManagedByOrganiser(booking);
+  const canAddExtras = canAddItems(booking);
 
   return (
     <>

@@ -6,6 +6,7 @@ import { UnregisteredAttendeeSection } from "../../components/bookingLinks/Unreg
 import { AcceptedConditionsRow } from "../../components/bookings/AcceptedConditionsRow";
 import { BookingItems } from "../../components/bookings/BookingItems";
 import { InstalmentTimeline } from "../../components/bookings/InstalmentTimeline";
+import { BusSeatSection } from "../../components/bus/BusSeatSection";
 import { EventCancelledBanner } from "../../components/events/EventCancelledBanner";
 import { EventSummary } from "../../components/events/EventSummary";
 import { NotificationPrompt } from "../../components/notifications/NotificationPrompt";
@@ -24,6 +25,7 @@ import { useCardPayment } from "../../hooks/payments/useCardPayment";
 import { BookingChangeLinks } from "./BookingChangeLinks";
 import { BookingLinks } from "./BookingLinks";
 import { BookingNotices } from "./BookingNotices";
+import { canAddItems } from "./canAddItems";
 import { CancellationRow } from "./CancellationRow";
 import { CompanionList } from "./CompanionList";
 import { InactiveBookingCard } from "./InactiveBookingCard";
@@ -71,6 +73,9 @@ export function MyBookingScreen({ bookingId, returnedPaymentId }: MyBookingScree
               <BookingLinks booking={booking} />
               {isBookingActive(booking) && <NotificationPrompt />}
             </Stack>
+            {isBookingActive(booking) && (
+              <BusSeatSection booking={booking} canAddSeat={canAddItems(booking)} />
+            )}
             <CompanionList booking={booking} />
             <UnregisteredAttendeeSection booking={booking} />
             {isBookingActive(booking) && (

@@ -5,10 +5,11 @@ import type { Dependencies } from "../../../dependencies.ts";
 import type { Contact } from "../../accounts/index.ts";
 import { getOrganiserSettings } from "../../organiser/index.ts";
 import { buildBookingSection } from "../domain/buildBookingSection.ts";
+import { buildBusSection } from "../domain/buildBusSection.ts";
 import { buildHowToPaySection } from "../domain/buildHowToPaySection.ts";
 import type { DocumentSection } from "../domain/documentSection.ts";
 
-/** The booking with its balance, and how to pay: the common content of its e-mails and its page. */
+/** The booking with its balance, how to pay and its bus stops: the common content of its e-mails and its page. */
 export async function loadBookingSections(
   { database, paymentGateway }: Dependencies,
   booking: Booking,
@@ -21,6 +22,7 @@ export async function loadBookingSections(
   };
   return compact([
     buildBookingSection(booking, language),
-    buildHowToPaySection(booking, paymentOptions, language)
+    buildHowToPaySection(booking, paymentOptions, language),
+    buildBusSection(booking, language)
   ]);
 }

@@ -8,6 +8,7 @@ export interface DocumentBlock {
   heading?: string;
   text?: string;
   rows?: DocumentRow[];
+  link?: { label: string; url: string };
 }
 
 /** Plain text that a page, an HTML e-mail and a text e-mail each render in their own way. */

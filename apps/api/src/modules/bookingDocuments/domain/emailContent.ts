@@ -15,8 +15,9 @@ export interface EmailContent {
   contact?: { text: string; phone: string; url: string };
 }
 
-function formatBlock({ heading, text, rows = [] }: DocumentBlock): string {
-  return compact([heading, text, ...rows.map(({ label, value }) => `${label}: ${value}`)]).join("\n");
+function formatBlock({ heading, text, rows = [], link }: DocumentBlock): string {
+  const rowLines = rows.map(({ label, value }) => `${label}: ${value}`);
+  return compact([heading, text, ...rowLines, link && `${link.label}: ${link.url}`]).join("\n");
 }
 
 function formatSection({ title, blocks }: DocumentSection): string {

@@ -1,9 +1,13 @@
 import { randomUUID } from "node:crypto";
 
-import type { BusRoute, CreateBusRouteRequest, UpdateBusRouteRequest } from "@rueda/shared/schemas/bus";
+import type {
+  BusDeletionQuery,
+  BusRoute,
+  CreateBusRouteRequest,
+  UpdateBusRouteRequest
+} from "@rueda/shared/schemas/bus";
 
 import { applyVersionedEdit } from "../../../applyVersionedEdit.ts";
-import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireSameRequest } from "../../../idempotency.ts";
 import {
@@ -16,6 +20,8 @@ import {
   updateRouteRow
 } from "../../busSchedule/index.ts";
 import { changeBusSchedule } from "./changeBusSchedule.ts";
+import { loadRoute } from "./readRoutes.ts";
+import { reassignPassengers } from "./reassignPassengers.ts";
 
 export function createRoute(
   { database }: Dependencies,
@@ -23,25 +29,36 @@ export function createRoute(
 ): Promise<BusRoute> {
   return changeBusSchedule(database, fields.eventId, async (transaction) => {
     if (await insertRoute(transaction, { ...fields, id })) await saveSeatCount(transaction, id, seatCount);
-    const route = { ...(await requireRoute(transaction, id)), ...(await lockSeats(transaction, id)) };
+    const route = await loadRoute(transaction, id);
     requireSameRequest(route, { ...fields, seatCount });
-    return { ...route, stops: [], broadcaster: null };
+    return route;
   });
 }
 
-export function updateRoute(
+export async function updateRoute(
   { database }: Dependencies,
   { routeId, expectedVersion, ...fields }: UpdateBusRouteRequest & { routeId: string }
-): Promise<void> {
-  return runTransaction(database, async (transaction) => {
+): Promise<BusRoute> {
+  const { eventId } = await requireRoute(database, routeId);
+  return changeBusSchedule(database, eventId, async (transaction) => {
     const stored = { ...(await lockRoute(transaction, routeId)), ...(await lockSeats(transaction, routeId)) };
     const { seatCount, booked, ...row } = applyVersionedEdit(stored, fields, expectedVersion);
     await updateRouteRow(transaction, routeId, row);
     await saveSeatCount(transaction, routeId, seatCount);
+    return loadRoute(transaction, routeId);
   });
 }
 
-export async function deleteRoute({ database }: Dependencies, routeId: string): Promise<void> {
-  const { eventId } = await requireRoute(database, routeId);
-  await changeBusSchedule(database, eventId, (transaction) => deleteRouteRow(transaction, routeId));
+export async function deleteRoute(
+  dependencies: Dependencies,
+  { routeId, ...request }: BusDeletionQuery & { routeId: string; actorId: string }
+): Promise<void> {
+  const { eventId } = await requireRoute(dependencies.database, routeId);
+  await changeBusSchedule(dependencies.database, eventId, async (transaction) => {
+    // A sale locks the route before the stop, so the same order here prevents a deadlock.
+    await lockRoute(transaction, routeId, "update");
+    const stopIds = (await loadRoute(transaction, routeId)).stops.map((stop) => stop.id);
+    await reassignPassengers(transaction, dependencies, { ...request, eventId, stopIds });
+    await deleteRouteRow(transaction, routeId);
+  });
 }

@@ -1,7 +1,12 @@
 import { randomUUID } from "node:crypto";
 
 import { moveInstant, type ScheduleMove } from "@rueda/shared/rules/eventTime";
-import type { BusStop, CreateBusStopRequest, UpdateBusStopRequest } from "@rueda/shared/schemas/bus";
+import type {
+  BusDeletionQuery,
+  BusStop,
+  CreateBusStopRequest,
+  UpdateBusStopRequest
+} from "@rueda/shared/schemas/bus";
 
 import { applyVersionedEdit } from "../../../applyVersionedEdit.ts";
 import type { Transaction } from "../../../database/connection.ts";
@@ -10,12 +15,17 @@ import { requireSameRequest } from "../../../idempotency.ts";
 import {
   deleteStopRow,
   insertStop,
+  lockStops,
   requireRoute,
   requireStop,
   selectStops,
   updateStopRow
 } from "../../busSchedule/index.ts";
+import { getStopChangeReason } from "../domain/getStopChangeReason.ts";
+import { listPassengerBookingIds } from "../infrastructure/passengerRepository.ts";
 import { changeBusSchedule, updateBusEnd } from "./changeBusSchedule.ts";
+import { notifyPassengers } from "./notifyPassengers.ts";
+import { reassignPassengers } from "./reassignPassengers.ts";
 
 export async function createStop(
   { database }: Dependencies,
@@ -32,23 +42,39 @@ export async function createStop(
 }
 
 export async function updateStop(
-  { database }: Dependencies,
-  { stopId, expectedVersion, ...fields }: UpdateBusStopRequest & { stopId: string }
+  dependencies: Dependencies,
+  { stopId, actorId, expectedVersion, ...fields }: UpdateBusStopRequest & { stopId: string; actorId: string }
 ): Promise<BusStop> {
+  const { database, clock } = dependencies;
   const { eventId } = await requireStop(database, stopId);
   return changeBusSchedule(database, eventId, async (transaction) => {
-    const stop = applyVersionedEdit(await requireStop(transaction, stopId), fields, expectedVersion);
+    // A concurrent sale commits first, so that its passenger is notified too.
+    await lockStops(transaction, [stopId]);
+    const previousStop = await requireStop(transaction, stopId);
+    const stop = applyVersionedEdit(previousStop, fields, expectedVersion);
     await updateStopRow(transaction, stop);
+
+    const reason = getStopChangeReason(previousStop, stop, clock.now());
+    if (reason) {
+      const bookingIds = await listPassengerBookingIds(transaction, [stopId]);
+      await notifyPassengers(transaction, dependencies, { reason, stop, bookingIds, actorId });
+    }
     return stop;
   });
 }
 
-export async function deleteStop({ database }: Dependencies, stopId: string): Promise<void> {
-  const { eventId } = await requireStop(database, stopId);
-  await changeBusSchedule(database, eventId, (transaction) => deleteStopRow(transaction, stopId));
+export async function deleteStop(
+  dependencies: Dependencies,
+  { stopId, ...request }: BusDeletionQuery & { stopId: string; actorId: string }
+): Promise<void> {
+  const { eventId } = await requireStop(dependencies.database, stopId);
+  await changeBusSchedule(dependencies.database, eventId, async (transaction) => {
+    await reassignPassengers(transaction, dependencies, { ...request, eventId, stopIds: [stopId] });
+    await deleteStopRow(transaction, stopId);
+  });
 }
 
-/** Moves every stop of the event at its local time. The caller holds the event's lock. */
+/** Moves every stop at its local time. The caller holds the event's lock and notifies the attendees. */
 export async function moveBusStops(
   transaction: Transaction,
   eventId: string,

@@ -1,8 +1,10 @@
 import {
+  busDeletionQuerySchema,
   busRouteSchema,
   busStopSchema,
   createBusRouteRequestSchema,
   createBusStopRequestSchema,
+  createReturnRouteRequestSchema,
   updateBusRouteRequestSchema,
   updateBusStopRequestSchema
 } from "@rueda/shared/schemas/bus";
@@ -10,12 +12,17 @@ import { idParamsSchema } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { buildResponseSchema, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
+import { createReturnRoute } from "../application/copyRoutes.ts";
 import { createRoute, deleteRoute, updateRoute } from "../application/editRoutes.ts";
 import { createStop, deleteStop, updateStop } from "../application/editStops.ts";
 import { listRoutes } from "../application/readRoutes.ts";
 
+const routeEditSchema = { params: idParamsSchema, response: buildResponseSchema(busRouteSchema) };
 const stopEditSchema = { params: idParamsSchema, response: buildResponseSchema(busStopSchema) };
-const deletionOptions = { config: staffAccess, schema: { params: idParamsSchema, response: emptyResponse } };
+const deletionOptions = {
+  config: staffAccess,
+  schema: { params: idParamsSchema, querystring: busDeletionQuerySchema, response: emptyResponse }
+};
 
 export function registerBusRoutes(app: App, dependencies: Dependencies): void {
   app.get(
@@ -26,31 +33,26 @@ export function registerBusRoutes(app: App, dependencies: Dependencies): void {
 
   app.post(
     "/events/:id/bus-routes",
-    {
-      config: staffAccess,
-      schema: {
-        params: idParamsSchema,
-        body: createBusRouteRequestSchema,
-        response: buildResponseSchema(busRouteSchema)
-      }
-    },
+    { config: staffAccess, schema: { ...routeEditSchema, body: createBusRouteRequestSchema } },
     async ({ params, body }) => ({ data: await createRoute(dependencies, { ...body, eventId: params.id }) })
   );
 
   app.patch(
     "/bus-routes/:id",
-    {
-      config: staffAccess,
-      schema: { params: idParamsSchema, body: updateBusRouteRequestSchema, response: emptyResponse }
-    },
-    async ({ params, body }) => {
-      await updateRoute(dependencies, { ...body, routeId: params.id });
-      return { data: null };
-    }
+    { config: staffAccess, schema: { ...routeEditSchema, body: updateBusRouteRequestSchema } },
+    async ({ params, body }) => ({ data: await updateRoute(dependencies, { ...body, routeId: params.id }) })
   );
 
-  app.delete("/bus-routes/:id", deletionOptions, async ({ params }) => {
-    await deleteRoute(dependencies, params.id);
+  app.post(
+    "/bus-routes/:id/return-route",
+    { config: staffAccess, schema: { ...routeEditSchema, body: createReturnRouteRequestSchema } },
+    async ({ params, body }) => ({
+      data: await createReturnRoute(dependencies, { ...body, outboundRouteId: params.id })
+    })
+  );
+
+  app.delete("/bus-routes/:id", deletionOptions, async ({ user, params, query }) => {
+    await deleteRoute(dependencies, { ...query, routeId: params.id, actorId: user.id });
     return { data: null };
   });
 
@@ -65,13 +67,13 @@ export function registerBusRoutes(app: App, dependencies: Dependencies): void {
   app.put(
     "/bus-stops/:id",
     { config: staffAccess, schema: { ...stopEditSchema, body: updateBusStopRequestSchema } },
-    async ({ params, body }) => ({
-      data: await updateStop(dependencies, { ...body, stopId: params.id })
+    async ({ user, params, body }) => ({
+      data: await updateStop(dependencies, { ...body, stopId: params.id, actorId: user.id })
     })
   );
 
-  app.delete("/bus-stops/:id", deletionOptions, async ({ params }) => {
-    await deleteStop(dependencies, params.id);
+  app.delete("/bus-stops/:id", deletionOptions, async ({ user, params, query }) => {
+    await deleteStop(dependencies, { ...query, stopId: params.id, actorId: user.id });
     return { data: null };
   });
 }

@@ -1,4 +1,5 @@
 import { and, eq, getTableColumns } from "drizzle-orm";
+import type { LockStrength } from "drizzle-orm/pg-core";
 
 import { createNotFoundError } from "../../../appError.ts";
 import type { Executor, Transaction } from "../../../database/connection.ts";
@@ -20,12 +21,13 @@ export function selectRoutes(executor: Executor, eventId: string) {
     .orderBy(busRoutes.name);
 }
 
-export async function lockRoute(transaction: Transaction, routeId: string): Promise<BusRouteRow> {
-  const [route] = await transaction
-    .select()
-    .from(busRoutes)
-    .where(eq(busRoutes.id, routeId))
-    .for("no key update");
+/** The strength `update` also waits for the sales on the route, and blocks new ones. */
+export async function lockRoute(
+  transaction: Transaction,
+  routeId: string,
+  strength: LockStrength = "no key update"
+): Promise<BusRouteRow> {
+  const [route] = await transaction.select().from(busRoutes).where(eq(busRoutes.id, routeId)).for(strength);
   if (!route) throw createNotFoundError("bus route", routeId);
   return route;
 }

@@ -5,12 +5,14 @@ import type { DuplicateEventRequest, EventDetail } from "@rueda/shared/schemas/e
 import { runTransaction, type Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { createIdempotencyError, requireSameRequest } from "../../../idempotency.ts";
+import { copyBusRoutes } from "../../bus/index.ts";
 import { copyDiscountCodes } from "../../discountCodes/index.ts";
 import { copyEvent, requireEvent, type EventCopy } from "../../events/index.ts";
 import { copyQuestions } from "../../questions/index.ts";
 import { loadEventDetail } from "./loadEventDetail.ts";
 
 async function copyModuleRows(transaction: Transaction, copy: EventCopy): Promise<void> {
+  await copyBusRoutes(transaction, copy);
   await copyDiscountCodes(transaction, copy);
   await copyQuestions(transaction, copy);
 }

@@ -3,9 +3,10 @@ import { addMinutes } from "date-fns/addMinutes";
 
 const DEFAULT_LIFETIME_MINUTES = 12 * 60;
 
-/** Free text can be relative to its sending time, as in "The bus leaves in 10 minutes". */
+/** A text can be relative to its sending time, as in "The bus leaves in 10 minutes". */
 const lifetimeMinutesByKind: Partial<Record<NotificationKind, number>> = {
   announcement: 10,
+  bus_reminder: 60,
   chat_message: 10
 };
 

@@ -1,6 +1,6 @@
 import { getLocalDate } from "@rueda/shared/rules/eventTime";
 import { buildAccountingFileName, buildExportFileName } from "@rueda/shared/rules/exportFileName";
-import type { ExportSelection } from "@rueda/shared/schemas/exports";
+import type { ExportFilter, ExportSelection } from "@rueda/shared/schemas/exports";
 import type { Language } from "@rueda/shared/schemas/fields";
 
 import type { Dependencies } from "../../../dependencies.ts";
@@ -15,7 +15,7 @@ export interface ExportFile {
 
 export async function buildExportFile(
   { clock, database, databaseUrl, worker }: Dependencies,
-  input: ExportSelection & { eventId: string; language: Language }
+  input: ExportSelection & { eventId: string; filter: ExportFilter; language: Language }
 ): Promise<ExportFile> {
   const { name, timeZone } = await requireEvent(database, input.eventId);
   const today = getLocalDate(clock.now(), timeZone);

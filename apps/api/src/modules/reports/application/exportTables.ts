@@ -1,5 +1,5 @@
 import { isBookingConfirmed } from "@rueda/shared/rules/bookingBalance";
-import type { ExportTableName } from "@rueda/shared/schemas/exports";
+import type { ExportFilter, ExportTableName } from "@rueda/shared/schemas/exports";
 import type { Language } from "@rueda/shared/schemas/fields";
 import { keyBy } from "es-toolkit";
 
@@ -10,22 +10,26 @@ import { compareText, sortRoomGuests } from "../domain/sortRoomGuests.ts";
 import { listBookingRows, listExtraRows } from "../infrastructure/bookingExportQueries.ts";
 import { listPaymentRows } from "../infrastructure/paymentExportQueries.ts";
 import { listAnswerColumns, listPresetColumns, type ColumnScope } from "./answerColumns.ts";
+import { listPassengerRows } from "./listPassengerRows.ts";
 
-type TableQuery = (
-  executor: Executor,
-  eventId: string,
-  today: string,
-  language: Language
-) => Promise<ExportData>;
+export interface TableScope {
+  eventId: string;
+  filter: ExportFilter;
+  language: Language;
+  /** The date in the event's time zone. */
+  today: string;
+}
+
+type TableQuery = (executor: Executor, scope: TableScope) => Promise<ExportData>;
 
 /** Fails to compile when `listRows` omits one of `columnNames`. */
 function defineTable<Name extends ColumnName, Row extends ExportRow & Record<Name, CellValue>>(
   columnNames: Name[],
-  listRows: (executor: Executor, eventId: string, today: string) => Promise<Row[]>,
+  listRows: (executor: Executor, eventId: string, today: string, filter: ExportFilter) => Promise<Row[]>,
   listCustomColumns?: (executor: Executor, scope: ColumnScope<NoInfer<Row>>) => Promise<ExportColumn[]>
 ): TableQuery {
-  return async (executor, eventId, today, language) => {
-    const rows = await listRows(executor, eventId, today);
+  return async (executor, { eventId, filter, language, today }) => {
+    const rows = await listRows(executor, eventId, today, filter);
     return {
       columnNames,
       rows,
@@ -114,6 +118,10 @@ export const exportTables: Record<ExportTableName, TableQuery> = {
     listPresetColumns
   ),
   extras: defineTable(["extra", "size", "quantity", "confirmedQuantity"], listExtraRows),
+  passengers: defineTable(
+    ["routeName", "stopName", "departureAt", "name", "phone", "reference", "status", "boardedAt"],
+    (executor, eventId, _today, filter) => listPassengerRows(executor, eventId, filter)
+  ),
   "door-list": defineTable(
     ["name", "reference", "roomType", "roomNumber", "extras", "outstanding", "checkedInAt", "optionName"],
     listDoorRows

@@ -27,6 +27,7 @@ const sheetNames: Record<SheetName, Translations> = {
   payments: ["Payments", "Pagos", "Paiements", "Zahlungen", "Pagamenti", "Pagamentos"],
   "rooming-list": ["Rooming list", "Habitaciones", "Chambres", "Zimmerliste", "Camere", "Quartos"],
   extras: ["Extras", "Extras", "Extras", "Extras", "Extra", "Extras"],
+  passengers: ["Passengers", "Pasajeros", "Passagers", "Fahrgäste", "Passeggeri", "Passageiros"],
   "door-list": ["Door list", "Lista de puerta", "Entrées", "Einlassliste", "Ingressi", "Lista de entrada"]
 };
 
@@ -123,6 +124,10 @@ const headers: Record<ColumnName, Translations> = {
   ],
   bookerName: ["Booked by", "Reservada por", "Réservée par", "Gebucht von", "Prenotata da", "Reservada por"],
   busSeats: ["Bus", "Autobús", "Bus", "Bus", "Autobus", "Autocarro"],
+  routeName: ["Route", "Ruta", "Trajet", "Route", "Tratta", "Percurso"],
+  stopName: ["Stop", "Parada", "Arrêt", "Haltestelle", "Fermata", "Paragem"],
+  departureAt: ["Departure", "Salida", "Départ", "Abfahrt", "Partenza", "Partida"],
+  boardedAt: ["Boarded", "Subida", "Montée", "Eingestiegen", "Salita", "Embarque"],
   bedExtras: [
     "Room extras",
     "Extras de habitación",

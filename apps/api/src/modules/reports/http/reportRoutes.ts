@@ -1,6 +1,7 @@
 import {
   accountingParamsSchema,
   accountingPeriodSchema,
+  exportFilterSchema,
   exportMimeTypes,
   exportParamsSchema,
   type ExportFormat
@@ -34,10 +35,11 @@ export function registerReportRoutes(app: App, dependencies: Dependencies): void
 
   app.get(
     "/events/:id/exports/:table.:format",
-    { config: staffAccess, schema: { params: exportParamsSchema } },
-    async ({ user, params: { id, table, format } }, reply) => {
+    { config: staffAccess, schema: { params: exportParamsSchema, querystring: exportFilterSchema } },
+    async ({ user, params: { id, table, format }, query }, reply) => {
       const file = await buildExportFile(dependencies, {
         eventId: id,
+        filter: query,
         table,
         format,
         language: user.language
