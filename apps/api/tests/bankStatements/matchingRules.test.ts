@@ -41,6 +41,7 @@ describe("references", () => {
   const anySuffix = fc.constantFrom(
     "",
     " gandia",
+    " 2",
     " 2 plazo",
     " 1º",
     " 1 de 3",
@@ -115,6 +116,48 @@ describe("references", () => {
     );
 
     await fc.assert(property, { seed: 15, numRuns: 20_000 });
+  });
+
+  test("never credits another booking when a bare digit follows a reference that lacks one", () => {
+    for (const serialNumber of range(1, 200)) {
+      const characters = [...formatPaymentReference(serialNumber)];
+      const texts = range(2, 10).flatMap((index) =>
+        range(10).map((digit) => `${characters.toSpliced(index, 1).join("")} ${digit}`)
+      );
+
+      const wronglyCreditedTexts = texts.filter((text) =>
+        listCreditedNumbers(text).some((number) => number !== serialNumber)
+      );
+
+      assert.deepEqual(wronglyCreditedTexts, []);
+    }
+  });
+
+  test("suggests both bookings when the last digit may belong to the following text", () => {
+    // Booking 107's reference, or that of booking 10 without a zero and followed by 7.
+    const description = formatPaymentReference(107).replace(/7$/, " 7");
+
+    const { suggestions } = matchCredit({ date: "2027-02-01", amountCents: 6_000, description }, context);
+
+    assert.deepEqual(
+      suggestions.map(({ reason, shares }) => [reason, shares[0].booking.serialNumber]),
+      [
+        ["uncertain_reference", 107],
+        ["uncertain_reference", 10]
+      ]
+    );
+  });
+
+  test("does not complete a reference that lacks two zeros with the amount after it", () => {
+    const description = `${formatPaymentReference(1).slice(0, 4)}0001 95,00 EUR`;
+
+    assert.deepEqual(listCreditedNumbers(description), []);
+  });
+
+  test("credits a reference that is wrapped at any index", () => {
+    for (const index of range(1, 10)) {
+      assert.deepEqual(listCreditedNumbers([..."RF34000042"].toSpliced(index, 0, "\n").join("")), [42]);
+    }
   });
 
   test("reads booking numbers, but no date or amount", () => {

@@ -15,7 +15,7 @@ import {
 
 /** Runs no query when every credit has a valid reference. */
 async function loadBookingFinders(executor: Executor, credits: CreditLine[]): Promise<BookingFinders> {
-  const unreferencedCredits = credits.filter(({ description }) => !findReferences(description).isCertain);
+  const unreferencedCredits = credits.filter(({ description }) => !findReferences(description).isValid);
   if (unreferencedCredits.length === 0) return { findByName: () => [], findByAmount: () => [] };
 
   const period = getPeriod(unreferencedCredits, RECORDED_WITHIN_DAYS);
@@ -34,7 +34,12 @@ export async function loadMatchContext(executor: Executor, credits: CreditLine[]
   const finders = await loadBookingFinders(executor, credits);
   const listCreditCandidates = memoize((credit: CreditLine) => listCandidates(credit, finders));
   const candidates = credits.flatMap((credit) => listCreditCandidates(credit));
-  const serialNumbers = uniq(candidates.flatMap((candidate) => candidate.serialNumbers));
+  const serialNumbers = uniq(
+    candidates.flatMap((candidate) => [
+      ...candidate.serialNumbers,
+      ...(candidate.alternativeSerialNumbers ?? [])
+    ])
+  );
 
   const recordedPayments = await listRecordedPaymentsOfBookings(executor, serialNumbers);
   return {

@@ -21,14 +21,14 @@ export interface Fingerprint<Credit extends Movement = Movement> extends DatedAm
 
 export function buildFingerprint<Credit extends Movement>(credit: Credit): Fingerprint<Credit> {
   const words = getSearchWords(credit.description);
-  const { serialNumbers, isCertain } = findReferences(credit.description);
+  const { serialNumbers, isValid } = findReferences(credit.description);
   return {
     credit,
     date: credit.date,
     amountCents: credit.amountCents,
     text: words.join(""),
     words: new Set(words.filter((word) => !BANK_WORD.test(word))),
-    serialNumbers: new Set(isCertain ? serialNumbers.sort() : [])
+    serialNumbers: new Set(isValid ? serialNumbers.sort() : [])
   };
 }
 

@@ -12,6 +12,8 @@ const MAX_SUGGESTION_COUNT = 3;
 export interface Candidates {
   reason: CreditSuggestion["reason"];
   serialNumbers: number[];
+  /** The references are uncertain when one of these bookings exists. */
+  alternativeSerialNumbers?: number[];
 }
 
 export interface MatchContext {
@@ -40,8 +42,8 @@ export function listCandidates(
   { findByName, findByAmount }: BookingFinders
 ): Candidates[] {
   const { description } = credit;
-  const { serialNumbers, isCertain } = findReferences(description);
-  if (isCertain) return [{ reason: "reference", serialNumbers }];
+  const { serialNumbers, alternativeSerialNumbers, isValid } = findReferences(description);
+  if (isValid) return [{ reason: "reference", serialNumbers, alternativeSerialNumbers }];
   return [
     { reason: "uncertain_reference", serialNumbers },
     { reason: "booking_number", serialNumbers: findBookingNumbers(description) },
@@ -115,6 +117,18 @@ export function matchCredit(credit: CreditLine, context: MatchContext): CreditMa
     .listCandidates(credit)
     .find(({ serialNumbers }) => listBookings(serialNumbers, context).length > 0);
   if (!candidates) return { suggestions: [], namedBookings: [] };
+
+  const { serialNumbers, alternativeSerialNumbers = [] } = candidates;
+  if (listBookings(alternativeSerialNumbers, context).length > 0) {
+    const reason = "uncertain_reference";
+    return serialNumbers.length === 1
+      ? suggestEach(
+          credit,
+          { reason, serialNumbers: [...serialNumbers, ...alternativeSerialNumbers] },
+          context
+        )
+      : suggestTogether(credit, { reason, serialNumbers }, context);
+  }
 
   const areAlternatives = candidates.reason === "payer_name" || candidates.reason === "amount";
   return areAlternatives
