@@ -12,6 +12,7 @@ import { seedImports } from "./seedImports.ts";
 import { seedLocations } from "./seedLocations.ts";
 import { seedProgramme } from "./seedProgramme.ts";
 import { seedAnnouncements, seedCashHandovers, seedDraftEvent } from "./seedOrganiserActivity.ts";
+import { seedQuestions } from "./seedQuestions.ts";
 import { seedReminders } from "./seedReminders.ts";
 import { seedUnregisteredAttendees } from "./seedUnregisteredAttendees.ts";
 import { seedVenue } from "./seedVenue.ts";
@@ -38,5 +39,6 @@ export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
   seedVenue,
   seedBus,
   seedDoorAndBoarding,
+  seedQuestions,
   seedLocations
 ];

@@ -77,6 +77,18 @@ test("refuses an edit with a stale expectedVersion", async () => {
   assert.equal(response.error.code, "VERSION_CONFLICT");
 });
 
+test("refuses a deletion with a stale expectedVersion, and keeps the answers", async () => {
+  const fixture = await createAnsweredBooking({ questionFields: levelQuestion, value: "Beginner" });
+  const { id, version } = fixture.question;
+  await requireData(staff.patch(`/questions/${id}`, { label: "Level" }));
+
+  assert.equal(
+    (await staff.delete(`/questions/${id}?expectedVersion=${version}`)).error.code,
+    "VERSION_CONFLICT"
+  );
+  assert.deepEqual(await listAnswerValues(fixture), ["Beginner"]);
+});
+
 test("keeps an answer whose choice is removed", async () => {
   const fixture = await createAnsweredBooking({ questionFields: levelQuestion, value: "Beginner" });
 

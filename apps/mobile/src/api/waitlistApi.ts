@@ -1,4 +1,4 @@
-import type { OwnWaitlistEntry, WaitlistEntry } from "@rueda/shared/schemas/waitlist";
+import type { JoinWaitlistRequest, OwnWaitlistEntry, WaitlistEntry } from "@rueda/shared/schemas/waitlist";
 
 import { baseApi } from "./client/baseApi";
 import { cursorPagination, type Cursor, type Page } from "./client/pagination";
@@ -18,7 +18,7 @@ const waitlistApi = baseApi.injectEndpoints({
       }),
       providesTags: ["Waitlist"]
     }),
-    joinWaitlist: build.mutation<OwnWaitlistEntry, { id: string; roomOptionId: string }>({
+    joinWaitlist: build.mutation<OwnWaitlistEntry, JoinWaitlistRequest & { roomOptionId: string }>({
       query: ({ roomOptionId, ...body }) => ({
         url: `/room-options/${roomOptionId}/waitlist-entries`,
         method: "POST",

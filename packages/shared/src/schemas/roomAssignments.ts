@@ -69,11 +69,6 @@ export const roomNumberRequestSchema = z.object({
 });
 export type RoomNumberRequest = z.infer<typeof roomNumberRequestSchema>;
 
-export const roomRemovalQuerySchema = z.object({
-  expectedVersion: z.coerce.number().int().min(0).optional()
-});
-export type RoomRemovalQuery = z.infer<typeof roomRemovalQuerySchema>;
-
 /** One request confirms or numbers at most this many rooms, so that it ends well within the app's timeout. */
 export const MAX_BULK_ROOM_COUNT = 500;
 

@@ -1,5 +1,5 @@
 import type { PersonalChoices } from "@rueda/shared/schemas/bookings";
-import type { EventDetail } from "@rueda/shared/schemas/events";
+import { MIN_BEDS_PER_ROOM, type EventDetail } from "@rueda/shared/schemas/events";
 import { useTranslation } from "react-i18next";
 
 import { ExtrasPicker } from "../bookings/ExtrasPicker";
@@ -36,15 +36,17 @@ export function ItemSections({
   isOwnBooking,
   onChange
 }: ItemSectionsProps) {
-  const { t } = useTranslation(["booking", "events"]);
+  const { t } = useTranslation(["booking", "events", "rooms"]);
   const offer = getRemainingOffer(event, otherChoices);
-  const roomType = offer.roomOptions.find(({ id }) => id === choices.roomOptionId)?.type;
+  const { type: roomType, bedsPerRoom = 0 } =
+    offer.roomOptions.find(({ id }) => id === choices.roomOptionId) ?? {};
   const extras = listEligibleExtras(offer.extras, roomType);
   const roommateLabel = t(isOwnBooking ? "form.roommate" : "items.roommate");
 
   function getRoommateHint() {
     const isOptionShared = otherChoices.some(({ roomOptionId }) => roomOptionId === choices.roomOptionId);
     if (isOptionShared) return t("companions.roommateHint");
+    if (bedsPerRoom > MIN_BEDS_PER_ROOM) return t("rooms:request.severalHint", { bedsPerRoom });
     return isOwnBooking ? t("form.roommateHint") : undefined;
   }
 

@@ -11,6 +11,7 @@ import type { EventDetail } from "@rueda/shared/schemas/events";
 import { listEligibleExtras } from "../bookings/listEligibleExtras";
 import { priceBusStops } from "../bookings/priceBusStops";
 import { priceExtraSelections } from "../bookings/priceExtraSelections";
+import { pickValidAnswers } from "../questions/personalAnswers";
 
 interface QuoteInput extends Pick<CreateBookingRequest, "method" | "instalmentCount" | "agreedPriceCents"> {
   choices: PersonalChoices;
@@ -45,7 +46,9 @@ export function buildPriceQuote(event: EventDetail, input: QuoteInput, now: Date
     roomOptionId: roomOption.id,
     roommateName: (roomOption.type === "shared_double" && choices.roommateName?.trim()) || null,
     extras: items.extras.map(getExtraSelection),
-    busStopIds: items.busSeats.map((seat) => seat.stop.id)
+    busStopIds: items.busSeats.map((seat) => seat.stop.id),
+    danceRole: choices.danceRole,
+    answers: event.hasQuestions ? pickValidAnswers(event, choices) : undefined
   };
 
   return {

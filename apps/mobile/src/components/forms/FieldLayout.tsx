@@ -21,7 +21,9 @@ export function FieldLayout({ label, hint, errorMessage, isOptional, children }:
   return (
     <Stack gap="sm">
       <Row justify="space-between">
-        <Text variant="label">{label}</Text>
+        <Text variant="label" flex>
+          {label}
+        </Text>
         {isOptional && (
           <Text variant="caption" color="textMuted">
             {t("form.optional")}

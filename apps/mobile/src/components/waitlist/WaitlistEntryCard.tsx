@@ -1,9 +1,12 @@
 import { WAITLIST_HOLD_HOURS, type OwnWaitlistEntry } from "@rueda/shared/schemas/waitlist";
+import { compact } from "es-toolkit";
 import { router } from "expo-router";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import { useTranslation } from "react-i18next";
 
 import { useLeaveWaitlistMutation } from "../../api/waitlistApi";
+import { useOptionFormatter } from "../../hooks/bookings/useOptionFormatter";
+import { useQuestionTexts } from "../../hooks/questions/useQuestionTexts";
 import { useSheet } from "../../hooks/sheets/useSheet";
 import { useFormatters } from "../../i18n/useFormatters";
 import { ConfirmSheet } from "../sheets/ConfirmSheet";
@@ -15,11 +18,13 @@ import { Stack } from "../ui/Stack";
 import { Text } from "../ui/Text";
 
 export function WaitlistEntryCard({ entry }: { entry: OwnWaitlistEntry }) {
-  const { t } = useTranslation(["changes", "events"]);
+  const { t } = useTranslation("changes");
+  const formatOptionName = useOptionFormatter();
+  const { roleTexts } = useQuestionTexts();
   const { formatDayTime } = useFormatters();
   const { openSheet, sheetProps } = useSheet();
   const [leaveWaitlist] = useLeaveWaitlistMutation();
-  const { eventId, roomOptionId, heldUntil } = entry;
+  const { eventId, roomOptionId, heldUntil, danceRole } = entry;
 
   return (
     <Card>
@@ -29,10 +34,11 @@ export function WaitlistEntryCard({ entry }: { entry: OwnWaitlistEntry }) {
           <Text variant="bodyStrong">
             {heldUntil ? t("waitlist.heldForYou") : t("waitlist.position", { position: entry.position })}
           </Text>
-          <Text
-            variant="caption"
-            color="textMuted"
-          >{`${entry.eventName} · ${t(`events:roomTypes.${entry.roomType}`)}`}</Text>
+          <Text variant="caption" color="textMuted">
+            {compact([entry.eventName, formatOptionName(entry), danceRole && roleTexts[danceRole]]).join(
+              " · "
+            )}
+          </Text>
         </Stack>
       </Row>
       <Text color="textMuted">

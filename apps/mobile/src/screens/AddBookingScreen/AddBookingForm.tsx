@@ -11,6 +11,8 @@ import { BusStopPicker } from "../../components/bookings/BusStopPicker";
 import { AdvancedSection } from "../../components/forms/AdvancedSection";
 import { TextField } from "../../components/forms/TextField";
 import { useDiscardGuard } from "../../components/forms/useDiscardGuard";
+import { hasPersonalQuestions } from "../../components/questions/personalAnswers";
+import { QuestionFields } from "../../components/questions/QuestionFields";
 import { Button } from "../../components/ui/Button";
 import { DetailRow } from "../../components/ui/DetailRow";
 import { ErrorBanner } from "../../components/ui/ErrorBanner";
@@ -33,7 +35,7 @@ import { PaymentFields } from "./PaymentFields";
 import { useAssistedBooking } from "./useAssistedBooking";
 
 export function AddBookingForm({ event }: { event: EventDetail }) {
-  const { t } = useTranslation("booking");
+  const { t } = useTranslation(["booking", "questions"]);
   const { formatMoney } = useFormatters();
   const getErrorMessage = useErrorMessage();
   const { isOffline } = useNetworkStatus();
@@ -121,6 +123,16 @@ export function AddBookingForm({ event }: { event: EventDetail }) {
           instalmentCount={instalmentField.value}
           onChange={instalmentField.onChange}
         />
+      )}
+      {hasPersonalQuestions(event, choices) && (
+        <Section title={t("questions:answers.title")} description={t("questions:form.companionHint")}>
+          <QuestionFields
+            event={event}
+            choices={choices}
+            origin="assisted"
+            onChange={choicesField.onChange}
+          />
+        </Section>
       )}
       {isStaff && (
         <TextField

@@ -7,7 +7,9 @@ import { UnregisteredAttendeeSection } from "../../components/bookingLinks/Unreg
 import { AcceptedConditionsRow } from "../../components/bookings/AcceptedConditionsRow";
 import { BookingItems } from "../../components/bookings/BookingItems";
 import { RefundEntrySection } from "../../components/payments/RefundEntrySection";
+import { AnswersSection } from "../../components/questions/AnswersSection";
 import { RoomAssignmentCard } from "../../components/roomAssignments/RoomAssignmentCard";
+import { RoommateRequestRow } from "../../components/roomAssignments/RoommateRequestRow";
 import { QueryView } from "../../components/ui/query/QueryView";
 import { Screen } from "../../components/ui/Screen";
 import { Section } from "../../components/ui/Section";
@@ -50,10 +52,12 @@ export function BookingDetailScreen({ bookingId }: { bookingId: string }) {
             <UnregisteredAttendeeSection booking={booking} />
             <Section title={t("booking:items.title")}>
               <BookingItems booking={booking} />
+              <RoommateRequestRow booking={booking} />
               <RoomAssignmentCard bookingId={bookingId} />
               <AcceptedConditionsRow booking={booking} />
               <BookingActions booking={booking} />
             </Section>
+            <AnswersSection booking={booking} />
             <InstalmentSection booking={booking} />
             <Section title={t("payments.title")}>
               <QueryView query={paymentsQuery}>

@@ -9,6 +9,7 @@ import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useErrorMessage } from "../../i18n/useErrorMessage";
 import { BookingFooter } from "./BookingFooter";
 import { BusStep } from "./BusStep";
+import { DetailsStep } from "./DetailsStep";
 import { ItemsStep } from "./ItemsStep";
 import { OrderSummary } from "./OrderSummary";
 import { PaymentStep } from "./PaymentStep";
@@ -29,6 +30,8 @@ export function BookingForm(props: BookingFormProps) {
 
   function findFieldErrorMessage() {
     if (submission.error) return undefined;
+    if (step === "details" && form.isStepSubmitted && form.detailsError)
+      return getErrorMessage(form.detailsError);
     if (isAcceptanceErrorVisible) return t("bookingErrors:errors.CONDITIONS_NOT_ACCEPTED");
     if (discountCode.error) return getErrorMessage(discountCode.error);
     return values.method === "cash" ? form.fieldErrors.collaboratorId?.message : undefined;
@@ -57,6 +60,13 @@ export function BookingForm(props: BookingFormProps) {
           <Banner tone="success" message={t("code.included", { code: quote.appliedCode })} />
         )}
         {(step === "all" || step === "items") && <ItemsStep {...stepProps} />}
+        {step === "details" && (
+          <DetailsStep
+            {...stepProps}
+            isErrorVisible={form.isStepSubmitted || submission.error !== undefined}
+            onWaitlistJoined={form.openEvent}
+          />
+        )}
         {step === "bus" && <BusStep {...stepProps} />}
         {(step === "all" || step === "payment") && (
           <PaymentStep {...stepProps} methods={methods} discountCode={discountCode} quote={quote} />

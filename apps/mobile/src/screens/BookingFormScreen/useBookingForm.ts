@@ -1,5 +1,6 @@
 import type { PaymentMethod } from "@rueda/shared/schemas/bookings";
 import type { EventDetail } from "@rueda/shared/schemas/events";
+import { router } from "expo-router";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
@@ -11,9 +12,10 @@ import { useDiscountCode } from "../../hooks/bookings/useDiscountCode";
 import { useZodForm } from "../../hooks/forms/useZodForm";
 import { useNow } from "../../hooks/useNow";
 import { useRequestId } from "../../hooks/useRequestId";
-import { bookingFormSchema, type BookingFormValues } from "./bookingFormSchema";
+import { bookingFormSchema, listChoices, type BookingFormValues } from "./bookingFormSchema";
 import { findErrorStep, listBookingSteps, type BookingStep } from "./bookingSteps";
 import { buildOrderQuote } from "./buildOrderQuote";
+import { findDetailsError } from "./findDetailsError";
 import { useBookingSubmission } from "./useBookingSubmission";
 
 export interface BookingFormProps {
@@ -37,9 +39,10 @@ export function useBookingForm({ event, methods, initialRoomOptionId, initialCod
   const discountCode = useDiscountCode(event.id, initialCode);
   const conditions = useConditionsAcceptance(event.conditions);
   const quote = buildOrderQuote(event, values, discountCode.offer, useNow());
+  const detailsError = findDetailsError(event, values);
 
   // The steps follow the live event, so `requestedStep` may not be one of them.
-  const steps = listBookingSteps(event);
+  const steps = listBookingSteps(event, listChoices(values));
   const [requestedStep, setRequestedStep] = useState<BookingStep>("items");
   const [submittedStep, setSubmittedStep] = useState<BookingStep>();
   const stepIndex = Math.max(0, steps.indexOf(requestedStep));
@@ -69,6 +72,7 @@ export function useBookingForm({ event, methods, initialRoomOptionId, initialCod
 
   function submitStep() {
     setSubmittedStep(step);
+    if (step === "details") return detailsError ? undefined : completeStep();
     if (step === "items" || step === "bus") return completeStep();
     if (!discountCode.isUnapplied) return handleSubmit(completeStep)();
 
@@ -77,10 +81,16 @@ export function useBookingForm({ event, methods, initialRoomOptionId, initialCod
     return discountCode.applyCode();
   }
 
+  function openEvent() {
+    disableGuard();
+    router.dismissTo(`/events/${event.id}`);
+  }
+
   return {
     control,
     values,
     fieldErrors: formState.errors,
+    detailsError,
     discountCode,
     conditions,
     quote,
@@ -90,6 +100,7 @@ export function useBookingForm({ event, methods, initialRoomOptionId, initialCod
     isStepSubmitted: submittedStep === step,
     submitStep,
     submission,
+    openEvent,
     discardSheet
   };
 }

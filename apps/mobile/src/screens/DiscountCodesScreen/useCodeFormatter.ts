@@ -2,8 +2,8 @@ import type { DiscountCode } from "@rueda/shared/schemas/discountCodes";
 import type { EventDetail } from "@rueda/shared/schemas/events";
 import { useTranslation } from "react-i18next";
 
+import { useOptionIdFormatter } from "../../hooks/events/useOptionIdFormatter";
 import { useFormatters } from "../../i18n/useFormatters";
-import { useOptionIdFormatter } from "./useOptionIdFormatter";
 
 /** Returns a function that formats each term of a code. A term that the code does not have is null. */
 export function useCodeFormatter(event: EventDetail) {

@@ -10,6 +10,7 @@ import { useFormatters } from "../../i18n/useFormatters";
 import { MoneyFigures } from "./MoneyFigures";
 import { openBookingList } from "./openBookingList";
 import { ProgressRow } from "./ProgressRow";
+import { RoleCounts } from "./RoleCounts";
 import { SalesCard } from "./SalesCard";
 import { SeatAndCodeSales } from "./SeatAndCodeSales";
 import { TaskList } from "./TaskList";
@@ -57,6 +58,7 @@ export function Overview({ event, dashboard, toolCounts }: OverviewProps) {
           ))}
         </ListGroup>
       </Section>
+      <RoleCounts event={event} dashboard={dashboard} />
       <SeatAndCodeSales eventId={event.id} dashboard={dashboard} />
       <Section title={t("dashboard.sales")}>
         <SalesCard dashboard={dashboard} onPress={() => openBookingList(event.id, { filter: "active" })} />

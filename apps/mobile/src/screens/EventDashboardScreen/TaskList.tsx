@@ -2,6 +2,7 @@ import type { Dashboard } from "@rueda/shared/schemas/reports";
 import { router } from "expo-router";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import CalendarX from "lucide-react-native/icons/calendar-x";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Flag from "lucide-react-native/icons/flag";
 import Landmark from "lucide-react-native/icons/landmark";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
@@ -33,6 +34,12 @@ export function TaskList({ eventId, dashboard, toolCounts }: TaskListProps) {
       icon: CalendarX,
       title: t("dashboard.cancellationRequests"),
       count: dashboard.cancellationRequestCount
+    },
+    {
+      path: "bookings?filter=missing_answers",
+      icon: ClipboardList,
+      title: t("filters.missing_answers"),
+      count: dashboard.missingAnswerCount
     },
     {
       path: "transfers",

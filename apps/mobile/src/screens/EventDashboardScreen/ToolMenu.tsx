@@ -4,6 +4,7 @@ import Banknote from "lucide-react-native/icons/banknote";
 import BedDouble from "lucide-react-native/icons/bed-double";
 import Bus from "lucide-react-native/icons/bus";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import FileUp from "lucide-react-native/icons/file-up";
 import Flag from "lucide-react-native/icons/flag";
@@ -31,6 +32,7 @@ const toolGroups = [
     tools: [
       { name: "bookings", icon: Ticket },
       { name: "rooms", icon: BedDouble },
+      { name: "questions", icon: ClipboardList },
       { name: "waitlist", icon: Hourglass },
       { name: "transfers", icon: ArrowLeftRight },
       { name: "booking-import", icon: FileUp }

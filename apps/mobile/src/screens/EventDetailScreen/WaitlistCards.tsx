@@ -1,27 +1,26 @@
 import { getRemainingCapacity, isOptionOnSale } from "@rueda/shared/rules/availability";
+import { findSurplusRole } from "@rueda/shared/rules/danceRoles";
+import { danceRoles, type DanceRole } from "@rueda/shared/schemas/danceRoles";
 import type { EventDetail, RoomOption } from "@rueda/shared/schemas/events";
 import { WAITLIST_HOLD_HOURS } from "@rueda/shared/schemas/waitlist";
-import Hourglass from "lucide-react-native/icons/hourglass";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useJoinWaitlistMutation } from "../../api/waitlistApi";
-import { Button } from "../../components/ui/Button";
+import { DanceRoleField } from "../../components/questions/DanceRoleField";
 import { Card } from "../../components/ui/Card";
 import { Stack } from "../../components/ui/Stack";
 import { Text } from "../../components/ui/Text";
+import { JoinWaitlistButton } from "../../components/waitlist/JoinWaitlistButton";
+import { SurplusRoleBanner } from "../../components/waitlist/SurplusRoleBanner";
 import { WaitlistEntryCard } from "../../components/waitlist/WaitlistEntryCard";
 import { useActiveBooking } from "../../hooks/bookings/useActiveBooking";
 import { useOptionFormatter } from "../../hooks/bookings/useOptionFormatter";
 import { useWaitlistEntry } from "../../hooks/events/useBookableEventQuery";
-import { useRequestId } from "../../hooks/useRequestId";
-import { useToast } from "../../hooks/useToast";
 
-function JoinWaitlistCard({ roomOption }: { roomOption: RoomOption }) {
+function JoinWaitlistCard({ roomOption, asksDanceRole }: { roomOption: RoomOption; asksDanceRole: boolean }) {
   const { t } = useTranslation("changes");
   const formatOptionName = useOptionFormatter();
-  const { showError } = useToast();
-  const [joinWaitlist] = useJoinWaitlistMutation();
-  const id = useRequestId();
+  const [danceRole, setDanceRole] = useState<DanceRole | null>(null);
 
   return (
     <Card>
@@ -33,12 +32,11 @@ function JoinWaitlistCard({ roomOption }: { roomOption: RoomOption }) {
           {t("waitlist.hint", { hours: WAITLIST_HOLD_HOURS })}
         </Text>
       </Stack>
-      <Button
-        label={t("waitlist.join")}
-        icon={Hourglass}
-        variant="secondary"
-        isCompact
-        onPress={() => joinWaitlist({ id, roomOptionId: roomOption.id }).unwrap().catch(showError)}
+      {asksDanceRole && <DanceRoleField value={danceRole} onChange={setDanceRole} />}
+      <JoinWaitlistButton
+        roomOptionId={roomOption.id}
+        danceRole={danceRole ?? undefined}
+        isDisabled={asksDanceRole && !danceRole}
       />
     </Card>
   );
@@ -52,7 +50,14 @@ export function WaitlistCards({ event }: { event: EventDetail }) {
   if (booking || event.status !== "open") return null;
   if (entry) return <WaitlistEntryCard entry={entry} />;
 
-  return event.roomOptions
-    .filter((option) => isOptionOnSale(option) && getRemainingCapacity(option) === 0)
-    .map((option) => <JoinWaitlistCard key={option.id} roomOption={option} />);
+  const surplusRoles = danceRoles.flatMap((role) => findSurplusRole(event.roleAllowance, [role]) ?? []);
+  const fullOptions = event.roomOptions.filter(
+    (option) => isOptionOnSale(option) && getRemainingCapacity(option) === 0
+  );
+  return [
+    ...surplusRoles.map((role) => <SurplusRoleBanner key={role} surplusRole={role} />),
+    ...fullOptions.map((option) => (
+      <JoinWaitlistCard key={option.id} roomOption={option} asksDanceRole={event.asksDanceRole} />
+    ))
+  ];
 }

@@ -14,7 +14,9 @@ import { CardPaymentNotice } from "../../components/payments/CardPaymentNotice";
 import { PaySheet } from "../../components/payments/PaySheet";
 import { ReceiptsSection } from "../../components/payments/ReceiptsSection";
 import { CalendarButton } from "../../components/programme/CalendarButton";
+import { AnswersSection } from "../../components/questions/AnswersSection";
 import { RoomAssignmentCard } from "../../components/roomAssignments/RoomAssignmentCard";
+import { RoommateRequestRow } from "../../components/roomAssignments/RoommateRequestRow";
 import { QueryView } from "../../components/ui/query/QueryView";
 import { Screen } from "../../components/ui/Screen";
 import { Section } from "../../components/ui/Section";
@@ -76,6 +78,7 @@ export function MyBookingScreen({ bookingId, returnedPaymentId }: MyBookingScree
             {isBookingActive(booking) && (
               <BusSeatSection booking={booking} canAddSeat={canAddItems(booking)} />
             )}
+            <AnswersSection booking={booking} />
             <CompanionList booking={booking} />
             <UnregisteredAttendeeSection booking={booking} />
             {isBookingActive(booking) && (
@@ -85,6 +88,7 @@ export function MyBookingScreen({ bookingId, returnedPaymentId }: MyBookingScree
             )}
             <Section title={t("items.title")}>
               <BookingItems booking={booking} />
+              <RoommateRequestRow booking={booking} />
               <BookingChangeLinks booking={booking} />
               <AcceptedConditionsRow booking={booking} />
             </Section>

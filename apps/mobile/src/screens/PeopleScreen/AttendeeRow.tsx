@@ -1,5 +1,5 @@
 import type { PublicProfile } from "@rueda/shared/schemas/accounts";
-import type { Connection } from "@rueda/shared/schemas/attendees";
+import type { Connection, ListedAttendee } from "@rueda/shared/schemas/attendees";
 import { compact } from "es-toolkit";
 import { useRouter } from "expo-router";
 import UserCheck from "lucide-react-native/icons/user-check";
@@ -10,20 +10,24 @@ import { Avatar } from "../../components/ui/Avatar";
 import { Icon } from "../../components/ui/Icon";
 import { ListRow } from "../../components/ui/ListRow";
 import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
+import { useQuestionTexts } from "../../hooks/questions/useQuestionTexts";
 
 interface AttendeeRowProps {
   eventId: string;
-  attendee: PublicProfile;
+  attendee: PublicProfile & Partial<ListedAttendee>;
   connection: Connection | undefined;
 }
 
 export function AttendeeRow({ eventId, attendee, connection }: AttendeeRowProps) {
-  const { t } = useTranslation("people");
+  const { t } = useTranslation(["people", "questions"]);
+  const { roleTexts } = useQuestionTexts();
   const router = useRouter();
   const userId = useCurrentUser().id;
 
+  const { danceRole } = attendee;
   const relationship = getRelationship(connection, userId);
   const details = compact([
+    danceRole === "both" ? t("questions:roles.groups.both") : danceRole && roleTexts[danceRole],
     attendee.city,
     attendee.id === userId && t("you"),
     relationship !== "none" && t(`relationships.${relationship}`)

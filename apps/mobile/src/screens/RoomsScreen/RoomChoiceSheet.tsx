@@ -7,11 +7,13 @@ import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { OptionCard } from "../../components/ui/OptionCard";
 import { Stack } from "../../components/ui/Stack";
 import { useToast } from "../../hooks/useToast";
+import { useGuestLabels } from "./useGuestLabels";
 import type { RoomChoice } from "./usePairGuests";
 
 export function RoomChoiceSheet({ first, second, onClose }: RoomChoice & { onClose: () => void }) {
   const { t } = useTranslation("rooms");
   const { showToast } = useToast();
+  const { formatOccupants } = useGuestLabels();
   const [pairRoommates] = usePairRoommatesMutation();
   const [roomNumber, setRoomNumber] = useState(first.roomNumber);
 
@@ -42,7 +44,10 @@ export function RoomChoiceSheet({ first, second, onClose }: RoomChoice & { onClo
             key={guest.bookingId}
             icon={KeyRound}
             label={t("room", { roomNumber: guest.roomNumber })}
-            description={t("choice.moves", { name: movedGuest.name, roomNumber: movedGuest.roomNumber })}
+            description={t(movedGuest.roommates.length > 0 ? "choice.groupMoves" : "choice.moves", {
+              name: formatOccupants(movedGuest),
+              roomNumber: movedGuest.roomNumber
+            })}
             isSelected={guest.roomNumber === roomNumber}
             onPress={() => setRoomNumber(guest.roomNumber)}
           />

@@ -9,6 +9,8 @@ import { Badge } from "../../components/ui/Badge";
 import { IconButton } from "../../components/ui/IconButton";
 import { ListRow } from "../../components/ui/ListRow";
 import { Row } from "../../components/ui/Row";
+import { useOptionFormatter } from "../../hooks/bookings/useOptionFormatter";
+import { countFreeBeds } from "./countFreeBeds";
 import { useGuestLabels } from "./useGuestLabels";
 
 interface RoomGuestRowProps {
@@ -18,11 +20,12 @@ interface RoomGuestRowProps {
 }
 
 export function RoomGuestRow({ guest, onPair, onEditNumber }: RoomGuestRowProps) {
-  const { t } = useTranslation(["rooms", "events"]);
+  const { t } = useTranslation("rooms");
+  const formatOptionName = useOptionFormatter();
   const { formatOccupants, formatMatchingHint } = useGuestLabels();
   const { roomType, roomNumber } = guest;
 
-  if (roomType === "shared_double" && guest.roommateBookingId === null) {
+  if (countFreeBeds(guest) > 0) {
     return (
       <ListRow
         leading={<Avatar name={guest.name} />}
@@ -52,7 +55,7 @@ export function RoomGuestRow({ guest, onPair, onEditNumber }: RoomGuestRowProps)
     <ListRow
       icon={roomTypeIcons[roomType]}
       title={formatOccupants(guest)}
-      subtitle={t(`events:roomTypes.${roomType}`)}
+      subtitle={formatOptionName(guest)}
       trailing={roomNumber ? <Badge label={roomNumber} tone="accent" icon={KeyRound} /> : undefined}
       onPress={onEditNumber}
     />

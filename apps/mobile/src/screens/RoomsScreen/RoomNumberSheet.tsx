@@ -24,12 +24,12 @@ import { useGuestLabels } from "./useGuestLabels";
 export function RoomNumberSheet({ guest, onClose }: { guest: RoomGuest; onClose: () => void }) {
   const { t } = useTranslation(["rooms", "common"]);
   const { showToast } = useToast();
-  const { formatOccupants } = useGuestLabels();
+  const { formatNames, formatOccupants } = useGuestLabels();
   const [setRoomNumber] = useSetRoomNumberMutation();
   const [removeFromRoom, { error: removalError }] = useRemoveFromRoomMutation();
 
   // A concurrent change can take `guest` out of the filtered list, so the sheet has its own query.
-  const { bookingId, name } = guest;
+  const { bookingId, roommates } = guest;
   const { roomNumber, roommateName, version } = useGetGuestAssignmentQuery(bookingId).currentData ?? guest;
   const { form, saveChanges, concurrentChanges } = useVersionedForm(
     roomNumberRequestSchema,
@@ -44,8 +44,8 @@ export function RoomNumberSheet({ guest, onClose }: { guest: RoomGuest; onClose:
     showToast(t("common:saved"));
   }
 
-  async function splitPair() {
-    const result = await removeFromRoom({ bookingId, expectedVersion: version });
+  async function removeOccupant(occupant: Pick<RoomGuest, "bookingId" | "version">) {
+    const result = await removeFromRoom({ bookingId: occupant.bookingId, expectedVersion: occupant.version });
     if (result.error) return;
     showToast(t("common:saved"));
     onClose();
@@ -54,7 +54,7 @@ export function RoomNumberSheet({ guest, onClose }: { guest: RoomGuest; onClose:
   return (
     <FormSheet
       form={form}
-      title={formatOccupants({ name, roommateName })}
+      title={formatOccupants(guest)}
       concurrentChanges={concurrentChanges}
       onSubmit={saveRoomNumber}
       onClose={onClose}
@@ -67,9 +67,29 @@ export function RoomNumberSheet({ guest, onClose }: { guest: RoomGuest; onClose:
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      {roommateName !== null && (
+      {roommates.length > 1 && (
         <Stack gap="sm">
-          <Button label={t("splitPair")} variant="secondary" icon={Unlink} isCompact onPress={splitPair} />
+          {[guest, ...roommates].map((occupant) => (
+            <Button
+              key={occupant.bookingId}
+              label={t("removeOccupant", { name: formatNames([occupant]) })}
+              variant="secondary"
+              icon={Unlink}
+              isCompact
+              onPress={() => removeOccupant(occupant)}
+            />
+          ))}
+        </Stack>
+      )}
+      {roommates.length <= 1 && roommateName !== null && (
+        <Stack gap="sm">
+          <Button
+            label={t("splitPair")}
+            variant="secondary"
+            icon={Unlink}
+            isCompact
+            onPress={() => removeOccupant({ bookingId, version })}
+          />
           {roomNumber !== null && (
             <Text variant="caption" color="textMuted">
               {t("splitHint", { name: roommateName, roomNumber })}

@@ -14,6 +14,7 @@ import { SearchField } from "../../components/ui/SearchField";
 import { Stack } from "../../components/ui/Stack";
 import { Text } from "../../components/ui/Text";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { countFreeBeds } from "./countFreeBeds";
 import { useGuestLabels } from "./useGuestLabels";
 import { usePairGuests, type RoomChoice } from "./usePairGuests";
 
@@ -24,12 +25,26 @@ interface RoommatePickerSheetProps {
   onClose: () => void;
 }
 
+/** True when `candidate` is in another room, whose occupants all fit into the room of `guest`. */
+function canShareRoom(guest: RoomGuest, candidate: RoomGuest): boolean {
+  const occupants = [candidate, ...candidate.roommates];
+  return (
+    occupants.length <= countFreeBeds(guest) &&
+    occupants.every(({ bookingId }) => bookingId !== guest.bookingId)
+  );
+}
+
 export function RoommatePickerSheet({ eventId, guest, onRoomChoice, onClose }: RoommatePickerSheetProps) {
   const { t } = useTranslation("rooms");
   const { formatOccupants, formatMatchingHint } = useGuestLabels();
   const [searchText, setSearchText] = useState("");
   const query = useDebouncedValue(searchText.trim());
-  const guestsQuery = useSearchRoomGuestsInfiniteQuery({ eventId, filter: "unmatched", query });
+  const guestsQuery = useSearchRoomGuestsInfiniteQuery({
+    eventId,
+    filter: "unmatched",
+    roomOptionId: guest.roomOptionId,
+    query
+  });
   const { pairGuests, isPairing } = usePairGuests(onRoomChoice);
   const [error, setError] = useState<unknown>();
 
@@ -60,7 +75,7 @@ export function RoommatePickerSheet({ eventId, guest, onRoomChoice, onClose }: R
       <Stack gap="none">
         <QueryView query={guestsQuery}>
           {(data) =>
-            renderCandidates(flattenPages(data).filter(({ bookingId }) => bookingId !== guest.bookingId))
+            renderCandidates(flattenPages(data).filter((candidate) => canShareRoom(guest, candidate)))
           }
         </QueryView>
       </Stack>

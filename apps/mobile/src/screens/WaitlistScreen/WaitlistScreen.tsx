@@ -1,4 +1,5 @@
 import { WAITLIST_HOLD_HOURS, type WaitlistEntry } from "@rueda/shared/schemas/waitlist";
+import { compact } from "es-toolkit";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
@@ -13,19 +14,28 @@ import { ListRow } from "../../components/ui/ListRow";
 import { QueryList } from "../../components/ui/query/QueryList";
 import { Screen } from "../../components/ui/Screen";
 import { Text } from "../../components/ui/Text";
+import { useOptionFormatter } from "../../hooks/bookings/useOptionFormatter";
+import { useQuestionTexts } from "../../hooks/questions/useQuestionTexts";
 import { useFormatters } from "../../i18n/useFormatters";
 
 export function WaitlistScreen({ eventId }: { eventId: string }) {
-  const { t } = useTranslation(["changes", "events", "common"]);
+  const { t } = useTranslation(["changes", "common"]);
+  const formatOptionName = useOptionFormatter();
+  const { roleTexts } = useQuestionTexts();
   const { formatDayTime } = useFormatters();
   const { currentData: event } = useGetEventQuery(eventId);
   const entriesQuery = useGetEventWaitlistInfiniteQuery(eventId);
   const [leaveWaitlist] = useLeaveWaitlistMutation();
   const [selectedEntry, setSelectedEntry] = useState<WaitlistEntry>();
 
-  function formatEntrySubtitle({ roomType, heldUntil, createdAt, timeZone }: WaitlistEntry) {
+  function formatEntrySubtitle(entry: WaitlistEntry) {
+    const { danceRole, heldUntil, createdAt, timeZone } = entry;
     const time = formatDayTime(heldUntil ?? createdAt, timeZone);
-    return `${t(`events:roomTypes.${roomType}`)} · ${t(heldUntil ? "waitlist.heldUntil" : "waitlist.since", { time })}`;
+    return compact([
+      formatOptionName(entry),
+      danceRole && roleTexts[danceRole],
+      t(heldUntil ? "waitlist.heldUntil" : "waitlist.since", { time })
+    ]).join(" · ");
   }
 
   return (

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import type { ExpectedVersionQuery } from "@rueda/shared/schemas/preconditions";
 import {
   MAX_QUESTION_COUNT,
   type CreateQuestionRequest,
@@ -13,6 +14,7 @@ import { applyVersionedEdit } from "../../../applyVersionedEdit.ts";
 import { runTransaction, type Executor } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireSameRequest } from "../../../idempotency.ts";
+import { requireExpectedVersion } from "../../../preconditions.ts";
 import { listRoomOptions, lockEvent, setEventHasQuestions } from "../../events/index.ts";
 import { buildQuestion, requireEditableWording } from "../domain/buildQuestion.ts";
 import {
@@ -74,12 +76,16 @@ export function updateQuestion(
 }
 
 /** Erases the question's answers too. A repeat changes nothing. */
-export function deleteQuestion({ database }: Dependencies, questionId: string): Promise<void> {
+export function deleteQuestion(
+  { database }: Dependencies,
+  { questionId, expectedVersion }: ExpectedVersionQuery & { questionId: string }
+): Promise<void> {
   return runTransaction(database, async (transaction) => {
     const eventId = (await findQuestion(transaction, questionId))?.eventId;
     if (!eventId) return;
     await lockEvent(transaction, eventId);
-    await deleteQuestionRow(transaction, questionId);
+    const deletedQuestion = await deleteQuestionRow(transaction, questionId);
+    if (deletedQuestion) requireExpectedVersion(deletedQuestion.version, expectedVersion);
     const remainingQuestions = await listQuestions(transaction, eventId);
     await setEventHasQuestions(transaction, eventId, remainingQuestions.length > 0);
   });

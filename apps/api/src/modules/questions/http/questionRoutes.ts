@@ -1,4 +1,5 @@
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
+import { expectedVersionQuerySchema } from "@rueda/shared/schemas/preconditions";
 import {
   createQuestionRequestSchema,
   questionSchema,
@@ -31,9 +32,12 @@ export function registerQuestionRoutes(app: App, dependencies: Dependencies): vo
 
   app.delete(
     "/questions/:id",
-    { config: staffAccess, schema: { params: idParamsSchema, response: emptyResponse } },
-    async ({ params }) => {
-      await deleteQuestion(dependencies, params.id);
+    {
+      config: staffAccess,
+      schema: { params: idParamsSchema, querystring: expectedVersionQuerySchema, response: emptyResponse }
+    },
+    async ({ params, query }) => {
+      await deleteQuestion(dependencies, { ...query, questionId: params.id });
       return { data: null };
     }
   );

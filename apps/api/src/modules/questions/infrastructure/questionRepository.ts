@@ -48,6 +48,9 @@ export async function saveQuestion(transaction: Transaction, { id, ...values }: 
 }
 
 /** The question's answers cascade. */
-export async function deleteQuestionRow(transaction: Transaction, questionId: string): Promise<void> {
-  await transaction.delete(questions).where(eq(questions.id, questionId));
+export async function deleteQuestionRow(
+  transaction: Transaction,
+  questionId: string
+): Promise<Question | undefined> {
+  return (await transaction.delete(questions).where(eq(questions.id, questionId)).returning()).at(0);
 }

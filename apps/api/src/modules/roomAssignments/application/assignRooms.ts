@@ -1,10 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import type {
-  PairRoommatesRequest,
-  RoomNumberRequest,
-  RoomRemovalQuery
-} from "@rueda/shared/schemas/roomAssignments";
+import type { ExpectedVersionQuery } from "@rueda/shared/schemas/preconditions";
+import type { PairRoommatesRequest, RoomNumberRequest } from "@rueda/shared/schemas/roomAssignments";
 
 import { AppError } from "../../../appError.ts";
 import { runTransaction, type Transaction } from "../../../database/connection.ts";
@@ -119,7 +116,7 @@ export function setRoomNumber(
 
 export function removeFromRoom(
   dependencies: Dependencies,
-  { user, bookingId, expectedVersion }: BookingInput & RoomRemovalQuery
+  { user, bookingId, expectedVersion }: BookingInput & ExpectedVersionQuery
 ): Promise<void> {
   return runTransaction(dependencies.database, async (transaction) => {
     const booking = await lockBooking(transaction, bookingId);

@@ -1,4 +1,5 @@
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
+import { expectedVersionQuerySchema } from "@rueda/shared/schemas/preconditions";
 import {
   pairRoommatesRequestSchema,
   roomAssignmentSchema,
@@ -6,7 +7,6 @@ import {
   roomGuestSchema,
   roommateRequestSchema,
   roomNumberRequestSchema,
-  roomRemovalQuerySchema,
   roomSuggestionSchema
 } from "@rueda/shared/schemas/roomAssignments";
 
@@ -85,7 +85,7 @@ export function registerRoomAssignmentRoutes(app: App, dependencies: Dependencie
 
   app.delete(
     "/bookings/:id/room-assignment",
-    { config: staffAccess, schema: { ...commandSchema, querystring: roomRemovalQuerySchema } },
+    { config: staffAccess, schema: { ...commandSchema, querystring: expectedVersionQuerySchema } },
     async ({ user, params, query }) => {
       await removeFromRoom(dependencies, { ...query, user, bookingId: params.id });
       return { data: null };

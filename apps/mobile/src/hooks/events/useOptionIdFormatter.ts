@@ -1,7 +1,7 @@
 import type { RoomOption } from "@rueda/shared/schemas/events";
 import { useTranslation } from "react-i18next";
 
-import { useOptionFormatter } from "../../hooks/bookings/useOptionFormatter";
+import { useOptionFormatter } from "../bookings/useOptionFormatter";
 
 /** Returns a function that names the option of an id in a code's `roomOptionIds`. */
 export function useOptionIdFormatter(roomOptions: RoomOption[]) {
