@@ -1,10 +1,12 @@
 import type { Migration, PersistedState } from "../migrations";
+import { addBankFeatures } from "./addBankFeatures";
 import { addCheapestOptions } from "./addCheapestOptions";
 import { addEventVersions } from "./addEventVersions";
 import { addGuestFields } from "./addGuestFields";
 import { addPaymentFields } from "./addPaymentFields";
 import { addQuestionFields } from "./addQuestionFields";
 import { addReceiptFields } from "./addReceiptFields";
+import { addRecipientRoles } from "./addRecipientRoles";
 import { addSalesFields } from "./addSalesFields";
 import { addScheduleVersions } from "./addScheduleVersions";
 import { addTransferConditions } from "./addTransferConditions";
@@ -12,13 +14,15 @@ import { keepBiometricChoice } from "./keepBiometricChoice";
 import { queueFavourites } from "./queueFavourites";
 import { upgradeBookings } from "./upgradeBookings";
 
-/** The steps are independent of each other. */
+/** A step can read the fields that an earlier one adds. */
 const steps: Migration[] = [
+  addBankFeatures,
   addEventVersions,
   addGuestFields,
   addPaymentFields,
   addQuestionFields,
   addReceiptFields,
+  addRecipientRoles,
   addSalesFields,
   addCheapestOptions,
   addScheduleVersions,
