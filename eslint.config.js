@@ -95,6 +95,11 @@ const largeIndexModules = ["date-fns", "date-fns/locale", "lucide-react-native"]
   message: "Import by path: the index loads the whole package."
 }));
 
+const duplicatedModule = {
+  name: "@reduxjs/toolkit/query",
+  message: "Import from @reduxjs/toolkit/query/react: Metro would bundle a second copy."
+};
+
 const mobileFiles = ["apps/mobile/**", "dev/mobile/**"];
 
 export default defineConfig(
@@ -128,7 +133,7 @@ export default defineConfig(
     rules: {
       "no-restricted-imports": [
         "error",
-        { paths: largeIndexModules, patterns: ["@rueda/dev-*", "**/dev/**"] }
+        { paths: [...largeIndexModules, duplicatedModule], patterns: ["@rueda/dev-*", "**/dev/**"] }
       ]
     }
   },

@@ -86,5 +86,3 @@ export async function startDevApi(options: DevApiOptions) {
   }
   return { url, app, dependencies, fakes, close };
 }
-
-export type DevApi = Awaited<ReturnType<typeof startDevApi>>;

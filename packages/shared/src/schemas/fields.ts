@@ -89,4 +89,3 @@ export const pageQuerySchema = z.object({
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 
 export const searchQuerySchema = pageQuerySchema.extend({ query: createTextSchema(100).optional() });
-export type SearchQuery = z.infer<typeof searchQuerySchema>;

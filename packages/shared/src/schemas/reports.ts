@@ -10,7 +10,6 @@ export type DailySales = z.infer<typeof dailySalesSchema>;
 
 /** Unlike `booked`, `soldCount` excludes waiting-list holds. */
 export const roomSalesSchema = roomOptionSchema.extend({ soldCount: z.int() });
-export type RoomSales = z.infer<typeof roomSalesSchema>;
 
 /** The active bookings that used one discount code. */
 const codeSalesSchema = z.object({

@@ -5,4 +5,4 @@ export { SEND_LIMIT } from "./domain/sendLimit.ts";
 export { registerChatFrames } from "./realtime/chatFrames.ts";
 export { registerChatRoutes } from "./http/chatRoutes.ts";
 export { registerModerationRoutes } from "./http/moderationRoutes.ts";
-export { adminChats, channelCounters, messages, readCursors, reportCopies } from "./infrastructure/tables.ts";
+export { messages, reportCopies } from "./infrastructure/tables.ts";
