@@ -1,10 +1,22 @@
 import { and, gt, inArray, lte, sql } from "drizzle-orm";
 
-import type { Executor } from "../../../database/connection.ts";
+import { prepareQuery, type Executor } from "../../../database/connection.ts";
 import { getSingleRow } from "../../../database/rows.ts";
 import { attemptCounters } from "./tables.ts";
 
 type AttemptCounter = typeof attemptCounters.$inferSelect;
+
+const selectAttemptCounters = prepareQuery("select_attempt_counters", (executor) =>
+  executor
+    .select()
+    .from(attemptCounters)
+    .where(
+      and(
+        sql`${attemptCounters.keyHash} = any(${sql.placeholder("keyHashes")})`,
+        gt(attemptCounters.expiresAt, sql.placeholder("now"))
+      )
+    )
+);
 
 /** Omits expired counters. */
 export function listAttemptCounters(
@@ -12,12 +24,7 @@ export function listAttemptCounters(
   keyHashes: string[],
   now: Date
 ): Promise<AttemptCounter[]> {
-  return executor
-    .select()
-    .from(attemptCounters)
-    .where(
-      and(inArray(attemptCounters.keyHash, keyHashes), gt(attemptCounters.expiresAt, now.toISOString()))
-    );
+  return selectAttemptCounters(executor).execute({ keyHashes, now: now.toISOString() });
 }
 
 /** An expired counter restarts at 1 and lasts until `windowEnd`. */

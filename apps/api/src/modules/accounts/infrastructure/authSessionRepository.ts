@@ -1,7 +1,8 @@
 import type { PushTokenRequest, User } from "@rueda/shared/schemas/accounts";
-import { and, eq, gt, inArray, lte, ne, or, sql } from "drizzle-orm";
+import { and, eq, gt, inArray, lte, ne, or, sql, type Placeholder } from "drizzle-orm";
 
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
+import { prepareWrite } from "../../../database/prepareWrite.ts";
 import { getSingleRow } from "../../../database/rows.ts";
 import { authSessions, users } from "./tables.ts";
 import { userColumns } from "./userRepository.ts";
@@ -24,35 +25,49 @@ export async function findIdentity(executor: Executor, authSessionId: string): P
   return user && { authSessionId, user };
 }
 
+const insertSessionRow = prepareWrite("insert_auth_session", authSessions, (executor, row) =>
+  executor.insert(authSessions).values(row).returning({ id: authSessions.id })
+);
+
 export async function insertAuthSession(
   executor: Executor,
   values: typeof authSessions.$inferInsert
 ): Promise<string> {
-  return getSingleRow(await executor.insert(authSessions).values(values).returning({ id: authSessions.id }))
-    .id;
+  return getSingleRow(await insertSessionRow(executor, values)).id;
 }
 
-function hasRefreshToken(tokenHash: string) {
+function hasRefreshToken(tokenHash: string | Placeholder) {
   return or(
     eq(authSessions.refreshTokenHash, tokenHash),
     eq(authSessions.previousRefreshTokenHash, tokenHash)
   );
 }
 
+const updateSessionByToken = prepareWrite("update_session_by_token", authSessions, (executor, changes) =>
+  executor
+    .update(authSessions)
+    .set(changes)
+    .where(
+      and(
+        hasRefreshToken(sql.placeholder("presentedHash")),
+        gt(authSessions.expiresAt, sql.placeholder("now"))
+      )
+    )
+    .returning({ id: authSessions.id })
+);
+
 /** Returns the id of the unexpired session that accepts `presentedHash`, if there is one. */
 export async function rotateRefreshToken(
   executor: Executor,
-  rotation: { presentedHash: string; nextHash: string; now: string; expiresAt: string }
+  {
+    presentedHash,
+    nextHash,
+    now,
+    expiresAt
+  }: { presentedHash: string; nextHash: string; now: string; expiresAt: string }
 ): Promise<string | undefined> {
-  const [session] = await executor
-    .update(authSessions)
-    .set({
-      refreshTokenHash: rotation.nextHash,
-      previousRefreshTokenHash: rotation.presentedHash,
-      expiresAt: rotation.expiresAt
-    })
-    .where(and(hasRefreshToken(rotation.presentedHash), gt(authSessions.expiresAt, rotation.now)))
-    .returning({ id: authSessions.id });
+  const changes = { refreshTokenHash: nextHash, previousRefreshTokenHash: presentedHash, expiresAt };
+  const [session] = await updateSessionByToken(executor, changes, { presentedHash, now });
   return session?.id;
 }
 

@@ -5,6 +5,7 @@ import { AppError } from "../../../appError.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
 import { buildSearchVector, matchesPersonQuery } from "../../../database/nameSearch.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
+import { prepareWrite } from "../../../database/prepareWrite.ts";
 import { users } from "./tables.ts";
 
 type UserValues = Omit<typeof users.$inferInsert, "searchVector">;
@@ -29,13 +30,13 @@ export const userColumns = {
 const isActiveAccount = sql`(${users.deletedAt} is null and ${users.isRegistered})`;
 const hasContactDetails = ne(users.name, "");
 
+const insertUserRow = prepareWrite("insert_user", users, (executor, row) =>
+  executor.insert(users).values(row).onConflictDoNothing().returning(userColumns)
+);
+
 /** Returns undefined when the e-mail address is taken. */
 export async function insertUser(executor: Executor, values: UserValues): Promise<User | undefined> {
-  const [user] = await executor
-    .insert(users)
-    .values({ ...values, searchVector: buildSearchVector(values.name) })
-    .onConflictDoNothing()
-    .returning(userColumns);
+  const [user] = await insertUserRow(executor, { ...values, searchVector: buildSearchVector(values.name) });
   return user;
 }
 

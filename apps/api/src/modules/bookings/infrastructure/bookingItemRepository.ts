@@ -5,6 +5,7 @@ import { and, eq, gte, sql } from "drizzle-orm";
 
 import { sumIntegers } from "../../../database/aggregates.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
+import { prepareWrite } from "../../../database/prepareWrite.ts";
 import { isActiveBooking } from "./bookingRepository.ts";
 import { bookingExtras, bookings, instalments, type InstalmentRow } from "./tables.ts";
 import { throwMissingItemError } from "./throwMissingItemError.ts";
@@ -22,15 +23,24 @@ export function listInstalments(executor: Executor, bookingIds: string[]): Promi
   return selectInstalments(executor).execute({ bookingIds });
 }
 
+const updateInstalmentRow = prepareWrite("update_instalment", instalments, (executor, changes) =>
+  executor
+    .update(instalments)
+    .set(changes)
+    .where(
+      and(
+        eq(instalments.bookingId, sql.placeholder("bookingId")),
+        eq(instalments.index, sql.placeholder("index"))
+      )
+    )
+);
+
 export async function updateInstalment(
   transaction: Transaction,
   { bookingId, index }: InstalmentRow,
   changes: Partial<InstalmentRow>
 ): Promise<void> {
-  await transaction
-    .update(instalments)
-    .set(changes)
-    .where(and(eq(instalments.bookingId, bookingId), eq(instalments.index, index)));
+  await updateInstalmentRow(transaction, changes, { bookingId, index });
 }
 
 const selectBookingExtras = prepareQuery("select_booking_extras", (executor) =>

@@ -3,6 +3,7 @@ import { and, eq, inArray, lte, sql } from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
+import { prepareWrite } from "../../../database/prepareWrite.ts";
 import { getSingleRow } from "../../../database/rows.ts";
 import { bookings, type BookingRow } from "./tables.ts";
 
@@ -78,15 +79,21 @@ export async function findActiveBooking(
   return booking;
 }
 
+const updateBookingRow = prepareWrite("update_booking", bookings, (executor, changes) =>
+  executor
+    .update(bookings)
+    .set(changes)
+    .where(eq(bookings.id, sql.placeholder("bookingId")))
+    .returning()
+);
+
 /** Amounts and status change through `recalculateBooking` instead. */
 export async function updateBooking(
   executor: Executor,
   bookingId: string,
   changes: Partial<BookingRow>
 ): Promise<BookingRow> {
-  return getSingleRow(
-    await executor.update(bookings).set(changes).where(eq(bookings.id, bookingId)).returning()
-  );
+  return getSingleRow(await updateBookingRow(executor, changes, { bookingId }));
 }
 
 const updateCheckedInAt = prepareQuery("update_checked_in_at", (executor) =>

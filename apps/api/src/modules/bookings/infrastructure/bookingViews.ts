@@ -4,7 +4,7 @@ import { countOverdueDays, getInstalmentState, getUnpaidCents } from "@rueda/sha
 import { formatPaymentReference } from "@rueda/shared/rules/paymentReference";
 import type { Booking, BookingExtra } from "@rueda/shared/schemas/bookings";
 import type { BusSeat } from "@rueda/shared/schemas/busSeats";
-import { and, desc, eq, ne, or, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, ne, or, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { sumBy } from "es-toolkit";
 
@@ -13,10 +13,16 @@ import { prepareQuery, type Executor } from "../../../database/connection.ts";
 import { users } from "../../accounts/index.ts";
 import { addEventStatus, eventDuties, events, roomOptions, type EventRow } from "../../events/index.ts";
 import { formatBookingReference } from "../domain/bookingIdentifiers.ts";
-import { listBookingExtras, listInstalments } from "./bookingItemRepository.ts";
 import { isActiveBooking } from "./bookingRepository.ts";
 import { listBusSeats } from "./busSeatRepository.ts";
-import { bookings, type BookingRow, type InstalmentRow } from "./tables.ts";
+import {
+  bookingBusSeats,
+  bookingExtras,
+  bookings,
+  instalments,
+  type BookingRow,
+  type InstalmentRow
+} from "./tables.ts";
 
 interface BookingParts {
   booking: BookingRow;
@@ -54,6 +60,16 @@ export function buildBookingView(
 const collaborators = alias(users, "collaborators");
 const contacts = alias(users, "contacts");
 
+/** A subquery for the booking's rows of `table`, in order. */
+function selectItems<Table extends typeof instalments | typeof bookingExtras>(table: Table) {
+  const fields = Object.entries(getTableColumns(table)).map(
+    ([key, column]) => sql`'${sql.raw(key)}', ${column}`
+  );
+  return sql<Table["$inferSelect"][]>`(
+    select coalesce(json_agg(json_build_object(${sql.join(fields, sql`, `)}) order by ${table.index}), '[]')
+    from ${table} where ${table.bookingId} = ${bookings.id})`;
+}
+
 function selectViewRows(executor: Executor, condition: SQL | undefined) {
   return executor
     .select({
@@ -62,7 +78,10 @@ function selectViewRows(executor: Executor, condition: SQL | undefined) {
       attendeeName: users.name,
       roomOptionName: roomOptions.name,
       collaboratorName: collaborators.name,
-      collaboratorContact: { name: contacts.name, city: contacts.city, phone: contacts.phone }
+      collaboratorContact: { name: contacts.name, city: contacts.city, phone: contacts.phone },
+      extras: selectItems(bookingExtras),
+      instalments: selectItems(instalments),
+      hasBusSeats: sql<boolean>`exists (select from ${bookingBusSeats} where ${bookingBusSeats.bookingId} = ${bookings.id})`
     })
     .from(bookings)
     .innerJoin(events, eq(events.id, bookings.eventId))
@@ -102,31 +121,23 @@ const selectViewsWithCompanions = prepareQuery("select_user_and_companion_bookin
   selectViewRows(executor, or(isOwnBooking, isUnclaimedCompanion))
 );
 
-async function loadViewItems(
+async function completeViews(
   executor: Executor,
-  rows: Omit<BookingParts, "extras" | "busSeats" | "instalments">[],
+  rows: (Omit<BookingParts, "busSeats"> & { hasBusSeats: boolean })[],
   now: Date
 ): Promise<Booking[]> {
-  const bookingIds = rows.map((row) => row.booking.id);
-  const extras = await listBookingExtras(executor, bookingIds);
-  const busSeats = await listBusSeats(executor, bookingIds);
-  const instalments = await listInstalments(executor, bookingIds);
-  return rows.map((row) => {
-    const belongsToBooking = (item: { bookingId: string }) => item.bookingId === row.booking.id;
-    return buildBookingView(
-      {
-        ...row,
-        extras: extras.filter(belongsToBooking),
-        busSeats: busSeats.filter(belongsToBooking),
-        instalments: instalments.filter(belongsToBooking)
-      },
+  const passengerIds = rows.filter((row) => row.hasBusSeats).map((row) => row.booking.id);
+  const busSeats = passengerIds.length > 0 ? await listBusSeats(executor, passengerIds) : [];
+  return rows.map(({ hasBusSeats, ...parts }) =>
+    buildBookingView(
+      { ...parts, busSeats: busSeats.filter((seat) => seat.bookingId === parts.booking.id) },
       now
-    );
-  });
+    )
+  );
 }
 
 export async function loadBookingView(executor: Executor, bookingId: string, now: Date): Promise<Booking> {
-  const [booking] = await loadViewItems(executor, await selectViewById(executor).execute({ bookingId }), now);
+  const [booking] = await completeViews(executor, await selectViewById(executor).execute({ bookingId }), now);
   if (!booking) throw createNotFoundError("booking", bookingId);
   return booking;
 }
@@ -137,5 +148,5 @@ export async function listUserBookingViews(
   now: Date
 ): Promise<Booking[]> {
   const selectViews = includeCompanions ? selectViewsWithCompanions : selectViewsByUser;
-  return loadViewItems(executor, await selectViews(executor).execute({ userId }), now);
+  return completeViews(executor, await selectViews(executor).execute({ userId }), now);
 }

@@ -1,17 +1,21 @@
-import { inArray, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import { splitIntoBatches } from "../../../database/batches.ts";
-import type { Transaction } from "../../../database/connection.ts";
+import { prepareQuery, type Transaction } from "../../../database/connection.ts";
 import { bookingHistory, bookings, instalments, type BookingRow, type InstalmentRow } from "./tables.ts";
+
+const selectBookingsForUpdate = prepareQuery("select_bookings_for_update", (executor) =>
+  executor
+    .select()
+    .from(bookings)
+    .where(sql`${bookings.id} = any(${sql.placeholder("bookingIds")})`)
+    .orderBy(bookings.id)
+    .for("no key update")
+);
 
 /** Locks in id order, which prevents deadlocks. */
 export function lockBookings(transaction: Transaction, bookingIds: string[]): Promise<BookingRow[]> {
-  return transaction
-    .select()
-    .from(bookings)
-    .where(inArray(bookings.id, bookingIds))
-    .orderBy(bookings.id)
-    .for("no key update");
+  return selectBookingsForUpdate(transaction).execute({ bookingIds });
 }
 
 export async function recordBookingHistories(

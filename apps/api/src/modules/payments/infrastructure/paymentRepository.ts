@@ -1,24 +1,11 @@
 import type { Payment } from "@rueda/shared/schemas/payments";
 import { subMinutes } from "date-fns/subMinutes";
-import {
-  and,
-  arrayContains,
-  desc,
-  eq,
-  getTableColumns,
-  gt,
-  inArray,
-  lte,
-  not,
-  or,
-  sql,
-  sum,
-  type SQL
-} from "drizzle-orm";
+import { and, desc, eq, getTableColumns, gt, lte, not, or, sql, sum, type SQL } from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
 import { splitIntoBatches } from "../../../database/batches.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
+import { prepareWrite } from "../../../database/prepareWrite.ts";
 import { bookings } from "../../bookings/index.ts";
 import { UNRESOLVED_PAYMENT_AGE_MINUTES } from "../domain/checkoutDeadlines.ts";
 import { formatReceiptNo } from "../domain/formatReceiptNo.ts";
@@ -71,15 +58,24 @@ export async function listCheckoutPayments(executor: Executor, payment: PaymentR
     .orderBy(payments.bookingId);
 }
 
+const canStillSucceed = or(isPending, gt(payments.recheckUntil, sql.placeholder("now")));
+
+const selectOpenPayments = prepareQuery("select_open_payments", (executor) =>
+  selectPayments(executor, canStillSucceed)
+);
+
+const selectOpenBookingPayments = prepareQuery("select_open_booking_payments", (executor) =>
+  selectPayments(executor, canStillSucceed, eq(payments.bookingId, sql.placeholder("bookingId")))
+);
+
 /** The card payments that can still succeed, of one booking or of all. */
 export async function listPaymentsToReconcile(
   executor: Executor,
   now: Date,
   bookingId?: string
 ): Promise<StoredPayment[]> {
-  const needsRecheck = gt(payments.recheckUntil, now.toISOString());
-  const matchesBooking = bookingId ? eq(payments.bookingId, bookingId) : undefined;
-  return (await selectPayments(executor, or(isPending, needsRecheck), matchesBooking)).map(addReceiptNo);
+  const selectRows = bookingId ? selectOpenBookingPayments : selectOpenPayments;
+  return (await selectRows(executor).execute({ bookingId, now: now.toISOString() })).map(addReceiptNo);
 }
 
 /** The event's bookings whose card payment reconciliation has not resolved, oldest payment first. */
@@ -117,12 +113,16 @@ export async function requirePayment(executor: Executor, paymentId: string): Pro
   return payment;
 }
 
+const insertPaymentRow = prepareWrite("insert_payment", payments, (executor, row) =>
+  executor.insert(payments).values(row).onConflictDoNothing().returning()
+);
+
 /** Returns undefined when `id` is taken. */
 export async function insertPayment(
   transaction: Transaction,
   values: typeof payments.$inferInsert
 ): Promise<StoredPayment | undefined> {
-  const [payment] = await transaction.insert(payments).values(values).onConflictDoNothing().returning();
+  const [payment] = await insertPaymentRow(transaction, values);
   return payment && { ...payment, checkoutCents: payment.amountCents, receiptNo: null };
 }
 
@@ -146,12 +146,19 @@ export async function reassignPayments(
   await transaction.update(refunds).set({ holderId: toUserId }).where(eq(refunds.holderId, fromUserId));
 }
 
+const updatePaymentRow = prepareWrite("update_payment", payments, (executor, changes) =>
+  executor
+    .update(payments)
+    .set(changes)
+    .where(eq(payments.id, sql.placeholder("paymentId")))
+);
+
 export async function updatePayment(
   transaction: Transaction,
   paymentId: string,
   changes: Partial<PaymentRow>
 ): Promise<void> {
-  await transaction.update(payments).set(changes).where(eq(payments.id, paymentId));
+  await updatePaymentRow(transaction, changes, { paymentId });
 }
 
 interface CheckoutAttempt {
@@ -160,22 +167,38 @@ interface CheckoutAttempt {
   bookingIds: string[];
 }
 
+const hasRetryId = sql`(${sql.placeholder("requestId")} = any(${payments.retryIds}))`;
+const isSucceededForBookings = and(
+  sql`${payments.bookingId} = any(${sql.placeholder("bookingIds")})`,
+  eq(payments.state, "succeeded")
+);
+
+const appendRetryId = prepareQuery("append_retry_id", (executor) =>
+  executor
+    .update(payments)
+    .set({ retryIds: sql`array_append(${payments.retryIds}, ${sql.placeholder("requestId")})` })
+    .where(
+      and(
+        eq(payments.bookingId, sql.placeholder("bookingId")),
+        isPending,
+        eq(payments.payerId, sql.placeholder("payerId")),
+        not(hasRetryId)
+      )
+    )
+);
+
+const selectRetriedPayments = prepareQuery("select_retried_payments", (executor) =>
+  selectPayments(executor, isSucceededForBookings, hasRetryId)
+);
+
 /** Marks `requestId` as a retry of the payer's pending payments for `bookingIds`. */
 export async function recordRetry(
   executor: Executor,
   { requestId, payerId, bookingIds }: CheckoutAttempt
 ): Promise<void> {
-  const isUnmarked = and(
-    isPending,
-    eq(payments.payerId, payerId),
-    not(arrayContains(payments.retryIds, [requestId]))
-  );
   // One row per statement: locking several in the planner's order could deadlock with their settlement.
   for (const bookingId of bookingIds) {
-    await executor
-      .update(payments)
-      .set({ retryIds: sql`array_append(${payments.retryIds}, ${requestId})` })
-      .where(and(eq(payments.bookingId, bookingId), isUnmarked));
+    await appendRetryId(executor).execute({ bookingId, payerId, requestId });
   }
 }
 
@@ -184,24 +207,23 @@ export async function findRetriedPayment(
   executor: Executor,
   { requestId, bookingIds }: CheckoutAttempt
 ): Promise<StoredPayment | undefined> {
-  const [row] = await selectPayments(
-    executor,
-    inArray(payments.bookingId, bookingIds),
-    eq(payments.state, "succeeded"),
-    arrayContains(payments.retryIds, [requestId])
-  );
+  const [row] = await selectRetriedPayments(executor).execute({ bookingIds, requestId });
   return row && addReceiptNo(row);
 }
+
+const selectPaidTotals = prepareQuery("select_paid_totals", (executor) =>
+  executor
+    .select({ bookingId: payments.bookingId, totalCents: sum(payments.amountCents).mapWith(Number) })
+    .from(payments)
+    .where(isSucceededForBookings)
+    .groupBy(payments.bookingId)
+);
 
 /** The sums by booking id. A booking without a succeeded payment has no entry. */
 export async function sumSucceededPayments(
   transaction: Transaction,
   bookingIds: string[]
 ): Promise<Map<string, number>> {
-  const rows = await transaction
-    .select({ bookingId: payments.bookingId, totalCents: sum(payments.amountCents).mapWith(Number) })
-    .from(payments)
-    .where(and(inArray(payments.bookingId, bookingIds), eq(payments.state, "succeeded")))
-    .groupBy(payments.bookingId);
+  const rows = await selectPaidTotals(transaction).execute({ bookingIds });
   return new Map(rows.map((row) => [row.bookingId, row.totalCents]));
 }

@@ -1,29 +1,38 @@
 import type { CashAccountPayment } from "@rueda/shared/schemas/cashLedger";
 import type { PageQuery } from "@rueda/shared/schemas/fields";
 import type { Receipt } from "@rueda/shared/schemas/payments";
-import { and, desc, eq, getTableColumns, inArray, or, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 
-import type { Executor, Transaction } from "../../../database/connection.ts";
+import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
 import { buildPage, type Page } from "../../../database/paging.ts";
-import { getSingleRow } from "../../../database/rows.ts";
+import { prepareWrite } from "../../../database/prepareWrite.ts";
 import { bookings } from "../../bookings/index.ts";
 import { formatReceiptNo } from "../domain/formatReceiptNo.ts";
 import { payments, receiptCounter, receipts } from "./tables.ts";
+
+const insertNumberedReceipt = prepareWrite("insert_receipt", receipts, (executor, row) => {
+  const counter = executor.$with("counter").as(
+    executor
+      .insert(receiptCounter)
+      .values({ lastNumber: 1 })
+      .onConflictDoUpdate({
+        target: receiptCounter.id,
+        set: { lastNumber: sql`${receiptCounter.lastNumber} + 1` }
+      })
+      .returning()
+  );
+  return executor
+    .with(counter)
+    .insert(receipts)
+    .values({ ...row, number: sql`(select last_number from ${counter})` });
+});
 
 /** Takes the next number. The counter stays locked until commit. */
 export async function insertReceipt(
   transaction: Transaction,
   values: Omit<typeof receipts.$inferInsert, "number">
 ): Promise<void> {
-  const counters = await transaction
-    .insert(receiptCounter)
-    .values({ lastNumber: 1 })
-    .onConflictDoUpdate({
-      target: receiptCounter.id,
-      set: { lastNumber: sql`${receiptCounter.lastNumber} + 1` }
-    })
-    .returning();
-  await transaction.insert(receipts).values({ ...values, number: getSingleRow(counters).lastNumber });
+  await insertNumberedReceipt(transaction, values);
 }
 
 function selectReceipts(executor: Executor) {
@@ -46,21 +55,40 @@ function addReceiptNo<Row extends { number: number }>(row: Row) {
   return { ...row, receiptNo: formatReceiptNo(row.number) };
 }
 
-/** The receipts that match every given filter, oldest first. `partyIds` match the payer or the beneficiary. */
-export async function listReceipts(
-  executor: Executor,
-  { bookingId, partyIds, paymentId }: { bookingId?: string; partyIds?: string[]; paymentId?: string }
-): Promise<Receipt[]> {
-  const rows = await selectReceipts(executor)
-    .where(
-      and(
-        bookingId ? eq(payments.bookingId, bookingId) : undefined,
-        partyIds && or(inArray(payments.payerId, partyIds), inArray(payments.beneficiaryId, partyIds)),
-        paymentId ? eq(payments.id, paymentId) : undefined
-      )
-    )
-    .orderBy(receipts.number);
-  return rows.map(addReceiptNo);
+type ReceiptFilter =
+  { paymentId: string } | { bookingId: string; partyIds?: string[] } | { partyIds: string[] };
+
+const partyIds = sql`${sql.placeholder("partyIds")}::uuid[]`;
+const hasParty = sql`(${payments.payerId} = any(${partyIds}) or ${payments.beneficiaryId} = any(${partyIds}))`;
+
+function prepareReceiptQuery(name: string, ...conditions: SQL[]) {
+  return prepareQuery(name, (executor) =>
+    selectReceipts(executor)
+      .where(and(...conditions))
+      .orderBy(receipts.number)
+  );
+}
+
+const selectPaymentReceipts = prepareReceiptQuery(
+  "select_payment_receipts",
+  eq(payments.id, sql.placeholder("paymentId"))
+);
+const selectBookingReceipts = prepareReceiptQuery(
+  "select_booking_receipts",
+  eq(payments.bookingId, sql.placeholder("bookingId")),
+  sql`(${partyIds} is null or ${hasParty})`
+);
+const selectPartyReceipts = prepareReceiptQuery("select_party_receipts", hasParty);
+
+function getReceiptQuery(filter: ReceiptFilter) {
+  if ("paymentId" in filter) return selectPaymentReceipts;
+  return "bookingId" in filter ? selectBookingReceipts : selectPartyReceipts;
+}
+
+/** Oldest first. `partyIds` match the payer or the beneficiary. */
+export async function listReceipts(executor: Executor, filter: ReceiptFilter): Promise<Receipt[]> {
+  const selectRows = getReceiptQuery(filter);
+  return (await selectRows(executor).execute({ partyIds: null, ...filter })).map(addReceiptNo);
 }
 
 /** The event's payments that one collaborator recorded, newest first. */
