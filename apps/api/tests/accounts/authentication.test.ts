@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 
+import { hash } from "@node-rs/argon2";
 import { TEST_PASSWORD } from "@rueda/dev-api/testLogins";
 
 import {
@@ -68,7 +69,17 @@ test("stores the password as an Argon2id hash", async () => {
 
   const { rows } = await database.$client.query("select password_hash from users where id = $1", [user.id]);
 
-  assert.match(rows[0].password_hash, /^\$argon2id\$/);
+  assert.match(rows[0].password_hash, /^\$argon2id\$v=19\$m=7168,t=5,p=1\$/);
+});
+
+test("accepts a password whose stored hash has other Argon2id settings", async () => {
+  const { user } = await requireData(submitSignUp());
+  const passwordHash = await hash(TEST_PASSWORD, { memoryCost: 19_456, timeCost: 2 });
+  await database.$client.query("update users set password_hash = $1 where id = $2", [passwordHash, user.id]);
+
+  const { status } = await anonymous.post("/auth/login", { email: user.email, password: TEST_PASSWORD });
+
+  assert.equal(status, 200);
 });
 
 test("does not store the refresh token itself", async () => {
