@@ -1,8 +1,10 @@
 import { Readable } from "node:stream";
+import { setImmediate } from "node:timers/promises";
 
 import { BYTES_PER_MEGABYTE } from "@rueda/shared/limits";
 import type { PhotoSize } from "@rueda/shared/schemas/photos";
 import { LRUCache } from "lru-cache";
+import pLimit from "p-limit";
 
 import type { Executor } from "../../../database/connection.ts";
 import { readPhotoBytes } from "./photoRepository.ts";
@@ -18,6 +20,10 @@ const chunkCache = new LRUCache<string, Buffer, () => Promise<Buffer>>({
   fetchMethod: (_key, _staleChunk, { context: readChunk }) => readChunk()
 });
 
+/** Otherwise thousands of downloads write in one turn of the event loop, and a scan waits for all of them. */
+const MAX_CHUNKS_PER_TURN = 4;
+const limitChunks = pLimit(MAX_CHUNKS_PER_TURN);
+
 interface PhotoFile {
   id: string;
   size: PhotoSize;
@@ -27,7 +33,8 @@ interface PhotoFile {
 async function* readChunks(executor: Executor, { id, size, byteCount }: PhotoFile) {
   for (let offset = 0; offset < byteCount; offset += CHUNK_BYTES) {
     const readChunk = () => readPhotoBytes(executor, { id, size, offset, byteCount: CHUNK_BYTES });
-    yield chunkCache.forceFetch(`${id}:${size}:${offset}`, { context: readChunk });
+    const chunk = await chunkCache.forceFetch(`${id}:${size}:${offset}`, { context: readChunk });
+    yield limitChunks(() => setImmediate(chunk));
   }
 }
 
