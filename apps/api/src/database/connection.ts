@@ -6,6 +6,8 @@ import { buildPoolConfig, closeSilentConnections, defaultDatabaseTimeouts } from
 
 /** A larger pool only lengthens the queue on contended inventory rows. */
 const POOL_SIZE = 10;
+/** A connection holds the prepared statements and compiled triggers, which the default of 10 s would discard. */
+const IDLE_CONNECTION_TIMEOUT_MS = 300_000;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
@@ -21,6 +23,7 @@ export function openDatabase(
   const pool = new pg.Pool({
     ...buildPoolConfig(databaseUrl, timeouts),
     max: POOL_SIZE,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     // The default of 4 assumes a spinning disk, and makes a name search scan every booking.
     onConnect: (client) => client.query("set random_page_cost = 1.1")
   });

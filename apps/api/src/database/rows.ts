@@ -14,9 +14,8 @@ export function getSingleRow<Row>(rows: Row[]): Row {
 }
 
 function getSqlState(error: unknown): string | undefined {
-  return error instanceof DrizzleQueryError && error.cause instanceof pg.DatabaseError
-    ? error.cause.code
-    : undefined;
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  return cause instanceof pg.DatabaseError ? cause.code : undefined;
 }
 
 export function isForeignKeyViolation(error: unknown): boolean {

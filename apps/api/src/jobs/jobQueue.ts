@@ -1,7 +1,8 @@
-import { sql } from "drizzle-orm";
-import { fromDrizzle, PgBoss } from "pg-boss";
+import { hash } from "node:crypto";
 
-import type { Executor } from "../database/connection.ts";
+import { PgBoss } from "pg-boss";
+
+import type { Database, Transaction } from "../database/connection.ts";
 import { buildPoolConfig, defaultDatabaseTimeouts } from "../database/timeouts.ts";
 import type { Dependencies, Services } from "../dependencies.ts";
 
@@ -52,12 +53,15 @@ export async function openJobQueue(
  * the definition, which is in a higher tier, passes its name.
  */
 export async function enqueueJobs<Payload extends object>(
-  executor: Executor,
+  executor: Database | Transaction,
   jobQueue: JobQueue,
   job: JobDefinition<Payload> | Pick<JobDefinition, "name">,
   payloads: Payload[]
 ): Promise<void> {
   if (payloads.length === 0) return;
   const jobs = payloads.map((data) => ({ data }));
-  await jobQueue.insert(job.name, jobs, { db: fromDrizzle(executor, sql) });
+  // Every booking and payment runs this 3 KB statement. With a name, it is planned once per connection.
+  const executeSql = (text: string, values?: unknown[]) =>
+    executor.$client.query({ name: hash("sha256", text, "base64url"), text, values });
+  await jobQueue.insert(job.name, jobs, { db: { executeSql } });
 }
