@@ -1,4 +1,4 @@
-import { skipToken } from "@reduxjs/toolkit/query";
+import { skipToken } from "@reduxjs/toolkit/query/react";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import type { EventDetail } from "@rueda/shared/schemas/events";
 import type { ReactNode } from "react";

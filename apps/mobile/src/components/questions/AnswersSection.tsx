@@ -1,4 +1,4 @@
-import { skipToken } from "@reduxjs/toolkit/query";
+import { skipToken } from "@reduxjs/toolkit/query/react";
 import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 import { hasAnswerRetentionEnded } from "@rueda/shared/rules/questions";
 import type { Booking } from "@rueda/shared/schemas/bookings";

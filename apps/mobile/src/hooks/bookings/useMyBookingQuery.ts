@@ -1,4 +1,4 @@
-import { skipToken } from "@reduxjs/toolkit/query";
+import { skipToken } from "@reduxjs/toolkit/query/react";
 import { canControlBooking } from "@rueda/shared/rules/bookingOwnership";
 
 import { useGetMyBookingsQuery } from "../../api/bookingsApi";

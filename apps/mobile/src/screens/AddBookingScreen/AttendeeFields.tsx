@@ -1,4 +1,4 @@
-import { skipToken } from "@reduxjs/toolkit/query";
+import { skipToken } from "@reduxjs/toolkit/query/react";
 import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 

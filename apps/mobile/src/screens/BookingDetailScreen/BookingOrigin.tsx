@@ -1,4 +1,4 @@
-import { skipToken } from "@reduxjs/toolkit/query";
+import { skipToken } from "@reduxjs/toolkit/query/react";
 import { formatPhoneNumber } from "@rueda/shared/rules/phoneNumber";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import UserPlus from "lucide-react-native/icons/user-plus";
