@@ -5,7 +5,7 @@ import { errorStatuses } from "@rueda/shared/errors";
 import * as changeSchemas from "@rueda/shared/schemas/changes";
 import * as chatSchemas from "@rueda/shared/schemas/chat";
 import * as realtimeSchemas from "@rueda/shared/schemas/realtime";
-import { without } from "es-toolkit";
+import { camelCase, without } from "es-toolkit";
 
 import { frameCases } from "./cases/frameCases.ts";
 import { createEventScenario } from "./support/actors.ts";
@@ -18,7 +18,7 @@ const schemas = { ...realtimeSchemas, ...changeSchemas, ...chatSchemas };
 for (const [name, { buildFrame }] of Object.entries(frameCases)) {
   test(`${name} answers malformed fields without a server error and stores nothing that it refuses`, async () => {
     const scenario = await createEventScenario();
-    const fields = listSchemaFields(schemas[`${name.split(" ")[0]}FrameSchema`], ["frame"]);
+    const fields = listSchemaFields(schemas[`${camelCase(name.split(" ")[0])}FrameSchema`], ["frame"]);
 
     await checkMutations(fields, async (mutateInput) => {
       const { frame = null } = mutateInput({ frame: buildFrame(scenario, scenario.staff) });
