@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 
 import { formatPaymentReference } from "@rueda/shared/rules/paymentReference";
-import { range, sum } from "es-toolkit";
+import { range } from "es-toolkit";
 import * as fc from "fast-check";
 
 import { createNameFinder } from "../../src/modules/bankStatements/domain/createNameFinder.ts";
@@ -13,12 +13,11 @@ import { ACCOUNT } from "./statementFiles.ts";
 
 const BOOKING_COUNT = 20_000;
 
-function buildBooking(serialNumber) {
-  const unpaidInstalmentCents = [6_000, 6_000];
+function buildBooking(serialNumber, dueDates = ["2026-12-15", "2027-01-15", "2027-02-15"]) {
   const amounts = {
-    unpaidInstalmentCents,
+    unpaidInstalments: dueDates.map((dueDate) => ({ dueDate, unpaidCents: 6_000 })),
     nextInstalmentCents: 6_000,
-    outstandingCents: sum(unpaidInstalmentCents)
+    outstandingCents: 18_000
   };
   return { id: String(serialNumber), serialNumber, status: "pending", ...amounts };
 }
@@ -165,6 +164,25 @@ describe("references", () => {
       findBookingNumbers("B-0004 b7 reserva nº 12, reserva 15/02, CLUB 20, reserva 60,00"),
       [4, 7, 12]
     );
+  });
+});
+
+describe("splits", () => {
+  test("gives each booking its overdue amount, or else its next instalment", () => {
+    const bookings = [buildBooking(1), buildBooking(42, ["2027-02-15", "2027-03-15", "2027-04-15"])];
+    const credit = { date: "2027-02-01", amountCents: 18_000, description: "RF74000001 RF34000042" };
+    const bookingsBySerialNumber = new Map(bookings.map((booking) => [booking.serialNumber, booking]));
+
+    const { certainShares } = matchCredit(credit, { ...context, bookingsBySerialNumber });
+
+    assert.deepEqual(
+      certainShares?.map((share) => share.amountCents),
+      [12_000, 6_000]
+    );
+  });
+
+  test("does not split an amount that is due on no date", () => {
+    assert.deepEqual(listCreditedNumbers("RF74000001 RF34000042", 18_000), []);
   });
 });
 

@@ -4,7 +4,7 @@ import { orderBy } from "es-toolkit";
 
 import { findBookingNumbers, findReferences } from "./findReferences.ts";
 import { findRecordedPayments } from "./recordedPayments.ts";
-import type { PayableBooking, Share } from "./payableBooking.ts";
+import { splitByDueDate, type PayableBooking, type Share } from "./payableBooking.ts";
 
 const MAX_SUGGESTION_COUNT = 3;
 
@@ -63,7 +63,8 @@ function buildSuggestion(
   bookings: PayableBooking[],
   context: MatchContext
 ) {
-  const shares = splitCredit(credit.amountCents, bookings) ?? [];
+  const shares =
+    splitCredit(credit.amountCents, bookings) ?? splitByDueDate(credit.amountCents, bookings) ?? [];
   const payments = bookings.flatMap(({ id }) => context.recordedPaymentsByBookingId.get(id) ?? []);
   return { reason, shares, recordedPayments: findRecordedPayments(credit, shares, payments) };
 }

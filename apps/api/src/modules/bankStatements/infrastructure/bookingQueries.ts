@@ -7,14 +7,14 @@ import { users } from "../../accounts/index.ts";
 import { bookings, formatBookingReference, instalments } from "../../bookings/index.ts";
 import { events } from "../../events/index.ts";
 import type { NamedBooking } from "../domain/createNameFinder.ts";
-import type { PayableBooking } from "../domain/payableBooking.ts";
+import type { PayableBooking, UnpaidInstalment } from "../domain/payableBooking.ts";
 
 const SEARCH_RESULT_COUNT = 20;
 
 const isOwing = gt(bookings.outstandingCents, 0);
 
 function selectBookings(executor: Executor) {
-  const { amountCents, paidCents } = instalments;
+  const { amountCents, paidCents, dueDate } = instalments;
   return executor
     .select({
       id: bookings.id,
@@ -23,10 +23,11 @@ function selectBookings(executor: Executor) {
       outstandingCents: bookings.outstandingCents,
       attendeeName: users.name,
       eventName: events.name,
-      unpaidInstalmentCents: sql<number[]>`array(
-        select ${amountCents} - ${paidCents} from ${instalments}
+      unpaidInstalments: sql<UnpaidInstalment[]>`to_json(array(
+        select json_build_object('dueDate', ${dueDate}, 'unpaidCents', ${amountCents} - ${paidCents})
+        from ${instalments}
         where ${instalments.bookingId} = ${bookings.id} and ${amountCents} > ${paidCents}
-        order by ${instalments.index})`
+        order by ${instalments.index}))`
     })
     .from(bookings)
     .innerJoin(users, eq(users.id, bookings.userId))
@@ -34,12 +35,12 @@ function selectBookings(executor: Executor) {
 }
 
 function buildPayableBooking(row: Omit<PayableBooking, "reference" | "nextInstalmentCents">): PayableBooking {
-  const unpaidInstalmentCents = isBookingActive(row) ? row.unpaidInstalmentCents : [];
+  const unpaidInstalments = isBookingActive(row) ? row.unpaidInstalments : [];
   return {
     ...row,
     reference: formatBookingReference(row.serialNumber),
-    unpaidInstalmentCents,
-    nextInstalmentCents: unpaidInstalmentCents[0] ?? 0
+    unpaidInstalments,
+    nextInstalmentCents: unpaidInstalments[0]?.unpaidCents ?? 0
   };
 }
 
