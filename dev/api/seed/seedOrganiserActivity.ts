@@ -16,6 +16,14 @@ export async function seedAnnouncements({ staff, clock, now, runningEvent, openE
       body: "A nine-piece son band plays the Saturday social. It's included in every pass."
     },
     {
+      event: openEvent,
+      ageHours: 3,
+      title: "Your instalment is late",
+      body: "Please pay it this week, or write to us and we'll find a new date.",
+      audience: { filter: "overdue" },
+      isEmailed: true
+    },
+    {
       event: runningEvent,
       ageHours: 26,
       title: "Check-in is open",
@@ -28,9 +36,9 @@ export async function seedAnnouncements({ staff, clock, now, runningEvent, openE
       body: "Come to the social in white for the group photo and the big rueda."
     }
   ];
-  for (const { event, ageHours, ...text } of announcements) {
+  for (const { event, ageHours, ...request } of announcements) {
     clock.setTime(subHours(now, ageHours));
-    await requireData(staff.post(`/events/${event.id}/announcements`, text));
+    await requireData(staff.post(`/events/${event.id}/announcements`, request));
   }
 }
 

@@ -8,6 +8,7 @@ import { seedConnections } from "./seedConnections.ts";
 import type { SeedContext } from "./seedContext.ts";
 import { seedDoorAndBoarding } from "./seedDoorAndBoarding.ts";
 import { seedEntry } from "./seedEntry.ts";
+import { seedFinishedEvent } from "./seedFinishedEvent.ts";
 import { seedImports } from "./seedImports.ts";
 import { seedLocations } from "./seedLocations.ts";
 import { seedProgramme } from "./seedProgramme.ts";
@@ -20,6 +21,7 @@ import { seedVenue } from "./seedVenue.ts";
 /** Run in this order, after the accounts and events exist. */
 export const seedSteps: ((context: SeedContext) => Promise<void>)[] = [
   seedOrganiserSettings,
+  seedFinishedEvent,
   seedBookings,
   seedBankPayments,
   seedRooms,

@@ -1,6 +1,7 @@
 import { completeAccountDeletionsJob } from "../modules/accountDeletion/index.ts";
 import { deleteExpiredCredentialsJob } from "../modules/accounts/index.ts";
 import { eraseExpiredAnswersJob } from "../modules/answers/index.ts";
+import { announceOpenSalesJob } from "../modules/announcements/index.ts";
 import { settleBankCreditsJob } from "../modules/bankStatements/index.ts";
 import { deliverEmailJob } from "../modules/bookingDocuments/index.ts";
 import { sendRemindersJob } from "../modules/bookings/index.ts";
@@ -17,6 +18,7 @@ import { expireWaitlistHoldsJob } from "../modules/waitlist/index.ts";
 import type { JobDefinition } from "./jobQueue.ts";
 
 export const jobDefinitions: JobDefinition[] = [
+  announceOpenSalesJob,
   completeAccountDeletionsJob,
   closeCancelledEventBookingsJob,
   deleteExpiredCredentialsJob,

@@ -14,6 +14,7 @@ const exemptTablesByReason = {
     "password_resets",
     "receipt_counter",
     "resource_changes",
+    "sales_notices",
     "send_histories"
   ],
   "every write also updates the booking or the payment": [

@@ -1,4 +1,9 @@
-import type { Announcement, AnnouncementRequest, RecipientCount } from "@rueda/shared/schemas/announcements";
+import type {
+  Announcement,
+  AnnouncementRequest,
+  RecipientCounts,
+  RecipientCountsQuery
+} from "@rueda/shared/schemas/announcements";
 
 import { baseApi } from "./client/baseApi";
 import { cursorPagination, type Cursor, type Page } from "./client/pagination";
@@ -13,8 +18,11 @@ export const announcementsApi = baseApi.injectEndpoints({
       }),
       providesTags: ["Announcement"]
     }),
-    getRecipientCount: build.query<RecipientCount, string>({
-      query: (eventId) => `/events/${eventId}/announcements/recipient-count`,
+    getRecipientCounts: build.query<RecipientCounts, RecipientCountsQuery & { eventId: string }>({
+      query: ({ eventId, ...params }) => ({
+        url: `/events/${eventId}/announcements/recipient-count`,
+        params
+      }),
       providesTags: ["Booking"]
     }),
     sendAnnouncement: build.mutation<Announcement, AnnouncementRequest & { eventId: string }>({
@@ -24,5 +32,5 @@ export const announcementsApi = baseApi.injectEndpoints({
   })
 });
 
-export const { useGetAnnouncementsInfiniteQuery, useGetRecipientCountQuery, useSendAnnouncementMutation } =
+export const { useGetAnnouncementsInfiniteQuery, useGetRecipientCountsQuery, useSendAnnouncementMutation } =
   announcementsApi;

@@ -1,9 +1,9 @@
 import type { ReleaseBookingsRequest, ReleaseBookingsResult } from "@rueda/shared/schemas/bookingChanges";
 import type {
   Booking,
+  BookingCriteria,
   BookingHistoryEntry,
   BookingListItem,
-  BookingListQuery,
   StaffNote,
   StaffNoteRequest
 } from "@rueda/shared/schemas/bookings";
@@ -11,7 +11,7 @@ import type {
 import { baseApi } from "./client/baseApi";
 import { cursorPagination, type Cursor, type Page } from "./client/pagination";
 
-export type BookingFilters = Pick<BookingListQuery, "status" | "filter" | "roomOptionId">;
+export type BookingFilters = Omit<BookingCriteria, "query">;
 type BookingSearch = BookingFilters & { eventId: string; query?: string; limit?: number };
 
 export const staffBookingsApi = baseApi

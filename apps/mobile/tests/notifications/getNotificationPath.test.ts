@@ -10,7 +10,11 @@ test.each([
   [{ kind: "announcement", bookingId: "b" }, "/inbox"],
   [{ kind: "waitlist_offer" }, "/events/e"],
   [{ kind: "transfer_offered", bookingId: "b" }, "/bookings"],
-  [{ kind: "connection_request" }, "/events/e/hub/people"],
+  [{ kind: "connection_request" }, "/events/e/people"],
+  [{ kind: "programme_changed" }, "/events/e/programme"],
+  [{ kind: "sales_opened" }, "/events/e"],
+  [{ kind: "cancellation_requested", bookingId: "b", recipientRole: "staff" }, "/manage/bookings/b"],
+  [{ kind: "transfer_approval_requested", recipientRole: "staff" }, "/manage/events/e/transfers"],
   [{ kind: "chat_message", channel: "event:e" }, "/events/e/chat?tab=event"],
   [{ kind: "chat_message", channel: "admin:e:self" }, "/events/e/chat?tab=admin"],
   [{ kind: "chat_message", channel: "admin:e:other" }, "/manage/events/e/chats/other"]

@@ -10,6 +10,7 @@ import { parseISO } from "date-fns/parseISO";
 import type { Event, EventStatus } from "../schemas/events.ts";
 
 const HUB_LEAD_DAYS = 3;
+export const PEOPLE_DAYS_AFTER_END = 14;
 
 type EventPeriod = Pick<Event, "startDate" | "endDate" | "timeZone">;
 
@@ -109,6 +110,11 @@ export type HubPeriod = EventPeriod & Pick<Event, "programmeEndsAt" | "busEndsAt
 /** The hub closes once the event, its programme and its bus service have all ended. */
 export function hasHubClosed(event: HubPeriod, now: Date): boolean {
   return now >= max([getEventEnd(event), event.programmeEndsAt ?? 0, event.busEndsAt ?? 0]);
+}
+
+/** The attendee list stays open for `PEOPLE_DAYS_AFTER_END` whole days after `endDate`. */
+export function hasPeopleClosed(event: EventPeriod, now: Date): boolean {
+  return getLocalDate(now, event.timeZone) > addDaysToDate(event.endDate, PEOPLE_DAYS_AFTER_END);
 }
 
 export function isHubOpen(event: HubPeriod, now: Date): boolean {

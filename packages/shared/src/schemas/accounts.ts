@@ -31,6 +31,7 @@ export const userSchema = z.object({
   role: roleSchema,
   language: languageSchema,
   listed: z.boolean(),
+  isSubscribedToNewEvents: z.boolean(),
   /** Read only by the first release of the app. Later ones store the choice on the phone. */
   biometricEnabled: z.boolean()
 });
@@ -117,6 +118,7 @@ export const updateProfileRequestSchema = z
     photoUrl: photoUrlSchema.nullable(),
     language: languageSchema,
     listed: z.boolean(),
+    isSubscribedToNewEvents: z.boolean(),
     biometricEnabled: z.boolean()
   })
   .partial();

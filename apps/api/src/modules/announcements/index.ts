@@ -1,2 +1,2 @@
+export { announceOpenSalesJob } from "./application/announceOpenSales.ts";
 export { registerAnnouncementRoutes } from "./http/announcementRoutes.ts";
-export { requireAnnouncement } from "./infrastructure/announcementRepository.ts";

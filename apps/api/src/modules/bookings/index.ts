@@ -66,7 +66,11 @@ export { detachBusSeats, listBusSeats, replaceBusSeats } from "./infrastructure/
 export { recordBookingHistory } from "./infrastructure/historyRepository.ts";
 export { clearHolderNameChanges, recordHolderNameChange } from "./infrastructure/holderNameRepository.ts";
 export { insertBookings, type NewBooking } from "./infrastructure/insertBookings.ts";
-export { buildOverdueCentsColumn, getBookingFilterConditions } from "./infrastructure/searchBookings.ts";
+export {
+  buildBookingSearchCondition,
+  buildOverdueCentsColumn,
+  getBookingFilterConditions
+} from "./infrastructure/searchBookings.ts";
 export {
   bookingAnswers,
   bookingBusSeats,

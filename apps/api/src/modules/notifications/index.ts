@@ -6,6 +6,7 @@ export {
   enqueueReceiptEmails,
   type EmailRequest
 } from "./application/enqueueEmails.ts";
+export { notifyStaff } from "./application/notifyStaff.ts";
 export { notifyUsers, pushToUsers, type NotificationRequest } from "./application/notifyUsers.ts";
 export { sendBookingNotice } from "./application/sendBookingNotice.ts";
 export type { BookingNotice, NoticeBooking } from "./domain/bookingNotice.ts";

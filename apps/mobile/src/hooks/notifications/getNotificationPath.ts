@@ -32,7 +32,12 @@ export function getNotificationPath(
     case "chat_message":
       return channel ? getChatPath(channel, userId) : INBOX_PATH;
     case "connection_request":
-      return `/events/${eventId}/hub/people`;
+      return `/events/${eventId}/people`;
+    case "programme_changed":
+      return `/events/${eventId}/programme`;
+    case "transfer_approval_requested":
+      return `/manage/events/${eventId}/transfers`;
+    case "sales_opened":
     case "waitlist_offer":
     case "waitlist_ended":
       return `/events/${eventId}`;

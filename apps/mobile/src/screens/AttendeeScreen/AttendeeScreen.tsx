@@ -1,3 +1,4 @@
+import { hasHubClosed } from "@rueda/shared/rules/eventTime";
 import { useRouter } from "expo-router";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { useTranslation } from "react-i18next";
@@ -10,6 +11,7 @@ import { QueryView } from "../../components/ui/query/QueryView";
 import { Screen } from "../../components/ui/Screen";
 import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
 import { useActiveBooking } from "../../hooks/bookings/useActiveBooking";
+import { useNow } from "../../hooks/useNow";
 import { AttendeeMenu } from "./AttendeeMenu";
 import { AttendeeSummary } from "./AttendeeSummary";
 import { ConnectionAction } from "./ConnectionAction";
@@ -17,6 +19,7 @@ import { ConnectionAction } from "./ConnectionAction";
 export function AttendeeScreen({ eventId, userId }: { eventId: string; userId: string }) {
   const { t } = useTranslation("people");
   const router = useRouter();
+  const now = useNow();
   const currentUserId = useCurrentUser().id;
   const booking = useActiveBooking(eventId);
   const attendeeQuery = useGetAttendeeQuery({ eventId, userId });
@@ -37,7 +40,9 @@ export function AttendeeScreen({ eventId, userId }: { eventId: string; userId: s
   const isSelf = userId === currentUserId;
   const peer = isSelf ? undefined : attendeeQuery.currentData;
   const relationship = getRelationship(peer?.connection, currentUserId);
-  const hasAction = peer && booking && relationship !== "declined";
+  const hasMap = !booking || !hasHubClosed(booking.event, now);
+  // The only action for a connected attendee opens the map.
+  const hasAction = peer && booking && (relationship === "connected" ? hasMap : relationship !== "declined");
 
   function closeProfile() {
     if (router.canGoBack()) router.back();
@@ -60,7 +65,9 @@ export function AttendeeScreen({ eventId, userId }: { eventId: string; userId: s
       onRefresh={attendeeQuery.refetch}
     >
       <QueryView query={attendeeQuery}>
-        {(attendee) => <AttendeeSummary attendee={attendee} relationship={relationship} isSelf={isSelf} />}
+        {(attendee) => (
+          <AttendeeSummary attendee={attendee} relationship={relationship} isSelf={isSelf} hasMap={hasMap} />
+        )}
       </QueryView>
     </Screen>
   );

@@ -23,9 +23,11 @@ interface AttendeeSummaryProps {
   attendee: PublicProfile;
   relationship: Relationship;
   isSelf: boolean;
+  /** False once the hub has closed. */
+  hasMap: boolean;
 }
 
-export function AttendeeSummary({ attendee, relationship, isSelf }: AttendeeSummaryProps) {
+export function AttendeeSummary({ attendee, relationship, isSelf, hasMap }: AttendeeSummaryProps) {
   const { t } = useTranslation("people");
 
   return (
@@ -42,7 +44,7 @@ export function AttendeeSummary({ attendee, relationship, isSelf }: AttendeeSumm
         )}
       </Stack>
       <Card>
-        {!isSelf && <IconLabel icon={LocateFixed} label={t(`explanations.${relationship}`)} />}
+        {!isSelf && hasMap && <IconLabel icon={LocateFixed} label={t(`explanations.${relationship}`)} />}
         <IconLabel icon={Lock} label={t("profile.privacy")} />
       </Card>
     </>

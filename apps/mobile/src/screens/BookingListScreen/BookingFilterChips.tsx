@@ -1,48 +1,37 @@
-import { bookingFilters, bookingStatuses } from "@rueda/shared/schemas/bookings";
-import type { RoomOption } from "@rueda/shared/schemas/events";
-import { useTranslation } from "react-i18next";
-
 import type { BookingFilters } from "../../api/staffBookingsApi";
 import { Row } from "../../components/ui/Row";
-import { useOptionFormatter } from "../../hooks/bookings/useOptionFormatter";
-import { useFormatters } from "../../i18n/useFormatters";
+import { useFilterDefinitions } from "../../hooks/bookingList/useFilterDefinitions";
+import { createStyles } from "../../theme/createStyles";
 import { FilterChip } from "./FilterChip";
 
 interface BookingFilterChipsProps {
-  roomOptions: RoomOption[];
+  eventId: string;
   filters: BookingFilters;
   onChange: (filters: BookingFilters) => void;
 }
 
-export function BookingFilterChips({ roomOptions, filters, onChange }: BookingFilterChipsProps) {
-  const { t } = useTranslation(["manage", "booking"]);
-  const formatOptionName = useOptionFormatter();
-  const { formatPrice } = useFormatters();
+export function BookingFilterChips({ eventId, filters, onChange }: BookingFilterChipsProps) {
+  const styles = useStyles();
+  const definitions = useFilterDefinitions(eventId).filter(
+    ({ name, options }) => options.length > 0 || filters[name] !== undefined
+  );
 
   return (
-    <Row gap="sm" wrap>
-      <FilterChip
-        label={t("bookingList.filter")}
-        options={bookingFilters.map((value) => ({ value, label: t(`filters.${value}`) }))}
-        value={filters.filter}
-        onChange={(filter) => onChange({ ...filters, filter })}
-      />
-      <FilterChip
-        label={t("bookingList.status")}
-        options={bookingStatuses.map((value) => ({ value, label: t(`booking:statuses.${value}`) }))}
-        value={filters.status}
-        onChange={(status) => onChange({ ...filters, status })}
-      />
-      <FilterChip
-        label={t("bookingList.room")}
-        options={roomOptions.map((option) => ({
-          value: option.id,
-          label: formatOptionName(option),
-          description: formatPrice(option.priceCents)
-        }))}
-        value={filters.roomOptionId}
-        onChange={(roomOptionId) => onChange({ ...filters, roomOptionId })}
-      />
+    <Row gap="sm" wrap style={styles.chips}>
+      {definitions.map(({ name, label, options }) => (
+        <FilterChip<string>
+          key={name}
+          label={label}
+          options={options}
+          value={filters[name]}
+          onChange={(value) => onChange({ ...filters, [name]: value })}
+        />
+      ))}
     </Row>
   );
 }
+
+const useStyles = createStyles(() => ({
+  // A chip's touch target is taller than the chip, which already separates the rows.
+  chips: { rowGap: 0 }
+}));

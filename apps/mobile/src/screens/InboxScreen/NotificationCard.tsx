@@ -1,9 +1,13 @@
 import type { Notification, NotificationKind } from "@rueda/shared/schemas/notifications";
 import type { LucideIcon } from "lucide-react-native";
+import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Banknote from "lucide-react-native/icons/banknote";
 import Bus from "lucide-react-native/icons/bus";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import CalendarX from "lucide-react-native/icons/calendar-x";
 import Megaphone from "lucide-react-native/icons/megaphone";
+import PartyPopper from "lucide-react-native/icons/party-popper";
+import Star from "lucide-react-native/icons/star";
 import Ticket from "lucide-react-native/icons/ticket";
 import TicketX from "lucide-react-native/icons/ticket-x";
 import UserPlus from "lucide-react-native/icons/user-plus";
@@ -33,6 +37,10 @@ const appearancesByKind: Partial<Record<NotificationKind, { icon: LucideIcon; to
   event_moved: { icon: CalendarClock, tone: "accent" },
   event_cancelled: { icon: TicketX, tone: "danger" },
   waitlist_offer: { icon: Ticket, tone: "success" },
+  sales_opened: { icon: PartyPopper, tone: "accent" },
+  programme_changed: { icon: Star, tone: "accent" },
+  cancellation_requested: { icon: CalendarX, tone: "danger" },
+  transfer_approval_requested: { icon: ArrowLeftRight, tone: "accent" },
   connection_request: { icon: UserPlus, tone: "info" }
 };
 

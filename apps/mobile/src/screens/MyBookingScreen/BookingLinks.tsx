@@ -1,5 +1,5 @@
 import { isBookingConfirmed } from "@rueda/shared/rules/bookingBalance";
-import { isHubOpen } from "@rueda/shared/rules/eventTime";
+import { hasHubClosed, hasPeopleClosed, isHubOpen } from "@rueda/shared/rules/eventTime";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import { compact } from "es-toolkit";
 import { useRouter } from "expo-router";
@@ -8,6 +8,7 @@ import Compass from "lucide-react-native/icons/compass";
 import Headset from "lucide-react-native/icons/headset";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import QrCode from "lucide-react-native/icons/qr-code";
+import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "../../components/ui/Card";
@@ -21,7 +22,7 @@ import { createStyles } from "../../theme/createStyles";
 import { sizes } from "../../theme/tokens";
 
 export function BookingLinks({ booking }: { booking: Booking }) {
-  const { t } = useTranslation("booking");
+  const { t } = useTranslation(["booking", "hub"]);
   const router = useRouter();
   const styles = useStyles();
   const now = useNow();
@@ -33,6 +34,8 @@ export function BookingLinks({ booking }: { booking: Booking }) {
   const isOwnBooking = booking.isAttendeeRegistered;
   const isParticipant = isConfirmed && isOwnBooking;
   const hasHub = isParticipant && isHubOpen(booking.event, now);
+  const hasPeopleLink =
+    isParticipant && hasHubClosed(booking.event, now) && !hasPeopleClosed(booking.event, now);
   const links = compact([
     isConfirmed && { icon: QrCode, label: t("links.qr"), path: `/bookings/${booking.id}/qr` as const },
     isParticipant && {
@@ -40,6 +43,7 @@ export function BookingLinks({ booking }: { booking: Booking }) {
       label: t("links.programme"),
       path: `${eventPath}/programme` as const
     },
+    hasPeopleLink && { icon: Users, label: t("hub:tabs.people"), path: `${eventPath}/people` as const },
     isParticipant && {
       icon: MessagesSquare,
       label: t("links.eventChat"),

@@ -9,7 +9,7 @@ import { InstalmentTimeline } from "../../components/bookings/InstalmentTimeline
 import { BusSeatSection } from "../../components/bus/BusSeatSection";
 import { EventCancelledBanner } from "../../components/events/EventCancelledBanner";
 import { EventSummary } from "../../components/events/EventSummary";
-import { NotificationPrompt } from "../../components/notifications/NotificationPrompt";
+import { BookingPrompt } from "../../components/notifications/BookingPrompt";
 import { CardPaymentNotice } from "../../components/payments/CardPaymentNotice";
 import { PaySheet } from "../../components/payments/PaySheet";
 import { ReceiptsSection } from "../../components/payments/ReceiptsSection";
@@ -73,7 +73,7 @@ export function MyBookingScreen({ bookingId, returnedPaymentId }: MyBookingScree
               )}
               <RoomAssignmentCard bookingId={booking.id} />
               <BookingLinks booking={booking} />
-              {isBookingActive(booking) && <NotificationPrompt />}
+              {isBookingActive(booking) && <BookingPrompt booking={booking} />}
             </Stack>
             {isBookingActive(booking) && (
               <BusSeatSection booking={booking} canAddSeat={canAddItems(booking)} />

@@ -2,6 +2,7 @@ import type { UpdateProfileRequest } from "@rueda/shared/schemas/accounts";
 import { useRouter } from "expo-router";
 import Ban from "lucide-react-native/icons/ban";
 import Languages from "lucide-react-native/icons/languages";
+import PartyPopper from "lucide-react-native/icons/party-popper";
 import ScanFace from "lucide-react-native/icons/scan-face";
 import Users from "lucide-react-native/icons/users";
 import { useTranslation } from "react-i18next";
@@ -20,7 +21,7 @@ import { languageNames } from "../../i18n/languageNames";
 import { NotificationsRow } from "./NotificationsRow";
 
 export function Preferences() {
-  const { t } = useTranslation(["profile", "people"]);
+  const { t } = useTranslation(["profile", "people", "messages"]);
   const router = useRouter();
   const user = useCurrentUser();
   const { showError } = useToast();
@@ -51,6 +52,13 @@ export function Preferences() {
           onChange={(isEnabled) => void biometrics.setBiometricEnabled(isEnabled).catch(showError)}
         />
         <NotificationsRow />
+        <SwitchRow
+          icon={PartyPopper}
+          title={t("messages:newEvents.title")}
+          subtitle={t("messages:newEvents.description")}
+          value={pendingChanges?.isSubscribedToNewEvents ?? user.isSubscribedToNewEvents}
+          onChange={(isSubscribedToNewEvents) => saveChanges({ isSubscribedToNewEvents })}
+        />
         <ListRow
           icon={Languages}
           title={t("language")}

@@ -4,7 +4,7 @@ import type { User } from "@rueda/shared/schemas/accounts";
 import { userReceived } from "../../api/accountsApi";
 
 /** A feature that the app proposes once after each sign-in. */
-export type FeaturePrompt = "biometrics" | "notifications";
+export type FeaturePrompt = "biometrics" | "notifications" | "newEvents";
 
 interface AccountState {
   user: User | null;

@@ -31,7 +31,7 @@ export async function withdrawUserBookings(
     } else if (effect === "cancellation_requested") {
       await recordReplacedCode(transaction, booking);
       await updateBooking(transaction, booking.id, { qrToken: generateQrToken() });
-      await saveCancellationRequest(transaction, booking, now);
+      await saveCancellationRequest(transaction, dependencies, booking);
     }
   }
 }

@@ -15,6 +15,7 @@ export async function eraseAccount(transaction: Transaction, userId: string, now
     photoUrl: null,
     role: "attendee",
     listed: false,
+    isSubscribedToNewEvents: false,
     deletedAt: now.toISOString()
   });
   await deletePasswordReset(transaction, userId);

@@ -24,6 +24,7 @@ export const userColumns = {
   role: users.role,
   language: users.language,
   listed: users.listed,
+  isSubscribedToNewEvents: users.isSubscribedToNewEvents,
   biometricEnabled: users.biometricEnabled
 };
 

@@ -3,29 +3,39 @@ import { randomUUID } from "node:crypto";
 import type { User } from "@rueda/shared/schemas/accounts";
 import type { Announcement, AnnouncementRequest } from "@rueda/shared/schemas/announcements";
 
+import { AppError } from "../../../appError.ts";
 import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireSameRequest } from "../../../idempotency.ts";
-import { requireEvent } from "../../events/index.ts";
-import { notifyUsers } from "../../notifications/index.ts";
-import {
-  insertAnnouncement,
-  listRecipientIds,
-  requireAnnouncement
-} from "../infrastructure/announcementRepository.ts";
+import { enqueueAnnouncementEmails, notifyUsers } from "../../notifications/index.ts";
+import { insertAnnouncement, requireAnnouncement } from "../infrastructure/announcementRepository.ts";
+import { loadDeliveryPlan } from "./loadDeliveryPlan.ts";
+
+function requireExpectedRecipientCount(
+  recipientCount: number,
+  expectedRecipientCount = recipientCount
+): void {
+  if (recipientCount === expectedRecipientCount) return;
+  const message = `recipientCount ${recipientCount} differs from expectedRecipientCount ${expectedRecipientCount}`;
+  throw new AppError("RECIPIENT_COUNT_CHANGED", message, { recipientCount, expectedRecipientCount });
+}
 
 export function sendAnnouncement(
   dependencies: Dependencies,
-  { user, eventId, id = randomUUID(), title, body }: AnnouncementRequest & { user: User; eventId: string }
+  input: AnnouncementRequest & { user: User; eventId: string }
 ): Promise<Announcement> {
-  const request = { id, eventId, senderId: user.id, title, body };
+  const { user, eventId, id = randomUUID(), title, body, audience = {}, isEmailed = false } = input;
+  const request = { id, eventId, senderId: user.id, title, body, audience, isEmailed };
 
   return runTransaction(dependencies.database, async (transaction) => {
-    await requireEvent(transaction, eventId);
-    const userIds = await listRecipientIds(transaction, eventId);
+    const { inboxUserIds, emailedBookings, counts } = await loadDeliveryPlan(
+      transaction,
+      dependencies,
+      request
+    );
     const announcement = await insertAnnouncement(transaction, {
       ...request,
-      recipientCount: userIds.length,
+      recipientCount: counts.recipientCount,
       sentAt: dependencies.clock.now().toISOString()
     });
     if (!announcement) {
@@ -33,12 +43,14 @@ export function sendAnnouncement(
       requireSameRequest(storedAnnouncement, request);
       return storedAnnouncement;
     }
+    requireExpectedRecipientCount(counts.recipientCount, input.expectedRecipientCount);
 
     await notifyUsers(transaction, dependencies, {
-      userIds,
+      userIds: inboxUserIds,
       target: { kind: "announcement", eventId, announcementId: id },
       getText: () => ({ title, body })
     });
+    await enqueueAnnouncementEmails(transaction, dependencies, emailedBookings, { title, body });
     return announcement;
   });
 }

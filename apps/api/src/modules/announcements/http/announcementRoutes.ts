@@ -1,7 +1,8 @@
 import {
   announcementRequestSchema,
   announcementSchema,
-  recipientCountSchema
+  recipientCountsQuerySchema,
+  recipientCountsSchema
 } from "@rueda/shared/schemas/announcements";
 import { idParamsSchema, pageQuerySchema } from "@rueda/shared/schemas/fields";
 import {
@@ -17,9 +18,10 @@ import {
   type App
 } from "../../../http/routing.ts";
 import { TranslationCache } from "../../translations/index.ts";
+import { countRecipients } from "../application/loadDeliveryPlan.ts";
 import { sendAnnouncement } from "../application/sendAnnouncement.ts";
 import { translateAnnouncement } from "../application/translateAnnouncement.ts";
-import { listAnnouncements, listRecipientIds } from "../infrastructure/announcementRepository.ts";
+import { listAnnouncements } from "../infrastructure/announcementRepository.ts";
 
 export function registerAnnouncementRoutes(app: App, dependencies: Dependencies): void {
   const { database } = dependencies;
@@ -57,9 +59,15 @@ export function registerAnnouncementRoutes(app: App, dependencies: Dependencies)
     "/events/:id/announcements/recipient-count",
     {
       config: staffAccess,
-      schema: { params: idParamsSchema, response: buildResponseSchema(recipientCountSchema) }
+      schema: {
+        params: idParamsSchema,
+        querystring: recipientCountsQuerySchema,
+        response: buildResponseSchema(recipientCountsSchema)
+      }
     },
-    async ({ params }) => ({ data: { recipientCount: (await listRecipientIds(database, params.id)).length } })
+    async ({ params, query }) => ({
+      data: await countRecipients(dependencies, { ...query, eventId: params.id })
+    })
   );
 
   app.post(

@@ -1,11 +1,13 @@
+import type { BookingCriteria } from "@rueda/shared/schemas/bookings";
 import type { PageQuery } from "@rueda/shared/schemas/fields";
-import { and, desc, eq, isNull } from "drizzle-orm";
+import { and, desc, eq, isNull, sql } from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
 import type { Executor, Transaction } from "../../../database/connection.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
-import { users } from "../../accounts/index.ts";
-import { bookings, isActiveBooking } from "../../bookings/index.ts";
+import { deliveryEmailColumn, users } from "../../accounts/index.ts";
+import { bookings, buildBookingSearchCondition } from "../../bookings/index.ts";
+import type { MatchingBooking } from "../domain/planDelivery.ts";
 import { announcements, type AnnouncementRow } from "./tables.ts";
 
 /** Returns undefined when `id` is taken. */
@@ -48,12 +50,16 @@ export async function listAnnouncements(
   return buildPage(rows, pageQuery, (row) => row.serialNumber);
 }
 
-/** The holders of the event's active bookings, without deleted accounts. */
-export async function listRecipientIds(executor: Executor, eventId: string): Promise<string[]> {
-  const rows = await executor
-    .select({ id: users.id })
+/** The bookings that staff's booking list shows for `criteria`, except those of deleted accounts. */
+export function listMatchingBookings(
+  executor: Executor,
+  criteria: BookingCriteria & { eventId: string; today: string }
+): Promise<MatchingBooking[]> {
+  const { id, userId, bookedBy, origin, isAttendeeRegistered, status } = bookings;
+  const hasEmailAddress = sql<boolean>`${deliveryEmailColumn} is not null`;
+  return executor
+    .select({ id, userId, bookedBy, origin, isAttendeeRegistered, status, hasEmailAddress })
     .from(bookings)
-    .innerJoin(users, eq(users.id, bookings.userId))
-    .where(and(eq(bookings.eventId, eventId), isActiveBooking, isNull(users.deletedAt)));
-  return rows.map((row) => row.id);
+    .innerJoin(users, eq(users.id, userId))
+    .where(and(buildBookingSearchCondition({ ...criteria, canSearchPhone: true }), isNull(users.deletedAt)));
 }

@@ -15,6 +15,7 @@ import {
   listOpenConnections,
   searchListedAttendees
 } from "../infrastructure/attendeeViews.ts";
+import { requirePeopleAccess } from "./requirePeopleAccess.ts";
 
 interface EventInput {
   user: User;
@@ -22,19 +23,19 @@ interface EventInput {
 }
 
 export async function listAttendees(
-  { database }: Dependencies,
+  dependencies: Dependencies,
   { user, ...search }: AttendeeQuery & EventInput
 ): Promise<Page<ListedAttendee>> {
-  await requireParticipant(database, search.eventId, user);
-  return searchListedAttendees(database, { ...search, viewerId: user.id });
+  await requirePeopleAccess(dependencies, search.eventId, user);
+  return searchListedAttendees(dependencies.database, { ...search, viewerId: user.id });
 }
 
 export async function getAttendee(
-  { database }: Dependencies,
+  dependencies: Dependencies,
   { user, eventId, userId }: EventInput & { userId: string }
 ): Promise<AttendeeProfile> {
-  await requireParticipant(database, eventId, user);
-  const attendee = await findReachableAttendee(database, { eventId, viewerId: user.id }, userId);
+  await requirePeopleAccess(dependencies, eventId, user);
+  const attendee = await findReachableAttendee(dependencies.database, { eventId, viewerId: user.id }, userId);
   if (!attendee?.isProfileVisible) throw createNotFoundError("attendee", userId);
   return attendee;
 }

@@ -17,6 +17,7 @@ import {
   lockUserPair,
   updateConnectionState
 } from "../infrastructure/connectionRepository.ts";
+import { requirePeopleAccess } from "./requirePeopleAccess.ts";
 
 /**
  * A repeat returns the existing connection, even a declined one, and notifies nobody.
@@ -29,6 +30,7 @@ export async function requestConnection(
   if (toUserId === user.id) {
     throw createValidationError([{ field: "toUserId", message: "must not be the requesting user" }]);
   }
+  await requirePeopleAccess(dependencies, eventId, user);
 
   return runTransaction(dependencies.database, async (transaction) => {
     await requireActiveUser(transaction, user.id);

@@ -6,10 +6,16 @@ import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireExpectedOutstanding } from "../../../preconditions.ts";
 import { lockActiveUser } from "../../accounts/index.ts";
-import { lockBooking, recordBookingHistory, requireAcceptedConditions } from "../../bookings/index.ts";
+import {
+  formatBookingReference,
+  lockBooking,
+  recordBookingHistory,
+  requireAcceptedConditions
+} from "../../bookings/index.ts";
 import { requireEvent } from "../../events/index.ts";
-import { notifyUsers } from "../../notifications/index.ts";
+import { notifyStaff, notifyUsers } from "../../notifications/index.ts";
 import { resolvePendingPayment } from "../../payments/index.ts";
+import { approvalRequestTexts } from "../domain/approvalRequestTexts.ts";
 import { canSetTransferState } from "../domain/transferRules.ts";
 import { transferAcceptedTexts, transferApprovedTexts, transferEndedTexts } from "../domain/transferTexts.ts";
 import { requireTransfer, updateOpenTransfer } from "../infrastructure/transferRepository.ts";
@@ -63,6 +69,12 @@ export async function updateTransfer(
       const event = await requireEvent(transaction, eventId);
       const acceptance = requireAcceptedConditions(event, acceptedConditions, clock.now());
       await updateOpenTransfer(transaction, transferId, { state, ...acceptance });
+      const reference = formatBookingReference(booking.serialNumber);
+      await notifyStaff(transaction, dependencies, {
+        actorId: user.id,
+        target: { kind: "transfer_approval_requested", eventId },
+        getText: (language) => approvalRequestTexts[language]({ reference, eventName: event.name })
+      });
     }
     if (state === "approved")
       await moveBookingOwnership(transaction, dependencies, { booking, transfer, actorId: user.id });

@@ -4,6 +4,7 @@ import { AppError } from "../../../appError.ts";
 import type { Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import {
+  formatBookingReference,
   notifyBookingOwner,
   recordBookingHistory,
   requireActiveStatus,
@@ -12,6 +13,9 @@ import {
   type BookingInput,
   type BookingRow
 } from "../../bookings/index.ts";
+import { requireEvent } from "../../events/index.ts";
+import { notifyStaff } from "../../notifications/index.ts";
+import { cancellationRequestTexts } from "../domain/cancellationRequestTexts.ts";
 import { cancellationRejectedTexts } from "../domain/closureTexts.ts";
 import { closeBooking } from "./closeBooking.ts";
 import { runWithBookingLock } from "./runWithBookingLock.ts";
@@ -35,24 +39,33 @@ async function clearCancellationRequest(
 /** Requests the cancellation of a locked, active booking, unless one is requested. */
 export async function saveCancellationRequest(
   transaction: Transaction,
+  dependencies: Dependencies,
   booking: BookingRow,
-  now: Date,
   actorId = booking.userId
 ): Promise<void> {
   if (booking.cancellationRequestedAt) return;
+  const now = dependencies.clock.now();
   await updateBooking(transaction, booking.id, { cancellationRequestedAt: now.toISOString() });
   await recordBookingHistory(
     transaction,
     { bookingId: booking.id, action: "cancellation_requested", actorId },
     now
   );
+
+  const event = await requireEvent(transaction, booking.eventId);
+  const reference = formatBookingReference(booking.serialNumber);
+  await notifyStaff(transaction, dependencies, {
+    actorId,
+    target: { kind: "cancellation_requested", eventId: event.id, bookingId: booking.id },
+    getText: (language) => cancellationRequestTexts[language]({ reference, eventName: event.name })
+  });
 }
 
 export function requestCancellation(dependencies: Dependencies, input: BookingInput): Promise<Booking> {
-  return runWithBookingLock(dependencies, input.bookingId, async (transaction, booking, now) => {
+  return runWithBookingLock(dependencies, input.bookingId, async (transaction, booking) => {
     requireOwner(booking, input.user);
     requireActiveStatus(booking);
-    await saveCancellationRequest(transaction, booking, now, input.user.id);
+    await saveCancellationRequest(transaction, dependencies, booking, input.user.id);
   });
 }
 

@@ -49,7 +49,7 @@ function hasBusSeat(routeId: string): SQL {
     where ${bookingBusSeats.bookingId} = ${bookings.id} and ${bookingBusSeats.routeId} = ${routeId})`;
 }
 
-export interface BookingSearch extends BookingCriteria {
+interface BookingSearch extends BookingCriteria {
   eventId: string;
   today: string;
   canSearchPhone?: boolean;

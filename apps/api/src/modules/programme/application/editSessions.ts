@@ -20,6 +20,7 @@ import {
   upsertSessions
 } from "../infrastructure/sessionRepository.ts";
 import { changeProgramme } from "./changeProgramme.ts";
+import { notifySessionChanges } from "./notifySessionChanges.ts";
 
 async function saveSession(transaction: Transaction, session: ProgrammeSession): Promise<ProgrammeSession> {
   const key = getSessionKey(session);
@@ -47,17 +48,27 @@ export function createSession(
 }
 
 export async function updateSession(
-  { database }: Dependencies,
+  dependencies: Dependencies,
   { sessionId, expectedVersion, ...fields }: UpdateSessionRequest & { sessionId: string }
 ): Promise<ProgrammeSession> {
+  const { database } = dependencies;
   const { eventId } = await requireSession(database, sessionId);
-  return changeProgramme(database, eventId, async (transaction) => {
-    const stored = await requireSession(transaction, sessionId);
-    return saveSession(transaction, applyVersionedEdit(stored, fields, expectedVersion));
+  return changeProgramme(database, eventId, async (transaction, event) => {
+    const previous = await requireSession(transaction, sessionId);
+    const current = await saveSession(transaction, applyVersionedEdit(previous, fields, expectedVersion));
+    await notifySessionChanges(transaction, dependencies, event, [{ previous, current }]);
+    return current;
   });
 }
 
-export async function deleteSession({ database }: Dependencies, sessionId: string): Promise<void> {
+export async function deleteSession(dependencies: Dependencies, sessionId: string): Promise<void> {
+  const { database } = dependencies;
   const { eventId } = await requireSession(database, sessionId);
-  await changeProgramme(database, eventId, (transaction) => deleteSessionRows(transaction, [sessionId]));
+  await changeProgramme(database, eventId, async (transaction, event) => {
+    // A concurrent request may have deleted the session before the event was locked.
+    const previous = await findSession(transaction, sessionId);
+    if (!previous) return;
+    await notifySessionChanges(transaction, dependencies, event, [{ previous, current: null }]);
+    await deleteSessionRows(transaction, [sessionId]);
+  });
 }

@@ -14,6 +14,7 @@ import type { ImportEvent } from "../domain/parseSessionRow.ts";
 import { calculateProgrammeVersion, planImport } from "../domain/planImport.ts";
 import { deleteSessionRows, listSessions, upsertSessions } from "../infrastructure/sessionRepository.ts";
 import { changeProgramme } from "./changeProgramme.ts";
+import { notifySessionChanges } from "./notifySessionChanges.ts";
 import parseProgrammeTask from "./parseProgrammeTask.ts";
 
 type ImportInput = ImportOptions & { eventId: string; content: Buffer };
@@ -68,10 +69,17 @@ export async function importProgramme(
 
     const { sessions, absentSessions } = planImport(file.items, programme, mode);
     const changedSessions = sessions.filter((session) => session.change !== "unchanged");
-    const deletedIds = mode === "replace" ? absentSessions.map((session) => session.id) : [];
+    const deletedSessions = mode === "replace" ? absentSessions : [];
+    const deletedIds = deletedSessions.map((session) => session.id);
     // The retry after a lost response changes nothing, and succeeds.
     if (changedSessions.length > 0 || deletedIds.length > 0) requireExpectedVersion(version, expectedVersion);
 
+    await notifySessionChanges(transaction, dependencies, event, [
+      ...changedSessions.flatMap((current) =>
+        current.previous ? [{ previous: current.previous, current }] : []
+      ),
+      ...deletedSessions.map((previous) => ({ previous, current: null }))
+    ]);
     await deleteSessionRows(transaction, deletedIds);
     await upsertSessions(transaction, changedSessions);
     return sessions;

@@ -9,6 +9,7 @@ import { addReceiptFields } from "./addReceiptFields";
 import { addRecipientRoles } from "./addRecipientRoles";
 import { addSalesFields } from "./addSalesFields";
 import { addScheduleVersions } from "./addScheduleVersions";
+import { addSubscriptionField } from "./addSubscriptionField";
 import { addTransferConditions } from "./addTransferConditions";
 import { keepBiometricChoice } from "./keepBiometricChoice";
 import { queueFavourites } from "./queueFavourites";
@@ -26,6 +27,7 @@ const steps: Migration[] = [
   addSalesFields,
   addCheapestOptions,
   addScheduleVersions,
+  addSubscriptionField,
   addTransferConditions,
   keepBiometricChoice,
   queueFavourites,

@@ -1,11 +1,11 @@
+import { bookingCriteriaSchema } from "@rueda/shared/schemas/bookings";
 import { useLocalSearchParams } from "expo-router";
 
-import type { BookingFilters } from "../../../../../src/api/staffBookingsApi";
 import { BookingListScreen } from "../../../../../src/screens/BookingListScreen/BookingListScreen";
 
+const filterParamsSchema = bookingCriteriaSchema.omit({ query: true }).catch({});
+
 export default function BookingListRoute() {
-  const { eventId, status, filter, roomOptionId } = useLocalSearchParams<
-    { eventId: string } & BookingFilters
-  >();
-  return <BookingListScreen eventId={eventId} initialFilters={{ status, filter, roomOptionId }} />;
+  const params = useLocalSearchParams<{ eventId: string }>();
+  return <BookingListScreen eventId={params.eventId} initialFilters={filterParamsSchema.parse(params)} />;
 }
