@@ -148,8 +148,16 @@ test("refuses a link for an attendee who has an account", async () => {
   assert.equal(error.code, "ATTENDEE_REGISTERED");
 });
 
-test("throttles an address for five minutes after 30 wrong codes", async () => {
+test("opens a valid link from an address whose wrong codes are throttled", async () => {
   const { link } = await createCompanionFixture();
+  const remoteAddress = createAddress();
+  await runConcurrently(31, (index) => openPage({ code: `WRONG${index}` }, { remoteAddress }));
+
+  assert.equal((await openPage(link, { remoteAddress })).statusCode, 200);
+});
+
+test("throttles the wrong codes of an address for five minutes after the 30th", async () => {
+  const link = { code: "WRONG" };
   const remoteAddress = createAddress();
   await runConcurrently(30, (index) => openPage({ code: `WRONG${index}` }, { remoteAddress }));
 
@@ -160,6 +168,6 @@ test("throttles an address for five minutes after 30 wrong codes", async () => {
 
   assert.deepEqual(
     [throttledPage, otherAddressPage, laterPage].map((page) => page.statusCode),
-    [429, 200, 200]
+    [429, 404, 404]
   );
 });

@@ -8,6 +8,8 @@ const MAX_WRONG_GUESSES_PER_USER = 10;
 const MAX_WRONG_GUESSES_PER_ADDRESS = 30;
 const WINDOW_MINUTES = 5;
 
+type Limit = [keyHash: string, maxAttemptCount: number];
+
 interface Guess extends ClientInput {
   kind: "accessLink" | "claimCode" | "discountCode";
   /** Undefined on a public route. */
@@ -15,8 +17,8 @@ interface Guess extends ClientInput {
 }
 
 /**
- * Runs `findRecord` unless the client has guessed wrong too often. An undefined result counts as a wrong
- * guess. It uses its own connection, so call it outside a transaction.
+ * Returns the result of `findRecord`, unless the client has guessed wrong too often. An undefined result
+ * counts as a wrong guess. It uses its own connection, so call it outside a transaction.
  */
 export async function throttleGuess<Result>(
   dependencies: Dependencies,
@@ -25,13 +27,18 @@ export async function throttleGuess<Result>(
 ): Promise<Result | undefined> {
   const hashKey = (scope: string) =>
     hashSecret(dependencies.settings.tokenSecret, "attempt-key", `${kind}:${scope}`);
-  const limitsByKey = new Map<string, number>();
-  if (userId) limitsByKey.set(hashKey(userId), MAX_WRONG_GUESSES_PER_USER);
-  limitsByKey.set(hashKey(clientAddress), MAX_WRONG_GUESSES_PER_ADDRESS);
-  const limiter = createLimiter(dependencies, { kind, limitsByKey, windowMinutes: WINDOW_MINUTES });
+  const userLimits: Limit[] = userId ? [[hashKey(userId), MAX_WRONG_GUESSES_PER_USER]] : [];
+  const allLimits: Limit[] = [...userLimits, [hashKey(clientAddress), MAX_WRONG_GUESSES_PER_ADDRESS]];
+  const createGuessLimiter = (limits: Limit[]) =>
+    createLimiter(dependencies, { kind, limitsByKey: new Map(limits), windowMinutes: WINDOW_MINUTES });
 
-  await limiter.requireRemainingAttempt();
   const record = await findRecord();
-  if (record === undefined) await limiter.recordAttempt();
+  if (record === undefined) {
+    await createGuessLimiter(allLimits).recordAttempt();
+    return undefined;
+  }
+
+  // An access code has 80 bits, so the wrong guesses of others at the same address never block a valid one.
+  await createGuessLimiter(kind === "discountCode" ? allLimits : userLimits).requireRemainingAttempt();
   return record;
 }
