@@ -74,7 +74,7 @@ test("states the VAT of each receipt", async (testContext) => {
   assert.partialDeepStrictEqual(await readEntries("2027-02-06"), [{ vatPercent: "10", vat: "10" }]);
 });
 
-test("sums each method, the refunds and the retained amounts on a second sheet, without voids", async () => {
+test("sums the payments, refunds and retained amounts by method on a second sheet, without voids", async () => {
   const date = "2027-02-08";
   await setTime(`${date}T11:00Z`);
   const fixture = await createBookingFixture({ paidCents: 5_000 });
@@ -84,7 +84,8 @@ test("sums each method, the refunds and the retained amounts on a second sheet, 
   await recordBizum(2_050);
   await voidPayment(await recordBizum(9_900));
   await cancelBooking(fixture);
-  await recordRefund(fixture, { amountCents: 4_000 });
+  await recordRefund(fixture, { amountCents: 3_000, method: "card" });
+  await recordRefund(fixture, { amountCents: 1_000 });
   await retainAmount(fixture, { amountCents: 1_500 });
 
   const workbook = Buffer.from(await (await fetchAccounting("xlsx", date, date)).arrayBuffer());
@@ -93,8 +94,9 @@ test("sums each method, the refunds and the retained amounts on a second sheet, 
     ["Type", "Payment method", "Quantity", "Amount", "Collected"],
     ["Payment", "Bizum", 2, 30.5, 30.5],
     ["Payment", "Card", 1, 50, 50],
-    ["Refund", null, 1, 40, -40],
-    ["Retained", null, 1, 15, 0]
+    ["Refund", "Card", 1, 30, -30],
+    ["Refund", null, 1, 10, -10],
+    ["Retained", "Card", 1, 15, 0]
   ]);
 });
 

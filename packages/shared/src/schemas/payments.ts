@@ -135,7 +135,7 @@ export type PaymentReview = z.infer<typeof paymentReviewSchema>;
 
 /** An item of `GET /events/:id/refunds-due`. */
 export const refundDueSchema = bookingSchema
-  .pick({ id: true, reference: true, attendeeName: true, status: true, refundDueCents: true })
+  .pick({ id: true, reference: true, attendeeName: true, status: true, method: true, refundDueCents: true })
   .extend({ payers: z.array(z.object({ id: idSchema, name: z.string(), paidCents: z.int() })) });
 export type RefundDue = z.infer<typeof refundDueSchema>;
 
@@ -157,10 +157,16 @@ export type PaymentResolutionRequest = z.infer<typeof paymentResolutionRequestSc
 /** Records money that was moved outside the app. */
 export const amountEntryRequestSchema = amountRequestSchema.extend({ note: noteSchema.optional() });
 
-export const refundRequestSchema = amountEntryRequestSchema.extend(expectedRefundDueField);
+export const refundRequestSchema = amountEntryRequestSchema.extend({
+  /** How the money was returned. */
+  method: z.enum(paymentMethods).optional(),
+  ...expectedRefundDueField
+});
 export type RefundRequest = z.infer<typeof refundRequestSchema>;
 
-export const retainedAmountRequestSchema = refundRequestSchema.extend({ note: noteSchema });
+export const retainedAmountRequestSchema = refundRequestSchema
+  .omit({ method: true })
+  .extend({ note: noteSchema });
 
 export const refundEntrySchema = z.object({
   id: idSchema,

@@ -11,7 +11,7 @@ const keyPrefixes = { refund: "manage:refunds", retained: "payments:retention" }
 
 interface RefundSheetProps {
   kind: RefundEntryKind;
-  booking: Pick<Booking, "id" | "refundDueCents">;
+  booking: Pick<Booking, "id" | "method" | "refundDueCents">;
   attendeeName: string;
   onClose: () => void;
 }
@@ -39,6 +39,7 @@ export function RefundSheet({ kind, booking, attendeeName, onClose }: RefundShee
       amountHint={t(`${keyPrefix}.amountHint`)}
       submitLabel={t(`${keyPrefix}.submit`)}
       defaultAmountCents={booking.refundDueCents}
+      defaultMethod={kind === "refund" ? booking.method : undefined}
       requiresReason={kind === "retained"}
       onSubmit={submitEntry}
       onClose={onClose}

@@ -23,6 +23,7 @@ import {
 import { requireExpectedBalance, requireExpectedRefundDue } from "../domain/balancePreconditions.ts";
 import { refundTextsByAction } from "../domain/refundTexts.ts";
 import {
+  findMainPaymentMethod,
   findRefundEntry,
   insertRefundEntry,
   listRefundEntries,
@@ -88,7 +89,8 @@ export function recordRefundEntry(
         { refundDueCents }
       );
     }
-    const entry = { ...request, note, holderId: booking.userId, createdAt: now.toISOString() };
+    const method = kind === "refund" ? input.method : await findMainPaymentMethod(transaction, bookingId);
+    const entry = { ...request, method, note, holderId: booking.userId, createdAt: now.toISOString() };
     if (!(await insertRefundEntry(transaction, entry))) throw createIdempotencyError(id);
 
     const action = actionsByKind[kind].recorded;

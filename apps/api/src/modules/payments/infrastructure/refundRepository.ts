@@ -4,7 +4,7 @@ import { createNotFoundError } from "../../../appError.ts";
 import { sumIntegers } from "../../../database/aggregates.ts";
 import type { Executor, Transaction } from "../../../database/connection.ts";
 import { getSingleRow } from "../../../database/rows.ts";
-import { refunds, type RefundRow } from "./tables.ts";
+import { payments, refunds, type RefundRow } from "./tables.ts";
 
 export async function findRefundEntry(executor: Executor, entryId: string): Promise<RefundRow | undefined> {
   const [entry] = await executor.select().from(refunds).where(eq(refunds.id, entryId));
@@ -35,6 +35,18 @@ export async function sumRefundEntries(transaction: Transaction, bookingId: stri
     .from(refunds)
     .where(and(eq(refunds.bookingId, bookingId), isNull(refunds.voidedAt)));
   return getSingleRow(rows);
+}
+
+/** The method by which most of the booking's money arrived. */
+export async function findMainPaymentMethod(executor: Executor, bookingId: string) {
+  const [row] = await executor
+    .select({ method: payments.method })
+    .from(payments)
+    .where(and(eq(payments.bookingId, bookingId), eq(payments.state, "succeeded")))
+    .groupBy(payments.method)
+    .orderBy(desc(sumIntegers(payments.amountCents)), payments.method)
+    .limit(1);
+  return row?.method;
 }
 
 /** Returns false when `id` is taken. */

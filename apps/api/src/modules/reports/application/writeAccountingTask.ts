@@ -19,10 +19,10 @@ export interface AccountingSelection {
   language: Language;
 }
 
-/** One row per payment method, then one for refunds and one for retained amounts. */
+/** One row per method: first for the payments, then for the refunds, then for the retained amounts. */
 function sumByMethod(rows: AccountingRow[]): ExportData {
   const validRows = rows.filter((row) => row.state !== "voided");
-  const totals = Object.values(groupBy(validRows, (row) => row.method ?? row.state)).map((group) => {
+  const totals = Object.values(groupBy(validRows, (row) => `${row.state}:${row.method}`)).map((group) => {
     const { state, method } = getSingleRow(group);
     return {
       state,
@@ -35,7 +35,12 @@ function sumByMethod(rows: AccountingRow[]): ExportData {
   });
   return {
     columnNames: ["state", "method", "quantity", "amount", "netAmount", "vat"],
-    rows: sortBy(totals, [(total) => total.method === null, (total) => total.method ?? total.state])
+    rows: sortBy(totals, [
+      (total) => total.state !== "succeeded",
+      "state",
+      (total) => total.method === null,
+      "method"
+    ])
   };
 }
 

@@ -54,7 +54,6 @@ async function listSettledRows(executor: Executor, condition: SQL) {
 const emptyPaymentCells = {
   receivedDate: null,
   receiptNo: null,
-  method: null,
   collaboratorName: null,
   beneficiaryName: null,
   vatPercent: null,
@@ -68,6 +67,7 @@ async function listRefundRows(executor: Executor, condition: SQL) {
       recordedAt: refunds.createdAt,
       name: users.name,
       state: refunds.kind,
+      method: refunds.method,
       amount: refunds.amountCents,
       note: refunds.note
     })
