@@ -29,6 +29,7 @@ const publishFullEvent = once(async ({ baseUrl }: UserClient) => {
     lastDueDate: addDaysToDate(startDate, -7),
     maxInstalments: 3,
     minFirstPaymentCents: 5_000,
+    asksDanceRole: true,
     conditions: "Cancel up to 30 days before the event for a full refund. After that we keep €50 per person.",
     whatsappNumber: "+34600100200",
     roomOptions: [
@@ -47,6 +48,7 @@ const publishFullEvent = once(async ({ baseUrl }: UserClient) => {
   });
 
   await requireData(staff.post(`/events/${event.id}/discount-codes`, { code: "TIMBA10", percent: 10 }));
+  await requireData(staff.post(`/events/${event.id}/questions`, { preset: "diet" }));
   const route = await requireData(
     staff.post<BusRoute>(`/events/${event.id}/bus-routes`, {
       name: "Madrid",
@@ -62,9 +64,9 @@ const publishFullEvent = once(async ({ baseUrl }: UserClient) => {
 const bookCouple = once(async (client: UserClient) => {
   const attendee = await UserClient.signIn(client.baseUrl, testLogins.attendee);
   const { roomOptions, conditions } = await publishFullEvent(client);
-  const roomOptionId = roomOptions[0]?.id ?? "";
-  const companion = { id: randomUUID(), name: "Luis Pérez Montenegro", roomOptionId, extras: [] };
-  const request = { roomOptionId, companions: [companion], instalmentCount: 3, discountCode: "TIMBA10" };
+  const choices = { roomOptionId: roomOptions[0]?.id ?? "", danceRole: "both" } as const;
+  const companion = { id: randomUUID(), name: "Luis Pérez Montenegro", ...choices, extras: [] };
+  const request = { ...choices, companions: [companion], instalmentCount: 3, discountCode: "TIMBA10" };
   const { id } = await requireData(attendee.createBooking({ ...request, acceptedConditions: conditions }));
   for (const bookingId of [id, companion.id]) await attendee.payByCard(bookingId, 6_000);
   return { bookingId: id, companionBookingId: companion.id };
@@ -81,8 +83,15 @@ async function fillItemsStep(page: Page) {
   await pressButton(page, "Add");
 }
 
-async function fillBusStep(page: Page) {
+async function fillDetailsStep(page: Page) {
   await fillItemsStep(page);
+  await pressButton(page, "Continue");
+  await page.getByText("Follower", { exact: true }).first().click();
+  await page.getByText("Leader", { exact: true }).last().click();
+}
+
+async function fillBusStep(page: Page) {
+  await fillDetailsStep(page);
   await pressButton(page, "Continue");
   await page.getByRole("button", { name: "Boarding stop: Madrid" }).first().click();
   await page.getByRole("radio", { name: "Atocha" }).click();
@@ -105,6 +114,7 @@ const getAddBookingPath = async (client: UserClient) =>
 export const scenarios: Scenario[] = [
   { name: "companion", ...form, steps: enterCompanion },
   { name: "step-items", ...form, steps: fillItemsStep, viewportHeight: 1500 },
+  { name: "step-details", ...form, steps: fillDetailsStep, viewportHeight: 1100 },
   { name: "step-bus", ...form, steps: fillBusStep },
   { name: "step-payment", ...form, steps: fillPaymentStep, viewportHeight: 1300 },
   {

@@ -75,12 +75,12 @@ export function MyBookingScreen({ bookingId, returnedPaymentId }: MyBookingScree
               <BookingLinks booking={booking} />
               {isBookingActive(booking) && <BookingPrompt booking={booking} />}
             </Stack>
+            <CompanionList booking={booking} />
+            <UnregisteredAttendeeSection booking={booking} />
             {isBookingActive(booking) && (
               <BusSeatSection booking={booking} canAddSeat={canAddItems(booking)} />
             )}
             <AnswersSection booking={booking} />
-            <CompanionList booking={booking} />
-            <UnregisteredAttendeeSection booking={booking} />
             {isBookingActive(booking) && (
               <Section title={t("instalments.title")}>
                 <InstalmentTimeline instalments={booking.instalments} />
