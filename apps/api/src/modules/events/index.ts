@@ -42,6 +42,7 @@ export {
   addBookedBeds,
   cancelRoomOptions,
   findRoomOption,
+  invalidateQuotes,
   listRoomOptions,
   lockEventRoomOptions,
   lockRoomOption,

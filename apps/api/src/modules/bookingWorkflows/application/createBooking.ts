@@ -51,8 +51,9 @@ async function loadRepeatedBooking(
 
 async function processBookingRequest(
   dependencies: Dependencies,
-  { user, clientAddress, ...request }: CreateBookingInput
+  input: CreateBookingInput
 ): Promise<Booking> {
+  const { user, clientAddress, ...request } = input;
   const { database, clock, settings } = dependencies;
   const order = buildBookingOrder(user, request);
   const offer = await loadBookingOffer(database, order);
@@ -75,6 +76,10 @@ async function processBookingRequest(
     // A concurrent repeat may have taken the id since the offer was read.
     if (error instanceof AppError && error.code === "IDEMPOTENCY_CONFLICT") {
       return loadRepeatedBooking(dependencies, order, request.id);
+    }
+    // The event was moved or unpublished since the offer was read, so the order needs a new quote.
+    if (error instanceof AppError && error.code === "VERSION_CONFLICT") {
+      return processBookingRequest(dependencies, input);
     }
     throw error;
   }

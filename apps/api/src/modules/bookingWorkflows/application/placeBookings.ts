@@ -35,13 +35,14 @@ async function reserveInventory(
     busSeats,
     discountCodeId: discountCode?.id
   }));
-  if (!waitlistEntry && getMaxRoleImbalance(event) === null) return moveInventory(transaction, { reserve });
+  const reservation = { reserve, quotedEventVersion: event.version };
+  if (!waitlistEntry && getMaxRoleImbalance(event) === null) return moveInventory(transaction, reservation);
 
   await lockEventRoomOptions(transaction, event.id);
   // The roles that staff and collaborators book count towards the balance, but it never refuses them.
   if (order.origin === "self") await requireRoleBalance(transaction, event, bookings);
   const heldBed = waitlistEntry ? await deleteWaitlistEntry(transaction, waitlistEntry.id) : {};
-  await moveInventory(transaction, { reserve, release: [heldBed] });
+  await moveInventory(transaction, { ...reservation, release: [heldBed] });
   await offerFreeBeds(transaction, dependencies, event.id);
 }
 

@@ -1,4 +1,5 @@
 import type { Transaction } from "../../../database/connection.ts";
+import { requireExpectedVersion } from "../../../preconditions.ts";
 import { addBookedSeats, createBusFullError, requireRoute } from "../../busSchedule/index.ts";
 import { addCodeUses, createCodeExhaustedError } from "../../discountCodes/index.ts";
 import {
@@ -7,9 +8,26 @@ import {
   addSoldExtrasOfSize,
   createOutOfStockError,
   createRoomFullError,
-  lockExtra
+  lockExtra,
+  requireRoomOption
 } from "../../events/index.ts";
-import { netInventoryChanges, type InventoryMove, type StockChange } from "../domain/netInventoryChanges.ts";
+import {
+  netInventoryChanges,
+  type CounterChange,
+  type InventoryMove,
+  type StockChange
+} from "../domain/netInventoryChanges.ts";
+
+async function moveBeds(
+  transaction: Transaction,
+  { key: roomOptionId, delta }: CounterChange,
+  quotedEventVersion: number | undefined
+): Promise<void> {
+  if (await addBookedBeds(transaction, roomOptionId, delta, quotedEventVersion)) return;
+  const { event } = await requireRoomOption(transaction, roomOptionId);
+  requireExpectedVersion(event.version, quotedEventVersion);
+  throw createRoomFullError(roomOptionId);
+}
 
 async function moveStock(
   transaction: Transaction,
@@ -32,9 +50,7 @@ async function moveStock(
  */
 export async function moveInventory(transaction: Transaction, move: InventoryMove): Promise<void> {
   const { beds, stock, seats, codeUses } = netInventoryChanges(move);
-  for (const { key: roomOptionId, delta } of beds) {
-    if (!(await addBookedBeds(transaction, roomOptionId, delta))) throw createRoomFullError(roomOptionId);
-  }
+  for (const change of beds) await moveBeds(transaction, change, move.quotedEventVersion);
   for (const change of stock) await moveStock(transaction, change);
   for (const { key: routeId, delta } of seats) {
     if (!(await addBookedSeats(transaction, routeId, delta))) {

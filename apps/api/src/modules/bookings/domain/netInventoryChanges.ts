@@ -15,9 +15,11 @@ export interface InventoryItems {
 export interface InventoryMove {
   reserve?: InventoryItems[];
   release?: InventoryItems[];
+  /** For new bookings. They fail with `VERSION_CONFLICT` if the event was moved or unpublished since. */
+  quotedEventVersion?: number;
 }
 
-interface CounterChange {
+export interface CounterChange {
   key: string;
   delta: number;
 }

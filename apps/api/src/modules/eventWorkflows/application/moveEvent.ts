@@ -15,7 +15,13 @@ import {
 } from "../../bookings/index.ts";
 import { moveBusStops } from "../../bus/index.ts";
 import { countBusStops } from "../../busSchedule/index.ts";
-import { listDutyHolderIds, requireEvent, resolveEventDates, type EventRow } from "../../events/index.ts";
+import {
+  invalidateQuotes,
+  listDutyHolderIds,
+  requireEvent,
+  resolveEventDates,
+  type EventRow
+} from "../../events/index.ts";
 import { formatDayAndMonth, formatEventDays, notifyUsers } from "../../notifications/index.ts";
 import { countProgrammeSessions, moveProgrammeSessions } from "../../programme/index.ts";
 import { listWaitlistUserIds } from "../../waitlist/index.ts";
@@ -103,6 +109,9 @@ export async function applyEventMove(
   }
   if (!shouldRefitDueDates && !hasNewDays) return;
 
+  // Bookings precede counters in the lock order. The second call adds those that committed in between.
+  await lockActiveBookings(transaction, { eventId: event.id });
+  await invalidateQuotes(transaction, event);
   const bookings = await lockActiveBookings(transaction, { eventId: event.id });
   if (shouldRefitDueDates) await moveDueDates(transaction, dependencies, event);
   if (hasNewDays && previous.publicationStatus !== "draft") {

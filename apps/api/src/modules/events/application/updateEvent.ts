@@ -9,7 +9,11 @@ import { requireExpectedVersion } from "../../../preconditions.ts";
 import { publishPhoto } from "../../photos/index.ts";
 import { resolveEventDates } from "../domain/resolveEventDates.ts";
 import { updateEventRow } from "../infrastructure/eventRepository.ts";
-import { listRoomOptions, type RoomOptionRow } from "../infrastructure/roomOptionRepository.ts";
+import {
+  invalidateQuotes,
+  listRoomOptions,
+  type RoomOptionRow
+} from "../infrastructure/roomOptionRepository.ts";
 import type { EventRow } from "../infrastructure/tables.ts";
 
 function requireValidPublicationStatus(event: EventRow, roomOptions: RoomOptionRow[]): void {
@@ -52,6 +56,7 @@ export async function updateEvent(
     publicationStatus: status,
     version: version + 1
   });
+  if (status === "draft") await invalidateQuotes(transaction, event);
   const isClosingSales = publicationStatus === "open" && status === "closed";
   if (status && !isClosingSales)
     requireValidPublicationStatus(event, await listRoomOptions(transaction, [id]));

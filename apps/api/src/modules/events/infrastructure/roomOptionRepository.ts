@@ -88,6 +88,18 @@ export async function cancelRoomOptions(transaction: Transaction, roomOptionIds:
     .where(inArray(roomInventory.roomOptionId, roomOptionIds));
 }
 
+/** Waits for the bookings that have reserved a bed of `event`, and refuses those still quoted from an earlier version. */
+export async function invalidateQuotes(
+  transaction: Transaction,
+  event: { id: string; version: number }
+): Promise<void> {
+  const roomOptionIds = await lockEventRoomOptions(transaction, event.id);
+  await transaction
+    .update(roomInventory)
+    .set({ minEventVersion: event.version })
+    .where(inArray(roomInventory.roomOptionId, roomOptionIds));
+}
+
 /** Does nothing when `id` is taken. */
 export async function insertRoomOption(
   transaction: Transaction,
@@ -118,17 +130,26 @@ const updateBookedCount = prepareQuery("update_booked_count", (executor) => {
       and(
         eq(roomInventory.roomOptionId, sql.placeholder("roomOptionId")),
         sql`${booked} <= ${roomInventory.capacity}`,
-        sql`(not ${roomInventory.isCancelled} or ${booked} <= ${roomInventory.booked})`
+        sql`(not ${roomInventory.isCancelled} or ${booked} <= ${roomInventory.booked})`,
+        sql`coalesce(${roomInventory.minEventVersion} <= ${sql.placeholder("quotedEventVersion")}, true)`
       )
     );
 });
 
-/** Adds `bedCount`, which may be negative. Returns false, changing nothing, when the beds are unavailable. */
+/**
+ * Adds `bedCount`, which may be negative. Returns false, changing nothing, when the beds are unavailable
+ * or `quotedEventVersion` is below `minEventVersion`.
+ */
 export async function addBookedBeds(
   transaction: Transaction,
   roomOptionId: string,
-  bedCount: number
+  bedCount: number,
+  quotedEventVersion: number | null = null
 ): Promise<boolean> {
-  const { rowCount } = await updateBookedCount(transaction).execute({ roomOptionId, bedCount });
+  const { rowCount } = await updateBookedCount(transaction).execute({
+    roomOptionId,
+    bedCount,
+    quotedEventVersion
+  });
   return rowCount === 1;
 }
