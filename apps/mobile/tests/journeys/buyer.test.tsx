@@ -48,6 +48,7 @@ test("a buyer gets from the first launch to a paid instalment in at most 15 requ
   const [bookingId, paymentId] = steps.book.writes.map((request) => request.body.id);
   expectRecording("buyer", steps, {
     email,
+    password: TEST_PASSWORD,
     userId: store.getState().account.user.id,
     eventId: event.id,
     roomOptionId: roomOption.id,
