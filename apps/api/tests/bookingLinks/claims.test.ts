@@ -5,6 +5,7 @@ import { deleteAccount, listTablesContaining } from "../accounts/accountFixtures
 import { offerTransfer, setState } from "../bookingTransfers/transferFixtures.ts";
 import { scanBooking } from "../checkIn/doorFixtures.ts";
 import {
+  api,
   cancelBooking,
   createBookingFixture,
   createEventFixture,
@@ -15,6 +16,7 @@ import {
 } from "../support/harness.ts";
 import {
   claimBooking,
+  createAddress,
   createAssistedBooking,
   createCompanionFixture,
   createEmailAddress,
@@ -145,6 +147,23 @@ test("throttles a user after 10 wrong codes", async () => {
   assert.equal((await claimBooking(user, link)).error.code, "RATE_LIMITED");
 });
 
+test("accepts a valid code from an address whose wrong codes are throttled", async () => {
+  const { link } = await createCompanionFixture();
+  const [claimant, ...otherUsers] = await runConcurrently(4, () => createUser());
+  const remoteAddress = createAddress();
+  const sendClaim = (user, code) =>
+    api.app.inject({
+      method: "POST",
+      url: "/me/booking-claims",
+      headers: { authorization: `Bearer ${user.accessToken}` },
+      payload: { code },
+      remoteAddress
+    });
+  await runConcurrently(30, (index) => sendClaim(otherUsers[index % 3], `WRONG${index}`));
+
+  assert.equal((await sendClaim(claimant, link.code)).statusCode, 200);
+});
+
 test("one of five concurrent claimants gets the booking", async () => {
   const { link } = await createCompanionFixture();
   const users = await runConcurrently(5, () => createUser());
@@ -202,4 +221,17 @@ test("a claim succeeds during the booker's account deletion", async () => {
   const [booking] = await Promise.all([requireData(claimBooking(claimant, link)), deleteAccount(booker)]);
 
   assert.equal((await claimant.getBooking(booking.id)).status, "confirmed");
+});
+
+test("the claimant's account deletion erases the staff note and the names that the booker entered", async () => {
+  const { booking, link } = await createCompanionFixture({ paidCents: 0, details: { name: "Bea Quiroga" } });
+  await requireData(staff.put(`/bookings/${booking.id}/note`, { text: "Quiroga is coeliac" }));
+  const claimant = await createUser();
+  await requireData(claimBooking(claimant, link));
+
+  await deleteAccount(claimant);
+
+  const history = await requireData(staff.get(`/bookings/${booking.id}/history`));
+  const note = await requireData(staff.get(`/bookings/${booking.id}/note`));
+  assert.doesNotMatch(JSON.stringify([history, note]), /Quiroga/);
 });

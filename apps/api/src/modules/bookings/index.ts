@@ -79,3 +79,4 @@ export {
   instalments,
   type BookingRow
 } from "./infrastructure/tables.ts";
+export { deleteUserStaffNotes } from "./infrastructure/staffNoteRepository.ts";

@@ -6,6 +6,7 @@ import type { Dependencies } from "../../../dependencies.ts";
 import { eraseContactDetails } from "../../accounts/index.ts";
 import {
   clearHolderNameChanges,
+  deleteUserStaffNotes,
   generateQrToken,
   lockActiveBookings,
   updateBooking
@@ -36,7 +37,7 @@ export async function withdrawUserBookings(
   }
 }
 
-/** Erases a deleted user's name and phone number, unless staff still need them for a booking. */
+/** Erases a deleted user's name, phone number and staff notes, unless staff still need them for a booking. */
 export async function eraseContactIfSettled(
   transaction: Transaction,
   userId: string,
@@ -47,4 +48,5 @@ export async function eraseContactIfSettled(
   if (await isRefundDueToPayer(transaction, userId)) return;
   await eraseContactDetails(transaction, userId);
   await clearHolderNameChanges(transaction, userId);
+  await deleteUserStaffNotes(transaction, userId);
 }

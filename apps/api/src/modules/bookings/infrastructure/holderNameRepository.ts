@@ -1,4 +1,4 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, inArray, or } from "drizzle-orm";
 
 import type { Executor, Transaction } from "../../../database/connection.ts";
 import { isActiveBooking } from "./bookingRepository.ts";
@@ -25,10 +25,18 @@ export async function recordHolderNameChange(
   }
 }
 
-/** Removes the names from those entries, for account deletion. */
+/** For account deletion: removes the names that the user entered, and those on the user's bookings. */
 export async function clearHolderNameChanges(executor: Executor, userId: string): Promise<void> {
+  const ownBookingIds = executor
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(eq(bookings.userId, userId));
+  const concernsUser = or(
+    eq(bookingHistory.actorId, userId),
+    inArray(bookingHistory.bookingId, ownBookingIds)
+  );
   await executor
     .update(bookingHistory)
     .set({ note: null })
-    .where(and(eq(bookingHistory.actorId, userId), eq(bookingHistory.action, "holder_renamed")));
+    .where(and(concernsUser, eq(bookingHistory.action, "holder_renamed")));
 }

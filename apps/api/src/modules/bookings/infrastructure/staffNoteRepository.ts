@@ -1,8 +1,8 @@
 import type { StaffNote } from "@rueda/shared/schemas/bookings";
-import { eq } from "drizzle-orm";
+import { eq, inArray } from "drizzle-orm";
 
 import type { Executor, Transaction } from "../../../database/connection.ts";
-import { bookingNotes } from "./tables.ts";
+import { bookingNotes, bookings } from "./tables.ts";
 
 export async function loadStaffNote(executor: Executor, bookingId: string): Promise<StaffNote> {
   const [note] = await executor.select().from(bookingNotes).where(eq(bookingNotes.bookingId, bookingId));
@@ -25,4 +25,10 @@ export async function saveStaffNote(
     .insert(bookingNotes)
     .values({ ...note, bookingId })
     .onConflictDoUpdate({ target: bookingNotes.bookingId, set: note });
+}
+
+/** Deletes the notes on the user's bookings, for account deletion. */
+export async function deleteUserStaffNotes(executor: Executor, userId: string): Promise<void> {
+  const bookingIds = executor.select({ id: bookings.id }).from(bookings).where(eq(bookings.userId, userId));
+  await executor.delete(bookingNotes).where(inArray(bookingNotes.bookingId, bookingIds));
 }
