@@ -16,6 +16,7 @@ import {
   staff,
   waitUntil
 } from "../support/harness.ts";
+import { isLockAwaited } from "../support/isLockAwaited.ts";
 import { deleteAccount, listTablesContaining } from "./accountFixtures.ts";
 
 const pool = database.$client;
@@ -35,13 +36,6 @@ function offerTransfer({ attendee, booking }, recipient) {
   });
 }
 
-async function isLockAwaited() {
-  const { rowCount } = await pool.query(
-    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'"
-  );
-  return rowCount > 0;
-}
-
 /** Runs `statement` in a transaction that stays open until the request of `sendRequest` waits for it. */
 async function sendBehindLock(statement, sendRequest, beforeCommit) {
   const client = await pool.connect();
@@ -49,7 +43,7 @@ async function sendBehindLock(statement, sendRequest, beforeCommit) {
     await client.query("begin");
     await client.query(statement);
     const pendingResponse = sendRequest();
-    await waitUntil(isLockAwaited);
+    await waitUntil(() => isLockAwaited(database));
     await beforeCommit?.(client);
     await client.query("commit");
     return await pendingResponse;

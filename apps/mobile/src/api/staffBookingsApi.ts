@@ -1,4 +1,8 @@
-import type { ReleaseBookingsRequest, ReleaseBookingsResult } from "@rueda/shared/schemas/bookingChanges";
+import type {
+  CancelBookingRequest,
+  ReleaseBookingsRequest,
+  ReleaseBookingsResult
+} from "@rueda/shared/schemas/bookingChanges";
 import type {
   Booking,
   BookingCriteria,
@@ -42,8 +46,12 @@ export const staffBookingsApi = baseApi
         query: ({ bookingId, ...body }) => ({ url: `/bookings/${bookingId}/note`, method: "PUT", body }),
         invalidatesTags: ["Booking"]
       }),
-      approveCancellation: build.mutation<Booking, string>({
-        query: (bookingId) => ({ url: `/bookings/${bookingId}/cancellation-approval`, method: "POST" }),
+      approveCancellation: build.mutation<Booking, CancelBookingRequest & { bookingId: string }>({
+        query: ({ bookingId, ...body }) => ({
+          url: `/bookings/${bookingId}/cancellation-approval`,
+          method: "POST",
+          body
+        }),
         invalidatesTags: ["Booking", "Event"]
       }),
       releaseBookings: build.mutation<ReleaseBookingsResult, ReleaseBookingsRequest & { eventId: string }>({
@@ -54,8 +62,12 @@ export const staffBookingsApi = baseApi
         }),
         invalidatesTags: ["Booking", "Event"]
       }),
-      cancelBooking: build.mutation<Booking, string>({
-        query: (bookingId) => ({ url: `/bookings/${bookingId}/cancellation`, method: "POST" }),
+      cancelBooking: build.mutation<Booking, CancelBookingRequest & { bookingId: string }>({
+        query: ({ bookingId, ...body }) => ({
+          url: `/bookings/${bookingId}/cancellation`,
+          method: "POST",
+          body
+        }),
         invalidatesTags: ["Booking", "Event"]
       }),
       rejectCancellation: build.mutation<Booking, string>({

@@ -4,7 +4,7 @@ import { MAX_AMOUNT_CENTS } from "../limits.ts";
 import { extraSelectionsSchema } from "./bookings.ts";
 import { busStopIdsSchema } from "./busSeats.ts";
 import { dateSchema, idSchema, noteSchema } from "./fields.ts";
-import { expectedTotalField, expectedVersionField } from "./preconditions.ts";
+import { expectedOutstandingField, expectedTotalField, expectedVersionField } from "./preconditions.ts";
 
 /** The body of the staff's `PATCH /bookings/:id`. Each given field replaces the booking's. */
 export const changeBookingRequestSchema = z.object({
@@ -40,16 +40,22 @@ export type ChooseCollaboratorRequest = z.infer<typeof chooseCollaboratorRequest
 /** One request releases at most this many bookings, so that it ends well within the app's timeout. */
 export const MAX_RELEASED_BOOKINGS = 100;
 
+/** The optional body of the staff's `POST /bookings/:id/cancellation` and `…/cancellation-approval`. */
+export const cancelBookingRequestSchema = z.object(expectedOutstandingField);
+export type CancelBookingRequest = z.infer<typeof cancelBookingRequestSchema>;
+
 /** The body of the staff's `POST /events/:id/bookings/release`. */
 export const releaseBookingsRequestSchema = z.object({
-  bookingIds: z.array(idSchema).min(1).max(MAX_RELEASED_BOOKINGS)
+  bookingIds: z.array(idSchema).min(1).max(MAX_RELEASED_BOOKINGS),
+  /** Also releases the bookings that have a `paymentReportedAt`. */
+  includeReported: z.boolean().optional()
 });
 export type ReleaseBookingsRequest = z.infer<typeof releaseBookingsRequestSchema>;
 
 export const releaseBookingsResultSchema = z.object({
   /** The bookings that hold no bed any more, including those that an earlier request released. */
   releasedCount: z.int(),
-  /** The bookings that have received money meanwhile, or whose card payment is in progress. */
+  /** The bookings that have received money meanwhile, are reported as paid, or whose card payment is in progress. */
   keptCount: z.int()
 });
 export type ReleaseBookingsResult = z.infer<typeof releaseBookingsResultSchema>;

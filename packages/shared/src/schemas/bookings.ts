@@ -280,6 +280,7 @@ export const bookingListItemSchema = bookingBalanceSchema.extend({
   method: paymentMethodSchema,
   createdAt: instantSchema,
   checkedInAt: instantSchema.nullable(),
+  paymentReportedAt: instantSchema.nullable(),
   cancellationRequestedAt: instantSchema.nullable()
 });
 export type BookingListItem = z.infer<typeof bookingListItemSchema>;

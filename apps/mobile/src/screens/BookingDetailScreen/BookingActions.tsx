@@ -32,7 +32,7 @@ export function BookingActions({ booking }: { booking: Booking }) {
       )}
       <CancelBookingSheet
         booking={booking}
-        onConfirm={() => cancelBooking(booking.id).unwrap()}
+        onConfirm={(request) => cancelBooking(request).unwrap()}
         {...sheetProps}
       />
     </>

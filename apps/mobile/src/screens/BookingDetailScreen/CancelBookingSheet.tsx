@@ -1,4 +1,5 @@
 import { getNetPaidCents } from "@rueda/shared/rules/bookingBalance";
+import type { CancelBookingRequest } from "@rueda/shared/schemas/bookingChanges";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import { useTranslation } from "react-i18next";
 
@@ -9,10 +10,10 @@ import { useFormatters } from "../../i18n/useFormatters";
 
 interface CancelBookingSheetProps extends SheetProps {
   booking: Booking;
-  onConfirm: () => Promise<unknown>;
+  onConfirm: (request: CancelBookingRequest & { bookingId: string }) => Promise<unknown>;
 }
 
-export function CancelBookingSheet({ booking, ...sheetProps }: CancelBookingSheetProps) {
+export function CancelBookingSheet({ booking, onConfirm, ...sheetProps }: CancelBookingSheetProps) {
   const { t } = useTranslation(["manage", "common"]);
   const { formatMoney } = useFormatters();
   const netPaidCents = getNetPaidCents(booking);
@@ -24,6 +25,9 @@ export function CancelBookingSheet({ booking, ...sheetProps }: CancelBookingShee
       confirmLabel={t("cancellation.approveConfirm")}
       cancelLabel={t("common:actions.notNow")}
       isDestructive
+      onConfirm={() =>
+        onConfirm({ bookingId: booking.id, expectedOutstandingCents: booking.outstandingCents })
+      }
       {...sheetProps}
     >
       {netPaidCents > 0 && (

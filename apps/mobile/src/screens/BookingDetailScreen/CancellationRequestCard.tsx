@@ -50,7 +50,7 @@ export function CancellationRequestCard({ booking }: { booking: Booking }) {
       )}
       <CancelBookingSheet
         booking={booking}
-        onConfirm={() => approveCancellation(booking.id).unwrap()}
+        onConfirm={(request) => approveCancellation(request).unwrap()}
         {...approvalSheet.sheetProps}
       />
       <ConfirmSheet

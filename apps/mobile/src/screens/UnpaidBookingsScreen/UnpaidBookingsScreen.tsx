@@ -4,6 +4,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { flattenPages } from "../../api/client/pagination";
 import { useGetEventQuery } from "../../api/eventsApi";
 import { Button } from "../../components/ui/Button";
 import { QueryList } from "../../components/ui/query/QueryList";
@@ -26,18 +27,23 @@ export function UnpaidBookingsScreen({ eventId }: { eventId: string }) {
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const [idsToRelease, setIdsToRelease] = useState<string[]>();
 
-  const listedIds = bookingsQuery.data?.pages.flatMap(({ items }) => items.map(({ id }) => id)) ?? [];
+  const bookings = flattenPages(bookingsQuery.data);
+  const listedIds = bookings.map(({ id }) => id);
+  const reportedIds = bookings.filter(({ paymentReportedAt }) => paymentReportedAt).map(({ id }) => id);
   const selectedIds = intersection(listedIds, checkedIds);
   const hasBookings = listedIds.length > 0;
   const areAllSelected = selectedIds.length === listedIds.length;
 
   function formatDetails(booking: BookingListItem) {
-    const { reference, method, createdAt } = booking;
+    const { reference, method, createdAt, paymentReportedAt } = booking;
     const bookedAt = event && formatDayTime(createdAt, event.timeZone);
     const lines = [
       [reference, formatOptionName(booking)],
       [t(`payments:methods.${method}`), bookedAt]
     ];
+    if (event && paymentReportedAt) {
+      lines.push([t("payments:review.reported", { date: formatDayTime(paymentReportedAt, event.timeZone) })]);
+    }
     return lines.map((values) => compact(values).join(" · ")).join("\n");
   }
 
@@ -89,6 +95,7 @@ export function UnpaidBookingsScreen({ eventId }: { eventId: string }) {
         <ReleaseSheet
           eventId={eventId}
           bookingIds={idsToRelease}
+          reportedCount={intersection(idsToRelease, reportedIds).length}
           onClose={() => setIdsToRelease(undefined)}
         />
       )}

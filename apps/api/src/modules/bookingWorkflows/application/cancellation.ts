@@ -1,8 +1,10 @@
+import type { CancelBookingRequest } from "@rueda/shared/schemas/bookingChanges";
 import type { Booking, BookingAction } from "@rueda/shared/schemas/bookings";
 
 import { AppError } from "../../../appError.ts";
 import type { Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
+import { requireExpectedOutstanding } from "../../../preconditions.ts";
 import {
   formatBookingReference,
   notifyBookingOwner,
@@ -91,19 +93,27 @@ export function rejectCancellation(dependencies: Dependencies, input: BookingInp
 }
 
 /** Approving a booking that is already cancelled changes nothing. */
-export function approveCancellation(dependencies: Dependencies, input: BookingInput): Promise<Booking> {
+export function approveCancellation(
+  dependencies: Dependencies,
+  input: BookingInput & CancelBookingRequest
+): Promise<Booking> {
   return runWithBookingLock(dependencies, input.bookingId, async (transaction, booking) => {
     if (booking.status === "cancelled") return;
     requireCancellationRequest(booking);
+    requireExpectedOutstanding(booking.outstandingCents, input.expectedOutstandingCents);
     await closeBooking(transaction, dependencies, { booking, status: "cancelled", actorId: input.user.id });
   });
 }
 
 /** For an attendee who cannot or does not request it. Cancelling again changes nothing. */
-export function cancelBooking(dependencies: Dependencies, input: BookingInput): Promise<Booking> {
+export function cancelBooking(
+  dependencies: Dependencies,
+  input: BookingInput & CancelBookingRequest
+): Promise<Booking> {
   return runWithBookingLock(dependencies, input.bookingId, async (transaction, booking) => {
     if (booking.status === "cancelled") return;
     requireActiveStatus(booking);
+    requireExpectedOutstanding(booking.outstandingCents, input.expectedOutstandingCents);
     await closeBooking(transaction, dependencies, { booking, status: "cancelled", actorId: input.user.id });
   });
 }

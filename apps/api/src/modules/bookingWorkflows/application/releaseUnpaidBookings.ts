@@ -10,6 +10,8 @@ import { lockBooking, requireBooking, type BookingRow } from "../../bookings/ind
 import { resolvePendingPayment } from "../../payments/index.ts";
 import { closeBooking } from "./closeBooking.ts";
 
+type ReleaseInput = ReleaseBookingsRequest & { user: User; eventId: string };
+
 async function requireEventBookings(
   executor: Executor,
   eventId: string,
@@ -28,7 +30,7 @@ async function requireEventBookings(
 async function releaseBooking(
   dependencies: Dependencies,
   { id, status }: BookingRow,
-  actorId: string
+  { user, includeReported }: ReleaseInput
 ): Promise<boolean> {
   // An open checkout could otherwise take money for a released bed.
   if (status === "pending") await resolvePendingPayment(dependencies, id);
@@ -38,7 +40,8 @@ async function releaseBooking(
     if (!isBookingActive(booking)) return true;
     const isUnpaid = booking.status === "pending" && getNetPaidCents(booking) === 0;
     if (!isUnpaid || booking.pendingPaymentId !== null) return false;
-    await closeBooking(transaction, dependencies, { booking, status: "expired", actorId });
+    if (booking.paymentReportedAt && !includeReported) return false;
+    await closeBooking(transaction, dependencies, { booking, status: "expired", actorId: user.id });
     return true;
   });
 }
@@ -46,12 +49,12 @@ async function releaseBooking(
 /** Ends the holds of those bookings that are still unpaid. Each has its own transaction, so sales continue. */
 export async function releaseUnpaidBookings(
   dependencies: Dependencies,
-  { user, eventId, bookingIds }: ReleaseBookingsRequest & { user: User; eventId: string }
+  input: ReleaseInput
 ): Promise<ReleaseBookingsResult> {
-  const bookings = await requireEventBookings(dependencies.database, eventId, bookingIds);
+  const bookings = await requireEventBookings(dependencies.database, input.eventId, input.bookingIds);
   let releasedCount = 0;
   for (const booking of bookings) {
-    if (await releaseBooking(dependencies, booking, user.id)) releasedCount += 1;
+    if (await releaseBooking(dependencies, booking, input)) releasedCount += 1;
   }
   return { releasedCount, keptCount: bookings.length - releasedCount };
 }

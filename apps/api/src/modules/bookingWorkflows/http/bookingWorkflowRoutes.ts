@@ -1,5 +1,6 @@
 import { normalizeIP } from "@fastify/rate-limit";
 import {
+  cancelBookingRequestSchema,
   releaseBookingsRequestSchema,
   releaseBookingsResultSchema
 } from "@rueda/shared/schemas/bookingChanges";
@@ -24,6 +25,10 @@ const IPV6_PREFIX_LENGTH = 56;
 const response = buildResponseSchema(bookingSchema);
 const ownerOptions = { schema: { params: idParamsSchema, response } };
 const staffOptions = { ...ownerOptions, config: staffAccess };
+const cancellationOptions = {
+  config: staffAccess,
+  schema: { ...ownerOptions.schema, body: cancelBookingRequestSchema.nullish() }
+};
 
 export function registerBookingWorkflowRoutes(app: App, dependencies: Dependencies): void {
   app.post(
@@ -46,16 +51,16 @@ export function registerBookingWorkflowRoutes(app: App, dependencies: Dependenci
     data: await withdrawCancellation(dependencies, { user, bookingId: params.id })
   }));
 
-  app.post("/bookings/:id/cancellation-approval", staffOptions, async ({ user, params }) => ({
-    data: await approveCancellation(dependencies, { user, bookingId: params.id })
+  app.post("/bookings/:id/cancellation-approval", cancellationOptions, async ({ user, params, body }) => ({
+    data: await approveCancellation(dependencies, { ...body, user, bookingId: params.id })
   }));
 
   app.post("/bookings/:id/cancellation-rejection", staffOptions, async ({ user, params }) => ({
     data: await rejectCancellation(dependencies, { user, bookingId: params.id })
   }));
 
-  app.post("/bookings/:id/cancellation", staffOptions, async ({ user, params }) => ({
-    data: await cancelBooking(dependencies, { user, bookingId: params.id })
+  app.post("/bookings/:id/cancellation", cancellationOptions, async ({ user, params, body }) => ({
+    data: await cancelBooking(dependencies, { ...body, user, bookingId: params.id })
   }));
 
   app.post(
