@@ -35,6 +35,12 @@ test("prefers the lang parameter to the header", async () => {
   assert.match(await response.text(), /<html lang="it">/);
 });
 
+test("states how long the copy of a reported message is kept", async () => {
+  const response = await fetch(`${pageUrl}?lang=en`);
+
+  assert.match(await response.text(), /reported.* 30 days at most/);
+});
+
 test("allows its own stylesheet and no script", async () => {
   const response = await fetch(pageUrl);
   const [, stylesheet] = /<style>(.*)<\/style>/s.exec(await response.text());

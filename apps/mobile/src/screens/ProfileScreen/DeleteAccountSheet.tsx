@@ -1,4 +1,5 @@
 import { deleteAccountRequestSchema } from "@rueda/shared/schemas/accounts";
+import { REPORT_COPY_RETENTION_DAYS } from "@rueda/shared/schemas/moderation";
 import { useTranslation } from "react-i18next";
 
 import { FormSheet } from "../../components/forms/FormSheet";
@@ -32,6 +33,9 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
       onClose={onClose}
     >
       <Text color="textMuted">{t("deletion.message")}</Text>
+      <Text variant="caption" color="textMuted">
+        {t("deletion.reportCopies", { dayCount: REPORT_COPY_RETENTION_DAYS })}
+      </Text>
       <DeletionWarnings />
       <CompanionDeletionWarning />
       <PasswordField control={form.control} name="password" label={t("auth:fields.password")} />

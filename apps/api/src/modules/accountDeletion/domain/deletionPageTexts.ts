@@ -1,10 +1,12 @@
 import type { ErrorBody } from "@rueda/shared/errors";
 import type { Language } from "@rueda/shared/schemas/fields";
+import { REPORT_COPY_RETENTION_DAYS } from "@rueda/shared/schemas/moderation";
 
 const englishTexts = {
   title: "Delete your account",
   introduction: "This can't be undone. You can also do it in the app, under Profile.",
   erasedData: "Your profile, photos, messages and shared locations are erased.",
+  reportCopies: `If one of your messages has been reported, staff keep a copy until they resolve the report, for ${REPORT_COPY_RETENTION_DAYS} days at most.`,
   bookings:
     "Unpaid bookings are cancelled. An upcoming booking with money on it loses its QR code and becomes a cancellation request. Nothing is refunded automatically.",
   retainedData:
@@ -29,6 +31,7 @@ export const deletionPageTexts: Record<Language, DeletionPageTexts> = {
     title: "Elimina tu cuenta",
     introduction: "No se puede deshacer. También puedes hacerlo en la app, en Perfil.",
     erasedData: "Se borran tu perfil, tus fotos, tus mensajes y tus ubicaciones compartidas.",
+    reportCopies: `Si han denunciado un mensaje tuyo, el equipo conserva una copia hasta resolver la denuncia, ${REPORT_COPY_RETENTION_DAYS} días como máximo.`,
     bookings:
       "Las reservas sin pagar se cancelan. Una reserva próxima con algún pago pierde su código QR y pasa a ser una solicitud de cancelación. No se reembolsa nada automáticamente.",
     retainedData:
@@ -49,6 +52,7 @@ export const deletionPageTexts: Record<Language, DeletionPageTexts> = {
     title: "Supprime ton compte",
     introduction: "C'est irréversible. Tu peux aussi le faire dans l'appli, sous Profil.",
     erasedData: "Ton profil, tes photos, tes messages et tes positions partagées sont effacés.",
+    reportCopies: `Si l'un de tes messages a été signalé, l'équipe en garde une copie jusqu'au traitement du signalement, ${REPORT_COPY_RETENTION_DAYS} jours au plus.`,
     bookings:
       "Les réservations non payées sont annulées. Une réservation à venir avec un paiement perd son code QR et devient une demande d'annulation. Rien n'est remboursé automatiquement.",
     retainedData:
@@ -69,6 +73,7 @@ export const deletionPageTexts: Record<Language, DeletionPageTexts> = {
     title: "Lösche dein Konto",
     introduction: "Das lässt sich nicht rückgängig machen. Es geht auch in der App, unter Profil.",
     erasedData: "Dein Profil, deine Fotos, Nachrichten und geteilten Standorte werden gelöscht.",
+    reportCopies: `Wurde eine deiner Nachrichten gemeldet, behält das Team eine Kopie, bis die Meldung geklärt ist, höchstens ${REPORT_COPY_RETENTION_DAYS} Tage.`,
     bookings:
       "Unbezahlte Buchungen werden storniert. Eine anstehende Buchung mit Zahlung verliert ihren QR-Code und wird zur Stornoanfrage. Nichts wird automatisch erstattet.",
     retainedData:
@@ -89,6 +94,7 @@ export const deletionPageTexts: Record<Language, DeletionPageTexts> = {
     title: "Elimina il tuo account",
     introduction: "Non si può annullare. Puoi farlo anche nell'app, in Profilo.",
     erasedData: "Profilo, foto, messaggi e posizioni condivise vengono cancellati.",
+    reportCopies: `Se un tuo messaggio è stato segnalato, lo staff ne conserva una copia finché non esamina la segnalazione, al massimo per ${REPORT_COPY_RETENTION_DAYS} giorni.`,
     bookings:
       "Le prenotazioni non pagate vengono annullate. Una prenotazione futura con un pagamento perde il codice QR e diventa una richiesta di annullamento. Nulla viene rimborsato in automatico.",
     retainedData:
@@ -109,6 +115,7 @@ export const deletionPageTexts: Record<Language, DeletionPageTexts> = {
     title: "Elimina a tua conta",
     introduction: "Não é possível anular. Também podes fazê-lo na app, em Perfil.",
     erasedData: "O teu perfil, fotos, mensagens e localizações partilhadas são apagados.",
+    reportCopies: `Se uma mensagem tua foi denunciada, a equipa guarda uma cópia até resolver a denúncia, no máximo ${REPORT_COPY_RETENTION_DAYS} dias.`,
     bookings:
       "As reservas por pagar são canceladas. Uma reserva futura com algum pagamento perde o código QR e passa a pedido de cancelamento. Nada é reembolsado automaticamente.",
     retainedData:
