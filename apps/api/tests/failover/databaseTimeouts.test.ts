@@ -9,7 +9,7 @@ import { openDatabase, runTransaction } from "../../src/database/connection.ts";
 import { defaultDatabaseTimeouts } from "../../src/database/timeouts.ts";
 import { openJobQueue } from "../../src/jobs/jobQueue.ts";
 import { createLogger } from "../../src/logger.ts";
-import { api, createBookingFixture, database, startSecondApi } from "../support/harness.ts";
+import { api, createBookingFixture, database, startSecondApi, waitUntil } from "../support/harness.ts";
 import { startDatabaseProxy } from "./startDatabaseProxy.ts";
 
 const logger = createLogger("silent");
@@ -101,4 +101,20 @@ test("fails a job queue query whose connection goes silent", async (testContext)
   proxy.silenceConnections();
 
   await assert.rejects(jobQueue.getQueues(), /Query read timeout/);
+});
+
+test("GET /ready fails on a silent connection, and succeeds again without a restart", async (testContext) => {
+  const proxy = await startDatabaseProxy(api.databaseUrl);
+  testContext.after(proxy.close);
+  const { url } = await startSecondApi(testContext, {
+    databaseUrl: proxy.databaseUrl,
+    databaseTimeouts: { ...defaultDatabaseTimeouts, queryMs: 1_500 },
+    logger
+  });
+  const isReady = async () => (await fetch(`${url}/ready`)).ok;
+  await waitUntil(isReady);
+  proxy.silenceConnections();
+
+  assert.equal(await isReady(), false);
+  await waitUntil(isReady);
 });
