@@ -3,6 +3,7 @@ import type {
   DiscountCode,
   UpdateDiscountCodeRequest
 } from "@rueda/shared/schemas/discountCodes";
+import type { ExpectedVersionQuery } from "@rueda/shared/schemas/preconditions";
 
 import { baseApi } from "./client/baseApi";
 
@@ -20,8 +21,8 @@ const discountCodeEditorApi = baseApi.injectEndpoints({
       query: ({ id, ...body }) => ({ url: `/discount-codes/${id}`, method: "PATCH", body }),
       invalidatesTags: ["DiscountCode"]
     }),
-    deleteDiscountCode: build.mutation<null, string>({
-      query: (id) => ({ url: `/discount-codes/${id}`, method: "DELETE" }),
+    deleteDiscountCode: build.mutation<null, ExpectedVersionQuery & { id: string }>({
+      query: ({ id, ...params }) => ({ url: `/discount-codes/${id}`, method: "DELETE", params }),
       invalidatesTags: ["DiscountCode"]
     })
   })

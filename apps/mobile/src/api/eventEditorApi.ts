@@ -13,6 +13,7 @@ import type {
   UpdateExtraRequest,
   UpdateRoomOptionRequest
 } from "@rueda/shared/schemas/events";
+import type { ExpectedVersionQuery } from "@rueda/shared/schemas/preconditions";
 
 import { baseApi } from "./client/baseApi";
 
@@ -40,8 +41,8 @@ const eventEditorApi = baseApi.injectEndpoints({
       query: ({ eventId, ...body }) => ({ url: `/events/${eventId}/cancellation`, method: "POST", body }),
       invalidatesTags: ["Event", "Booking"]
     }),
-    deleteDraft: build.mutation<null, string>({
-      query: (eventId) => ({ url: `/events/${eventId}`, method: "DELETE" }),
+    deleteDraft: build.mutation<null, ExpectedVersionQuery & { eventId: string }>({
+      query: ({ eventId, ...params }) => ({ url: `/events/${eventId}`, method: "DELETE", params }),
       invalidatesTags: ["Event"]
     }),
     duplicateEvent: build.mutation<EventDetail, DuplicateEventRequest & { eventId: string }>({
@@ -56,8 +57,8 @@ const eventEditorApi = baseApi.injectEndpoints({
       query: ({ id, ...body }) => ({ url: `/room-options/${id}`, method: "PATCH", body }),
       invalidatesTags: ["Event"]
     }),
-    deleteRoomOption: build.mutation<null, string>({
-      query: (id) => ({ url: `/room-options/${id}`, method: "DELETE" }),
+    deleteRoomOption: build.mutation<null, ExpectedVersionQuery & { id: string }>({
+      query: ({ id, ...params }) => ({ url: `/room-options/${id}`, method: "DELETE", params }),
       invalidatesTags: ["Event"]
     }),
     createExtra: build.mutation<Extra, CreateExtraRequest & { eventId: string }>({
@@ -68,8 +69,8 @@ const eventEditorApi = baseApi.injectEndpoints({
       query: ({ id, ...body }) => ({ url: `/extras/${id}`, method: "PATCH", body }),
       invalidatesTags: ["Event"]
     }),
-    deleteExtra: build.mutation<null, string>({
-      query: (id) => ({ url: `/extras/${id}`, method: "DELETE" }),
+    deleteExtra: build.mutation<null, ExpectedVersionQuery & { id: string }>({
+      query: ({ id, ...params }) => ({ url: `/extras/${id}`, method: "DELETE", params }),
       invalidatesTags: ["Event"]
     }),
     addCollaborator: build.mutation<null, CollaboratorAssignment>({

@@ -1,3 +1,4 @@
+import type { ExpectedVersionQuery } from "@rueda/shared/schemas/preconditions";
 import type {
   CreateSessionRequest,
   ProgrammeSession,
@@ -35,8 +36,12 @@ export const programmeApi = baseApi.injectEndpoints({
       query: ({ sessionId, body }) => ({ url: `/programme-sessions/${sessionId}`, method: "PUT", body }),
       invalidatesTags: ["Programme"]
     }),
-    deleteProgrammeSession: build.mutation<null, string>({
-      query: (sessionId) => ({ url: `/programme-sessions/${sessionId}`, method: "DELETE" }),
+    deleteProgrammeSession: build.mutation<null, ExpectedVersionQuery & { sessionId: string }>({
+      query: ({ sessionId, ...params }) => ({
+        url: `/programme-sessions/${sessionId}`,
+        method: "DELETE",
+        params
+      }),
       invalidatesTags: ["Programme"]
     }),
     previewProgrammeImport: build.mutation<ImportPreview, ImportArguments>({

@@ -1,3 +1,4 @@
+import type { ExpectedVersionQuery } from "@rueda/shared/schemas/preconditions";
 import type {
   CreateVenuePointRequest,
   UpdateVenuePointRequest,
@@ -20,8 +21,8 @@ export const venueApi = baseApi.injectEndpoints({
       query: ({ pointId, body }) => ({ url: `/venue-points/${pointId}`, method: "PUT", body }),
       invalidatesTags: ["VenuePoints"]
     }),
-    deleteVenuePoint: build.mutation<null, string>({
-      query: (pointId) => ({ url: `/venue-points/${pointId}`, method: "DELETE" }),
+    deleteVenuePoint: build.mutation<null, ExpectedVersionQuery & { pointId: string }>({
+      query: ({ pointId, ...params }) => ({ url: `/venue-points/${pointId}`, method: "DELETE", params }),
       invalidatesTags: ["VenuePoints"]
     })
   })

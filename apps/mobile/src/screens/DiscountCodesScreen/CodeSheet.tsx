@@ -34,7 +34,7 @@ export function CodeSheet({ event, discountCode, onClose }: CodeSheetProps) {
   const [createCode] = useCreateDiscountCodeMutation();
   const [updateCode] = useUpdateDiscountCodeMutation();
   const [deleteCode] = useDeleteDiscountCodeMutation();
-  const { form, saveChanges, concurrentChanges } = useCodeForm(event, discountCode);
+  const { form, saveChanges, sendWithVersion, concurrentChanges } = useCodeForm(event, discountCode);
   const { control } = form;
   const discountKind = useWatch({ control, name: "discountKind" });
 
@@ -43,7 +43,8 @@ export function CodeSheet({ event, discountCode, onClose }: CodeSheetProps) {
     label: t("deletion.open"),
     title: t("deletion.title"),
     message: t("deletion.message"),
-    onDelete: () => deleteCode(discountCode.id).unwrap()
+    onDelete: () =>
+      sendWithVersion((precondition) => deleteCode({ ...precondition, id: discountCode.id }).unwrap())
   };
 
   // An update sends every field, because a change of `discountKind` clears fields that the user did not edit.

@@ -1,3 +1,4 @@
+import type { Event } from "@rueda/shared/schemas/events";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
@@ -5,13 +6,13 @@ import { useDeleteDraftMutation } from "../../api/eventEditorApi";
 import { ConfirmSheet } from "../../components/sheets/ConfirmSheet";
 import { useToast } from "../../hooks/useToast";
 
-export function DeleteDraftSheet({ eventId, onClose }: { eventId: string; onClose: () => void }) {
+export function DeleteDraftSheet({ event, onClose }: { event: Event; onClose: () => void }) {
   const { t } = useTranslation(["events", "common"]);
   const { showToast } = useToast();
   const [deleteDraft] = useDeleteDraftMutation();
 
   async function confirmDeletion() {
-    await deleteDraft(eventId).unwrap();
+    await deleteDraft({ eventId: event.id, expectedVersion: event.version }).unwrap();
     showToast(t("deletion.done"));
     router.dismissTo("/manage");
   }

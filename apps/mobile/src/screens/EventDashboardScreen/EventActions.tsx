@@ -91,7 +91,7 @@ export function EventActions({ event }: { event: EventDetail }) {
       )}
       {sheetName === "duplicate" && <DuplicateSheet event={event} onClose={closeSheet} />}
       {sheetName === "cancellation" && <CancelEventSheet event={event} onClose={closeSheet} />}
-      {sheetName === "deletion" && <DeleteDraftSheet eventId={event.id} onClose={closeSheet} />}
+      {sheetName === "deletion" && <DeleteDraftSheet event={event} onClose={closeSheet} />}
     </Section>
   );
 }

@@ -39,7 +39,7 @@ export function ExtraSheet({ eventId, extra, onClose }: ExtraSheetProps) {
   const [updateExtra] = useUpdateExtraMutation();
   const [deleteExtra] = useDeleteExtraMutation();
 
-  const { form, saveChanges, concurrentChanges } = useVersionedForm(
+  const { form, saveChanges, sendWithVersion, concurrentChanges } = useVersionedForm(
     extraFormSchema,
     {
       name: extra?.name ?? "",
@@ -87,7 +87,8 @@ export function ExtraSheet({ eventId, extra, onClose }: ExtraSheetProps) {
           label: t("editor.deleteItem"),
           title: t("editor.deleteTitle"),
           message: t("editor.deleteMessage"),
-          onDelete: () => deleteExtra(extra.id).unwrap()
+          onDelete: () =>
+            sendWithVersion((precondition) => deleteExtra({ ...precondition, id: extra.id }).unwrap())
         }
       }
       onClose={onClose}

@@ -33,7 +33,7 @@ export function RoomOptionSheet({ event, roomOption, onClose }: RoomOptionSheetP
   const requestId = useRequestId();
   const [updateRoomOption] = useUpdateRoomOptionMutation();
   const [deleteRoomOption] = useDeleteRoomOptionMutation();
-  const { form, saveChanges, concurrentChanges } = useRoomOptionForm(event, roomOption);
+  const { form, saveChanges, sendWithVersion, concurrentChanges } = useRoomOptionForm(event, roomOption);
 
   const { control } = form;
   const hasPriceSteps = useWatch({ control, name: "priceSteps" }).length > 0;
@@ -42,7 +42,8 @@ export function RoomOptionSheet({ event, roomOption, onClose }: RoomOptionSheetP
     label: t("editor.deleteItem"),
     title: t("editor.deleteTitle"),
     message: t("editor.deleteMessage"),
-    onDelete: () => deleteRoomOption(roomOption.id).unwrap()
+    onDelete: () =>
+      sendWithVersion((precondition) => deleteRoomOption({ ...precondition, id: roomOption.id }).unwrap())
   };
 
   function saveRoomOption(values: RoomOptionFormValues) {

@@ -38,7 +38,7 @@ export function SessionSheet({
   const [createSession] = useCreateProgrammeSessionMutation();
   const [updateSession] = useUpdateProgrammeSessionMutation();
   const [deleteSession] = useDeleteProgrammeSessionMutation();
-  const { form, saveChanges, concurrentChanges } = useVersionedForm(
+  const { form, saveChanges, sendWithVersion, concurrentChanges } = useVersionedForm(
     createSessionFormSchema(event.timeZone),
     session ? getSessionFormValues(session, event.timeZone) : getEmptyFormValues(defaultDate),
     session && {
@@ -75,7 +75,10 @@ export function SessionSheet({
           label: t("editor.delete"),
           title: t("editor.deleteTitle", { title: session.title }),
           message: t("editor.deleteMessage"),
-          onDelete: () => deleteSession(session.id).unwrap()
+          onDelete: () =>
+            sendWithVersion((precondition) =>
+              deleteSession({ ...precondition, sessionId: session.id }).unwrap()
+            )
         }
       }
       onClose={onClose}

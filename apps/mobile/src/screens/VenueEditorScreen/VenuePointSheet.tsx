@@ -35,7 +35,7 @@ export function VenuePointSheet({ eventId, point, otherMarkers, onClose }: Venue
   const [createPoint] = useCreateVenuePointMutation();
   const [updatePoint] = useUpdateVenuePointMutation();
   const [deletePoint] = useDeleteVenuePointMutation();
-  const { form, saveChanges, concurrentChanges } = useVersionedForm(
+  const { form, saveChanges, sendWithVersion, concurrentChanges } = useVersionedForm(
     formSchema,
     {
       kind: point?.kind ?? "class",
@@ -71,7 +71,8 @@ export function VenuePointSheet({ eventId, point, otherMarkers, onClose }: Venue
           label: t("editor.delete"),
           title: t("editor.deleteTitle", { name: point.name }),
           message: t("editor.deleteMessage"),
-          onDelete: () => deletePoint(point.id).unwrap()
+          onDelete: () =>
+            sendWithVersion((precondition) => deletePoint({ ...precondition, pointId: point.id }).unwrap())
         }
       }
       onClose={onClose}

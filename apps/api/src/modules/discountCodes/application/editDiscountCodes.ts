@@ -5,6 +5,7 @@ import type {
   DiscountCode,
   UpdateDiscountCodeRequest
 } from "@rueda/shared/schemas/discountCodes";
+import type { ExpectedVersionQuery } from "@rueda/shared/schemas/preconditions";
 import { difference } from "es-toolkit";
 
 import { AppError, createNotFoundError, createValidationError } from "../../../appError.ts";
@@ -13,6 +14,7 @@ import { runTransaction, type Executor } from "../../../database/connection.ts";
 import { isUniqueViolation } from "../../../database/rows.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireSameRequest } from "../../../idempotency.ts";
+import { requireExpectedVersion } from "../../../preconditions.ts";
 import { findCollaborator, listRoomOptions, requireEvent, throwDeletionError } from "../../events/index.ts";
 import {
   deleteDiscountCodeRow,
@@ -100,6 +102,14 @@ export function updateDiscountCode(
   });
 }
 
-export function deleteDiscountCode({ database }: Dependencies, codeId: string): Promise<void> {
-  return deleteDiscountCodeRow(database, codeId).catch((error) => throwDeletionError(error, codeId));
+export function deleteDiscountCode(
+  { database }: Dependencies,
+  { codeId, expectedVersion }: ExpectedVersionQuery & { codeId: string }
+): Promise<void> {
+  return runTransaction(database, async (transaction) => {
+    const code = await deleteDiscountCodeRow(transaction, codeId).catch((error) =>
+      throwDeletionError(error, codeId)
+    );
+    if (code) requireExpectedVersion(code.version, expectedVersion);
+  });
 }

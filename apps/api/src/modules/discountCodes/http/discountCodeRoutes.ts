@@ -6,6 +6,7 @@ import {
   updateDiscountCodeRequestSchema
 } from "@rueda/shared/schemas/discountCodes";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
+import { expectedVersionQuerySchema } from "@rueda/shared/schemas/preconditions";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { buildResponseSchema, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
@@ -48,9 +49,12 @@ export function registerDiscountCodeRoutes(app: App, dependencies: Dependencies)
 
   app.delete(
     "/discount-codes/:id",
-    { config: staffAccess, schema: { params: idParamsSchema, response: emptyResponse } },
-    async ({ params }) => {
-      await deleteDiscountCode(dependencies, params.id);
+    {
+      config: staffAccess,
+      schema: { params: idParamsSchema, querystring: expectedVersionQuerySchema, response: emptyResponse }
+    },
+    async ({ params, query }) => {
+      await deleteDiscountCode(dependencies, { ...query, codeId: params.id });
       return { data: null };
     }
   );

@@ -73,8 +73,9 @@ export async function saveDiscountCode(
   await transaction.update(inventory).set({ maxUses }).where(eq(inventory.codeId, id));
 }
 
-export async function deleteDiscountCodeRow(executor: Executor, codeId: string): Promise<void> {
-  await executor.delete(discountCodes).where(eq(discountCodes.id, codeId));
+/** Returns the deleted row, if there was one. */
+export async function deleteDiscountCodeRow(executor: Executor, codeId: string) {
+  return (await executor.delete(discountCodes).where(eq(discountCodes.id, codeId)).returning()).at(0);
 }
 
 /** The codes of a former collaborator keep their discount. Without `eventId`, it applies to every event. */

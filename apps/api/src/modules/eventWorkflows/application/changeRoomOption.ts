@@ -1,8 +1,10 @@
 import { isOptionOnSale } from "@rueda/shared/rules/availability";
 import type { RoomOption, UpdateRoomOptionRequest } from "@rueda/shared/schemas/events";
+import type { ExpectedVersionQuery } from "@rueda/shared/schemas/preconditions";
 
 import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
+import { requireExpectedVersion } from "../../../preconditions.ts";
 import {
   addCurrentPrice,
   deleteRoomOption,
@@ -39,11 +41,16 @@ export function changeRoomOption(
 }
 
 /** Deletes the option and notifies its waiting list. A repeat changes nothing. */
-export function removeRoomOption(dependencies: Dependencies, roomOptionId: string): Promise<void> {
+export function removeRoomOption(
+  dependencies: Dependencies,
+  { roomOptionId, expectedVersion }: ExpectedVersionQuery & { roomOptionId: string }
+): Promise<void> {
   return runTransaction(dependencies.database, async (transaction) => {
     const row = await findRoomOption(transaction, roomOptionId);
     if (!row) return;
     const event = await lockEvent(transaction, row.event.id);
+    const { roomOption } = await requireRoomOption(transaction, roomOptionId);
+    requireExpectedVersion(roomOption.version, expectedVersion);
     await lockEventRoomOptions(transaction, event.id);
     await closeWaitlist(transaction, dependencies, roomOptionId);
     await deleteRoomOption(transaction, event, roomOptionId);

@@ -8,6 +8,7 @@ import {
   updateEventRequestSchema
 } from "@rueda/shared/schemas/events";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
+import { expectedVersionQuerySchema } from "@rueda/shared/schemas/preconditions";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import {
@@ -26,7 +27,10 @@ import { getEvent } from "../application/loadEventDetail.ts";
 import { previewEventMove } from "../application/moveEvent.ts";
 
 const eventRouteSchema = { params: idParamsSchema, response: buildResponseSchema(eventDetailSchema) };
-const deletionOptions = { config: staffAccess, schema: { params: idParamsSchema, response: emptyResponse } };
+const deletionOptions = {
+  config: staffAccess,
+  schema: { params: idParamsSchema, querystring: expectedVersionQuerySchema, response: emptyResponse }
+};
 
 export function registerEventWorkflowRoutes(app: App, dependencies: Dependencies): void {
   app.get(
@@ -85,8 +89,8 @@ export function registerEventWorkflowRoutes(app: App, dependencies: Dependencies
     })
   );
 
-  app.delete("/events/:id", deletionOptions, async ({ params }) => {
-    await deleteDraft(dependencies, params.id);
+  app.delete("/events/:id", deletionOptions, async ({ params, query }) => {
+    await deleteDraft(dependencies, { ...query, eventId: params.id });
     return { data: null };
   });
 }

@@ -5,13 +5,17 @@ import {
   updateRoomOptionRequestSchema
 } from "@rueda/shared/schemas/events";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
+import { expectedVersionQuerySchema } from "@rueda/shared/schemas/preconditions";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { buildResponseSchema, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
 import { changeExtra } from "../application/changeExtra.ts";
 import { changeRoomOption, removeRoomOption } from "../application/changeRoomOption.ts";
 
-const deletionOptions = { config: staffAccess, schema: { params: idParamsSchema, response: emptyResponse } };
+const deletionOptions = {
+  config: staffAccess,
+  schema: { params: idParamsSchema, querystring: expectedVersionQuerySchema, response: emptyResponse }
+};
 
 export function registerInventoryChangeRoutes(app: App, dependencies: Dependencies): void {
   app.patch(
@@ -27,8 +31,8 @@ export function registerInventoryChangeRoutes(app: App, dependencies: Dependenci
     async ({ params, body }) => ({ data: await changeRoomOption(dependencies, { ...body, id: params.id }) })
   );
 
-  app.delete("/room-options/:id", deletionOptions, async ({ params }) => {
-    await removeRoomOption(dependencies, params.id);
+  app.delete("/room-options/:id", deletionOptions, async ({ params, query }) => {
+    await removeRoomOption(dependencies, { ...query, roomOptionId: params.id });
     return { data: null };
   });
 

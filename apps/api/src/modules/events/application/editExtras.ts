@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import type { CreateExtraRequest, Extra, UpdateExtraRequest } from "@rueda/shared/schemas/events";
+import type { ExpectedVersionQuery } from "@rueda/shared/schemas/preconditions";
 import { omit } from "es-toolkit";
 
 import { runTransaction, type Transaction } from "../../../database/connection.ts";
@@ -43,6 +44,14 @@ export async function updateExtra(
   return lockExtra(transaction, id);
 }
 
-export function deleteExtra({ database }: Dependencies, extraId: string): Promise<void> {
-  return deleteExtraRow(database, extraId).catch((error) => throwDeletionError(error, extraId));
+export function deleteExtra(
+  { database }: Dependencies,
+  { extraId, expectedVersion }: ExpectedVersionQuery & { extraId: string }
+): Promise<void> {
+  return runTransaction(database, async (transaction) => {
+    const extra = await deleteExtraRow(transaction, extraId).catch((error) =>
+      throwDeletionError(error, extraId)
+    );
+    if (extra) requireExpectedVersion(extra.version, expectedVersion);
+  });
 }

@@ -5,6 +5,7 @@ import {
   roomOptionSchema
 } from "@rueda/shared/schemas/events";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
+import { expectedVersionQuerySchema } from "@rueda/shared/schemas/preconditions";
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { buildResponseSchema, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
@@ -13,7 +14,10 @@ import { createRoomOption } from "../application/editRoomOptions.ts";
 
 const roomOptionRouteSchema = { params: idParamsSchema, response: buildResponseSchema(roomOptionSchema) };
 const extraRouteSchema = { params: idParamsSchema, response: buildResponseSchema(extraSchema) };
-const deletionOptions = { config: staffAccess, schema: { params: idParamsSchema, response: emptyResponse } };
+const deletionOptions = {
+  config: staffAccess,
+  schema: { params: idParamsSchema, querystring: expectedVersionQuerySchema, response: emptyResponse }
+};
 
 export function registerInventoryRoutes(app: App, dependencies: Dependencies): void {
   app.post(
@@ -30,8 +34,8 @@ export function registerInventoryRoutes(app: App, dependencies: Dependencies): v
     async ({ params, body }) => ({ data: await createExtra(dependencies, { ...body, eventId: params.id }) })
   );
 
-  app.delete("/extras/:id", deletionOptions, async ({ params }) => {
-    await deleteExtra(dependencies, params.id);
+  app.delete("/extras/:id", deletionOptions, async ({ params, query }) => {
+    await deleteExtra(dependencies, { ...query, extraId: params.id });
     return { data: null };
   });
 }

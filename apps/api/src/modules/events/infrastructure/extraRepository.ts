@@ -78,6 +78,7 @@ export async function updateExtraRow(
   await transaction.update(extras).set(changes).where(eq(extras.id, extraId));
 }
 
-export async function deleteExtraRow(executor: Executor, extraId: string): Promise<void> {
-  await executor.delete(extras).where(eq(extras.id, extraId));
+/** Returns the deleted row, if there was one. */
+export async function deleteExtraRow(executor: Executor, extraId: string) {
+  return (await executor.delete(extras).where(eq(extras.id, extraId)).returning()).at(0);
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import type { ExpectedVersionQuery } from "@rueda/shared/schemas/preconditions";
 import type {
   CreateSessionRequest,
   ProgrammeSession,
@@ -11,6 +12,7 @@ import { applyVersionedEdit } from "../../../applyVersionedEdit.ts";
 import type { Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireSameRequest } from "../../../idempotency.ts";
+import { requireExpectedVersion } from "../../../preconditions.ts";
 import { getSessionKey } from "../domain/sessionKey.ts";
 import {
   deleteSessionRows,
@@ -61,13 +63,17 @@ export async function updateSession(
   });
 }
 
-export async function deleteSession(dependencies: Dependencies, sessionId: string): Promise<void> {
+export async function deleteSession(
+  dependencies: Dependencies,
+  { sessionId, expectedVersion }: ExpectedVersionQuery & { sessionId: string }
+): Promise<void> {
   const { database } = dependencies;
   const { eventId } = await requireSession(database, sessionId);
   await changeProgramme(database, eventId, async (transaction, event) => {
     // A concurrent request may have deleted the session before the event was locked.
     const previous = await findSession(transaction, sessionId);
     if (!previous) return;
+    requireExpectedVersion(previous.version, expectedVersion);
     await notifySessionChanges(transaction, dependencies, event, [{ previous, current: null }]);
     await deleteSessionRows(transaction, [sessionId]);
   });

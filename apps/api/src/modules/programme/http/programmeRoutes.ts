@@ -1,6 +1,7 @@
 import { MAX_IMPORT_BYTES } from "@rueda/shared/limits";
 import { XLSX_MIME_TYPE } from "@rueda/shared/mimeTypes";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
+import { expectedVersionQuerySchema } from "@rueda/shared/schemas/preconditions";
 import {
   createSessionRequestSchema,
   programmeSessionSchema,
@@ -62,9 +63,12 @@ export function registerProgrammeRoutes(app: App, dependencies: Dependencies): v
 
   app.delete(
     "/programme-sessions/:id",
-    { config: staffAccess, schema: { params: idParamsSchema, response: emptyResponse } },
-    async ({ params }) => {
-      await deleteSession(dependencies, params.id);
+    {
+      config: staffAccess,
+      schema: { params: idParamsSchema, querystring: expectedVersionQuerySchema, response: emptyResponse }
+    },
+    async ({ params, query }) => {
+      await deleteSession(dependencies, { ...query, sessionId: params.id });
       return { data: null };
     }
   );

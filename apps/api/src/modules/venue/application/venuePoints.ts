@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import type { User } from "@rueda/shared/schemas/accounts";
+import type { ExpectedVersionQuery } from "@rueda/shared/schemas/preconditions";
 import type {
   CreateVenuePointRequest,
   UpdateVenuePointRequest,
@@ -11,9 +12,11 @@ import { applyVersionedEdit } from "../../../applyVersionedEdit.ts";
 import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireSameRequest } from "../../../idempotency.ts";
+import { requireExpectedVersion } from "../../../preconditions.ts";
 import { requireParticipant } from "../../bookings/index.ts";
 import { lockEvent, requireEvent } from "../../events/index.ts";
 import {
+  deleteVenuePointRow,
   insertVenuePoint,
   lockVenuePoint,
   selectVenuePoints,
@@ -49,5 +52,15 @@ export function updateVenuePoint(
     const point = applyVersionedEdit(await lockVenuePoint(transaction, pointId), fields, expectedVersion);
     await updateVenuePointRow(transaction, point);
     return point;
+  });
+}
+
+export function deleteVenuePoint(
+  { database }: Dependencies,
+  { pointId, expectedVersion }: ExpectedVersionQuery & { pointId: string }
+): Promise<void> {
+  return runTransaction(database, async (transaction) => {
+    const point = await deleteVenuePointRow(transaction, pointId);
+    if (point) requireExpectedVersion(point.version, expectedVersion);
   });
 }

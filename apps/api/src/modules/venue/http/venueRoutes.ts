@@ -1,4 +1,5 @@
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
+import { expectedVersionQuerySchema } from "@rueda/shared/schemas/preconditions";
 import {
   createVenuePointRequestSchema,
   updateVenuePointRequestSchema,
@@ -7,8 +8,12 @@ import {
 
 import type { Dependencies } from "../../../dependencies.ts";
 import { buildResponseSchema, emptyResponse, staffAccess, type App } from "../../../http/routing.ts";
-import { createVenuePoint, listVenuePoints, updateVenuePoint } from "../application/venuePoints.ts";
-import { deleteVenuePoint } from "../infrastructure/venuePointRepository.ts";
+import {
+  createVenuePoint,
+  deleteVenuePoint,
+  listVenuePoints,
+  updateVenuePoint
+} from "../application/venuePoints.ts";
 
 const pointEditSchema = { params: idParamsSchema, response: buildResponseSchema(venuePointSchema) };
 
@@ -37,9 +42,12 @@ export function registerVenueRoutes(app: App, dependencies: Dependencies): void 
 
   app.delete(
     "/venue-points/:id",
-    { config: staffAccess, schema: { params: idParamsSchema, response: emptyResponse } },
-    async ({ params }) => {
-      await deleteVenuePoint(dependencies.database, params.id);
+    {
+      config: staffAccess,
+      schema: { params: idParamsSchema, querystring: expectedVersionQuerySchema, response: emptyResponse }
+    },
+    async ({ params, query }) => {
+      await deleteVenuePoint(dependencies, { ...query, pointId: params.id });
       return { data: null };
     }
   );

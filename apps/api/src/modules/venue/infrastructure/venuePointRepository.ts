@@ -37,6 +37,7 @@ export async function updateVenuePointRow(executor: Executor, { id, ...values }:
   await executor.update(venuePoints).set(values).where(eq(venuePoints.id, id));
 }
 
-export async function deleteVenuePoint(executor: Executor, pointId: string): Promise<void> {
-  await executor.delete(venuePoints).where(eq(venuePoints.id, pointId));
+/** Returns the deleted row, if there was one. */
+export async function deleteVenuePointRow(executor: Executor, pointId: string) {
+  return (await executor.delete(venuePoints).where(eq(venuePoints.id, pointId)).returning()).at(0);
 }
