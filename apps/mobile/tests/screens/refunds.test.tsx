@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 
 import { fillField, pressButton } from "../support/interactions";
@@ -56,6 +56,20 @@ test("asks again when a colleague records a refund while the sheet is open", asy
   await pressButton("Record refund");
 
   expect(await screen.findByText("€79.00")).toBeOnTheScreen();
+});
+
+test("exports a refund with the method that staff chose", async () => {
+  const { event } = await createCancelledFixture();
+  await openEventTool(event, "/refunds");
+
+  await pressButton("Mark as refunded");
+  await pressButton(/Payment method/);
+  await fireEvent.press(await screen.findByText("Bizum"));
+  await pressButton("Record refund");
+
+  await screen.findByText("Nothing to refund");
+  const response = await fixtures.staff.fetchResponse("GET", `/events/${event.id}/exports/payments.csv`);
+  expect(await response.text()).toContain("refund,bizum");
 });
 
 test("makes a voided refund due again", async () => {
