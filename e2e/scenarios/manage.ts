@@ -58,7 +58,7 @@ const editor = openEventTool(OPEN_EVENT, "/edit");
 const cashAccount = { role: "staff", path: getCashAccountPath } as const;
 
 export const scenarios: Scenario[] = [
-  { name: "events", role: "staff", path: "/manage" },
+  { name: "events", role: "staff", path: "/manage", viewportHeight: 1700 },
   { name: "dashboard-running", ...openEventTool(RUNNING_EVENT) },
   { name: "dashboard-draft", ...openEventTool(DRAFT_EVENT) },
   { name: "users", role: "staff", path: "/manage/users" },

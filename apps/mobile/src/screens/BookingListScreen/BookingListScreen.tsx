@@ -60,6 +60,7 @@ export function BookingListScreen({ eventId, initialFilters }: BookingListScreen
           <Button
             label={t("messages:audience.open", { count: audienceCount })}
             icon={Megaphone}
+            variant="secondary"
             onPress={composerSheet.openSheet}
           />
         )

@@ -101,7 +101,7 @@ export function EventDashboardScreen({ eventId }: { eventId: string }) {
             )}
             {tab === "tools" && (
               <>
-                <ToolMenu eventId={eventId} counts={toolCounts} />
+                <ToolMenu event={event} counts={toolCounts} />
                 <EventActions event={event} />
               </>
             )}

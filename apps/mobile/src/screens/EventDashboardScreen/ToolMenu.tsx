@@ -1,3 +1,5 @@
+import type { Event, EventStatus } from "@rueda/shared/schemas/events";
+import { partition } from "es-toolkit";
 import { router } from "expo-router";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Banknote from "lucide-react-native/icons/banknote";
@@ -32,10 +34,8 @@ const toolGroups = [
     tools: [
       { name: "bookings", icon: Ticket },
       { name: "rooms", icon: BedDouble },
-      { name: "questions", icon: ClipboardList },
       { name: "waitlist", icon: Hourglass },
-      { name: "transfers", icon: ArrowLeftRight },
-      { name: "booking-import", icon: FileUp }
+      { name: "transfers", icon: ArrowLeftRight }
     ]
   },
   {
@@ -53,7 +53,6 @@ const toolGroups = [
     tools: [
       { name: "cash-ledger", icon: Banknote },
       { name: "refunds", icon: Undo2 },
-      { name: "codes", icon: TicketPercent },
       { name: "exports", icon: FileSpreadsheet }
     ]
   },
@@ -67,18 +66,39 @@ const toolGroups = [
       { name: "venue", icon: MapPin },
       { name: "crew", icon: IdCard }
     ]
+  },
+  {
+    name: "salesSetup",
+    tone: "info",
+    tools: [
+      { name: "questions", icon: ClipboardList },
+      { name: "codes", icon: TicketPercent },
+      { name: "booking-import", icon: FileUp }
+    ]
   }
 ] as const;
 
-type ToolName = (typeof toolGroups)[number]["tools"][number]["name"];
+type ToolGroup = (typeof toolGroups)[number];
+type ToolName = ToolGroup["tools"][number]["name"];
+
+/** The group that staff need most in each status. The others keep their order. */
+const firstGroupNames: Record<EventStatus, ToolGroup["name"]> = {
+  draft: "salesSetup",
+  open: "dancers",
+  closed: "dancers",
+  running: "onSite",
+  finished: "money",
+  cancelled: "money"
+};
 
 /** The number of items that await staff in each tool. */
 export type ToolCounts = Partial<Record<ToolName, number>>;
 
-export function ToolMenu({ eventId, counts }: { eventId: string; counts: ToolCounts }) {
+export function ToolMenu({ event, counts }: { event: Event; counts: ToolCounts }) {
   const { t } = useTranslation("manage");
+  const orderedGroups = partition(toolGroups, ({ name }) => name === firstGroupNames[event.status]).flat();
 
-  return toolGroups.map((group) => (
+  return orderedGroups.map((group) => (
     <Section key={group.name} title={t(`toolGroups.${group.name}`)}>
       <ListGroup>
         {group.tools.map(({ name, icon }) => (
@@ -88,7 +108,7 @@ export function ToolMenu({ eventId, counts }: { eventId: string; counts: ToolCou
             tone={group.tone}
             title={t(`tools.${name}`)}
             trailing={<CountBadge count={counts[name] ?? 0} />}
-            onPress={() => router.push(`/manage/events/${eventId}/${name}`)}
+            onPress={() => router.push(`/manage/events/${event.id}/${name}`)}
           />
         ))}
       </ListGroup>

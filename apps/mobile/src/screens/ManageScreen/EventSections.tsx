@@ -10,9 +10,8 @@ import { Section } from "../../components/ui/Section";
 import { useFormatters } from "../../i18n/useFormatters";
 import { ChatCountBadge } from "./ChatCountBadge";
 
-const sectionOrder: EventStatus[] = ["running", "open", "closed", "draft", "cancelled", "finished"];
-
-export function EventSections({ events }: { events: EventListItem[] }) {
+/** One section for each of `statuses` that has an event. */
+export function EventSections({ events, statuses }: { events: EventListItem[]; statuses: EventStatus[] }) {
   const { t } = useTranslation(["manage", "events"]);
   const { formatDateRange } = useFormatters();
 
@@ -22,7 +21,7 @@ export function EventSections({ events }: { events: EventListItem[] }) {
     return `${summary}\n${remainingPlaces > 0 ? t("events:placesLeft", { count: remainingPlaces }) : t("events:soldOut")}`;
   }
 
-  return sectionOrder.map((status) => {
+  return statuses.map((status) => {
     const sectionEvents = events.filter((event) => event.status === status);
     if (sectionEvents.length === 0) return null;
 
