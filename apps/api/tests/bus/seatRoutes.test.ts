@@ -71,6 +71,12 @@ describe("deletion with passengers", () => {
       assert.partialDeepStrictEqual(error, { code: "BUS_HAS_PASSENGERS", details: { passengerCount: 1 } });
     });
 
+    test(`rejects an outdated expectedVersion of the ${recordName}`, async () => {
+      const { error } = await staff.delete(`${getPath(await createPassengerFixture())}?expectedVersion=0`);
+
+      assert.equal(error.code, "VERSION_CONFLICT");
+    });
+
     test(`rejects a replacementStopId that is deleted with the ${recordName}`, async () => {
       const fixture = await createPassengerFixture();
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { coordinatesSchema, positionSchema, type Position } from "./coordinates.ts";
 import { createTextSchema, idSchema, instantSchema, priceCentsSchema } from "./fields.ts";
-import { expectedVersionField } from "./preconditions.ts";
+import { expectedVersionField, expectedVersionQuerySchema } from "./preconditions.ts";
 import { utcInstantSchema } from "./utcInstant.ts";
 
 const nameSchema = createTextSchema(100).min(1);
@@ -47,7 +47,7 @@ export const createReturnRouteRequestSchema = z.object({
 export type CreateReturnRouteRequest = z.infer<typeof createReturnRouteRequestSchema>;
 
 /** The query of `DELETE /bus-routes/:id` and `DELETE /bus-stops/:id`. */
-export const busDeletionQuerySchema = z.object({
+export const busDeletionQuerySchema = expectedVersionQuerySchema.extend({
   /** The passengers' new stop. Required when there are passengers. */
   replacementStopId: idSchema.optional()
 });

@@ -23,7 +23,7 @@ interface BusRouteCardProps {
 }
 
 export function BusRouteCard({ route, timeZone, stopId, onChange }: BusRouteCardProps) {
-  const { t } = useTranslation("booking");
+  const { t } = useTranslation(["booking", "bus"]);
   const { formatDayTime, formatPrice } = useFormatters();
   const { openSheet, sheetProps } = useSheet();
 
@@ -33,7 +33,7 @@ export function BusRouteCard({ route, timeZone, stopId, onChange }: BusRouteCard
     ...route.stops.map(({ id, name, time }) => ({
       value: id,
       label: name,
-      description: formatDayTime(time, timeZone)
+      description: t("bus:seat.boardingTime", { time: formatDayTime(time, timeZone) })
     })),
     { value: null, label: t("bus.noSeat") }
   ];

@@ -45,18 +45,16 @@ export function BusSeatCard({
           </Text>
         </Stack>
       </Row>
-      <Row gap="sm" wrap>
+      <Stack gap="xs">
         <Button
           variant="secondary"
-          isCompact
+
           icon={MapPin}
           label={t("seat.openInMaps")}
           onPress={() => links.openUrl(buildMapsUrl(stop)).catch(showError)}
         />
-        {canChangeStop && (
-          <Button variant="ghost" isCompact label={t("seat.changeStop")} onPress={onChangeStop} />
-        )}
-      </Row>
+        {canChangeStop && <Button variant="ghost" label={t("seat.changeStop")} onPress={onChangeStop} />}
+      </Stack>
     </Card>
   );
 }

@@ -95,7 +95,9 @@ export function BusSeatSheet({ booking, routes, seat, onClose }: BusSeatSheetPro
               <OptionCard
                 key={stop.id}
                 label={stop.name}
-                description={formatDayTime(stop.time, booking.event.timeZone)}
+                description={t("seat.boardingTime", {
+                  time: formatDayTime(stop.time, booking.event.timeZone)
+                })}
                 isSelected={stop.id === stopId}
                 onPress={() => setStopId(stop.id)}
               />

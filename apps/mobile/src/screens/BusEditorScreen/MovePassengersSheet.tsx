@@ -11,7 +11,7 @@ import { useToast } from "../../hooks/useToast";
 import { useFormatters } from "../../i18n/useFormatters";
 import type { BlockedDeletion } from "./useBusDeletion";
 
-const moveFormSchema = busDeletionQuerySchema.required();
+const moveFormSchema = busDeletionQuerySchema.required({ replacementStopId: true });
 
 interface MovePassengersSheetProps {
   deletion: BlockedDeletion;
@@ -43,9 +43,10 @@ export function MovePassengersSheet({
   const { t } = useTranslation("bus");
   const { formatDayTime } = useFormatters();
   const { showToast } = useToast();
-  const form = useZodForm(moveFormSchema, {});
+  const deletedRecord = deletion.stop ?? deletion.route;
+  const form = useZodForm(moveFormSchema, { expectedVersion: deletedRecord.version });
   const { isDirty } = form.formState;
-  const sheetProps = { title: t("move.title"), subtitle: (deletion.stop ?? deletion.route).name, onClose };
+  const sheetProps = { title: t("move.title"), subtitle: deletedRecord.name, onClose };
   const options = listReplacementStops(routes, deletion).map(({ id, name, routeName, time }) => ({
     value: id,
     label: `${name} · ${routeName}`,

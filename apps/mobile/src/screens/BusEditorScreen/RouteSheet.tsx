@@ -1,4 +1,4 @@
-import type { BusRoute } from "@rueda/shared/schemas/bus";
+import type { BusDeletionQuery, BusRoute } from "@rueda/shared/schemas/bus";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useCreateBusRouteMutation, useUpdateBusRouteMutation } from "../../api/busApi";
@@ -16,7 +16,7 @@ interface RouteSheetProps {
   eventId: string;
   /** Undefined for a new route. */
   route?: BusRoute;
-  onDelete: (target: DeletionTarget) => Promise<void>;
+  onDelete: (target: DeletionTarget, query: BusDeletionQuery) => Promise<void>;
   onClose: () => void;
 }
 
@@ -27,7 +27,7 @@ export function RouteSheet({ eventId, route, onDelete, onClose }: RouteSheetProp
   const [createRoute] = useCreateBusRouteMutation();
   const [updateRoute] = useUpdateBusRouteMutation();
   const { name = "", seatCount = null, priceCents = 0, booked = 0 } = route ?? {};
-  const { form, saveChanges, concurrentChanges } = useVersionedForm(
+  const { form, saveChanges, sendWithVersion, concurrentChanges } = useVersionedForm(
     routeFormSchema,
     { name, seatCount, priceCents: seatCount === null ? "" : formatAmountInput(priceCents) },
     route && {
@@ -57,7 +57,7 @@ export function RouteSheet({ eventId, route, onDelete, onClose }: RouteSheetProp
           label: t("editor.deleteRoute"),
           title: t("editor.deleteTitle", { name }),
           message: t("editor.deleteRouteMessage"),
-          onDelete: () => onDelete({ route })
+          onDelete: () => sendWithVersion((precondition) => onDelete({ route }, precondition))
         }
       }
       onClose={onClose}

@@ -1,5 +1,5 @@
 import { getInstant, getLocalDate, getLocalTime } from "@rueda/shared/rules/eventTime";
-import type { BusRoute, BusStop } from "@rueda/shared/schemas/bus";
+import type { BusDeletionQuery, BusRoute, BusStop } from "@rueda/shared/schemas/bus";
 import type { Event } from "@rueda/shared/schemas/events";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -23,7 +23,7 @@ interface StopSheetProps {
   route: BusRoute;
   /** Undefined for a new stop. */
   stop?: BusStop;
-  onDelete: (target: DeletionTarget) => Promise<void>;
+  onDelete: (target: DeletionTarget, query: BusDeletionQuery) => Promise<void>;
   onClose: () => void;
 }
 
@@ -36,7 +36,7 @@ export function StopSheet({ event, route, stop, onDelete, onClose }: StopSheetPr
   const { startDate, timeZone } = event;
   const otherStops = route.stops.filter(({ id }) => id !== stop?.id);
   const referenceStop = stop ?? route.stops.at(-1);
-  const { form, saveChanges, concurrentChanges } = useVersionedForm(
+  const { form, saveChanges, sendWithVersion, concurrentChanges } = useVersionedForm(
     stopFormSchema,
     {
       name: stop?.name ?? "",
@@ -76,7 +76,7 @@ export function StopSheet({ event, route, stop, onDelete, onClose }: StopSheetPr
           label: t("editor.deleteStop"),
           title: t("editor.deleteTitle", { name: stop.name }),
           message: t("editor.deleteStopMessage"),
-          onDelete: () => onDelete({ route, stop })
+          onDelete: () => sendWithVersion((precondition) => onDelete({ route, stop }, precondition))
         }
       }
       onClose={onClose}

@@ -24,16 +24,16 @@ export function useBusDeletion() {
   const [deleteStop] = useDeleteBusStopMutation();
   const [blockedDeletion, setBlockedDeletion] = useState<BlockedDeletion>();
 
-  function deleteTarget({ route, stop }: DeletionTarget, query?: BusDeletionQuery) {
+  function deleteTarget({ route, stop }: DeletionTarget, query: BusDeletionQuery) {
     return stop
       ? deleteStop({ ...query, stopId: stop.id }).unwrap()
       : deleteRoute({ ...query, routeId: route.id }).unwrap();
   }
 
   /** Deletes `target`, or sets `blockedDeletion` when the server reports passengers. */
-  async function requestDeletion(target: DeletionTarget): Promise<void> {
+  async function requestDeletion(target: DeletionTarget, query: BusDeletionQuery): Promise<void> {
     try {
-      await deleteTarget(target);
+      await deleteTarget(target, query);
     } catch (error) {
       const passengersError = passengersErrorSchema.safeParse(error).data;
       if (!passengersError) throw error;

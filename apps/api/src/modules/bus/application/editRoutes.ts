@@ -10,6 +10,7 @@ import type {
 import { applyVersionedEdit } from "../../../applyVersionedEdit.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireSameRequest } from "../../../idempotency.ts";
+import { requireExpectedVersion } from "../../../preconditions.ts";
 import {
   deleteRouteRow,
   insertRoute,
@@ -51,12 +52,13 @@ export async function updateRoute(
 
 export async function deleteRoute(
   dependencies: Dependencies,
-  { routeId, ...request }: BusDeletionQuery & { routeId: string; actorId: string }
+  { routeId, expectedVersion, ...request }: BusDeletionQuery & { routeId: string; actorId: string }
 ): Promise<void> {
   const { eventId } = await requireRoute(dependencies.database, routeId);
   await changeBusSchedule(dependencies.database, eventId, async (transaction) => {
     // A sale locks the route before the stop, so the same order here prevents a deadlock.
-    await lockRoute(transaction, routeId, "update");
+    const { version } = await lockRoute(transaction, routeId, "update");
+    requireExpectedVersion(version, expectedVersion);
     const stopIds = (await loadRoute(transaction, routeId)).stops.map((stop) => stop.id);
     await reassignPassengers(transaction, dependencies, { ...request, eventId, stopIds });
     await deleteRouteRow(transaction, routeId);

@@ -12,6 +12,7 @@ import { applyVersionedEdit } from "../../../applyVersionedEdit.ts";
 import type { Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireSameRequest } from "../../../idempotency.ts";
+import { requireExpectedVersion } from "../../../preconditions.ts";
 import {
   deleteStopRow,
   insertStop,
@@ -65,10 +66,12 @@ export async function updateStop(
 
 export async function deleteStop(
   dependencies: Dependencies,
-  { stopId, ...request }: BusDeletionQuery & { stopId: string; actorId: string }
+  { stopId, expectedVersion, ...request }: BusDeletionQuery & { stopId: string; actorId: string }
 ): Promise<void> {
   const { eventId } = await requireStop(dependencies.database, stopId);
   await changeBusSchedule(dependencies.database, eventId, async (transaction) => {
+    const { version } = await requireStop(transaction, stopId);
+    requireExpectedVersion(version, expectedVersion);
     await reassignPassengers(transaction, dependencies, { ...request, eventId, stopIds: [stopId] });
     await deleteStopRow(transaction, stopId);
   });

@@ -8,7 +8,7 @@ import { lockStops, requireStop } from "../../busSchedule/index.ts";
 import { listPassengerBookingIds } from "../infrastructure/passengerRepository.ts";
 import { notifyPassengers } from "./notifyPassengers.ts";
 
-interface StopDeletion extends BusDeletionQuery {
+interface StopDeletion extends Pick<BusDeletionQuery, "replacementStopId"> {
   eventId: string;
   /** Stops of one route. */
   stopIds: string[];
