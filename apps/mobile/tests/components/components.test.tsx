@@ -1,6 +1,7 @@
 import { dateSchema } from "@rueda/shared/schemas/fields";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { range } from "es-toolkit";
+import { useState } from "react";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { z } from "zod";
 
@@ -10,6 +11,7 @@ import { IntegerField } from "../../src/components/forms/IntegerField";
 import { ConfirmSheet } from "../../src/components/sheets/ConfirmSheet";
 import { OptionSheet } from "../../src/components/sheets/OptionSheet";
 import { Button } from "../../src/components/ui/Button";
+import { ToastProvider } from "../../src/components/ui/toast/ToastProvider";
 import { DeviceServicesProvider } from "../../src/device/DeviceServicesProvider";
 import { useZodForm } from "../../src/hooks/forms/useZodForm";
 import { createFakeDeviceServices } from "../support/fakeDeviceServices";
@@ -20,7 +22,9 @@ async function renderComponent(element) {
   const services = createFakeDeviceServices();
   await render(
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-      <DeviceServicesProvider services={services}>{element}</DeviceServicesProvider>
+      <DeviceServicesProvider services={services}>
+        <ToastProvider>{element}</ToastProvider>
+      </DeviceServicesProvider>
     </SafeAreaInsetsContext>
   );
   return services;
@@ -67,6 +71,43 @@ describe("ConfirmSheet", () => {
 
     expect(await screen.findByRole("alert")).toHaveTextContent("This is taking too long. Try again.");
     expect(onClose).not.toHaveBeenCalled();
+  });
+
+  function FailingSheet({ unmountsOnConfirm }) {
+    const [isMounted, setIsMounted] = useState(true);
+    async function rejectConfirmation() {
+      if (unmountsOnConfirm) setIsMounted(false);
+      throw timeoutError;
+    }
+    return (
+      isMounted && (
+        <ConfirmSheet
+          isVisible
+          title="Delete?"
+          confirmLabel="Delete"
+          onConfirm={rejectConfirmation}
+          onClose={() => setIsMounted(false)}
+        />
+      )
+    );
+  }
+
+  test("shows the error in a toast when its parent unmounts it", async () => {
+    await renderComponent(<FailingSheet unmountsOnConfirm />);
+
+    await pressButton("Delete");
+
+    expect(await screen.findByText("This is taking too long. Try again.")).toBeOnTheScreen();
+  });
+
+  test("does not repeat the error after the user closes it", async () => {
+    await renderComponent(<FailingSheet />);
+    await pressButton("Delete");
+    await screen.findByRole("alert");
+
+    await pressButton("Cancel");
+
+    expect(screen.queryByText("This is taking too long. Try again.")).toBeNull();
   });
 });
 

@@ -4,18 +4,8 @@ import { requireData } from "@rueda/dev-api/client/ApiClient";
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { pressButton, pressText } from "../support/interactions";
-import { network } from "../support/network";
-import { renderApp } from "../support/renderApp";
-import { waitUntilIdle } from "../support/sessionSteps";
+import { renderWithoutSignals } from "../support/renderWithoutSignals";
 import { fixtures } from "../support/testApi";
-
-/** Without its socket, the app does not learn of the changes that the test then makes. */
-async function renderWithoutSignals(user, path) {
-  const app = await renderApp({ user, path });
-  await waitUntilIdle(app.store);
-  network.setSocketDown(true);
-  return app;
-}
 
 test("Booking asks again with the new total when the price has risen", async () => {
   const { event, roomOption } = await fixtures.createEventFixture({ priceCents: 43_000 });

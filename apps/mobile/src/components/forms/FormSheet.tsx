@@ -4,6 +4,7 @@ import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-f
 import { useTranslation } from "react-i18next";
 
 import type { DisplayValues } from "../../hooks/forms/useVersionedForm";
+import { useSheetError } from "../../hooks/sheets/useSheetError";
 import { BottomSheet } from "../sheets/BottomSheet";
 import { ConfirmPrompt } from "../sheets/ConfirmPrompt";
 import { Button } from "../ui/Button";
@@ -44,26 +45,32 @@ export function FormSheet<Values extends FieldValues, Output>({
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [prompt, setPrompt] = useState<"discard" | "delete">();
   const closePrompt = () => setPrompt(undefined);
-  const [error, setError] = useState<unknown>();
+  const { error, reportError, clearError } = useSheetError();
+
+  function closeSheet() {
+    clearError();
+    onClose();
+  }
 
   const submitForm = form.handleSubmit(async (values) => {
+    clearError();
     try {
       await onSubmit(values);
       onClose();
     } catch (caughtError) {
-      setError(caughtError);
+      reportError(caughtError);
     }
   });
 
   function renderFooter() {
-    if (prompt === "discard") return <DiscardPrompt onDiscard={onClose} onCancel={closePrompt} />;
+    if (prompt === "discard") return <DiscardPrompt onDiscard={closeSheet} onCancel={closePrompt} />;
     if (prompt === "delete" && deletion) {
       return (
         <ConfirmPrompt
           title={deletion.title}
           message={deletion.message}
           confirmLabel={t("actions.delete")}
-          onConfirm={() => deletion.onDelete().then(onClose)}
+          onConfirm={() => deletion.onDelete().then(closeSheet)}
           onCancel={closePrompt}
         />
       );
@@ -86,7 +93,7 @@ export function FormSheet<Values extends FieldValues, Output>({
       title={title}
       subtitle={subtitle}
       isDismissible={!isSubmitting}
-      onClose={isDirty ? () => setPrompt("discard") : onClose}
+      onClose={isDirty ? () => setPrompt("discard") : closeSheet}
       footer={renderFooter()}
     >
       {children}

@@ -14,6 +14,7 @@ import {
 import { useExpectedAmounts } from "../../hooks/payments/useExpectedAmounts";
 import { useNeedsCashAssignment } from "../../hooks/payments/useNeedsCashAssignment";
 import { usePaymentMethods } from "../../hooks/payments/usePaymentMethods";
+import { useSheetError } from "../../hooks/sheets/useSheetError";
 import { useNetworkStatus } from "../../hooks/useNetworkStatus";
 import { useRequestId } from "../../hooks/useRequestId";
 import { useFormatters } from "../../i18n/useFormatters";
@@ -51,11 +52,18 @@ export function CashPaymentSheet({ event, booking, defaultAmountCents, onClose }
   const needsAssignment = useNeedsCashAssignment(event.id);
   const acceptsBizum = usePaymentMethods().includes("bizum");
   const [method, setMethod] = useState<CollectedMethod>("cash");
-  const { collectPayment, payment, error, isLoading } = useCollectPayment(method, event.timeZone);
+  const { collectPayment, payment, isLoading } = useCollectPayment(method, event.timeZone);
+  const { error, reportError, clearError } = useSheetError();
   const [reviewedCents, setReviewedCents] = useState<number>();
   const paymentId = useRequestId();
 
+  function closeSheet() {
+    clearError();
+    onClose();
+  }
+
   async function recordPayment(amountCents: number) {
+    clearError();
     try {
       await collectPayment({
         id: paymentId,
@@ -64,7 +72,8 @@ export function CashPaymentSheet({ event, booking, defaultAmountCents, onClose }
         expectedOutstandingCents: outstandingCents
       }).catch(handleConflict);
       haptics.playFeedback("success");
-    } catch {
+    } catch (caughtError) {
+      reportError(caughtError);
       haptics.playFeedback("error");
     }
   }
@@ -122,7 +131,7 @@ export function CashPaymentSheet({ event, booking, defaultAmountCents, onClose }
       title={booking.name}
       subtitle={`${event.name} · ${booking.reference}`}
       isDismissible={!isLoading}
-      onClose={onClose}
+      onClose={closeSheet}
     >
       {renderStep()}
     </BottomSheet>

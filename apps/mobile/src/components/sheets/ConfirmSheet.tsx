@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { SheetProps } from "../../hooks/sheets/useSheet";
+import { useSheetError } from "../../hooks/sheets/useSheetError";
 import { usePendingAction } from "../../hooks/usePendingAction";
 import { Button } from "../ui/Button";
 import { ErrorBanner } from "../ui/ErrorBanner";
@@ -31,19 +32,20 @@ export function ConfirmSheet({
   children
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
-  const [error, setError] = useState<unknown>();
+  const { error, reportError, clearError } = useSheetError();
 
   function closeSheet() {
-    setError(undefined);
+    clearError();
     onClose();
   }
 
   const { runAction, isPending } = usePendingAction(async () => {
+    clearError();
     try {
       await onConfirm();
-      closeSheet();
+      onClose();
     } catch (caughtError) {
-      setError(caughtError);
+      reportError(caughtError);
     }
   });
 

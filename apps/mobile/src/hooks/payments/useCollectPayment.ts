@@ -25,6 +25,6 @@ export function useCollectPayment(method: CollectedMethod, timeZone: string) {
     }).unwrap();
   }
 
-  const { data: payment, error, isLoading } = method === "cash" ? cashResult : bizumResult;
-  return { collectPayment, payment, error, isLoading };
+  const { data: payment, isLoading } = method === "cash" ? cashResult : bizumResult;
+  return { collectPayment, payment, isLoading };
 }

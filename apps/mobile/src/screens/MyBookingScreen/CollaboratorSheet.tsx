@@ -11,16 +11,25 @@ import { OptionCard } from "../../components/ui/OptionCard";
 import { QueryView } from "../../components/ui/query/QueryView";
 import { Stack } from "../../components/ui/Stack";
 import { Text } from "../../components/ui/Text";
+import { useSheetError } from "../../hooks/sheets/useSheetError";
 
 export function CollaboratorSheet({ booking, onClose }: { booking: Booking; onClose: () => void }) {
   const { t } = useTranslation(["booking", "common"]);
   const eventQuery = useGetEventQuery(booking.eventId);
-  const [chooseCollaborator, { error, isLoading }] = useChooseCollaboratorMutation();
+  const [chooseCollaborator, { isLoading }] = useChooseCollaboratorMutation();
+  const { error, reportError, clearError } = useSheetError();
   const [selectedId, setSelectedId] = useState(booking.collaboratorId);
 
+  function closeSheet() {
+    clearError();
+    onClose();
+  }
+
   async function saveChoice(collaboratorId: string) {
+    clearError();
     const result = await chooseCollaborator({ bookingId: booking.id, collaboratorId });
-    if (!result.error) onClose();
+    if (result.error) reportError(result.error);
+    else onClose();
   }
 
   const footer = (
@@ -40,7 +49,7 @@ export function CollaboratorSheet({ booking, onClose }: { booking: Booking; onCl
       title={t("collaborator.title")}
       isDismissible={!isLoading}
       footer={footer}
-      onClose={onClose}
+      onClose={closeSheet}
     >
       <QueryView query={eventQuery}>
         {({ collaborators }) => (
