@@ -100,6 +100,13 @@ const duplicatedModule = {
   message: "Import from @reduxjs/toolkit/query/react: Metro would bundle a second copy."
 };
 
+/** An import of a database library, and any method or property of an executor. */
+const querySelectors = [
+  "ImportDeclaration[source.value=/^(drizzle-orm|pg$)/]",
+  "MemberExpression[object.name=/^(database|transaction|executor)$/]",
+  "MemberExpression[object.property.name='database']"
+];
+
 const mobileFiles = ["apps/mobile/**", "dev/mobile/**"];
 
 export default defineConfig(
@@ -146,6 +153,16 @@ export default defineConfig(
           selector: "JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]",
           message: "A live region does nothing on iOS; call useAnnouncement"
         }
+      ]
+    }
+  },
+  {
+    files: ["apps/api/src/modules/**"],
+    ignores: ["**/infrastructure/**"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        ...querySelectors.map((selector) => ({ selector, message: "Only infrastructure/ builds queries" }))
       ]
     }
   },

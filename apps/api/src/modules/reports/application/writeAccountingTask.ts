@@ -6,9 +6,9 @@ import { getSingleRow } from "../../../database/rows.ts";
 import { defineWorkerTask } from "../../../worker/workerTask.ts";
 import type { ExportData } from "../domain/exportColumns.ts";
 import { listAccountingRows, type AccountingRow } from "../infrastructure/paymentExportQueries.ts";
+import { queryInWorker } from "../infrastructure/queryInWorker.ts";
 import { writeCsv } from "../infrastructure/writeCsv.ts";
 import { writeXlsx } from "../infrastructure/writeXlsx.ts";
-import { queryInWorker } from "./queryInWorker.ts";
 
 /** The export has no `instant` column, so no value depends on it. */
 const TIME_ZONE = "UTC";

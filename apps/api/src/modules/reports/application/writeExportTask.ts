@@ -1,10 +1,10 @@
 import type { ExportSelection } from "@rueda/shared/schemas/exports";
 
 import { defineWorkerTask } from "../../../worker/workerTask.ts";
+import { queryInWorker } from "../infrastructure/queryInWorker.ts";
 import { writeCsv } from "../infrastructure/writeCsv.ts";
 import { writeXlsx } from "../infrastructure/writeXlsx.ts";
 import { exportTables, type TableScope } from "./exportTables.ts";
-import { queryInWorker } from "./queryInWorker.ts";
 
 interface ExportInput extends ExportSelection, TableScope {
   databaseUrl: string;
