@@ -92,6 +92,20 @@ test("requires no answer in a collaborator's booking for another person", async 
   assert.equal((await bookAttendee(collaborator, roomOption)).status, 200);
 });
 
+test("imports a booking without its required answer and dance role", async () => {
+  const fixture = await createQuestionFixture(
+    { preset: "id_number" },
+    { asksDanceRole: true, maxRoleImbalance: 1 }
+  );
+  const path = `/events/${fixture.event.id}/bookings/import`;
+
+  const [row] = await requireData(
+    staff.uploadFile(path, "Nombre;Habitación\nEva Peña;Individual", "reservas.csv")
+  );
+
+  assert.deepEqual(await listMissingAnswerIds(fixture), [row.bookingId]);
+});
+
 test("omits the answers from the booking, its history and the list", async () => {
   const fixture = await createAnsweredBooking({ value: "Other" });
   const { booking, event, attendee } = fixture;
