@@ -3,7 +3,7 @@ import { mapValues } from "es-toolkit";
 import type { DanceRole } from "../schemas/danceRoles.ts";
 import type { Event, EventDetail } from "../schemas/events.ts";
 
-export type RoleSettings = Pick<Event, "asksDanceRole" | "maxRoleImbalance">;
+type RoleSettings = Pick<Event, "asksDanceRole" | "maxRoleImbalance">;
 export type RoleAllowance = EventDetail["roleAllowance"];
 
 /** Null when the event does not balance its roles. */
