@@ -132,7 +132,7 @@ describe("change of a stop", () => {
     await updateStop(stop, newTime);
 
     const [{ text }] = await listEmails(attendee.user.email, /new time/);
-    assertContains(text, ["08:15", "Open in Maps: https://"]);
+    assertContains(text, ["08:15", "Coordinates: 40.40000, -3.70000"]);
   });
 
   test("sends nothing to the passengers of another stop", async () => {
@@ -170,5 +170,5 @@ test("shows the stop, its time and a maps link on the personal page", async () =
 
   const { body } = await openPage(await createLink(attendee, companionBooking), { query: "?lang=en" });
 
-  assertContains(body, ["Atocha", "09:00", "Open in Maps", "query=40.4%2C-3.7"]);
+  assertContains(body, ["Atocha", "09:00", "40.40000, -3.70000"]);
 });

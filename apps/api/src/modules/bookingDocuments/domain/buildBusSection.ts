@@ -4,24 +4,26 @@ import type { Language } from "@rueda/shared/schemas/fields";
 import { formatStopTime } from "../../bus/index.ts";
 import type { DocumentSection } from "./documentSection.ts";
 
-const busTexts: Record<Language, { title: string; openInMaps: string }> = {
-  en: { title: "Bus", openInMaps: "Open in Maps" },
-  es: { title: "Autobús", openInMaps: "Abrir en Mapas" },
-  fr: { title: "Bus", openInMaps: "Ouvrir dans Plans" },
-  de: { title: "Bus", openInMaps: "In Karten öffnen" },
-  it: { title: "Autobus", openInMaps: "Apri in Mappe" },
-  pt: { title: "Autocarro", openInMaps: "Abrir nos Mapas" }
+const busTexts: Record<Language, { title: string; coordinates: string }> = {
+  en: { title: "Bus", coordinates: "Coordinates" },
+  es: { title: "Autobús", coordinates: "Coordenadas" },
+  fr: { title: "Bus", coordinates: "Coordonnées GPS" },
+  de: { title: "Bus", coordinates: "Koordinaten" },
+  it: { title: "Autobus", coordinates: "Coordinate" },
+  pt: { title: "Autocarro", coordinates: "Coordenadas" }
 };
 
 /** The stop and time of each seat. Null when the booking has no seat or is closed. */
 export function buildBusSection({ busSeats, event }: Booking, language: Language): DocumentSection | null {
-  const { title, openInMaps } = busTexts[language];
+  const { title, coordinates } = busTexts[language];
   const blocks = busSeats.flatMap(({ routeName, stop }) => {
     if (!stop) return [];
-    // The reader's platform is unknown, and this URL opens on all of them.
-    const url = `https://www.google.com/maps/search/?api=1&query=${stop.lat}%2C${stop.lng}`;
     const text = `${stop.name}, ${formatStopTime(stop.time, event.timeZone, language)}`;
-    return { heading: routeName, text, link: { label: openInMaps, url } };
+    return {
+      heading: routeName,
+      text,
+      rows: [{ label: coordinates, value: `${stop.lat.toFixed(5)}, ${stop.lng.toFixed(5)}` }]
+    };
   });
   return blocks.length > 0 ? { title, blocks } : null;
 }

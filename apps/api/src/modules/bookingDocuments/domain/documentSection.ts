@@ -8,7 +8,6 @@ export interface DocumentBlock {
   heading?: string;
   text?: string;
   rows?: DocumentRow[];
-  link?: { label: string; url: string };
 }
 
 /** Plain text that a page, an HTML e-mail and a text e-mail each render in their own way. */

@@ -15,9 +15,9 @@ export interface EmailContent {
   contact?: { text: string; phone: string; url: string };
 }
 
-function formatBlock({ heading, text, rows = [], link }: DocumentBlock): string {
+function formatBlock({ heading, text, rows = [] }: DocumentBlock): string {
   const rowLines = rows.map(({ label, value }) => `${label}: ${value}`);
-  return compact([heading, text, ...rowLines, link && `${link.label}: ${link.url}`]).join("\n");
+  return compact([heading, text, ...rowLines]).join("\n");
 }
 
 function formatSection({ title, blocks }: DocumentSection): string {
