@@ -30,7 +30,7 @@ async function createNotifierFixture({ user }, connectionCount = 1) {
   return countFramesOfNextPoll;
 }
 
-test("a socket on another process learns which resource has changed", async (testContext) => {
+test("a socket on another process receives the tag of the changed resource", async (testContext) => {
   const { attendee, event } = await createRouteFixture();
   const { url } = await startSecondApi(testContext);
   const socket = await SocketClient.open(attendee, url);

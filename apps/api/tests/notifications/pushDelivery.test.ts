@@ -100,7 +100,7 @@ test("retries only the device whose push failed", async () => {
   assert.deepEqual([listPushes(token).length, listPushes(failingToken).length], [1, 1]);
 });
 
-test("forgets a token that the platform reports as invalid", async () => {
+test("deletes a token that the platform reports as invalid", async () => {
   const { collaborator, booking, token } = await createNoticeFixture();
   pushSender.invalidTokens.add(token);
   await runJob("deliver-push");

@@ -141,7 +141,7 @@ test("keeps a photo that is in use", async () => {
   assert.equal(await isPhotoStored(photo), true);
 });
 
-test("the cleanup knows every column that holds a photo URL", async () => {
+test("the cleanup checks every column that holds a photo URL", async () => {
   const { rows } = await database.execute(`
     select table_name || '.' || column_name as name from information_schema.columns
     where table_schema = 'public' and column_name like '%photo\\_url'`);

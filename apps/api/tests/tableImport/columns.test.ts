@@ -9,7 +9,7 @@ function buildCsvWithHeaders(headersByColumn) {
   return `${headerRow.join(";")}\n${cleanRow.join(";")}`;
 }
 
-const recognisedHeaders = [
+const recognizedHeaders = [
   { teacher: "Profesor/es" },
   { teacher: "Profesor(a)" },
   { teacher: "PROFESOR@S" },
@@ -20,7 +20,7 @@ const recognisedHeaders = [
   { title: "Taller / Actividad" },
   { title: "Titel", date: "Datum", start: "Beginn", end: "Ende", room: "Raum" }
 ];
-for (const headersByColumn of recognisedHeaders) {
+for (const headersByColumn of recognizedHeaders) {
   test(`recognises the headers ${JSON.stringify(headersByColumn)}`, async () => {
     assert.deepEqual(await parseFile(buildCsvWithHeaders(headersByColumn)), [expectedSession]);
   });

@@ -31,7 +31,7 @@ function buildParagraphHtml(className: string, text: string | null) {
   return text ? `<p class="${className}">${escape(text)}</p>` : "";
 }
 
-function describeVat(
+function formatVatLine(
   { amountCents, vatPercent }: Receipt,
   t: TFunction<"payments">,
   { formatMoney, formatNumber }: Formatters
@@ -75,7 +75,7 @@ export function buildReceiptHtml(receipt: Receipt, t: TFunction<"payments">, for
     <div class="summary">
       <p class="muted">${escape(t("receipt.amount"))}</p>
       <p class="amount">${formatMoney(receipt.amountCents)}</p>
-      ${buildParagraphHtml("muted", describeVat(receipt, t, formatters))}
+      ${buildParagraphHtml("muted", formatVatLine(receipt, t, formatters))}
     </div>
     <table>
       ${buildRowHtml(t("receipt.payer"), receipt.payerName)}

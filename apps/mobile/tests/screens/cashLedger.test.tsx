@@ -16,16 +16,16 @@ async function createLedgerFixture() {
   return fixture;
 }
 
-function waitForFigures(expectedFigures: Record<string, string>) {
+function waitForMetrics(expectedMetrics: Record<string, string>) {
   return waitFor(() => {
-    for (const [label, amount] of Object.entries(expectedFigures)) {
+    for (const [label, amount] of Object.entries(expectedMetrics)) {
       expect(screen.getByText(label).parent).toHaveTextContent(label + amount);
     }
   });
 }
 
 test("shows €50 held on both screens after €300 collected, €50 voided and €200 handed over", async () => {
-  const expectedFigures = {
+  const expectedMetrics = {
     Collected: "€300.00",
     Voided: "€50.00",
     "Handed over": "€200.00",
@@ -38,11 +38,11 @@ test("shows €50 held on both screens after €300 collected, €50 voided and 
   await pressButton("Record a handover");
   await fillField("Cash you received", "200");
   await pressButton("Confirm handover");
-  await waitForFigures(expectedFigures);
+  await waitForMetrics(expectedMetrics);
 
   await renderApp({ user: collaborator, path: "/cash" });
   await pressText("You hold €50.00");
-  await waitForFigures(expectedFigures);
+  await waitForMetrics(expectedMetrics);
 });
 
 test("counts a voided handover as held again", async () => {
@@ -54,7 +54,7 @@ test("counts a voided handover as held again", async () => {
   await pressButton("Void the handover of €200.00");
   await pressButton("Void handover");
 
-  await waitForFigures({ "Still held": "€250.00" });
+  await waitForMetrics({ "Still held": "€250.00" });
 });
 
 test("lists a collaborator's payments in their account", async () => {

@@ -32,7 +32,7 @@ export function findCheapestOption(roomOptions: RoomOption[]): RoomOption | unde
   return minBy(availableOptions, (option) => option.priceCents);
 }
 
-export function summariseAvailability(roomOptions: RoomOption[]) {
+export function summarizeAvailability(roomOptions: RoomOption[]) {
   return {
     fromPriceCents: findCheapestOption(roomOptions)?.priceCents ?? null,
     remainingPlaces: sumBy(roomOptions.filter(isOptionOnSale), getRemainingCapacity)

@@ -1,7 +1,7 @@
 import type { DiscountCode } from "../schemas/discountCodes.ts";
 
 /** Removes what does not distinguish two codes: case, width, spaces and invisible characters. */
-export function normaliseDiscountCode(text: string): string {
+export function normalizeDiscountCode(text: string): string {
   return text
     .normalize("NFKC")
     .replace(/[\s\p{Cf}]/gu, "")

@@ -1,11 +1,11 @@
 import { z } from "zod";
 
-import { normaliseDiscountCode } from "../rules/discountCodes.ts";
+import { normalizeDiscountCode } from "../rules/discountCodes.ts";
 import { dateSchema, idSchema, priceCentsSchema, storableStringSchema } from "./fields.ts";
 import { expectedVersionField } from "./preconditions.ts";
 
 /** Accepts a code in any case and with spaces, and outputs it as it is stored. */
-export const discountCodeTextSchema = storableStringSchema.overwrite(normaliseDiscountCode).min(1).max(40);
+export const discountCodeTextSchema = storableStringSchema.overwrite(normalizeDiscountCode).min(1).max(40);
 
 /** At most one of `percent` and `amountCents` is set. A code with neither only records its referrer. */
 export const discountTermsSchema = z.object({

@@ -1,4 +1,4 @@
-import { normaliseDiscountCode } from "@rueda/shared/rules/discountCodes";
+import { normalizeDiscountCode } from "@rueda/shared/rules/discountCodes";
 import { useEffect, useState } from "react";
 
 import { useCheckDiscountCodeMutation } from "../../api/bookingsApi";
@@ -25,7 +25,7 @@ export function useDiscountCode(eventId: string, initialCode = "") {
     error,
     isLoading,
     /** True while a code is typed but not accepted. Submitting then would charge the full price. */
-    isUnapplied: normaliseDiscountCode(text) !== "" && offer === undefined,
+    isUnapplied: normalizeDiscountCode(text) !== "" && offer === undefined,
     changeText,
     applyCode: () => checkCode({ eventId, code: text })
   };

@@ -1,4 +1,4 @@
-import { summariseAvailability } from "@rueda/shared/rules/availability";
+import { summarizeAvailability } from "@rueda/shared/rules/availability";
 import { addHeldRole } from "@rueda/shared/rules/danceRoles";
 import { isEventScheduled } from "@rueda/shared/rules/publication";
 import type { EventDetail } from "@rueda/shared/schemas/events";
@@ -22,7 +22,7 @@ function applyHold(
     .filter((option) => event.status === "open" || option.id === heldOptionId)
     .map((option) => (option.id === heldOptionId ? { ...option, booked: option.booked - 1 } : option));
   const roleAllowance = addHeldRole(event.roleAllowance, danceRole);
-  return { ...event, ...summariseAvailability(roomOptions), roomOptions, roleAllowance, status: "open" };
+  return { ...event, ...summarizeAvailability(roomOptions), roomOptions, roleAllowance, status: "open" };
 }
 
 /** The event as this user can book it: a bed that the waiting list holds for them counts as available. */

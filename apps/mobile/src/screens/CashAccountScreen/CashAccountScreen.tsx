@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useGetCashAccountQuery, type CashAccountKey } from "../../api/cashLedgerApi";
 import { useGetEventQuery } from "../../api/eventsApi";
-import { CashFigures } from "../../components/payments/CashFigures";
+import { CashMetrics } from "../../components/payments/CashMetrics";
 import { Button } from "../../components/ui/Button";
 import { QueryView } from "../../components/ui/query/QueryView";
 import { Screen } from "../../components/ui/Screen";
@@ -50,7 +50,7 @@ export function CashAccountScreen(accountKey: CashAccountKey) {
             isStaff={isStaff}
             header={
               <Stack gap="lg">
-                <CashFigures {...figures} />
+                <CashMetrics {...figures} />
                 <SegmentedControl
                   options={listNames.map((value) => ({ value, label: t(`${value}.title`) }))}
                   value={listName}

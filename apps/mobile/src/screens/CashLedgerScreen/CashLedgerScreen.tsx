@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { useGetCashAccountsQuery } from "../../api/cashLedgerApi";
 import { useGetEventQuery } from "../../api/eventsApi";
-import { CashFigures } from "../../components/payments/CashFigures";
+import { CashMetrics } from "../../components/payments/CashMetrics";
 import { Avatar } from "../../components/ui/Avatar";
 import { EmptyState } from "../../components/ui/EmptyState";
 import { ListGroup } from "../../components/ui/ListGroup";
@@ -33,7 +33,7 @@ export function CashLedgerScreen({ eventId }: { eventId: string }) {
             <EmptyState icon={Banknote} title={t("empty")} message={t("emptyHint")} action={editAction} />
           ) : (
             <>
-              <CashFigures
+              <CashMetrics
                 collectedCents={sumBy(accounts, (account) => account.collectedCents)}
                 voidedCents={sumBy(accounts, (account) => account.voidedCents)}
                 handedOverCents={sumBy(accounts, (account) => account.handedOverCents)}

@@ -7,7 +7,7 @@ import { Section } from "../../components/ui/Section";
 import { Stack } from "../../components/ui/Stack";
 import { useOptionFormatter } from "../../hooks/bookings/useOptionFormatter";
 import { useFormatters } from "../../i18n/useFormatters";
-import { MoneyFigures } from "./MoneyFigures";
+import { MoneyMetrics } from "./MoneyMetrics";
 import { openBookingList } from "./openBookingList";
 import { ProgressRow } from "./ProgressRow";
 import { RoleCounts } from "./RoleCounts";
@@ -41,7 +41,7 @@ export function Overview({ event, dashboard, toolCounts }: OverviewProps) {
             />
           </ListGroup>
         )}
-        <MoneyFigures eventId={event.id} dashboard={dashboard} />
+        <MoneyMetrics eventId={event.id} dashboard={dashboard} />
         <TaskList eventId={event.id} dashboard={dashboard} toolCounts={toolCounts} />
       </Stack>
       <Section title={t("dashboard.placesSold")}>

@@ -14,7 +14,7 @@ export function ExtrasSection({ extras }: { extras: Extra[] }) {
   const { formatPrice } = useFormatters();
   if (extras.length === 0) return null;
 
-  function describeExtra(extra: Extra) {
+  function formatExtraDetails(extra: Extra) {
     const availableSizes = extra.sizes.filter((size) => getExtraStock(extra, size) > 0);
     return compact([...availableSizes, extra.requiresBed && t("extraForm.requiresBed")]).join(" · ");
   }
@@ -26,7 +26,7 @@ export function ExtrasSection({ extras }: { extras: Extra[] }) {
           <ListRow
             key={extra.id}
             title={extra.name}
-            subtitle={describeExtra(extra)}
+            subtitle={formatExtraDetails(extra)}
             value={formatPrice(extra.priceCents)}
             trailing={extra.stock === 0 && <Badge label={t("soldOut")} />}
           />

@@ -22,7 +22,7 @@ export function RoomOptionsSection({ event }: { event: EventDetail }) {
   const [sheet, setSheet] = useState<{ roomOption?: RoomOption }>();
   const editedOption = event.roomOptions.find(({ id }) => id === sheet?.roomOption?.id) ?? sheet?.roomOption;
 
-  function describeOption(option: RoomOption) {
+  function formatOptionDetails(option: RoomOption) {
     const nextStep = findNextPriceStep(option, today);
     return compact([
       option.saleStatus !== "on_sale" && t(`events:saleStatuses.${option.saleStatus}`),
@@ -42,7 +42,7 @@ export function RoomOptionsSection({ event }: { event: EventDetail }) {
           <ListRow
             key={roomOption.id}
             title={formatOptionName(roomOption)}
-            subtitle={describeOption(roomOption)}
+            subtitle={formatOptionDetails(roomOption)}
             value={formatPrice(roomOption.priceCents)}
             onPress={() => setSheet({ roomOption })}
           />

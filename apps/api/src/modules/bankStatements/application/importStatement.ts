@@ -14,7 +14,7 @@ import { requireValidTable } from "../../tableImport/index.ts";
 import { findDuplicates, MAX_DATE_SHIFT_DAYS } from "../domain/findDuplicates.ts";
 import { getPeriod, isCredit, type Movement } from "../domain/movement.ts";
 import {
-  describeMatch,
+  buildMatchFields,
   planStatement,
   sortChronologically,
   type PlannedCredit
@@ -87,6 +87,6 @@ export async function importStatement(
   const matchesByCreditId = await settleQueuedCredits(dependencies, queuedCredits, SETTLEMENT_TIMEOUT_MS);
   return credits.map((credit) => {
     const match = matchesByCreditId.get(credit.id);
-    return match ? { ...credit, ...describeMatch(match) } : credit;
+    return match ? { ...credit, ...buildMatchFields(match) } : credit;
   });
 }

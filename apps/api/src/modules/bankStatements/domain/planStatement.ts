@@ -14,7 +14,7 @@ export function sortChronologically<Line extends { date: string }>(lines: Line[]
   return sortBy(isNewestFirst ? lines.toReversed() : lines, ["date"]);
 }
 
-export function describeMatch({
+export function buildMatchFields({
   certainShares,
   suggestions
 }: CreditMatch): Pick<StatementCredit, "state" | "shares" | "isAlreadyRecorded"> {
@@ -45,7 +45,7 @@ export function planStatement(
     for (const share of match.certainShares ?? []) {
       context.bookingsBySerialNumber.set(share.booking.serialNumber, deductShare(share));
     }
-    return { ...planned, ...describeMatch(match) };
+    return { ...planned, ...buildMatchFields(match) };
   }
 
   const plansByCredit = new Map(sortChronologically(credits).map((credit) => [credit, planCredit(credit)]));

@@ -20,7 +20,7 @@ interface PaymentOptions extends Pick<OrganiserSettings, "accountHolder" | "iban
   isInReadersApp: boolean;
 }
 
-function describeNextPayment(booking: Booking, dueDate: string, language: Language): string {
+function formatNextPayment(booking: Booking, dueDate: string, language: Language): string {
   const texts = paymentTexts[language];
   const amount = formatEuros(getNextPaymentCents(booking), language);
   if (booking.expiresAt) {
@@ -94,7 +94,7 @@ export function buildHowToPaySection(
   return {
     title: texts.title,
     blocks: compact([
-      { text: describeNextPayment(booking, nextDueAmount.dueDate, language) },
+      { text: formatNextPayment(booking, nextDueAmount.dueDate, language) },
       ...methodBlocks,
       methodBlocks.length === 0 && { text: texts.noMethod(formatPhoneNumber(booking.event.whatsappNumber)) },
       buildInstalmentsBlock(booking, language)

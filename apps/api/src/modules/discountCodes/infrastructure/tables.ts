@@ -12,7 +12,7 @@ export const discountCodes = pgTable(
     eventId: uuid()
       .notNull()
       .references(() => events.id, { onDelete: "cascade" }),
-    /** As `normaliseDiscountCode` returns it. */
+    /** As `normalizeDiscountCode` returns it. */
     code: text().notNull(),
     percent: integer(),
     amountCents: integer(),

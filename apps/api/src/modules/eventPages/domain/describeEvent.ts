@@ -32,7 +32,7 @@ export function findSalesNotice(
   return notices[status];
 }
 
-function describeOption(option: RoomOption, today: string, language: Language) {
+function buildOptionItem(option: RoomOption, today: string, language: Language) {
   const texts = eventPageTexts[language];
   const price = formatPrice(option.priceCents, language);
   const nextStep = findNextPriceStep(option, today);
@@ -60,13 +60,13 @@ export function buildOptionGroups(event: EventDetail, now: Date, language: Langu
   if (event.status !== "open") return [];
   const texts = eventPageTexts[language];
   const today = getLocalDate(now, event.timeZone);
-  const describeOptions = (options: RoomOption[]) =>
-    options.map((option) => describeOption(option, today, language));
+  const buildOptionItems = (options: RoomOption[]) =>
+    options.map((option) => buildOptionItem(option, today, language));
   const [passes, rooms] = partition(event.roomOptions, (option) => option.type === "pass");
 
   return [
-    { title: texts.accommodation, options: describeOptions(rooms) },
-    { title: texts.passes, options: describeOptions(passes) }
+    { title: texts.accommodation, options: buildOptionItems(rooms) },
+    { title: texts.passes, options: buildOptionItems(passes) }
   ].filter(({ options }) => options.length > 0);
 }
 

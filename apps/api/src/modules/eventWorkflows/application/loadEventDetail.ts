@@ -1,4 +1,4 @@
-import { isOptionOnSale, summariseAvailability } from "@rueda/shared/rules/availability";
+import { isOptionOnSale, summarizeAvailability } from "@rueda/shared/rules/availability";
 import type { User } from "@rueda/shared/schemas/accounts";
 import type { EventDetail } from "@rueda/shared/schemas/events";
 
@@ -29,7 +29,7 @@ export async function loadEventDetail(
     .map((option) => addCurrentPrice(option, event, now));
   return {
     ...addEventStatus(event, now),
-    ...summariseAvailability(roomOptions),
+    ...summarizeAvailability(roomOptions),
     roomOptions,
     extras: await listExtras(executor, event.id),
     busRoutes: (await listSeatOffers(executor, event.id)).filter(isRouteBookable),

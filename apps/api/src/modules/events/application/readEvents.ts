@@ -1,4 +1,4 @@
-import { findCheapestOption, summariseAvailability } from "@rueda/shared/rules/availability";
+import { findCheapestOption, summarizeAvailability } from "@rueda/shared/rules/availability";
 import { getEventStatus, getLocalDate } from "@rueda/shared/rules/eventTime";
 import { getOptionPrice } from "@rueda/shared/rules/optionPrice";
 import type { User } from "@rueda/shared/schemas/accounts";
@@ -77,7 +77,7 @@ export async function listEvents(
     );
     return {
       ...addEventStatus(event, now),
-      ...summariseAvailability(options),
+      ...summarizeAvailability(options),
       cheapestOption: findCheapestOption(options) ?? null
     };
   });

@@ -50,7 +50,7 @@ function saveCheckout(
 }
 
 /** For example, `Cádiz Salsa Weekend (B-0041, B-0042)`. */
-async function describeBookings(executor: Executor, bookings: BookingRow[]): Promise<string> {
+async function loadCheckoutDescription(executor: Executor, bookings: BookingRow[]): Promise<string> {
   const eventIds = uniq(bookings.map((booking) => booking.eventId));
   const events = await Promise.all(eventIds.map((eventId) => requireEvent(executor, eventId)));
   const references = bookings.map((booking) => formatBookingReference(booking.serialNumber));
@@ -75,7 +75,7 @@ export async function createCardPayment(
     .createCheckout({
       paymentId: id,
       amountCents: payment.checkoutCents,
-      description: await describeBookings(database, bookings),
+      description: await loadCheckoutDescription(database, bookings),
       language: user.language,
       returnUrl: `${settings.publicUrl}${CHECKOUT_RETURN_PATH}?bookingId=${bookingId}&paymentId=${id}`
     })

@@ -15,13 +15,13 @@ import { useFormatters } from "../../i18n/useFormatters";
 import { createStyles } from "../../theme/createStyles";
 import { openBookingList } from "./openBookingList";
 
-interface FigureCardProps {
+interface MetricCardProps {
   eventId: string;
   filter: "collected" | "outstanding" | "overdue";
   children: ReactNode;
 }
 
-function FigureCard({ eventId, filter, children }: FigureCardProps) {
+function MetricCard({ eventId, filter, children }: MetricCardProps) {
   const { t } = useTranslation("manage");
   const styles = useStyles();
 
@@ -42,7 +42,7 @@ function FigureCard({ eventId, filter, children }: FigureCardProps) {
   );
 }
 
-export function MoneyFigures({ eventId, dashboard }: { eventId: string; dashboard: Dashboard }) {
+export function MoneyMetrics({ eventId, dashboard }: { eventId: string; dashboard: Dashboard }) {
   const { t } = useTranslation(["manage", "payments"]);
   const { formatPrice } = useFormatters();
   const { collectedCents, retainedCents, outstandingCents, overdueCents, unresolvedPaymentBookingIds } =
@@ -52,7 +52,7 @@ export function MoneyFigures({ eventId, dashboard }: { eventId: string; dashboar
   return (
     <Stack>
       <Row align="stretch" wrap>
-        <FigureCard eventId={eventId} filter="collected">
+        <MetricCard eventId={eventId} filter="collected">
           <Row gap="sm" align="baseline" wrap>
             <Text variant="title" isTabular>
               {formatPrice(collectedCents)}
@@ -79,17 +79,17 @@ export function MoneyFigures({ eventId, dashboard }: { eventId: string; dashboar
               {t("payments:retention.included", { amount: formatPrice(retainedCents) })}
             </Text>
           )}
-        </FigureCard>
-        <FigureCard eventId={eventId} filter="outstanding">
+        </MetricCard>
+        <MetricCard eventId={eventId} filter="outstanding">
           <Text variant="heading" isTabular>
             {formatPrice(outstandingCents)}
           </Text>
-        </FigureCard>
-        <FigureCard eventId={eventId} filter="overdue">
+        </MetricCard>
+        <MetricCard eventId={eventId} filter="overdue">
           <Text variant="heading" color={overdueCents > 0 ? "danger" : "text"} isTabular>
             {formatPrice(overdueCents)}
           </Text>
-        </FigureCard>
+        </MetricCard>
       </Row>
       {unresolvedPaymentBookingIds.length > 0 && (
         <Banner

@@ -8,7 +8,7 @@ import { Divider } from "../ui/Divider";
 import { Stack } from "../ui/Stack";
 import { Text } from "../ui/Text";
 
-export function CashFigures({
+export function CashMetrics({
   collectedCents,
   voidedCents,
   handedOverCents,
