@@ -99,13 +99,6 @@ a {
   color: var(--accent-text);
 }
 
-.block a.action {
-  display: inline-flex;
-  align-items: center;
-  min-height: 44px;
-  font-weight: 600;
-}
-
 a[aria-current="true"] {
   color: var(--text);
   text-decoration: none;
