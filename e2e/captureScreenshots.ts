@@ -6,7 +6,7 @@ import { parseArgs } from "node:util";
 import { captureScenario } from "./screenshots/captureScenario.ts";
 import type { Scenario } from "./screenshots/Scenario.ts";
 import { writeContactSheets } from "./screenshots/writeContactSheets.ts";
-import { PHONE_VIEWPORT, startBrowserApp, type BrowserApp } from "./support/startBrowserApp.ts";
+import { exportWebApp, PHONE_VIEWPORT, startBrowserApp, type BrowserApp } from "./support/startBrowserApp.ts";
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
@@ -45,9 +45,13 @@ async function captureArea(app: BrowserApp, area: string): Promise<void> {
 const [unknownArea] = areas.difference(new Set(knownAreas));
 if (unknownArea) throw new Error(`Unknown area "${unknownArea}"; expected one of ${knownAreas.join(", ")}`);
 
-const app = await startBrowserApp();
-try {
-  for (const area of areas) await captureArea(app, area);
-} finally {
-  await app.close();
+await using webExport = await exportWebApp();
+// Scenarios change the seeded data, such as by cancelling an event, so each area gets its own database.
+for (const area of areas) {
+  const app = await startBrowserApp(webExport.path);
+  try {
+    await captureArea(app, area);
+  } finally {
+    await app.close();
+  }
 }

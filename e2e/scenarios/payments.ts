@@ -1,3 +1,4 @@
+import { requireData } from "@rueda/dev-api/client/ApiClient";
 import { UserClient } from "@rueda/dev-api/client/UserClient";
 import type { Booking } from "@rueda/shared/schemas/bookings";
 import type { EventDetail } from "@rueda/shared/schemas/events";
@@ -5,10 +6,11 @@ import type { Page } from "playwright-core";
 
 import type { Scenario } from "../screenshots/Scenario.ts";
 import { fillField, pressButton, signIn } from "../support/pageSteps.ts";
+import { findEventId, OPEN_EVENT } from "./manage.ts";
 
 async function getBookingPath(client: UserClient) {
   const { data: bookings } = await client.get<Booking[]>("/me/bookings");
-  return `/bookings/${bookings.find((booking) => booking.status === "confirmed")?.id}`;
+  return `/bookings/${bookings.find(({ event }) => event.name === OPEN_EVENT)?.id}`;
 }
 
 /** Without `outcome`, the checkout is closed unused. */
@@ -26,13 +28,16 @@ async function payByCard(page: Page, client: UserClient, outcome?: string) {
 async function createNewBooking(staff: UserClient) {
   const email = `${crypto.randomUUID()}@rueda.test`;
   const attendee = await UserClient.signUp(staff.baseUrl, { name: "Rocío Vidal", email, language: "en" });
-  const { data: events } = await attendee.get<EventDetail[]>("/events");
-  const { data: event } = await attendee.get<EventDetail>(`/events/${events.at(-1)?.id}`);
-  const { data: booking } = await attendee.createBooking({
-    roomOptionId: event.roomOptions[0]?.id ?? "",
-    method: "cash",
-    collaboratorId: event.collaborators[0]?.id
-  });
+  const event = await requireData(
+    attendee.get<EventDetail>(`/events/${await findEventId(staff, OPEN_EVENT)}`)
+  );
+  const booking = await requireData(
+    attendee.createBooking({
+      roomOptionId: event.roomOptions.find(({ type }) => type === "shared_double")?.id ?? "",
+      method: "cash",
+      collaboratorId: event.collaborators[0]?.id
+    })
+  );
   return { attendee, booking };
 }
 

@@ -20,10 +20,13 @@ const importer = {
   path: async (client: UserClient) => `${await getEditorPath(client)}-import`
 } as const;
 
+/** Uses tomorrow's sessions, because today's collapse once they end. An existing favourite is kept. */
 async function addFavourites(page: Page) {
-  await page.getByRole("tab", { name: /\d/ }).nth(1).click();
-  for (const title of ["First rueda calls", "Son a contratiempo"])
-    await pressButton(page, `Favourite: ${title}`);
+  await page.getByRole("tab", { name: /\d/ }).nth(2).click();
+  for (const title of ["Leading and following", "Rueda with two circles"]) {
+    const button = page.getByRole("button", { name: `Favourite: ${title}` });
+    if ((await button.getAttribute("aria-selected")) !== "true") await button.click();
+  }
   await pressButton(page, "Favourites");
 }
 

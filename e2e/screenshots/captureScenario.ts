@@ -23,9 +23,13 @@ export interface CaptureOptions {
   width: number;
 }
 
-const storageStates = new Map<Role, BrowserContextOptions["storageState"]>();
+type StorageStates = Map<Role, BrowserContextOptions["storageState"]>;
+
+const storageStatesByApp = new WeakMap<BrowserApp, StorageStates>();
 
 async function getStorageState(app: BrowserApp, role: Role) {
+  const storageStates: StorageStates = storageStatesByApp.get(app) ?? new Map();
+  storageStatesByApp.set(app, storageStates);
   if (!storageStates.has(role)) {
     const page = await app.openPage();
     await using context = page.context();

@@ -16,12 +16,19 @@ import { launchChromium } from "./launchChromium.ts";
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const PHONE_INSETS = { top: 47, bottom: 34 };
 
-/** Serves the web export of dev/mobile and a seeded dev API, on a temporary database and ephemeral ports. */
-export async function startBrowserApp() {
+export function exportWebApp() {
+  return exportApp("dev/mobile", ["--platform", "web", "--no-minify"]);
+}
+
+/**
+ * Serves the web export of dev/mobile and a seeded dev API, on a temporary database and ephemeral ports.
+ * Without `webExportPath`, it exports the app first.
+ */
+export async function startBrowserApp(webExportPath?: string) {
   await using resources = new AsyncDisposableStack();
 
-  const webExport = resources.use(await exportApp("dev/mobile", ["--platform", "web", "--no-minify"]));
-  const webServer = resources.use(createServer(sirv(webExport.path, { single: true })));
+  const webRoot = webExportPath ?? resources.use(await exportWebApp()).path;
+  const webServer = resources.use(createServer(sirv(webRoot, { single: true })));
   await once(webServer.listen(0, "127.0.0.1"), "listening");
   const baseURL = `http://127.0.0.1:${(webServer.address() as AddressInfo).port}`;
 
