@@ -8,12 +8,19 @@ export function RefundButtons({ onSelect }: { onSelect: (kind: RefundEntryKind) 
   const { t } = useTranslation(["manage", "payments"]);
 
   return (
-    <Row gap="sm" justify="space-between" wrap>
-      <Button label={t("refunds.mark")} variant="secondary" isCompact onPress={() => onSelect("refund")} />
+    <Row gap="sm" wrap>
+      <Button
+        label={t("refunds.mark")}
+        variant="secondary"
+        isCompact
+        grow
+        onPress={() => onSelect("refund")}
+      />
       <Button
         label={t("payments:retention.open")}
         variant="ghost"
         isCompact
+        grow
         onPress={() => onSelect("retained")}
       />
     </Row>

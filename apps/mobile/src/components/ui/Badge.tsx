@@ -20,7 +20,7 @@ export function Badge({ label, tone = "neutral", icon }: BadgeProps) {
 
   // The outer row keeps the badge at its content width inside a `Stack`.
   return (
-    <Row>
+    <Row style={styles.container}>
       <Row gap="xs" style={[styles.badge, { backgroundColor: colors[background] }]}>
         {icon && <Icon icon={icon} color={foreground} size={14} />}
         <Text variant="label" color={foreground}>
@@ -32,5 +32,6 @@ export function Badge({ label, tone = "neutral", icon }: BadgeProps) {
 }
 
 const useStyles = createStyles(() => ({
+  container: { maxWidth: "100%" },
   badge: { flexShrink: 1, paddingHorizontal: 10, paddingVertical: 3, borderRadius: radii.pill }
 }));

@@ -28,6 +28,8 @@ interface ButtonProps {
   isDisabled?: boolean;
   /** Fills the remaining width of a `Row`. */
   flex?: boolean;
+  /** Like `flex`, but never narrower than its label. For a `Row` that wraps. */
+  grow?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -40,6 +42,7 @@ export function Button({
   isLoading,
   isDisabled,
   flex,
+  grow,
   accessibilityLabel
 }: ButtonProps) {
   const { colors } = useTheme();
@@ -59,7 +62,8 @@ export function Button({
         styles[variant],
         isCompact && styles.compact,
         isDisabled && variant !== "ghost" && styles.disabled,
-        flex && styles.flex
+        flex && styles.flex,
+        grow && styles.grow
       ]}
     >
       {isBusy ? <ActivityIndicator color={colors[color]} /> : icon && <Icon icon={icon} color={color} />}
@@ -87,5 +91,6 @@ const useStyles = createStyles(({ colors }) => ({
   danger: { backgroundColor: colors.dangerSoft },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   disabled: { backgroundColor: colors.surfaceMuted },
-  flex: { flex: 1 }
+  flex: { flex: 1 },
+  grow: { flexGrow: 1 }
 }));

@@ -31,8 +31,8 @@ export function ImportedBookingRow({ row, optionName, onDecide }: ImportedBookin
   const details = [
     row.sheet,
     t("tableImport:row", { row: row.row }),
-    optionName,
-    phone && formatPhoneNumber(phone)
+    phone && formatPhoneNumber(phone),
+    optionName
   ];
   const roomText =
     roommateNames.length > 0

@@ -1,5 +1,5 @@
 import type { FileValue } from "@rueda/shared/schemas/bookingImport";
-import { sortBy } from "es-toolkit";
+import { compact, sortBy } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -41,6 +41,8 @@ export function ValueMappingSection({
   const getTitle = ({ text }: FileValue) => (text ? t("values.quoted", { text }) : t("values.empty"));
   const findOption = ({ isMapped, targetId }: FileValue) =>
     isMapped ? options.find((option) => option.value === targetId) : undefined;
+  const getSubtitle = (value: FileValue) =>
+    compact([t("values.rowCount", { count: value.rowCount }), findOption(value)?.label]).join(" → ");
 
   return (
     <Section title={t(`${kind}.title`)} description={t(`${kind}.description`)}>
@@ -49,8 +51,7 @@ export function ValueMappingSection({
           <ListRow
             key={value.key}
             title={getTitle(value)}
-            subtitle={t("values.rowCount", { count: value.rowCount })}
-            value={findOption(value)?.label}
+            subtitle={getSubtitle(value)}
             trailing={!value.isMapped && <Badge tone="accent" label={t("values.choose")} />}
             isDisabled={isDisabled}
             onPress={() => setEditedValue(value)}

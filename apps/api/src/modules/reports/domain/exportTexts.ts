@@ -74,7 +74,7 @@ const headers: Record<ColumnName, Translations> = {
   refunded: ["Refunded", "Reembolsado", "Remboursé", "Erstattet", "Rimborsato", "Reembolsado"],
   retained: ["Retained", "Retenido", "Retenu", "Einbehalten", "Trattenuto", "Retido"],
   outstanding: ["Outstanding", "Por cobrar", "Reste à payer", "Offen", "Da incassare", "Por receber"],
-  refundDue: ["To refund", "Por devolver", "À rembourser", "Zu erstatten", "Da rimborsare", "Por devolver"],
+  refundDue: ["To refund", "Por reembolsar", "À rembourser", "Zu erstatten", "Da rimborsare", "Por devolver"],
   overdue: ["Overdue", "Vencido", "En retard", "Überfällig", "Scaduto", "Em atraso"],
   overdueDays: [
     "Days late",
