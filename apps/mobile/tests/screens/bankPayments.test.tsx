@@ -23,9 +23,14 @@ beforeEach(() =>
 );
 
 /** A `pending` €300 booking in 3 instalments, with a minimum first payment of €50. */
-async function createTransferFixture() {
+async function createTransferFixture(overrides = {}) {
   const eventFixture = await fixtures.createEventFixture({ minFirstPaymentCents: 5_000 });
-  return fixtures.createBookingFixture({ eventFixture, method: "bank_transfer", instalmentCount: 3 });
+  return fixtures.createBookingFixture({
+    eventFixture,
+    method: "bank_transfer",
+    instalmentCount: 3,
+    ...overrides
+  });
 }
 
 async function createCompanionFixture(method) {
@@ -83,6 +88,32 @@ describe("an attendee", () => {
     await pressButton("I've paid");
 
     expect(await screen.findByText("The organisers will check your payment")).toBeOnTheScreen();
+  });
+
+  test("is no longer asked to pay after reporting the payment", async () => {
+    await openAsAttendee(await createTransferFixture());
+
+    await pressButton("I've paid");
+
+    expect(await screen.findByText(/^We expect your payment by/)).toBeOnTheScreen();
+  });
+
+  test("sees the bank details of a confirmed booking only on request", async () => {
+    await openAsAttendee(await createTransferFixture({ paidCents: 10_000 }));
+    await screen.findByText("Pay by transfer or Bizum");
+    expect(screen.queryByText("Bizum")).toBeNull();
+
+    await pressText("Pay by transfer or Bizum");
+
+    expect(await screen.findByText("IBAN")).toBeOnTheScreen();
+  });
+
+  test("opens the entry code from the header of a confirmed booking", async () => {
+    await openAsAttendee(await createTransferFixture({ paidCents: 10_000 }));
+
+    await pressButton("Show the entry code");
+
+    expect(await screen.findByLabelText("Your entry code")).toBeOnTheScreen();
   });
 
   test("cannot pay less than the minimum first payment by card", async () => {

@@ -144,3 +144,37 @@ describe("without an account", () => {
     expect(services.links.openUrl).toHaveBeenCalledWith("https://www.hotel.test/cadiz");
   });
 });
+
+describe("the dashboard's main action", () => {
+  test("shares the link of an open event without bookings", async () => {
+    const { event } = await fixtures.createEventFixture();
+    const { services } = await renderApp({ user: fixtures.staff, path: `/manage/events/${event.id}` });
+
+    await pressButton("Share the link");
+
+    expect(services.links.shareText).toHaveBeenCalledWith(expect.stringContaining(`/e/${event.id}`));
+  });
+
+  test("is the booking search once the event has a booking", async () => {
+    const { event } = await fixtures.createBookingFixture();
+    await renderApp({ user: fixtures.staff, path: `/manage/events/${event.id}` });
+
+    await screen.findByText("Places sold");
+
+    expect(screen.getByText("Find a booking")).toBeOnTheScreen();
+  });
+});
+
+test("the card of a booked event does not name its cheapest option", async () => {
+  const roomOptions = [
+    { type: "single", priceCents: 30_000, capacity: 5 },
+    { type: "pass", name: "Sunday pass", priceCents: 2_500, capacity: 5 }
+  ];
+  const eventFixture = await fixtures.createEventFixture({ roomOptions });
+  const { attendee } = await fixtures.createBookingFixture({ eventFixture });
+  await renderApp({ user: attendee });
+
+  await screen.findByText("Booked");
+
+  expect(screen.queryByText("Sunday pass")).toBeNull();
+});

@@ -20,28 +20,35 @@ interface TransferInstructionsProps {
   companions: Booking[];
 }
 
+function isPaymentDue({ status, overdueCents }: Booking): boolean {
+  return status === "pending" || overdueCents > 0;
+}
+
 /**
- * How to pay by transfer or Bizum, offline too. It starts collapsed for a booking with another method, and
- * renders nothing without an account or a balance.
+ * How to pay by transfer or Bizum, offline too. It is collapsed unless the booking has one of these methods and
+ * a payment is due, so that the bank's QR code is not mistaken for the entry code. It renders nothing without
+ * an account or a balance.
  */
 export function TransferInstructions({ booking, companions }: TransferInstructionsProps) {
   const { t } = useTranslation("payments");
   const methods = usePaymentMethods().filter(isBankMethod);
   const accountsQuery = usePaymentAccountsQuery([booking, ...companions]);
-  const [selectedMethod, setSelectedMethod] = useState(booking.method);
+  const [selectedMethod, setSelectedMethod] = useState<Booking["method"]>();
 
   const [firstMethod] = methods;
   if (!accountsQuery || !firstMethod) return null;
 
   const title = t(methods.length > 1 ? "transfer.titles.both" : `transfer.titles.${firstMethod}`);
-  const method = methods.find((value) => value === selectedMethod);
+  const bookedMethod = methods.find((value) => value === booking.method);
+  const defaultMethod = [booking, ...companions].some(isPaymentDue) ? bookedMethod : undefined;
+  const method = methods.find((value) => value === selectedMethod) ?? defaultMethod;
   if (!method) {
     return (
       <ListGroup>
         <ListRow
-          icon={paymentMethodIcons[firstMethod]}
+          icon={paymentMethodIcons[bookedMethod ?? firstMethod]}
           title={title}
-          onPress={() => setSelectedMethod(firstMethod)}
+          onPress={() => setSelectedMethod(bookedMethod ?? firstMethod)}
         />
       </ListGroup>
     );

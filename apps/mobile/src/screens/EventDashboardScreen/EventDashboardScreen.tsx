@@ -61,7 +61,13 @@ export function EventDashboardScreen({ eventId }: { eventId: string }) {
         </>
       }
       footer={
-        eventQuery.currentData && tab === "overview" && <MainActionButton event={eventQuery.currentData} />
+        eventQuery.currentData &&
+        tab === "overview" && (
+          <MainActionButton
+            event={eventQuery.currentData}
+            activeCount={dashboardQuery.currentData?.activeCount}
+          />
+        )
       }
       onRefresh={eventQuery.refetch}
     >

@@ -2,17 +2,29 @@ import type { Event } from "@rueda/shared/schemas/events";
 import { router } from "expo-router";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import Search from "lucide-react-native/icons/search";
+import Share from "lucide-react-native/icons/share";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../../components/ui/Button";
+import { useShareEvent } from "../../hooks/events/useShareEvent";
 
-export function MainActionButton({ event }: { event: Event }) {
-  const { t } = useTranslation("manage");
+interface MainActionButtonProps {
+  event: Event;
+  /** The number of active bookings. Undefined until the dashboard has loaded. */
+  activeCount: number | undefined;
+}
+
+export function MainActionButton({ event, activeCount }: MainActionButtonProps) {
+  const { t } = useTranslation(["manage", "events"]);
+  const shareEvent = useShareEvent();
   const eventPath = `/manage/events/${event.id}` as const;
 
   if (event.status === "draft") {
     return <Button label={t("dashboard.finishDraft")} onPress={() => router.push(`${eventPath}/edit`)} />;
+  }
+  if (event.status === "open" && activeCount === 0) {
+    return <Button label={t("events:share.link")} icon={Share} onPress={() => shareEvent(event)} />;
   }
   if (event.status === "cancelled") {
     return (

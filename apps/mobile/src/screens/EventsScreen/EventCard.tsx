@@ -24,7 +24,8 @@ interface EventCardProps {
 export function EventCard({ event, isBooked, onPress }: EventCardProps) {
   const { t } = useTranslation("events");
   const { formatDateRange, formatPrice } = useFormatters();
-  const { cheapestOption } = event;
+  // Below the "Booked" badge, the cheapest option would read as the booked one.
+  const cheapestOption = isBooked ? null : event.cheapestOption;
   const optionSummary = compact([cheapestOption?.name, cheapestOption?.description]).join(" · ");
 
   return (

@@ -10,7 +10,7 @@ import { getAttendeeTextOptions } from "./getAttendeeTextOptions";
 
 /** The payment deadline and the open cancellation request of an active booking. */
 export function BookingNotices({ booking }: { booking: Booking }) {
-  const { t } = useTranslation("booking");
+  const { t } = useTranslation(["booking", "payments"]);
   const { formatDayTime } = useFormatters();
   const { showToast, showError } = useToast();
   const [withdrawCancellation] = useWithdrawCancellationMutation();
@@ -27,7 +27,9 @@ export function BookingNotices({ booking }: { booking: Booking }) {
         <Banner
           tone="accent"
           icon={Timer}
-          title={t("detail.deadline", { deadline: formatDayTime(booking.expiresAt, booking.event.timeZone) })}
+          title={t(booking.paymentReportedAt ? "payments:report.deadline" : "detail.deadline", {
+            deadline: formatDayTime(booking.expiresAt, booking.event.timeZone)
+          })}
           message={t("detail.deadlineHint", { ...getAttendeeTextOptions(booking), city: booking.event.city })}
         />
       )}

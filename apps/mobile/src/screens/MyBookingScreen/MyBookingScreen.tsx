@@ -6,6 +6,7 @@ import { UnregisteredAttendeeSection } from "../../components/bookingLinks/Unreg
 import { AcceptedConditionsRow } from "../../components/bookings/AcceptedConditionsRow";
 import { BookingItems } from "../../components/bookings/BookingItems";
 import { InstalmentTimeline } from "../../components/bookings/InstalmentTimeline";
+import { QrCodeButton } from "../../components/bookings/QrCodeButton";
 import { BusSeatSection } from "../../components/bus/BusSeatSection";
 import { EventCancelledBanner } from "../../components/events/EventCancelledBanner";
 import { EventSummary } from "../../components/events/EventSummary";
@@ -50,6 +51,7 @@ export function MyBookingScreen({ bookingId, returnedPaymentId }: MyBookingScree
         bookingQuery.data?.isAttendeeRegistered === false ? bookingQuery.data.attendeeName : t("detail.title")
       }
       subtitle={bookingQuery.data && t("detail.reference", { reference: bookingQuery.data.reference })}
+      actions={<QrCodeButton booking={bookingQuery.data} />}
       onRefresh={() => Promise.all([bookingQuery.refetch(), receiptsQuery.refetch()])}
     >
       <QueryView query={bookingQuery}>
