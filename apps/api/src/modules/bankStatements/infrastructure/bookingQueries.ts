@@ -1,7 +1,7 @@
 import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 import { desc, eq, gt, gte, or, sql } from "drizzle-orm";
 
-import type { Executor } from "../../../database/connection.ts";
+import { prepareQuery, type Executor } from "../../../database/connection.ts";
 import { matchesPersonQuery } from "../../../database/nameSearch.ts";
 import { users } from "../../accounts/index.ts";
 import { bookings, formatBookingReference, instalments } from "../../bookings/index.ts";
@@ -44,13 +44,15 @@ function buildPayableBooking(row: Omit<PayableBooking, "reference" | "nextInstal
   };
 }
 
+const selectBookingsBySerialNumber = prepareQuery("select_payable_bookings", (executor) =>
+  selectBookings(executor).where(sql`${bookings.serialNumber} = any(${sql.placeholder("serialNumbers")})`)
+);
+
 export async function loadBookingsBySerialNumber(
   executor: Executor,
   serialNumbers: number[]
 ): Promise<Map<number, PayableBooking>> {
-  const rows = await selectBookings(executor).where(
-    sql`${bookings.serialNumber} = any(${sql.param(serialNumbers)})`
-  );
+  const rows = await selectBookingsBySerialNumber(executor).execute({ serialNumbers });
   return new Map(rows.map((row) => [row.serialNumber, buildPayableBooking(row)]));
 }
 

@@ -4,8 +4,9 @@ import { and, between, desc, eq, max, not, sql } from "drizzle-orm";
 import { createNotFoundError } from "../../../appError.ts";
 import { countWhere } from "../../../database/aggregates.ts";
 import { splitIntoBatches } from "../../../database/batches.ts";
-import type { Executor, Transaction } from "../../../database/connection.ts";
+import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
+import { prepareWrite } from "../../../database/prepareWrite.ts";
 import { getSingleRow } from "../../../database/rows.ts";
 import type { Period } from "../domain/movement.ts";
 import { bankCredits, type CreditRow } from "./tables.ts";
@@ -30,13 +31,19 @@ export async function insertCredits(
   for (const batch of splitIntoBatches(rows)) await transaction.insert(bankCredits).values(batch);
 }
 
+const hasCreditId = eq(bankCredits.id, sql.placeholder("creditId"));
+
+const selectCreditForUpdate = prepareQuery("select_credit_for_update", (executor) =>
+  executor.select().from(bankCredits).where(hasCreditId).for("no key update")
+);
+
+const updateCreditRow = prepareWrite("update_credit", bankCredits, (executor, changes) =>
+  executor.update(bankCredits).set(changes).where(hasCreditId).returning()
+);
+
 /** Lock a credit before its bookings. */
 export async function lockCredit(transaction: Transaction, creditId: string): Promise<CreditRow> {
-  const [credit] = await transaction
-    .select()
-    .from(bankCredits)
-    .where(eq(bankCredits.id, creditId))
-    .for("no key update");
+  const [credit] = await selectCreditForUpdate(transaction).execute({ creditId });
   if (!credit) throw createNotFoundError("bank credit", creditId);
   return credit;
 }
@@ -48,11 +55,7 @@ export async function updateCredit(
   changes: Partial<Pick<CreditRow, "isQueued" | "dismissalReason" | "similarCreditId">> = {}
 ): Promise<CreditRow> {
   return getSingleRow(
-    await transaction
-      .update(bankCredits)
-      .set({ ...changes, version: version + 1 })
-      .where(eq(bankCredits.id, id))
-      .returning()
+    await updateCreditRow(transaction, { ...changes, version: version + 1 }, { creditId: id })
   );
 }
 

@@ -1,16 +1,16 @@
 import type { PageQuery } from "@rueda/shared/schemas/fields";
 import type { Notification } from "@rueda/shared/schemas/notifications";
-import { and, desc, eq, gt, isNotNull, isNull, sql } from "drizzle-orm";
+import { and, count, desc, eq, gt, isNotNull, isNull, sql, type Placeholder } from "drizzle-orm";
 
 import { countWhere } from "../../../database/aggregates.ts";
-import type { Executor } from "../../../database/connection.ts";
+import { prepareQuery, type Executor } from "../../../database/connection.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
 import { getSingleRow } from "../../../database/rows.ts";
 import { notifications } from "./tables.ts";
 
 type NewNotification = Omit<typeof notifications.$inferInsert, "createdAt">;
 
-function isUnreadBy(userId: string) {
+function isUnreadBy(userId: string | Placeholder) {
   return and(eq(notifications.userId, userId), isNull(notifications.readAt));
 }
 
@@ -50,8 +50,15 @@ export async function listNotifications(
   return buildPage(rows, pageQuery, (row) => row.serialNumber);
 }
 
+const selectUnreadCount = prepareQuery("select_unread_notification_count", (executor) =>
+  executor
+    .select({ unreadCount: count() })
+    .from(notifications)
+    .where(isUnreadBy(sql.placeholder("userId")))
+);
+
 export async function countUnreadNotifications(executor: Executor, userId: string): Promise<number> {
-  return executor.$count(notifications, isUnreadBy(userId));
+  return getSingleRow(await selectUnreadCount(executor).execute({ userId })).unreadCount;
 }
 
 /** Without `id`, marks all of the user's notifications. */
