@@ -12,6 +12,9 @@ export function addQuestionFields(storedState: PersistedState): PersistedState {
     roleAllowance: null,
     ...upgradeEvent(event)
   }));
+  state = mapCachedResponses(state, ["listCrewAssignments"], (assignments: { event: object }[]) =>
+    assignments.map((assignment) => ({ ...assignment, event: upgradeEvent(assignment.event) }))
+  );
   state = mapCachedResponses(state, ["getMyWaitlistEntries"], (entries: object[]) =>
     entries.map((entry) => ({ roomOptionName: null, danceRole: null, ...entry }))
   );
