@@ -24,3 +24,8 @@ body::after {
   background: white;
   mix-blend-mode: difference;
 }
+
+/* Typing a code to scan makes Chromium draw focus rings, which a touch screen does not. */
+:focus-visible {
+  outline: none !important;
+}
