@@ -1,5 +1,7 @@
 import type { ErrorBody } from "@rueda/shared/errors";
 
+const MAX_ATTEMPT_COUNT = 5;
+
 export interface ApiResponse<Data> {
   status: number;
   /** Undefined when `error` is set. */
@@ -36,9 +38,13 @@ export class ApiClient {
     return fetch(this.baseUrl + path, { method, headers, body: JSON.stringify(body) });
   }
 
+  /** Repeats a request that gets `SERVER_BUSY`, as the app does. */
   async request<Data>(method: string, path: string, body?: unknown): Promise<ApiResponse<Data>> {
-    const response = await this.fetchResponse(method, path, body);
-    return { status: response.status, ...JSON.parse(await response.text()) };
+    for (let attemptCount = 1; ; attemptCount++) {
+      const response = await this.fetchResponse(method, path, body);
+      const result: ApiResponse<Data> = { status: response.status, ...JSON.parse(await response.text()) };
+      if (result.error?.code !== "SERVER_BUSY" || attemptCount === MAX_ATTEMPT_COUNT) return result;
+    }
   }
 
   get<Data>(path: string) {
