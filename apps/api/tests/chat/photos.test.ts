@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { Readable } from "node:stream";
 import { test } from "node:test";
-import { setTimeout } from "node:timers/promises";
+import { setImmediate } from "node:timers/promises";
 
 import { MAX_PHOTO_BYTES } from "@rueda/shared/limits";
 import sharp from "sharp";
@@ -70,7 +70,8 @@ test("refuses a photo whose byte above the limit arrives in a later chunk", asyn
   async function* generateChunks() {
     yield '--boundary\r\nContent-Disposition: form-data; name="file"; filename="photo.jpg"\r\n\r\n';
     yield await createPaddedJpeg(MAX_PHOTO_BYTES);
-    await setTimeout(200);
+    // The generator resumes once the route has read the photo, which it parses within this turn.
+    await setImmediate();
     yield "x\r\n--boundary--\r\n";
   }
 
