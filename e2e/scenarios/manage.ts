@@ -88,7 +88,11 @@ export const scenarios: Scenario[] = [
   { name: "booking-cancelled", ...openBooking("filter=refund_due") },
 
   { name: "refunds", ...openEventTool(OPEN_EVENT, "/refunds") },
-  { name: "refund", ...openEventTool(OPEN_EVENT, "/refunds"), steps: pressButtons("Mark as refunded") },
+  {
+    name: "refund",
+    ...openEventTool(OPEN_EVENT, "/refunds"),
+    steps: (page) => page.getByRole("button", { name: "Mark as refunded" }).first().click()
+  },
   { name: "announcements", ...openEventTool(RUNNING_EVENT, "/announcements") },
   { name: "composer", ...openEventTool(RUNNING_EVENT, "/announcements"), steps: writeAnnouncement },
   {
