@@ -1,1 +1,0 @@
-ALTER TABLE "report_copies" DROP COLUMN "sender_name";

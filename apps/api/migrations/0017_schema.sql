@@ -1,1 +1,0 @@
-ALTER TABLE "refunds" ALTER COLUMN "holder_id" SET NOT NULL;

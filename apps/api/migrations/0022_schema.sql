@@ -1,2 +1,0 @@
-ALTER TABLE "bank_credits" ADD COLUMN "imported_by" uuid NOT NULL;--> statement-breakpoint
-ALTER TABLE "bank_credits" ADD CONSTRAINT "bank_credits_imported_by_users_id_fk" FOREIGN KEY ("imported_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;

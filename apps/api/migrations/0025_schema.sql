@@ -1,1 +1,0 @@
-ALTER TABLE "bookings" ADD COLUMN "earlier_room_prices" jsonb DEFAULT '{}'::jsonb NOT NULL;

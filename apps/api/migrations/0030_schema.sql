@@ -1,1 +1,0 @@
-ALTER TABLE "booking_bus_seats" ADD COLUMN "reminder_date" date;

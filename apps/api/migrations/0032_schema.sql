@@ -1,1 +1,0 @@
-ALTER TABLE "room_inventory" ADD COLUMN "min_event_version" integer DEFAULT 1 NOT NULL;
