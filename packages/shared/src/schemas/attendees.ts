@@ -34,10 +34,12 @@ export const createConnectionRequestSchema = z.object({ toUserId: idSchema });
 export type CreateConnectionRequest = z.infer<typeof createConnectionRequestSchema>;
 
 /** The query of `DELETE /connections/:id`. `expectedState` is the state that the user saw. */
-export const connectionPreconditionSchema = z.object({ expectedState: z.enum(connectionStates).optional() });
-export type ConnectionPrecondition = z.infer<typeof connectionPreconditionSchema>;
+export const connectionPreconditionQuerySchema = z.object({
+  expectedState: z.enum(connectionStates).optional()
+});
+export type ConnectionPrecondition = z.infer<typeof connectionPreconditionQuerySchema>;
 
-export const answerConnectionRequestSchema = connectionPreconditionSchema.extend({
+export const answerConnectionRequestSchema = connectionPreconditionQuerySchema.extend({
   state: z.enum(["accepted", "declined"])
 });
 export type AnswerConnectionRequest = z.infer<typeof answerConnectionRequestSchema>;

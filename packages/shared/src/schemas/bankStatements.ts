@@ -25,12 +25,14 @@ export const statementColumns = [
 ] as const;
 export type StatementColumn = (typeof statementColumns)[number];
 
-export const statementOptionsSchema = z.object({
+export const statementOptionsQuerySchema = z.object({
   columnMapping: createColumnMappingSchema(statementColumns)
 });
-export type StatementOptions = z.infer<typeof statementOptionsSchema>;
+export type StatementOptions = z.infer<typeof statementOptionsQuerySchema>;
 
-export const statementQuerySchema = statementOptionsSchema.extend({ dryRun: z.stringbool().default(false) });
+export const statementQuerySchema = statementOptionsQuerySchema.extend({
+  dryRun: z.stringbool().default(false)
+});
 
 export const creditBookingSchema = z.object({
   id: idSchema,

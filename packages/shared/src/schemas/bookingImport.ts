@@ -29,15 +29,15 @@ const valueMappingSchema = jsonTextSchema.pipe(z.record(z.string(), idSchema.nul
 const rowDecisionSchema = z.object({ index: z.int().min(0), isNew: z.boolean() });
 export type RowDecision = z.infer<typeof rowDecisionSchema>;
 
-export const bookingImportOptionsSchema = z.object({
+export const bookingImportOptionsQuerySchema = z.object({
   columnMapping: createColumnMappingSchema(bookingColumns),
   optionMapping: valueMappingSchema,
   collaboratorMapping: valueMappingSchema,
   rowDecisions: jsonTextSchema.pipe(z.array(rowDecisionSchema).max(MAX_IMPORT_ROWS)).optional()
 });
-export type BookingImportOptions = z.infer<typeof bookingImportOptionsSchema>;
+export type BookingImportOptions = z.infer<typeof bookingImportOptionsQuerySchema>;
 
-export const bookingImportQuerySchema = bookingImportOptionsSchema.extend({
+export const bookingImportQuerySchema = bookingImportOptionsQuerySchema.extend({
   dryRun: z.stringbool().default(false),
   /** The `version` of the preview. */
   expectedVersion: z.coerce.number().int().min(0).optional()

@@ -28,17 +28,17 @@ export const exportParamsSchema = idParamsSchema.extend({
 export type ExportSelection = Omit<z.infer<typeof exportParamsSchema>, "id">;
 
 /** Its query. `routeId` limits the `passengers` table to one bus route. */
-export const exportFilterSchema = z.object({ routeId: idSchema.optional() });
-export type ExportFilter = z.infer<typeof exportFilterSchema>;
+export const exportFilterQuerySchema = z.object({ routeId: idSchema.optional() });
+export type ExportFilter = z.infer<typeof exportFilterQuerySchema>;
 
 /** The parameters of `GET /exports/accounting.:format`. */
 export const accountingParamsSchema = exportParamsSchema.pick({ format: true });
 
 /** Its query. Both dates are included. */
-export const accountingPeriodSchema = z
+export const accountingPeriodQuerySchema = z
   .object({ startDate: dateSchema, endDate: dateSchema })
   .refine(({ startDate, endDate }) => startDate <= endDate, {
     path: ["endDate"],
     ...createFieldIssue("END_BEFORE_START", "must not be before startDate")
   });
-export type AccountingPeriod = z.infer<typeof accountingPeriodSchema>;
+export type AccountingPeriod = z.infer<typeof accountingPeriodQuerySchema>;

@@ -24,15 +24,15 @@ export type ImportMode = (typeof importModes)[number];
 const afterMidnightSchema = z.enum(["sameDay", "nextDay"]);
 export type AfterMidnight = z.infer<typeof afterMidnightSchema>;
 
-export const importOptionsSchema = z.object({
+export const importOptionsQuerySchema = z.object({
   mode: z.enum(importModes).default("add"),
   /** Defaults to `sameDay`, unless the stored programme has these rows on the next day. */
   afterMidnight: afterMidnightSchema.optional(),
   columnMapping: createColumnMappingSchema(programmeColumns)
 });
-export type ImportOptions = z.infer<typeof importOptionsSchema>;
+export type ImportOptions = z.infer<typeof importOptionsQuerySchema>;
 
-export const importQuerySchema = importOptionsSchema.extend({
+export const importQuerySchema = importOptionsQuerySchema.extend({
   dryRun: z.stringbool().default(false),
   /** The `version` of the preview. */
   expectedVersion: z.coerce.number().int().min(0).optional()

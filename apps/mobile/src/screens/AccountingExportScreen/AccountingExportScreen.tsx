@@ -1,5 +1,5 @@
 import { buildAccountingFileName } from "@rueda/shared/rules/exportFileName";
-import { accountingPeriodSchema, type ExportFormat } from "@rueda/shared/schemas/exports";
+import { accountingPeriodQuerySchema, type ExportFormat } from "@rueda/shared/schemas/exports";
 import { isEqual } from "es-toolkit";
 import Share from "lucide-react-native/icons/share";
 import { useState } from "react";
@@ -20,7 +20,7 @@ import { getPresetPeriods, presetNames } from "./getPresetPeriods";
 export function AccountingExportScreen() {
   const { t } = useTranslation("payments");
   const presetPeriods = getPresetPeriods(useNow());
-  const { control, handleSubmit, reset } = useZodForm(accountingPeriodSchema, presetPeriods.thisQuarter);
+  const { control, handleSubmit, reset } = useZodForm(accountingPeriodQuerySchema, presetPeriods.thisQuarter);
   const selectedPeriod = useWatch({ control });
   const [format, setFormat] = useState<ExportFormat>("xlsx");
   const shareExport = useShareExport(format);

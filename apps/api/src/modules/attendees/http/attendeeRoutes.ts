@@ -3,7 +3,7 @@ import {
   attendeeProfileSchema,
   attendeeQuerySchema,
   connectionListItemSchema,
-  connectionPreconditionSchema,
+  connectionPreconditionQuerySchema,
   connectionSchema,
   createConnectionRequestSchema,
   listedAttendeeSchema
@@ -70,7 +70,11 @@ export function registerAttendeeRoutes(app: App, dependencies: Dependencies): vo
   app.delete(
     "/connections/:id",
     {
-      schema: { params: idParamsSchema, querystring: connectionPreconditionSchema, response: emptyResponse }
+      schema: {
+        params: idParamsSchema,
+        querystring: connectionPreconditionQuerySchema,
+        response: emptyResponse
+      }
     },
     async ({ user, params, query }) => {
       await removeConnection(dependencies, { ...query, user, connectionId: params.id });

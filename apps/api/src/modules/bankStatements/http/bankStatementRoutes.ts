@@ -9,7 +9,7 @@ import {
   linkPaymentsRequestSchema,
   reopenCreditRequestSchema,
   statementCreditSchema,
-  statementOptionsSchema,
+  statementOptionsQuerySchema,
   statementPreviewSchema,
   statementQuerySchema
 } from "@rueda/shared/schemas/bankStatements";
@@ -43,7 +43,7 @@ export function registerBankStatementRoutes(app: App, dependencies: Dependencies
       config: staffAccess,
       schema: {
         ...fileUploadSchema,
-        querystring: statementOptionsSchema,
+        querystring: statementOptionsQuerySchema,
         response: buildResponseSchema(statementPreviewSchema)
       }
     },

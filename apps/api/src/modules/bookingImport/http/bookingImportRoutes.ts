@@ -1,6 +1,6 @@
 import { MAX_IMPORT_BYTES } from "@rueda/shared/limits";
 import {
-  bookingImportOptionsSchema,
+  bookingImportOptionsQuerySchema,
   bookingImportPreviewSchema,
   bookingImportQuerySchema,
   importedBookingSchema
@@ -21,7 +21,7 @@ export function registerBookingImportRoutes(app: App, dependencies: Dependencies
       config: staffAccess,
       schema: {
         ...uploadSchema,
-        querystring: bookingImportOptionsSchema,
+        querystring: bookingImportOptionsQuerySchema,
         response: buildResponseSchema(bookingImportPreviewSchema)
       }
     },

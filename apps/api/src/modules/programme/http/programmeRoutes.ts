@@ -9,7 +9,7 @@ import {
 } from "@rueda/shared/schemas/programme";
 import {
   importedSessionSchema,
-  importOptionsSchema,
+  importOptionsQuerySchema,
   importPreviewSchema,
   importQuerySchema
 } from "@rueda/shared/schemas/programmeImport";
@@ -80,7 +80,7 @@ export function registerProgrammeRoutes(app: App, dependencies: Dependencies): v
       schema: {
         ...fileUploadSchema,
         params: idParamsSchema,
-        querystring: importOptionsSchema,
+        querystring: importOptionsQuerySchema,
         response: buildResponseSchema(importPreviewSchema)
       }
     },

@@ -1,7 +1,7 @@
 import {
   accountingParamsSchema,
-  accountingPeriodSchema,
-  exportFilterSchema,
+  accountingPeriodQuerySchema,
+  exportFilterQuerySchema,
   exportMimeTypes,
   exportParamsSchema,
   type ExportFormat
@@ -35,7 +35,7 @@ export function registerReportRoutes(app: App, dependencies: Dependencies): void
 
   app.get(
     "/events/:id/exports/:table.:format",
-    { config: staffAccess, schema: { params: exportParamsSchema, querystring: exportFilterSchema } },
+    { config: staffAccess, schema: { params: exportParamsSchema, querystring: exportFilterQuerySchema } },
     async ({ user, params: { id, table, format }, query }, reply) => {
       const file = await buildExportFile(dependencies, {
         eventId: id,
@@ -50,7 +50,10 @@ export function registerReportRoutes(app: App, dependencies: Dependencies): void
 
   app.get(
     "/exports/accounting.:format",
-    { config: staffAccess, schema: { params: accountingParamsSchema, querystring: accountingPeriodSchema } },
+    {
+      config: staffAccess,
+      schema: { params: accountingParamsSchema, querystring: accountingPeriodQuerySchema }
+    },
     async ({ user, params: { format }, query }, reply) => {
       const file = await buildAccountingFile(dependencies, {
         period: query,
