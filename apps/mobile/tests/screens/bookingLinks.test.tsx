@@ -46,7 +46,7 @@ test("turns off the link", async () => {
 });
 
 test("corrects the contact details", async () => {
-  const { collaborator, bookingId, attendeePath } = await createStudentFixture();
+  const { collaborator, bookingId } = await createStudentFixture();
   await renderApp({ user: collaborator, path: `/bookings/${bookingId}` });
 
   await pressButton(/Name and contact details/);
