@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { globSync, readFileSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 
@@ -71,9 +71,11 @@ for (const name of [NAME, "JÖRG Weiß", "Łukasz D'Søren", "Marcel·lí Åberg
       id,
       getSearchWords(name).join(" ")
     ]);
-    const [migrationPath] = globSync(path.join(MIGRATIONS_DIRECTORY, "*_backfill_accounts.sql"));
+    const statement = readFileSync(path.join(MIGRATIONS_DIRECTORY, "0001_version_2.sql"), "utf8")
+      .split("--> statement-breakpoint")
+      .find((candidate) => candidate.includes("search_vector"));
 
-    await pool.query(readFileSync(migrationPath, "utf8"));
+    await pool.query(statement);
 
     const { rows } = await pool.query(
       "select tsvector_to_array(search_vector) as words from users where id = $1",

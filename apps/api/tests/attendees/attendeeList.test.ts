@@ -16,7 +16,13 @@ test("lists an attendee without phone or email", async () => {
 
   const { data } = await ana.get(`${eventPath}/attendees`);
 
-  assert.deepEqual(data[0], { id: maria.id, name: "María de la Cruz Díaz", photoUrl: null, city: "Sevilla" });
+  assert.deepEqual(data[0], {
+    id: maria.id,
+    name: "María de la Cruz Díaz",
+    photoUrl: null,
+    city: "Sevilla",
+    danceRole: null
+  });
 });
 
 test("returns a profile without phone or email", async () => {
