@@ -2,7 +2,8 @@ import { hash } from "node:crypto";
 
 import type pg from "pg";
 
-import { changeRules, type ChangeRule } from "./changeRules.ts";
+import { changeRules } from "./changeRules.ts";
+import type { ChangeRule } from "./rules/changeRule.ts";
 
 /** Holds the trigger functions. Dropping it drops their triggers too. */
 export const TRIGGER_SCHEMA = "change_triggers";

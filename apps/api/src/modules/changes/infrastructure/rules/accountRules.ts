@@ -1,0 +1,67 @@
+import { resourceTags } from "@rueda/shared/schemas/changes";
+
+import {
+  isConfirmed,
+  participants,
+  selectCrew,
+  selectRelated,
+  selectUser,
+  selectWhen,
+  staff
+} from "../audiences.ts";
+import { watchColumns, type ChangeRule } from "./changeRule.ts";
+import { passengerReaders, senderAndRecipient, user, userBookings, userPeers } from "./relatedAudiences.ts";
+
+const publicProfile = watchColumns("name", "city", "photo_url", "listed", "deleted_at");
+
+export const accountRules: Record<string, ChangeRule[]> = {
+  users: [
+    { tags: ["Profile", "User"], audiences: [selectUser("id")] },
+    { tags: ["User"], audiences: [staff] },
+    {
+      tags: resourceTags,
+      audiences: [selectUser("id")],
+      watchedValue: watchColumns("role"),
+      ignoresInserts: true
+    },
+    {
+      tags: ["Attendee"],
+      audiences: [
+        selectWhen(
+          (row) => `${row}.listed`,
+          selectRelated(userBookings, selectWhen(isConfirmed, participants))
+        )
+      ],
+      watchedValue: publicProfile,
+      ignoresInserts: true
+    },
+    { tags: ["Connection"], audiences: [userPeers], watchedValue: publicProfile, ignoresInserts: true },
+    {
+      tags: ["Booking"],
+      audiences: [
+        ...[user, selectCrew("cash"), staff].map((audience) => selectRelated(userBookings, audience)),
+        selectRelated(
+          { table: "event_duties", relatedColumn: "user_id", column: "id" },
+          (duty) => `
+            select 'user:' || user_id from bookings
+            where event_id = ${duty}.event_id and collaborator_id = ${duty}.user_id`
+        )
+      ],
+      watchedValue: watchColumns("name", "phone", "city", "deleted_at"),
+      ignoresInserts: true
+    },
+    {
+      tags: ["Passenger"],
+      audiences: passengerReaders.map((audience) => selectRelated(userBookings, audience)),
+      watchedValue: watchColumns("name", "phone"),
+      ignoresInserts: true
+    }
+  ],
+  blocks: [
+    { tags: ["Block"], audiences: [selectUser("blocker_id")] },
+    // The blocked user gets the tags of an attendee who has left, which do not disclose the block.
+    { tags: ["Attendee", "Connection"], audiences: [selectUser("blocked_id")] }
+  ],
+  connections: [{ tags: ["Connection"], audiences: senderAndRecipient }],
+  notifications: [{ tags: ["Notification"], audiences: [user] }]
+};
