@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { hashQrToken } from "@rueda/shared/rules/entry";
-import { subMinutes } from "date-fns";
+import { subMinutes } from "date-fns/subMinutes";
 
 import { createBookingFixture, createUser, fakes, requireData, staff } from "../support/harness.ts";
 

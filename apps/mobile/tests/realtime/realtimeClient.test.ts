@@ -1,7 +1,7 @@
 import "../support/removeMessageEvent";
 
 import { waitFor } from "@testing-library/react-native";
-import { addHours } from "date-fns";
+import { addHours } from "date-fns/addHours";
 
 import { refreshTokens } from "../../src/api/client/refreshTokens";
 import { createHeartbeat, PING_INTERVAL_MS, PONG_TIMEOUT_MS } from "../../src/realtime/createHeartbeat";

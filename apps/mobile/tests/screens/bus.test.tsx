@@ -1,6 +1,6 @@
 import { requireData } from "@rueda/dev-api/client/ApiClient";
 import { screen, waitFor } from "@testing-library/react-native";
-import { subSeconds } from "date-fns";
+import { subSeconds } from "date-fns/subSeconds";
 import { fillField, pressButton, pressLabel, pressText, setSwitch } from "../support/interactions";
 import { network } from "../support/network";
 import { renderApp, setAppState } from "../support/renderApp";

@@ -1,7 +1,7 @@
 import { requireData } from "@rueda/dev-api/client/ApiClient";
 import { addDaysToDate, getEventEnd, getLocalDate } from "@rueda/shared/rules/eventTime";
 import { screen, waitFor } from "@testing-library/react-native";
-import { addMinutes } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
 
 import { biometricUnlockChanged } from "../../src/store/accounts/accountSlice";
 import { pressButton, pressLabel, pressText } from "../support/interactions";

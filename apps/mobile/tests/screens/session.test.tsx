@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
-import { addHours } from "date-fns";
+import { addHours } from "date-fns/addHours";
 import { range } from "es-toolkit";
 import { Image } from "expo-image";
 
