@@ -1,14 +1,17 @@
+import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 import { hasSessionEnded } from "@rueda/shared/rules/programme";
 import { isEqual, noop, uniq } from "es-toolkit";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
+import { bookingsApi } from "../../api/bookingsApi";
 import { isPermanentError } from "../../api/client/ApiError";
 import { eventsApi } from "../../api/eventsApi";
 import { programmeApi } from "../../api/programmeApi";
 import { useGetExactAlarmPermissionQuery, useGetPushPermissionQuery } from "../../api/pushApi";
 import { useDeviceServices } from "../../device/DeviceServicesProvider";
 import { useFormatters } from "../../i18n/useFormatters";
+import { selectUser } from "../../store/accounts/accountSlice";
 import { selectFavouriteIdsByEventId } from "../../store/programme/favouritesSlice";
 import type { RootState } from "../../store/rootReducer";
 import { useAppDispatch, useAppSelector } from "../useAppStore";
@@ -17,12 +20,20 @@ import { buildSessionReminder, replaceSessionReminders } from "./sessionReminder
 /** Repeating the update schedules the favourites beyond the platform's limit, and retries after a failure. */
 const UPDATE_INTERVAL_MS = 30 * 60_000;
 
-/** Omits an event whose programme the server refuses, as it does after a cancellation. */
+function isAttendingEvent(state: RootState, eventId: string): boolean {
+  if (selectUser(state)?.role === "staff") return true;
+  const { data: bookings = [] } = bookingsApi.endpoints.getMyBookings.select()(state);
+  return bookings.some(
+    (booking) => booking.eventId === eventId && booking.isAttendeeRegistered && isBookingActive(booking)
+  );
+}
+
+/** Omits an event that the user does not attend, or whose programme the server refuses. */
 function selectFavourites(state: RootState) {
   return Object.entries(selectFavouriteIdsByEventId(state)).flatMap(([eventId, sessionIds]) => {
     const { data: sessions = [], error } = programmeApi.endpoints.getProgramme.select(eventId)(state);
     const { data: event } = eventsApi.endpoints.getEvent.select(eventId)(state);
-    if (!event || isPermanentError(error)) return [];
+    if (!event || isPermanentError(error) || !isAttendingEvent(state, eventId)) return [];
     return sessions
       .filter((session) => sessionIds.includes(session.id))
       .map((session) => ({ session, timeZone: event.timeZone }));
