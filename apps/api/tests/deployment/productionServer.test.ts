@@ -10,6 +10,7 @@ import { startSmtpServer } from "../adapters/support/startSmtpServer.ts";
 import {
   api,
   createBookingFixture,
+  createUser,
   fakes,
   requireData,
   SocketClient,
@@ -88,7 +89,8 @@ test("sends a reset code through SMTP", async (testContext) => {
   const { host, messages } = await startSmtpServer(testContext);
   const environment = { SMTP_URL: `smtp://${host}`, SMTP_FROM: "hola@rueda.test" };
   const { attendee } = await startServerWithBooking(testContext, environment);
-  const { email } = attendee.user;
+  // The attendee also gets a booking confirmation.
+  const { email } = (await createUser()).user;
 
   await requireData(attendee.post("/auth/password-reset/request", { email }));
 

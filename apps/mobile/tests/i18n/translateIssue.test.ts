@@ -7,8 +7,8 @@ import { z } from "zod";
 import { translateIssue } from "../../src/i18n/translateIssue";
 
 const fieldSchemas = {
-  ...registerRequestSchema.shape,
   ...roomOptionRequestSchema.shape,
+  ...registerRequestSchema.shape,
   priceCents: typedAmountSchema.pipe(priceCentsSchema)
 };
 

@@ -4,6 +4,7 @@ import { createFakeDeviceServices } from "../support/fakeDeviceServices";
 import { pressButton, pressText } from "../support/interactions";
 import { network } from "../support/network";
 import { createProgrammeFixture, sonClass } from "../support/programmeFixture";
+import { setAppState } from "../support/renderApp";
 import { setDeviceTime } from "../support/setDeviceTime";
 import { fixtures } from "../support/testApi";
 
