@@ -23,7 +23,15 @@ const receipt = {
   collectorName: "Yoel Marrero",
   remainingCents: 35_000,
   issuedAt: "2027-01-31T23:30:00Z",
-  voidedAt: null
+  voidedAt: null,
+  organiserAddress: null,
+  vatPercent: null,
+  beneficiaryName: null,
+  optionName: null,
+  discountCode: null,
+  codeDiscountCents: 0,
+  busRouteNames: [],
+  receivedDate: null
 };
 
 const browser = await launchChromium();
@@ -59,6 +67,34 @@ test("prints every field of a receipt, with the date in the event's time zone", 
     "Remaining balance €350.00"
   ];
   assert.equal(text, expectedLines.join(" "));
+});
+
+test("prints every optional field on one A4 page", async () => {
+  const { pdf, text } = await printReceipt({
+    organiserAddress: "Calle Mayor 1\n28013 Madrid",
+    vatPercent: 10,
+    beneficiaryName: "Bea Ruiz",
+    optionName: "Sea view",
+    discountCode: "YOEL10",
+    codeDiscountCents: 3_000,
+    busRouteNames: ["From Madrid"],
+    receivedDate: "2027-01-30"
+  });
+
+  const expectedTexts = [
+    "28013 Madrid",
+    "€9.09",
+    "Bea Ruiz",
+    "Sea view",
+    "YOEL10",
+    "From Madrid",
+    "30 Jan 2027"
+  ];
+  assert.deepEqual(
+    expectedTexts.filter((expectedText) => !text.includes(expectedText)),
+    []
+  );
+  assert.equal(pdf.numPages, 1);
 });
 
 test("fits names of the maximum length on one A4 page", async () => {
