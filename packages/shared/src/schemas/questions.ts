@@ -9,7 +9,6 @@ export const ANSWER_RETENTION_DAYS = 30;
 const MAX_CHOICE_COUNT = 30;
 
 export const questionTypes = ["text", "choice", "date", "yes_no"] as const;
-export type QuestionType = (typeof questionTypes)[number];
 
 export const questionPresets = ["id_number", "birth_date", "nationality", "diet"] as const;
 export type QuestionPreset = (typeof questionPresets)[number];
