@@ -1,5 +1,6 @@
 import androidPreset from "jest-expo/android/jest-preset.js";
 import iosPreset from "jest-expo/ios/jest-preset.js";
+import { availableParallelism } from "node:os";
 
 // Keeps Node's fetch as the global, so that the app reaches the test API over real HTTP.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
@@ -43,8 +44,8 @@ function createProject(platform, { transform }) {
 export default {
   projects: [createProject("ios", iosPreset), createProject("android", androidPreset)],
   globalSetup: "<rootDir>/tests/support/startTestServer.ts",
-  // A worker waits for its API for part of each test.
-  maxWorkers: "100%",
+  // Each worker's API opens up to 14 of the 100 connections that PostgreSQL allows by default.
+  maxWorkers: Math.min(availableParallelism(), 4),
   workerIdleMemoryLimit: "1GB",
   testTimeout: 120_000
 };
