@@ -1,12 +1,13 @@
-import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import { MAX_JSON_BODY_BYTES } from "@rueda/shared/limits";
 import { fastify, type FastifyBaseLogger } from "fastify";
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+import { validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
 
 import type { Dependencies } from "../dependencies.ts";
 import { RequestLogController } from "../logger.ts";
+import { compileSerializer } from "./compileSerializer.ts";
 import { registerCompression } from "./compression.ts";
+import { defaultHeaders } from "./defaultHeaders.ts";
 import { handleClientError, handleError, handleUnknownRoute } from "./errorHandlers.ts";
 import type { App } from "./routing.ts";
 
@@ -51,28 +52,17 @@ export async function createHttpServer({ logger, settings }: Dependencies): Prom
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
   acceptEmptyJsonBody(app);
   disableKeepAliveOnClose(app);
-  // Responses hold personal data. A route whose response may be cached replaces the header.
   app.addHook("onRequest", (_request, reply, done) => {
-    reply.header("cache-control", "no-store");
+    reply.headers(defaultHeaders);
     done();
   });
 
   await registerCompression(app);
   await app.register(multipart);
-  await app.register(helmet, {
-    // These three serve only Internet Explorer, Flash and link prefetching, at 100 bytes a response.
-    xDownloadOptions: false,
-    xPermittedCrossDomainPolicies: false,
-    xDnsPrefetchControl: false,
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: { defaultSrc: "'none'", frameAncestors: "'none'" }
-    }
-  });
   return app;
 }

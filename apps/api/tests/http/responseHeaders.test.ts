@@ -30,3 +30,15 @@ test("does not compress a response that holds an entry code", async () => {
   assert.equal(response.headers.get("content-encoding"), null);
   assert.ok(Number(response.headers.get("content-length")) > description.length);
 });
+
+test("forbids framing a response or running scripts in it", async () => {
+  const { headers } = await anonymous.fetchResponse("GET", "/config");
+
+  assert.equal(headers.get("content-security-policy"), "default-src 'none';frame-ancestors 'none'");
+});
+
+test("forbids sniffing the type of the response to an unknown route", async () => {
+  const { headers } = await anonymous.fetchResponse("GET", "/unknown");
+
+  assert.equal(headers.get("x-content-type-options"), "nosniff");
+});

@@ -24,19 +24,28 @@ export function isTimeZone(timeZone: string): boolean {
   }
 }
 
-// A conversion goes through `Intl`, which is slow, and consecutive rules convert the same `now`.
-let lastConversion = { epochMs: NaN, timeZone: "", wallClock: "" };
+/** Every time zone's midnight, and every change of its offset, falls on a multiple of this. */
+const QUARTER_HOUR_MS = 15 * 60_000;
+
+export function getQuarterHourIndex(epochMs: number): number {
+  return Math.floor(epochMs / QUARTER_HOUR_MS);
+}
+
+// An offset comes from `Intl`, which is slow, and most conversions are of the current time.
+const lastOffsets = new Map<string, { quarterHourIndex: number; offsetMinutes: number }>();
+
+function getOffsetMinutes(instant: Date, timeZone: string): number {
+  const quarterHourIndex = getQuarterHourIndex(instant.getTime());
+  const lastOffset = lastOffsets.get(timeZone);
+  if (lastOffset?.quarterHourIndex === quarterHourIndex) return lastOffset.offsetMinutes;
+
+  const offsetMinutes = tzOffset(timeZone, instant);
+  lastOffsets.set(timeZone, { quarterHourIndex, offsetMinutes });
+  return offsetMinutes;
+}
 
 function formatWallClock(instant: Date, timeZone: string): string {
-  const epochMs = instant.getTime();
-  if (epochMs !== lastConversion.epochMs || timeZone !== lastConversion.timeZone) {
-    lastConversion = {
-      epochMs,
-      timeZone,
-      wallClock: addMinutes(epochMs, tzOffset(timeZone, instant)).toISOString()
-    };
-  }
-  return lastConversion.wallClock;
+  return addMinutes(instant.getTime(), getOffsetMinutes(instant, timeZone)).toISOString();
 }
 
 /** The `YYYY-MM-DD` date of `instant` in `timeZone`. */

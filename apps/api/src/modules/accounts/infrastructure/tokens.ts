@@ -7,6 +7,7 @@ import { createSigner, createVerifier } from "fast-jwt";
 import { AppError } from "../../../appError.ts";
 
 const ACCESS_TOKEN_TTL_SECONDS = 15 * 60;
+const MAX_CACHED_TOKEN_COUNT = 4_000;
 
 interface AccessTokenClaims {
   sid: string;
@@ -17,7 +18,12 @@ const getSigner = memoize((key: string) => createSigner({ key, algorithm: "HS256
 
 // Expiry is checked against the injected clock instead of the library's.
 const getVerifier = memoize((key: string) =>
-  createVerifier({ key, algorithms: ["HS256"], ignoreExpiration: true })
+  createVerifier({
+    key,
+    algorithms: ["HS256"],
+    ignoreExpiration: true,
+    cache: MAX_CACHED_TOKEN_COUNT
+  })
 );
 
 export function signAccessToken(secret: string, authSessionId: string, now: Date): string {

@@ -1,7 +1,7 @@
 import type { User } from "@rueda/shared/schemas/accounts";
 import { and, eq, inArray, sql, type Placeholder } from "drizzle-orm";
 
-import type { Executor } from "../../../database/connection.ts";
+import { prepareQuery, type Executor } from "../../../database/connection.ts";
 import { bookings, isConfirmedBooking } from "../../bookings/index.ts";
 import { eventDuties } from "../../events/index.ts";
 
@@ -26,20 +26,26 @@ export function selectEventAudiences(executor: Executor, userId: Placeholder) {
     );
 }
 
+const selectCrewMembers = prepareQuery("select_crew_members", (executor) =>
+  executor
+    .select({ userId: eventDuties.userId })
+    .from(eventDuties)
+    .where(sql`${crewAudience} = any(${sql.placeholder("audiences")})`)
+);
+
+function listParticipants(executor: Executor, eventIds: string[]) {
+  return executor
+    .select({ userId: bookings.userId })
+    .from(bookings)
+    .where(and(inArray(bookings.eventId, eventIds), isConfirmedBooking));
+}
+
 /** The inverse of `selectEventAudiences`. */
 export async function listEventAudienceUserIds(executor: Executor, audiences: string[]): Promise<string[]> {
   const eventIds = audiences
     .filter((audience) => audience.startsWith(PARTICIPANTS_PREFIX))
     .map((audience) => audience.slice(PARTICIPANTS_PREFIX.length));
-  const members = await executor
-    .select({ userId: bookings.userId })
-    .from(bookings)
-    .where(and(inArray(bookings.eventId, eventIds), isConfirmedBooking))
-    .unionAll(
-      executor
-        .select({ userId: eventDuties.userId })
-        .from(eventDuties)
-        .where(sql`${crewAudience} = any(${sql.param(audiences)})`)
-    );
-  return members.map((member) => member.userId);
+  const participants = eventIds.length > 0 ? await listParticipants(executor, eventIds) : [];
+  const crewMembers = await selectCrewMembers(executor).execute({ audiences });
+  return [...participants, ...crewMembers].map((member) => member.userId);
 }
