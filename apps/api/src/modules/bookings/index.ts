@@ -62,7 +62,12 @@ export {
 export { lockAndCountAddressBookings } from "./infrastructure/addressRepository.ts";
 export { buildBookingView, loadBookingView } from "./infrastructure/bookingViews.ts";
 export { lockBookings, recordBookingHistories } from "./infrastructure/bulkBookingRepository.ts";
-export { detachBusSeats, listBusSeats, replaceBusSeats } from "./infrastructure/busSeatRepository.ts";
+export {
+  detachBusSeats,
+  hasBusSeats,
+  listBusSeats,
+  replaceBusSeats
+} from "./infrastructure/busSeatRepository.ts";
 export { recordBookingHistory } from "./infrastructure/historyRepository.ts";
 export { clearHolderNameChanges, recordHolderNameChange } from "./infrastructure/holderNameRepository.ts";
 export { insertBookings, type NewBooking } from "./infrastructure/insertBookings.ts";

@@ -4,6 +4,6 @@ export { registerDiscountCodeRoutes } from "./http/discountCodeRoutes.ts";
 export {
   addCodeUses,
   clearCodeCollaborator,
-  hasEnabledCodes
+  selectEnabledCodeIds
 } from "./infrastructure/discountCodeRepository.ts";
 export { discountCodes } from "./infrastructure/tables.ts";

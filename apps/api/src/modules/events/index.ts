@@ -26,6 +26,7 @@ export {
   listCollaboratorContacts,
   listCollaborators,
   listDutyHolderIds,
+  selectCollaborators,
   type CollaboratorContact
 } from "./infrastructure/dutyRepository.ts";
 export {
@@ -37,7 +38,7 @@ export {
   setEventHasQuestions,
   setEventScheduleEnd
 } from "./infrastructure/eventRepository.ts";
-export { extraColumns, listExtras, lockExtra } from "./infrastructure/extraRepository.ts";
+export { extraColumns, listExtras, lockExtra, selectExtras } from "./infrastructure/extraRepository.ts";
 export {
   addBookedBeds,
   cancelRoomOptions,
@@ -48,6 +49,7 @@ export {
   lockRoomOption,
   requireRoomOption,
   roomOptionColumns,
+  selectRoomOptions,
   type RoomOptionRow
 } from "./infrastructure/roomOptionRepository.ts";
 export { addSoldExtras, addSoldExtrasOfSize } from "./infrastructure/stockRepository.ts";

@@ -2,6 +2,7 @@ import type { Language } from "@rueda/shared/schemas/fields";
 import { and, isNull, sql } from "drizzle-orm";
 
 import { prepareQuery, type Executor } from "../../../database/connection.ts";
+import { matchesAnyId } from "../../../database/matchesAnyId.ts";
 import { users } from "./tables.ts";
 
 /** An account holder or an unregistered attendee. */
@@ -34,7 +35,7 @@ const selectContacts = prepareQuery("select_contacts", (executor) =>
       isRegistered: users.isRegistered
     })
     .from(users)
-    .where(and(sql`${users.id} = any(${sql.placeholder("userIds")})`, isNull(users.deletedAt)))
+    .where(and(matchesAnyId(users.id, "userIds"), isNull(users.deletedAt)))
 );
 
 /** Omits deleted accounts. */

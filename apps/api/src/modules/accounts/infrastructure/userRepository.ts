@@ -3,6 +3,7 @@ import { and, desc, eq, gt, isNotNull, ne, or, sql } from "drizzle-orm";
 
 import { AppError } from "../../../appError.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
+import { matchesAnyId } from "../../../database/matchesAnyId.ts";
 import { buildSearchVector, matchesPersonQuery } from "../../../database/nameSearch.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
 import { prepareWrite } from "../../../database/prepareWrite.ts";
@@ -60,7 +61,7 @@ const selectUsers = prepareQuery("select_users", (executor) =>
   executor
     .select(userColumns)
     .from(users)
-    .where(and(sql`${users.id} = any(${sql.placeholder("userIds")})`, isActiveAccount))
+    .where(and(matchesAnyId(users.id, "userIds"), isActiveAccount))
 );
 
 /** Omits deleted accounts and unregistered attendees. */

@@ -3,6 +3,7 @@ import { compact } from "es-toolkit";
 
 import { createNotFoundError } from "../../../appError.ts";
 import { prepareQuery, type Executor } from "../../../database/connection.ts";
+import { selectJsonRow } from "../../../database/jsonRows.ts";
 import { bookings } from "../../bookings/index.ts";
 import {
   events,
@@ -19,7 +20,7 @@ const selectOptionContext = prepareQuery("select_option_context", (executor) =>
   executor
     .select({
       roomOption: roomOptionColumns,
-      event: events,
+      event: selectJsonRow(events),
       waitlistEntry: {
         id: waitlistEntries.id,
         roomOptionId: waitlistEntries.roomOptionId,

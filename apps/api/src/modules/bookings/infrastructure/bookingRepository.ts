@@ -3,6 +3,7 @@ import { and, eq, inArray, lte, sql } from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
+import { selectJsonRow } from "../../../database/jsonRows.ts";
 import { prepareWrite } from "../../../database/prepareWrite.ts";
 import { getSingleRow } from "../../../database/rows.ts";
 import { bookings, type BookingRow } from "./tables.ts";
@@ -10,21 +11,23 @@ import { bookings, type BookingRow } from "./tables.ts";
 export const isActiveBooking = inArray(bookings.status, activeStatuses);
 export const isConfirmedBooking = inArray(bookings.status, confirmedStatuses);
 
+export const bookingSelection = { booking: selectJsonRow(bookings) };
+
 const selectBooking = prepareQuery("select_booking", (executor) =>
   executor
-    .select()
+    .select(bookingSelection)
     .from(bookings)
     .where(eq(bookings.id, sql.placeholder("bookingId")))
 );
 
 export async function findBooking(executor: Executor, bookingId: string): Promise<BookingRow | undefined> {
-  const [booking] = await selectBooking(executor).execute({ bookingId });
-  return booking;
+  const [row] = await selectBooking(executor).execute({ bookingId });
+  return row?.booking;
 }
 
 const selectBookingForUpdate = prepareQuery("select_booking_for_update", (executor) =>
   executor
-    .select()
+    .select(bookingSelection)
     .from(bookings)
     .where(eq(bookings.id, sql.placeholder("bookingId")))
     .for("no key update")
@@ -32,9 +35,9 @@ const selectBookingForUpdate = prepareQuery("select_booking_for_update", (execut
 
 /** Every change to a booking or its payments takes this lock first. */
 export async function lockBooking(transaction: Transaction, bookingId: string): Promise<BookingRow> {
-  const [booking] = await selectBookingForUpdate(transaction).execute({ bookingId });
-  if (!booking) throw createNotFoundError("booking", bookingId);
-  return booking;
+  const [row] = await selectBookingForUpdate(transaction).execute({ bookingId });
+  if (!row) throw createNotFoundError("booking", bookingId);
+  return row.booking;
 }
 
 /** Locks the active bookings that have every given value, in id order, which prevents deadlocks. */
@@ -59,7 +62,7 @@ export function lockActiveBookings(
 
 const selectActiveBooking = prepareQuery("select_active_booking", (executor) =>
   executor
-    .select()
+    .select(bookingSelection)
     .from(bookings)
     .where(
       and(
@@ -75,8 +78,8 @@ export async function findActiveBooking(
   eventId: string,
   userId: string
 ): Promise<BookingRow | undefined> {
-  const [booking] = await selectActiveBooking(executor).execute({ eventId, userId });
-  return booking;
+  const [row] = await selectActiveBooking(executor).execute({ eventId, userId });
+  return row?.booking;
 }
 
 const updateBookingRow = prepareWrite("update_booking", bookings, (executor, changes) =>
@@ -84,7 +87,7 @@ const updateBookingRow = prepareWrite("update_booking", bookings, (executor, cha
     .update(bookings)
     .set(changes)
     .where(eq(bookings.id, sql.placeholder("bookingId")))
-    .returning()
+    .returning(bookingSelection)
 );
 
 /** Amounts and status change through `recalculateBooking` instead. */
@@ -93,7 +96,7 @@ export async function updateBooking(
   bookingId: string,
   changes: Partial<BookingRow>
 ): Promise<BookingRow> {
-  return getSingleRow(await updateBookingRow(executor, changes, { bookingId }));
+  return getSingleRow(await updateBookingRow(executor, changes, { bookingId })).booking;
 }
 
 const updateCheckedInAt = prepareQuery("update_checked_in_at", (executor) =>

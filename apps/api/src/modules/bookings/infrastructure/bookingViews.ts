@@ -4,25 +4,19 @@ import { countOverdueDays, getInstalmentState, getUnpaidCents } from "@rueda/sha
 import { formatPaymentReference } from "@rueda/shared/rules/paymentReference";
 import type { Booking, BookingExtra } from "@rueda/shared/schemas/bookings";
 import type { BusSeat } from "@rueda/shared/schemas/busSeats";
-import { and, desc, eq, getTableColumns, ne, or, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, or, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
-import { sumBy } from "es-toolkit";
+import { pick, sumBy } from "es-toolkit";
 
 import { createNotFoundError } from "../../../appError.ts";
 import { prepareQuery, type Executor } from "../../../database/connection.ts";
+import { selectJsonRow, selectJsonRows } from "../../../database/jsonRows.ts";
 import { users } from "../../accounts/index.ts";
 import { addEventStatus, eventDuties, events, roomOptions, type EventRow } from "../../events/index.ts";
 import { formatBookingReference } from "../domain/bookingIdentifiers.ts";
-import { isActiveBooking } from "./bookingRepository.ts";
-import { listBusSeats } from "./busSeatRepository.ts";
-import {
-  bookingBusSeats,
-  bookingExtras,
-  bookings,
-  instalments,
-  type BookingRow,
-  type InstalmentRow
-} from "./tables.ts";
+import { bookingSelection } from "./bookingRepository.ts";
+import { hasBusSeats, listBusSeats } from "./busSeatRepository.ts";
+import { bookingExtras, bookings, instalments, type BookingRow, type InstalmentRow } from "./tables.ts";
 
 interface BookingParts {
   booking: BookingRow;
@@ -58,48 +52,49 @@ export function buildBookingView(
 }
 
 const collaborators = alias(users, "collaborators");
-const contacts = alias(users, "contacts");
 
-/** A subquery for the booking's rows of `table`, in order. */
-function selectItems<Table extends typeof instalments | typeof bookingExtras>(table: Table) {
-  const fields = Object.entries(getTableColumns(table)).map(
-    ([key, column]) => sql`'${sql.raw(key)}', ${column}`
-  );
-  return sql<Table["$inferSelect"][]>`(
-    select coalesce(json_agg(json_build_object(${sql.join(fields, sql`, `)}) order by ${table.index}), '[]')
-    from ${table} where ${table.bookingId} = ${bookings.id})`;
+interface Collaborator extends NonNullable<Booking["collaboratorContact"]> {
+  /** False once they are removed from the event or demoted. */
+  collectsCash: boolean;
 }
+
+const collaborator = sql<Collaborator | null>`(
+  select json_build_object(
+    'name', ${collaborators.name}, 'city', ${collaborators.city}, 'phone', ${collaborators.phone},
+    'collectsCash', ${collaborators.role} <> 'attendee' and exists (
+      select from ${eventDuties}
+      where ${eventDuties.eventId} = ${bookings.eventId} and ${eventDuties.userId} = ${collaborators.id}
+        and ${eventDuties.duty} = 'cash'))
+  from ${users} ${collaborators} where ${collaborators.id} = ${bookings.collaboratorId})`;
 
 function selectViewRows(executor: Executor, condition: SQL | undefined) {
   return executor
     .select({
-      booking: bookings,
-      event: events,
+      ...bookingSelection,
+      event: selectJsonRow(events),
       attendeeName: users.name,
       roomOptionName: roomOptions.name,
-      collaboratorName: collaborators.name,
-      collaboratorContact: { name: contacts.name, city: contacts.city, phone: contacts.phone },
-      extras: selectItems(bookingExtras),
-      instalments: selectItems(instalments),
-      hasBusSeats: sql<boolean>`exists (select from ${bookingBusSeats} where ${bookingBusSeats.bookingId} = ${bookings.id})`
+      collaborator,
+      extras: selectJsonRows(
+        executor
+          .select()
+          .from(bookingExtras)
+          .where(eq(bookingExtras.bookingId, bookings.id))
+          .orderBy(bookingExtras.index)
+      ),
+      instalments: selectJsonRows(
+        executor
+          .select()
+          .from(instalments)
+          .where(eq(instalments.bookingId, bookings.id))
+          .orderBy(instalments.index)
+      ),
+      hasBusSeats
     })
     .from(bookings)
     .innerJoin(events, eq(events.id, bookings.eventId))
     .innerJoin(users, eq(users.id, bookings.userId))
     .innerJoin(roomOptions, eq(roomOptions.id, bookings.roomOptionId))
-    .leftJoin(collaborators, eq(collaborators.id, bookings.collaboratorId))
-    .leftJoin(
-      eventDuties,
-      and(
-        eq(eventDuties.eventId, bookings.eventId),
-        eq(eventDuties.userId, bookings.collaboratorId),
-        eq(eventDuties.duty, "cash")
-      )
-    )
-    .leftJoin(
-      contacts,
-      and(eq(contacts.id, eventDuties.userId), ne(contacts.role, "attendee"), isActiveBooking)
-    )
     .where(condition)
     .orderBy(desc(bookings.createdAt), desc(bookings.isAttendeeRegistered), desc(bookings.serialNumber));
 }
@@ -121,16 +116,22 @@ const selectViewsWithCompanions = prepareQuery("select_user_and_companion_bookin
   selectViewRows(executor, or(isOwnBooking, isUnclaimedCompanion))
 );
 
-async function completeViews(
-  executor: Executor,
-  rows: (Omit<BookingParts, "busSeats"> & { hasBusSeats: boolean })[],
-  now: Date
-): Promise<Booking[]> {
+type ViewRows = Awaited<ReturnType<typeof selectViewRows>>;
+
+async function completeViews(executor: Executor, rows: ViewRows, now: Date): Promise<Booking[]> {
   const passengerIds = rows.filter((row) => row.hasBusSeats).map((row) => row.booking.id);
   const busSeats = passengerIds.length > 0 ? await listBusSeats(executor, passengerIds) : [];
-  return rows.map(({ hasBusSeats, ...parts }) =>
+  return rows.map(({ hasBusSeats, collaborator, ...parts }) =>
     buildBookingView(
-      { ...parts, busSeats: busSeats.filter((seat) => seat.bookingId === parts.booking.id) },
+      {
+        ...parts,
+        collaboratorName: collaborator?.name ?? null,
+        collaboratorContact:
+          collaborator?.collectsCash && isBookingActive(parts.booking)
+            ? pick(collaborator, ["name", "city", "phone"])
+            : null,
+        busSeats: busSeats.filter((seat) => seat.bookingId === parts.booking.id)
+      },
       now
     )
   );

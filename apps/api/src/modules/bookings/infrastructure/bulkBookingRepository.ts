@@ -2,20 +2,23 @@ import { sql } from "drizzle-orm";
 
 import { splitIntoBatches } from "../../../database/batches.ts";
 import { prepareQuery, type Transaction } from "../../../database/connection.ts";
+import { matchesAnyId } from "../../../database/matchesAnyId.ts";
+import { bookingSelection } from "./bookingRepository.ts";
 import { bookingHistory, bookings, instalments, type BookingRow, type InstalmentRow } from "./tables.ts";
 
 const selectBookingsForUpdate = prepareQuery("select_bookings_for_update", (executor) =>
   executor
-    .select()
+    .select(bookingSelection)
     .from(bookings)
-    .where(sql`${bookings.id} = any(${sql.placeholder("bookingIds")})`)
+    .where(matchesAnyId(bookings.id, "bookingIds"))
     .orderBy(bookings.id)
     .for("no key update")
 );
 
 /** Locks in id order, which prevents deadlocks. */
-export function lockBookings(transaction: Transaction, bookingIds: string[]): Promise<BookingRow[]> {
-  return selectBookingsForUpdate(transaction).execute({ bookingIds });
+export async function lockBookings(transaction: Transaction, bookingIds: string[]): Promise<BookingRow[]> {
+  const rows = await selectBookingsForUpdate(transaction).execute({ bookingIds });
+  return rows.map((row) => row.booking);
 }
 
 export async function recordBookingHistories(

@@ -2,11 +2,15 @@ import type { BusSeat } from "@rueda/shared/schemas/busSeats";
 import { and, eq, inArray, notInArray, sql } from "drizzle-orm";
 
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
+import { matchesAnyId } from "../../../database/matchesAnyId.ts";
 import { boardingStopColumns, busRoutes, busStops } from "../../busSchedule/index.ts";
 import { bookingBusSeats as seats, bookings, type BookingRow } from "./tables.ts";
 import { throwMissingItemError } from "./throwMissingItemError.ts";
 
 type BookedSeat = BusSeat & { bookingId: string };
+
+/** A column for a query on `bookings`. It saves most bookings the call of `listBusSeats`. */
+export const hasBusSeats = sql<boolean>`exists (select from ${seats} where ${eq(seats.bookingId, bookings.id)})`;
 
 const selectBusSeats = prepareQuery("select_bus_seats", (executor) =>
   executor
@@ -21,7 +25,7 @@ const selectBusSeats = prepareQuery("select_bus_seats", (executor) =>
     .from(seats)
     .leftJoin(busRoutes, eq(busRoutes.id, seats.routeId))
     .leftJoin(busStops, eq(busStops.id, seats.stopId))
-    .where(sql`${seats.bookingId} = any(${sql.placeholder("bookingIds")})`)
+    .where(matchesAnyId(seats.bookingId, "bookingIds"))
     .orderBy(busStops.time, seats.routeName)
 );
 

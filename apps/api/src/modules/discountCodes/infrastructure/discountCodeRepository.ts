@@ -40,12 +40,9 @@ export async function findEnabledCode(
   return (await selectEnabledCode(executor).execute({ eventId, code })).at(0);
 }
 
-const selectAnyEnabledCode = prepareQuery("select_any_enabled_discount_code", (executor) =>
-  executor.select({ id: discountCodes.id }).from(discountCodes).where(isEnabledInEvent).limit(1)
-);
-
-export async function hasEnabledCodes(executor: Executor, eventId: string): Promise<boolean> {
-  return (await selectAnyEnabledCode(executor).execute({ eventId })).length > 0;
+/** Of the event in the parameter `eventId`. */
+export function selectEnabledCodeIds(executor: Executor) {
+  return executor.select({ id: discountCodes.id }).from(discountCodes).where(isEnabledInEvent);
 }
 
 /** Waits for the bookings that are using the code, and blocks new ones until the transaction ends. */

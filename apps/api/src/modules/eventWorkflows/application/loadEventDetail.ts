@@ -1,22 +1,15 @@
 import { isOptionOnSale, summarizeAvailability } from "@rueda/shared/rules/availability";
 import type { User } from "@rueda/shared/schemas/accounts";
 import type { EventDetail } from "@rueda/shared/schemas/events";
+import { omit } from "es-toolkit";
 
 import type { Executor } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { isRouteBookable, listSeatOffers } from "../../busSchedule/index.ts";
-import { hasEnabledCodes } from "../../discountCodes/index.ts";
-import {
-  addCurrentPrice,
-  addEventStatus,
-  listCollaborators,
-  listExtras,
-  listRoomOptions,
-  requireVisibleEvent,
-  type EventRow
-} from "../../events/index.ts";
+import { addCurrentPrice, addEventStatus, requireVisibleEvent, type EventRow } from "../../events/index.ts";
 import { listQuestions } from "../../questions/index.ts";
 import { loadRoleAllowance } from "../../waitlist/index.ts";
+import { loadEventItems } from "../infrastructure/loadEventItems.ts";
 
 /** Everything that the booking form needs, so that it makes one request. */
 export async function loadEventDetail(
@@ -24,19 +17,20 @@ export async function loadEventDetail(
   event: EventRow,
   { now, isStaff }: { now: Date; isStaff: boolean }
 ): Promise<EventDetail> {
-  const roomOptions = (await listRoomOptions(executor, [event.id]))
+  const items = await loadEventItems(executor, event.id);
+  const roomOptions = items.roomOptions
     .filter((option) => isStaff || isOptionOnSale(option))
     .map((option) => addCurrentPrice(option, event, now));
   return {
     ...addEventStatus(event, now),
     ...summarizeAvailability(roomOptions),
     roomOptions,
-    extras: await listExtras(executor, event.id),
-    busRoutes: (await listSeatOffers(executor, event.id)).filter(isRouteBookable),
-    hasDiscountCodes: await hasEnabledCodes(executor, event.id),
+    extras: items.extras,
+    busRoutes: items.hasBusStops ? (await listSeatOffers(executor, event.id)).filter(isRouteBookable) : [],
+    hasDiscountCodes: items.hasDiscountCodes,
     questions: event.hasQuestions ? await listQuestions(executor, event.id) : [],
     roleAllowance: await loadRoleAllowance(executor, event),
-    collaborators: await listCollaborators(executor, event.id)
+    collaborators: items.collaborators.map((contact) => omit(contact, ["phone"]))
   };
 }
 

@@ -37,8 +37,9 @@ export async function deleteUserDuties(executor: Executor, userId: string): Prom
 
 export type CollaboratorContact = PublicProfile & Pick<User, "phone">;
 
-const selectCollaborators = prepareQuery("select_collaborators", (executor) =>
-  executor
+/** Of the event in the parameter `eventId`. Omits an assigned user who has since been demoted to attendee. */
+export function selectCollaborators(executor: Executor) {
+  return executor
     .select({ ...publicProfileColumns, phone: users.phone })
     .from(eventDuties)
     .innerJoin(users, eq(users.id, eventDuties.userId))
@@ -49,15 +50,16 @@ const selectCollaborators = prepareQuery("select_collaborators", (executor) =>
         ne(users.role, "attendee")
       )
     )
-    .orderBy(users.name)
-);
+    .orderBy(users.name);
+}
 
-/** Omits an assigned user who has since been demoted to attendee. */
+const selectCollaboratorContacts = prepareQuery("select_collaborators", selectCollaborators);
+
 export function listCollaboratorContacts(
   executor: Executor,
   eventId: string
 ): Promise<CollaboratorContact[]> {
-  return selectCollaborators(executor).execute({ eventId });
+  return selectCollaboratorContacts(executor).execute({ eventId });
 }
 
 export async function listCollaborators(executor: Executor, eventId: string): Promise<PublicProfile[]> {

@@ -2,20 +2,23 @@ import { and, eq, getTableColumns, gte, ne, sql } from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
+import { selectJsonRow } from "../../../database/jsonRows.ts";
 import { getSingleRow } from "../../../database/rows.ts";
 import { eventDuties, events, type EventRow } from "./tables.ts";
 
+const eventSelection = { event: selectJsonRow(events) };
+
 const selectEvent = prepareQuery("select_event", (executor) =>
   executor
-    .select()
+    .select(eventSelection)
     .from(events)
     .where(eq(events.id, sql.placeholder("eventId")))
 );
 
 export async function requireEvent(executor: Executor, eventId: string): Promise<EventRow> {
-  const [event] = await selectEvent(executor).execute({ eventId });
-  if (!event) throw createNotFoundError("event", eventId);
-  return event;
+  const [row] = await selectEvent(executor).execute({ eventId });
+  if (!row) throw createNotFoundError("event", eventId);
+  return row.event;
 }
 
 /** Serialises edits to the event and its children without blocking bookings. It precedes every other lock. */
@@ -31,14 +34,15 @@ export function listAllEvents(executor: Executor): Promise<EventRow[]> {
 
 const selectOpenEvents = prepareQuery("select_open_events", (executor) =>
   executor
-    .select()
+    .select(eventSelection)
     .from(events)
     .where(and(eq(events.publicationStatus, "open"), gte(events.startDate, sql.placeholder("minStartDate"))))
     .orderBy(events.startDate, events.id)
 );
 
-export function listOpenEvents(executor: Executor, minStartDate: string): Promise<EventRow[]> {
-  return selectOpenEvents(executor).execute({ minStartDate });
+export async function listOpenEvents(executor: Executor, minStartDate: string): Promise<EventRow[]> {
+  const rows = await selectOpenEvents(executor).execute({ minStartDate });
+  return rows.map((row) => row.event);
 }
 
 export function listCollaboratorEvents(executor: Executor, userId: string): Promise<EventRow[]> {

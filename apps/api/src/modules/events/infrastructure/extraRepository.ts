@@ -1,8 +1,8 @@
 import type { Extra } from "@rueda/shared/schemas/events";
-import { eq, sql } from "drizzle-orm";
+import { eq, sql, type SQL } from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
-import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
+import type { Executor, Transaction } from "../../../database/connection.ts";
 import type { ExtraStock, SizeCounter } from "../domain/resolveExtraStock.ts";
 import { saveExtraStock } from "./stockRepository.ts";
 import { extraInventory, extras, extraSizeInventory as sizeRows } from "./tables.ts";
@@ -30,21 +30,17 @@ export const extraColumns = {
   version: extras.version
 };
 
-function selectExtras(executor: Executor) {
+export function selectExtras(executor: Executor, condition: SQL) {
   return executor
     .select({ ...extraColumns, sold: extraInventory.sold })
     .from(extras)
-    .innerJoin(extraInventory, eq(extraInventory.extraId, extras.id));
+    .innerJoin(extraInventory, eq(extraInventory.extraId, extras.id))
+    .where(condition)
+    .orderBy(extras.serialNumber);
 }
 
-const selectEventExtras = prepareQuery("select_event_extras", (executor) =>
-  selectExtras(executor)
-    .where(eq(extras.eventId, sql.placeholder("eventId")))
-    .orderBy(extras.serialNumber)
-);
-
 export function listExtras(executor: Executor, eventId: string) {
-  return selectEventExtras(executor).execute({ eventId });
+  return selectExtras(executor, eq(extras.eventId, eventId));
 }
 
 /** Locks the extra's counter, which blocks its sales until the transaction ends. */
@@ -55,7 +51,7 @@ export async function lockExtra(transaction: Transaction, extraId: string): Prom
     .where(eq(extraInventory.extraId, extraId))
     .for("no key update");
   // A second statement: a join that waited for the lock would return the `extras` row of its old snapshot.
-  const [extra] = await selectExtras(transaction).where(eq(extras.id, extraId));
+  const [extra] = await selectExtras(transaction, eq(extras.id, extraId));
   if (!extra) throw createNotFoundError("extra", extraId);
   return extra;
 }

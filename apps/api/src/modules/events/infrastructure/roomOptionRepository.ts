@@ -1,8 +1,9 @@
 import type { RoomOption } from "@rueda/shared/schemas/events";
-import { and, eq, inArray, sql } from "drizzle-orm";
+import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
+import { matchesAnyId } from "../../../database/matchesAnyId.ts";
 import { events, roomInventory, roomOptions } from "./tables.ts";
 
 /** Without the price that depends on the date, which `addCurrentPrice` adds. */
@@ -25,17 +26,21 @@ export const roomOptionColumns = {
 
 const isInventoryOfOption = eq(roomInventory.roomOptionId, roomOptions.id);
 
-const selectRoomOptions = prepareQuery("select_room_options", (executor) =>
-  executor
+export function selectRoomOptions(executor: Executor, condition: SQL) {
+  return executor
     .select(roomOptionColumns)
     .from(roomOptions)
     .innerJoin(roomInventory, isInventoryOfOption)
-    .where(sql`${roomOptions.eventId} = any(${sql.placeholder("eventIds")})`)
-    .orderBy(roomOptions.serialNumber)
+    .where(condition)
+    .orderBy(roomOptions.serialNumber);
+}
+
+const selectOptionsOfEvents = prepareQuery("select_room_options", (executor) =>
+  selectRoomOptions(executor, matchesAnyId(roomOptions.eventId, "eventIds"))
 );
 
 export function listRoomOptions(executor: Executor, eventIds: string[]): Promise<RoomOptionRow[]> {
-  return selectRoomOptions(executor).execute({ eventIds });
+  return selectOptionsOfEvents(executor).execute({ eventIds });
 }
 
 const selectRoomOption = prepareQuery("select_room_option", (executor) =>

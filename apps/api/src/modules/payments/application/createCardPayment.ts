@@ -3,17 +3,12 @@ import type { BookingPaymentRequest } from "@rueda/shared/schemas/payments";
 import { uniq } from "es-toolkit";
 
 import { AppError } from "../../../appError.ts";
-import { runTransaction, type Executor } from "../../../database/connection.ts";
+import { runTransaction } from "../../../database/connection.ts";
+import { getSingleRow } from "../../../database/rows.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import type { Checkout } from "../../../ports/paymentGateway.ts";
-import {
-  formatBookingReference,
-  requireBooking,
-  requireOwner,
-  updateBooking,
-  type BookingRow
-} from "../../bookings/index.ts";
-import { requireEvent } from "../../events/index.ts";
+import { formatBookingReference, requireOwner, updateBooking } from "../../bookings/index.ts";
+import { requireCheckoutBooking, type CheckoutBooking } from "../infrastructure/checkoutRepository.ts";
 import { requirePayment, updatePayment, type StoredPayment } from "../infrastructure/paymentRepository.ts";
 import { extendHolds } from "./extendHolds.ts";
 import { findOrOpenCardPayments } from "./findOrOpenCardPayments.ts";
@@ -30,13 +25,15 @@ function saveCheckout(
   { database, clock }: Dependencies,
   snapshot: StoredPayment,
   checkout: Checkout
-): Promise<void> {
+): Promise<StoredPayment> {
   return runTransaction(database, async (transaction) => {
     const lockedPayments = await lockCheckout(transaction, snapshot);
-    if (!lockedPayments.every(({ payment }) => needsCheckout(payment))) return;
+    if (!lockedPayments.every(({ payment }) => needsCheckout(payment))) {
+      return requirePayment(transaction, snapshot.id);
+    }
     if (lockedPayments.some(({ booking, payment }) => payment.amountCents > booking.outstandingCents)) {
       for (const locked of lockedPayments) await failPayment(transaction, locked, clock.now());
-      return;
+      return requirePayment(transaction, snapshot.id);
     }
 
     for (const { booking, payment } of lockedPayments) {
@@ -46,15 +43,15 @@ function saveCheckout(
         pendingPaymentCents: payment.amountCents
       });
     }
+    return { ...snapshot, ...checkout };
   });
 }
 
 /** For example, `Cádiz Salsa Weekend (B-0041, B-0042)`. */
-async function loadCheckoutDescription(executor: Executor, bookings: BookingRow[]): Promise<string> {
-  const eventIds = uniq(bookings.map((booking) => booking.eventId));
-  const events = await Promise.all(eventIds.map((eventId) => requireEvent(executor, eventId)));
+function buildCheckoutDescription(bookings: CheckoutBooking[]): string {
+  const eventNames = uniq(bookings.map((booking) => booking.eventName));
   const references = bookings.map((booking) => formatBookingReference(booking.serialNumber));
-  return `${events.map((event) => event.name).join(", ")} (${references.join(", ")})`;
+  return `${eventNames.join(", ")} (${references.join(", ")})`;
 }
 
 /** Opens one checkout for all of `payments`, each of another booking, and returns the first. */
@@ -62,12 +59,19 @@ export async function createCardPayment(
   dependencies: Dependencies,
   { user, payments }: { user: User; payments: BookingPaymentRequest[] }
 ): Promise<StoredPayment> {
-  const { database, paymentGateway, settings, logger } = dependencies;
-  const bookings = await Promise.all(payments.map(({ bookingId }) => requireBooking(database, bookingId)));
+  const { database, clock, paymentGateway, settings, logger } = dependencies;
+  const requestId = getSingleRow(payments).id;
+  const bookings = await Promise.all(
+    payments.map(({ bookingId }) => requireCheckoutBooking(database, { bookingId, requestId }, clock.now()))
+  );
   for (const booking of bookings) requireOwner(booking, user);
   if (!paymentGateway) throw new AppError("FEATURE_UNAVAILABLE", "no payment gateway is configured");
 
-  const payment = await findOrOpenCardPayments(dependencies, user.id, payments);
+  const payment = await findOrOpenCardPayments(dependencies, {
+    payerId: user.id,
+    requests: payments,
+    hasEarlierAttempt: bookings.some((booking) => booking.hasEarlierAttempt)
+  });
   if (!needsCheckout(payment)) return payment;
 
   const { id, bookingId } = payment;
@@ -75,7 +79,7 @@ export async function createCardPayment(
     .createCheckout({
       paymentId: id,
       amountCents: payment.checkoutCents,
-      description: await loadCheckoutDescription(database, bookings),
+      description: buildCheckoutDescription(bookings),
       language: user.language,
       returnUrl: `${settings.publicUrl}${CHECKOUT_RETURN_PATH}?bookingId=${bookingId}&paymentId=${id}`
     })
@@ -84,6 +88,5 @@ export async function createCardPayment(
       await extendHolds(dependencies, payment);
       throw new AppError("GATEWAY_UNAVAILABLE", `the gateway did not create a checkout for payment ${id}`);
     });
-  await saveCheckout(dependencies, payment, checkout);
-  return requirePayment(database, id);
+  return saveCheckout(dependencies, payment, checkout);
 }

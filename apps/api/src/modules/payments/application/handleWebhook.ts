@@ -5,7 +5,7 @@ import { idSchema } from "@rueda/shared/schemas/fields";
 import { AppError } from "../../../appError.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { findPayment } from "../infrastructure/paymentRepository.ts";
-import { applyCheckoutStatus } from "./syncCardPayment.ts";
+import { storeCheckoutStatus } from "./syncCardPayment.ts";
 
 export async function handleWebhook(
   dependencies: Dependencies,
@@ -19,5 +19,5 @@ export async function handleWebhook(
   // The operator's gateway account can also carry payments that Rueda did not create.
   if (webhook.type === "unrelated" || !idSchema.safeParse(webhook.paymentId).success) return;
   const payment = await findPayment(dependencies.database, webhook.paymentId);
-  if (payment?.method === "card") await applyCheckoutStatus(dependencies, payment, webhook.status);
+  if (payment?.method === "card") await storeCheckoutStatus(dependencies, payment, webhook.status);
 }

@@ -6,7 +6,7 @@ import { AppError } from "../../../appError.ts";
 import type { Executor, Transaction } from "../../../database/connection.ts";
 import { createIdempotencyError, requireSameRequest } from "../../../idempotency.ts";
 import { requireExpectedOutstanding } from "../../../preconditions.ts";
-import { lockBooking, requireActiveStatus, type BookingRow } from "../../bookings/index.ts";
+import { requireActiveStatus, type BookingRow } from "../../bookings/index.ts";
 import { getPaymentParties } from "../domain/paymentParties.ts";
 import {
   findPayment,
@@ -20,6 +20,11 @@ export type PaymentIntent = Pick<StoredPayment, "id" | "bookingId" | "amountCent
   Partial<
     Pick<StoredPayment, "payerId" | "checkoutId" | "collectedBy" | "recordedBy" | "receivedDate" | "note">
   >;
+
+export interface PaymentAttempt {
+  intent: PaymentIntent;
+  expectedOutstandingCents: number | undefined;
+}
 
 /** Returns the payment that an earlier request with the same `id` and values created. */
 export async function findRepeatedPayment(
@@ -41,7 +46,7 @@ export async function requireNoPendingPayment(executor: Executor, bookingId: str
 export async function insertBookingPayment(
   transaction: Transaction,
   booking: BookingRow,
-  intent: PaymentIntent & Partial<Pick<StoredPayment, "state">>,
+  intent: PaymentIntent & Pick<StoredPayment, "state">,
   now: Date
 ): Promise<LockedPayment> {
   const payment = await insertPayment(transaction, {
@@ -49,26 +54,23 @@ export async function insertBookingPayment(
     ...getPaymentParties(booking, intent.payerId),
     createdAt: now.toISOString()
   });
-  if (!payment) throw createIdempotencyError(intent.id);
-  return { booking, payment };
+  if (payment) return { booking, payment };
+
+  if (intent.state === "pending") await requireNoPendingPayment(transaction, booking.id);
+  throw createIdempotencyError(intent.id);
 }
 
-/** Locks the booking and inserts a `pending` payment, or returns the payment of a repeated request. */
+/** Checks the amount against the locked booking, and inserts a `pending` payment. */
 export async function openPayment(
   transaction: Transaction,
-  intent: PaymentIntent,
-  expectedOutstandingCents: number | undefined,
+  booking: BookingRow,
+  { intent, expectedOutstandingCents }: PaymentAttempt,
   now: Date
 ): Promise<LockedPayment> {
-  const booking = await lockBooking(transaction, intent.bookingId);
-  const repeatedPayment = await findRepeatedPayment(transaction, intent);
-  if (repeatedPayment) return { booking, payment: repeatedPayment };
-
   requireActiveStatus(booking);
   requireExpectedOutstanding(booking.outstandingCents, expectedOutstandingCents);
   const minimumCents = isBankMethod(intent.method) ? MIN_BANK_PAYMENT_CENTS : getMinPaymentCents(booking);
   const amountError = findPaymentAmountError(intent.amountCents, booking.outstandingCents, minimumCents);
   if (amountError) throw new AppError(amountError.code, amountError.message, amountError.details);
-  await requireNoPendingPayment(transaction, booking.id);
-  return insertBookingPayment(transaction, booking, intent, now);
+  return insertBookingPayment(transaction, booking, { ...intent, state: "pending" }, now);
 }

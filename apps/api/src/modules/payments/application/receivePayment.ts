@@ -4,7 +4,7 @@ import { runTransaction, type Executor, type Transaction } from "../../../databa
 import { getSingleRow } from "../../../database/rows.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { requireExpectedOutstanding } from "../../../preconditions.ts";
-import type { BookingRow } from "../../bookings/index.ts";
+import { lockBooking, type BookingRow } from "../../bookings/index.ts";
 import { bankPaymentReceivedTexts } from "../domain/bankPaymentTexts.ts";
 import { cashReceivedTexts } from "../domain/paymentTexts.ts";
 import { requirePayment } from "../infrastructure/paymentRepository.ts";
@@ -42,8 +42,12 @@ export async function receivePayment(
   intent: PaymentIntent,
   expectedOutstandingCents: number | undefined
 ): Promise<void> {
-  const locked = await openPayment(transaction, intent, expectedOutstandingCents, dependencies.clock.now());
-  if (locked.payment.state === "pending") await settleReceivedPayment(transaction, dependencies, locked);
+  const booking = await lockBooking(transaction, intent.bookingId);
+  if (await findRepeatedPayment(transaction, intent)) return;
+
+  const attempt = { intent, expectedOutstandingCents };
+  const locked = await openPayment(transaction, booking, attempt, dependencies.clock.now());
+  await settleReceivedPayment(transaction, dependencies, locked);
 }
 
 export async function loadPaymentWithReceipt(executor: Executor, paymentId: string): Promise<CashPayment> {

@@ -117,7 +117,7 @@ export async function settlePayment(
   if (receiptNo) return;
 
   await enqueueReceiptEmails(transaction, dependencies, booking, locked.payment);
-  await issueReceipt(transaction, dependencies, locked.payment);
+  await issueReceipt(transaction, dependencies, booking, locked.payment);
 }
 
 interface OpeningBalances {

@@ -30,12 +30,12 @@ async function storeSuccess(dependencies: Dependencies, snapshot: StoredPayment)
 }
 
 /** Stores the gateway's answer. `snapshot` is the payment as read before the gateway was asked. */
-export async function applyCheckoutStatus(
+export async function storeCheckoutStatus(
   dependencies: Dependencies,
   snapshot: StoredPayment,
   status: CheckoutStatus | "unknown",
   recheckUntil: string | null = null
-): Promise<StoredPayment> {
+): Promise<void> {
   const { database, clock } = dependencies;
   if (status === "succeeded") await storeSuccess(dependencies, snapshot);
   if (status === "failed" || status === "missing") {
@@ -49,7 +49,6 @@ export async function applyCheckoutStatus(
       }
     });
   }
-  return requirePayment(database, snapshot.id);
 }
 
 async function callGateway(
@@ -72,27 +71,25 @@ export async function syncCardPayment(
   payment: StoredPayment
 ): Promise<StoredPayment> {
   const status = await callGateway(dependencies, payment, "getCheckoutStatus");
-  return applyCheckoutStatus(dependencies, payment, status);
+  await storeCheckoutStatus(dependencies, payment, status);
+  return requirePayment(dependencies.database, payment.id);
 }
 
 /**
  * Fails a `pending` payment whose checkout is unused, or whose 3-D Secure page has outlasted the checkout's
  * lifetime. Settles it if the card was charged, and otherwise leaves it `pending`.
  */
-export async function cancelCardPayment(
-  dependencies: Dependencies,
-  payment: StoredPayment
-): Promise<StoredPayment> {
+export async function cancelCardPayment(dependencies: Dependencies, payment: StoredPayment): Promise<void> {
   // Without `providerRef`, nobody has received a checkout URL, so the gateway need not be reachable.
-  if (!payment.providerRef) return applyCheckoutStatus(dependencies, payment, "missing");
+  if (!payment.providerRef) return storeCheckoutStatus(dependencies, payment, "missing");
 
   const now = dependencies.clock.now();
   const status = await callGateway(dependencies, payment, "cancelCheckout");
   if (status !== "processing" || !isCheckoutExpired(payment, now)) {
-    return applyCheckoutStatus(dependencies, payment, status);
+    return storeCheckoutStatus(dependencies, payment, status);
   }
   const finalStatus = await callGateway(dependencies, payment, "cancelAuthentication");
-  return applyCheckoutStatus(dependencies, payment, finalStatus, getRecheckDeadline(now));
+  return storeCheckoutStatus(dependencies, payment, finalStatus, getRecheckDeadline(now));
 }
 
 /** Settles or cancels each card payment of the booking that can still succeed, except `requestId` itself. */

@@ -1,10 +1,12 @@
 import type { Payment } from "@rueda/shared/schemas/payments";
 import { subMinutes } from "date-fns/subMinutes";
-import { and, desc, eq, getTableColumns, gt, lte, not, or, sql, sum, type SQL } from "drizzle-orm";
+import { and, desc, eq, gt, lte, or, sql, sum, type SQL } from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
 import { splitIntoBatches } from "../../../database/batches.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
+import { selectJsonRow } from "../../../database/jsonRows.ts";
+import { matchesAnyId } from "../../../database/matchesAnyId.ts";
 import { prepareWrite } from "../../../database/prepareWrite.ts";
 import { bookings } from "../../bookings/index.ts";
 import { UNRESOLVED_PAYMENT_AGE_MINUTES } from "../domain/checkoutDeadlines.ts";
@@ -18,23 +20,29 @@ const checkoutCents = sql`coalesce(
   ${payments.amountCents}
 )`.mapWith(Number);
 
-function selectPayments(executor: Executor, ...conditions: (SQL | undefined)[]) {
+export function selectPayments(executor: Executor, ...conditions: (SQL | undefined)[]) {
   return executor
-    .select({ ...getTableColumns(payments), checkoutCents, receiptNumber: receipts.number })
+    .select({ payment: selectJsonRow(payments), checkoutCents, receiptNumber: receipts.number })
     .from(payments)
     .leftJoin(receipts, eq(receipts.paymentId, payments.id))
     .where(and(...conditions))
     .orderBy(desc(payments.createdAt));
 }
 
-function addReceiptNo(
-  row: Omit<StoredPayment, "receiptNo"> & { receiptNumber: number | null }
-): StoredPayment {
-  return { ...row, receiptNo: row.receiptNumber === null ? null : formatReceiptNo(row.receiptNumber) };
+export function buildStoredPayment({
+  payment,
+  checkoutCents,
+  receiptNumber
+}: Awaited<ReturnType<typeof selectPayments>>[number]): StoredPayment {
+  return {
+    ...payment,
+    checkoutCents,
+    receiptNo: receiptNumber === null ? null : formatReceiptNo(receiptNumber)
+  };
 }
 
 // A literal, so that a prepared statement can use the partial index.
-const isPending = sql`${payments.state} = 'pending'`;
+export const isPending = sql`${payments.state} = 'pending'`;
 
 const selectPayment = prepareQuery("select_payment", (executor) =>
   selectPayments(executor, eq(payments.id, sql.placeholder("paymentId")))
@@ -45,7 +53,7 @@ const selectPendingPayment = prepareQuery("select_pending_payment", (executor) =
 );
 
 export async function listBookingPayments(executor: Executor, bookingId: string): Promise<StoredPayment[]> {
-  return (await selectPayments(executor, eq(payments.bookingId, bookingId))).map(addReceiptNo);
+  return (await selectPayments(executor, eq(payments.bookingId, bookingId))).map(buildStoredPayment);
 }
 
 /** `payment` and any others that share its checkout, in the lock order of their bookings. */
@@ -58,7 +66,7 @@ export async function listCheckoutPayments(executor: Executor, payment: PaymentR
     .orderBy(payments.bookingId);
 }
 
-const canStillSucceed = or(isPending, gt(payments.recheckUntil, sql.placeholder("now")));
+export const canStillSucceed = or(isPending, gt(payments.recheckUntil, sql.placeholder("now")));
 
 const selectOpenPayments = prepareQuery("select_open_payments", (executor) =>
   selectPayments(executor, canStillSucceed)
@@ -75,7 +83,7 @@ export async function listPaymentsToReconcile(
   bookingId?: string
 ): Promise<StoredPayment[]> {
   const selectRows = bookingId ? selectOpenBookingPayments : selectOpenPayments;
-  return (await selectRows(executor).execute({ bookingId, now: now.toISOString() })).map(addReceiptNo);
+  return (await selectRows(executor).execute({ bookingId, now: now.toISOString() })).map(buildStoredPayment);
 }
 
 /** The event's bookings whose card payment reconciliation has not resolved, oldest payment first. */
@@ -99,12 +107,12 @@ export async function findPendingPayment(
   bookingId: string
 ): Promise<StoredPayment | undefined> {
   const [row] = await selectPendingPayment(executor).execute({ bookingId });
-  return row && addReceiptNo(row);
+  return row && buildStoredPayment(row);
 }
 
 export async function findPayment(executor: Executor, paymentId: string): Promise<StoredPayment | undefined> {
   const [row] = await selectPayment(executor).execute({ paymentId });
-  return row && addReceiptNo(row);
+  return row && buildStoredPayment(row);
 }
 
 export async function requirePayment(executor: Executor, paymentId: string): Promise<StoredPayment> {
@@ -114,16 +122,20 @@ export async function requirePayment(executor: Executor, paymentId: string): Pro
 }
 
 const insertPaymentRow = prepareWrite("insert_payment", payments, (executor, row) =>
-  executor.insert(payments).values(row).onConflictDoNothing().returning()
+  executor
+    .insert(payments)
+    .values(row)
+    .onConflictDoNothing()
+    .returning({ payment: selectJsonRow(payments) })
 );
 
-/** Returns undefined when `id` is taken. */
+/** Returns undefined when `id` is taken, or when the booking would have a second `pending` payment. */
 export async function insertPayment(
   transaction: Transaction,
   values: typeof payments.$inferInsert
 ): Promise<StoredPayment | undefined> {
-  const [payment] = await insertPaymentRow(transaction, values);
-  return payment && { ...payment, checkoutCents: payment.amountCents, receiptNo: null };
+  const [row] = await insertPaymentRow(transaction, values);
+  return row && { ...row.payment, checkoutCents: row.payment.amountCents, receiptNo: null };
 }
 
 export async function insertPayments(
@@ -161,55 +173,10 @@ export async function updatePayment(
   await updatePaymentRow(transaction, changes, { paymentId });
 }
 
-interface CheckoutAttempt {
-  requestId: string;
-  payerId: string;
-  bookingIds: string[];
-}
-
-const hasRetryId = sql`(${sql.placeholder("requestId")} = any(${payments.retryIds}))`;
-const isSucceededForBookings = and(
-  sql`${payments.bookingId} = any(${sql.placeholder("bookingIds")})`,
+export const isSucceededForBookings = and(
+  matchesAnyId(payments.bookingId, "bookingIds"),
   eq(payments.state, "succeeded")
 );
-
-const appendRetryId = prepareQuery("append_retry_id", (executor) =>
-  executor
-    .update(payments)
-    .set({ retryIds: sql`array_append(${payments.retryIds}, ${sql.placeholder("requestId")})` })
-    .where(
-      and(
-        eq(payments.bookingId, sql.placeholder("bookingId")),
-        isPending,
-        eq(payments.payerId, sql.placeholder("payerId")),
-        not(hasRetryId)
-      )
-    )
-);
-
-const selectRetriedPayments = prepareQuery("select_retried_payments", (executor) =>
-  selectPayments(executor, isSucceededForBookings, hasRetryId)
-);
-
-/** Marks `requestId` as a retry of the payer's pending payments for `bookingIds`. */
-export async function recordRetry(
-  executor: Executor,
-  { requestId, payerId, bookingIds }: CheckoutAttempt
-): Promise<void> {
-  // One row per statement: locking several in the planner's order could deadlock with their settlement.
-  for (const bookingId of bookingIds) {
-    await appendRetryId(executor).execute({ bookingId, payerId, requestId });
-  }
-}
-
-/** A succeeded payment of which `requestId` is a retry. */
-export async function findRetriedPayment(
-  executor: Executor,
-  { requestId, bookingIds }: CheckoutAttempt
-): Promise<StoredPayment | undefined> {
-  const [row] = await selectRetriedPayments(executor).execute({ bookingIds, requestId });
-  return row && addReceiptNo(row);
-}
 
 const selectPaidTotals = prepareQuery("select_paid_totals", (executor) =>
   executor
