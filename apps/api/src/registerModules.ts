@@ -24,7 +24,11 @@ import {
   registerBookingWorkflowRoutes
 } from "./modules/bookingWorkflows/index.ts";
 import { registerBroadcastRoutes, registerBusRoutes } from "./modules/bus/index.ts";
-import { registerChangeFrames, registerChangeRoutes } from "./modules/changes/index.ts";
+import {
+  readNewAccountChanges,
+  registerChangeFrames,
+  registerChangeRoutes
+} from "./modules/changes/index.ts";
 import { registerCheckInRoutes } from "./modules/checkIn/index.ts";
 import {
   canViewChatPhoto,
@@ -63,6 +67,7 @@ import { registerWaitlistRoutes } from "./modules/waitlist/index.ts";
 import { registerPageAssetRoutes } from "./pages/pageAssetRoutes.ts";
 
 const accountHooks: AccountHooks = {
+  readNewAccountChanges,
   onSignOut: deleteUserLocationShares,
   onDemotion: reassignCollaboratorBookings,
   onNameChange: recordHolderNameChange

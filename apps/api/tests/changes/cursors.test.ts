@@ -134,11 +134,13 @@ test("the response to a write reports its changes and moves the cursor past them
 
 test("the cleanup job deletes only changes that no valid cursor precedes", async () => {
   await database.execute(`
-    insert into resource_changes (audience, tag, logged_at)
-    values ('test', 'Event', now() - interval '26 hours'), ('test', 'Booking', now() - interval '24 hours')`);
+    insert into resource_changes (audience, tag_mask, logged_at)
+    values ('test:old', 1, now() - interval '26 hours'), ('test:recent', 1, now() - interval '24 hours')`);
 
   await runJob("delete-old-changes");
 
-  const { rows } = await database.execute("select tag from resource_changes where audience = 'test'");
-  assert.deepEqual(rows, [{ tag: "Booking" }]);
+  const { rows } = await database.execute(
+    "select audience from resource_changes where audience like 'test:%'"
+  );
+  assert.deepEqual(rows, [{ audience: "test:recent" }]);
 });

@@ -3,7 +3,8 @@ import type {
   RegisterRequest,
   ResetCodeRequest,
   ResetPasswordRequest,
-  SignInResult
+  SignInResult,
+  SignUpResult
 } from "@rueda/shared/schemas/accounts";
 
 import { baseApi } from "./client/baseApi";
@@ -14,7 +15,7 @@ const authApi = baseApi.injectEndpoints({
     signIn: build.mutation<SignInResult, LoginRequest>({
       query: (body) => ({ url: "/auth/login", method: "POST", body })
     }),
-    signUp: build.mutation<SignInResult, RegisterRequest>({
+    signUp: build.mutation<SignUpResult, RegisterRequest>({
       query: (body) => ({ url: "/auth/register", method: "POST", body })
     }),
     requestResetCode: build.mutation<null, ResetCodeRequest>({

@@ -7,6 +7,7 @@ import type {
 import type { DiscountCodeOffer } from "@rueda/shared/schemas/discountCodes";
 
 import { baseApi } from "./client/baseApi";
+import type { RefetchOptions } from "./client/baseQuery";
 import { cursorPagination, type Cursor, type Page } from "./client/pagination";
 
 export const bookingsApi = baseApi.enhanceEndpoints({ addTagTypes: ["Booking", "Event"] }).injectEndpoints({
@@ -40,10 +41,13 @@ export const bookingsApi = baseApi.enhanceEndpoints({ addTagTypes: ["Booking", "
         body
       })
     }),
-    createBooking: build.mutation<Booking, CreateBookingRequest>({
-      query: (body) => ({ url: "/bookings", method: "POST", body }),
-      // A refusal can mean that a price or the availability has changed.
-      invalidatesTags: (_booking, error) => (error ? ["Booking", "Event"] : ["Booking"])
+    createBooking: build.mutation<Booking, CreateBookingRequest & RefetchOptions>({
+      query: ({ defersRefetch, ...body }) => ({ url: "/bookings", method: "POST", body }),
+      invalidatesTags: (_booking, error, { defersRefetch }) => {
+        // A refusal can mean that a price or the availability has changed.
+        if (error) return ["Booking", "Event"];
+        return defersRefetch ? [] : ["Booking"];
+      }
     }),
     requestCancellation: build.mutation<Booking, string>({
       query: (bookingId) => ({ url: `/bookings/${bookingId}/cancellation-request`, method: "POST" }),

@@ -9,6 +9,8 @@ type Unsubscribe = () => void;
 export class RealtimeClient {
   /** True from the server's `ready` frame until the socket closes. */
   isConnected = false;
+  /** The opposite of `isConnected`, except that both are false during the first attempt to connect. */
+  isDisconnected = false;
 
   private connection: Connection | undefined;
   private readonly referenceCounts = new Map<string, number>();
@@ -69,6 +71,7 @@ export class RealtimeClient {
 
   private setConnected(isConnected: boolean): void {
     this.isConnected = isConnected;
+    this.isDisconnected = !isConnected;
     for (const listener of this.connectionListeners) listener();
   }
 }

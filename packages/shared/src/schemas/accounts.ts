@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { MIN_PASSWORD_LENGTH } from "../limits.ts";
+import { changesSchema } from "./changes.ts";
 import {
   createNameSchema,
   createTextSchema,
@@ -61,6 +62,10 @@ export type AuthResult = z.infer<typeof authResultSchema>;
 /** A request that presents `deviceToken` is throttled apart from the requests of other clients. */
 export const signInResultSchema = authResultSchema.extend({ deviceToken: z.string() });
 export type SignInResult = z.infer<typeof signInResultSchema>;
+
+/** `changes` is the first result of `GET /me/changes`. A repeated sign-up has none. */
+export const signUpResultSchema = signInResultSchema.extend({ changes: changesSchema.optional() });
+export type SignUpResult = z.infer<typeof signUpResultSchema>;
 
 export const registerRequestSchema = z.object({
   email: emailSchema,

@@ -14,6 +14,12 @@ export interface EndpointOptions {
   isCachedOffline?: boolean;
 }
 
+/** Part of a mutation's argument. */
+export interface RefetchOptions {
+  /** Another mutation follows a success at once, so the changed resources are refetched only after that one. */
+  defersRefetch?: boolean;
+}
+
 /** A query waits for the session's first cursor, so that every later change to its result is reported. */
 function sendQuery(request: ApiRequest, { signal, forced }: BaseQueryApi): AppThunk<Promise<ApiResult>> {
   return async (dispatch, getState) => {

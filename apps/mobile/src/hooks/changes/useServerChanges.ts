@@ -37,7 +37,7 @@ function useChangeFrames(): void {
 
   useFrameListener("changes", ({ cursor, tags }) => {
     dispatch(changesReceived({ cursor, tags }));
-    void dispatch(refetchStaleQueries());
+    if (tags.length > 0) void dispatch(refetchStaleQueries());
   });
 }
 
@@ -52,7 +52,7 @@ function useQueryRecovery(): void {
 
   const recoverQueries = useEffectEvent(() => {
     if (isInBackground) return;
-    void dispatch(client.isConnected && !areChangesUnknown ? retryFailedQueries() : refreshQueries());
+    void dispatch(client.isDisconnected || areChangesUnknown ? refreshQueries() : retryFailedQueries());
   });
 
   useEffect(() => {

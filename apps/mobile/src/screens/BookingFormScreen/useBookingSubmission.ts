@@ -31,6 +31,7 @@ export function useBookingSubmission({ bookingId, onError, onBeforeLeave }: Subm
     quote: OrderQuote,
     acceptedConditions: string | undefined
   ) {
+    const opensCheckout = quote.checkoutParts.length > 0;
     const result = await createBooking({
       ...quote.ownQuote.requestChoices,
       companions: quote.companionQuotes.map(({ name, requestChoices }) => ({ ...requestChoices, name })),
@@ -39,11 +40,12 @@ export function useBookingSubmission({ bookingId, onError, onBeforeLeave }: Subm
       collaboratorId: values.method === "cash" ? values.collaboratorId : null,
       discountCode: quote.appliedCode,
       acceptedConditions,
-      expectedTotalCents: quote.totalCents
+      expectedTotalCents: quote.totalCents,
+      defersRefetch: opensCheckout
     });
 
     if (result.error) onError(result.error);
-    else if (quote.checkoutParts.length > 0) await cardPayment.startPayment(quote.checkoutParts);
+    else if (opensCheckout) await cardPayment.startPayment(quote.checkoutParts);
     else openBooking();
   }
 

@@ -1,9 +1,15 @@
-import type { SessionRevocation, SignInResult } from "@rueda/shared/schemas/accounts";
+import type { SessionRevocation, SignUpResult } from "@rueda/shared/schemas/accounts";
 
-import { userReceived } from "../../api/accountsApi";
+import { accountsApi, userReceived } from "../../api/accountsApi";
 import { baseApi } from "../../api/client/baseApi";
 import { sendAuthorizedRequest } from "../../api/client/sendAuthorizedRequest";
-import { selectAccessToken, signedOut, tokensReceived, selectApiUrl } from "../../api/client/clientState";
+import {
+  changesReceived,
+  selectAccessToken,
+  signedOut,
+  tokensReceived,
+  selectApiUrl
+} from "../../api/client/clientState";
 import { readTokenClaims } from "../../api/client/readTokenClaims";
 import { sendRequest } from "../../api/client/sendRequest";
 import type { AppThunk } from "../createStore";
@@ -70,7 +76,12 @@ export function deleteAccount(body: { password: string }): AppThunk<Promise<void
   };
 }
 
-export function startSession({ user, deviceToken, ...tokens }: SignInResult): AppThunk<Promise<void>> {
+export function startSession({
+  user,
+  deviceToken,
+  changes,
+  ...tokens
+}: SignUpResult): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const lockedUser = selectUser(getState());
     if (lockedUser) {
@@ -80,6 +91,11 @@ export function startSession({ user, deviceToken, ...tokens }: SignInResult): Ap
       if (!isSameUser) dispatch(signedOut());
     }
     dispatch(deviceTokenReceived(deviceToken));
+    if (changes) {
+      // A new account's profile is as recent as its first cursor, so neither is requested.
+      dispatch(changesReceived(changes));
+      void dispatch(accountsApi.util.upsertQueryData("getProfile", undefined, user));
+    }
     dispatch(userReceived(user));
     dispatch(tokensReceived(tokens));
     // The change log does not cover what was browsed without an account, and such an event lacks its collaborators.

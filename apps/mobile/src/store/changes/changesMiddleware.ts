@@ -2,6 +2,7 @@ import { isAsyncThunkAction, type Middleware } from "@reduxjs/toolkit";
 import { QueryStatus } from "@reduxjs/toolkit/query/react";
 
 import { baseApi } from "../../api/client/baseApi";
+import type { RefetchOptions } from "../../api/client/baseQuery";
 import type { AppThunk } from "../createStore";
 import type { RootState } from "../rootReducer";
 import { queryEvicted, querySent } from "./changesSlice";
@@ -12,7 +13,7 @@ interface RequestMeta {
   /** True when RTK Query sent no request, because the result was cached or already requested. */
   condition?: boolean;
   /** A mutation has no `queryCacheKey`. A request for one more page has a `direction`. */
-  arg: { queryCacheKey?: string; subscribe?: boolean; direction?: string };
+  arg: { queryCacheKey?: string; subscribe?: boolean; direction?: string; originalArgs?: RefetchOptions };
 }
 
 function handleRequestAction({ requestStatus, condition, arg }: RequestMeta): AppThunk {
@@ -21,6 +22,7 @@ function handleRequestAction({ requestStatus, condition, arg }: RequestMeta): Ap
     if (requestStatus === "pending") {
       if (cacheKey && !arg.direction) dispatch(querySent(cacheKey));
     } else if (!cacheKey) {
+      if (requestStatus === "fulfilled" && arg.originalArgs?.defersRefetch) return;
       // A mutation has refetched its `invalidatesTags`, and its response may have reported further tags.
       void dispatch(refetchStaleQueries());
     } else if (!condition) {

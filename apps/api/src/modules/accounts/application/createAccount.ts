@@ -1,9 +1,10 @@
-import type { RegisterRequest, Role, SignInResult, User } from "@rueda/shared/schemas/accounts";
+import type { RegisterRequest, Role, SignUpResult, User } from "@rueda/shared/schemas/accounts";
 
 import { AppError } from "../../../appError.ts";
 import type { Dependencies } from "../../../dependencies.ts";
 import { hashPassword } from "../infrastructure/passwords.ts";
 import { insertUser } from "../infrastructure/userRepository.ts";
+import type { AccountHooks } from "./accountHooks.ts";
 import type { ClientInput } from "./attemptLimits.ts";
 import { startAuthSession } from "./authSessions.ts";
 import { verifyCredentials } from "./verifyCredentials.ts";
@@ -44,8 +45,12 @@ async function requireRepeatedSignUp(
 /** A repeat of the request signs in, because the response to the first may have been lost. */
 export async function registerAttendee(
   dependencies: Dependencies,
+  hooks: AccountHooks,
   input: RegisterRequest & ClientInput
-): Promise<SignInResult> {
+): Promise<SignUpResult> {
   const newUser = await insertAccount(dependencies, { ...input, role: "attendee" });
-  return startAuthSession(dependencies, newUser ?? (await requireRepeatedSignUp(dependencies, input)));
+  if (!newUser) return startAuthSession(dependencies, await requireRepeatedSignUp(dependencies, input));
+
+  const changes = await hooks.readNewAccountChanges(dependencies);
+  return { ...(await startAuthSession(dependencies, newUser)), changes };
 }

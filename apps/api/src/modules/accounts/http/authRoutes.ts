@@ -6,7 +6,8 @@ import {
   registerRequestSchema,
   resetCodeRequestSchema,
   resetPasswordRequestSchema,
-  signInResultSchema
+  signInResultSchema,
+  signUpResultSchema
 } from "@rueda/shared/schemas/accounts";
 
 import type { Dependencies } from "../../../dependencies.ts";
@@ -23,9 +24,12 @@ const signInResponse = buildResponseSchema(signInResultSchema);
 export function registerAuthRoutes(app: App, dependencies: Dependencies, hooks: AccountHooks): void {
   app.post(
     "/auth/register",
-    { config: publicAccess, schema: { body: registerRequestSchema, response: signInResponse } },
+    {
+      config: publicAccess,
+      schema: { body: registerRequestSchema, response: buildResponseSchema(signUpResultSchema) }
+    },
     async (request) => ({
-      data: await registerAttendee(dependencies, { ...request.body, ...getClientInput(request) })
+      data: await registerAttendee(dependencies, hooks, { ...request.body, ...getClientInput(request) })
     })
   );
 

@@ -1,4 +1,3 @@
-import type { ResourceTag } from "@rueda/shared/schemas/changes";
 import { and, lt, sql } from "drizzle-orm";
 
 import { prepareQuery, type Executor } from "../../../database/connection.ts";
@@ -9,7 +8,7 @@ import { selectEventAudiences } from "./audienceRepository.ts";
 import { TRIGGER_SCHEMA } from "./changeTriggers.ts";
 import { resourceChanges } from "./tables.ts";
 
-const { transactionId, audience, tag, loggedAt } = resourceChanges;
+const { transactionId, audience, tagMask, loggedAt } = resourceChanges;
 
 /** The snapshot of the statement that reads the changes, so that the next read starts exactly after them. */
 const snapshotColumns = {
@@ -36,7 +35,7 @@ const selectUserChanges = prepareQuery("select_user_changes", (executor) => {
   const eventAudiences = selectEventAudiences(executor, sql.placeholder("userId"));
   const userAudiences = sql`${sql.placeholder("accountAudiences")}::text[] || array(${eventAudiences})`;
   return executor
-    .select({ ...snapshotColumns, tags: sql<ResourceTag[]>`coalesce(array_agg(distinct ${tag}), '{}')` })
+    .select({ ...snapshotColumns, tagMask: sql`coalesce(bit_or(${tagMask}), 0)`.mapWith(BigInt) })
     .from(resourceChanges)
     .where(and(sql`${audience} = any(${userAudiences})`, isAfterCursor));
 });
@@ -47,6 +46,14 @@ const selectChangedAudiences = prepareQuery("select_changed_audiences", (executo
     .from(resourceChanges)
     .where(isAfterCursor)
 );
+
+const selectSnapshot = prepareQuery("select_snapshot", (executor) =>
+  executor.select(snapshotColumns).from(sql`(select) single_row`)
+);
+
+export async function loadSnapshot(executor: Executor) {
+  return getSingleRow(await selectSnapshot(executor).execute());
+}
 
 export async function loadUserChanges(
   executor: Executor,

@@ -2,30 +2,45 @@ import { hash } from "node:crypto";
 
 import type pg from "pg";
 
+import { encodeTagMask } from "../domain/tagMask.ts";
+import { joinAudiences } from "./audiences.ts";
 import { changeRules } from "./changeRules.ts";
 import type { ChangeRule } from "./rules/changeRule.ts";
 
 /** Holds the trigger functions. Dropping it drops their triggers too. */
 export const TRIGGER_SCHEMA = "change_triggers";
 
+/** Appends the rule's audiences to `audiences`, and its tags to `tag_masks` at the same indexes. */
 function buildRuleSql({ tags, audiences, watchedValue, ignoresInserts }: ChangeRule): string {
-  const audienceQueries = audiences.flatMap((audience) => [`(${audience("old")})`, `(${audience("new")})`]);
-  const insert = `
-    insert into resource_changes (audience, tag)
-    select audience, tag
-    from (${audienceQueries.join(" union ")}) audiences (audience), unnest('{${tags.join()}}'::text[]) tag
-    where audience is not null;`;
   const conditions = [
     ignoresInserts ? "tg_op <> 'INSERT'" : "true",
     watchedValue ? `(${watchedValue("old")}) is distinct from (${watchedValue("new")})` : "true"
   ];
-  return `if ${conditions.join(" and ")} then ${insert} end if;`;
+  return `
+    if ${conditions.join(" and ")} then
+      if tg_op <> 'INSERT' then audiences := audiences || ${joinAudiences(audiences, "old")}; end if;
+      if tg_op <> 'DELETE' then audiences := audiences || ${joinAudiences(audiences, "new")}; end if;
+      -- ${tags.join(", ")}
+      tag_masks := tag_masks
+        || array_fill(${encodeTagMask(tags)}::bigint, array[cardinality(audiences) - cardinality(tag_masks)]);
+    end if;`;
 }
 
 function buildTriggerSql([table, rules]: [string, ChangeRule[]]): string {
   return `
     create function ${TRIGGER_SCHEMA}.${table}() returns trigger language plpgsql as $$
-      begin ${rules.map(buildRuleSql).join("\n")} return null; end
+      declare
+        audiences text[] := '{}';
+        tag_masks bigint[] := '{}';
+      begin
+        ${rules.map(buildRuleSql).join("\n")}
+        if cardinality(audiences) > 0 then
+          insert into resource_changes (audience, tag_mask)
+          select audience, bit_or(tag_mask) from (select unnest(audiences), unnest(tag_masks)) changes (audience, tag_mask)
+          where audience is not null group by audience;
+        end if;
+        return null;
+      end
     $$;
     create trigger log_changes after insert or update or delete on ${table}
       for each row execute function ${TRIGGER_SCHEMA}.${table}();`;

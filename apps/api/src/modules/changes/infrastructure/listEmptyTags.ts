@@ -1,4 +1,4 @@
-import type { ResourceTag } from "@rueda/shared/schemas/changes";
+import { resourceTags, type ResourceTag } from "@rueda/shared/schemas/changes";
 import { eq, sql } from "drizzle-orm";
 
 import { prepareQuery, type Executor } from "../../../database/connection.ts";
@@ -16,6 +16,8 @@ const rowQueriesByTag: Partial<Record<ResourceTag, string>> = {
   Transfer: "select from booking_transfers where from_user_id = users.id or to_user_id = users.id",
   Waitlist: "select from waitlist_entries where user_id = users.id"
 };
+
+export const personalTags = resourceTags.filter((tag) => tag in rowQueriesByTag);
 
 const selectEmptyTags = prepareQuery("select_empty_tags", (executor) => {
   const cases = Object.entries(rowQueriesByTag).map(

@@ -1,4 +1,3 @@
-import { resourceTags } from "@rueda/shared/schemas/changes";
 import { sql } from "drizzle-orm";
 import { bigint, index, pgTable, text } from "drizzle-orm/pg-core";
 
@@ -12,7 +11,8 @@ export const resourceChanges = pgTable(
       .notNull()
       .default(sql`pg_current_xact_id()::text::bigint`),
     audience: text().notNull(),
-    tag: text({ enum: resourceTags }).notNull(),
+    /** The changed resources, from `encodeTagMask`. */
+    tagMask: bigint({ mode: "bigint" }).notNull(),
     /** The database's time, because a trigger has no `Clock`. It decides only when the row is deleted. */
     loggedAt: instant()
       .notNull()

@@ -6,17 +6,18 @@ import {
   selectCrew,
   selectRelated,
   selectUser,
+  selectUsers,
   selectWhen,
   staff
 } from "../audiences.ts";
 import { watchColumns, type ChangeRule } from "./changeRule.ts";
-import { passengerReaders, senderAndRecipient, user, userBookings, userPeers } from "./relatedAudiences.ts";
+import { passengerReaders, selectPeers, senderAndRecipient, user, userBookings } from "./relatedAudiences.ts";
 
 const publicProfile = watchColumns("name", "city", "photo_url", "listed", "deleted_at");
 
 export const accountRules: Record<string, ChangeRule[]> = {
   users: [
-    { tags: ["Profile", "User"], audiences: [selectUser("id")] },
+    { tags: ["Profile", "User"], audiences: [selectUser("id")], ignoresInserts: true },
     { tags: ["User"], audiences: [staff] },
     {
       tags: resourceTags,
@@ -35,16 +36,23 @@ export const accountRules: Record<string, ChangeRule[]> = {
       watchedValue: publicProfile,
       ignoresInserts: true
     },
-    { tags: ["Connection"], audiences: [userPeers], watchedValue: publicProfile, ignoresInserts: true },
+    {
+      tags: ["Connection"],
+      audiences: [selectPeers("id")],
+      watchedValue: publicProfile,
+      ignoresInserts: true
+    },
     {
       tags: ["Booking"],
       audiences: [
-        ...[user, selectCrew("cash"), staff].map((audience) => selectRelated(userBookings, audience)),
+        selectRelated(userBookings, user, selectCrew("cash"), staff),
         selectRelated(
           { table: "event_duties", relatedColumn: "user_id", column: "id" },
-          (duty) => `
-            select 'user:' || user_id from bookings
-            where event_id = ${duty}.event_id and collaborator_id = ${duty}.user_id`
+          selectUsers(
+            (duty) => `
+              select user_id from bookings
+              where event_id = ${duty}.event_id and collaborator_id = ${duty}.user_id`
+          )
         )
       ],
       watchedValue: watchColumns("name", "phone", "city", "deleted_at"),
@@ -52,7 +60,7 @@ export const accountRules: Record<string, ChangeRule[]> = {
     },
     {
       tags: ["Passenger"],
-      audiences: passengerReaders.map((audience) => selectRelated(userBookings, audience)),
+      audiences: [selectRelated(userBookings, ...passengerReaders)],
       watchedValue: watchColumns("name", "phone"),
       ignoresInserts: true
     }

@@ -5,19 +5,20 @@ import {
   selectCrew,
   selectRelated,
   selectUser,
+  selectUsers,
   selectWhen,
   staff,
   type RowSql
 } from "../audiences.ts";
 import { watchAllExcept, watchColumns, type ChangeRule } from "./changeRule.ts";
 import {
-  bookingCollaborators,
   bookingOwner,
   owner,
   passengerReaders,
+  relatedBooking,
+  selectPeers,
   senderAndRecipient,
-  user,
-  userPeers
+  user
 } from "./relatedAudiences.ts";
 
 const isOwnerListed: RowSql = (row) => `(select listed from users where id = ${row}.user_id)`;
@@ -35,9 +36,11 @@ export const bookingRules: Record<string, ChangeRule[]> = {
     {
       tags: ["Transfer"],
       audiences: [
-        (row) => `
-          select 'user:' || unnest(array[from_user_id, to_user_id]) from booking_transfers
-          where booking_id = ${row}.id and state in ('offered', 'accepted')`
+        selectUsers(
+          (row) => `
+            select unnest(array[from_user_id, to_user_id]) from booking_transfers
+            where booking_id = ${row}.id and state in ('offered', 'accepted')`
+        )
       ],
       watchedValue: watchColumns("outstanding_cents", "room_type"),
       ignoresInserts: true
@@ -60,10 +63,7 @@ export const bookingRules: Record<string, ChangeRule[]> = {
     },
     {
       tags: ["Attendee", "Connection"],
-      audiences: [
-        selectWhen(isOwnerListed, participants),
-        selectRelated({ table: "users", column: "user_id" }, userPeers)
-      ],
+      audiences: [selectWhen(isOwnerListed, participants), selectPeers("user_id")],
       watchedValue: confirmedOwnerId
     },
     { tags: ["Chat"], audiences: [user], watchedValue: watchColumns("user_id", "status") },
@@ -91,7 +91,7 @@ export const bookingRules: Record<string, ChangeRule[]> = {
   payments: [
     {
       tags: ["Booking"],
-      audiences: [bookingOwner, bookingCollaborators, staff],
+      audiences: [selectRelated(relatedBooking, owner, selectCrew("cash")), staff],
       watchedValue: watchColumns("state")
     },
     {

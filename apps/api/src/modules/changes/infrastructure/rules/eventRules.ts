@@ -1,4 +1,4 @@
-import { everyone, selectRelated, selectWhen, staff } from "../audiences.ts";
+import { everyone, selectRelated, selectUsers, selectWhen, staff } from "../audiences.ts";
 import { watchColumns, wholeRow, type ChangeRule } from "./changeRule.ts";
 import { eventViewers, everyoneUnlessDraft, owner, user } from "./relatedAudiences.ts";
 
@@ -88,9 +88,11 @@ export const eventRules: Record<string, ChangeRule[]> = {
     {
       tags: ["Waitlist"],
       audiences: [
-        (row) => `
-          select 'user:' || user_id from waitlist_entries
-          where room_option_id = ${row}.room_option_id and serial_number > ${row}.serial_number`
+        selectUsers(
+          (row) => `
+            select user_id from waitlist_entries
+            where room_option_id = ${row}.room_option_id and serial_number > ${row}.serial_number`
+        )
       ]
     }
   ]

@@ -3,6 +3,7 @@ import {
   selectCrew,
   selectRelated,
   selectUser,
+  selectUsers,
   selectWhen,
   staff,
   type RowSql
@@ -11,22 +12,25 @@ import {
 export const user = selectUser("user_id");
 /** For a row of `bookings`. It restates `getBookingOwnerId`. */
 export const owner: RowSql = (row) =>
-  `select 'user:' || case when ${row}.is_attendee_registered then ${row}.user_id else ${row}.booked_by end`;
-export const bookingOwner = selectRelated({ table: "bookings", column: "booking_id" }, owner);
-export const bookingCollaborators = selectRelated(
-  { table: "bookings", column: "booking_id" },
-  selectCrew("cash")
-);
+  `array['user:' || case when ${row}.is_attendee_registered then ${row}.user_id else ${row}.booked_by end]`;
+export const relatedBooking = { table: "bookings", column: "booking_id" };
+export const bookingOwner = selectRelated(relatedBooking, owner);
 export const senderAndRecipient = [selectUser("from_user_id"), selectUser("to_user_id")];
 
 export const everyoneUnlessDraft = selectWhen((event) => `${event}.publication_status <> 'draft'`, everyone);
 export const eventViewers = selectRelated({ table: "events", column: "event_id" }, everyoneUnlessDraft);
 
 export const userBookings = { table: "bookings", relatedColumn: "user_id", column: "id" };
-export const userPeers: RowSql = (row) => `
-  select 'user:' || to_user_id from connections where from_user_id = ${row}.id and state <> 'declined'
-  union all
-  select 'user:' || from_user_id from connections where to_user_id = ${row}.id and state = 'accepted'`;
+
+/** The users who see the user in `userIdColumn` among their connections. */
+export function selectPeers(userIdColumn: string): RowSql {
+  return selectUsers(
+    (row) => `
+      select to_user_id from connections where from_user_id = ${row}.${userIdColumn} and state <> 'declined'
+      union all
+      select from_user_id from connections where to_user_id = ${row}.${userIdColumn} and state = 'accepted'`
+  );
+}
 
 export const busCrewAndStaff = [selectCrew("bus"), staff];
 export const hasBusSeat: RowSql = (booking) =>
