@@ -9,6 +9,7 @@ import { compileSerializer } from "./compileSerializer.ts";
 import { registerCompression } from "./compression.ts";
 import { defaultHeaders } from "./defaultHeaders.ts";
 import { handleClientError, handleError, handleUnknownRoute } from "./errorHandlers.ts";
+import { registerKeepAlive } from "./keepAlive.ts";
 import type { App } from "./routing.ts";
 
 /** Long enough to receive the largest photo over a slow mobile connection. */
@@ -22,18 +23,6 @@ function acceptEmptyJsonBody(app: App): void {
   app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, body, done) =>
     body === "" ? done(null, undefined) : parseJson(request, body, done)
   );
-}
-
-/** Otherwise a connection that is busy when shutdown begins stays open until its keep-alive timeout. */
-function disableKeepAliveOnClose(app: App): void {
-  let isClosing = false;
-  app.addHook("preClose", async () => {
-    isClosing = true;
-  });
-  app.addHook("onSend", (_request, reply, _payload, done) => {
-    if (isClosing) reply.header("connection", "close");
-    done();
-  });
 }
 
 /** A Fastify instance with parsers, compression, security headers and error handling, and no routes yet. */
@@ -56,7 +45,7 @@ export async function createHttpServer({ logger, settings }: Dependencies): Prom
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
   acceptEmptyJsonBody(app);
-  disableKeepAliveOnClose(app);
+  registerKeepAlive(app);
   app.addHook("onRequest", (_request, reply, done) => {
     reply.headers(defaultHeaders);
     done();

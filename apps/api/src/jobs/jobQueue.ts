@@ -1,10 +1,8 @@
-import { hash } from "node:crypto";
-
 import { PgBoss } from "pg-boss";
 
-import type { Database, Transaction } from "../database/connection.ts";
 import { buildPoolConfig, defaultDatabaseTimeouts } from "../database/timeouts.ts";
 import type { Dependencies, Services } from "../dependencies.ts";
+import { RETRY_DELAY_SECONDS } from "./enqueueJobs.ts";
 
 export type JobQueue = PgBoss;
 
@@ -16,7 +14,6 @@ export interface JobDefinition<Payload extends object = object> {
 }
 
 const RETRY_LIMIT = 8;
-export const RETRY_DELAY_SECONDS = 30;
 
 // Payloads hold personal text, so finished jobs are deleted soon.
 const commonOptions = { deleteAfterSeconds: 3_600, expireInSeconds: 300 };
@@ -46,22 +43,4 @@ export async function openJobQueue(
     await jobQueue.createQueue(job.name, job.cron ? scheduledQueueOptions : payloadQueueOptions);
   }
   return jobQueue;
-}
-
-/**
- * Enqueues one job per payload. The jobs commit or roll back with `executor`. A module that cannot import
- * the definition, which is in a higher tier, passes its name.
- */
-export async function enqueueJobs<Payload extends object>(
-  executor: Database | Transaction,
-  jobQueue: JobQueue,
-  job: JobDefinition<Payload> | Pick<JobDefinition, "name">,
-  payloads: Payload[]
-): Promise<void> {
-  if (payloads.length === 0) return;
-  const jobs = payloads.map((data) => ({ data }));
-  // Every booking and payment runs this 3 KB statement. With a name, it is planned once per connection.
-  const executeSql = (text: string, values?: unknown[]) =>
-    executor.$client.query({ name: hash("sha256", text, "base64url"), text, values });
-  await jobQueue.insert(job.name, jobs, { db: { executeSql } });
 }

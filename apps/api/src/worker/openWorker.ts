@@ -17,7 +17,7 @@ export type Worker = ReturnType<typeof openWorker>;
 
 function startProcess(heapMegabytes: number): ChildProcess {
   return fork(new URL("./workerEntry.ts", import.meta.url), {
-    execArgv: [`--max-old-space-size=${heapMegabytes}`, "--max-semi-space-size=4"],
+    execArgv: [`--max-old-space-size=${heapMegabytes}`, "--optimize-for-size"],
     // With this variable, which `node --watch` sets, the process would send a message for each import.
     env: omit(process.env, ["WATCH_REPORT_DEPENDENCIES"]),
     serialization: "advanced",

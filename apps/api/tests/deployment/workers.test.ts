@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import { range } from "es-toolkit";
 
-import { enqueueJobs } from "../../src/jobs/jobQueue.ts";
+import { enqueueJobs } from "../../src/jobs/enqueueJobs.ts";
 import { startWorkers } from "../../src/jobs/workers.ts";
 import { createLogger } from "../../src/logger.ts";
 import { deliverEmailJob } from "../../src/modules/bookingDocuments/index.ts";

@@ -24,7 +24,7 @@ async function parseStatement({
   today
 }: StatementFile): Promise<{ table: TableReport; items: Movement[] }> {
   if (isNorma43(content)) {
-    const items = parseNorma43(decodeText(content));
+    const items = parseNorma43(await decodeText(content));
     requireRowLimit(items.length, MAX_MOVEMENT_COUNT);
     return { table: emptyTable, items };
   }

@@ -45,11 +45,15 @@ export function listUserMessages(executor: Executor, senderId: string) {
     .orderBy(messages.channel, messages.sequence);
 }
 
-export async function listPhotoChannels(executor: Executor, photoUrl: string): Promise<string[]> {
-  const rows = await executor
+const selectPhotoChannels = prepareQuery("select_photo_channels", (executor) =>
+  executor
     .selectDistinct({ channel: messages.channel })
     .from(messages)
-    .where(eq(messages.photoUrl, photoUrl));
+    .where(eq(messages.photoUrl, sql.placeholder("photoUrl")))
+);
+
+export async function listPhotoChannels(executor: Executor, photoUrl: string): Promise<string[]> {
+  const rows = await selectPhotoChannels(executor).execute({ photoUrl });
   return rows.map((row) => row.channel);
 }
 

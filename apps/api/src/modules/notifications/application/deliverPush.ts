@@ -3,7 +3,8 @@ import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { chunk } from "es-toolkit";
 import truncate from "es-toolkit/compat/truncate";
 
-import { RETRY_DELAY_SECONDS, type JobDefinition } from "../../../jobs/jobQueue.ts";
+import { RETRY_DELAY_SECONDS } from "../../../jobs/enqueueJobs.ts";
+import type { JobDefinition } from "../../../jobs/jobQueue.ts";
 import { MAX_PUSH_BATCH_SIZE } from "../../../ports/pushSender.ts";
 import { deletePushTokens, listPushTokens } from "../../accounts/index.ts";
 import type { NotificationText } from "../domain/notificationText.ts";

@@ -3,7 +3,7 @@ import { uniq } from "es-toolkit";
 
 import type { Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
-import { enqueueJobs } from "../../../jobs/jobQueue.ts";
+import { enqueueJobs } from "../../../jobs/enqueueJobs.ts";
 import type { NoticeBooking } from "../domain/bookingNotice.ts";
 import type { NotificationText } from "../domain/notificationText.ts";
 

@@ -5,7 +5,7 @@ import { z } from "zod";
 
 import type { Transaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";
-import { enqueueJobs } from "../../../jobs/jobQueue.ts";
+import { enqueueJobs } from "../../../jobs/enqueueJobs.ts";
 import { defineSignal, publishSignal } from "../../../realtime/signals.ts";
 import { listUsersByIds } from "../../accounts/index.ts";
 import type { NotificationText } from "../domain/notificationText.ts";

@@ -20,8 +20,11 @@ const chunkCache = new LRUCache<string, Buffer, () => Promise<Buffer>>({
   fetchMethod: (_key, _staleChunk, { context: readChunk }) => readChunk()
 });
 
-/** Otherwise thousands of downloads write in one turn of the event loop, and a scan waits for all of them. */
-const MAX_CHUNKS_PER_TURN = 4;
+/**
+ * Otherwise thousands of downloads write in one turn of the event loop, and a scan waits for all of them.
+ * It covers the two photos that a turn admits, so that downloads end as fast as they start.
+ */
+const MAX_CHUNKS_PER_TURN = 16;
 const limitChunks = pLimit(MAX_CHUNKS_PER_TURN);
 
 interface PhotoFile {

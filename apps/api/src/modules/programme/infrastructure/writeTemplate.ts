@@ -1,7 +1,7 @@
 import { buildSessionPeriod, getLocalPeriod } from "@rueda/shared/rules/programme";
 import type { Language } from "@rueda/shared/schemas/fields";
 import type { SessionFields } from "@rueda/shared/schemas/programme";
-import writeXlsxFile, { type Row } from "write-excel-file/node";
+import type { Row } from "write-excel-file/node";
 
 import type { ImportEvent } from "../domain/parseSessionRow.ts";
 
@@ -32,7 +32,8 @@ interface TemplateInput {
 }
 
 /** An XLSX file in the import format, with `sessions` or else one example row. */
-export function writeTemplate({ sessions, event, language }: TemplateInput): Promise<Buffer> {
+export async function writeTemplate({ sessions, event, language }: TemplateInput): Promise<Buffer> {
+  const { default: writeXlsxFile } = await import("write-excel-file/node");
   const { sheet, header, example } = language === "es" ? spanishTexts : englishTexts;
   const examplePeriod = buildSessionPeriod(
     { date: event.startDate, startTime: "18:30", endTime: "19:30" },

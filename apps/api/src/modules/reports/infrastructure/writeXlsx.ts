@@ -1,7 +1,7 @@
 import { getLocalDate, getLocalTime } from "@rueda/shared/rules/eventTime";
 import type { Language } from "@rueda/shared/schemas/fields";
 import { clamp, maxBy } from "es-toolkit";
-import writeExcelFile, { type Cell } from "write-excel-file/node";
+import type { Cell } from "write-excel-file/node";
 
 import {
   convertCells,
@@ -76,6 +76,7 @@ function buildSheet({ sheetName, ...data }: Sheet, options: XlsxOptions) {
   };
 }
 
-export function writeXlsx(sheets: Sheet[], options: XlsxOptions): Promise<Buffer> {
+export async function writeXlsx(sheets: Sheet[], options: XlsxOptions): Promise<Buffer> {
+  const { default: writeExcelFile } = await import("write-excel-file/node");
   return writeExcelFile(sheets.map((sheet) => buildSheet(sheet, options))).toBuffer();
 }

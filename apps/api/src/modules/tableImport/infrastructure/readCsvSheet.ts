@@ -36,7 +36,7 @@ function findDelimiter(text: string, readHeader: HeaderReader<string>): string |
   return orderBy(candidates, ["matchCount", "cellCount"], ["desc", "desc"])[0]?.delimiter;
 }
 
-export function readCsvSheet(content: Buffer, readHeader: HeaderReader<string>): Sheet {
-  const text = decodeText(content).replace(/\r\n?/g, "\n").trimEnd();
+export async function readCsvSheet(content: Buffer, readHeader: HeaderReader<string>): Promise<Sheet> {
+  const text = (await decodeText(content)).replace(/\r\n?/g, "\n").trimEnd();
   return { rows: parseRows(text, { delimiter: findDelimiter(text.trimStart(), readHeader) }) };
 }

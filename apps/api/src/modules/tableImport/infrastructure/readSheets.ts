@@ -26,7 +26,7 @@ export async function readSheets(content: Buffer, readHeader: HeaderReader<strin
   try {
     return signature === ZIP_SIGNATURE
       ? await readWorkbookSheets(content)
-      : [readCsvSheet(content, readHeader)];
+      : [await readCsvSheet(content, readHeader)];
   } catch (error) {
     if (error instanceof AppError) throw error;
     throw new AppError("IMPORT_FILE_UNREADABLE", `file is not valid CSV or XLSX: ${String(error)}`);

@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from "date-fns/constants";
 import { uniqBy } from "es-toolkit";
-import readExcelFile, { type CellValue } from "read-excel-file/node";
+import type { CellValue } from "read-excel-file/node";
 
 import { hasContent, normalizeCellText, type Sheet, type SheetRow } from "../domain/sheet.ts";
 import { inflateWorkbook } from "./inflateWorkbook.ts";
@@ -30,6 +30,7 @@ function listRows(data: (CellValue | null)[][]): SheetRow[] {
 }
 
 export async function readWorkbookSheets(content: Buffer): Promise<Sheet[]> {
+  const { default: readExcelFile } = await import("read-excel-file/node");
   // Sheets that refer to the same part share their `data`, which the cell limit counts once.
   const sheets = uniqBy(await readExcelFile(inflateWorkbook(content)), ({ data }) => data);
   return sheets.map(({ sheet, data }) => ({

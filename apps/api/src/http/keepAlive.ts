@@ -1,0 +1,34 @@
+import type { Socket } from "node:net";
+
+import type { App } from "./routing.ts";
+
+/**
+ * An idle connection holds about 15 KB. Node also parses the requests of all open connections in one turn
+ * of the event loop, for which a scan must wait, while it accepts only one new connection per turn.
+ */
+export const MAX_KEEP_ALIVE_CONNECTIONS = 256;
+
+/** Decides whether a connection stays open after its response. `Connection: close` cannot race the next request. */
+export function registerKeepAlive(app: App): void {
+  const keepAliveSockets = new Set<Socket>();
+  let isClosing = false;
+
+  function reserveKeepAlive(socket: Socket): boolean {
+    if (keepAliveSockets.has(socket)) return true;
+    if (keepAliveSockets.size >= MAX_KEEP_ALIVE_CONNECTIONS || !socket.writable) return false;
+    keepAliveSockets.add(socket);
+    socket.once("close", () => keepAliveSockets.delete(socket));
+    return true;
+  }
+
+  // Otherwise a connection that is busy when shutdown begins stays open until its keep-alive timeout.
+  app.addHook("preClose", async () => {
+    isClosing = true;
+  });
+
+  app.addHook("onSend", (request, reply, _payload, done) => {
+    const staysOpen = reserveKeepAlive(request.socket) || request.routeOptions.config.hasPriority;
+    if (isClosing || !staysOpen) reply.header("connection", "close");
+    done();
+  });
+}
