@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { getEventStatus, getInstant, isHubOpen } from "../src/rules/eventTime.ts";
+import { getEventStatus, getInstant, getLocalTime, isHubOpen } from "../src/rules/eventTime.ts";
 
 // Madrid changes from UTC+1 to UTC+2 during this event's last night.
 const event = {
@@ -47,6 +47,20 @@ for (const field of ["programmeEndsAt", "busEndsAt"]) {
     assert.equal(
       isHubOpen({ ...event, [field]: "2027-03-29T14:00:00Z" }, new Date("2027-03-29T13:59:00Z")),
       true
+    );
+  });
+}
+
+for (const [timeZone, changeInstant, expectedTimes] of [
+  ["Europe/Madrid", "2027-03-28T01:00:00Z", ["01:59", "03:00"]],
+  ["Australia/Lord_Howe", "2027-10-02T15:30:00Z", ["01:59", "02:30"]]
+]) {
+  test(`follows a change of offset in ${timeZone} between two consecutive milliseconds`, () => {
+    const instants = [new Date(Date.parse(changeInstant) - 1), new Date(changeInstant)];
+
+    assert.deepEqual(
+      instants.map((instant) => getLocalTime(instant, timeZone)),
+      expectedTimes
     );
   });
 }
