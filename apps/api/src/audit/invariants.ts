@@ -163,6 +163,9 @@ export const invariants = {
   "receipts.number": sql`
     select payment_id, number, lag(number, 1, 0) over (order by number) + 1 from receipts`,
 
+  "receipts.collector_id": sql`
+    select payment_id, collector_id, collected_by from receipts join payments on payments.id = payment_id`,
+
   "receipt_counter.last_number": sql`
     select 'counter', coalesce((select last_number from receipt_counter), 0), coalesce(max(number), 0) from receipts`
 } satisfies Record<string, SQL>;

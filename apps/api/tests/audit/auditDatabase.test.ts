@@ -71,6 +71,10 @@ const corruptions = {
   },
   "open transfers per deleted user": deleteWaitingUser,
   "waitlist entries per deleted user": deleteWaitingUser,
+  "receipts.collector_id": {
+    apply: `update receipts set collector_id = '${randomUUID()}'`,
+    revert: "update receipts set collector_id = collected_by from payments where payments.id = payment_id"
+  },
   "receipts per payment": {
     apply: `update payments set state = 'failed' where booking_id = '${booking.id}'`,
     revert: `update payments set state = 'succeeded' where booking_id = '${booking.id}'`

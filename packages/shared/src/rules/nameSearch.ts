@@ -6,7 +6,7 @@ const HYPHENS = /[-\u2010-\u2013]/g;
 const digraphsByLetter: Record<string, string> = { ä: "ae", ö: "oe", ü: "ue", ø: "oe", å: "aa" };
 
 /** A shorter number is a booking number, and would occur in many phone numbers. */
-const MIN_PHONE_DIGIT_COUNT = 5;
+export const MIN_PHONE_DIGIT_COUNT = 5;
 
 /** Splits `text` into lower-case words without accents or punctuation. */
 export function getSearchWords(text: string): string[] {

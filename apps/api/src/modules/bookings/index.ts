@@ -74,7 +74,8 @@ export { insertBookings, type NewBooking } from "./infrastructure/insertBookings
 export {
   buildBookingSearchCondition,
   buildOverdueCentsColumn,
-  getBookingFilterConditions
+  getBookingFilterConditions,
+  matchesAttendeeQuery
 } from "./infrastructure/searchBookings.ts";
 export {
   bookingAnswers,

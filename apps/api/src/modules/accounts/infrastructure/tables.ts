@@ -4,6 +4,7 @@ import { sql } from "drizzle-orm";
 import { boolean, check, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 import { identity, instant, tsvector } from "../../../database/columns.ts";
+import { buildPhoneSuffixVector } from "../../../database/nameSearch.ts";
 
 export const users = pgTable(
   "users",
@@ -49,6 +50,9 @@ export const users = pgTable(
       .on(table.deletedAt)
       .where(sql`${table.deletedAt} is not null`),
     index().using("gin", table.searchVector).with({ fastupdate: false }),
+    index("users_phone_suffixes")
+      .using("gin", buildPhoneSuffixVector(table.phone))
+      .with({ fastupdate: false }),
     index()
       .on(table.role)
       .where(sql`${table.role} <> 'attendee'`)

@@ -4,7 +4,7 @@ import { and, desc, eq, gt, isNotNull, ne, or, sql } from "drizzle-orm";
 import { AppError } from "../../../appError.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
 import { matchesAnyId } from "../../../database/matchesAnyId.ts";
-import { buildSearchVector, matchesPersonQuery } from "../../../database/nameSearch.ts";
+import { buildSearchVector, containsDigits, matchesPersonQuery } from "../../../database/nameSearch.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
 import { prepareWrite } from "../../../database/prepareWrite.ts";
 import { users } from "./tables.ts";
@@ -163,7 +163,13 @@ export async function searchUsers(executor: Executor, listQuery: UserListQuery):
         role && eq(users.role, role),
         query
           ? or(
-              matchesPersonQuery({ searchVector: users.searchVector, phone: users.phone }, query),
+              matchesPersonQuery(
+                {
+                  searchVector: users.searchVector,
+                  matchesPhone: (digits) => containsDigits(users.phone, digits)
+                },
+                query
+              ),
               eq(users.email, query.toLowerCase())
             )
           : undefined

@@ -2,12 +2,13 @@ import type { CreditLine } from "@rueda/shared/schemas/bankStatements";
 import { memoize, uniq } from "es-toolkit";
 
 import type { Executor } from "../../../database/connection.ts";
-import { createNameFinder } from "../domain/createNameFinder.ts";
+import { createNameFinder, listDescriptionWords } from "../domain/createNameFinder.ts";
 import { findReferences } from "../domain/findReferences.ts";
 import { listCandidates, type BookingFinders, type MatchContext } from "../domain/matchCredit.ts";
 import { createNearbyFinder, getPeriod } from "../domain/movement.ts";
 import { RECORDED_WITHIN_DAYS } from "../domain/recordedPayments.ts";
-import { listBookingNames, loadBookingsBySerialNumber } from "../infrastructure/bookingQueries.ts";
+import { loadBookingsBySerialNumber } from "../infrastructure/bookingQueries.ts";
+import { listBookingNames } from "../infrastructure/listBookingNames.ts";
 import {
   listRecordedBankPayments,
   listRecordedPaymentsOfBookings
@@ -19,12 +20,14 @@ async function loadBookingFinders(executor: Executor, credits: CreditLine[]): Pr
   if (unreferencedCredits.length === 0) return { findByName: () => [], findByAmount: () => [] };
 
   const period = getPeriod(unreferencedCredits, RECORDED_WITHIN_DAYS);
+  const amountsCents = uniq(unreferencedCredits.map((credit) => credit.amountCents));
+  const wordLists = unreferencedCredits.map((credit) => listDescriptionWords(credit.description));
   const listEqualPayments = createNearbyFinder(
-    await listRecordedBankPayments(executor, period),
+    await listRecordedBankPayments(executor, period, amountsCents),
     RECORDED_WITHIN_DAYS
   );
   return {
-    findByName: createNameFinder(await listBookingNames(executor, period.startDate)),
+    findByName: createNameFinder(await listBookingNames(executor, wordLists, period.startDate)),
     findByAmount: (credit) => uniq(listEqualPayments(credit).map((payment) => payment.serialNumber))
   };
 }

@@ -20,6 +20,10 @@ function removeParticles(words: string[]): string[] {
   return words.filter((word) => !PARTICLES.has(word));
 }
 
+export function listDescriptionWords(description: string): string[] {
+  return removeParticles(getSearchWords(description));
+}
+
 /** The first name with each other word, and with its initial: Bizum shortens the payer to `IÑIGO P.`. */
 function listNameKeys([firstName, ...otherWords]: string[]): string[] {
   return uniq(otherWords.flatMap((word) => [`${firstName} ${word}`, `${firstName} ${word[0]}`]));
@@ -47,7 +51,7 @@ export function createNameFinder(bookings: NamedBooking[]): (description: string
   );
 
   return (description) => {
-    const words = removeParticles(getSearchWords(description));
+    const words = listDescriptionWords(description);
     const candidates = uniq(listDescriptionKeys(words, firstNames))
       .map((key) => entriesByKey.get(key) ?? [])
       .filter((entries) => entries.length <= MAX_BOOKINGS_PER_KEY)

@@ -1,17 +1,15 @@
 import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
-import { desc, eq, gt, gte, or, sql } from "drizzle-orm";
+import { desc, eq, gt, sql } from "drizzle-orm";
 
 import { prepareQuery, type Executor } from "../../../database/connection.ts";
-import { matchesPersonQuery } from "../../../database/nameSearch.ts";
 import { users } from "../../accounts/index.ts";
-import { bookings, formatBookingReference, instalments } from "../../bookings/index.ts";
+import { bookings, formatBookingReference, instalments, matchesAttendeeQuery } from "../../bookings/index.ts";
 import { events } from "../../events/index.ts";
-import type { NamedBooking } from "../domain/createNameFinder.ts";
 import type { PayableBooking, UnpaidInstalment } from "../domain/payableBooking.ts";
 
 const SEARCH_RESULT_COUNT = 20;
 
-const isOwing = gt(bookings.outstandingCents, 0);
+export const isOwing = gt(bookings.outstandingCents, 0);
 
 function selectBookings(executor: Executor) {
   const { amountCents, paidCents, dueDate } = instalments;
@@ -56,25 +54,10 @@ export async function loadBookingsBySerialNumber(
   return new Map(rows.map((row) => [row.serialNumber, buildPayableBooking(row)]));
 }
 
-/** The bookings that owe money, and those of events that end on or after `minEndDate`. */
-export function listBookingNames(executor: Executor, minEndDate: string): Promise<NamedBooking[]> {
-  return executor
-    .select({ serialNumber: bookings.serialNumber, attendeeName: users.name })
-    .from(bookings)
-    .innerJoin(users, eq(users.id, bookings.userId))
-    .innerJoin(events, eq(events.id, bookings.eventId))
-    .where(or(isOwing, gte(events.endDate, minEndDate)));
-}
-
 /** Searches every event. Bookings that owe money come first, and among them those that report a payment. */
 export async function searchPayableBookings(executor: Executor, query?: string): Promise<PayableBooking[]> {
-  const columns = {
-    searchVector: users.searchVector,
-    serialNumber: bookings.serialNumber,
-    phone: users.phone
-  };
   const rows = await selectBookings(executor)
-    .where(query ? matchesPersonQuery(columns, query) : isOwing)
+    .where(query ? matchesAttendeeQuery(query, { canSearchPhone: true }) : isOwing)
     .orderBy(desc(isOwing), bookings.paymentReportedAt, desc(bookings.serialNumber))
     .limit(SEARCH_RESULT_COUNT);
   return rows.map(buildPayableBooking);

@@ -48,9 +48,17 @@ export function listRecordedPaymentsByIds(executor: Executor, paymentIds: string
 }
 
 /** Those that staff typed as received in the organiser's bank account. */
-export function listRecordedBankPayments(executor: Executor, { startDate, endDate }: Period) {
+export function listRecordedBankPayments(
+  executor: Executor,
+  { startDate, endDate }: Period,
+  amountsCents: number[]
+) {
   return listRecordedPayments(
     executor,
-    and(isNull(payments.collectedBy), between(payments.receivedDate, startDate, endDate))
+    and(
+      isNull(payments.collectedBy),
+      between(payments.receivedDate, startDate, endDate),
+      sql`${payments.amountCents} = any(${sql.param(amountsCents)})`
+    )
   );
 }

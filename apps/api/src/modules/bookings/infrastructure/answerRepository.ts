@@ -1,5 +1,5 @@
 import type { Answers } from "@rueda/shared/schemas/questions";
-import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
+import { and, eq, inArray, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 
 import type { Executor, Transaction } from "../../../database/connection.ts";
 import { events } from "../../events/index.ts";
@@ -68,11 +68,11 @@ const hasMissingQuestion = sql`exists (
 )`;
 
 /** Matches an active booking that lacks a required answer or its dance role, until its event ends. */
-export function buildMissingAnswersCondition(today: string): SQL {
-  return sql`(${isActiveBooking} and exists (
-    select from ${events}
-    where ${events.id} = ${bookings.eventId} and ${events.endDate} >= ${today} and (
-      (${events.asksDanceRole} and ${bookings.danceRole} is null) or (${events.hasQuestions} and ${hasMissingQuestion})
-    )
-  ))`;
+export function buildMissingAnswersCondition(eventId: string, today: string): SQL {
+  // These subqueries run once, so an event that asks nothing reads no booking.
+  const selectEventValue = (value: SQLWrapper) =>
+    sql`(select ${value} from ${events} where ${events.id} = ${eventId})`;
+  const isAsking = sql`${events.endDate} >= ${today} and (${events.asksDanceRole} or ${events.hasQuestions})`;
+  const lacksDanceRole = sql`${selectEventValue(events.asksDanceRole)} and ${bookings.danceRole} is null`;
+  return sql`(${selectEventValue(isAsking)} and ${isActiveBooking} and ((${lacksDanceRole}) or ${hasMissingQuestion}))`;
 }

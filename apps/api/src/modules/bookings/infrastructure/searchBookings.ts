@@ -8,7 +8,7 @@ import type {
 import { and, desc, eq, getTableColumns, gt, isNotNull, isNull, lt, sql, type SQL } from "drizzle-orm";
 
 import type { Executor } from "../../../database/connection.ts";
-import { matchesPersonQuery } from "../../../database/nameSearch.ts";
+import { containsDigits, matchesPersonQuery } from "../../../database/nameSearch.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
 import { users } from "../../accounts/index.ts";
 import { roomOptions } from "../../events/index.ts";
@@ -18,7 +18,7 @@ import { isActiveBooking } from "./bookingRepository.ts";
 import { bookingBusSeats, bookingExtras, bookings, instalments } from "./tables.ts";
 
 /** `today` is the date in the event's time zone. */
-export function getBookingFilterConditions(today: string): Record<BookingFilter, SQL> {
+export function getBookingFilterConditions(eventId: string, today: string): Record<BookingFilter, SQL> {
   return {
     active: isActiveBooking,
     collected: gt(bookings.paidCents, bookings.refundedCents),
@@ -26,15 +26,24 @@ export function getBookingFilterConditions(today: string): Record<BookingFilter,
     overdue: lt(bookings.nextDueDate, today),
     cancellation_requested: isNotNull(bookings.cancellationRequestedAt),
     refund_due: gt(bookings.refundDueCents, 0),
-    missing_answers: buildMissingAnswersCondition(today),
+    missing_answers: buildMissingAnswersCondition(eventId, today),
     checked_in: isNotNull(bookings.checkedInAt),
     not_checked_in: sql`(${isActiveBooking} and ${isNull(bookings.checkedInAt)})`
   };
 }
 
-function matchesQuery(query: string, canSearchPhone: boolean): SQL {
+/** A condition on `bookings` alone, so that its `or` with the booking number can use both indexes. */
+function matchesAttendeePhone(digits: string): SQL {
+  return sql`${bookings.userId} = any(array(select ${users.id} from ${users} where ${containsDigits(users.phone, digits)}))`;
+}
+
+/** A condition for a query on `bookings` that joins each attendee's row of `users`. */
+export function matchesAttendeeQuery(query: string, { canSearchPhone }: { canSearchPhone?: boolean }): SQL {
   const columns = { searchVector: users.searchVector, serialNumber: bookings.serialNumber };
-  return matchesPersonQuery(canSearchPhone ? { ...columns, phone: users.phone } : columns, query);
+  return matchesPersonQuery(
+    canSearchPhone ? { ...columns, matchesPhone: matchesAttendeePhone } : columns,
+    query
+  );
 }
 
 function hasExtra(extraId: string): SQL {
@@ -61,12 +70,12 @@ export function buildBookingSearchCondition(search: BookingSearch): SQL | undefi
   return and(
     eq(bookings.eventId, eventId),
     status && eq(bookings.status, status),
-    filter && getBookingFilterConditions(today)[filter],
+    filter && getBookingFilterConditions(eventId, today)[filter],
     roomOptionId ? eq(bookings.roomOptionId, roomOptionId) : undefined,
     extraId ? hasExtra(extraId) : undefined,
     busRouteId ? hasBusSeat(busRouteId) : undefined,
     collaboratorId ? eq(bookings.collaboratorId, collaboratorId) : undefined,
-    query ? matchesQuery(query, search.canSearchPhone ?? false) : undefined
+    query ? matchesAttendeeQuery(query, search) : undefined
   );
 }
 

@@ -29,6 +29,7 @@ export async function issueReceipt(
     organiserTaxId: settings.organiserTaxId,
     payerName: (await findName(payment.payerId)) ?? "",
     beneficiaryName: await findName(payment.beneficiaryId),
+    collectorId: payment.collectedBy,
     collectorName: await findName(payment.collectedBy),
     discountCode: booking.discountCode?.code,
     codeDiscountCents: booking.codeDiscountCents,

@@ -101,7 +101,7 @@ export async function listCollectedPayments(
     .where(
       and(
         eq(bookings.eventId, eventId),
-        eq(payments.collectedBy, collaboratorId),
+        eq(receipts.collectorId, collaboratorId),
         // The cast accepts a `cursor` beyond the range of the integer column.
         pageQuery.cursor ? sql`${receipts.number} < ${pageQuery.cursor}::bigint` : undefined
       )

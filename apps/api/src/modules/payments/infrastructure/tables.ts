@@ -63,7 +63,12 @@ export const payments = pgTable(
       .where(sql`${table.state} = 'pending'`),
     index().on(table.bookingId),
     index().on(table.payerId),
-    index().on(table.collectedBy),
+    index()
+      .on(table.collectedBy)
+      .where(sql`${table.collectedBy} is not null`),
+    index()
+      .on(table.receivedDate, table.amountCents)
+      .where(sql`${table.receivedDate} is not null`),
     index()
       .on(table.beneficiaryId)
       .where(sql`${table.beneficiaryId} is not null`),
@@ -78,29 +83,39 @@ export const payments = pgTable(
 export type PaymentRow = typeof payments.$inferSelect;
 
 /** The printed values of a succeeded payment. A row is never changed or deleted. */
-export const receipts = pgTable("receipts", {
-  number: integer().primaryKey(),
-  paymentId: uuid()
-    .notNull()
-    .unique()
-    .references(() => payments.id),
-  bookingReference: text().notNull(),
-  organiserName: text().notNull(),
-  organiserTaxId: text().notNull(),
-  organiserAddress: text(),
-  vatPercent: numeric({ precision: 4, scale: 2, mode: "number" }),
-  payerName: text().notNull(),
-  beneficiaryName: text(),
-  eventName: text().notNull(),
-  optionName: text(),
-  discountCode: text(),
-  codeDiscountCents: integer().notNull().default(0),
-  busRouteNames: text().array().notNull().default([]),
-  timeZone: text().notNull(),
-  collectorName: text(),
-  remainingCents: integer().notNull(),
-  issuedAt: instant().notNull()
-});
+export const receipts = pgTable(
+  "receipts",
+  {
+    number: integer().primaryKey(),
+    paymentId: uuid()
+      .notNull()
+      .unique()
+      .references(() => payments.id),
+    bookingReference: text().notNull(),
+    organiserName: text().notNull(),
+    organiserTaxId: text().notNull(),
+    organiserAddress: text(),
+    vatPercent: numeric({ precision: 4, scale: 2, mode: "number" }),
+    payerName: text().notNull(),
+    beneficiaryName: text(),
+    eventName: text().notNull(),
+    optionName: text(),
+    discountCode: text(),
+    codeDiscountCents: integer().notNull().default(0),
+    busRouteNames: text().array().notNull().default([]),
+    timeZone: text().notNull(),
+    /** Mirrors `payments.collectedBy`, so that a cash account pages by `number` on one index. */
+    collectorId: uuid(),
+    collectorName: text(),
+    remainingCents: integer().notNull(),
+    issuedAt: instant().notNull()
+  },
+  (table) => [
+    index()
+      .on(table.collectorId, table.number)
+      .where(sql`${table.collectorId} is not null`)
+  ]
+);
 
 /** A single row. Unlike a sequence, it rolls back with its transaction and leaves no gaps. */
 export const receiptCounter = pgTable("receipt_counter", {

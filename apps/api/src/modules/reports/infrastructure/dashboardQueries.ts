@@ -11,7 +11,7 @@ import { needsPaymentReview, openingBalanceCentsColumn } from "../../payments/in
 
 /** The counts use the booking list's own filter conditions, so that a figure always matches its list. */
 export async function sumBookings(executor: Executor, eventId: string, today: string) {
-  const conditions = getBookingFilterConditions(today);
+  const conditions = getBookingFilterConditions(eventId, today);
   const rows = await executor
     .select({
       collectedCents: sumIntegers(sql`${bookings.paidCents} - ${bookings.refundedCents}`),
@@ -39,7 +39,7 @@ export async function sumOverdueCents(executor: Executor, eventId: string, today
     .where(
       and(
         eq(bookings.eventId, eventId),
-        getBookingFilterConditions(today).overdue,
+        getBookingFilterConditions(eventId, today).overdue,
         lt(instalments.dueDate, today)
       )
     );

@@ -1,13 +1,31 @@
 import type { RoomGuest, RoomGuestQuery } from "@rueda/shared/schemas/roomAssignments";
-import { and, desc, eq, gt, inArray, isNotNull, ne, notExists, or, sql, type SQL } from "drizzle-orm";
-import { alias, unionAll, type SelectedFields } from "drizzle-orm/pg-core";
-import { compact } from "es-toolkit";
+import {
+  and,
+  desc,
+  eq,
+  gt,
+  inArray,
+  isNotNull,
+  ne,
+  notExists,
+  or,
+  sql,
+  type Column,
+  type SQL
+} from "drizzle-orm";
+import { alias, type SelectedFields } from "drizzle-orm/pg-core";
+import { compact, orderBy, uniqBy } from "es-toolkit";
 
 import type { Executor } from "../../../database/connection.ts";
-import { matchesPersonQuery } from "../../../database/nameSearch.ts";
+import { containsDigits, matchesPersonQuery } from "../../../database/nameSearch.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
 import { users } from "../../accounts/index.ts";
-import { bookings, formatBookingReference, isActiveBooking } from "../../bookings/index.ts";
+import {
+  bookings,
+  formatBookingReference,
+  isActiveBooking,
+  matchesAttendeeQuery
+} from "../../bookings/index.ts";
 import { roomOptions } from "../../events/index.ts";
 import { roomAssignments } from "./tables.ts";
 
@@ -68,45 +86,30 @@ function buildFilterCondition(eventId: string, { filter, roomOptionId }: GuestFi
   );
 }
 
-/** Each branch of a union can use its own index, which an `or` across two tables cannot. */
-function selectMatchingIds(executor: Executor, eventId: string, query: string) {
-  const personColumns = {
-    searchVector: users.searchVector,
-    serialNumber: bookings.serialNumber,
-    phone: users.phone
-  };
-  return unionAll(
-    executor
-      .select({ id: bookings.id })
-      .from(bookings)
-      .innerJoin(users, eq(users.id, bookings.userId))
-      .where(and(eq(bookings.eventId, eventId), matchesPersonQuery(personColumns, query))),
-    executor
-      .select({ id: roomAssignments.bookingId })
-      .from(roomAssignments)
-      .where(
-        and(
-          eq(roomAssignments.eventId, eventId),
-          sql`starts_with(${roomAssignments.roomNumber}, ${query.toUpperCase()})`
-        )
-      )
-  );
+/** Selects a room once: by its newest booking among those that match the search. */
+function hasNoNewerRoommate(executor: Executor, roommateMatch?: SQL): SQL {
+  const isNewer = gt(roommateBookings.serialNumber, bookings.serialNumber);
+  return notExists(selectRoommates(executor, { id: roommateBookings.id }, isNewer, roommateMatch));
 }
 
-/** Selects a room once: by its newest booking among those that match `query`. */
-function buildSearchCondition(
-  executor: Executor,
-  eventId: string,
-  query: string | undefined
-): SQL | undefined {
-  const matchingIds = query ? selectMatchingIds(executor, eventId, query) : undefined;
-  const newerMatches = selectRoommates(
+/** A guest must match one of the conditions. Each can use its own index, which an `or` across tables cannot. */
+function listSearchConditions(executor: Executor, query: string | undefined): (SQL | undefined)[] {
+  if (!query) return [hasNoNewerRoommate(executor)];
+
+  const matchesRoomNumber = (column: Column) => sql`starts_with(${column}, ${query.toUpperCase()})`;
+  const roommateColumns = {
+    searchVector: roommates.searchVector,
+    serialNumber: roommateBookings.serialNumber,
+    matchesPhone: (digits: string) => containsDigits(roommates.phone, digits)
+  };
+  const isNewestMatch = hasNoNewerRoommate(
     executor,
-    { id: roommateBookings.id },
-    gt(roommateBookings.serialNumber, bookings.serialNumber),
-    matchingIds && inArray(roommateBookings.id, matchingIds)
+    or(matchesPersonQuery(roommateColumns, query), matchesRoomNumber(roommateAssignments.roomNumber))
   );
-  return and(matchingIds && inArray(bookings.id, matchingIds), notExists(newerMatches));
+  return [
+    and(matchesAttendeeQuery(query, { canSearchPhone: true }), isNewestMatch),
+    and(matchesRoomNumber(roomAssignments.roomNumber), isNewestMatch)
+  ];
 }
 
 function selectGuests(executor: Executor, ...conditions: (SQL | undefined)[]) {
@@ -164,11 +167,19 @@ export async function searchRoomGuests(
   eventId: string,
   search: RoomGuestQuery
 ): Promise<Page<RoomGuest>> {
-  const rows = await selectGuests(
-    executor,
+  const pageConditions = [
     buildFilterCondition(eventId, search),
-    isBeforeCursor(bookings.serialNumber, search),
-    buildSearchCondition(executor, eventId, search.query)
-  ).limit(search.limit + 1);
+    isBeforeCursor(bookings.serialNumber, search)
+  ];
+  const rowLists = await Promise.all(
+    listSearchConditions(executor, search.query).map((condition) =>
+      selectGuests(executor, ...pageConditions, condition).limit(search.limit + 1)
+    )
+  );
+  const rows = orderBy(
+    uniqBy(rowLists.flat(), (row) => row.bookingId),
+    ["serialNumber"],
+    ["desc"]
+  );
   return buildPage(rows.map(addDerivedFields), search, (row) => row.serialNumber);
 }

@@ -9,7 +9,7 @@ import { listRoomOptions, lockEventRoomOptions, requireEvent } from "../../event
 import { notifyUsers } from "../../notifications/index.ts";
 import { offerTexts } from "../domain/offerTexts.ts";
 import { selectOffers } from "../domain/selectOffers.ts";
-import { holdEntries, listWaitingEntries } from "../infrastructure/waitlistRepository.ts";
+import { holdEntries, listOfferCandidates } from "../infrastructure/waitlistRepository.ts";
 import { loadRoleAllowance } from "./loadRoleAllowance.ts";
 
 /**
@@ -23,7 +23,7 @@ export async function offerFreeBeds(
 ): Promise<void> {
   const now = dependencies.clock.now();
   await lockEventRoomOptions(transaction, eventId);
-  const waitingEntries = await listWaitingEntries(transaction, eventId);
+  const waitingEntries = await listOfferCandidates(transaction, eventId);
   if (waitingEntries.length === 0) return;
   const event = await requireEvent(transaction, eventId);
   if (getEventStatus(event, now) !== "open") return;

@@ -2,7 +2,7 @@ import { getLocalDate } from "@rueda/shared/rules/eventTime";
 import { and, eq, getTableColumns, inArray, isNull, lt, lte, or, sql } from "drizzle-orm";
 
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
-import { events } from "../../events/index.ts";
+import { events, roomInventory } from "../../events/index.ts";
 import { waitlistEntries, type WaitlistRow } from "./tables.ts";
 
 const isWaiting = isNull(waitlistEntries.heldUntil);
@@ -69,13 +69,21 @@ export async function listWaitlistUserIds(executor: Executor, eventId: string): 
   return rows.map((row) => row.userId);
 }
 
-/** The entries without a hold, oldest first. */
-export function listWaitingEntries(executor: Executor, eventId: string): Promise<WaitlistRow[]> {
-  return executor
-    .select()
-    .from(waitlistEntries)
-    .where(and(eq(waitlistEntries.eventId, eventId), isWaiting))
-    .orderBy(waitlistEntries.serialNumber);
+const selectOfferCandidates = prepareQuery("select_offer_candidates", (executor) => {
+  const { id, eventId, roomOptionId, danceRole, serialNumber } = waitlistEntries;
+  const candidateIds = sql`(
+    select id from (
+      select ${id}, ${roomInventory.capacity} - ${roomInventory.booked} as free_bed_count,
+        row_number() over (partition by ${roomOptionId}, ${danceRole} order by ${serialNumber})
+      from ${waitlistEntries} join ${roomInventory} on ${roomInventory.roomOptionId} = ${roomOptionId}
+      where ${eventId} = ${sql.placeholder("eventId")} and ${isWaiting}
+    ) entries where row_number <= free_bed_count)`;
+  return executor.select().from(waitlistEntries).where(inArray(id, candidateIds)).orderBy(serialNumber);
+});
+
+/** The oldest entries without a hold: of each option and role, as many as the option has free beds. */
+export function listOfferCandidates(executor: Executor, eventId: string): Promise<WaitlistRow[]> {
+  return selectOfferCandidates(executor).execute({ eventId });
 }
 
 export async function holdEntries(
