@@ -16,4 +16,4 @@ COPY apps/api/src apps/api/src
 USER node
 EXPOSE 3000
 HEALTHCHECK --start-period=30s CMD ["node", "--eval", "fetch(`http://127.0.0.1:${process.env.PORT}/ready`).then(({ ok }) => process.exit(ok ? 0 : 1))"]
-CMD ["node", "--max-semi-space-size=16", "--max-old-space-size=1024", "--heap-growing-percent=30", "apps/api/src/server.ts"]
+CMD ["node", "--max-semi-space-size=8", "--max-old-space-size=1024", "--heap-growing-percent=30", "apps/api/src/server.ts"]
