@@ -157,6 +157,19 @@ export default defineConfig(
     }
   },
   {
+    files: ["apps/api/src/**"],
+    rules: {
+      "@typescript-eslint/no-restricted-imports": [
+        "error",
+        ...["iconv-lite", "jschardet", "read-excel-file/node", "write-excel-file/node"].map((name) => ({
+          name,
+          allowTypeImports: true,
+          message: "Load it with import(), so that only the worker process holds it in memory"
+        }))
+      ]
+    }
+  },
+  {
     files: ["apps/api/src/modules/**"],
     ignores: ["**/infrastructure/**"],
     rules: {

@@ -1,7 +1,7 @@
 import { AsyncLocalStorage } from "node:async_hooks";
 import type { Socket } from "node:net";
 
-import pLimit from "p-limit";
+import { Semaphore } from "es-toolkit";
 
 import { AppError } from "./appError.ts";
 
@@ -22,22 +22,28 @@ interface WorkQueueOptions {
  * that got `SERVER_BUSY`, so store nothing before calling it.
  */
 export function createWorkQueue({ name, concurrency, maxWaitingCount, maxWaitMs = 5_000 }: WorkQueueOptions) {
-  const limit = pLimit(concurrency);
+  const semaphore = new Semaphore(concurrency);
+  let taskCount = 0;
 
   return async function runTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    if (limit.pendingCount >= maxWaitingCount) {
+    if (taskCount >= concurrency + maxWaitingCount) {
       throw new AppError("SERVER_BUSY", `the ${name} queue has reached maxWaitingCount ${maxWaitingCount}`);
     }
     const clientSocket = clientSocketStorage.getStore();
     const deadlineMs = performance.now() + maxWaitMs;
-    return limit(() => {
+    taskCount++;
+    await semaphore.acquire();
+    try {
       if (performance.now() > deadlineMs) {
         throw new AppError("SERVER_BUSY", `the wait in the ${name} queue exceeded maxWaitMs ${maxWaitMs}`);
       }
       if (clientSocket?.destroyed) {
         throw new AppError("SERVER_BUSY", `the client disconnected while in the ${name} queue`);
       }
-      return task();
-    });
+      return await task();
+    } finally {
+      taskCount--;
+      semaphore.release();
+    }
   };
 }

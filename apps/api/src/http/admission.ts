@@ -1,5 +1,7 @@
 import { setImmediate, setTimeout } from "node:timers/promises";
 
+import type { FastifyRequest } from "fastify";
+
 import { AppError } from "../appError.ts";
 import type { Dependencies } from "../dependencies.ts";
 import { clientSocketStorage, createWorkQueue } from "../workQueue.ts";
@@ -21,6 +23,8 @@ const MAX_ADMISSION_WAIT_MS = 3_000;
 const POOL_CHECK_INTERVAL_MS = 1;
 /** Keeps a steady stream of new connections from stopping every admission. */
 const MAX_ACCEPT_TURN_COUNT = 16;
+/** About one scan. While one is stuck, 400 other requests a second still start. */
+const PRIORITY_DELAY_MS = 5;
 
 /**
  * Starts two requests per turn of the event loop, and none while a query waits for a connection. A burst
@@ -34,6 +38,7 @@ export function registerAdmission(app: App, { database }: Dependencies): void {
     maxWaitMs: MAX_ADMISSION_WAIT_MS
   });
 
+  const runningPriorityRequests = new Set<FastifyRequest>();
   let connectionCount = 0;
   app.server.on("connection", () => connectionCount++);
 
@@ -50,6 +55,8 @@ export function registerAdmission(app: App, { database }: Dependencies): void {
     const deadlineMs = performance.now() + MAX_ADMISSION_WAIT_MS;
     return runInTurn(async () => {
       await acceptPendingConnections();
+      // A scan takes one turn per query, so it is fast only while the turns are short.
+      if (runningPriorityRequests.size > 0) await setTimeout(PRIORITY_DELAY_MS);
       while (database.$client.waitingCount > 0) {
         if (performance.now() > deadlineMs)
           throw new AppError("SERVER_BUSY", "no database connection is free");
@@ -63,6 +70,13 @@ export function registerAdmission(app: App, { database }: Dependencies): void {
     await app.waitForAdmission();
     if (socket.destroyed) throw new AppError("SERVER_BUSY", "the client disconnected before its admission");
   });
-  // For the queues that a handler enters later.
-  app.addHook("preHandler", (request, _reply, done) => clientSocketStorage.run(request.socket, done));
+  app.addHook("preHandler", (request, _reply, done) => {
+    if (request.routeOptions.config.hasPriority) runningPriorityRequests.add(request);
+    // For the queues that a handler enters later.
+    clientSocketStorage.run(request.socket, done);
+  });
+  app.addHook("onSend", (request, _reply, _payload, done) => {
+    runningPriorityRequests.delete(request);
+    done();
+  });
 }

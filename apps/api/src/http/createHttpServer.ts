@@ -10,6 +10,7 @@ import { registerCompression } from "./compression.ts";
 import { defaultHeaders } from "./defaultHeaders.ts";
 import { handleClientError, handleError, handleUnknownRoute } from "./errorHandlers.ts";
 import { registerKeepAlive } from "./keepAlive.ts";
+import { paceNewConnections } from "./paceNewConnections.ts";
 import type { App } from "./routing.ts";
 
 /** Long enough to receive the largest photo over a slow mobile connection. */
@@ -46,6 +47,7 @@ export async function createHttpServer({ logger, settings }: Dependencies): Prom
   app.setNotFoundHandler(handleUnknownRoute);
   acceptEmptyJsonBody(app);
   registerKeepAlive(app);
+  paceNewConnections(app.server);
   app.addHook("onRequest", (_request, reply, done) => {
     reply.headers(defaultHeaders);
     done();

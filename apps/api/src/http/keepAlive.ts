@@ -3,8 +3,8 @@ import type { Socket } from "node:net";
 import type { App } from "./routing.ts";
 
 /**
- * An idle connection holds about 15 KB. Node also parses the requests of all open connections in one turn
- * of the event loop, for which a scan must wait, while it accepts only one new connection per turn.
+ * An idle connection holds about 15 KB. Its next request also bypasses `paceNewConnections`, so this bounds
+ * the requests that one turn of the event loop can parse.
  */
 export const MAX_KEEP_ALIVE_CONNECTIONS = 256;
 

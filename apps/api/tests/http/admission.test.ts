@@ -15,6 +15,7 @@ import {
   staff,
   waitUntil
 } from "../support/harness.ts";
+import { isLockAwaited } from "../support/isLockAwaited.ts";
 
 const pool = database.$client;
 
@@ -67,4 +68,19 @@ test("skips a waiting request whose client has disconnected", async (testContext
   await waitUntil(() => response.writableEnded);
 
   assert.deepEqual([response.statusCode, await requireData(user.get("/me/blocks"))], [503, []]);
+});
+
+test("starts other requests while a scan waits for a lock", async (testContext) => {
+  const { event, booking } = await createBookingFixture({ paidCents: 100 });
+  const client = await pool.connect();
+  testContext.after(() => client.release());
+  await client.query(`begin; select from bookings where id = '${booking.id}' for update`);
+  const scan = { id: randomUUID(), qrToken: booking.qrToken };
+  const scanResponse = staff.post(`/events/${event.id}/scans`, scan);
+  await waitUntil(() => isLockAwaited(database));
+
+  const listResponse = await staff.get("/events");
+  await client.query("commit");
+
+  assert.deepEqual([listResponse.status, (await scanResponse).status], [200, 200]);
 });

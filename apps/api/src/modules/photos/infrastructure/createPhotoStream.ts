@@ -3,8 +3,8 @@ import { setImmediate } from "node:timers/promises";
 
 import { BYTES_PER_MEGABYTE } from "@rueda/shared/limits";
 import type { PhotoSize } from "@rueda/shared/schemas/photos";
+import { limitAsync } from "es-toolkit";
 import { LRUCache } from "lru-cache";
-import pLimit from "p-limit";
 
 import type { Executor } from "../../../database/connection.ts";
 import { readPhotoBytes } from "./photoRepository.ts";
@@ -20,12 +20,9 @@ const chunkCache = new LRUCache<string, Buffer, () => Promise<Buffer>>({
   fetchMethod: (_key, _staleChunk, { context: readChunk }) => readChunk()
 });
 
-/**
- * Otherwise thousands of downloads write in one turn of the event loop, and a scan waits for all of them.
- * It covers the two photos that a turn admits, so that downloads end as fast as they start.
- */
-const MAX_CHUNKS_PER_TURN = 16;
-const limitChunks = pLimit(MAX_CHUNKS_PER_TURN);
+/** Otherwise thousands of downloads write in one turn of the event loop, and a scan waits for all of them. */
+const MAX_CHUNKS_PER_TURN = 8;
+const waitForTurn = limitAsync(() => setImmediate(), MAX_CHUNKS_PER_TURN);
 
 interface PhotoFile {
   id: string;
@@ -37,7 +34,8 @@ async function* readChunks(executor: Executor, { id, size, byteCount }: PhotoFil
   for (let offset = 0; offset < byteCount; offset += CHUNK_BYTES) {
     const readChunk = () => readPhotoBytes(executor, { id, size, offset, byteCount: CHUNK_BYTES });
     const chunk = await chunkCache.forceFetch(`${id}:${size}:${offset}`, { context: readChunk });
-    yield limitChunks(() => setImmediate(chunk));
+    await waitForTurn();
+    yield chunk;
   }
 }
 
