@@ -2,7 +2,7 @@ import { requireData } from "@rueda/dev-api/client/ApiClient";
 import { UserClient } from "@rueda/dev-api/client/UserClient";
 import { testLogins } from "@rueda/dev-api/testLogins";
 import type { AccessLink } from "@rueda/shared/schemas/bookingLinks";
-import type { BookingListItem } from "@rueda/shared/schemas/bookings";
+import type { BookingListItem } from "@rueda/shared/schemas/bookingList";
 import type { Event } from "@rueda/shared/schemas/events";
 
 import type { Scenario } from "../screenshots/Scenario.ts";

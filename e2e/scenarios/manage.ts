@@ -1,5 +1,5 @@
 import { requireData, type ApiClient } from "@rueda/dev-api/client/ApiClient";
-import type { BookingListItem } from "@rueda/shared/schemas/bookings";
+import type { BookingListItem } from "@rueda/shared/schemas/bookingList";
 import type { Event, EventDetail } from "@rueda/shared/schemas/events";
 import type { Page } from "playwright-core";
 

@@ -1,10 +1,5 @@
-import type {
-  CreateEventRequest,
-  EventDetail,
-  ExtraRequest,
-  EditableStatus,
-  RoomOptionRequest
-} from "@rueda/shared/schemas/events";
+import type { CreateEventRequest, EventDetail, EditableStatus } from "@rueda/shared/schemas/events";
+import type { ExtraRequest, RoomOptionRequest } from "@rueda/shared/schemas/inventoryRequests";
 
 import { requireData } from "./ApiClient.ts";
 import type { UserClient } from "./UserClient.ts";

@@ -1,7 +1,8 @@
 import { addDaysToDate, getLocalDate } from "@rueda/shared/rules/eventTime";
 import { buildSessionPeriod } from "@rueda/shared/rules/programme";
 import type { CreateDiscountCodeRequest } from "@rueda/shared/schemas/discountCodes";
-import type { EventDetail, ExtraRequest, RoomOptionRequest } from "@rueda/shared/schemas/events";
+import type { EventDetail } from "@rueda/shared/schemas/events";
+import type { ExtraRequest, RoomOptionRequest } from "@rueda/shared/schemas/inventoryRequests";
 import type { UploadedPhoto } from "@rueda/shared/schemas/photos";
 import { addWeeks, nextFriday } from "date-fns";
 

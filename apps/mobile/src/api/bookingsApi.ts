@@ -1,9 +1,5 @@
-import type {
-  Booking,
-  BookingBalance,
-  CreateBookingRequest,
-  DuplicateBookingsQuery
-} from "@rueda/shared/schemas/bookings";
+import type { BookingBalance, DuplicateBookingsQuery } from "@rueda/shared/schemas/bookingList";
+import type { Booking, CreateBookingRequest } from "@rueda/shared/schemas/bookings";
 import type { DiscountCodeOffer } from "@rueda/shared/schemas/discountCodes";
 
 import { baseApi } from "./client/baseApi";

@@ -1,18 +1,20 @@
 import type {
   CancelEventRequest,
   CreateEventRequest,
-  CreateExtraRequest,
-  CreateRoomOptionRequest,
   DuplicateEventRequest,
   EventDetail,
   EventMovePreview,
   EventMoveQuery,
   Extra,
   RoomOption,
-  UpdateEventRequest,
+  UpdateEventRequest
+} from "@rueda/shared/schemas/events";
+import type {
+  CreateExtraRequest,
+  CreateRoomOptionRequest,
   UpdateExtraRequest,
   UpdateRoomOptionRequest
-} from "@rueda/shared/schemas/events";
+} from "@rueda/shared/schemas/inventoryRequests";
 import type { ExpectedVersionQuery } from "@rueda/shared/schemas/preconditions";
 
 import { baseApi } from "./client/baseApi";

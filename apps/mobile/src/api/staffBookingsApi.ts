@@ -3,14 +3,9 @@ import type {
   ReleaseBookingsRequest,
   ReleaseBookingsResult
 } from "@rueda/shared/schemas/bookingChanges";
-import type {
-  Booking,
-  BookingCriteria,
-  BookingHistoryEntry,
-  BookingListItem,
-  StaffNote,
-  StaffNoteRequest
-} from "@rueda/shared/schemas/bookings";
+import type { BookingHistoryEntry } from "@rueda/shared/schemas/bookingHistory";
+import type { BookingCriteria, BookingListItem } from "@rueda/shared/schemas/bookingList";
+import type { Booking, StaffNote, StaffNoteRequest } from "@rueda/shared/schemas/bookings";
 
 import { baseApi } from "./client/baseApi";
 import { cursorPagination, type Cursor, type Page } from "./client/pagination";

@@ -1,6 +1,6 @@
 import { typedAmountSchema } from "@rueda/shared/rules/money";
 import { registerRequestSchema } from "@rueda/shared/schemas/accounts";
-import { roomOptionRequestSchema } from "@rueda/shared/schemas/events";
+import { roomOptionRequestSchema } from "@rueda/shared/schemas/inventoryRequests";
 import { priceCentsSchema } from "@rueda/shared/schemas/fields";
 import { z } from "zod";
 

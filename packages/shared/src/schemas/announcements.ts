@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { bookingCriteriaSchema } from "./bookings.ts";
+import { bookingCriteriaSchema } from "./bookingList.ts";
 import { createTextSchema, idSchema, instantSchema } from "./fields.ts";
 
 export const announcementTextSchema = z.object({

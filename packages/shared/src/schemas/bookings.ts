@@ -6,14 +6,7 @@ import { busSeatSchema, busStopIdsSchema } from "./busSeats.ts";
 import { danceRoleSchema } from "./danceRoles.ts";
 import { discountCodeTextSchema, discountTermsSchema } from "./discountCodes.ts";
 import { eventSchema, MAX_CONDITIONS_LENGTH, roomTypeSchema } from "./events.ts";
-import {
-  createTextSchema,
-  dateSchema,
-  idSchema,
-  instantSchema,
-  priceCentsSchema,
-  searchQuerySchema
-} from "./fields.ts";
+import { createTextSchema, dateSchema, idSchema, instantSchema, priceCentsSchema } from "./fields.ts";
 import { expectedTotalField, expectedVersionField } from "./preconditions.ts";
 import { answersSchema } from "./questions.ts";
 
@@ -64,7 +57,7 @@ export const bookingExtraSchema = z.object({
 });
 export type BookingExtra = z.infer<typeof bookingExtraSchema>;
 
-const overdueFields = {
+export const overdueFields = {
   /** The unpaid part of all overdue instalments. */
   overdueCents: z.int(),
   /** The days since the oldest of them was due. */
@@ -210,131 +203,9 @@ export type CreateBookingRequest = z.infer<typeof createBookingRequestSchema>;
 /** `includeCompanions` adds the unclaimed bookings that the user made for companions. */
 export const ownBookingsQuerySchema = z.object({ includeCompanions: z.stringbool().optional() });
 
-/** The query of `GET /events/:id/bookings/duplicates`. A collaborator's request compares only `name`. */
-export const duplicateBookingsQuerySchema = attendeeDetailsSchema.pick({
-  name: true,
-  phone: true,
-  email: true
-});
-export type DuplicateBookingsQuery = z.infer<typeof duplicateBookingsQuerySchema>;
-
 /** The staff's private note on a booking. A booking without one has an empty `text` and `version` 0. */
 export const staffNoteSchema = z.object({ text: z.string(), version: z.int() });
 export type StaffNote = z.infer<typeof staffNoteSchema>;
 
 export const staffNoteRequestSchema = z.object({ text: staffNoteTextSchema, ...expectedVersionField });
 export type StaffNoteRequest = z.infer<typeof staffNoteRequestSchema>;
-
-export const bookingFilters = [
-  "active",
-  "collected",
-  "outstanding",
-  "overdue",
-  "cancellation_requested",
-  "refund_due",
-  "missing_answers",
-  "checked_in",
-  "not_checked_in"
-] as const;
-export type BookingFilter = (typeof bookingFilters)[number];
-
-/** A booking must match every given field. `query` matches a name or a reference. */
-export const bookingCriteriaSchema = searchQuerySchema.pick({ query: true }).extend({
-  status: bookingStatusSchema.optional(),
-  filter: z.enum(bookingFilters).optional(),
-  roomOptionId: idSchema.optional(),
-  extraId: idSchema.optional(),
-  busRouteId: idSchema.optional(),
-  collaboratorId: idSchema.optional()
-});
-export type BookingCriteria = z.infer<typeof bookingCriteriaSchema>;
-
-/** A collaborator's request ignores every criterion except `query`. */
-export const bookingListQuerySchema = searchQuerySchema.extend(bookingCriteriaSchema.shape);
-export type BookingListQuery = z.infer<typeof bookingListQuerySchema>;
-
-/** An item of `GET /events/:id/bookings` as a collaborator sees it. */
-export const bookingBalanceSchema = z.object({
-  id: idSchema,
-  reference: z.string(),
-  name: z.string(),
-  city: z.string().nullable(),
-  outstandingCents: z.int()
-});
-export type BookingBalance = z.infer<typeof bookingBalanceSchema>;
-
-/** An item of `GET /events/:id/bookings` as staff see it. */
-export const bookingListItemSchema = bookingBalanceSchema.extend({
-  userId: idSchema,
-  isAttendeeRegistered: z.boolean(),
-  status: bookingStatusSchema,
-  roomType: roomTypeSchema,
-  roomOptionName: z.string().nullable(),
-  totalCents: z.int(),
-  paidCents: z.int(),
-  refundedCents: z.int(),
-  retainedCents: z.int(),
-  refundDueCents: z.int(),
-  isOverdue: z.boolean(),
-  ...overdueFields,
-  method: paymentMethodSchema,
-  createdAt: instantSchema,
-  checkedInAt: instantSchema.nullable(),
-  paymentReportedAt: instantSchema.nullable(),
-  cancellationRequestedAt: instantSchema.nullable()
-});
-export type BookingListItem = z.infer<typeof bookingListItemSchema>;
-
-export const bookingActions = [
-  "created",
-  "card_paid",
-  "cash_paid",
-  "bank_transfer_paid",
-  "bizum_paid",
-  "opening_balance_paid",
-  "payment_reported",
-  "minimum_waived",
-  "payment_voided",
-  "card_payment_cancelled",
-  "refunded",
-  "refund_voided",
-  "amount_retained",
-  "retained_amount_voided",
-  "cancellation_requested",
-  "cancellation_withdrawn",
-  "cancellation_rejected",
-  "cancelled",
-  "expired",
-  "room_changed",
-  "extras_changed",
-  "bus_seats_changed",
-  "discount_changed",
-  "due_date_changed",
-  "collaborator_changed",
-  "transfer_offered",
-  "transfer_accepted",
-  "transfer_cancelled",
-  "transferred",
-  "holder_renamed",
-  "access_link_created",
-  "access_link_revoked",
-  "claimed",
-  "answers_changed",
-  "dance_role_changed",
-  "roommate_request_changed",
-  "room_assigned",
-  "room_unassigned",
-  "check_in_undone"
-] as const;
-export type BookingAction = (typeof bookingActions)[number];
-
-export const bookingHistoryEntrySchema = z.object({
-  id: z.int(),
-  action: z.enum(bookingActions),
-  /** Null for a change made by a job. */
-  actorName: z.string().nullable(),
-  amountCents: z.int().nullable(),
-  note: z.string().nullable(),
-  createdAt: instantSchema
-});
-export type BookingHistoryEntry = z.infer<typeof bookingHistoryEntrySchema>;

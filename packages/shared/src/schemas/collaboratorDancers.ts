@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { bookingBalanceSchema } from "./bookings.ts";
+import { bookingBalanceSchema } from "./bookingList.ts";
 import { amountCentsSchema, dateSchema, idSchema, languageSchema } from "./fields.ts";
 import { expectedOutstandingField } from "./preconditions.ts";
 

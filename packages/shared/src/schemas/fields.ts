@@ -25,6 +25,13 @@ export function createTextSchema(maxLength: number) {
   return storableStringSchema.trim().max(maxLength);
 }
 
+/** An empty text is stored as null. */
+export function createOptionalTextSchema(maxLength: number) {
+  return createTextSchema(maxLength)
+    .transform((text) => text || null)
+    .nullish();
+}
+
 /** Control characters, and the Hangul and Braille characters that are drawn as a space. */
 const BLANK_CHARACTERS = /[\s\p{Cc}\u115F\u1160\u2800\u3164\uFFA0]+/gu;
 /** Excludes the joiners and variation selectors, which emoji and some scripts need. */

@@ -17,7 +17,8 @@ export const programmeSessionSchema = z.object({
 });
 export type ProgrammeSession = z.infer<typeof programmeSessionSchema>;
 
-function createOptionalTextSchema(maxLength: number) {
+/** Unlike `createOptionalTextSchema`, it also converts an omitted value to null. */
+function createNullableTextSchema(maxLength: number) {
   return createTextSchema(maxLength)
     .nullish()
     .transform((text) => text || null);
@@ -26,8 +27,8 @@ function createOptionalTextSchema(maxLength: number) {
 export const sessionTextsSchema = z.object({
   title: createTextSchema(200).min(1),
   room: createTextSchema(100).min(1),
-  teacher: createOptionalTextSchema(200),
-  level: createOptionalTextSchema(50)
+  teacher: createNullableTextSchema(200),
+  level: createNullableTextSchema(50)
 });
 
 export const sessionFieldsSchema = sessionTextsSchema

@@ -3,7 +3,7 @@ import {
   type AnnouncementText,
   type RecipientCounts
 } from "@rueda/shared/schemas/announcements";
-import type { BookingCriteria } from "@rueda/shared/schemas/bookings";
+import type { BookingCriteria } from "@rueda/shared/schemas/bookingList";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 

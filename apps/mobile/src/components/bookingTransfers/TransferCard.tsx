@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import { useTranslation } from "react-i18next";
 
+import { useOptionFormatter } from "../../hooks/bookings/useOptionFormatter";
 import { useFormatters } from "../../i18n/useFormatters";
 import { Banner } from "../ui/Banner";
 import { Card } from "../ui/Card";
@@ -26,8 +27,9 @@ const nextStates = {
 } as const;
 
 export function TransferCard({ transfer, viewer }: TransferCardProps) {
-  const { t } = useTranslation(["changes", "events"]);
+  const { t } = useTranslation("changes");
   const { formatMoney } = useFormatters();
+  const formatOption = useOptionFormatter();
   const openState = transfer.state === "offered" ? "offered" : "accepted";
   const isIncomingOffer = viewer === "recipient" && openState === "offered";
 
@@ -42,7 +44,7 @@ export function TransferCard({ transfer, viewer }: TransferCardProps) {
           <Text
             variant="caption"
             color="textMuted"
-          >{`${transfer.eventName} · ${transfer.roomOptionName ?? t(`events:roomTypes.${transfer.roomType}`)}`}</Text>
+          >{`${transfer.eventName} · ${formatOption(transfer)}`}</Text>
         </Stack>
       </Row>
       {viewer !== "sender" && <DetailRow label={t("transfer.from")} value={transfer.fromName} />}

@@ -1,5 +1,5 @@
 import { MIN_PAYMENT_CENTS } from "@rueda/shared/limits";
-import type { BookingBalance } from "@rueda/shared/schemas/bookings";
+import type { BookingBalance } from "@rueda/shared/schemas/bookingList";
 import type { Event } from "@rueda/shared/schemas/events";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";

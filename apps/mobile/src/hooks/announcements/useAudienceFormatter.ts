@@ -1,4 +1,4 @@
-import type { BookingCriteria } from "@rueda/shared/schemas/bookings";
+import type { BookingCriteria } from "@rueda/shared/schemas/bookingList";
 import { useTranslation } from "react-i18next";
 
 import { useFilterDefinitions } from "../bookingList/useFilterDefinitions";

@@ -1,4 +1,5 @@
-import { bookingFilters, bookingStatuses } from "@rueda/shared/schemas/bookings";
+import { bookingFilters } from "@rueda/shared/schemas/bookingList";
+import { bookingStatuses } from "@rueda/shared/schemas/bookings";
 import { useTranslation } from "react-i18next";
 
 import { useGetEventQuery } from "../../api/eventsApi";

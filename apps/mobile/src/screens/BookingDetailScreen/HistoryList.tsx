@@ -1,4 +1,4 @@
-import type { BookingAction, BookingHistoryEntry } from "@rueda/shared/schemas/bookings";
+import type { BookingAction, BookingHistoryEntry } from "@rueda/shared/schemas/bookingHistory";
 import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 

@@ -1,5 +1,5 @@
 import { getNetPaidCents } from "@rueda/shared/rules/bookingBalance";
-import type { BookingListItem } from "@rueda/shared/schemas/bookings";
+import type { BookingListItem } from "@rueda/shared/schemas/bookingList";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 

@@ -1,4 +1,4 @@
-import type { BookingBalance } from "@rueda/shared/schemas/bookings";
+import type { BookingBalance } from "@rueda/shared/schemas/bookingList";
 import type { Event } from "@rueda/shared/schemas/events";
 import UserSearch from "lucide-react-native/icons/user-search";
 import { useState, type ReactNode } from "react";

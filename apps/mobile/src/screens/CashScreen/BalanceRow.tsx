@@ -1,4 +1,4 @@
-import type { BookingBalance } from "@rueda/shared/schemas/bookings";
+import type { BookingBalance } from "@rueda/shared/schemas/bookingList";
 import { compact } from "es-toolkit";
 import Check from "lucide-react-native/icons/check";
 import { useTranslation } from "react-i18next";

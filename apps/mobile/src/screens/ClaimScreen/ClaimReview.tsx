@@ -15,6 +15,7 @@ import { Screen } from "../../components/ui/Screen";
 import { useCurrentUser } from "../../hooks/accounts/useCurrentUser";
 import { useConditionsAcceptance } from "../../hooks/bookings/useConditionsAcceptance";
 import { useToast } from "../../hooks/useToast";
+import { useOptionFormatter } from "../../hooks/bookings/useOptionFormatter";
 import { useFormatters } from "../../i18n/useFormatters";
 
 interface ClaimReviewProps {
@@ -25,9 +26,10 @@ interface ClaimReviewProps {
 }
 
 export function ClaimReview({ code, preview, onRefusal }: ClaimReviewProps) {
-  const { t } = useTranslation(["guests", "changes", "events"]);
+  const { t } = useTranslation(["guests", "changes"]);
   const router = useRouter();
   const { formatMoney } = useFormatters();
+  const formatOption = useOptionFormatter();
   const { showToast } = useToast();
   const { name } = useCurrentUser();
   const { refetch: refetchBookings } = useGetMyBookingsQuery();
@@ -56,10 +58,7 @@ export function ClaimReview({ code, preview, onRefusal }: ClaimReviewProps) {
       <EventSummary event={preview.event} />
       <Card>
         <DetailRow label={t("claim.bookedFor")} value={preview.attendeeName} />
-        <DetailRow
-          label={t("claim.option")}
-          value={preview.roomOptionName ?? t(`events:roomTypes.${preview.roomType}`)}
-        />
+        <DetailRow label={t("claim.option")} value={formatOption(preview)} />
         <DetailRow label={t("claim.total")} value={formatMoney(preview.totalCents)} />
         <DetailRow label={t("changes:leftToPay")} value={formatMoney(preview.outstandingCents)} isStrong />
       </Card>

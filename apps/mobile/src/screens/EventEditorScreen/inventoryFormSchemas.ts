@@ -1,5 +1,5 @@
 import { typedAmountSchema } from "@rueda/shared/rules/money";
-import { extraRequestSchema, roomOptionRequestSchema } from "@rueda/shared/schemas/events";
+import { extraRequestSchema, roomOptionRequestSchema } from "@rueda/shared/schemas/inventoryRequests";
 import { priceCentsSchema } from "@rueda/shared/schemas/fields";
 import { compact, uniq } from "es-toolkit";
 import type { Control } from "react-hook-form";

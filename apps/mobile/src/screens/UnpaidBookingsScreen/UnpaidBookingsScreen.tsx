@@ -1,4 +1,4 @@
-import type { BookingListItem } from "@rueda/shared/schemas/bookings";
+import type { BookingListItem } from "@rueda/shared/schemas/bookingList";
 import { compact, intersection, xor } from "es-toolkit";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useState } from "react";

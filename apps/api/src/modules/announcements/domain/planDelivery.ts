@@ -1,6 +1,7 @@
 import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 import type { RecipientCounts } from "@rueda/shared/schemas/announcements";
-import type { Booking, BookingCriteria } from "@rueda/shared/schemas/bookings";
+import type { BookingCriteria } from "@rueda/shared/schemas/bookingList";
+import type { Booking } from "@rueda/shared/schemas/bookings";
 import { partition, uniq } from "es-toolkit";
 
 import type { NoticeBooking } from "../../notifications/index.ts";

@@ -1,4 +1,4 @@
-import type { BookingCriteria } from "@rueda/shared/schemas/bookings";
+import type { BookingCriteria } from "@rueda/shared/schemas/bookingList";
 import type { PageQuery } from "@rueda/shared/schemas/fields";
 import { and, desc, eq, isNull, sql } from "drizzle-orm";
 

@@ -1,4 +1,4 @@
-import type { BookingCriteria } from "@rueda/shared/schemas/bookings";
+import type { BookingCriteria } from "@rueda/shared/schemas/bookingList";
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { identity, instant } from "../../../database/columns.ts";

@@ -2,7 +2,8 @@ import { getNetPaidCents } from "@rueda/shared/rules/bookingBalance";
 import { calculateBookingChange, getRoomPriceAfterChange } from "@rueda/shared/rules/bookingChanges";
 import { calculateExtrasCents, calculateSeatsCents } from "@rueda/shared/rules/bookingPrice";
 import { getLocalDate } from "@rueda/shared/rules/eventTime";
-import type { BookingAction, BookingExtra } from "@rueda/shared/schemas/bookings";
+import type { BookingAction } from "@rueda/shared/schemas/bookingHistory";
+import type { BookingExtra } from "@rueda/shared/schemas/bookings";
 import type { BusSeat } from "@rueda/shared/schemas/busSeats";
 import type { RoomOption } from "@rueda/shared/schemas/events";
 

@@ -1,5 +1,6 @@
 import type { CancelBookingRequest } from "@rueda/shared/schemas/bookingChanges";
-import type { Booking, BookingAction } from "@rueda/shared/schemas/bookings";
+import type { BookingAction } from "@rueda/shared/schemas/bookingHistory";
+import type { Booking } from "@rueda/shared/schemas/bookings";
 
 import { AppError } from "../../../appError.ts";
 import type { Transaction } from "../../../database/connection.ts";

@@ -1,5 +1,5 @@
 import type { User } from "@rueda/shared/schemas/accounts";
-import type { BookingAction } from "@rueda/shared/schemas/bookings";
+import type { BookingAction } from "@rueda/shared/schemas/bookingHistory";
 
 import type { Transaction } from "../../../database/connection.ts";
 import { requireExpectedVersion } from "../../../preconditions.ts";

@@ -2,11 +2,11 @@ import { getLocalDate } from "@rueda/shared/rules/eventTime";
 import type { User } from "@rueda/shared/schemas/accounts";
 import {
   bookingBalanceSchema,
-  type Booking,
   type BookingBalance,
   type BookingListQuery,
   type DuplicateBookingsQuery
-} from "@rueda/shared/schemas/bookings";
+} from "@rueda/shared/schemas/bookingList";
+import type { Booking } from "@rueda/shared/schemas/bookings";
 
 import { AppError } from "../../../appError.ts";
 import type { Executor } from "../../../database/connection.ts";

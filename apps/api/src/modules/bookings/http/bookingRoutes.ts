@@ -1,10 +1,12 @@
+import { bookingHistoryEntrySchema } from "@rueda/shared/schemas/bookingHistory";
 import {
   bookingBalanceSchema,
-  bookingHistoryEntrySchema,
   bookingListItemSchema,
   bookingListQuerySchema,
+  duplicateBookingsQuerySchema
+} from "@rueda/shared/schemas/bookingList";
+import {
   bookingSchema,
-  duplicateBookingsQuerySchema,
   ownBookingsQuerySchema,
   staffNoteRequestSchema,
   staffNoteSchema

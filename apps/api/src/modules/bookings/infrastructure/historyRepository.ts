@@ -1,4 +1,4 @@
-import type { BookingHistoryEntry } from "@rueda/shared/schemas/bookings";
+import type { BookingHistoryEntry } from "@rueda/shared/schemas/bookingHistory";
 import { desc, eq, getTableColumns } from "drizzle-orm";
 
 import type { Executor, Transaction } from "../../../database/connection.ts";

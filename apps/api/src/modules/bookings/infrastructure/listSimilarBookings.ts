@@ -1,4 +1,4 @@
-import type { BookingBalance, DuplicateBookingsQuery } from "@rueda/shared/schemas/bookings";
+import type { BookingBalance, DuplicateBookingsQuery } from "@rueda/shared/schemas/bookingList";
 import { and, desc, eq, getTableColumns, or } from "drizzle-orm";
 
 import type { Executor } from "../../../database/connection.ts";

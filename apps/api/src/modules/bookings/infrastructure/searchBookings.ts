@@ -4,7 +4,7 @@ import type {
   BookingFilter,
   BookingListItem,
   BookingListQuery
-} from "@rueda/shared/schemas/bookings";
+} from "@rueda/shared/schemas/bookingList";
 import { and, desc, eq, getTableColumns, gt, isNotNull, isNull, lt, sql, type SQL } from "drizzle-orm";
 
 import type { Executor } from "../../../database/connection.ts";

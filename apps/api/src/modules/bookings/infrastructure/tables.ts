@@ -1,5 +1,5 @@
+import { bookingActions } from "@rueda/shared/schemas/bookingHistory";
 import {
-  bookingActions,
   bookingOrigins,
   bookingStatuses,
   paymentMethods,

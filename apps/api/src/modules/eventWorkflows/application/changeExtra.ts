@@ -1,4 +1,5 @@
-import type { Extra, UpdateExtraRequest } from "@rueda/shared/schemas/events";
+import type { Extra } from "@rueda/shared/schemas/events";
+import type { UpdateExtraRequest } from "@rueda/shared/schemas/inventoryRequests";
 
 import { runTransaction } from "../../../database/connection.ts";
 import type { Dependencies } from "../../../dependencies.ts";

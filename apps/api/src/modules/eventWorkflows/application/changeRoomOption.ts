@@ -1,5 +1,6 @@
 import { isOptionOnSale } from "@rueda/shared/rules/availability";
-import type { RoomOption, UpdateRoomOptionRequest } from "@rueda/shared/schemas/events";
+import type { RoomOption } from "@rueda/shared/schemas/events";
+import type { UpdateRoomOptionRequest } from "@rueda/shared/schemas/inventoryRequests";
 import type { ExpectedVersionQuery } from "@rueda/shared/schemas/preconditions";
 
 import { runTransaction } from "../../../database/connection.ts";

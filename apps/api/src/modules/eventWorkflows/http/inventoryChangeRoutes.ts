@@ -1,9 +1,8 @@
+import { extraSchema, roomOptionSchema } from "@rueda/shared/schemas/events";
 import {
-  extraSchema,
-  roomOptionSchema,
   updateExtraRequestSchema,
   updateRoomOptionRequestSchema
-} from "@rueda/shared/schemas/events";
+} from "@rueda/shared/schemas/inventoryRequests";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 import { expectedVersionQuerySchema } from "@rueda/shared/schemas/preconditions";
 

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import type { CreateExtraRequest, Extra, UpdateExtraRequest } from "@rueda/shared/schemas/events";
+import type { Extra } from "@rueda/shared/schemas/events";
+import type { CreateExtraRequest, UpdateExtraRequest } from "@rueda/shared/schemas/inventoryRequests";
 import type { ExpectedVersionQuery } from "@rueda/shared/schemas/preconditions";
 import { omit } from "es-toolkit";
 

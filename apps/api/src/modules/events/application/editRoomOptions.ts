@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 
 import { hasBookableOption } from "@rueda/shared/rules/publication";
+import type { RoomOption } from "@rueda/shared/schemas/events";
 import type {
   CreateRoomOptionRequest,
-  RoomOption,
   UpdateRoomOptionRequest
-} from "@rueda/shared/schemas/events";
+} from "@rueda/shared/schemas/inventoryRequests";
 
 import { AppError } from "../../../appError.ts";
 import { runTransaction, type Transaction } from "../../../database/connection.ts";

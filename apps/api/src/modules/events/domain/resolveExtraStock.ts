@@ -1,4 +1,5 @@
-import type { Extra, ExtraRequest } from "@rueda/shared/schemas/events";
+import type { Extra } from "@rueda/shared/schemas/events";
+import type { ExtraRequest } from "@rueda/shared/schemas/inventoryRequests";
 import { sumBy, union } from "es-toolkit";
 
 import { createValidationError } from "../../../appError.ts";

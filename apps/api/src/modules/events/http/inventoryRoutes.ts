@@ -1,9 +1,8 @@
+import { extraSchema, roomOptionSchema } from "@rueda/shared/schemas/events";
 import {
   createExtraRequestSchema,
-  createRoomOptionRequestSchema,
-  extraSchema,
-  roomOptionSchema
-} from "@rueda/shared/schemas/events";
+  createRoomOptionRequestSchema
+} from "@rueda/shared/schemas/inventoryRequests";
 import { idParamsSchema } from "@rueda/shared/schemas/fields";
 import { expectedVersionQuerySchema } from "@rueda/shared/schemas/preconditions";
 

@@ -1,4 +1,4 @@
-import { bookingCriteriaSchema } from "@rueda/shared/schemas/bookings";
+import { bookingCriteriaSchema } from "@rueda/shared/schemas/bookingList";
 import { useLocalSearchParams } from "expo-router";
 
 import { BookingListScreen } from "../../../../../src/screens/BookingListScreen/BookingListScreen";
