@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { getEventStatus, getInstant, getLocalTime, isHubOpen } from "../src/rules/eventTime.ts";
+import { getEventStatus, getInstant, getLocalDate, isHubOpen } from "../src/rules/eventTime.ts";
 
 // Madrid changes from UTC+1 to UTC+2 during this event's last night.
 const event = {
@@ -51,16 +51,26 @@ for (const field of ["programmeEndsAt", "busEndsAt"]) {
   });
 }
 
-for (const [timeZone, changeInstant, expectedTimes] of [
-  ["Europe/Madrid", "2027-03-28T01:00:00Z", ["01:59", "03:00"]],
-  ["Australia/Lord_Howe", "2027-10-02T15:30:00Z", ["01:59", "02:30"]]
+for (const [timeZone, midnight] of [
+  ["Europe/Madrid", "2027-03-28T22:00:00Z"],
+  ["Atlantic/Canary", "2027-03-28T23:00:00Z"],
+  ["Asia/Kathmandu", "2027-03-28T18:15:00Z"]
 ]) {
-  test(`follows a change of offset in ${timeZone} between two consecutive milliseconds`, () => {
-    const instants = [new Date(Date.parse(changeInstant) - 1), new Date(changeInstant)];
+  test(`changes the date in ${timeZone} exactly at its midnight`, () => {
+    const instants = [new Date(Date.parse(midnight) - 1), new Date(midnight)];
 
     assert.deepEqual(
-      instants.map((instant) => getLocalTime(instant, timeZone)),
-      expectedTimes
+      instants.map((instant) => getLocalDate(instant, timeZone)),
+      ["2027-03-28", "2027-03-29"]
     );
   });
 }
+
+test("gives one instant its own date in each time zone", () => {
+  const instant = new Date("2027-03-28T22:30:00Z");
+
+  assert.deepEqual(
+    [getLocalDate(instant, "Europe/Madrid"), getLocalDate(instant, "Atlantic/Canary")],
+    ["2027-03-29", "2027-03-28"]
+  );
+});

@@ -1,4 +1,4 @@
-import { getTableColumns, sql, type Column, type SQL } from "drizzle-orm";
+import { getTableColumns, sql, type Column, type InferColumnsDataTypes, type SQL } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgTable } from "drizzle-orm/pg-core";
 import type { TypedQueryBuilder } from "drizzle-orm/query-builders/query-builder";
@@ -20,6 +20,14 @@ export function selectJsonRow<Table extends PgTable>(table: Table): SQL<Table["$
       })
     )
   );
+}
+
+/** A result column with `columns` as one object. The values are not decoded, so none may be an `instant`. */
+export function selectJsonObject<Columns extends Record<string, Column>>(
+  columns: Columns
+): SQL<InferColumnsDataTypes<Columns>> {
+  const entries = Object.entries(columns).map(([key, column]) => sql`'${sql.raw(key)}', ${column}`);
+  return sql`json_build_object(${sql.join(entries, sql`, `)})`;
 }
 
 /**

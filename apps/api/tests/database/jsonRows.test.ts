@@ -3,7 +3,7 @@ import { test } from "node:test";
 
 import { desc, eq, sql } from "drizzle-orm";
 
-import { selectJsonRow, selectJsonRows } from "../../src/database/jsonRows.ts";
+import { selectJsonObject, selectJsonRow, selectJsonRows } from "../../src/database/jsonRows.ts";
 import { bookings, instalments } from "../../src/modules/bookings/infrastructure/tables.ts";
 import { events } from "../../src/modules/events/index.ts";
 import { payments } from "../../src/modules/payments/infrastructure/tables.ts";
@@ -20,6 +20,15 @@ for (const [name, table] of Object.entries({ bookings, events, payments })) {
     assert.deepEqual(row, expectedRow);
   });
 }
+
+test("selectJsonObject returns the same values as a plain select", async () => {
+  const columns = { id: bookings.id, nextDueDate: bookings.nextDueDate, prices: bookings.earlierRoomPrices };
+  const [expectedValues] = await database.select(columns).from(bookings);
+
+  const [{ values }] = await database.select({ values: selectJsonObject(columns) }).from(bookings);
+
+  assert.deepEqual(values, expectedValues);
+});
 
 async function selectAsColumn(query) {
   const [{ rows }] = await database.select({ rows: selectJsonRows(query) }).from(bookings);

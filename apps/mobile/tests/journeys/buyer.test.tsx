@@ -1,15 +1,16 @@
+import { requireData } from "@rueda/dev-api/client/ApiClient";
 import { TEST_PASSWORD } from "@rueda/dev-api/testLogins";
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { fillField, pressButton, pressLabel, pressText } from "../support/interactions";
+import { network } from "../support/network";
 import { renderApp } from "../support/renderApp";
 import { fixtures } from "../support/testApi";
 import { countStepRequests, expectRecording, startRecorder } from "./recorder";
 
 const SOCKET_REQUEST_COUNT = 1;
-const email = "buyer@rueda.test";
 
-async function submitSignUp() {
+async function submitSignUp(email) {
   await pressButton("Create an account");
   await fillField("Full name", "Ana García");
   await fillField("Phone", "+34 600 11 12 22");
@@ -24,9 +25,10 @@ test("a buyer gets from the first launch to a paid instalment in at most 15 requ
   const recorder = startRecorder();
   recorder.isSignalIgnored = true;
   const { store, services } = await renderApp();
+  const email = "buyer@rueda.test";
   const steps = {};
 
-  await submitSignUp();
+  await submitSignUp(email);
   await screen.findByText(event.name);
   steps.signUp = await recorder.finishStep(store);
 
@@ -56,4 +58,15 @@ test("a buyer gets from the first launch to a paid instalment in at most 15 requ
     paymentId
   });
   expect(countStepRequests(...Object.values(steps)) + SOCKET_REQUEST_COUNT).toBeLessThanOrEqual(15);
+});
+
+test("a new account, whose profile was never requested, learns of a change to it", async () => {
+  const { store } = await renderApp();
+  await submitSignUp("promoted@rueda.test");
+  await waitFor(() => expect(network.isSocketReady()).toBe(true));
+  const userId = store.getState().account.user.id;
+
+  await requireData(fixtures.staff.put(`/users/${userId}/role`, { role: "collaborator" }));
+
+  await waitFor(() => expect(store.getState().account.user.role).toBe("collaborator"));
 });

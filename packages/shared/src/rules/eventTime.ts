@@ -8,6 +8,7 @@ import { max } from "date-fns/max";
 import { parseISO } from "date-fns/parseISO";
 
 import type { Event, EventStatus } from "../schemas/events.ts";
+import { memoizeDateFunction } from "./memoizeDateFunction.ts";
 
 const HUB_LEAD_DAYS = 3;
 export const PEOPLE_DAYS_AFTER_END = 14;
@@ -31,27 +32,15 @@ export function getQuarterHourIndex(epochMs: number): number {
   return Math.floor(epochMs / QUARTER_HOUR_MS);
 }
 
-// An offset comes from `Intl`, which is slow, and most conversions are of the current time.
-const lastOffsets = new Map<string, { quarterHourIndex: number; offsetMinutes: number }>();
-
-function getOffsetMinutes(instant: Date, timeZone: string): number {
-  const quarterHourIndex = getQuarterHourIndex(instant.getTime());
-  const lastOffset = lastOffsets.get(timeZone);
-  if (lastOffset?.quarterHourIndex === quarterHourIndex) return lastOffset.offsetMinutes;
-
-  const offsetMinutes = tzOffset(timeZone, instant);
-  lastOffsets.set(timeZone, { quarterHourIndex, offsetMinutes });
-  return offsetMinutes;
-}
-
 function formatWallClock(instant: Date, timeZone: string): string {
-  return addMinutes(instant.getTime(), getOffsetMinutes(instant, timeZone)).toISOString();
+  return addMinutes(instant.getTime(), tzOffset(timeZone, instant)).toISOString();
 }
 
 /** The `YYYY-MM-DD` date of `instant` in `timeZone`. */
-export function getLocalDate(instant: Date, timeZone: string): string {
-  return formatWallClock(instant, timeZone).slice(0, 10);
-}
+export const getLocalDate = memoizeDateFunction(
+  (instant: Date, timeZone: string) => formatWallClock(instant, timeZone).slice(0, 10),
+  (instant, timeZone) => `${getQuarterHourIndex(instant.getTime())} ${timeZone}`
+);
 
 /** The `HH:mm` time of `instant` in `timeZone`. */
 export function getLocalTime(instant: Date, timeZone: string): string {
@@ -77,9 +66,11 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 }
 
 /** Clamps to the end of a shorter month: 31 January plus one month is 28 February. */
-export function addMonthsToDate(date: string, monthCount: number): string {
-  return formatISO(addMonths(parseISO(date), monthCount), { representation: "date" });
-}
+export const addMonthsToDate = memoizeDateFunction(
+  (date: string, monthCount: number) =>
+    formatISO(addMonths(parseISO(date), monthCount), { representation: "date" }),
+  (date, monthCount) => `${date} ${monthCount}`
+);
 
 /** A change of an event's dates by `dayCount` days, of its time zone, or of both. */
 export interface ScheduleMove {

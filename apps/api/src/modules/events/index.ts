@@ -38,7 +38,7 @@ export {
   setEventHasQuestions,
   setEventScheduleEnd
 } from "./infrastructure/eventRepository.ts";
-export { extraColumns, listExtras, lockExtra, selectExtras } from "./infrastructure/extraRepository.ts";
+export { listExtras, lockExtra, selectExtras } from "./infrastructure/extraRepository.ts";
 export {
   addBookedBeds,
   cancelRoomOptions,
@@ -56,7 +56,6 @@ export { addSoldExtras, addSoldExtrasOfSize } from "./infrastructure/stockReposi
 export {
   eventDuties,
   events,
-  extraInventory,
   extras,
   roomInventory,
   roomOptions,

@@ -1,6 +1,7 @@
 import { and, gt, inArray, lte, sql } from "drizzle-orm";
 
 import { prepareQuery, type Executor } from "../../../database/connection.ts";
+import { matchesAnyValue } from "../../../database/matchesAnyValue.ts";
 import { getSingleRow } from "../../../database/rows.ts";
 import { attemptCounters } from "./tables.ts";
 
@@ -12,7 +13,7 @@ const selectAttemptCounters = prepareQuery("select_attempt_counters", (executor)
     .from(attemptCounters)
     .where(
       and(
-        sql`${attemptCounters.keyHash} = any(${sql.placeholder("keyHashes")})`,
+        matchesAnyValue(attemptCounters.keyHash, "keyHashes"),
         gt(attemptCounters.expiresAt, sql.placeholder("now"))
       )
     )

@@ -2,6 +2,7 @@ import type { PushTokenRequest, User } from "@rueda/shared/schemas/accounts";
 import { and, eq, gt, inArray, lte, ne, or, sql, type Placeholder } from "drizzle-orm";
 
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
+import { selectJsonObject } from "../../../database/jsonRows.ts";
 import { prepareWrite } from "../../../database/prepareWrite.ts";
 import { getSingleRow } from "../../../database/rows.ts";
 import { authSessions, users } from "./tables.ts";
@@ -14,15 +15,15 @@ export interface Identity {
 
 const selectSessionUser = prepareQuery("select_session_user", (executor) =>
   executor
-    .select(userColumns)
+    .select({ user: selectJsonObject(userColumns) })
     .from(authSessions)
     .innerJoin(users, eq(users.id, authSessions.userId))
     .where(and(eq(authSessions.id, sql.placeholder("authSessionId")), sql`${users.deletedAt} is null`))
 );
 
 export async function findIdentity(executor: Executor, authSessionId: string): Promise<Identity | undefined> {
-  const [user] = await selectSessionUser(executor).execute({ authSessionId });
-  return user && { authSessionId, user };
+  const [row] = await selectSessionUser(executor).execute({ authSessionId });
+  return row && { authSessionId, user: row.user };
 }
 
 const insertSessionRow = prepareWrite("insert_auth_session", authSessions, (executor, row) =>

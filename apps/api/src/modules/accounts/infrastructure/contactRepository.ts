@@ -2,7 +2,7 @@ import type { Language } from "@rueda/shared/schemas/fields";
 import { and, isNull, sql } from "drizzle-orm";
 
 import { prepareQuery, type Executor } from "../../../database/connection.ts";
-import { matchesAnyId } from "../../../database/matchesAnyId.ts";
+import { matchesAnyValue } from "../../../database/matchesAnyValue.ts";
 import { users } from "./tables.ts";
 
 /** An account holder or an unregistered attendee. */
@@ -35,7 +35,7 @@ const selectContacts = prepareQuery("select_contacts", (executor) =>
       isRegistered: users.isRegistered
     })
     .from(users)
-    .where(and(matchesAnyId(users.id, "userIds"), isNull(users.deletedAt)))
+    .where(and(matchesAnyValue(users.id, "userIds"), isNull(users.deletedAt)))
 );
 
 /** Omits deleted accounts. */

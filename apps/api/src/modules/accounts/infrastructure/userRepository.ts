@@ -3,7 +3,8 @@ import { and, desc, eq, gt, isNotNull, ne, or, sql } from "drizzle-orm";
 
 import { AppError } from "../../../appError.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
-import { matchesAnyId } from "../../../database/matchesAnyId.ts";
+import { selectJsonObject } from "../../../database/jsonRows.ts";
+import { matchesAnyValue } from "../../../database/matchesAnyValue.ts";
 import { buildSearchVector, containsDigits, matchesPersonQuery } from "../../../database/nameSearch.ts";
 import { buildPage, isBeforeCursor, type Page } from "../../../database/paging.ts";
 import { prepareWrite } from "../../../database/prepareWrite.ts";
@@ -61,7 +62,7 @@ const selectUsers = prepareQuery("select_users", (executor) =>
   executor
     .select(userColumns)
     .from(users)
-    .where(and(matchesAnyId(users.id, "userIds"), isActiveAccount))
+    .where(and(matchesAnyValue(users.id, "userIds"), isActiveAccount))
 );
 
 /** Omits deleted accounts and unregistered attendees. */
@@ -111,7 +112,7 @@ export async function lockUserForUpdate(transaction: Transaction, userId: string
 
 const selectUserForShare = prepareQuery("select_user_for_share", (executor) =>
   executor
-    .select(userColumns)
+    .select({ user: selectJsonObject(userColumns) })
     .from(users)
     .where(and(eq(users.id, sql.placeholder("userId")), isActiveAccount))
     .for("share")
@@ -122,8 +123,8 @@ const selectUserForShare = prepareQuery("select_user_for_share", (executor) =>
  * any other lock. Returns undefined when the user has no active account.
  */
 export async function lockActiveUser(transaction: Transaction, userId: string): Promise<User | undefined> {
-  const [user] = await selectUserForShare(transaction).execute({ userId });
-  return user;
+  const [row] = await selectUserForShare(transaction).execute({ userId });
+  return row?.user;
 }
 
 /** `lockActiveUser` for the requesting user. */

@@ -2,6 +2,7 @@ import { isBookingActive } from "@rueda/shared/rules/bookingBalance";
 import { desc, eq, gt, sql } from "drizzle-orm";
 
 import { prepareQuery, type Executor } from "../../../database/connection.ts";
+import { matchesAnyValue } from "../../../database/matchesAnyValue.ts";
 import { users } from "../../accounts/index.ts";
 import { bookings, formatBookingReference, instalments, matchesAttendeeQuery } from "../../bookings/index.ts";
 import { events } from "../../events/index.ts";
@@ -43,7 +44,7 @@ function buildPayableBooking(row: Omit<PayableBooking, "reference" | "nextInstal
 }
 
 const selectBookingsBySerialNumber = prepareQuery("select_payable_bookings", (executor) =>
-  selectBookings(executor).where(sql`${bookings.serialNumber} = any(${sql.placeholder("serialNumbers")})`)
+  selectBookings(executor).where(matchesAnyValue(bookings.serialNumber, "serialNumbers"))
 );
 
 export async function loadBookingsBySerialNumber(

@@ -1,32 +1,30 @@
 import { and, eq, exists, sql } from "drizzle-orm";
-import { compact } from "es-toolkit";
 
 import { createNotFoundError } from "../../../appError.ts";
 import { prepareQuery, type Executor } from "../../../database/connection.ts";
-import { selectJsonRow } from "../../../database/jsonRows.ts";
+import { selectJsonObject, selectJsonRow, selectJsonRows } from "../../../database/jsonRows.ts";
 import { bookings } from "../../bookings/index.ts";
 import {
   events,
-  extraColumns,
-  extraInventory,
   extras,
   roomInventory,
   roomOptionColumns,
-  roomOptions
+  roomOptions,
+  selectExtras
 } from "../../events/index.ts";
 import { waitlistEntries } from "../../waitlist/index.ts";
 
 const selectOptionContext = prepareQuery("select_option_context", (executor) =>
   executor
     .select({
-      roomOption: roomOptionColumns,
+      roomOption: selectJsonObject(roomOptionColumns),
       event: selectJsonRow(events),
       waitlistEntry: {
         id: waitlistEntries.id,
         roomOptionId: waitlistEntries.roomOptionId,
         heldUntil: waitlistEntries.heldUntil
       },
-      extra: extraColumns,
+      extras: selectJsonRows(selectExtras(executor, eq(extras.eventId, events.id))),
       isIdTaken: exists(
         executor
           .select()
@@ -41,8 +39,6 @@ const selectOptionContext = prepareQuery("select_option_context", (executor) =>
       waitlistEntries,
       and(eq(waitlistEntries.eventId, events.id), eq(waitlistEntries.userId, sql.placeholder("userId")))
     )
-    .leftJoin(extras, eq(extras.eventId, events.id))
-    .leftJoin(extraInventory, eq(extraInventory.extraId, extras.id))
     .where(eq(roomOptions.id, sql.placeholder("roomOptionId")))
 );
 
@@ -51,9 +47,7 @@ export async function requireOptionContext(
   executor: Executor,
   ids: { roomOptionId: string; userId: string; bookingId: string }
 ) {
-  const rows = await selectOptionContext(executor).execute(ids);
-  if (!rows[0]) throw createNotFoundError("room option", ids.roomOptionId);
-
-  const { roomOption, event, waitlistEntry, isIdTaken } = rows[0];
-  return { roomOption, event, waitlistEntry, isIdTaken, extras: compact(rows.map((row) => row.extra)) };
+  const [context] = await selectOptionContext(executor).execute(ids);
+  if (!context) throw createNotFoundError("room option", ids.roomOptionId);
+  return context;
 }

@@ -5,7 +5,7 @@ import { and, eq, gte, sql } from "drizzle-orm";
 
 import { sumIntegers } from "../../../database/aggregates.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
-import { matchesAnyId } from "../../../database/matchesAnyId.ts";
+import { matchesAnyValue } from "../../../database/matchesAnyValue.ts";
 import { prepareWrite } from "../../../database/prepareWrite.ts";
 import { isActiveBooking } from "./bookingRepository.ts";
 import { bookingExtras, bookings, instalments, type InstalmentRow } from "./tables.ts";
@@ -15,7 +15,7 @@ const selectInstalments = prepareQuery("select_instalments", (executor) =>
   executor
     .select()
     .from(instalments)
-    .where(matchesAnyId(instalments.bookingId, "bookingIds"))
+    .where(matchesAnyValue(instalments.bookingId, "bookingIds"))
     .orderBy(instalments.index)
 );
 
@@ -48,7 +48,7 @@ const selectBookingExtras = prepareQuery("select_booking_extras", (executor) =>
   executor
     .select()
     .from(bookingExtras)
-    .where(matchesAnyId(bookingExtras.bookingId, "bookingIds"))
+    .where(matchesAnyValue(bookingExtras.bookingId, "bookingIds"))
     .orderBy(bookingExtras.index)
 );
 

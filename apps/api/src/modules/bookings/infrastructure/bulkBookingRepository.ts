@@ -2,7 +2,7 @@ import { sql } from "drizzle-orm";
 
 import { splitIntoBatches } from "../../../database/batches.ts";
 import { prepareQuery, type Transaction } from "../../../database/connection.ts";
-import { matchesAnyId } from "../../../database/matchesAnyId.ts";
+import { matchesAnyValue } from "../../../database/matchesAnyValue.ts";
 import { bookingSelection } from "./bookingRepository.ts";
 import { bookingHistory, bookings, instalments, type BookingRow, type InstalmentRow } from "./tables.ts";
 
@@ -10,7 +10,7 @@ const selectBookingsForUpdate = prepareQuery("select_bookings_for_update", (exec
   executor
     .select(bookingSelection)
     .from(bookings)
-    .where(matchesAnyId(bookings.id, "bookingIds"))
+    .where(matchesAnyValue(bookings.id, "bookingIds"))
     .orderBy(bookings.id)
     .for("no key update")
 );

@@ -2,7 +2,7 @@ import type { BusSeat } from "@rueda/shared/schemas/busSeats";
 import { and, eq, inArray, notInArray, sql } from "drizzle-orm";
 
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
-import { matchesAnyId } from "../../../database/matchesAnyId.ts";
+import { matchesAnyValue } from "../../../database/matchesAnyValue.ts";
 import { boardingStopColumns, busRoutes, busStops } from "../../busSchedule/index.ts";
 import { bookingBusSeats as seats, bookings, type BookingRow } from "./tables.ts";
 import { throwMissingItemError } from "./throwMissingItemError.ts";
@@ -25,7 +25,7 @@ const selectBusSeats = prepareQuery("select_bus_seats", (executor) =>
     .from(seats)
     .leftJoin(busRoutes, eq(busRoutes.id, seats.routeId))
     .leftJoin(busStops, eq(busStops.id, seats.stopId))
-    .where(matchesAnyId(seats.bookingId, "bookingIds"))
+    .where(matchesAnyValue(seats.bookingId, "bookingIds"))
     .orderBy(busStops.time, seats.routeName)
 );
 

@@ -10,8 +10,7 @@ import { extraInventory, extras, extraSizeInventory as sizeRows } from "./tables
 const fromOfferedSizes = sql`
   from ${sizeRows} where ${sizeRows.extraId} = ${extras.id} and ${sizeRows.size} = any(${extras.sizes})`;
 
-/** For a query that joins `extras` and `extraInventory`. */
-export const extraColumns = {
+const extraColumns = {
   id: extras.id,
   eventId: extras.eventId,
   name: extras.name,

@@ -3,7 +3,7 @@ import { and, eq, inArray, sql, type SQL } from "drizzle-orm";
 
 import { createNotFoundError } from "../../../appError.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
-import { matchesAnyId } from "../../../database/matchesAnyId.ts";
+import { matchesAnyValue } from "../../../database/matchesAnyValue.ts";
 import { events, roomInventory, roomOptions } from "./tables.ts";
 
 /** Without the price that depends on the date, which `addCurrentPrice` adds. */
@@ -36,7 +36,7 @@ export function selectRoomOptions(executor: Executor, condition: SQL) {
 }
 
 const selectOptionsOfEvents = prepareQuery("select_room_options", (executor) =>
-  selectRoomOptions(executor, matchesAnyId(roomOptions.eventId, "eventIds"))
+  selectRoomOptions(executor, matchesAnyValue(roomOptions.eventId, "eventIds"))
 );
 
 export function listRoomOptions(executor: Executor, eventIds: string[]): Promise<RoomOptionRow[]> {

@@ -6,7 +6,7 @@ import { createNotFoundError } from "../../../appError.ts";
 import { splitIntoBatches } from "../../../database/batches.ts";
 import { prepareQuery, type Executor, type Transaction } from "../../../database/connection.ts";
 import { selectJsonRow } from "../../../database/jsonRows.ts";
-import { matchesAnyId } from "../../../database/matchesAnyId.ts";
+import { matchesAnyValue } from "../../../database/matchesAnyValue.ts";
 import { prepareWrite } from "../../../database/prepareWrite.ts";
 import { bookings } from "../../bookings/index.ts";
 import { UNRESOLVED_PAYMENT_AGE_MINUTES } from "../domain/checkoutDeadlines.ts";
@@ -174,7 +174,7 @@ export async function updatePayment(
 }
 
 export const isSucceededForBookings = and(
-  matchesAnyId(payments.bookingId, "bookingIds"),
+  matchesAnyValue(payments.bookingId, "bookingIds"),
   eq(payments.state, "succeeded")
 );
 
