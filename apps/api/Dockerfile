@@ -1,6 +1,6 @@
 # Build from the repository root: docker build --file apps/api/Dockerfile .
 FROM node:24-bookworm-slim
-ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000 MALLOC_ARENA_MAX=2
+ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000 MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=131072
 WORKDIR /app
 
 # The workspace layout stays, because Node does not run TypeScript from inside node_modules.

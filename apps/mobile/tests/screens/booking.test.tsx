@@ -264,6 +264,20 @@ describe("Booking form", () => {
     expect(await screen.findByText("€0 of €300 paid")).toBeOnTheScreen();
   });
 
+  test("opens the new booking when its first card payment is refused", async () => {
+    const { attendee } = await openBookingForm();
+    await network.setSocketDown(true);
+    network.delayResponse("POST /bookings", async () => {
+      const [booking] = await fetchBookings(attendee);
+      await fixtures.staff.patch(`/bookings/${booking.id}`, { discountCents: 5_000, note: "Artist" });
+    });
+
+    await pressButton(/^Book and pay/);
+    await pressButton("Review my booking");
+
+    expect(await screen.findByText("€0 of €250 paid")).toBeOnTheScreen();
+  });
+
   test("disables the submit button while offline", async () => {
     await openBookingForm();
 
