@@ -27,7 +27,10 @@ export function registerKeepAlive(app: App): void {
   });
 
   app.addHook("onSend", (request, reply, _payload, done) => {
-    const staysOpen = reserveKeepAlive(request.socket) || request.routeOptions.config.hasPriority;
+    // Closing during an upload resets the connection, and the client may not read why it was refused.
+    const isUploading = !request.raw.complete;
+    const staysOpen =
+      reserveKeepAlive(request.socket) || request.routeOptions.config.hasPriority || isUploading;
     if (isClosing || !staysOpen) reply.header("connection", "close");
     done();
   });

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
-import { Agent, get } from "node:http";
+import { Agent, get, request as sendHttpRequest } from "node:http";
 import { test } from "node:test";
 
 import { range } from "es-toolkit";
@@ -43,6 +43,17 @@ test("keeps the connection of a priority route open beyond the limit", async (te
   await openMaxConnections(testContext);
 
   assert.equal(await fetchConnectionHeader(createAgent(testContext), "/health"), "keep-alive");
+});
+
+test("keeps the connection of a refused upload open beyond the limit", async (testContext) => {
+  await openMaxConnections(testContext);
+  const upload = sendHttpRequest(`${api.url}/photos`, { method: "POST", agent: createAgent(testContext) });
+
+  upload.write("first part");
+  const [response] = await once(upload, "response");
+  upload.end();
+
+  assert.deepEqual([response.statusCode, response.headers.connection], [401, "keep-alive"]);
 });
 
 test("keeps a new connection open once an earlier one has closed", async (testContext) => {
