@@ -39,6 +39,7 @@ const exemptColumns = {
   "payments.booking_id": "payments are exported to their payer",
   "payments.collected_by": STAFF_ACTION,
   "payments.recorded_by": STAFF_ACTION,
+  "receipts.collector_id": STAFF_ACTION,
   "refunds.booking_id": "refunds are exported to their recipient",
   "refunds.recorded_by": STAFF_ACTION,
   "replaced_codes.holder_id": "holds only the hash of a credential",
