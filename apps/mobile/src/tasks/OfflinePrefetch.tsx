@@ -16,6 +16,7 @@ import { useCachedEntryBookings } from "../hooks/checkIn/useCachedEntryBookings"
 import { useStaffHubEvents } from "../hooks/events/useStaffHubEvents";
 import { usePaymentAccountsQuery } from "../hooks/payments/usePaymentAccountsQuery";
 import { useNow } from "../hooks/useNow";
+import { MAX_PREFETCHED_LIST_COUNT } from "../store/checkIn/listLimits";
 
 const HUB_PREFETCH_LEAD_DAYS = 60;
 
@@ -62,7 +63,7 @@ function useDoorEventIds(): string[] {
  */
 export function OfflinePrefetch() {
   const { data: bookings = [] } = useGetMyBookingsQuery();
-  const doorEventIds = useDoorEventIds();
+  const doorEventIds = useDoorEventIds().slice(0, MAX_PREFETCHED_LIST_COUNT);
   const hubBookings = useCachedEntryBookings();
   usePaymentAccountsQuery(bookings);
 

@@ -3,9 +3,7 @@ import type { Passenger } from "@rueda/shared/schemas/boarding";
 import { omit, pickBy, sortBy } from "es-toolkit";
 
 import { busAccessRefused, passengerListDownloaded, passengersObserved } from "../../api/boardingApi";
-
-/** Bounds the storage, and how long a phone keeps the phone numbers of a past event. */
-const MAX_LIST_COUNT = 3;
+import { MAX_STORED_LIST_COUNT } from "../checkIn/listLimits";
 
 interface PassengerList {
   /** The start of the download, in epoch milliseconds. */
@@ -39,7 +37,7 @@ export const passengerListsSlice = createSlice({
         const oldestFirst = sortBy(Object.entries({ ...state, [eventId]: list }), [
           ([, entry]) => entry.observedAt
         ]);
-        return Object.fromEntries(oldestFirst.slice(-MAX_LIST_COUNT));
+        return Object.fromEntries(oldestFirst.slice(-MAX_STORED_LIST_COUNT));
       })
       .addCase(passengersObserved, (state, { payload: { eventId, passengers, observedAt } }) => {
         const list = state[eventId];
