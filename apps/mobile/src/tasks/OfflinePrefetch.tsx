@@ -46,7 +46,7 @@ function ScannerPrefetch({ eventId }: { eventId: string }) {
   return null;
 }
 
-/** The events at whose door the user may scan now. */
+/** The events at whose door the user may scan now. Their own assignments come first. */
 function useDoorEventIds(): string[] {
   const now = useNow();
   const staffEvents = useStaffHubEvents(now);
@@ -54,7 +54,7 @@ function useDoorEventIds(): string[] {
   const crewEvents = assignments
     .filter(({ event, duty }) => duty === "door" && isHubOpen(event, now))
     .map(({ event }) => event);
-  return uniq([...staffEvents, ...crewEvents].map((event) => event.id));
+  return uniq([...crewEvents, ...staffEvents].map((event) => event.id));
 }
 
 /**
