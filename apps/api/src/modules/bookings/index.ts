@@ -64,7 +64,7 @@ export { buildBookingView, loadBookingView } from "./infrastructure/bookingViews
 export { lockBookings, recordBookingHistories } from "./infrastructure/bulkBookingRepository.ts";
 export {
   detachBusSeats,
-  hasBusSeats,
+  hasBusSeatsColumn,
   listBusSeats,
   replaceBusSeats
 } from "./infrastructure/busSeatRepository.ts";

@@ -37,6 +37,7 @@ function useChangeFrames(): void {
 
   useFrameListener("changes", ({ cursor, tags }) => {
     dispatch(changesReceived({ cursor, tags }));
+    // The signal of the app's own write has no tags, and must not start a refetch that the write deferred.
     if (tags.length > 0) void dispatch(refetchStaleQueries());
   });
 }

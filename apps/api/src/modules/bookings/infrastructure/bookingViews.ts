@@ -15,7 +15,7 @@ import { users } from "../../accounts/index.ts";
 import { addEventStatus, eventDuties, events, roomOptions, type EventRow } from "../../events/index.ts";
 import { formatBookingReference } from "../domain/bookingIdentifiers.ts";
 import { bookingSelection } from "./bookingRepository.ts";
-import { hasBusSeats, listBusSeats } from "./busSeatRepository.ts";
+import { hasBusSeatsColumn, listBusSeats } from "./busSeatRepository.ts";
 import { bookingExtras, bookings, instalments, type BookingRow, type InstalmentRow } from "./tables.ts";
 
 interface BookingParts {
@@ -58,7 +58,7 @@ interface Collaborator extends NonNullable<Booking["collaboratorContact"]> {
   collectsCash: boolean;
 }
 
-const collaborator = sql<Collaborator | null>`(
+const collaboratorColumn = sql<Collaborator | null>`(
   select json_build_object(
     'name', ${collaborators.name}, 'city', ${collaborators.city}, 'phone', ${collaborators.phone},
     'collectsCash', ${collaborators.role} <> 'attendee' and exists (
@@ -74,7 +74,7 @@ function selectViewRows(executor: Executor, condition: SQL | undefined) {
       event: selectJsonRow(events),
       attendeeName: users.name,
       roomOptionName: roomOptions.name,
-      collaborator,
+      collaborator: collaboratorColumn,
       extras: selectJsonRows(
         executor
           .select()
@@ -89,7 +89,7 @@ function selectViewRows(executor: Executor, condition: SQL | undefined) {
           .where(eq(instalments.bookingId, bookings.id))
           .orderBy(instalments.index)
       ),
-      hasBusSeats
+      hasBusSeats: hasBusSeatsColumn
     })
     .from(bookings)
     .innerJoin(events, eq(events.id, bookings.eventId))

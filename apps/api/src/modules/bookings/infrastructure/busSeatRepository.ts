@@ -10,7 +10,7 @@ import { throwMissingItemError } from "./throwMissingItemError.ts";
 type BookedSeat = BusSeat & { bookingId: string };
 
 /** A column for a query on `bookings`. It saves most bookings the call of `listBusSeats`. */
-export const hasBusSeats = sql<boolean>`exists (select from ${seats} where ${eq(seats.bookingId, bookings.id)})`;
+export const hasBusSeatsColumn = sql<boolean>`exists (select from ${seats} where ${eq(seats.bookingId, bookings.id)})`;
 
 const selectBusSeats = prepareQuery("select_bus_seats", (executor) =>
   executor

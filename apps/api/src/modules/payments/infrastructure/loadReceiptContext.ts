@@ -3,7 +3,7 @@ import { eq, sql } from "drizzle-orm";
 import { prepareQuery, type Executor } from "../../../database/connection.ts";
 import { getSingleRow } from "../../../database/rows.ts";
 import { users } from "../../accounts/index.ts";
-import { bookings, hasBusSeats } from "../../bookings/index.ts";
+import { bookings, hasBusSeatsColumn } from "../../bookings/index.ts";
 import { events, roomOptions } from "../../events/index.ts";
 import { organiserSettings } from "../../organiser/index.ts";
 
@@ -16,7 +16,7 @@ const selectReceiptContext = prepareQuery("select_receipt_context", (executor) =
       optionName: roomOptions.name,
       organiserAddress: organiserSettings.address,
       vatPercent: organiserSettings.vatPercent,
-      hasBusSeats
+      hasBusSeats: hasBusSeatsColumn
     })
     .from(bookings)
     .innerJoin(users, eq(users.id, bookings.userId))
